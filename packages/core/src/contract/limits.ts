@@ -1,0 +1,28 @@
+/** Text limits count Unicode code points. */
+export const LIMITS = {
+	entryText: 10_000,
+	sealedText: 10_000,
+	questionText: 300,
+	revealNote: 10_000,
+	title: 80,
+	eventNotes: 10_000,
+	displayName: 40,
+	placeLabel: 80,
+	searchQuery: 200,
+	excerpt: 160,
+	tags: 5,
+	freePhotos: 1,
+	premiumPhotos: 5,
+	photoEdge: 2048,
+	photoBytes: 25 * 1024 * 1024,
+	photoPixels: 100_000_000,
+	bodyBytes: 256 * 1024,
+	page: 100,
+	defaultPage: 50,
+	rangeYears: 10,
+	insightEntries: 5,
+} as const;
+
+export function photoAllowance(isPremium: boolean): number {
+	return isPremium ? LIMITS.premiumPhotos : LIMITS.freePhotos;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { accountRoutes } from './accounts';
+import { circleRoutes } from './circles';
+import { entryRoutes } from './entries';
+import { eventRoutes } from './events';
+import { insightRoutes } from './insights';
+import { moodRoutes } from './moods';
+import { noticeRoutes } from './notices';
+import { photoRoutes } from './photos';
+import { premiumRoutes } from './premium';
+import { revealRoutes } from './reveals';
+import { bare, type RouteTable } from './route';
+import { timelineRoutes } from './timeline';
+
+/** The route table: the server, the app, OpenAPI and the privacy tests all read it. */
+export const ROUTES = {
+	health: {
+		...bare,
+		method: 'GET',
+		path: '/health',
+		summary: 'Answers 200 when the server is ready',
+		isPublic: true,
+		result: z.object({ status: z.literal('ok') }),
+	},
+	...accountRoutes,
+	...circleRoutes,
+	...entryRoutes,
+	...photoRoutes,
+	...timelineRoutes,
+	...revealRoutes,
+	...eventRoutes,
+	...moodRoutes,
+	...insightRoutes,
+	...premiumRoutes,
+	...noticeRoutes,
+} as const satisfies RouteTable;
+
+export type RouteName = keyof typeof ROUTES;

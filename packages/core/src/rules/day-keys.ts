@@ -1,0 +1,48 @@
+import { tzOffset } from '@date-fns/tz';
+
+export const DAY_MS = 86_400_000;
+
+// Arithmetic on day keys runs on a UTC day counter, where every day has 24 hours. The counter
+// never leaves this file: a day key is a calendar date, not an instant.
+function toCounter(dayKey: string): number {
+	return Date.parse(`${dayKey}T00:00:00Z`);
+}
+
+function fromCounter(counter: number): string {
+	return new Date(counter).toISOString().slice(0, 10);
+}
+
+export function isDayKey(value: string): boolean {
+	if (!/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
+	const counter = toCounter(value);
+	return !Number.isNaN(counter) && fromCounter(counter) === value;
+}
+
+/** The calendar date that a clock in `timeZone` shows at `instant`. */
+export function dayKeyAt(instant: Date, timeZone: string): string {
+	return fromCounter(instant.getTime() + Math.round(tzOffset(timeZone, instant) * 60_000));
+}
+
+export function shiftDay(dayKey: string, days: number): string {
+	return fromCounter(toCounter(dayKey) + days * DAY_MS);
+}
+
+/** Positive when `to` is later. */
+export function daysBetween(from: string, to: string): number {
+	return (toCounter(to) - toCounter(from)) / DAY_MS;
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function weekdayOf(dayKey: string): number {
+	return (new Date(toCounter(dayKey)).getUTCDay() + 6) % 7;
+}
+
+export function isTimeZone(name: string): boolean {
+	if (!/^[A-Za-z][\w+/-]{0,63}$/.test(name)) return false;
+	try {
+		new Intl.DateTimeFormat('en', { timeZone: name });
+		return true;
+	} catch {
+		return false;
+	}
+}

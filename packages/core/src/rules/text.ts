@@ -1,0 +1,36 @@
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+// Zero-width characters and fillers show nothing, so they cannot buy a look at a sealed text.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export function countCodePoints(text: string): number {
+	return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+export function isBlank(text: string): boolean {
+	return !VISIBLE.test(text);
+}
+
+/** False for NUL and for half a surrogate pair, which no database keeps as typed. */
+export function isStorable(text: string): boolean {
+	return !UNSTORABLE.test(text);
+}
+
+/** The start of a text on one line, at most `max` code points and an ellipsis. */
+export function excerptOf(text: string, max: number): string {
+	const points = Array.from(
+		text
+			.trim()
+			.replace(/\s+/g, ' ')
+			.slice(0, max * 2 + 2),
+	);
+	return points.length > max ? `${points.slice(0, max).join('').trimEnd()}…` : points.join('');
+}
+
+/** Full-width digits and letters become ASCII; spaces, dashes and letter case are dropped. */
+export function tidyCode(typed: string): string {
+	return typed
+		.normalize('NFKC')
+		.replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+		.toUpperCase();
+}
