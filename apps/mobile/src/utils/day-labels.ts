@@ -1,0 +1,42 @@
+import { daysBetween } from '@journal/core';
+import { format } from 'date-fns/format';
+
+/** Formats a day key with a date-fns pattern. Local noon keeps it clear of clock changes. */
+export function formatDay(dayKey: string, pattern: string): string {
+	const [year = 0, month = 1, day = 1] = dayKey.split('-').map(Number);
+	return format(new Date(year, month - 1, day, 12), pattern);
+}
+
+/** "Saturday, 18 April 2026" */
+export function fullDay(dayKey: string): string {
+	return formatDay(dayKey, 'EEEE, d MMMM yyyy');
+}
+
+/** "18 Apr", with the year when it is not this one. */
+export function shortDay(dayKey: string, today: string): string {
+	return formatDay(dayKey, dayKey.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+}
+
+function span(days: number): string {
+	const count = (amount: number, unit: string): string =>
+		`${amount} ${unit}${amount === 1 ? '' : 's'}`;
+	if (days < 14) return count(days, 'day');
+	if (days < 61) return count(Math.floor(days / 7), 'week');
+	if (days < 365) return count(Math.floor(days / 30.4), 'month');
+	return count(Math.floor((days + 1) / 365.25), 'year');
+}
+
+/** "Today", "Yesterday", "3 days ago", "In 2 weeks" */
+export function relativeDay(dayKey: string, today: string): string {
+	const days = daysBetween(today, dayKey);
+	if (days === 0) return 'Today';
+	if (days === -1) return 'Yesterday';
+	if (days === 1) return 'Tomorrow';
+	return days < 0 ? `${span(-days)} ago` : `In ${span(days)}`;
+}
+
+/** "Today", "Yesterday" or "Tomorrow", and otherwise the short date. */
+export function dayLabel(dayKey: string, today: string): string {
+	const isNear = Math.abs(daysBetween(today, dayKey)) <= 1;
+	return isNear ? relativeDay(dayKey, today) : shortDay(dayKey, today);
+}
