@@ -1,0 +1,27 @@
+import { Tabs } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { type Tab, TabBar } from '@/components/layout/tab-bar';
+
+export default function TabsLayout(): ReactNode {
+	const tabs: Tab[] = [
+		{ name: 'index', title: 'Timeline', icon: BookOpen },
+		{ name: 'together', title: 'Together', icon: HeartHandshake },
+		{ name: 'mood', title: 'Mood', icon: Smile },
+		{ name: 'insights', title: 'Insights', icon: Sparkles },
+		{ name: 'private', title: 'Just for me', icon: LockKeyhole },
+	];
+	return (
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			tabBar={({ state, navigation }) => (
+				<TabBar tabs={tabs} active={state.routes[state.index]?.name} onSelect={(name) => navigation.navigate(name)} />
+			)}
+		/>
+	);
+}

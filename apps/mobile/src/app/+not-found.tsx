@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactNode } from 'react';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { EmptyState } from '@/components/ui/states';
+
+export default function NotFoundScreen(): ReactNode {
+	return (
+		<InnerPage>
+			<EmptyState
+				icon={Compass}
+				title="Nothing on this page"
+				message="The link may be old, or mistyped."
+				action={{ label: 'Open the journal', onPress: () => router.replace('/') }}
+			/>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface Props {
+	readonly children: ReactNode;
+	/** The tab bar already keeps a tab clear of the home bar. */
+	readonly isTab?: boolean;
+}
+
+/**
+ * Keeps a page clear of the status bar, the home bar and the keyboard. Android draws edge to
+ * edge and no longer resizes the window for the keyboard, so both platforms pad.
+ */
+export function PageFrame({ children, isTab = false }: Props): ReactNode {
+	const insets = useSafeAreaInsets();
+	const bottom = isTab ? 0 : insets.bottom;
+	return (
+		<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-background">
+			<View role="main" className="flex-1" style={{ marginTop: insets.top, marginBottom: bottom }}>
+				{children}
+			</View>
+		</KeyboardAvoidingView>
+	);
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { PageFrame } from '@/components/layout/page-frame';
+import { SettingsButton } from '@/components/layout/settings-button';
+import { Text } from '@/components/ui/text';
+
+const NARROW = 360;
+
+interface Props {
+	readonly title: string;
+	readonly actions?: ReactNode;
+	/** They fill the rest of the page, and bring their own scrolling and round "+". */
+	readonly children?: ReactNode;
+}
+
+export function TabPage({ title, actions, children }: Props): ReactNode {
+	const isNarrow = useWindowDimensions().width < NARROW;
+	return (
+		<PageFrame isTab>
+			<View className="flex-row items-center pt-4 pr-3 pb-3 pl-5">
+				<Text
+					role="heading"
+					variant="display"
+					numberOfLines={1}
+					adjustsFontSizeToFit
+					className={isNarrow ? 'flex-1 text-[40px] leading-[52px]' : 'flex-1'}
+				>
+					{title}
+				</Text>
+				{actions}
+				<SettingsButton />
+			</View>
+			<View className="flex-1">{children}</View>
+		</PageFrame>
+	);
+}

@@ -1,0 +1,24 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { useGoBack } from '@/hooks/use-go-back';
+
+export interface TopBarProps {
+	/** Sits next to the back button. */
+	readonly header?: ReactNode;
+	readonly actions?: ReactNode;
+	readonly onBack?: () => void;
+}
+
+export function TopBar({ header, actions, onBack }: TopBarProps): ReactNode {
+	const goBack = useGoBack();
+	return (
+		<View className="min-h-15 flex-row items-center gap-1 py-2 pr-3 pl-1">
+			<IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />
+			<View className="flex-1 flex-row items-center gap-2">{header}</View>
+			{actions}
+		</View>
+	);
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PageFrame } from '@/components/layout/page-frame';
+import { TopBar, type TopBarProps } from '@/components/layout/top-bar';
+
+interface Props extends TopBarProps {
+	/** Rides above the keyboard. */
+	readonly footer?: ReactNode;
+	readonly children: ReactNode;
+}
+
+export function WritingPage({ footer, children, ...bar }: Props): ReactNode {
+	return (
+		<PageFrame>
+			<TopBar {...bar} />
+			<View className="flex-1 gap-2 px-5">{children}</View>
+			{footer ? <View className="gap-2 px-4 py-2">{footer}</View> : null}
+		</PageFrame>
+	);
+}

@@ -1,0 +1,43 @@
+import type { Member } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+
+export type Person = Pick<Member, 'displayName' | 'role'>;
+
+const GROUNDS = {
+	creator: { solid: 'bg-creator', soft: 'bg-creator-soft' },
+	joiner: { solid: 'bg-joiner', soft: 'bg-joiner-soft' },
+} as const;
+
+export function Avatar({ person, size = 36 }: { readonly person: Person; readonly size?: number }): ReactNode {
+	const [initial = ''] = person.displayName.trim();
+	return (
+		<View
+			aria-hidden
+			className={`items-center justify-center rounded-full ${GROUNDS[person.role].soft}`}
+			style={{ width: size, height: size }}
+		>
+			<Text variant="label" tone={person.role} allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}>
+				{initial.toUpperCase()}
+			</Text>
+		</View>
+	);
+}
+
+export function PersonDot({ role }: Readonly<Pick<Person, 'role'>>): ReactNode {
+	return <View className={`size-2 rounded-full ${GROUNDS[role].solid}`} />;
+}
+
+/** A name in its colour. `label` replaces the name, as in "You". */
+export function NameTag({ person, label }: { readonly person: Person; readonly label?: string }): ReactNode {
+	return (
+		<View className="shrink flex-row items-center gap-1.5">
+			<PersonDot role={person.role} />
+			<Text variant="label" tone={person.role} numberOfLines={1} className="shrink text-[14px]">
+				{label ?? person.displayName}
+			</Text>
+		</View>
+	);
+}

@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+import { COLUMN_WIDTH } from '@/constants/layout';
+import { useThemeColours } from '@/hooks/use-theme-colours';
+
+interface Props {
+	readonly isOpen: boolean;
+	/** May ask first and leave the sheet open. */
+	readonly onClose: () => void;
+	readonly title: string;
+	readonly children: ReactNode;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNode {
+	const colours = useThemeColours();
+	const insets = useSafeAreaInsets();
+	const sheet = useRef<BottomSheet>(null);
+	const [dismissals, setDismissals] = useState(0);
+
+	// The page's keyboard goes before a field in the sheet can ask for its own.
+	useState(() => Keyboard.dismiss());
+
+	// Still mounted after being dragged away: the owner kept it open, so it comes back.
+	useEffect(() => {
+		if (dismissals > 0) sheet.current?.expand();
+	}, [dismissals]);
+
+	return (
+		<Overlay label={title} onDismiss={onClose}>
+			<Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0 bg-backdrop" />
+			<KeyboardAvoidingView
+				behavior="padding"
+				pointerEvents="box-none"
+				className="w-full flex-1 self-center"
+				style={{ maxWidth: COLUMN_WIDTH }}
+			>
+				<View pointerEvents="box-none" className="flex-1">
+					<BottomSheet
+						ref={sheet}
+						accessible={false}
+						accessibilityRole="none"
+						accessibilityLabel={null}
+						enablePanDownToClose
+						activeOffsetY={[-12, 12]}
+						topInset={insets.top + 16}
+						handleComponent={Handle}
+						backgroundComponent={null}
+						style={{ backgroundColor: colours.surface, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+						onClose={() => {
+							onClose();
+							setDismissals((count) => count + 1);
+						}}
+					>
+						<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+							<View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 24 }}>
+								<View className="-mr-2 flex-row items-center gap-2">
+									<Text role="heading" variant="title" className="flex-1">
+										{title}
+									</Text>
+									<IconButton icon={X} label="Close" onPress={onClose} />
+								</View>
+								{children}
+							</View>
+						</BottomSheetScrollView>
+					</BottomSheet>
+				</View>
+			</KeyboardAvoidingView>
+		</Overlay>
+	);
+}
+
+function Handle(): ReactNode {
+	return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-border" />;
+}
+
+export function Sheet({ isOpen, ...rest }: Props): ReactNode {
+	return isOpen ? <OpenSheet {...rest} /> : null;
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants';
+
+const text = tv({
+	variants: {
+		variant: {
+			display: 'font-title text-[48px] leading-[60px] text-foreground',
+			title: 'font-title text-[30px] leading-[38px] text-foreground',
+			heading: 'font-medium text-[18px] leading-[24px] text-foreground',
+			body: 'font-normal text-[16px] leading-[22px] text-foreground',
+			label: 'font-medium text-[15px] leading-[20px] text-foreground',
+			caption: 'font-normal text-[13px] leading-[18px] text-muted',
+			overline: 'font-medium text-[12px] leading-[16px] tracking-[2px] text-muted uppercase',
+			writing: 'font-writing text-[16px] leading-[28px] text-foreground',
+			excerpt: 'font-writing text-[14px] leading-[23px] text-foreground',
+		},
+		tone: {
+			foreground: 'text-foreground',
+			muted: 'text-muted',
+			danger: 'text-danger',
+			creator: 'text-creator',
+			joiner: 'text-joiner',
+			inverse: 'text-accent-foreground',
+		},
+	},
+});
+
+type Props = Readonly<TextProps & VariantProps<typeof text>>;
+
+export function Text({ variant = 'body', tone, className, ...rest }: Props): ReactNode {
+	const isTitle = variant === 'display' || variant === 'title';
+	return (
+		<NativeText
+			// Titles start large, so they grow less with the system's text size.
+			maxFontSizeMultiplier={isTitle ? 1.3 : undefined}
+			className={text({ variant, tone, className })}
+			{...rest}
+		/>
+	);
+}
