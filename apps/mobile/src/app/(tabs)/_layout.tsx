@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
@@ -20,7 +20,11 @@ export default function TabsLayout(): ReactNode {
 		<Tabs
 			screenOptions={{ headerShown: false }}
 			tabBar={({ state, navigation }) => (
-				<TabBar tabs={tabs} active={state.routes[state.index]?.name} onSelect={(name) => navigation.navigate(name)} />
+				<TabBar
+					tabs={tabs}
+					active={state.routes[state.index]?.name}
+					onSelect={(name) => navigation.navigate(name)}
+				/>
 			)}
 		/>
 	);

@@ -17,7 +17,10 @@ export function AppFrame({ children }: { readonly children: ReactNode }): ReactN
 			<HeroUINativeProviderRaw config={HERO_CONFIG}>
 				<ThemeProvider>
 					<View className="flex-1 bg-background">
-						<View className="w-full flex-1 self-center web:outline web:outline-border" style={{ maxWidth: COLUMN_WIDTH }}>
+						<View
+							className="w-full flex-1 self-center web:outline web:outline-border"
+							style={{ maxWidth: COLUMN_WIDTH }}
+						>
 							<ToastHost>
 								<ConfirmHost>{children}</ConfirmHost>
 							</ToastHost>

@@ -16,7 +16,14 @@ interface Props extends TopBarProps {
 	readonly children?: ReactNode;
 }
 
-export function InnerPage({ title, subtitle, footer, isScrolling = true, children, ...bar }: Props): ReactNode {
+export function InnerPage({
+	title,
+	subtitle,
+	footer,
+	isScrolling = true,
+	children,
+	...bar
+}: Props): ReactNode {
 	const heading = title ? (
 		<View className={isScrolling ? 'gap-1 px-1' : 'gap-1 px-5 pt-1 pb-4'}>
 			<Text role="heading" variant="title">

@@ -16,8 +16,16 @@ export function PageFrame({ children, isTab = false }: Props): ReactNode {
 	const insets = useSafeAreaInsets();
 	const bottom = isTab ? 0 : insets.bottom;
 	return (
-		<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-background">
-			<View role="main" className="flex-1" style={{ marginTop: insets.top, marginBottom: bottom }}>
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={-bottom}
+			className="flex-1 bg-background"
+		>
+			<View
+				role="main"
+				className="flex-1"
+				style={{ marginTop: insets.top, marginBottom: bottom }}
+			>
 				{children}
 			</View>
 		</KeyboardAvoidingView>

@@ -3,7 +3,10 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { LIST_PADDING } from '@/constants/layout';
 
-export function PageScroll({ contentContainerStyle, ...rest }: Readonly<ScrollViewProps>): ReactNode {
+export function PageScroll({
+	contentContainerStyle,
+	...rest
+}: Readonly<ScrollViewProps>): ReactNode {
 	return (
 		<ScrollView
 			// A page of plain text must scroll from a browser's keyboard too.

@@ -27,9 +27,15 @@ interface Props {
 export function TabBar({ tabs, active, onSelect }: Props): ReactNode {
 	const { bottom } = useSafeAreaInsets();
 	const offset = tabs.findIndex(({ name }) => name === active) * TAB_WIDTH;
-	const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(offset, SPRING) }] }));
+	const slide = useAnimatedStyle(() => ({
+		transform: [{ translateX: withSpring(offset, SPRING) }],
+	}));
 	return (
-		<View role="navigation" className="items-center border-t border-border bg-surface pt-2" style={{ paddingBottom: Math.max(bottom, 8) }}>
+		<View
+			role="navigation"
+			className="items-center border-t border-border bg-surface pt-2"
+			style={{ paddingBottom: Math.max(bottom, 8) }}
+		>
 			<View role="tablist" className="flex-row">
 				<Animated.View style={[{ position: 'absolute', width: TAB_WIDTH }, slide]}>
 					<View className="size-12 self-center rounded-full bg-default" />
@@ -44,7 +50,11 @@ export function TabBar({ tabs, active, onSelect }: Props): ReactNode {
 						className="h-12 items-center justify-center"
 						style={{ width: TAB_WIDTH }}
 					>
-						<Icon icon={icon} size={23} tone={name === active ? 'foreground' : 'muted'} />
+						<Icon
+							icon={icon}
+							size={23}
+							tone={name === active ? 'foreground' : 'muted'}
+						/>
 						<View className="absolute top-0.5 right-2">
 							<CountBadge count={count} />
 						</View>

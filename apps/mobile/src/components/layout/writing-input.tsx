@@ -30,7 +30,12 @@ export function WritingInput({ label, limit, ...input }: Props): ReactNode {
 				{...input}
 			/>
 			{left <= Math.max(LEAST_HINT, limit * HINT_SHARE) && (
-				<Text role={left < 0 ? 'alert' : undefined} variant="caption" tone={left < 0 ? 'danger' : 'muted'} className="py-1 text-right">
+				<Text
+					role={left < 0 ? 'alert' : undefined}
+					variant="caption"
+					tone={left < 0 ? 'danger' : 'muted'}
+					className="py-1 text-right"
+				>
 					{left < 0 ? `${characters} too many` : `${characters} left`}
 				</Text>
 			)}

@@ -27,7 +27,12 @@ export function Badge({ label, icon, tone = 'muted' }: Props): ReactNode {
 			className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1 ${GROUNDS[tone]}`}
 		>
 			{icon && <Icon icon={icon} size={13} tone={tone} />}
-			<Text variant="label" tone={tone} numberOfLines={1} className="shrink text-[12px] leading-[16px]">
+			<Text
+				variant="label"
+				tone={tone}
+				numberOfLines={1}
+				className="shrink text-[12px] leading-[16px]"
+			>
 				{label}
 			</Text>
 		</View>
@@ -38,8 +43,16 @@ export function Badge({ label, icon, tone = 'muted' }: Props): ReactNode {
 export function CountBadge({ count }: { readonly count: number }): ReactNode {
 	if (count <= 0) return null;
 	return (
-		<View aria-hidden className="h-4.5 min-w-4.5 items-center justify-center rounded-full bg-accent px-1">
-			<Text variant="label" tone="inverse" allowFontScaling={false} className="text-[11px] leading-[14px]">
+		<View
+			aria-hidden
+			className="h-4.5 min-w-4.5 items-center justify-center rounded-full bg-accent px-1"
+		>
+			<Text
+				variant="label"
+				tone="inverse"
+				allowFontScaling={false}
+				className="text-[11px] leading-[14px]"
+			>
 				{count > 99 ? '99+' : count}
 			</Text>
 		</View>

@@ -24,7 +24,10 @@ export function Banner({ icon, message, tone = 'foreground', action }: Props): R
 				{message}
 			</Text>
 			{action && (
-				<Touchable onPress={() => action.onPress()} className="min-h-11 max-w-[45%] min-w-11 items-end justify-center">
+				<Touchable
+					onPress={() => action.onPress()}
+					className="min-h-11 max-w-[45%] min-w-11 items-end justify-center"
+				>
 					<Text variant="label" className="text-[14px] underline">
 						{action.label}
 					</Text>

@@ -30,7 +30,12 @@ function Weekdays(): ReactNode {
 	return (
 		<View aria-hidden className="flex-row py-1">
 			{['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'].map((name) => (
-				<Text key={name} variant="caption" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+				<Text
+					key={name}
+					variant="caption"
+					maxFontSizeMultiplier={1.3}
+					className="flex-1 text-center"
+				>
 					{name}
 				</Text>
 			))}
@@ -57,13 +62,23 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 			onPress={() => onChange(dayKey)}
 			className="h-11 w-full items-center justify-center"
 		>
-			<View className={`size-9 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : ring}`}>
-				<Text tone={isChosen ? 'inverse' : 'foreground'} maxFontSizeMultiplier={1.3} className="text-[15px]">
+			<View
+				className={`size-9 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : ring}`}
+			>
+				<Text
+					tone={isChosen ? 'inverse' : 'foreground'}
+					maxFontSizeMultiplier={1.3}
+					className="text-[15px]"
+				>
 					{date.day}
 				</Text>
 				<View className="absolute bottom-[3px] flex-row gap-0.5">
 					{dots.map((tone, index) => (
-						<View key={index} className="size-1 rounded-full" style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }} />
+						<View
+							key={index}
+							className="size-1 rounded-full"
+							style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }}
+						/>
 					))}
 				</View>
 			</View>
@@ -72,10 +87,21 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 }
 
 /** The grid of one month, given by its first day. */
-export function CalendarDays({ month, ...choice }: DayChoice & { readonly month: string }): ReactNode {
+export function CalendarDays({
+	month,
+	...choice
+}: DayChoice & { readonly month: string }): ReactNode {
 	return (
 		<ChoiceContext value={choice}>
-			<Calendar key={month} current={month} firstDay={1} hideExtraDays theme={THEME} customHeader={Weekdays} dayComponent={Day} />
+			<Calendar
+				key={month}
+				current={month}
+				firstDay={1}
+				hideExtraDays
+				theme={THEME}
+				customHeader={Weekdays}
+				dayComponent={Day}
+			/>
 		</ChoiceContext>
 	);
 }

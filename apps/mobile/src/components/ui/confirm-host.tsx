@@ -29,15 +29,34 @@ export function ConfirmHost({ children }: { readonly children: ReactNode }): Rea
 			{children}
 			{asked && (
 				<Overlay label={asked.title} onDismiss={cancel}>
-					<Pressable aria-hidden tabIndex={-1} onPress={cancel} className="absolute inset-0 bg-backdrop" />
-					<View pointerEvents="box-none" className="flex-1 items-center justify-center px-5 py-16">
-						<ScrollView className="w-full max-w-90 grow-0 rounded-3xl bg-surface" contentContainerClassName="gap-2 p-6">
-							<Text role="heading" variant="title" className="text-[24px] leading-[30px]">
+					<Pressable
+						aria-hidden
+						tabIndex={-1}
+						onPress={cancel}
+						className="absolute inset-0 bg-backdrop"
+					/>
+					<View
+						pointerEvents="box-none"
+						className="flex-1 items-center justify-center px-5 py-16"
+					>
+						<ScrollView
+							className="w-full max-w-90 grow-0 rounded-3xl bg-surface"
+							contentContainerClassName="gap-2 p-6"
+						>
+							<Text
+								role="heading"
+								variant="title"
+								className="text-[24px] leading-[30px]"
+							>
 								{asked.title}
 							</Text>
 							{asked.message ? <Text tone="muted">{asked.message}</Text> : null}
 							<View className="mt-4 flex-col-reverse gap-2">
-								<Button variant="secondary" label={asked.cancelLabel ?? 'Cancel'} onPress={cancel} />
+								<Button
+									variant="secondary"
+									label={asked.cancelLabel ?? 'Cancel'}
+									onPress={cancel}
+								/>
 								<Button
 									variant={asked.isDestructive ? 'danger' : 'primary'}
 									label={asked.confirmLabel}

@@ -13,7 +13,13 @@ interface Props extends Action {
 	readonly isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'ghost', isDisabled }: Props): ReactNode {
+export function IconButton({
+	icon,
+	label,
+	onPress,
+	variant = 'ghost',
+	isDisabled,
+}: Props): ReactNode {
 	return (
 		<Touchable
 			aria-label={label}

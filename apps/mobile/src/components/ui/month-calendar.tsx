@@ -32,15 +32,22 @@ interface Props extends Omit<DayChoice, 'min' | 'max'>, Partial<Pick<DayChoice, 
 }
 
 /** A month of days. Its heading opens the years, so a date decades back is a few taps away. */
-export function MonthCalendar({ min = '1900-01-01', max = '2199-12-31', onMonthChange, ...choice }: Props): ReactNode {
+export function MonthCalendar({
+	min = '1900-01-01',
+	max = '2199-12-31',
+	onMonthChange,
+	...choice
+}: Props): ReactNode {
 	const today = useToday();
 	const [month, setMonth] = useState(monthOf(choice.value ?? today));
 	const [view, setView] = useState<keyof typeof VIEWS>('days');
 	const { span, cell, unit, heading } = VIEWS[view];
 	const start = month - (month % span);
 	const isYears = view === 'years';
-	const isOutside = (from: number, length: number): boolean => from + length <= monthOf(min) || from > monthOf(max);
-	const title = formatDay(firstDayOf(start), heading) + (isYears ? ` to ${(start + span) / 12 - 1}` : '');
+	const isOutside = (from: number, length: number): boolean =>
+		from + length <= monthOf(min) || from > monthOf(max);
+	const title =
+		formatDay(firstDayOf(start), heading) + (isYears ? ` to ${(start + span) / 12 - 1}` : '');
 
 	function show(wanted: number): void {
 		const allowed = Math.min(monthOf(max), Math.max(monthOf(min), wanted));
@@ -61,26 +68,40 @@ export function MonthCalendar({ min = '1900-01-01', max = '2199-12-31', onMonthC
 					</Text>
 					<Icon icon={ChevronDown} size={18} tone="muted" />
 				</Touchable>
-				<IconButton icon={ChevronLeft} label={`Previous ${unit}`} isDisabled={isOutside(start - span, span)} onPress={() => show(month - span)} />
-				<IconButton icon={ChevronRight} label={`Next ${unit}`} isDisabled={isOutside(start + span, span)} onPress={() => show(month + span)} />
+				<IconButton
+					icon={ChevronLeft}
+					label={`Previous ${unit}`}
+					isDisabled={isOutside(start - span, span)}
+					onPress={() => show(month - span)}
+				/>
+				<IconButton
+					icon={ChevronRight}
+					label={`Next ${unit}`}
+					isDisabled={isOutside(start + span, span)}
+					onPress={() => show(month + span)}
+				/>
 			</View>
 			{view === 'days' ? (
 				<CalendarDays month={firstDayOf(month)} min={min} max={max} {...choice} />
 			) : (
 				<View className="flex-row flex-wrap">
-					{Array.from({ length: span / cell }, (_, index) => start + index * cell).map((first) => (
-						<Touchable
-							key={first}
-							disabled={isOutside(first, cell)}
-							onPress={() => {
-								show(first);
-								setView(isYears ? 'months' : 'days');
-							}}
-							className={`items-center justify-center rounded-full ${isYears ? 'h-12 w-1/4' : 'h-15 w-1/3'} ${month - (month % cell) === first ? 'bg-default' : ''}`}
-						>
-							<Text maxFontSizeMultiplier={1.3}>{formatDay(firstDayOf(first), isYears ? 'yyyy' : 'MMMM')}</Text>
-						</Touchable>
-					))}
+					{Array.from({ length: span / cell }, (_, index) => start + index * cell).map(
+						(first) => (
+							<Touchable
+								key={first}
+								disabled={isOutside(first, cell)}
+								onPress={() => {
+									show(first);
+									setView(isYears ? 'months' : 'days');
+								}}
+								className={`items-center justify-center rounded-full ${isYears ? 'h-12 w-1/4' : 'h-15 w-1/3'} ${month - (month % cell) === first ? 'bg-default' : ''}`}
+							>
+								<Text maxFontSizeMultiplier={1.3}>
+									{formatDay(firstDayOf(first), isYears ? 'yyyy' : 'MMMM')}
+								</Text>
+							</Touchable>
+						),
+					)}
 				</View>
 			)}
 		</View>

@@ -33,7 +33,13 @@ interface Props {
 	readonly tone?: Tone;
 }
 
-export function MoodSlider({ label, value, onChange, onCommit, tone = 'foreground' }: Props): ReactNode {
+export function MoodSlider({
+	label,
+	value,
+	onChange,
+	onCommit,
+	tone = 'foreground',
+}: Props): ReactNode {
 	const colours = useThemeColours();
 	const width = useRef(1);
 	const stepAt = (x: number): number => clamp(Math.ceil((x / width.current) * STEPS.length));
@@ -93,7 +99,10 @@ export function MoodSlider({ label, value, onChange, onCommit, tone = 'foregroun
 					<View className="absolute inset-0 overflow-hidden rounded-full">
 						<View
 							className="h-full rounded-r-xl"
-							style={{ width: `${(value / STEPS.length) * 100}%`, backgroundColor: colours[tone] }}
+							style={{
+								width: `${(value / STEPS.length) * 100}%`,
+								backgroundColor: colours[tone],
+							}}
 						/>
 					</View>
 				)}

@@ -20,7 +20,13 @@ export function Overlay({ label, onDismiss, children }: Props): ReactNode {
 	// iOS presents one modal at a time, which would drop a dialog or a picker opened from a sheet.
 	if (Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={label}
+			onRequestClose={onDismiss}
+		>
 			{layer}
 		</Modal>
 	);

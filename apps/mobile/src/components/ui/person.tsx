@@ -11,7 +11,13 @@ const GROUNDS = {
 	joiner: { solid: 'bg-joiner', soft: 'bg-joiner-soft' },
 } as const;
 
-export function Avatar({ person, size = 36 }: { readonly person: Person; readonly size?: number }): ReactNode {
+export function Avatar({
+	person,
+	size = 36,
+}: {
+	readonly person: Person;
+	readonly size?: number;
+}): ReactNode {
 	const [initial = ''] = person.displayName.trim();
 	return (
 		<View
@@ -19,7 +25,12 @@ export function Avatar({ person, size = 36 }: { readonly person: Person; readonl
 			className={`items-center justify-center rounded-full ${GROUNDS[person.role].soft}`}
 			style={{ width: size, height: size }}
 		>
-			<Text variant="label" tone={person.role} allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}>
+			<Text
+				variant="label"
+				tone={person.role}
+				allowFontScaling={false}
+				style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
+			>
 				{initial.toUpperCase()}
 			</Text>
 		</View>
@@ -31,11 +42,22 @@ export function PersonDot({ role }: Readonly<Pick<Person, 'role'>>): ReactNode {
 }
 
 /** A name in its colour. `label` replaces the name, as in "You". */
-export function NameTag({ person, label }: { readonly person: Person; readonly label?: string }): ReactNode {
+export function NameTag({
+	person,
+	label,
+}: {
+	readonly person: Person;
+	readonly label?: string;
+}): ReactNode {
 	return (
 		<View className="shrink flex-row items-center gap-1.5">
 			<PersonDot role={person.role} />
-			<Text variant="label" tone={person.role} numberOfLines={1} className="shrink text-[14px]">
+			<Text
+				variant="label"
+				tone={person.role}
+				numberOfLines={1}
+				className="shrink text-[14px]"
+			>
 				{label ?? person.displayName}
 			</Text>
 		</View>

@@ -63,7 +63,11 @@ export function Row({ onPress, trailing, ...content }: RowProps): ReactNode {
 	return (
 		<Touchable disabled={content.isDisabled} onPress={() => onPress()} className={ROW}>
 			<RowContent {...content} />
-			{trailing === undefined ? <Icon icon={ChevronRight} size={18} tone="muted" /> : trailing}
+			{trailing === undefined ? (
+				<Icon icon={ChevronRight} size={18} tone="muted" />
+			) : (
+				trailing
+			)}
 		</Touchable>
 	);
 }
@@ -91,7 +95,9 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
 			<RowContent {...content} />
 			<View className={`w-12 rounded-full p-1 ${value ? 'bg-accent' : 'bg-border'}`}>
 				<Animated.View style={slide}>
-					<View className={`size-5 rounded-full ${value ? 'bg-accent-foreground' : 'bg-muted'}`} />
+					<View
+						className={`size-5 rounded-full ${value ? 'bg-accent-foreground' : 'bg-muted'}`}
+					/>
 				</Animated.View>
 			</View>
 		</Touchable>

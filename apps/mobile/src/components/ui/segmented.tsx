@@ -12,7 +12,12 @@ interface Props<Value> {
 	readonly onChange: (value: Value) => void;
 }
 
-export function Segmented<Value extends string | number>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function Segmented<Value extends string | number>({
+	label,
+	options,
+	value,
+	onChange,
+}: Props<Value>): ReactNode {
 	return (
 		<View role="tablist" aria-label={label} className="flex-row rounded-3xl bg-default px-1">
 			{options.map(({ count = 0, ...option }) => {

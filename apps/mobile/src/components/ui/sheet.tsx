@@ -34,7 +34,12 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 
 	return (
 		<Overlay label={title} onDismiss={onClose}>
-			<Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0 bg-backdrop" />
+			<Pressable
+				aria-hidden
+				tabIndex={-1}
+				onPress={() => onClose()}
+				className="absolute inset-0 bg-backdrop"
+			/>
 			<KeyboardAvoidingView
 				behavior="padding"
 				pointerEvents="box-none"
@@ -52,14 +57,21 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 						topInset={insets.top + 16}
 						handleComponent={Handle}
 						backgroundComponent={null}
-						style={{ backgroundColor: colours.surface, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+						style={{
+							backgroundColor: colours.surface,
+							borderTopLeftRadius: 24,
+							borderTopRightRadius: 24,
+						}}
 						onClose={() => {
 							onClose();
 							setDismissals((count) => count + 1);
 						}}
 					>
 						<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-							<View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 24 }}>
+							<View
+								className="gap-4 px-5"
+								style={{ paddingBottom: insets.bottom + 24 }}
+							>
 								<View className="-mr-2 flex-row items-center gap-2">
 									<Text role="heading" variant="title" className="flex-1">
 										{title}

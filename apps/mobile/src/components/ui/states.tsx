@@ -54,12 +54,26 @@ function retry(onRetry?: () => void): Action | undefined {
 }
 
 export function ErrorState({ message, onRetry }: FailureProps): ReactNode {
-	return <EmptyState icon={CircleAlert} title="That didn’t load" message={message} action={retry(onRetry)} />;
+	return (
+		<EmptyState
+			icon={CircleAlert}
+			title="That didn’t load"
+			message={message}
+			action={retry(onRetry)}
+		/>
+	);
 }
 
 export function OfflineState({
 	message = 'This will load when you’re back online. What you write is safe on this device.',
 	onRetry,
 }: FailureProps): ReactNode {
-	return <EmptyState icon={CloudOff} title="You’re offline" message={message} action={retry(onRetry)} />;
+	return (
+		<EmptyState
+			icon={CloudOff}
+			title="You’re offline"
+			message={message}
+			action={retry(onRetry)}
+		/>
+	);
 }

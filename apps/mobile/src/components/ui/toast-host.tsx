@@ -26,7 +26,11 @@ export function ToastHost({ children }: { readonly children: ReactNode }): React
 		<ToastContext value={toast}>
 			{children}
 			{shown && (
-				<View pointerEvents="none" className="absolute inset-x-4 items-center" style={{ top: top + 8 }}>
+				<View
+					pointerEvents="none"
+					className="absolute inset-x-4 items-center"
+					style={{ top: top + 8 }}
+				>
 					<View className="rounded-3xl bg-accent px-5 py-3 shadow-lg">
 						<Text role="alert" variant="label" tone="inverse" className="text-center">
 							{shown.message}

@@ -15,7 +15,12 @@ export const WaveBanner = memo(function WaveBanner({ seed, height = 88 }: Props)
 	const { creator, joiner } = useThemeColours();
 	return (
 		<View aria-hidden className="bg-creator-soft" style={{ height }}>
-			<Svg width="100%" height="100%" viewBox={`0 0 ${WAVE_BOX.width} ${WAVE_BOX.height}`} preserveAspectRatio="none">
+			<Svg
+				width="100%"
+				height="100%"
+				viewBox={`0 0 ${WAVE_BOX.width} ${WAVE_BOX.height}`}
+				preserveAspectRatio="none"
+			>
 				<Path d={wavePath(seed, 22)} fill={creator} opacity={0.45} />
 				<Path d={wavePath(seed, 42)} fill={creator} />
 				<Path d={wavePath(seed, 62)} fill={joiner} opacity={0.55} />

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PairGate({ children }: { readonly children: ReactNode }): ReactNode {
+	return children;
+}
