@@ -104,7 +104,7 @@ export default tseslint.config(
 		],
 	),
 	forbid(
-		['apps/server/src/features/**/*routes.ts'],
+		['apps/server/src/features/**/{index,*routes}.ts'],
 		[
 			{
 				group: ['**/*queries', 'kysely'],

@@ -46,3 +46,15 @@ export function isTimeZone(name: string): boolean {
 		return false;
 	}
 }
+
+/** This date in each earlier year back to `firstDay`'s. 28 February stands in for a missing 29th. */
+export function sameDayInEarlierYears(dayKey: string, firstDay: string): string[] {
+	const year = Number(dayKey.slice(0, 4));
+	const coversLeapDay = dayKey.endsWith('-02-28') && !isDayKey(`${year}-02-29`);
+	const dates = coversLeapDay ? ['-02-29', '-02-28'] : [dayKey.slice(4)];
+	const years = Array.from(
+		{ length: year - Number(firstDay.slice(0, 4)) },
+		(_, back) => year - back - 1,
+	);
+	return years.flatMap((earlier) => dates.map((date) => `${earlier}${date}`)).filter(isDayKey);
+}

@@ -1,0 +1,38 @@
+import { createTransport } from 'nodemailer';
+
+import type { Config } from '../config';
+import type { Log } from '../log';
+
+export interface Mailer {
+	sendSignInCode(email: string, code: string): Promise<void>;
+}
+
+// The app gives up on a call after 15 seconds, and should hear of a dead mail server before that.
+const SMTP_TIMEOUT_MS = 6000;
+
+function smtpMailer(url: string, from: string): Mailer {
+	const transport = createTransport({
+		url,
+		connectionTimeout: SMTP_TIMEOUT_MS,
+		greetingTimeout: SMTP_TIMEOUT_MS,
+		socketTimeout: SMTP_TIMEOUT_MS * 2,
+	});
+	return {
+		async sendSignInCode(email, code) {
+			await transport.sendMail({
+				from,
+				to: { name: '', address: email },
+				subject: 'Your Couples Journal sign-in code',
+				text: `Your sign-in code is ${code}\n\nIt works once, for ten minutes.\nIf you did not ask for it, you can ignore this mail.\n`,
+			});
+		},
+	};
+}
+
+export function createMailer(config: Config, log: Log): Mailer {
+	if (config.SMTP_URL) return smtpMailer(config.SMTP_URL, config.MAIL_FROM);
+	log.info('SMTP_URL is not set, so sign-in codes are printed here.');
+	return {
+		sendSignInCode: async (email, code) => log.info(`Sign-in code for ${email}: ${code}`),
+	};
+}

@@ -1,0 +1,45 @@
+import { Migrator, sql, type Kysely } from 'kysely';
+
+import type { Database } from './database';
+import { accounts } from './migrations/0001-accounts';
+import { journal } from './migrations/0002-journal';
+import { reveals } from './migrations/0003-reveals';
+import { events } from './migrations/0004-events';
+import { insights } from './migrations/0005-insights';
+import { premium } from './migrations/0006-premium';
+import { notices } from './migrations/0007-notices';
+import type { Step } from './migrations/step';
+
+/** Released steps never change. Add a new one at the end. */
+const STEPS: Readonly<Record<string, Step>> = {
+	'0001-accounts': accounts,
+	'0002-journal': journal,
+	'0003-reveals': reveals,
+	'0004-events': events,
+	'0005-insights': insights,
+	'0006-premium': premium,
+	'0007-notices': notices,
+};
+
+export async function migrate({ db, kind }: Database): Promise<void> {
+	const types = { key: kind === 'postgres' ? sql`text collate "C"` : sql`text` };
+	const migrations = Object.fromEntries(
+		Object.entries(STEPS).map(([name, step]) => [
+			name,
+			{ up: (target: Kysely<unknown>) => step(target, types) },
+		]),
+	);
+	const provider = { getMigrations: () => Promise.resolve(migrations) };
+	async function run(target: typeof db): Promise<void> {
+		const { error } = await new Migrator({ db: target, provider }).migrateToLatest();
+		if (error) throw error;
+	}
+
+	if (kind === 'postgres') return run(db);
+	// Kysely runs SQLite's migrations outside a transaction, where a kill would leave half a step.
+	await db.connection().execute(async (connection) => {
+		await sql`begin immediate`.execute(connection);
+		await run(connection);
+		await sql`commit`.execute(connection);
+	});
+}

@@ -1,0 +1,128 @@
+import type { Kysely } from 'kysely';
+
+import type { EventTables } from '../features/events/tables';
+import type { InsightTables } from '../features/insights/tables';
+import type { NoticeTables } from '../features/notices/tables';
+import type { PremiumTables } from '../features/premium/tables';
+import type { RevealTables } from '../features/reveals/tables';
+
+// Both databases get the same columns: instants and dates are ISO text, flags are 0 or 1.
+
+export interface UserRow {
+	id: string;
+	email: string;
+	display_name: string;
+	circle_id: string | null;
+	time_zone: string;
+	/** Times of recent wrong pair codes, as comma-separated epoch milliseconds. */
+	wrong_joins: string;
+	created_at: string;
+}
+
+export interface SessionRow {
+	token_hash: string;
+	user_id: string;
+	last_used_at: string;
+}
+
+export interface SignInRow {
+	email_hash: string;
+	code_hash: string | null;
+	expires_at: string;
+	tries: number;
+	sent_times: string;
+	wrong_times: string;
+	touched_at: string;
+}
+
+export interface CircleRow {
+	id: string;
+	creator_id: string;
+	joiner_id: string | null;
+	closed_at: string | null;
+	/** Who stayed when the circle closed, and may still read it. */
+	keeper_id: string | null;
+	premium_until: string | null;
+	last_organiser_id: string | null;
+	created_at: string;
+}
+
+export interface PairCodeRow {
+	code_hash: string;
+	circle_id: string;
+	/** The code is derived from this, so that its creator can be shown it again. */
+	seed: string;
+	expires_at: string;
+	used: number;
+}
+
+export interface EntryRow {
+	id: string;
+	author_id: string;
+	/** Null makes the entry private: no query by circle can reach it. */
+	circle_id: string | null;
+	day_key: string;
+	created_at: string;
+	updated_at: string;
+	version: number;
+	mood: number | null;
+	/** Part of every photo link's signature, and replaced when the visibility changes. */
+	link_key: string;
+	/** JSON. */
+	photos: string;
+	/** A JSON array of strings. */
+	tags: string;
+	place_label: string | null;
+	place_lat: number | null;
+	place_lng: number | null;
+	excerpt: string;
+	search_text: string;
+	text: string;
+}
+
+export interface PhotoRow {
+	path: string;
+	owner_id: string;
+	width: number;
+	height: number;
+	/** When it was uploaded or last taken off an entry. Null once the sweep has found it in use. */
+	loose_since: string | null;
+}
+
+export interface MoodRow {
+	circle_id: string;
+	day_key: string;
+	user_id: string;
+	value: number;
+	logged_at: string;
+}
+
+export interface JobRow {
+	key: string;
+	name: string;
+	payload: string;
+	/** When it is due or, while it runs, when its lease ends. */
+	run_at: string;
+	attempts: number;
+	/** Identifies the run that holds the lease. */
+	claim: string | null;
+}
+
+export interface Tables
+	extends RevealTables, EventTables, InsightTables, PremiumTables, NoticeTables {
+	secrets: { name: string; value: string };
+	users: UserRow;
+	sessions: SessionRow;
+	sign_ins: SignInRow;
+	circles: CircleRow;
+	pair_codes: PairCodeRow;
+	entries: EntryRow;
+	/** Ids of deleted entries, so that a late replay cannot bring one back. */
+	deleted_entries: { id: string; author_id: string };
+	photos: PhotoRow;
+	entry_photos: { entry_id: string; path: string };
+	moods: MoodRow;
+	jobs: JobRow;
+}
+
+export type Db = Kysely<Tables>;

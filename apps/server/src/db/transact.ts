@@ -1,0 +1,36 @@
+import type { ChangeKind } from '@journal/core';
+
+import type { Context } from '../context';
+
+import type { Db } from './tables';
+
+/** One transaction. Inside it, query only through `tx.db`: SQLite has a single connection. */
+export interface Tx {
+	readonly ctx: Context;
+	readonly db: Db;
+	readonly now: Date;
+	/** Tells these users' open sockets what changed, once the transaction has committed. */
+	signal(userIds: readonly string[], ...kinds: ChangeKind[]): void;
+	afterCommit(action: () => void): void;
+	/** Locks the selected rows until the end. SQLite runs one transaction at a time anyway. */
+	locking<Query extends { forNoKeyUpdate(): Query }>(query: Query): Query;
+}
+
+export async function transact<Result>(
+	ctx: Context,
+	work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+	const actions: (() => void)[] = [];
+	const result = await ctx.db.transaction().execute((db) =>
+		work({
+			ctx,
+			db,
+			now: ctx.clock(),
+			signal: (userIds, ...kinds) => actions.push(() => ctx.live.publish(userIds, kinds)),
+			afterCommit: (action) => actions.push(action),
+			locking: (query) => (ctx.database.kind === 'postgres' ? query.forNoKeyUpdate() : query),
+		}),
+	);
+	for (const action of actions) action();
+	return result;
+}

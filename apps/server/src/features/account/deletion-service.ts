@@ -1,0 +1,34 @@
+import { changeKindField } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import { transact } from '../../db/transact';
+import { Refusal } from '../../refusal';
+import {
+	changeCircle,
+	everyCircleOf,
+	lockCircle,
+	lockUser,
+	removeUser,
+} from '../circles/circle-queries';
+import { closeCircle } from '../circles/circle-service';
+
+export async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void> {
+	await transact(ctx, async (tx) => {
+		const circleIds = await everyCircleOf(tx.db, viewer.id);
+		for (const id of circleIds) {
+			const circle = await lockCircle(tx, id);
+			if (!circle) continue;
+			if (!circle.closed_at) await closeCircle(tx, circle, viewer.id);
+			else if (circle.keeper_id === viewer.id)
+				await changeCircle(tx.db, id, { keeper_id: null });
+			else if (circle.keeper_id) tx.signal([circle.keeper_id], ...changeKindField.options);
+		}
+		if ((await lockUser(tx, viewer.id))?.circle_id) {
+			throw new Refusal('conflict', 'You joined a circle just now. Please try again.');
+		}
+		for (const feature of ctx.features) await feature.erase?.(tx, viewer.id, circleIds);
+		await removeUser(tx.db, viewer.id);
+	});
+	ctx.live.signOut(viewer.id);
+	await ctx.database.scrub();
+}

@@ -1,0 +1,56 @@
+import type { Me, User } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import type { UserRow } from '../../db/tables';
+import { transact } from '../../db/transact';
+import { signedOut } from '../../refusal';
+import { lockWriter, readersOf } from '../circles/access';
+import { changeUser, findCircle, findUsers, keptCircles } from '../circles/circle-queries';
+import { unusedPairCode } from '../circles/pair-code-service';
+import { presentCircle } from '../circles/present-circle';
+import { pushTokenOf } from '../notices/notify';
+
+export function presentUser(row: UserRow, pushToken: string | null): User {
+	return {
+		id: row.id,
+		email: row.email,
+		displayName: row.display_name,
+		circleId: row.circle_id,
+		timeZone: row.time_zone,
+		pushToken,
+		createdAt: row.created_at,
+	};
+}
+
+export async function readMe({ db, clock, sign, config }: Context, viewer: Viewer): Promise<Me> {
+	const [[user], kept, pushToken] = await Promise.all([
+		findUsers(db, [viewer.id]),
+		keptCircles(db, viewer.id),
+		pushTokenOf(db, viewer.tokenHash),
+	]);
+	if (!user) throw signedOut();
+	const found = user.circle_id ? await findCircle(db, user.circle_id) : undefined;
+	const open = found?.closed_at === null ? found : null;
+	return {
+		user: presentUser(user, pushToken),
+		circle: open && (await presentCircle(db, open, clock())),
+		pastCircles: await Promise.all(kept.map((circle) => presentCircle(db, circle, clock()))),
+		pairCode: open && !open.joiner_id ? await unusedPairCode(db, sign, open.id) : null,
+		billing: config.BILLING,
+	};
+}
+
+export async function updateMe(
+	ctx: Context,
+	viewer: Viewer,
+	{ displayName, timeZone = viewer.timeZone }: { displayName?: string; timeZone?: string },
+): Promise<Me> {
+	await transact(ctx, async (tx) => {
+		const circle = await lockWriter(tx, viewer);
+		await changeUser(tx.db, viewer.id, { display_name: displayName, time_zone: timeZone });
+		// Local times of events follow the zone. The partner does not learn that it changed.
+		if (timeZone !== viewer.timeZone) tx.signal([viewer.id], 'me', 'events');
+		if (displayName) tx.signal(circle ? readersOf(circle) : [viewer.id], 'me');
+	});
+	return readMe(ctx, viewer);
+}

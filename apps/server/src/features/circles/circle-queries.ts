@@ -1,0 +1,92 @@
+import type { CircleRow, Db, PairCodeRow, UserRow } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+
+export function findCircle(db: Db, id: string): Promise<CircleRow | undefined> {
+	return db.selectFrom('circles').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Circles are locked before users, and several circles in the order of their ids. */
+export function lockCircle(tx: Tx, id: string): Promise<CircleRow | undefined> {
+	return tx
+		.locking(tx.db.selectFrom('circles').selectAll().where('id', '=', id))
+		.executeTakeFirst();
+}
+
+export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {
+	return tx
+		.locking(tx.db.selectFrom('users').selectAll().where('id', '=', id))
+		.executeTakeFirst();
+}
+
+export function keptCircles(db: Db, userId: string): Promise<CircleRow[]> {
+	return db
+		.selectFrom('circles')
+		.selectAll()
+		.where('keeper_id', '=', userId)
+		.orderBy('closed_at', 'desc')
+		.orderBy('id')
+		.execute();
+}
+
+export async function everyCircleOf(db: Db, userId: string): Promise<string[]> {
+	const rows = await db
+		.selectFrom('circles')
+		.select('id')
+		.where((where) =>
+			where.or([where('creator_id', '=', userId), where('joiner_id', '=', userId)]),
+		)
+		.orderBy('id')
+		.execute();
+	return rows.map((row) => row.id);
+}
+
+export async function addCircle(db: Db, circle: CircleRow): Promise<void> {
+	await db.insertInto('circles').values(circle).execute();
+}
+
+export async function changeCircle(db: Db, id: string, change: Partial<CircleRow>): Promise<void> {
+	await db.updateTable('circles').set(change).where('id', '=', id).execute();
+}
+
+export async function removeCircle(db: Db, id: string): Promise<void> {
+	await db.deleteFrom('circles').where('id', '=', id).execute();
+}
+
+export async function changeUser(db: Db, id: string, change: Partial<UserRow>): Promise<void> {
+	await db.updateTable('users').set(change).where('id', '=', id).execute();
+}
+
+export function findUsers(db: Db, ids: readonly string[]): Promise<UserRow[]> {
+	return db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
+}
+
+export function findPairCode(
+	db: Db,
+	by: 'code_hash' | 'circle_id',
+	value: string,
+): Promise<PairCodeRow | undefined> {
+	return db.selectFrom('pair_codes').selectAll().where(by, '=', value).executeTakeFirst();
+}
+
+export async function removePairCode(db: Db, circleId: string): Promise<void> {
+	await db.deleteFrom('pair_codes').where('circle_id', '=', circleId).execute();
+}
+
+/** False when another circle holds the same code. */
+export async function addPairCode(db: Db, code: PairCodeRow): Promise<boolean> {
+	const added = await db
+		.insertInto('pair_codes')
+		.values(code)
+		.onConflict((conflict) => conflict.column('code_hash').doNothing())
+		.returning('code_hash')
+		.executeTakeFirst();
+	return added !== undefined;
+}
+
+export async function markPairCodeUsed(db: Db, circleId: string): Promise<void> {
+	await db.updateTable('pair_codes').set({ used: 1 }).where('circle_id', '=', circleId).execute();
+}
+
+export async function removeUser(db: Db, id: string): Promise<void> {
+	await db.deleteFrom('users').where('id', '=', id).execute();
+}

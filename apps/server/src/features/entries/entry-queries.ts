@@ -1,0 +1,139 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+import type { Db, EntryRow, Tables } from '../../db/tables';
+import type { DayWindow } from '../timeline/day-source';
+
+const SHOWN = [
+	'id',
+	'author_id',
+	'circle_id',
+	'day_key',
+	'created_at',
+	'updated_at',
+	'version',
+	'mood',
+	'link_key',
+	'photos',
+	'tags',
+	'place_label',
+	'place_lat',
+	'place_lng',
+	'text',
+] as const;
+const PREVIEWED = ['id', 'author_id', 'day_key', 'mood', 'link_key', 'photos', 'excerpt'] as const;
+
+export type ShownEntry = Pick<EntryRow, (typeof SHOWN)[number]>;
+export type PreviewedEntry = Pick<EntryRow, (typeof PREVIEWED)[number]>;
+export type EntryKey = readonly [dayKey: string, createdAt: string, id: string];
+
+/** The only two places that a list of entries can come from. */
+export type Shelf = { readonly sharedIn: string } | { readonly privateTo: string };
+
+export function entriesOn(db: Db, shelf: Shelf): SelectQueryBuilder<Tables, 'entries', object> {
+	const entries = db.selectFrom('entries');
+	return 'sharedIn' in shelf
+		? entries.where('circle_id', '=', shelf.sharedIn)
+		: entries.where('author_id', '=', shelf.privateTo).where('circle_id', 'is', null);
+}
+
+export function keyOfEntry(row: ShownEntry): EntryKey {
+	return [row.day_key, row.created_at, row.id];
+}
+
+interface ListOptions {
+	readonly limit: number;
+	readonly after?: EntryKey | null;
+	readonly oldestFirst?: boolean;
+	readonly terms?: readonly string[];
+	readonly days?: readonly string[];
+	readonly authorId?: string;
+}
+
+export function listShelf(db: Db, shelf: Shelf, options: ListOptions): Promise<ShownEntry[]> {
+	const { limit, after, oldestFirst, terms = [], days, authorId } = options;
+	const order = oldestFirst ? 'asc' : 'desc';
+	let query = entriesOn(db, shelf).select(SHOWN);
+	if (after) {
+		const beyond = sql.raw(oldestFirst ? '>' : '<');
+		query = query.where(sql<boolean>`(day_key, created_at, id) ${beyond} (${sql.join(after)})`);
+	}
+	if (days) query = query.where('day_key', 'in', days);
+	if (authorId) query = query.where('author_id', '=', authorId);
+	for (const term of terms) {
+		const pattern = `%${term.replace(/[!%_]/g, '!$&')}%`;
+		query = query.where(sql<boolean>`search_text like ${pattern} escape '!'`);
+	}
+	return query
+		.orderBy('day_key', order)
+		.orderBy('created_at', order)
+		.orderBy('id', order)
+		.limit(limit)
+		.execute();
+}
+
+export function previewDays(
+	db: Db,
+	circleId: string,
+	{ until, days }: DayWindow,
+): Promise<PreviewedEntry[]> {
+	const shared = entriesOn(db, { sharedIn: circleId }).where('day_key', '<=', until);
+	const latestDays = shared.select('day_key').distinct().orderBy('day_key', 'desc').limit(days);
+	const firstDay = db
+		.selectFrom(latestDays.as('latest'))
+		.select(({ fn }) => fn.min('day_key').as('day'));
+	return shared
+		.select(PREVIEWED)
+		.where('day_key', '>=', firstDay)
+		.orderBy('day_key', 'desc')
+		.orderBy('created_at', 'desc')
+		.orderBy('id', 'desc')
+		.execute();
+}
+
+export async function firstSharedDay(db: Db, circleId: string): Promise<string | undefined> {
+	const first = entriesOn(db, { sharedIn: circleId })
+		.select('day_key')
+		.orderBy('day_key')
+		.limit(1);
+	return (await first.executeTakeFirst())?.day_key;
+}
+
+/** Finds any entry. Check `maySeeEntry` before handing the row on. */
+export function findEntry(db: Db, id: string): Promise<ShownEntry | undefined> {
+	return db.selectFrom('entries').select(SHOWN).where('id', '=', id).executeTakeFirst();
+}
+
+export async function authorOfDeleted(db: Db, id: string): Promise<string | undefined> {
+	const row = db.selectFrom('deleted_entries').select('author_id').where('id', '=', id);
+	return (await row.executeTakeFirst())?.author_id;
+}
+
+/** False when the id is taken. */
+export async function addEntry(db: Db, row: EntryRow): Promise<boolean> {
+	const result = await db
+		.insertInto('entries')
+		.values(row)
+		.onConflict((conflict) => conflict.column('id').doNothing())
+		.executeTakeFirstOrThrow();
+	return result.numInsertedOrUpdatedRows === 1n;
+}
+
+/** False when the entry is no longer at the version before this one. */
+export async function replaceEntry(db: Db, { id, ...row }: EntryRow): Promise<boolean> {
+	const result = await db
+		.updateTable('entries')
+		.set(row)
+		.where('id', '=', id)
+		.where('version', '=', row.version - 1)
+		.executeTakeFirstOrThrow();
+	return result.numUpdatedRows === 1n;
+}
+
+export async function removeEntry(db: Db, { id, author_id }: ShownEntry): Promise<void> {
+	await db.deleteFrom('entries').where('id', '=', id).execute();
+	await db
+		.insertInto('deleted_entries')
+		.values({ id, author_id })
+		.onConflict((conflict) => conflict.doNothing())
+		.execute();
+}

@@ -1,0 +1,22 @@
+import { ROUTES } from '@journal/core';
+
+import type { Feature } from '../feature';
+
+import { entrySections } from './entry-export';
+import { entriesOnThisDay, listEntries, readEntry } from './read-service';
+import { deleteEntry, putEntry } from './write-service';
+
+export const entriesFeature: Feature = {
+	routes({ signedIn }, ctx) {
+		signedIn(ROUTES.putEntry, ({ viewer, params, body }) =>
+			putEntry(ctx, viewer, params.id, body),
+		);
+		signedIn(ROUTES.deleteEntry, ({ viewer, params }) => deleteEntry(ctx, viewer, params.id));
+		signedIn(ROUTES.getEntry, ({ viewer, params }) => readEntry(ctx, viewer, params.id));
+		signedIn(ROUTES.listEntries, ({ viewer, query }) => listEntries(ctx, viewer, query));
+		signedIn(ROUTES.onThisDay, async ({ viewer, params, query }) => ({
+			items: await entriesOnThisDay(ctx, viewer, { ...params, ...query }),
+		}));
+	},
+	exportSections: entrySections,
+};

@@ -1,0 +1,47 @@
+import type { Entry, TimelineEntry } from '@journal/core';
+
+import { photoLinks, storedPhotos, type Audience } from '../photos/photo-links';
+
+import type { PreviewedEntry, ShownEntry } from './entry-queries';
+
+function placeOf(row: ShownEntry, isAuthor: boolean): Entry['place'] {
+	const { place_label: label, place_lat: lat, place_lng: lng } = row;
+	if (label === null) return null;
+	return isAuthor && lat !== null && lng !== null ? { lat, lng, label } : { label };
+}
+
+export function presentEntry(row: ShownEntry, audience: Audience): Entry {
+	const isAuthor = row.author_id === audience.viewerId;
+	const photos = storedPhotos(row).map((photo) => ({
+		...photo,
+		...photoLinks(audience, row, photo.path),
+	}));
+	return {
+		id: row.id,
+		circleId: row.circle_id,
+		authorId: row.author_id,
+		text: row.text,
+		mood: row.mood,
+		photoPaths: photos.map((photo) => photo.path),
+		photos,
+		visibility: row.circle_id === null ? 'private' : 'shared',
+		place: placeOf(row, isAuthor),
+		tags: JSON.parse(row.tags),
+		dayKey: row.day_key,
+		createdAt: row.created_at,
+		updatedAt: row.updated_at,
+		version: isAuthor ? row.version : undefined,
+	};
+}
+
+export function previewEntry(row: PreviewedEntry, audience: Audience): TimelineEntry {
+	const photos = storedPhotos(row);
+	return {
+		id: row.id,
+		authorId: row.author_id,
+		excerpt: row.excerpt,
+		mood: row.mood,
+		photoCount: photos.length,
+		thumbnailUrl: photos[0] ? photoLinks(audience, row, photos[0].path).thumbnailUrl : null,
+	};
+}

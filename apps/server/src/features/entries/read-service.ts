@@ -1,0 +1,110 @@
+import {
+	dayKeyField,
+	idField,
+	instantField,
+	sameDayInEarlierYears,
+	searchTerms,
+	type Entry,
+	type Page,
+	type TimelineEntry,
+	type Visibility,
+} from '@journal/core';
+import { z } from 'zod';
+
+import type { Context, Viewer } from '../../context';
+import { readCursor, toPage } from '../../db/paging';
+import type { Db } from '../../db/tables';
+import { notFound } from '../../refusal';
+import { circleToRead, mayReadCircle } from '../circles/access';
+import { audienceOf } from '../photos/photo-links';
+import type { DaySource } from '../timeline/day-source';
+
+import {
+	findEntry,
+	firstSharedDay,
+	keyOfEntry,
+	listShelf,
+	previewDays,
+	type ShownEntry,
+} from './entry-queries';
+import { presentEntry, previewEntry } from './present-entry';
+
+const entryKey = z.tuple([dayKeyField, instantField, idField]);
+const ON_THIS_DAY_ENTRIES = 20;
+const WHOLE_DAY = 1_000_000;
+
+/** The one rule for an entry by id: private is its author's, shared is its circle's readers'. */
+export async function maySeeEntry(
+	db: Db,
+	viewer: Pick<Viewer, 'id' | 'circleId'>,
+	row: ShownEntry,
+): Promise<boolean> {
+	if (row.circle_id === null) return row.author_id === viewer.id;
+	return mayReadCircle(db, viewer, row.circle_id);
+}
+
+export async function readEntry(ctx: Context, viewer: Viewer, id: string): Promise<Entry> {
+	const row = await findEntry(ctx.db, id);
+	if (!row || !(await maySeeEntry(ctx.db, viewer, row))) throw notFound('entry');
+	return presentEntry(row, audienceOf(ctx, viewer));
+}
+
+interface ListQuery {
+	readonly visibility: Visibility;
+	readonly limit: number;
+	readonly circleId?: string | null;
+	readonly cursor?: string;
+	readonly q?: string;
+}
+
+export async function listEntries(
+	ctx: Context,
+	viewer: Viewer,
+	query: ListQuery,
+): Promise<Page<Entry>> {
+	const after = readCursor(query.cursor, entryKey);
+	const isPrivate = query.visibility === 'private';
+	const circleId = isPrivate ? null : await circleToRead(ctx.db, viewer, query.circleId);
+	if (!isPrivate && !circleId) return { items: [], nextCursor: null };
+
+	const rows = await listShelf(
+		ctx.db,
+		circleId ? { sharedIn: circleId } : { privateTo: viewer.id },
+		{
+			limit: query.limit + 1,
+			after,
+			terms: searchTerms(query.q ?? ''),
+		},
+	);
+	const audience = audienceOf(ctx, viewer);
+	return toPage(rows, query.limit, keyOfEntry, (row) => presentEntry(row, audience));
+}
+
+export async function entriesOnThisDay(
+	ctx: Context,
+	viewer: Viewer,
+	{ dayKey, circleId }: { dayKey: string; circleId?: string | null },
+): Promise<Entry[]> {
+	const sharedIn = await circleToRead(ctx.db, viewer, circleId);
+	const firstDay = sharedIn && (await firstSharedDay(ctx.db, sharedIn));
+	if (!sharedIn || !firstDay) return [];
+	const days = sameDayInEarlierYears(dayKey, firstDay);
+	if (days.length === 0) return [];
+	const rows = await listShelf(ctx.db, { sharedIn }, { days, limit: ON_THIS_DAY_ENTRIES });
+	const audience = audienceOf(ctx, viewer);
+	return rows.map((row) => presentEntry(row, audience));
+}
+
+export const entryDays: DaySource<TimelineEntry, Entry> = {
+	async marks({ ctx, viewer, circleId }, window) {
+		const audience = audienceOf(ctx, viewer);
+		const rows = await previewDays(ctx.db, circleId, window);
+		return rows.map((row) => ({ dayKey: row.day_key, mark: previewEntry(row, audience) }));
+	},
+	async onDay({ ctx, viewer, circleId }, dayKey) {
+		const options = { days: [dayKey], oldestFirst: true, limit: WHOLE_DAY };
+		const rows = await listShelf(ctx.db, { sharedIn: circleId }, options);
+		const audience = audienceOf(ctx, viewer);
+		return rows.map((row) => presentEntry(row, audience));
+	},
+};

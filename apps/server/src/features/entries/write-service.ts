@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+	excerptOf,
+	LIMITS,
+	photoAllowance,
+	searchableText,
+	type Entry,
+	type EntryBody,
+} from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import type { CircleRow, EntryRow } from '../../db/tables';
+import { transact, type Tx } from '../../db/transact';
+import { notFound, Refusal } from '../../refusal';
+import { claimedTime } from '../../time';
+import { circleChanged, isPremium, lockWriter, readersOf, requireCouple } from '../circles/access';
+import { sharedEntryChanged } from '../insights/entry-changed';
+import { notify } from '../notices/notify';
+import { audienceOf, storedPhotos } from '../photos/photo-links';
+import { attachPhotos, ownPhotos } from '../photos/photo-service';
+
+import {
+	addEntry,
+	authorOfDeleted,
+	findEntry,
+	removeEntry,
+	replaceEntry,
+	type ShownEntry,
+} from './entry-queries';
+import { presentEntry } from './present-entry';
+import { maySeeEntry } from './read-service';
+
+function stale(): Refusal {
+	return new Refusal('stale', 'This entry was changed on another device.');
+}
+
+function pathsOf(row: ShownEntry | undefined): string[] {
+	return row ? storedPhotos(row).map((photo) => photo.path) : [];
+}
+
+/** Someone else's entry answers alike whether it is private or deleted. */
+async function ownEntry(
+	tx: Tx,
+	viewer: Viewer,
+	id: string,
+): Promise<ShownEntry | 'deleted' | undefined> {
+	const row = await findEntry(tx.db, id);
+	if (!row) {
+		const authorId = await authorOfDeleted(tx.db, id);
+		if (authorId && authorId !== viewer.id) throw notFound('entry');
+		return authorId ? 'deleted' : undefined;
+	}
+	if (!(await maySeeEntry(tx.db, viewer, row))) throw notFound('entry');
+	if (row.author_id !== viewer.id)
+		throw new Refusal('forbidden', 'Only its author can change an entry.');
+	return row;
+}
+
+function alreadySays(row: ShownEntry, body: EntryBody): boolean {
+	return (
+		row.text === body.text &&
+		(row.circle_id === null) === (body.visibility === 'private') &&
+		row.day_key === body.dayKey &&
+		row.mood === (body.mood ?? null) &&
+		row.place_label === (body.place?.label ?? null) &&
+		row.place_lat === (body.place?.lat ?? null) &&
+		row.place_lng === (body.place?.lng ?? null) &&
+		pathsOf(row).join() === (body.photoPaths ?? []).join()
+	);
+}
+
+function requireOpen(row: ShownEntry | undefined, circle: CircleRow | null): void {
+	if (row?.circle_id && row.circle_id !== circle?.id) throw circleChanged();
+}
+
+/** An entry keeps the photos that it got under premium, but gains none beyond the allowance. */
+function requirePhotoRoom(
+	paths: readonly string[],
+	before: readonly string[],
+	premium: boolean,
+): void {
+	if (paths.length <= photoAllowance(premium) || paths.every((path) => before.includes(path)))
+		return;
+	throw new Refusal(
+		'premium_required',
+		'Free circles add one photo to an entry. Premium allows five.',
+	);
+}
+
+/** The partner hears only of what is or was shared. */
+async function announce(
+	tx: Tx,
+	circle: CircleRow | null,
+	{ id, author_id }: ShownEntry,
+	shared: { before: boolean; after: boolean },
+): Promise<void> {
+	if (!circle || (!shared.before && !shared.after)) return tx.signal([author_id], 'entries');
+	const change = shared.after ? (shared.before ? 'edited' : 'added') : 'removed';
+	const readers = readersOf(circle);
+	tx.signal(readers, 'entries');
+	await sharedEntryChanged(tx, { circle, entryId: id, change });
+	if (change !== 'added') return;
+	for (const partnerId of readers.filter((reader) => reader !== author_id)) {
+		await notify(tx, partnerId, { kind: 'entry', subject: 'entry', subjectId: id });
+	}
+}
+
+type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;
+
+function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntry): EntryRow {
+	const stays = old?.circle_id === identity.circle_id;
+	// An entry that becomes shared starts afresh, so it tells nothing of its private life.
+	const becomesShared = old && !stays && identity.circle_id !== null;
+	return {
+		...identity,
+		day_key: body.dayKey,
+		created_at: becomesShared
+			? now.toISOString()
+			: (old?.created_at ?? claimedTime(body.writtenAt, now)),
+		updated_at: now.toISOString(),
+		version: (old?.version ?? 0) + 1,
+		mood: body.mood ?? null,
+		link_key: old && stays ? old.link_key : randomUUID(),
+		tags: old && stays && old.text === body.text ? old.tags : '[]',
+		place_label: body.place?.label ?? null,
+		place_lat: body.place?.lat ?? null,
+		place_lng: body.place?.lng ?? null,
+		excerpt: excerptOf(body.text, LIMITS.excerpt),
+		search_text: searchableText(body),
+		text: body.text,
+	};
+}
+
+export async function putEntry(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	body: EntryBody,
+): Promise<Entry> {
+	const saved = await transact(ctx, async (tx) => {
+		const circle = await lockWriter(tx, viewer);
+		const old = await ownEntry(tx, viewer, id);
+		if (old === 'deleted') throw new Refusal('deleted', 'This entry was deleted.');
+		if (old && alreadySays(old, body)) return old;
+
+		requireOpen(old, circle);
+		const couple =
+			body.visibility === 'shared' ? requireCouple(tx, viewer, circle, body.circleId) : null;
+		if (old && old.version !== body.baseVersion) throw stale();
+		const paths = body.photoPaths ?? [];
+		requirePhotoRoom(paths, pathsOf(old), circle !== null && isPremium(circle, tx.now));
+
+		const photos = JSON.stringify(await ownPhotos(tx, viewer.id, paths));
+		const identity = { id, author_id: viewer.id, circle_id: couple?.circle.id ?? null, photos };
+		const row = nextRow(tx.now, identity, body, old);
+		if (!(await (old ? replaceEntry(tx.db, row) : addEntry(tx.db, row)))) throw stale();
+		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
+		await announce(tx, circle, row, {
+			before: Boolean(old?.circle_id),
+			after: couple !== null,
+		});
+		return row;
+	});
+	return presentEntry(saved, audienceOf(ctx, viewer));
+}
+
+export function deleteEntry(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+	return transact(ctx, async (tx) => {
+		const circle = await lockWriter(tx, viewer);
+		const old = await ownEntry(tx, viewer, id);
+		if (old === 'deleted') return;
+		if (!old) throw notFound('entry');
+		requireOpen(old, circle);
+		await attachPhotos(tx, id, { before: pathsOf(old), after: [] });
+		await removeEntry(tx.db, old);
+		await announce(tx, circle, old, { before: old.circle_id !== null, after: false });
+	});
+}

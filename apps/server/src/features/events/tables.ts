@@ -1,0 +1,1 @@
+export type EventTables = Record<never, never>;

@@ -1,0 +1,31 @@
+import type { Context, Viewer } from '../context';
+import type { Tx } from '../db/transact';
+import type { Router } from '../http/router';
+import type { AnyJob } from '../jobs/job';
+
+/** One file pair of the export: `<name>.json` and `<name>.md`. */
+export interface ExportSection {
+	readonly name: string;
+	readonly title: string;
+	/** Called once for each file. Read in pages, and never inside a transaction. */
+	items(): AsyncIterable<{ json: unknown; markdown: string }>;
+}
+
+export interface ExportScope {
+	readonly viewer: Viewer;
+	/** Circles that the viewer may read. From those they left, only their own words belong. */
+	readonly circleIds: readonly string[];
+	/** The viewer's own name, their partner's, or "Former partner". */
+	nameOf(userId: string): string;
+}
+
+export interface Feature {
+	routes?(router: Router, ctx: Context): void;
+	readonly jobs?: readonly AnyJob[];
+	exportSections?(ctx: Context, scope: ExportScope): ExportSection[];
+	/**
+	 * Removes what a user wrote, just before their row goes and takes its `ownedBy` rows with it.
+	 * `circleIds` are all the circles that they were ever in, locked and closed by now.
+	 */
+	erase?(tx: Tx, userId: string, circleIds: readonly string[]): Promise<void>;
+}

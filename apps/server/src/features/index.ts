@@ -1,0 +1,28 @@
+import { accountFeature } from './account';
+import { authFeature } from './auth';
+import { circlesFeature } from './circles';
+import { entriesFeature } from './entries';
+import { eventsFeature } from './events';
+import type { Feature } from './feature';
+import { insightsFeature } from './insights';
+import { moodsFeature } from './moods';
+import { noticesFeature } from './notices';
+import { photosFeature } from './photos';
+import { premiumFeature } from './premium';
+import { revealsFeature } from './reveals';
+import { timelineFeature } from './timeline';
+
+export const FEATURES: readonly Feature[] = [
+	authFeature,
+	accountFeature,
+	circlesFeature,
+	entriesFeature,
+	photosFeature,
+	timelineFeature,
+	revealsFeature,
+	eventsFeature,
+	moodsFeature,
+	insightsFeature,
+	premiumFeature,
+	noticesFeature,
+];

@@ -1,0 +1,43 @@
+import { LIMITS, ROUTES } from '@journal/core';
+import type { FastifyRequest } from 'fastify';
+
+import { errorCodeOf } from '../../log';
+import { Refusal } from '../../refusal';
+import type { Feature } from '../feature';
+
+import { erasePhotos, removePhotoFilesJob, sweepPhotosJob } from './photo-jobs';
+import { readPhoto, uploadPhoto } from './photo-service';
+
+const MULTIPART_OVERHEAD = 64 * 1024;
+
+function tooLarge(): Refusal {
+	return new Refusal('too_large', `That photo is over ${LIMITS.photoBytes / 2 ** 20} MB.`);
+}
+
+async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
+	if (Number(request.headers['content-length']) > LIMITS.photoBytes + MULTIPART_OVERHEAD)
+		throw tooLarge();
+	try {
+		const limits = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };
+		const part = await request.file({ limits });
+		if (part?.fieldname === 'file') return await part.toBuffer();
+	} catch (error) {
+		if (errorCodeOf(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+	}
+	throw new Refusal('invalid', 'Send one photo as the multipart field "file".');
+}
+
+export const photosFeature: Feature = {
+	routes({ anyone, signedIn }, ctx) {
+		signedIn(ROUTES.uploadPhoto, async ({ viewer, request }) => ({
+			path: await uploadPhoto(ctx, viewer, await uploadedBytes(request)),
+		}));
+		anyone(ROUTES.getPhoto, async ({ params, query, reply }) => {
+			const bytes = await readPhoto(ctx, { ...params, ...query });
+			reply.header('cache-control', 'private, max-age=3600');
+			return bytes;
+		});
+	},
+	jobs: [sweepPhotosJob, removePhotoFilesJob],
+	erase: erasePhotos,
+};

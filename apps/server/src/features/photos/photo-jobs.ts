@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { transact, type Tx } from '../../db/transact';
+import { defineJob } from '../../jobs/job';
+import { HOUR_MS, isoAfter } from '../../time';
+
+import { lockLoosePhotos, pathsOwnedBy, removeUnattached, setLooseSince } from './photo-queries';
+import { thumbnailName } from './photo-service';
+
+// With the hourly sweep, a photo that no entry holds is gone within a day.
+const GRACE_MS = 23 * HOUR_MS;
+const BATCH = 200;
+
+export const removePhotoFilesJob = defineJob({
+	name: 'remove-photo-files',
+	payload: z.object({ paths: z.array(z.string()) }),
+	async run({ photos }, { paths }) {
+		for (const path of paths)
+			await Promise.all([photos.remove(path), photos.remove(thumbnailName(path))]);
+	},
+});
+
+/** True when there may be more. */
+async function sweepBatch(tx: Tx): Promise<boolean> {
+	const loose = await lockLoosePhotos(tx, isoAfter(tx.now, -GRACE_MS), BATCH);
+	if (loose.length === 0) return false;
+	await removePhotoFilesJob.enqueue(tx, { paths: await removeUnattached(tx.db, loose) });
+	await setLooseSince(tx.db, loose, null);
+	return true;
+}
+
+export const sweepPhotosJob = defineJob({
+	name: 'sweep-photos',
+	payload: z.object({}),
+	everyMs: HOUR_MS,
+	async run(ctx) {
+		while (await transact(ctx, sweepBatch));
+	},
+});
+
+export async function erasePhotos(tx: Tx, userId: string): Promise<void> {
+	await removePhotoFilesJob.enqueue(tx, { paths: await pathsOwnedBy(tx.db, userId) });
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Context, Viewer } from '../../context';
+import { sameSecret } from '../../db/signer';
+import type { Tx } from '../../db/transact';
+import { notFound, Refusal } from '../../refusal';
+import { findEntry } from '../entries/entry-queries';
+import { maySeeEntry } from '../entries/read-service';
+
+import { encodePhoto } from './encode-photo';
+import { linkSignature, storedPhotos, type StoredPhoto } from './photo-links';
+import { addPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
+
+export function thumbnailName(path: string): string {
+	return path.replace(/\.jpg$/, '.thumb.jpg');
+}
+
+export async function uploadPhoto(ctx: Context, viewer: Viewer, bytes: Buffer): Promise<string> {
+	const { full, thumbnail, width, height } = await encodePhoto(bytes);
+	const path = `${randomUUID()}.jpg`;
+	// The row comes first, so that the sweep also finds the files of an upload that was cut short.
+	const now = ctx.clock().toISOString();
+	await addPhoto(ctx.db, { path, owner_id: viewer.id, width, height, loose_since: now });
+	await Promise.all([ctx.photos.put(path, full), ctx.photos.put(thumbnailName(path), thumbnail)]);
+	return path;
+}
+
+/** Someone else's photo answers like an unknown one. */
+export async function ownPhotos(
+	tx: Tx,
+	ownerId: string,
+	paths: readonly string[],
+): Promise<StoredPhoto[]> {
+	const rows = paths.length > 0 ? await lockOwnPhotos(tx, ownerId, paths) : [];
+	return paths.map((path) => {
+		const row = rows.find((photo) => photo.path === path);
+		if (!row)
+			throw new Refusal('photo_missing', 'A photo is no longer on the server. Add it again.');
+		return { path, width: row.width, height: row.height };
+	});
+}
+
+export async function attachPhotos(
+	tx: Tx,
+	entryId: string,
+	{ before, after }: { before: readonly string[]; after: readonly string[] },
+): Promise<void> {
+	const removed = before.filter((path) => !after.includes(path));
+	const added = after.filter((path) => !before.includes(path));
+	if (removed.length > 0) await unlinkPhotos(tx, entryId, removed);
+	if (added.length > 0) await linkPhotos(tx.db, entryId, added);
+}
+
+interface PhotoLink {
+	readonly path: string;
+	readonly size?: 'full' | 'thumb';
+	readonly entry?: string;
+	readonly viewer?: string;
+	readonly expires?: string;
+	readonly sig?: string;
+}
+
+/** A link works only while the one it was made for can still see the photo on its entry. */
+export async function readPhoto(ctx: Context, link: PhotoLink): Promise<Buffer> {
+	const { path, viewer: viewerId = '', expires = '', sig = '' } = link;
+	const entry = link.entry ? await findEntry(ctx.db, link.entry) : undefined;
+	const works =
+		entry !== undefined &&
+		sameSecret(sig, linkSignature({ sign: ctx.sign, viewerId, expires }, entry, path)) &&
+		Number(expires) * 1000 > ctx.clock().getTime() &&
+		storedPhotos(entry).some((photo) => photo.path === path) &&
+		(await maySeeEntry(ctx.db, { id: viewerId, circleId: null }, entry));
+	const bytes =
+		works && (await ctx.photos.get(link.size === 'thumb' ? thumbnailName(path) : path));
+	if (!bytes) throw notFound('photo');
+	return bytes;
+}

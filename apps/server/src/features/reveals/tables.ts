@@ -1,0 +1,1 @@
+export type RevealTables = Record<never, never>;

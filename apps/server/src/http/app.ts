@@ -1,0 +1,84 @@
+import { isUtf8 } from 'node:buffer';
+
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { LIMITS, ROUTES } from '@journal/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+import { serveLiveSocket } from '../live/socket';
+import { Refusal, tooMany } from '../refusal';
+import { MINUTE_MS } from '../time';
+
+import { errorHandler, sendRefusal } from './errors';
+import { serveOpenApi } from './openapi';
+import { createRouter, type ResultCheck } from './router';
+import { serveWebApp } from './web-app';
+
+export interface AppOptions {
+	/** The browser build. Without it, only the API is served. */
+	readonly webFolder?: string;
+	readonly checkResult?: ResultCheck;
+}
+
+/** Many clients label a request as JSON and send no body, which is fine where none is needed. */
+function acceptEmptyJson(app: FastifyInstance): void {
+	const parseJson = app.getDefaultJsonParser('error', 'error');
+	const utf8 = new TextDecoder();
+	app.addContentTypeParser<Buffer>(
+		'application/json',
+		{ parseAs: 'buffer' },
+		(request, body, done) => {
+			if (body.length === 0) return done(null, undefined);
+			if (!isUtf8(body)) return done(new Refusal('invalid', 'Send the body as UTF-8.'));
+			return parseJson(request, utf8.decode(body), done);
+		},
+	);
+}
+
+export async function createApp(ctx: Context, options: AppOptions): Promise<FastifyInstance> {
+	const onError = errorHandler(ctx.log);
+	const app = Fastify({
+		bodyLimit: LIMITS.bodyBytes,
+		trustProxy: ctx.config.TRUST_PROXY,
+		requestTimeout: 5 * MINUTE_MS,
+		frameworkErrors: onError,
+	});
+	app.setErrorHandler(onError);
+	app.setNotFoundHandler((_, reply) =>
+		sendRefusal(reply, new Refusal('not_found', 'There is nothing at this address.')),
+	);
+	app.addHook('onRequest', (_, reply, done) => {
+		reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+		done();
+	});
+	acceptEmptyJson(app);
+
+	if (ctx.config.REQUESTS_PER_MINUTE > 0) {
+		await app.register(rateLimit, {
+			global: false,
+			max: ctx.config.REQUESTS_PER_MINUTE,
+			timeWindow: MINUTE_MS,
+			allowList: (request) => request.url === ROUTES.health.path,
+			errorResponseBuilder: (_, { ttl }) => tooMany('requests', ttl),
+		});
+		// As a hook of the whole app it runs before a route's own, so before any token is looked up.
+		app.addHook('onRequest', app.rateLimit());
+	}
+	await app.register(multipart);
+	await serveOpenApi(app);
+	await serveLiveSocket(app, ctx);
+
+	const router = createRouter(app, ctx, options.checkResult);
+	router.anyone(ROUTES.health, async () => {
+		await sql`select 1`.execute(ctx.db);
+		return { status: 'ok' as const };
+	});
+	for (const feature of ctx.features) feature.routes?.(router, ctx);
+
+	app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app'));
+	if (options.webFolder) await serveWebApp(app, options.webFolder);
+	await app.ready();
+	return app;
+}

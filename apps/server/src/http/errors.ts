@@ -1,0 +1,54 @@
+import { ERROR_STATUS, LIMITS, type ErrorBody } from '@journal/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { errorCodeOf, type Log } from '../log';
+import { Refusal } from '../refusal';
+
+const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+// Socket errors, a busy SQLite, and PostgreSQL's connection, shutdown and deadlock states.
+const OUT_OF_REACH =
+	/^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+
+function statusOf(error: unknown): number {
+	return error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
+}
+
+function requestFault(error: unknown): Refusal | null {
+	const status = statusOf(error);
+	if (status === 413) {
+		return new Refusal(
+			'too_large',
+			`That is too large. Send at most ${LIMITS.bodyBytes / 1024} KB.`,
+		);
+	}
+	if (status === 415) return new Refusal('invalid', 'Send the body as application/json.');
+	return status < 500 ? new Refusal('invalid', 'That request could not be read.') : null;
+}
+
+function serverFault(error: unknown): Refusal {
+	const code = errorCodeOf(error);
+	if (DISK_FULL.test(code)) {
+		return new Refusal('storage_full', 'The server’s storage is full, so this was not saved.');
+	}
+	if (OUT_OF_REACH.test(code)) {
+		return new Refusal('unavailable', 'The server can’t reach its storage. Try again soon.', 2);
+	}
+	return new Refusal('internal', 'Something went wrong on the server. Please try again.');
+}
+
+export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
+	const body: ErrorBody = { error: { code: refusal.code, message: refusal.message } };
+	if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
+	return reply.code(ERROR_STATUS[refusal.code]).type('application/json').send(body);
+}
+
+type ErrorHandler = (error: unknown, request: FastifyRequest, reply: FastifyReply) => void;
+
+export function errorHandler(log: Log): ErrorHandler {
+	return (error, request, reply) => {
+		const refusal = error instanceof Refusal ? error : requestFault(error);
+		// The route's pattern, not the URL: a URL can hold a search or a signature.
+		if (!refusal) log.failure(`${request.method} ${request.routeOptions.url}`, error);
+		sendRefusal(reply, refusal ?? serverFault(error));
+	};
+}

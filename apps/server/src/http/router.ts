@@ -1,0 +1,87 @@
+import type { Route } from '@journal/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+import type { Context, Viewer } from '../context';
+import { authenticate } from '../features/auth/session-service';
+import { Refusal, signedOut } from '../refusal';
+
+import { documentRoute } from './openapi';
+
+declare module 'fastify' {
+	interface FastifyRequest {
+		viewer: Viewer | null;
+	}
+}
+
+interface PublicCall<Params, Query, Body> {
+	readonly params: Params;
+	readonly query: Query;
+	readonly body: Body;
+	readonly request: FastifyRequest;
+	readonly reply: FastifyReply;
+}
+
+type Bind<Extra, Marker> = <Params, Query, Body, Result>(
+	route: Marker & Route<z.ZodType<Params>, z.ZodType<Query>, z.ZodType<Body>, z.ZodType<Result>>,
+	handler: (call: PublicCall<Params, Query, Body> & Extra) => Promise<NoInfer<Result>>,
+) => void;
+
+export interface Router {
+	readonly signedIn: Bind<{ readonly viewer: Viewer }, { readonly isPublic?: false }>;
+	readonly anyone: Bind<unknown, { readonly isPublic: true }>;
+}
+
+/** Sees every JSON result before it is sent. Tests use it to hold results to the contract. */
+export type ResultCheck = (route: Route, result: unknown) => void;
+
+function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+	const parsed = schema.safeParse(input ?? {});
+	if (parsed.success) return parsed.data;
+	const { message = '', path = [] } = parsed.error.issues[0] ?? {};
+	// The contract's own messages are sentences. Zod's defaults need to be told what they are about.
+	const subject = path.length > 0 ? path.join('.') : 'the request';
+	throw new Refusal('invalid', message.endsWith('.') ? message : `Check ${subject}. ${message}.`);
+}
+
+export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultCheck): Router {
+	app.decorateRequest('viewer', null);
+	// Handlers get their input from `parse`, typed. The schemas that Fastify holds are for OpenAPI.
+	app.setValidatorCompiler(() => () => true);
+	app.setSerializerCompiler(() => JSON.stringify);
+
+	async function identify(request: FastifyRequest): Promise<void> {
+		request.viewer = await authenticate(ctx, request.headers.authorization);
+	}
+
+	const bind: Bind<unknown, unknown> = (route, handler) => {
+		app.route({
+			method: route.method,
+			url: route.path,
+			schema: documentRoute(route),
+			onRequest: route.isPublic ? [] : [identify],
+			async handler(request, reply) {
+				const result = await handler({
+					params: parse(route.params, request.params),
+					query: parse(route.query, request.query),
+					body: parse(route.body, request.body),
+					request,
+					reply,
+				});
+				if (result === undefined) return reply.code(204).send();
+				if (route.produces) return reply.type(route.produces).send(result);
+				check?.(route, result);
+				return result;
+			},
+		});
+	};
+
+	return {
+		anyone: bind,
+		signedIn: (route, handler) =>
+			bind(route, (call) => {
+				if (!call.request.viewer) throw signedOut();
+				return handler({ ...call, viewer: call.request.viewer });
+			}),
+	};
+}

@@ -1,0 +1,42 @@
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+import { notFound } from '../refusal';
+
+/** Serves the browser build in `folder` under /app. */
+export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {
+	await app.register(
+		async (scope) => {
+			await scope.register(helmet, {
+				// A home server often speaks plain HTTP; whoever adds TLS decides on HSTS.
+				hsts: false,
+				contentSecurityPolicy: {
+					directives: {
+						'img-src': ["'self'", 'data:', 'blob:'],
+						'connect-src': ["'self'", 'data:', 'blob:'],
+						'upgrade-insecure-requests': null,
+					},
+				},
+			});
+			await scope.register(fastifyStatic, {
+				root: folder,
+				preCompressed: true,
+				cacheControl: false,
+				setHeaders(response, file) {
+					const isHashed = /[.-][0-9a-f]{32}[.@]/.test(file);
+					response.setHeader(
+						'cache-control',
+						isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+					);
+				},
+			});
+			// Every other path is one of the app's own routes, unless it names a file.
+			scope.setNotFoundHandler((request, reply) => {
+				if (/^[^?]*\.\w+(\?|$)/.test(request.url)) throw notFound('file');
+				return reply.code(200).sendFile('index.html');
+			});
+		},
+		{ prefix: '/app' },
+	);
+}

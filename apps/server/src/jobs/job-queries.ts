@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Context } from '../context';
+import type { Db, JobRow } from '../db/tables';
+import { isoAfter, MINUTE_MS } from '../time';
+
+export const LEASE_MS = MINUTE_MS;
+
+export async function ensureRecurring({ db, clock }: Context, name: string): Promise<void> {
+	await db
+		.insertInto('jobs')
+		.values({ key: name, name, payload: '{}', run_at: clock().toISOString(), attempts: 0 })
+		.onConflict((conflict) => conflict.doNothing())
+		.execute();
+}
+
+/** Takes due jobs by moving them a lease into the future, so a dead process's jobs come back. */
+export async function claimDue({ db, clock, database }: Context, limit: number): Promise<JobRow[]> {
+	const now = clock();
+	const due = db
+		.selectFrom('jobs')
+		.select('key')
+		.where('run_at', '<=', now.toISOString())
+		.orderBy('run_at')
+		.limit(limit);
+	return db
+		.updateTable('jobs')
+		.set((row) => ({
+			claim: randomUUID(),
+			run_at: isoAfter(now, LEASE_MS),
+			attempts: row('attempts', '+', 1),
+		}))
+		.where('key', 'in', database.kind === 'postgres' ? due.forUpdate().skipLocked() : due)
+		.returningAll()
+		.execute();
+}
+
+// Both leave alone a job that was enqueued again, or claimed by another process, in the meantime.
+
+export async function changeClaimed(db: Db, job: JobRow, change: Partial<JobRow>): Promise<void> {
+	await db
+		.updateTable('jobs')
+		.set(change)
+		.where('key', '=', job.key)
+		.where('claim', '=', job.claim)
+		.execute();
+}
+
+export async function removeClaimed(db: Db, job: JobRow): Promise<void> {
+	await db.deleteFrom('jobs').where('key', '=', job.key).where('claim', '=', job.claim).execute();
+}

@@ -1,0 +1,38 @@
+import type { ChangeKind } from '@journal/core';
+
+export interface Listener {
+	readonly tokenHash: string;
+	onChange(kinds: readonly ChangeKind[]): void;
+	onSignOut(): void;
+}
+
+export interface LiveHub {
+	/** Returns the function that stops listening. */
+	listen(userId: string, listener: Listener): () => void;
+	publish(userIds: readonly string[], kinds: readonly ChangeKind[]): void;
+	/** Ends the sockets of one token or, without `tokenHash`, all of the user's. */
+	signOut(userId: string, tokenHash?: string): void;
+}
+
+export function createLiveHub(): LiveHub {
+	const listeners = new Map<string, Set<Listener>>();
+	return {
+		listen(userId, listener) {
+			const own = listeners.get(userId) ?? new Set();
+			listeners.set(userId, own.add(listener));
+			return () => {
+				if (own.delete(listener) && own.size === 0) listeners.delete(userId);
+			};
+		},
+		publish(userIds, kinds) {
+			for (const userId of userIds) {
+				listeners.get(userId)?.forEach((listener) => listener.onChange(kinds));
+			}
+		},
+		signOut(userId, tokenHash) {
+			listeners.get(userId)?.forEach((listener) => {
+				if ((tokenHash ?? listener.tokenHash) === listener.tokenHash) listener.onSignOut();
+			});
+		},
+	};
+}
