@@ -1,6 +1,9 @@
-@import 'tailwindcss';
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/preflight.css' layer(base);
 @import 'uniwind';
 @import 'heroui-native/styles';
+/* Last and in no layer, so that a class overrides heroui's styles in a browser as on a phone. */
+@import 'tailwindcss/utilities.css';
 
 @theme {
 	--font-normal: 'GoogleSansFlex_400Regular';

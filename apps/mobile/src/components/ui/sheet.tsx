@@ -46,7 +46,7 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 				className="w-full flex-1 self-center"
 				style={{ maxWidth: COLUMN_WIDTH }}
 			>
-				<View pointerEvents="box-none" className="flex-1">
+				<View pointerEvents="box-none" className="sheet-stage flex-1">
 					<BottomSheet
 						ref={sheet}
 						accessible={false}

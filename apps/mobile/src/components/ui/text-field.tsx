@@ -25,7 +25,7 @@ export function TextField({ label, error, hint, className, ...rest }: Props): Re
 				isInvalid={Boolean(error)}
 				textAlignVertical={rest.multiline ? 'top' : 'center'}
 				className={twMerge(
-					'min-h-13 rounded-xl border bg-surface px-4 py-3 text-[16px]',
+					'min-h-13 rounded-xl border bg-surface px-4 py-3 text-[16px] shadow-none outline-0 web:resize-none',
 					error ? 'border-danger' : 'border-border focus:border-foreground',
 					rest.multiline && 'max-h-48 min-h-28',
 					className,
