@@ -1,3 +1,41 @@
-import type { RouteTable } from './route';
+import { z } from 'zod';
 
-export const premiumRoutes = {} as const satisfies RouteTable;
+import { circleSchema } from './circles';
+import { bare, type RouteTable } from './route';
+
+export const storeField = z.enum(['apple', 'google', 'local']);
+
+const RECEIPT_MESSAGE = 'The receipt is missing or too long.';
+const receiptField = z
+	.string(RECEIPT_MESSAGE)
+	.trim()
+	.min(1, RECEIPT_MESSAGE)
+	.max(16_000, RECEIPT_MESSAGE);
+
+export const purchaseSchema = z.discriminatedUnion(
+	'store',
+	[
+		z.object({
+			store: storeField.exclude(['local']),
+			/** A signed StoreKit 2 transaction, or a Play purchase token. */
+			receipt: receiptField,
+		}),
+		z.object({ store: z.literal('local'), active: z.boolean('active is true or false.') }),
+	],
+	'store is apple, google or local.',
+);
+
+export type StoreName = z.infer<typeof storeField>;
+export type PurchaseReport = z.infer<typeof purchaseSchema>;
+
+export const premiumRoutes = {
+	reportPurchase: {
+		...bare,
+		method: 'POST',
+		path: '/circles/premium',
+		summary: 'Report a purchase, which makes the circle premium for both',
+		body: purchaseSchema,
+		/** Null for a payer without a circle, whose next one will be premium. */
+		result: z.object({ circle: circleSchema.nullable() }),
+	},
+} as const satisfies RouteTable;

@@ -1,4 +1,17 @@
 import type { Tx } from '../../db/transact';
+import { readersOf } from '../circles/access';
+import { changeCircle, findCircle } from '../circles/circle-queries';
 
-/** Sets a circle's premium from its members' subscriptions, after its members changed. */
-export async function carryPremium(_tx: Tx, _circleId: string): Promise<void> {}
+import { subscriptionsOf } from './subscription-queries';
+
+/** Sets a locked circle's premium from its members' subscriptions, after either changed. */
+export async function carryPremium(tx: Tx, circleId: string): Promise<void> {
+	const circle = await findCircle(tx.db, circleId);
+	if (!circle) return;
+	const members = readersOf(circle);
+	const [longest] = circle.closed_at ? [] : await subscriptionsOf(tx.db, members);
+	const until = longest?.paid_until ?? null;
+	if (until === circle.premium_until) return;
+	await changeCircle(tx.db, circleId, { premium_until: until });
+	tx.signal(members, 'me');
+}

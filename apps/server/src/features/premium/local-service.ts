@@ -1,0 +1,32 @@
+import type { Circle } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import { Refusal } from '../../refusal';
+
+import { changeSubscriptions } from './payer';
+import { removeLocalSubscriptions, saveSubscription, subscriptionId } from './subscription-queries';
+
+const UNTIL_SWITCHED_OFF = '9999-12-31T00:00:00.000Z';
+
+/** The switch is the circle's: either partner may turn it off. */
+export function switchLocalPremium(
+	ctx: Context,
+	viewer: Viewer,
+	isActive: boolean,
+): Promise<Circle | null> {
+	if (ctx.config.BILLING !== 'local') {
+		throw new Refusal('forbidden', 'This server takes purchases from the app stores only.');
+	}
+	return changeSubscriptions(ctx, viewer.id, (tx, memberIds) =>
+		isActive
+			? saveSubscription(tx.db, {
+					id: subscriptionId('local', viewer.id),
+					payer_id: viewer.id,
+					store: 'local',
+					reference: viewer.id,
+					paid_until: UNTIL_SWITCHED_OFF,
+					as_of: tx.now.toISOString(),
+				})
+			: removeLocalSubscriptions(tx.db, memberIds),
+	);
+}
