@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+
+export type { AppServer } from './app-server';
+export { test, type Couple, type Phone, type User } from './fixtures';
+export { expectAccessible, shots } from './inspect';

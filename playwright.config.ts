@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, PHONE } from './scripts/lib/chromium.js';
+
+export default defineConfig({
+	testDir: 'e2e',
+	globalSetup: './e2e/support/build.ts',
+	fullyParallel: true,
+	forbidOnly: Boolean(process.env.CI),
+	// Generous, because they only matter when something is wrong or the machine is busy.
+	timeout: 180_000,
+	expect: { timeout: 20_000 },
+	reporter: 'list',
+	use: {
+		...PHONE,
+		timezoneId: 'UTC',
+		launchOptions: launchOptions(),
+		actionTimeout: 30_000,
+		screenshot: 'only-on-failure',
+	},
+});
