@@ -75,7 +75,8 @@ export const test = base.extend<Fixtures>({
 			contexts.push(context);
 			context.on('weberror', (failure) => pageErrors.push(failure.error()));
 			const page = await context.newPage();
-			const open: Phone['open'] = async (route = '/') => void (await page.goto(`/app${route}`));
+			const open: Phone['open'] = async (route = '/') =>
+				void (await page.goto(`/app${route}`));
 			return {
 				context,
 				page,

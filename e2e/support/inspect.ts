@@ -21,7 +21,9 @@ export async function shots(page: Page, name: string): Promise<void> {
 		for (const colorScheme of ['light', 'dark'] as const) {
 			await page.emulateMedia({ colorScheme });
 			await page.waitForTimeout(SETTLE_MS);
-			await page.screenshot({ path: join(folder, `${name}-${colorScheme}-${size.width}.png`) });
+			await page.screenshot({
+				path: join(folder, `${name}-${colorScheme}-${size.width}.png`),
+			});
 		}
 	}
 	await page.emulateMedia({ colorScheme: 'light' });

@@ -4,6 +4,9 @@ import type { FastifyInstance } from 'fastify';
 
 import { notFound } from '../refusal';
 
+const HASHED_FILE = /^[^?]*[.-][0-9a-f]{32}(@\dx)?\.\w+(\?|$)/;
+const FOR_EVER = 'public, max-age=31536000, immutable';
+
 /** Serves the browser build in `folder` under /app. */
 export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {
 	await app.register(
@@ -23,13 +26,10 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
 				root: folder,
 				preCompressed: true,
 				cacheControl: false,
-				setHeaders(response, file) {
-					const isHashed = /[.-][0-9a-f]{32}[.@]/.test(file);
-					response.setHeader(
-						'cache-control',
-						isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
-					);
-				},
+			});
+			scope.addHook('onSend', async (request, reply) => {
+				const isForEver = reply.statusCode < 400 && HASHED_FILE.test(request.url);
+				reply.header('cache-control', isForEver ? FOR_EVER : 'no-cache');
 			});
 			// Every other path is one of the app's own routes, unless it names a file.
 			scope.setNotFoundHandler((request, reply) => {
