@@ -1,0 +1,49 @@
+import { useFocusEffect } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+
+import { EmptyState } from '@/components/ui/states';
+import { useAwayState } from '@/hooks/use-away-state';
+import { useDeviceLock, useLockHold } from '@/hooks/use-device-lock';
+
+/** Asks once on each opening. After a refusal it waits for the button, or it would never let go. */
+function Locked(): ReactNode {
+	const { unlock, departures } = useDeviceLock();
+	const isAway = useAwayState() !== null;
+	const [wasRefused, setWasRefused] = useState(false);
+	const askedAt = useRef<number | null>(null);
+
+	const ask = useCallback(async () => setWasRefused(!(await unlock())), [unlock]);
+
+	useFocusEffect(
+		useCallback(
+			() => () => {
+				askedAt.current = null;
+			},
+			[],
+		),
+	);
+	useFocusEffect(
+		useCallback(() => {
+			if (isAway || askedAt.current === departures) return;
+			askedAt.current = departures;
+			void ask();
+		}, [ask, departures, isAway]),
+	);
+
+	if (!wasRefused) return null;
+	return (
+		<EmptyState
+			icon={LockKeyhole}
+			title="Locked"
+			message="Use your face, fingerprint or passcode to see your private writing."
+			action={{ label: 'Unlock', onPress: ask }}
+		/>
+	);
+}
+
+/** Its children are not mounted until the device's lock is passed. */
+export function LockGate({ children }: { readonly children: ReactNode }): ReactNode {
+	useLockHold(true);
+	return useDeviceLock().isOpen ? children : <Locked />;
+}

@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { keptSize, type Size } from '@/utils/photo-check';
+
+export interface PickedPhoto extends Size {
+	readonly uri: string;
+}
+
+export function readPicked(uri: string): Promise<Uint8Array> {
+	return new File(uri).bytes();
+}
+
+/** An upright JPEG without metadata. The size comes from the decoder, which applies the rotation. */
+export async function toJpeg(uri: string, quality: number): Promise<PickedPhoto> {
+	const context = ImageManipulator.manipulate(uri);
+	const original = await context.renderAsync();
+	const kept = await context.resize(keptSize(original)).renderAsync();
+	try {
+		return await kept.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+	} finally {
+		[kept, original, context].forEach((native) => native.release());
+	}
+}
+
+/** The picker's copy still holds the photo's metadata. */
+export function dropPicked(uri: string): void {
+	const copy = new File(uri);
+	if (copy.exists) copy.delete();
+}

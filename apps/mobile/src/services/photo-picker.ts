@@ -1,0 +1,52 @@
+import { LIMITS } from '@journal/core';
+import {
+	type ImagePickerAsset,
+	launchImageLibraryAsync,
+	requestMediaLibraryPermissionsAsync,
+	UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { duringSystemDialog } from '@/services/app-presence';
+import { dropPicked, type PickedPhoto, readPicked, toJpeg } from '@/services/photo-decoder';
+import { isHeic, type PhotoFault, photoFault } from '@/utils/photo-check';
+
+const JPEG_QUALITY = 0.85;
+
+/** Asks for permission if it must, then lets the person choose. Cancelling chooses nothing. */
+export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | 'denied' | PhotoFault> {
+	return duringSystemDialog(async () => {
+		if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+		try {
+			const { assets } = await launchImageLibraryAsync({
+				mediaTypes: ['images'],
+				allowsMultipleSelection: limit > 1,
+				selectionLimit: limit,
+				orderedSelection: true,
+				// The original file, which is compressed once, here.
+				quality: 1,
+				preferredAssetRepresentationMode:
+					UIImagePickerPreferredAssetRepresentationMode.Current,
+			});
+			return assets ?? [];
+		} catch {
+			return 'foreign';
+		}
+	});
+}
+
+async function checkAndConvert(asset: ImagePickerAsset): Promise<PickedPhoto | PhotoFault> {
+	if ((asset.fileSize ?? 0) > LIMITS.photoBytes) return 'heavy';
+	const bytes = await readPicked(asset.uri);
+	const undecodable = Platform.OS === 'web' && isHeic(bytes) ? 'heic' : 'damaged';
+	return photoFault(bytes, asset) ?? toJpeg(asset.uri, JPEG_QUALITY).catch(() => undecodable);
+}
+
+/** A chosen file as the JPEG that the journal keeps, or what is wrong with it. */
+export async function preparePhoto(asset: ImagePickerAsset): Promise<PickedPhoto | PhotoFault> {
+	try {
+		return await checkAndConvert(asset);
+	} finally {
+		dropPicked(asset.uri);
+	}
+}

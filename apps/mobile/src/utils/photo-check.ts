@@ -1,0 +1,92 @@
+import { LIMITS } from '@journal/core';
+
+const FORMATS = 'Use a JPEG, PNG or WebP photo.';
+
+export const PHOTO_FAULTS = {
+	empty: 'That file is empty.',
+	heavy: `That photo is over ${LIMITS.photoBytes / 2 ** 20} MB.`,
+	vast: `That photo has more than ${LIMITS.photoPixels / 1e6} megapixels.`,
+	drawing: `That is an SVG drawing, not a photo. ${FORMATS}`,
+	foreign: `That file isn’t a photo we can read. ${FORMATS}`,
+	damaged: 'That photo is damaged or cut short. Try another copy of it.',
+	heic: `This browser can’t read HEIC photos. ${FORMATS}`,
+} as const;
+
+export type PhotoFault = keyof typeof PHOTO_FAULTS;
+
+export interface Size {
+	readonly width: number;
+	readonly height: number;
+}
+
+function latin1(bytes: Uint8Array): string {
+	return String.fromCharCode(...bytes);
+}
+
+export function isHeic(bytes: Uint8Array): boolean {
+	return /^ftyp(hei|hev|mif1|msf1)/.test(latin1(bytes.subarray(4, 12)));
+}
+
+/** Searches from the end, where the mark is unless a motion photo's video follows it. */
+function holdsAfter(bytes: Uint8Array, start: number, mark: string): boolean {
+	const first = mark.charCodeAt(0);
+	for (let at = bytes.lastIndexOf(first); at > start; at = bytes.lastIndexOf(first, at - 1)) {
+		if (latin1(bytes.subarray(at, at + mark.length)) === mark) return true;
+	}
+	return false;
+}
+
+function isVast({ width, height }: Size): boolean {
+	return width * height > LIMITS.photoPixels;
+}
+
+const START_OF_SCAN = 0xda;
+const FRAME_HEADERS = [0xc0, 0xc1, 0xc2];
+
+/** Walks the segments, because the thumbnail inside the metadata has an end mark of its own. */
+function jpegFault(bytes: Uint8Array, view: DataView): PhotoFault | null {
+	let at = 2;
+	while (at + 9 <= bytes.length) {
+		const marker = view.getUint8(at + 1);
+		if (bytes[at] !== 0xff || marker === 0xff) {
+			at += 1;
+			continue;
+		}
+		if (marker === START_OF_SCAN) return holdsAfter(bytes, at, '\xff\xd9') ? null : 'damaged';
+		const frame = { height: view.getUint16(at + 5), width: view.getUint16(at + 7) };
+		if (FRAME_HEADERS.includes(marker) && isVast(frame)) return 'vast';
+		at += 2 + view.getUint16(at + 2);
+	}
+	return 'damaged';
+}
+
+function pngFault(bytes: Uint8Array, view: DataView): PhotoFault | null {
+	if (bytes.length < 24) return 'damaged';
+	if (isVast({ width: view.getUint32(16), height: view.getUint32(20) })) return 'vast';
+	return holdsAfter(bytes, 24, 'IEND') ? null : 'damaged';
+}
+
+/**
+ * What is wrong with a file, found without decoding it. Decoders are no help here: they fill a
+ * photo that was cut short with grey, and run out of memory on a vast one.
+ */
+export function photoFault(bytes: Uint8Array, reported: Size): PhotoFault | null {
+	if (bytes.length === 0) return 'empty';
+	if (isVast(reported)) return 'vast';
+	const head = latin1(bytes.subarray(0, 1024));
+	const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+	if (head.startsWith('\xff\xd8\xff')) return jpegFault(bytes, view);
+	if (head.startsWith('\x89PNG')) return pngFault(bytes, view);
+	if (head.startsWith('RIFF') && head.startsWith('WEBP', 8))
+		return view.getUint32(4, true) + 8 > bytes.length ? 'damaged' : null;
+	if (isHeic(bytes) || head.startsWith('ftypavif', 4) || /^(GIF8|II\*\0|MM\0\*)/.test(head))
+		return null;
+	return /<svg/i.test(head) ? 'drawing' : 'foreign';
+}
+
+/** The size at which a photo is kept. A small one is never enlarged. */
+export function keptSize({ width, height }: Size): Size {
+	const scale = Math.min(1, LIMITS.photoEdge / Math.max(width, height));
+	const scaled = (edge: number): number => Math.max(1, Math.round(edge * scale));
+	return { width: scaled(width), height: scaled(height) };
+}
