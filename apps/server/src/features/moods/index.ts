@@ -1,3 +1,18 @@
+import { ROUTES } from '@journal/core';
+
 import type { Feature } from '../feature';
 
-export const moodsFeature: Feature = {};
+import { moodSections } from './mood-export';
+import { listMoods, logMood } from './mood-service';
+
+export const moodsFeature: Feature = {
+	routes({ signedIn }, ctx) {
+		signedIn(ROUTES.putMood, ({ viewer, params, body }) =>
+			logMood(ctx, viewer, params.dayKey, body),
+		);
+		signedIn(ROUTES.listMoods, async ({ viewer, query }) => ({
+			items: await listMoods(ctx, viewer, query),
+		}));
+	},
+	exportSections: moodSections,
+};

@@ -1,0 +1,53 @@
+import type { BodyOf, MoodLog, ROUTES } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import type { MoodRow } from '../../db/tables';
+import { claimedTime } from '../../time';
+import { circleToRead, writeToCircle } from '../circles/access';
+
+import { moodsBetween, storeMood, type DayRange } from './mood-queries';
+
+export function presentMood(row: MoodRow): MoodLog {
+	return {
+		userId: row.user_id,
+		circleId: row.circle_id,
+		dayKey: row.day_key,
+		value: row.value,
+		updatedAt: row.logged_at,
+	};
+}
+
+/** Answers with the mood that stands, which is not this one if a later one arrived first. */
+export function logMood(
+	ctx: Context,
+	viewer: Viewer,
+	dayKey: string,
+	body: BodyOf<typeof ROUTES.putMood>,
+): Promise<MoodLog> {
+	return writeToCircle(ctx, viewer, body.circleId, async (tx, { circle, bothIds }) => {
+		const ofDay = await moodsBetween(tx.db, circle.id, { from: dayKey, to: dayKey });
+		const old = ofDay.find((mood) => mood.user_id === viewer.id);
+		const loggedAt = claimedTime(body.loggedAt, tx.now);
+		if (old && old.logged_at > loggedAt) return presentMood(old);
+
+		const row = {
+			circle_id: circle.id,
+			day_key: dayKey,
+			user_id: viewer.id,
+			value: body.value,
+			logged_at: loggedAt,
+		};
+		await storeMood(tx.db, row);
+		if (old?.value !== row.value) tx.signal(bothIds, 'moods');
+		return presentMood(row);
+	});
+}
+
+export async function listMoods(
+	ctx: Context,
+	viewer: Viewer,
+	query: DayRange & { readonly circleId?: string | null },
+): Promise<MoodLog[]> {
+	const circleId = await circleToRead(ctx.db, viewer, query.circleId);
+	return circleId ? (await moodsBetween(ctx.db, circleId, query)).map(presentMood) : [];
+}
