@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { offsetAt } from './zone-offset';
 
 export const DAY_MS = 86_400_000;
 
@@ -18,9 +18,29 @@ export function isDayKey(value: string): boolean {
 	return !Number.isNaN(counter) && fromCounter(counter) === value;
 }
 
+/** The date and the "HH:mm" that a clock in `timeZone` shows at `instant`. */
+export function wallClockAt(instant: Date, timeZone: string): { dayKey: string; time: string } {
+	const counter = instant.getTime() + offsetAt(instant.getTime(), timeZone);
+	return { dayKey: fromCounter(counter), time: new Date(counter).toISOString().slice(11, 16) };
+}
+
 /** The calendar date that a clock in `timeZone` shows at `instant`. */
 export function dayKeyAt(instant: Date, timeZone: string): string {
-	return fromCounter(instant.getTime() + Math.round(tzOffset(timeZone, instant) * 60_000));
+	return wallClockAt(instant, timeZone).dayKey;
+}
+
+/**
+ * When a clock in `timeZone` shows this date and "HH:mm". Around a clock change the rule is
+ * iCalendar's (RFC 5545, 3.3.5): a repeated time means its first showing, and a skipped time
+ * moves forward by the length of the gap, so 02:30 becomes 03:30.
+ */
+export function instantAt(dayKey: string, time: string, timeZone: string): Date {
+	const wall = Date.parse(`${dayKey}T${time}:00Z`);
+	const before = offsetAt(wall - DAY_MS, timeZone);
+	const after = offsetAt(wall + DAY_MS, timeZone);
+	const fits = (offset: number): boolean => offsetAt(wall - offset, timeZone) === offset;
+	const isPastChange = before !== after && !fits(before) && fits(after);
+	return new Date(wall - (isPastChange ? after : before));
 }
 
 export function shiftDay(dayKey: string, days: number): string {
@@ -40,7 +60,7 @@ export function weekdayOf(dayKey: string): number {
 export function isTimeZone(name: string): boolean {
 	if (!/^[A-Za-z][\w+/-]{0,63}$/.test(name)) return false;
 	try {
-		new Intl.DateTimeFormat('en', { timeZone: name });
+		offsetAt(0, name);
 		return true;
 	} catch {
 		return false;

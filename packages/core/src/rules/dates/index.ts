@@ -1,0 +1,3 @@
+export * from './milestones';
+export * from './occurrences';
+export * from './roulette';

@@ -1,0 +1,96 @@
+import type { CoupleEvent, OccurrenceTime } from '../../contract/events';
+import { instantAt, isDayKey, shiftDay, wallClockAt } from '../day-keys';
+
+export type Schedule = Pick<CoupleEvent, 'date' | 'time' | 'timeZone' | 'recursYearly'>;
+
+/** Inclusive, in the viewer's own days. */
+export interface DayRange {
+	readonly from: string;
+	readonly to: string;
+}
+
+/** Zones lie up to 26 hours apart, so a viewer's date is at most this far from an event's own. */
+export const ZONE_SPREAD_DAYS = 2;
+
+function yearOf(dayKey: string): number {
+	return Number(dayKey.slice(0, 4));
+}
+
+/** 28 February stands in for the 29th in a year that has none. */
+export function sameDateIn(year: number, date: string): string {
+	const dayKey = `${year}${date.slice(4)}`;
+	return isDayKey(dayKey) ? dayKey : `${year}-02-28`;
+}
+
+/** The occurrence `years` after the original date, as someone in `viewerZone` sees it. */
+export function occurrenceAfter(
+	{ date, time, timeZone }: Schedule,
+	years: number,
+	viewerZone: string,
+): OccurrenceTime {
+	const ownDate = sameDateIn(yearOf(date) + years, date);
+	if (time === null) return { occursOn: ownDate, localTime: null, startsAt: null, years };
+	const start = instantAt(ownDate, time, timeZone ?? viewerZone);
+	const local = wallClockAt(start, viewerZone);
+	return { occursOn: local.dayKey, localTime: local.time, startsAt: start.toISOString(), years };
+}
+
+/** Each time that an event falls within `range` for someone in `viewerZone`, earliest first. */
+export function occurrencesOf<Event extends Schedule>(
+	event: Event,
+	range: DayRange,
+	viewerZone: string,
+): (Event & OccurrenceTime)[] {
+	const earliest = shiftDay(range.from, -ZONE_SPREAD_DAYS);
+	const latest = shiftDay(range.to, ZONE_SPREAD_DAYS);
+	const firstYear = yearOf(event.date);
+	const lastYear = event.recursYearly ? yearOf(latest) : firstYear;
+	const found = [];
+	for (let year = Math.max(firstYear, yearOf(earliest)); year <= lastYear; year += 1) {
+		const ownDate = sameDateIn(year, event.date);
+		if (ownDate < earliest || ownDate > latest) continue;
+		const when = occurrenceAfter(event, year - firstYear, viewerZone);
+		if (when.occursOn >= range.from && when.occursOn <= range.to)
+			found.push({ ...event, ...when });
+	}
+	return found;
+}
+
+/** The first occurrence on or after `today`: one that falls today stays until the day ends. */
+export function nextOccurrence<Event extends Schedule>(
+	event: Event,
+	today: string,
+	viewerZone: string,
+): (Event & OccurrenceTime) | undefined {
+	const from = event.date > today ? event.date : today;
+	const range = { from: today, to: shiftDay(from, 366 + ZONE_SPREAD_DAYS) };
+	return occurrencesOf(event, range, viewerZone)[0];
+}
+
+type Placed = OccurrenceTime & { readonly id: string };
+
+/** By day, all-day events first, then by time. The id settles ties alike on every device. */
+export function earliestFirst(one: Placed, other: Placed): number {
+	const keyOf = ({ occursOn, startsAt, id }: Placed): string =>
+		`${occursOn} ${startsAt ?? ''} ${id}`;
+	return Number(keyOf(one) > keyOf(other)) - Number(keyOf(one) < keyOf(other));
+}
+
+export function occurrencesBetween<Event extends Schedule & { readonly id: string }>(
+	events: readonly Event[],
+	range: DayRange,
+	viewerZone: string,
+): (Event & OccurrenceTime)[] {
+	return events.flatMap((event) => occurrencesOf(event, range, viewerZone)).sort(earliestFirst);
+}
+
+/** The next occurrence of each event that has one, soonest first. */
+export function upcomingOccurrences<Event extends Schedule & { readonly id: string }>(
+	events: readonly Event[],
+	today: string,
+	viewerZone: string,
+): (Event & OccurrenceTime)[] {
+	return events
+		.flatMap((event) => nextOccurrence(event, today, viewerZone) ?? [])
+		.sort(earliestFirst);
+}

@@ -1,0 +1,35 @@
+// Building a formatter costs far more than using one, most of all under Hermes's polyfill.
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockOf(timeZone: string): Intl.DateTimeFormat {
+	const key = timeZone.toLowerCase();
+	const clock =
+		clocks.get(key) ??
+		new Intl.DateTimeFormat('en', {
+			timeZone,
+			hourCycle: 'h23',
+			year: 'numeric',
+			month: 'numeric',
+			day: 'numeric',
+			hour: 'numeric',
+			minute: 'numeric',
+			second: 'numeric',
+		});
+	clocks.set(key, clock);
+	return clock;
+}
+
+/**
+ * Milliseconds that `timeZone` is ahead of UTC at an epoch time. Throws for an unknown zone.
+ * It reads the zone's clock, because `tzOffset` of @date-fns/tz flips the sign of offsets such as
+ * Monrovia's -00:44:30.
+ */
+export function offsetAt(epochMs: number, timeZone: string): number {
+	const wholeSecond = Math.floor(epochMs / 1000) * 1000;
+	const parts = clockOf(timeZone).formatToParts(wholeSecond);
+	const read = (type: Intl.DateTimeFormatPartTypes): number =>
+		Number(parts.find((part) => part.type === type)?.value);
+	const day = Date.UTC(read('year'), read('month') - 1, read('day'));
+	const seconds = (read('hour') * 60 + read('minute')) * 60 + read('second');
+	return day + seconds * 1000 - wholeSecond;
+}
