@@ -1,0 +1,91 @@
+import type { Method } from '@journal/core';
+
+export type Cancel = () => void;
+
+export interface KeyValueStorage {
+	keys(): Promise<readonly string[]>;
+	get(key: string): Promise<string | null>;
+	set(key: string, value: string): Promise<void>;
+	remove(keys: readonly string[]): Promise<void>;
+	/** Reports the keys that another browser tab changes. */
+	watch(listener: (key: string) => void): Cancel;
+}
+
+export interface Cipher {
+	seal(text: string): Promise<string>;
+	open(sealed: string): Promise<string>;
+}
+
+export interface Secret {
+	read(): Promise<string | null>;
+	write(value: string): Promise<void>;
+	clear(): Promise<void>;
+}
+
+export interface Upload {
+	readonly form: FormData;
+	readonly bytes: number;
+}
+
+export interface HttpRequest {
+	readonly method: Method;
+	readonly url: string;
+	readonly token?: string;
+	readonly query?: unknown;
+	readonly body?: unknown;
+	readonly timeoutMs: number;
+	readonly onProgress?: (fraction: number) => void;
+}
+
+export interface HttpReply {
+	readonly status: number;
+	readonly body: unknown;
+	readonly retryAfter?: string;
+}
+
+/** Resolves for every status, and rejects only when no reply came. */
+export type Http = (request: HttpRequest) => Promise<HttpReply>;
+
+export interface SocketListener {
+	/** Sent as soon as the socket opens. */
+	readonly hello: string;
+	onMessage(text: string): void;
+	onClose(code: number): void;
+}
+
+/** The app's own copies of picked photos, by file name. */
+export interface PhotoFiles {
+	keep(name: string, sourceUri: string): Promise<void>;
+	/** An address that an image view can show. */
+	uriOf(name: string): Promise<string | null>;
+	uploadOf(name: string): Promise<Upload | null>;
+	names(): Promise<readonly string[]>;
+	remove(name: string): Promise<void>;
+}
+
+export interface Clock {
+	now(): number;
+	after(ms: number, task: () => void): Cancel;
+	timeZone(): string;
+}
+
+export interface Random {
+	uuid(): string;
+	/** From 0 up to 1. */
+	fraction(): number;
+}
+
+/** All that the store needs from the world. Tests pass their own and run the same store in Node. */
+export interface DeviceServices {
+	readonly storage: KeyValueStorage;
+	readonly cipher: Cipher;
+	readonly token: Secret;
+	readonly http: Http;
+	readonly openSocket: (url: string, listener: SocketListener) => Cancel;
+	readonly photoFiles: PhotoFiles;
+	/** Empties the image cache. */
+	readonly forgetPhotos: () => Promise<void>;
+	readonly clock: Clock;
+	readonly random: Random;
+	readonly defaultServer: string;
+}

@@ -1,0 +1,38 @@
+import { getRandomValues } from 'expo-crypto';
+
+import { uuidFrom } from '@/utils/uuid';
+
+import { cipher } from './cipher';
+import type { DeviceServices } from './device-services';
+import { defaultServer } from './host';
+import { http } from './http';
+import { forgetPhotos } from './photo-cache';
+import { photoFiles } from './photo-files';
+import { secretNamed } from './secret';
+import { openSocket } from './socket';
+import { storage } from './storage';
+import { deviceTimeZone } from './time-zone';
+
+export const device: DeviceServices = {
+	storage,
+	cipher,
+	token: secretNamed('journal.token'),
+	http,
+	openSocket,
+	photoFiles,
+	forgetPhotos,
+	defaultServer,
+	clock: {
+		now: () => Date.now(),
+		after(ms, task) {
+			const timer = setTimeout(task, ms);
+			return () => clearTimeout(timer);
+		},
+		timeZone: deviceTimeZone,
+	},
+	random: {
+		// Browsers withhold randomUUID from a page served over plain HTTP on a home network.
+		uuid: () => uuidFrom(getRandomValues(new Uint8Array(16))),
+		fraction: Math.random,
+	},
+};

@@ -1,0 +1,58 @@
+import type { PhotoFiles } from './device-services';
+
+const STORE = 'photos';
+const objectUrls = new Map<string, string>();
+
+function openDatabase(): Promise<IDBDatabase> {
+	return new Promise((resolve, reject) => {
+		const request = indexedDB.open('journal', 1);
+		request.onupgradeneeded = () => request.result.createObjectStore(STORE);
+		request.onsuccess = () => resolve(request.result);
+		request.onerror = () => reject(request.error);
+	});
+}
+
+/** Resolves once the transaction has committed, not when its request succeeds. */
+async function transact<Result>(
+	mode: IDBTransactionMode,
+	act: (store: IDBObjectStore) => IDBRequest<Result>,
+): Promise<Result> {
+	const database = await openDatabase();
+	return new Promise<Result>((resolve, reject) => {
+		const transaction = database.transaction(STORE, mode, { durability: 'strict' });
+		const request = act(transaction.objectStore(STORE));
+		transaction.oncomplete = () => resolve(request.result);
+		transaction.onabort = () => reject(transaction.error);
+	}).finally(() => database.close());
+}
+
+async function blobOf(name: string): Promise<Blob | null> {
+	// Stored as bytes, because Safari's private windows refuse to store a Blob.
+	const bytes = await transact<unknown>('readonly', (store) => store.get(name));
+	return bytes instanceof ArrayBuffer ? new Blob([bytes], { type: 'image/jpeg' }) : null;
+}
+
+export const photoFiles: PhotoFiles = {
+	async keep(name, sourceUri) {
+		const bytes = await (await fetch(sourceUri)).arrayBuffer();
+		await transact('readwrite', (store) => store.put(bytes, name));
+	},
+	async uriOf(name) {
+		const blob = objectUrls.has(name) ? null : await blobOf(name);
+		if (blob) objectUrls.set(name, URL.createObjectURL(blob));
+		return objectUrls.get(name) ?? null;
+	},
+	async uploadOf(name) {
+		const blob = await blobOf(name);
+		if (!blob) return null;
+		const form = new FormData();
+		form.append('file', blob, 'photo.jpg');
+		return { form, bytes: blob.size };
+	},
+	names: async () => (await transact('readonly', (store) => store.getAllKeys())).map(String),
+	async remove(name) {
+		await transact('readwrite', (store) => store.delete(name));
+		URL.revokeObjectURL(objectUrls.get(name) ?? '');
+		objectUrls.delete(name);
+	},
+};

@@ -1,0 +1,85 @@
+import {
+	errorBodySchema,
+	fillPath,
+	type BodyOf,
+	type ParamsOf,
+	type QueryOf,
+	type ResultOf,
+	type Route,
+} from '@journal/core';
+import { z } from 'zod';
+
+import type { DeviceServices, HttpReply, Upload } from '@/services/device-services';
+
+import { UNREACHABLE, type AppError } from './app-error';
+
+const TIMEOUT_MS = 15_000;
+/** An upload gets extra time for its size, enough for 80 kbit/s. */
+const UPLOAD_BYTES_PER_MS = 10;
+const LONGEST_RETRY_AFTER_MS = 3_600_000;
+
+export interface RequestParts {
+	readonly params?: unknown;
+	readonly query?: unknown;
+	readonly body?: unknown;
+	readonly upload?: Upload;
+	readonly onProgress?: (fraction: number) => void;
+}
+
+type Part<Name extends string, Value> =
+	Record<string, never> extends Value
+		? { readonly [Key in Name]?: Value }
+		: { readonly [Key in Name]: Value };
+
+/** The parts of a request to one route. Those that the route does not need may be left out. */
+export type RequestOf<R extends Route> = RequestParts &
+	Part<'params', ParamsOf<R>> &
+	Part<'query', QueryOf<R>> &
+	Part<'body', BodyOf<R>>;
+
+/** Calls a route. Rejects with an AppError. */
+export type Call = <R extends Route>(route: R, request: RequestOf<R>) => Promise<ResultOf<R>>;
+export type UncheckedCall = <R extends Route>(
+	route: R,
+	request: RequestParts,
+) => Promise<ResultOf<R>>;
+
+function retryAfterOf({ retryAfter }: HttpReply, now: number): number | undefined {
+	if (!retryAfter) return undefined;
+	const ms = /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : Date.parse(retryAfter) - now;
+	return ms > 0 ? Math.min(ms, LONGEST_RETRY_AFTER_MS) : undefined;
+}
+
+function errorOf(reply: HttpReply, now: number): AppError {
+	const { status } = reply;
+	const retryAfterMs = retryAfterOf(reply, now);
+	const body = errorBodySchema.safeParse(reply.body);
+	if (body.success) return { ...body.data.error, status, retryAfterMs };
+	if (status === 413) return { code: 'too_large', message: 'That is too large to send.', status };
+	// A proxy or a Wi-Fi sign-in page answered. Its 401 or 404 says nothing about the journal.
+	return { ...UNREACHABLE, retryAfterMs };
+}
+
+/** A token is bound to its server here, so no change of address can send it elsewhere. */
+export function createCall(
+	{ http, clock }: DeviceServices,
+	server: string,
+	token?: string,
+): UncheckedCall {
+	return async <R extends Route>(route: R, request: RequestParts) => {
+		const { params, query, body, upload, onProgress } = request;
+		const reply = await http({
+			method: route.method,
+			url: server + fillPath(route.path, Object(params)),
+			token,
+			query,
+			body: upload?.form ?? body ?? (/^P/.test(route.method) ? {} : undefined),
+			timeoutMs: TIMEOUT_MS + Math.round((upload?.bytes ?? 0) / UPLOAD_BYTES_PER_MS),
+			onProgress,
+		}).catch(() => Promise.reject(UNREACHABLE));
+		if (reply.status < 200 || reply.status > 299) throw errorOf(reply, clock.now());
+		const result = z.safeParse<R['result']>(route.result, reply.body);
+		if (!result.success) throw UNREACHABLE;
+		return result.data;
+	};
+}

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+
+import type { Cancel } from '@/services/device-services';
+import { createTurns } from '@/utils/in-turn';
+
+import type { AccountContext } from './account-context';
+import { timedName } from './records';
+
+/** A draft is stored at most this long after a keystroke, also while typing goes on. */
+const AUTOSAVE_MS = 250;
+
+const storedDraftSchema = z.object({ key: z.string(), value: z.unknown(), revision: z.string() });
+
+interface Draft {
+	name: string;
+	readonly key: string;
+	value: unknown;
+	/** The revision on disk, as last read or written by this run of the app. */
+	revision?: string;
+	isDirty: boolean;
+}
+
+export interface Drafts {
+	/** Resolves to the number of records that cannot be read. */
+	load(): Promise<number>;
+	get(key: string): unknown;
+	keys(): string[];
+	set(key: string, value: unknown): void;
+	/** Stores every change now. A failure is reported to the user. */
+	flush(): Promise<void>;
+	discard(key: string): Promise<void>;
+	/** The name of the record that holds this draft, for a write that is about to save it. */
+	hold(key: string): Promise<string | undefined>;
+	removeStored(name: string): Promise<void>;
+	/** Forgets everything, unstored changes included. */
+	drop(): Promise<void>;
+	subscribe(listener: () => void): Cancel;
+}
+
+export function createDrafts(context: AccountContext): Drafts {
+	const { services } = context;
+	const records = context.records.folder('drafts');
+	const inTurn = createTurns();
+	const listeners = new Set<() => void>();
+	let drafts: Draft[] = [];
+	let cancelTimer: Cancel | undefined;
+
+	// Two browser tabs can each leave a draft under one key. The later is offered first.
+	const find = (key: string): Draft | undefined => drafts.find((draft) => draft.key === key);
+
+	function replaceAll(next: Draft[]): void {
+		drafts = next;
+		listeners.forEach((listener) => listener());
+	}
+
+	async function leaveOthersAlone(draft: Draft): Promise<void> {
+		const stored = await records.get(draft.name, storedDraftSchema).catch(() => undefined);
+		if (stored && stored.revision !== draft.revision) draft.name = timedName(services);
+	}
+
+	async function store(draft: Draft): Promise<void> {
+		await leaveOthersAlone(draft);
+		const { key, value } = draft;
+		const revision = timedName(services);
+		await records.set(draft.name, { key, value, revision });
+		draft.revision = revision;
+		draft.isDirty = draft.value !== value;
+	}
+
+	function flush(): Promise<void> {
+		cancelTimer?.();
+		cancelTimer = undefined;
+		return inTurn(async () => {
+			await Promise.all(drafts.filter(({ isDirty }) => isDirty).map(store));
+		}).catch(context.reportStorageFailure);
+	}
+
+	const hold: Drafts['hold'] = (key) =>
+		inTurn(async () => {
+			const draft = find(key);
+			if (draft) await leaveOthersAlone(draft);
+			return draft?.name;
+		});
+
+	const removeStored: Drafts['removeStored'] = (name) =>
+		inTurn(async () => {
+			replaceAll(drafts.filter((draft) => draft.name !== name));
+			await records.remove([name]);
+		});
+
+	return {
+		async load() {
+			const { found, unreadable } = await records.list(storedDraftSchema);
+			const stored = [...found].map(([name, draft]) => ({ ...draft, name, isDirty: false }));
+			replaceAll(stored.sort((a, b) => (a.revision < b.revision ? 1 : -1)));
+			return unreadable.length;
+		},
+		get: (key) => find(key)?.value,
+		keys: () => [...new Set(drafts.map(({ key }) => key))],
+		set(key, value) {
+			const draft = find(key);
+			if (draft) Object.assign(draft, { value, isDirty: true });
+			else replaceAll([{ name: timedName(services), key, value, isDirty: true }, ...drafts]);
+			cancelTimer ??= services.clock.after(AUTOSAVE_MS, () => void flush());
+		},
+		flush,
+		discard: (key) => {
+			const draft = find(key);
+			if (!draft) return Promise.resolve();
+			replaceAll(drafts.filter((other) => other !== draft));
+			return inTurn(async () => {
+				await leaveOthersAlone(draft);
+				await records.remove([draft.name]);
+			}).catch(context.reportStorageFailure);
+		},
+		hold,
+		removeStored,
+		drop: () => inTurn(async () => replaceAll([])),
+		subscribe(listener) {
+			listeners.add(listener);
+			return () => listeners.delete(listener);
+		},
+	};
+}

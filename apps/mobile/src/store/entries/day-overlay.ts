@@ -1,0 +1,76 @@
+import type { Day, Entry, Page, TimelineDay } from '@journal/core';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { BoundWrite, Viewer } from '@/store/outbox/write-kind';
+import { selectCouple } from '@/store/session/couple';
+import type { RootState } from '@/store/store';
+import { bindWrite } from '@/store/writes/all-writes';
+
+import {
+	overEntries,
+	overTimelineEntries,
+	selectLocalEntries,
+	type EntryView,
+	type LocalEntries,
+	type TimelineDayView,
+} from './entry-overlay';
+import { isEmptyDay } from './timeline-days';
+
+export interface DayView extends Day {
+	readonly entries: EntryView[];
+}
+
+export interface Overlay {
+	readonly viewer: Viewer;
+	readonly entries: LocalEntries;
+	readonly writes: readonly BoundWrite[];
+}
+
+export const selectOverlay = createSelector(
+	[selectCouple, selectLocalEntries, (state: RootState) => state.outbox.writes],
+	({ me, circleId }, entries, writes): Overlay => ({
+		viewer: { userId: me.id, circleId },
+		entries,
+		writes: writes.flatMap((write) => (write.status !== 'refused' && bindWrite(write)) || []),
+	}),
+);
+
+export function overTimeline(
+	pages: readonly Page<TimelineDay>[],
+	{ viewer, entries, writes }: Overlay,
+	until?: string,
+): TimelineDayView[] {
+	const loaded = pages.flatMap(({ items }) => items);
+	// A write to a day beyond the loaded pages shows when its page does.
+	const from = pages.at(-1)?.nextCursor ? (loaded.at(-1)?.dayKey ?? '') : '';
+	return writes
+		.reduce<readonly TimelineDay[]>(
+			(days, write) => write.overTimeline(days, viewer),
+			overTimelineEntries(loaded, entries, viewer.circleId),
+		)
+		.filter((day) => !isEmptyDay(day) && day.dayKey >= from && day.dayKey <= (until ?? '9'));
+}
+
+export function overDay(fromServer: Day, { viewer, entries, writes }: Overlay): DayView {
+	const day = writes.reduce((result, write) => write.overDay(result, viewer), fromServer);
+	const belongs = ({ dayKey, circleId, visibility }: Entry): boolean =>
+		dayKey === day.dayKey && visibility === 'shared' && circleId === viewer.circleId;
+	return { ...day, entries: overEntries(day.entries, entries, belongs).reverse() };
+}
+
+/** A day that was never opened, put together from the stored Timeline and the latest entries. */
+export function dayFromLists(
+	dayKey: string,
+	circleId: string,
+	timeline: readonly TimelineDay[],
+	recent: readonly Entry[],
+): Day {
+	const moods = timeline.find((day) => day.dayKey === dayKey)?.moods ?? [];
+	return {
+		dayKey,
+		entries: recent.filter((entry) => entry.dayKey === dayKey),
+		moods: moods.map((mood) => ({ ...mood, circleId, dayKey, updatedAt: '' })),
+		memories: [],
+		events: [],
+	};
+}

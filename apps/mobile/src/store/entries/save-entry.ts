@@ -1,0 +1,27 @@
+import { invalid } from '@/store/app-error';
+import type { EnqueueOptions } from '@/store/outbox/queue';
+import type { Runtime } from '@/store/runtime';
+import { selectCouple } from '@/store/session/couple';
+import { entryPut, type EntryPayload } from '@/store/writes/entry-put';
+
+import { selectLocalEntries } from './entry-overlay';
+
+export type EntryInput = Omit<EntryPayload, 'writtenAt' | 'circleId'>;
+
+/** Queues a new entry or an edit. Resolves to the write's id once it is safe on the device. */
+export async function saveEntry(
+	runtime: Runtime,
+	entry: EntryInput,
+	how?: EnqueueOptions,
+): Promise<string> {
+	const state = runtime.store.getState();
+	const circleId = entry.visibility === 'shared' ? selectCouple(state).openCircleId : undefined;
+	if (circleId === null)
+		throw invalid('Pair with your partner to share. Keep it private for now.');
+	const pending = selectLocalEntries(state).get(entry.id);
+	const writtenAt =
+		pending?.visibility === entry.visibility
+			? pending.createdAt
+			: new Date(runtime.services.clock.now()).toISOString();
+	return runtime.account().enqueue(entryPut, { ...entry, circleId, writtenAt }, how);
+}

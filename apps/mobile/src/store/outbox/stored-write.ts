@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+/**
+ * What an edit was made from: the server's version, the id of a write of this device whose
+ * version is not known yet, or null for something new.
+ */
+export const baseSchema = z.union([z.number(), z.string(), z.null()]);
+export type Base = z.infer<typeof baseSchema>;
+
+const notesSchema = z.record(z.string(), z.string());
+export type Notes = z.infer<typeof notesSchema>;
+
+export const storedWriteSchema = z.object({
+	id: z.string(),
+	/** Its place in the queue. Unlike the clock, it never runs backwards. */
+	position: z.number(),
+	kind: z.string(),
+	item: z.string(),
+	payload: z.unknown(),
+	base: baseSchema,
+	/** A sent write stays until the cache has caught up with it. */
+	status: z.enum(['pending', 'sent', 'refused']),
+	refusal: z.object({ code: z.string(), message: z.string() }).optional(),
+	/** The version that the server gave it. */
+	version: z.number().optional(),
+	wasTried: z.boolean(),
+	/** Steps that need not be repeated, such as the path of an uploaded photo. */
+	notes: notesSchema,
+	/** Writes and a draft that it took the place of. They are removed again at start-up. */
+	replaces: z.array(z.string()),
+	draft: z.string().optional(),
+	/** Payloads of replaced writes that may have reached the server without a reply. */
+	unconfirmed: z.array(z.unknown()),
+});
+
+export type StoredWrite = z.infer<typeof storedWriteSchema>;
+
+/** What is left of a finished write, for edits that name it as their base. */
+export const receiptSchema = z.object({ version: z.number().nullable(), notes: notesSchema });
+export type Receipt = z.infer<typeof receiptSchema>;

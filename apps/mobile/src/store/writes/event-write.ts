@@ -1,0 +1,3 @@
+import type { AnyWriteKind } from '@/store/outbox/write-kind';
+
+export const eventWrites: readonly AnyWriteKind[] = [];

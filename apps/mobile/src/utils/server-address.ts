@@ -1,0 +1,20 @@
+const ADDRESS =
+	/^(?:(https?):?\/{1,2})?([\p{L}\p{M}\p{N}_.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^?#\s]*)?(?:[?#].*)?$/iu;
+const HOME_NETWORK =
+	/^(?:[^.]+|.+\.(?:local|lan|home\.arpa)|(?:127|10)(?:\.\d+){3}|(?:192\.168|172\.(?:1[6-9]|2\d|3[01]))(?:\.\d+){2})$/;
+
+/**
+ * A server's address as people type or paste it, in one spelling; null if it is none. Without a
+ * scheme it is HTTPS, except on a home network. A pasted link into the app names its server.
+ */
+export function tidyServerAddress(typed: string): string | null {
+	const match = ADDRESS.exec(typed.normalize('NFKC').trim());
+	const host = match?.[2]?.toLowerCase().replace(/\.$/, '');
+	if (!match || !host || /^https?$|^[.-]|\.\./.test(host)) return null;
+	const scheme = match[1]?.toLowerCase() ?? (HOME_NETWORK.test(host) ? 'http' : 'https');
+	const usualPort = scheme === 'https' ? 443 : 80;
+	const port = Number(match[3] ?? usualPort);
+	if (port < 1 || port > 65_535) return null;
+	const path = (match[4] ?? '').replace(/\/app(?:\/.*)?$/, '').replace(/\/+$/, '');
+	return `${scheme}://${host}${port === usualPort ? '' : `:${port}`}${path}`;
+}
