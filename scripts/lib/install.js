@@ -19,9 +19,9 @@ export function markInstalled() {
 export function ensureInstalled() {
 	if (existsSync(MARK) && readFileSync(MARK, 'utf8').trim() === lockHash()) return;
 	say('Installing the dependencies. This takes a minute or two, once.');
-	// On Windows npm is a batch file, which only a shell can start.
-	const shell = process.platform === 'win32';
-	if (!succeeds(['npm', 'ci', '--include=dev', '--no-audit', '--no-fund'], { shell })) {
+	// The flags outrank settings inherited from an outer npm, such as `install --global`.
+	const flags = ['--include=dev', '--global=false', '--dry-run=false', `--prefix=${ROOT}`];
+	if (!succeeds(['npm', 'ci', ...flags, '--no-audit', '--no-fund'], { stdio: [0, 2, 2] })) {
 		giveUp('Installing failed. The reason is above.');
 	}
 	markInstalled();

@@ -1,0 +1,6 @@
+import type { Seed } from './seed';
+import { seedEntries } from './seed-entries';
+import { seedMoods } from './seed-moods';
+
+/** Run in this order, each starting at the present. The jobs that are due run after the last. */
+export const SEEDS: readonly Seed[] = [seedEntries, seedMoods];

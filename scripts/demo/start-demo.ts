@@ -1,0 +1,74 @@
+import { TZDate } from '@date-fns/tz';
+import { dayKeyAt, shiftDay } from '@journal/core';
+import type { Env } from '@journal/server/config';
+import { startTestServer, type Person, type TestServer } from '@journal/server/test/test-server';
+
+import { WEB_FOLDER } from '../lib/web-build.js';
+
+import type { SampleCircle } from './seed';
+import { SEEDS } from './seeds';
+
+export const PARTNERS = {
+	a: { name: 'Alex', email: 'alex@example.test' },
+	b: { name: 'Sam', email: 'sam@example.test' },
+} as const;
+
+const PAIRED_DAYS_AGO = 3 * 366 + 10;
+
+interface DemoOptions {
+	readonly env?: Env;
+	readonly timeZone: string;
+	/** Hears the codes of those who sign in once the demo is ready. */
+	onCode?(email: string, code: string): void;
+}
+
+/** Park and Miller's generator. */
+function seededRandom(): () => number {
+	let state = 20_240_229;
+	return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+/** A server in memory, with one circle full of sample writing. Closing it leaves nothing behind. */
+export async function startDemo({ env, timeZone, onCode }: DemoOptions): Promise<TestServer> {
+	let past = Infinity;
+	let isReady = false;
+	const server: TestServer = await startTestServer({
+		env: { ...env, DATABASE_URL: undefined },
+		webFolder: WEB_FOLDER,
+		clock: () => new Date(Math.min(past, Date.now())),
+		log: undefined,
+		mailer: {
+			async sendSignInCode(email, code) {
+				server.codes.set(email, code);
+				if (isReady) onCode?.(email, code);
+			},
+		},
+	});
+
+	const today = dayKeyAt(new Date(), timeZone);
+	const day: SampleCircle['day'] = (daysAgo) => shiftDay(today, -daysAgo);
+	const travel: SampleCircle['travel'] = (daysAgo, time = '20:00') => {
+		const [year = 0, month = 0, date = 0] = day(daysAgo).split('-').map(Number);
+		const [hours = 0, minutes = 0] = time.split(':').map(Number);
+		past = new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+	};
+	async function signIn({ name, email }: { name: string; email: string }): Promise<Person> {
+		const person = await server.signIn(email);
+		await person.call('updateMe', { body: { displayName: name, timeZone } });
+		return person;
+	}
+
+	travel(PAIRED_DAYS_AGO);
+	const pair = await server.pair(await signIn(PARTNERS.a), await signIn(PARTNERS.b));
+	await pair.a.call('reportPurchase', { body: { store: 'local', active: true } });
+	// Tokens from the present work on every earlier day, while the first ones have long expired.
+	past = Infinity;
+	const [a, b] = [await signIn(PARTNERS.a), await signIn(PARTNERS.b)];
+	for (const seed of SEEDS) {
+		await seed({ a, b, server, timeZone, day, travel, random: seededRandom() });
+		past = Infinity;
+	}
+	await server.jobs.drain();
+	isReady = true;
+	return server;
+}
