@@ -1,9 +1,243 @@
 import { z } from 'zod';
 
-import type { RouteTable } from './route';
+import {
+	circleScope,
+	dayKeyField,
+	idParams,
+	optionalText,
+	pageOf,
+	pageQuery,
+	requiredText,
+	versionField,
+} from './fields';
+import { LIMITS } from './limits';
+import { bare, type RouteTable } from './route';
 
-export const memorySchema = z.object({ id: z.string(), title: z.string() });
+export const promptCategoryField = z.enum(
+	['memories', 'dreams', 'gratitude', 'unasked'],
+	'category is memories, dreams, gratitude or unasked.',
+);
 
+export const promptSchema = z.object({
+	id: z.string(),
+	category: promptCategoryField,
+	text: z.string(),
+	/** A question in which the circle has asked it, or null. */
+	questionId: z.string().nullable(),
+});
+
+export const todaysQuestionSchema = z.object({
+	prompt: promptSchema,
+	/** Asking it under this id makes one question, even when both partners ask at once. */
+	askAs: z.string(),
+});
+
+/** Where an item stands for one viewer. Lists run from the last of these to the first. */
+export const stageField = z.enum(['done', 'their_turn', 'your_turn', 'partner_ready', 'sealed']);
+
+const revealFields = {
+	id: z.string(),
+	circleId: z.string(),
+	stage: stageField,
+	/** Someone has committed a text, so the wording can no longer change. */
+	isFrozen: z.boolean(),
+	/** The `baseVersion` of the caller's next write, also when they have no text. */
+	ownVersion: z.int(),
+	notes: z.record(z.string(), z.object({ text: z.string(), notedAt: z.string() })),
+	/** When each partner sent their one nudge. */
+	nudges: z.record(z.string(), z.string()),
+	createdAt: z.string(),
+	revealedAt: z.string().nullable(),
+};
+
+/** Only the author gets `version` and, before the reveal, `text`. */
+const sealedText = z.object({ text: z.string().optional(), version: z.int().optional() });
+
+export const memorySchema = z.object({
+	...revealFields,
+	kind: z.literal('memory'),
+	title: z.string(),
+	date: z.string(),
+	createdBy: z.string(),
+	/** A removed memory is shown only to a partner who had a draft in it. */
+	state: z.enum(['open', 'revealed', 'removed']),
+	perspectives: z.record(z.string(), sealedText.extend({ finishedAt: z.string().nullable() })),
+});
+
+export const questionSchema = z.object({
+	...revealFields,
+	kind: z.literal('question'),
+	promptId: z.string().nullable(),
+	text: z.string(),
+	askedBy: z.string(),
+	state: z.enum(['pending', 'revealed', 'passed']),
+	answers: z.record(z.string(), sealedText.extend({ answeredAt: z.string() })),
+});
+
+export const memoryBodySchema = circleScope.extend({
+	title: requiredText('The title', LIMITS.title),
+	date: dayKeyField,
+});
+
+export const questionTextField = requiredText('A question', LIMITS.questionText);
+export const perspectiveTextField = optionalText('Your side', LIMITS.sealedText);
+export const answerTextField = requiredText('An answer', LIMITS.sealedText);
+export const noteTextField = requiredText('A note', LIMITS.revealNote);
+
+export const questionBodySchema = circleScope
+	.extend({
+		promptId: z.string('promptId is the id of a prompt.').max(64).nullish(),
+		text: questionTextField.nullish(),
+	})
+	.refine(
+		({ promptId, text }) => Boolean(promptId) !== Boolean(text),
+		'Either pick a prompt or write a question.',
+	);
+
+const versioned = circleScope.extend({ baseVersion: versionField.nullish() });
+const committing = versioned.extend({
+	/** With false, a write that would cause the reveal is refused, so that the app can ask first. */
+	mayReveal: z.boolean().optional(),
+});
+
+export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
+
+export type PromptCategory = z.infer<typeof promptCategoryField>;
+export type Prompt = z.infer<typeof promptSchema>;
+export type TodaysQuestion = z.infer<typeof todaysQuestionSchema>;
+export type Stage = z.infer<typeof stageField>;
 export type Memory = z.infer<typeof memorySchema>;
+export type Question = z.infer<typeof questionSchema>;
+export type Reveal = Memory | Question;
+export type RevealKind = Reveal['kind'];
+export type MemoryBody = z.infer<typeof memoryBodySchema>;
+export type QuestionBody = z.infer<typeof questionBodySchema>;
+export type WaitingCounts = z.infer<typeof waitingCountsSchema>;
 
-export const revealRoutes = {} as const satisfies RouteTable;
+const memory = { ...bare, params: idParams, result: memorySchema } as const;
+const question = { ...bare, params: idParams, result: questionSchema } as const;
+
+const remove = {
+	...bare,
+	method: 'DELETE',
+	params: idParams,
+	query: circleScope,
+	summary: 'Remove it before the reveal, unless the partner has committed a text',
+} as const;
+const note = {
+	method: 'PUT',
+	summary: 'Add the caller’s one note after the reveal',
+	body: circleScope.extend({ text: noteTextField }),
+} as const;
+const nudge = {
+	method: 'POST',
+	summary: 'Send the one nudge, while waiting for the partner',
+	body: circleScope,
+} as const;
+const open = {
+	method: 'POST',
+	summary: 'Record that the caller has opened the envelope',
+	body: circleScope,
+} as const;
+
+export const revealRoutes = {
+	listMemories: {
+		...bare,
+		method: 'GET',
+		path: '/memories',
+		summary: 'Memories: those that wait on the caller, then the newest',
+		query: pageQuery,
+		result: pageOf(memorySchema),
+	},
+	getMemory: { ...memory, method: 'GET', path: '/memories/:id', summary: 'One memory' },
+	putMemory: {
+		...memory,
+		method: 'PUT',
+		path: '/memories/:id',
+		summary: 'Create a memory, or change its title and date before anyone has finished',
+		body: memoryBodySchema,
+	},
+	putPerspective: {
+		...memory,
+		method: 'PUT',
+		path: '/memories/:id/perspective',
+		summary: 'Save the caller’s draft, of which the partner learns nothing',
+		body: versioned.extend({ text: perspectiveTextField }),
+	},
+	finishMemory: {
+		...memory,
+		method: 'POST',
+		path: '/memories/:id/finish',
+		summary: 'Lock the caller’s perspective. The second to finish reveals both',
+		body: committing.extend({ text: perspectiveTextField.optional() }),
+	},
+	removeMemory: { ...remove, path: '/memories/:id' },
+	putMemoryNote: { ...memory, ...note, path: '/memories/:id/note' },
+	nudgeMemory: { ...memory, ...nudge, path: '/memories/:id/nudge' },
+	openMemory: { ...memory, ...open, path: '/memories/:id/open' },
+
+	listQuestions: {
+		...bare,
+		method: 'GET',
+		path: '/questions',
+		summary: 'Questions: those that wait on the caller, then the newest',
+		query: pageQuery,
+		result: pageOf(questionSchema),
+	},
+	getQuestion: { ...question, method: 'GET', path: '/questions/:id', summary: 'One question' },
+	putQuestion: {
+		...question,
+		method: 'PUT',
+		path: '/questions/:id',
+		summary: 'Ask a question, or reword it before anyone has answered',
+		body: questionBodySchema,
+	},
+	putAnswer: {
+		...question,
+		method: 'PUT',
+		path: '/questions/:id/answer',
+		summary: 'Give or edit the caller’s answer. The second answer reveals both',
+		body: committing.extend({ text: answerTextField }),
+	},
+	withdrawAnswer: {
+		...question,
+		method: 'DELETE',
+		path: '/questions/:id/answer',
+		summary: 'Take back the caller’s answer before the reveal',
+		query: circleScope,
+	},
+	passQuestion: {
+		...question,
+		method: 'POST',
+		path: '/questions/:id/pass',
+		summary: '“Not this one”: close a question unrevealed',
+		body: circleScope,
+	},
+	removeQuestion: { ...remove, path: '/questions/:id' },
+	putQuestionNote: { ...question, ...note, path: '/questions/:id/note' },
+	nudgeQuestion: { ...question, ...nudge, path: '/questions/:id/nudge' },
+	openQuestion: { ...question, ...open, path: '/questions/:id/open' },
+
+	getWaitingCounts: {
+		...bare,
+		method: 'GET',
+		path: '/waiting',
+		summary: 'How many memories and questions wait on the caller',
+		result: waitingCountsSchema,
+	},
+	listPrompts: {
+		...bare,
+		method: 'GET',
+		path: '/prompts',
+		summary: 'The prompt library, marked where the circle has asked one',
+		query: pageQuery.extend({ category: promptCategoryField.optional() }),
+		result: pageOf(promptSchema),
+	},
+	getTodaysQuestion: {
+		...bare,
+		method: 'GET',
+		path: '/prompts/today',
+		summary: 'One suggestion a day, the same for both. Null without a partner',
+		result: z.object({ today: todaysQuestionSchema.nullable() }),
+	},
+} as const satisfies RouteTable;

@@ -1,3 +1,24 @@
-import type { Feature } from '../feature';
+import { ROUTES } from '@journal/core';
 
-export const revealsFeature: Feature = {};
+import type { Feature } from '../feature';
+import { listPrompts, readTodaysQuestion } from '../prompts/prompt-service';
+
+import { memoryRoutes } from './memory-routes';
+import { questionRoutes } from './question-routes';
+import { countWaiting } from './read-service';
+import { revealSections } from './reveal-export';
+import { eraseReveals } from './write-service';
+
+export const revealsFeature: Feature = {
+	routes(router, ctx) {
+		memoryRoutes(router, ctx);
+		questionRoutes(router, ctx);
+		router.signedIn(ROUTES.getWaitingCounts, ({ viewer }) => countWaiting(ctx, viewer));
+		router.signedIn(ROUTES.listPrompts, ({ viewer, query }) => listPrompts(ctx, viewer, query));
+		router.signedIn(ROUTES.getTodaysQuestion, async ({ viewer }) => ({
+			today: await readTodaysQuestion(ctx, viewer),
+		}));
+	},
+	exportSections: revealSections,
+	erase: eraseReveals,
+};

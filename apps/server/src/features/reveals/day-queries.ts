@@ -1,0 +1,41 @@
+import type { Db } from '../../db/tables';
+import type { DayWindow } from '../timeline/day-source';
+
+export async function placeOnTimeline(db: Db, id: string, dayKey: string): Promise<void> {
+	await db.updateTable('reveals').set({ timeline_day: dayKey }).where('id', '=', id).execute();
+}
+
+function memoriesOf(db: Db, circleId: string) {
+	return db.selectFrom('reveals').where('circle_id', '=', circleId);
+}
+
+export function memoriesInWindow(
+	db: Db,
+	circleId: string,
+	{ until, days }: DayWindow,
+): Promise<{ id: string; topic: string; timeline_day: string }[]> {
+	const latestDays = memoriesOf(db, circleId)
+		.select('timeline_day')
+		.distinct()
+		.where('timeline_day', '<=', until)
+		.orderBy('timeline_day', 'desc')
+		.limit(days);
+	return memoriesOf(db, circleId)
+		.select(['id', 'topic', 'timeline_day'])
+		.where('timeline_day', 'is not', null)
+		.where('timeline_day', 'in', latestDays)
+		.orderBy('revealed_at')
+		.orderBy('id')
+		.$narrowType<{ timeline_day: string }>()
+		.execute();
+}
+
+export async function memoryIdsOn(db: Db, circleId: string, dayKey: string): Promise<string[]> {
+	const rows = await memoriesOf(db, circleId)
+		.select('id')
+		.where('timeline_day', '=', dayKey)
+		.orderBy('revealed_at')
+		.orderBy('id')
+		.execute();
+	return rows.map((row) => row.id);
+}

@@ -1,0 +1,22 @@
+import type { Move, Pair, RevealKind } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+
+import { makeMove } from './write-service';
+
+interface Scoped {
+	readonly circleId?: string | null;
+}
+
+/** A request to change one item. A DELETE names its circle in the query, the rest in the body. */
+export interface MoveCall {
+	readonly viewer: Viewer;
+	readonly params: { readonly id: string };
+	readonly query: Scoped;
+	readonly body: Scoped;
+}
+
+export function moveFor(ctx: Context, kind: RevealKind, call: MoveCall, move: Move): Promise<Pair> {
+	const circleId = call.body.circleId ?? call.query.circleId;
+	return makeMove(ctx, call.viewer, { kind, id: call.params.id, circleId }, move);
+}

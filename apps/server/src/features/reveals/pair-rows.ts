@@ -1,0 +1,99 @@
+import {
+	emptySide,
+	isShown,
+	stageField,
+	stageOf,
+	type Pair,
+	type Side,
+	type Stage,
+} from '@journal/core';
+
+import type { RevealRow, SideRow } from './tables';
+
+const HIDDEN = -1;
+
+/** Higher shelves are listed first. */
+export function shelfOf(stage: Stage): number {
+	return stageField.options.indexOf(stage);
+}
+
+export type StoredReveal = Omit<RevealRow, 'timeline_day'>;
+
+export function toRevealRow(pair: Pair): StoredReveal {
+	return {
+		id: pair.id,
+		circle_id: pair.circleId,
+		kind: pair.kind,
+		state: pair.state,
+		topic: pair.topic.text,
+		date: pair.topic.date,
+		prompt_id: pair.topic.promptId,
+		created_by: pair.createdBy,
+		invited_id: pair.createdBy === pair.mine.userId ? pair.theirs.userId : pair.mine.userId,
+		worded_by: pair.wordedBy,
+		frozen: Number(pair.isFrozen),
+		created_at: pair.createdAt,
+		revealed_at: pair.revealedAt,
+	};
+}
+
+/** The row of `pair.mine`. Its place in the list follows only from what that user may know. */
+export function toSideRow(pair: Pair): SideRow {
+	const { mine } = pair;
+	return {
+		reveal_id: pair.id,
+		user_id: mine.userId,
+		circle_id: pair.circleId,
+		kind: pair.kind,
+		shelf: isShown(pair) ? shelfOf(stageOf(pair)) : HIDDEN,
+		shelved_at: pair.revealedAt ?? pair.createdAt,
+		version: mine.version,
+		committed_at: mine.committedAt,
+		nudged_at: mine.nudgedAt,
+		opened_at: mine.openedAt,
+		noted_at: mine.notedAt,
+		note: mine.note,
+		text: mine.text,
+	};
+}
+
+type StoredSide = Omit<SideRow, 'reveal_id' | 'circle_id' | 'kind' | 'shelf' | 'shelved_at'>;
+
+/** A side has no row once its author has deleted their account. */
+function toSide(rows: readonly StoredSide[], userId: string): Side {
+	const row = rows.find((candidate) => candidate.user_id === userId);
+	if (!row) return emptySide(userId);
+	return {
+		userId,
+		text: row.text,
+		version: row.version,
+		committedAt: row.committed_at,
+		nudgedAt: row.nudged_at,
+		openedAt: row.opened_at,
+		note: row.note,
+		notedAt: row.noted_at,
+	};
+}
+
+/** Null unless the viewer is one of the item's two partners. */
+export function toPair(
+	rows: readonly (StoredReveal & StoredSide)[],
+	viewerId: string,
+): Pair | null {
+	const row = rows.find((candidate) => candidate.user_id === viewerId);
+	if (!row) return null;
+	return {
+		id: row.id,
+		circleId: row.circle_id,
+		kind: row.kind,
+		state: row.state,
+		topic: { text: row.topic, date: row.date, promptId: row.prompt_id },
+		createdBy: row.created_by,
+		wordedBy: row.worded_by,
+		isFrozen: row.frozen === 1,
+		createdAt: row.created_at,
+		revealedAt: row.revealed_at,
+		mine: toSide(rows, viewerId),
+		theirs: toSide(rows, row.created_by === viewerId ? row.invited_id : row.created_by),
+	};
+}

@@ -1,0 +1,158 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { turnRound, type Pair, type RevealKind } from '@journal/core';
+
+import type { Db } from '../../db/tables';
+
+import { toPair, toRevealRow, toSideRow } from './pair-rows';
+
+/** In the order of `ids`. One statement reads state and texts, so the two always agree. */
+export async function findPairs(db: Db, viewerId: string, ids: readonly string[]): Promise<Pair[]> {
+	if (ids.length === 0) return [];
+	const rows = await db
+		.selectFrom('reveals')
+		.innerJoin('reveal_sides', 'reveal_sides.reveal_id', 'reveals.id')
+		.selectAll('reveals')
+		.select(['user_id', 'version', 'committed_at', 'nudged_at', 'opened_at'])
+		.select(['noted_at', 'note', 'text'])
+		.where('reveals.id', 'in', ids)
+		.execute();
+	return ids.flatMap(
+		(id) =>
+			toPair(
+				rows.filter((row) => row.id === id),
+				viewerId,
+			) ?? [],
+	);
+}
+
+/** False when the id is taken. */
+export async function addPair(db: Db, pair: Pair): Promise<boolean> {
+	const added = await db
+		.insertInto('reveals')
+		.values(toRevealRow(pair))
+		.onConflict((conflict) => conflict.column('id').doNothing())
+		.returning('id')
+		.executeTakeFirst();
+	if (!added) return false;
+	await db
+		.insertInto('reveal_sides')
+		.values([toSideRow(pair), toSideRow(turnRound(pair))])
+		.execute();
+	return true;
+}
+
+/** Writes only the rows that differ. */
+export async function changePair(db: Db, before: Pair, after: Pair): Promise<void> {
+	const row = toRevealRow(after);
+	if (!isDeepStrictEqual(row, toRevealRow(before))) {
+		const { id, circle_id: _, ...change } = row;
+		await db.updateTable('reveals').set(change).where('id', '=', id).execute();
+	}
+	for (const standing of [(pair: Pair) => pair, turnRound]) {
+		const side = toSideRow(standing(after));
+		if (isDeepStrictEqual(side, toSideRow(standing(before)))) continue;
+		const { reveal_id, user_id, ...change } = side;
+		await db
+			.updateTable('reveal_sides')
+			.set(change)
+			.where('reveal_id', '=', reveal_id)
+			.where('user_id', '=', user_id)
+			.execute();
+	}
+}
+
+export interface OwnList {
+	readonly userId: string;
+	readonly circleId: string;
+	readonly kind: RevealKind;
+}
+
+export interface Place {
+	readonly shelf: number;
+	readonly shelved_at: string;
+	readonly reveal_id: string;
+}
+
+function fromShelf(db: Db, { userId, circleId, kind }: OwnList, lowest: number) {
+	return db
+		.selectFrom('reveal_sides')
+		.where('user_id', '=', userId)
+		.where('circle_id', '=', circleId)
+		.where('kind', '=', kind)
+		.where('shelf', '>=', lowest);
+}
+
+export function listPlaces(
+	db: Db,
+	list: OwnList,
+	after: readonly [number, string, string] | null,
+	limit: number,
+): Promise<Place[]> {
+	const places = fromShelf(db, list, 0)
+		.select(['shelf', 'shelved_at', 'reveal_id'])
+		.orderBy('shelf', 'desc')
+		.orderBy('shelved_at', 'desc')
+		.orderBy('reveal_id', 'desc')
+		.limit(limit);
+	if (!after) return places.execute();
+	return places
+		.where(({ eb, refTuple, tuple }) =>
+			eb(refTuple('shelf', 'shelved_at', 'reveal_id'), '<', tuple(...after)),
+		)
+		.execute();
+}
+
+export async function countFromShelf(db: Db, list: OwnList, lowest: number): Promise<number> {
+	const { count } = await fromShelf(db, list, lowest)
+		.select(({ fn }) => fn.countAll().as('count'))
+		.executeTakeFirstOrThrow();
+	return Number(count);
+}
+
+export function listOldestFirst(
+	db: Db,
+	{ circleId, kind }: OwnList,
+	after: { readonly created_at: string; readonly id: string },
+	limit: number,
+): Promise<{ created_at: string; id: string }[]> {
+	return db
+		.selectFrom('reveals')
+		.select(['created_at', 'id'])
+		.where('circle_id', '=', circleId)
+		.where('kind', '=', kind)
+		.where(({ eb, refTuple, tuple }) =>
+			eb(refTuple('created_at', 'id'), '>', tuple(after.created_at, after.id)),
+		)
+		.orderBy('created_at')
+		.orderBy('id')
+		.limit(limit)
+		.execute();
+}
+
+/** Takes a user's own topics. Their texts and notes go with their rows in `reveal_sides`. */
+export async function eraseTopics(db: Db, userId: string, circleId: string): Promise<void> {
+	await db
+		.deleteFrom('reveals')
+		.where('circle_id', '=', circleId)
+		.where('worded_by', '=', userId)
+		.where(({ not, exists, selectFrom }) =>
+			not(
+				exists(
+					selectFrom('reveal_sides')
+						.select('user_id')
+						.whereRef('reveal_id', '=', 'reveals.id')
+						.where('user_id', '!=', userId)
+						.where('text', '!=', ''),
+				),
+			),
+		)
+		.execute();
+	await db
+		.updateTable('reveals')
+		.set({ topic: '' })
+		.where('circle_id', '=', circleId)
+		.where('worded_by', '=', userId)
+		.where('prompt_id', 'is', null)
+		.execute();
+}

@@ -1,0 +1,125 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+	applyMove,
+	dayKeyAt,
+	emptySide,
+	isShown,
+	turnRound,
+	viewReveal,
+	type Move,
+	type NoticeKind,
+	type Pair,
+	type Topic,
+} from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import { transact, type Tx } from '../../db/transact';
+import { notFound, Refusal } from '../../refusal';
+import { circleChanged, lockWriter, requireCouple } from '../circles/access';
+import { notify } from '../notices/notify';
+import { freeAskAs } from '../prompts/prompt-queries';
+
+import { placeOnTimeline } from './day-queries';
+import { readablePair, type Address } from './read-service';
+import { addPair, changePair, eraseTopics } from './reveal-queries';
+
+const CHANGE_KINDS = { memory: 'memories', question: 'questions' } as const;
+
+export interface Target extends Address {
+	/** The circle that the client wrote this for, if it says. */
+	readonly circleId?: string | null;
+}
+
+function partnersView(pair: Pair): unknown {
+	const theirs = turnRound(pair);
+	return isShown(theirs) ? viewReveal(theirs) : null;
+}
+
+function noticeOf(before: Pair, after: Pair): NoticeKind | null {
+	if (after.revealedAt !== before.revealedAt) return 'revealed';
+	if (after.mine.nudgedAt !== before.mine.nudgedAt) return 'nudge';
+	// Answering again after a withdrawal is silent, or it would be a nudge without a limit.
+	const isFirstGo = before.kind === 'memory' || before.mine.version === 0;
+	return isFirstGo && after.mine.committedAt && !before.mine.committedAt ? 'your_turn' : null;
+}
+
+/** The partner is signalled exactly when what they can read has changed. */
+async function announce(tx: Tx, before: Pair, after: Pair): Promise<void> {
+	const { id, kind, mine, theirs } = after;
+	const isNews = !isDeepStrictEqual(partnersView(before), partnersView(after));
+	tx.signal(isNews ? [mine.userId, theirs.userId] : [mine.userId], CHANGE_KINDS[kind]);
+	const notice = noticeOf(before, after);
+	if (notice) await notify(tx, theirs.userId, { kind: notice, subject: kind, subjectId: id });
+}
+
+async function record(tx: Tx, viewer: Viewer, before: Pair, after: Pair): Promise<void> {
+	await changePair(tx.db, before, after);
+	if (after.kind === 'memory' && after.revealedAt !== before.revealedAt)
+		await placeOnTimeline(tx.db, after.id, dayKeyAt(tx.now, viewer.timeZone));
+	if (after.topic.promptId !== before.topic.promptId)
+		await freeAskAs(tx.db, after.circleId, after.id);
+	await announce(tx, before, after);
+}
+
+async function start(tx: Tx, pair: Pair): Promise<Pair> {
+	if (!(await addPair(tx.db, pair))) throw notFound(pair.kind);
+	tx.signal([pair.mine.userId, pair.theirs.userId], CHANGE_KINDS[pair.kind]);
+	return pair;
+}
+
+function newPair(
+	{ id, kind }: Address,
+	topic: Topic,
+	by: { circleId: string; userId: string; partnerId: string; now: string },
+): Pair {
+	return {
+		id,
+		kind,
+		topic,
+		circleId: by.circleId,
+		state: 'open',
+		createdBy: by.userId,
+		wordedBy: by.userId,
+		isFrozen: false,
+		createdAt: by.now,
+		revealedAt: null,
+		mine: emptySide(by.userId),
+		theirs: emptySide(by.partnerId),
+	};
+}
+
+/** Every write to a memory or a question, under the circle's lock. Wording an unknown id creates it. */
+export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Move): Promise<Pair> {
+	return transact(ctx, async (tx) => {
+		const circle = await lockWriter(tx, viewer);
+		// The lock may have been waited for, and the viewer may have left in the meantime.
+		const writer = { ...viewer, circleId: circle?.id ?? null };
+		const before = await readablePair(tx.db, writer, target);
+		const now = tx.now.toISOString();
+
+		if (!before) {
+			if (target.circleId && target.circleId !== circle?.id) throw circleChanged();
+			if (move.type !== 'reword') throw notFound(target.kind);
+			const couple = requireCouple(tx, viewer, circle);
+			const by = { ...couple, circleId: couple.circle.id, userId: viewer.id, now };
+			return start(tx, newPair(target, move.topic, by));
+		}
+
+		const after = applyMove(before, move, now);
+		if (after === before) return before;
+		if (before.circleId !== circle?.id) throw circleChanged();
+		requireCouple(tx, viewer, circle, target.circleId);
+		if ('refused' in after) throw new Refusal(after.refused, after.message);
+		await record(tx, viewer, before, after);
+		return after;
+	});
+}
+
+export async function eraseReveals(
+	tx: Tx,
+	userId: string,
+	circleIds: readonly string[],
+): Promise<void> {
+	for (const circleId of circleIds) await eraseTopics(tx.db, userId, circleId);
+}

@@ -1,0 +1,164 @@
+import type { ErrorCode } from '../../contract/errors';
+import { isBlank } from '../text';
+
+import type { Pair, Side, Topic } from './pair';
+
+interface Writing {
+	readonly baseVersion?: number | null;
+}
+
+export type Move =
+	| { readonly type: 'reword'; readonly topic: Topic }
+	| ({ readonly type: 'draft'; readonly text: string } & Writing)
+	| ({ readonly type: 'commit'; readonly text?: string; readonly mayReveal?: boolean } & Writing)
+	| { readonly type: 'note'; readonly text: string }
+	| { readonly type: 'withdraw' | 'pass' | 'remove' | 'nudge' | 'open' };
+
+export interface RefusedMove {
+	readonly refused: ErrorCode;
+	readonly message: string;
+}
+
+type Outcome = Pair | RefusedMove;
+type MoveOf<Type> = Extract<Move, { type: Type }>;
+
+export const NO_TOPIC: Topic = { text: '', date: null, promptId: null };
+
+function refuse(refused: ErrorCode, message: string): RefusedMove {
+	return { refused, message };
+}
+
+function withMine(pair: Pair, change: Partial<Side>): Pair {
+	return { ...pair, mine: { ...pair.mine, ...change } };
+}
+
+function withText(pair: Pair, text: string): Pair {
+	return withMine(pair, { text, version: pair.mine.version + 1 });
+}
+
+function refuseClosed({ state, kind }: Pair): RefusedMove | null {
+	if (state === 'open') return null;
+	if (state === 'removed') return refuse('deleted', `This ${kind} was removed.`);
+	return state === 'passed'
+		? refuse('locked', 'This question was set aside.')
+		: refuse('locked', `This ${kind} has been revealed, so it can’t change any more.`);
+}
+
+function refuseWriting(pair: Pair, { baseVersion }: Writing): RefusedMove | null {
+	if (pair.state !== 'open') return refuseClosed(pair);
+	if (pair.kind === 'memory' && pair.mine.committedAt)
+		return refuse('locked', 'You’ve finished your side, so it can’t change any more.');
+	return (baseVersion ?? pair.mine.version) === pair.mine.version
+		? null
+		: refuse('stale', 'You changed this on another device.');
+}
+
+function reword(pair: Pair, { topic }: MoveOf<'reword'>): Outcome {
+	const old = pair.topic;
+	const isSame = topic.promptId
+		? topic.promptId === old.promptId
+		: !old.promptId && topic.text === old.text && topic.date === old.date;
+	if (isSame) return pair;
+	if (pair.isFrozen)
+		return refuse('locked', 'One of you has written to this, so it stays as it is.');
+	if (pair.kind === 'question' && pair.createdBy !== pair.mine.userId)
+		return refuse('forbidden', 'Only the one who asked can reword a question.');
+	const wordedBy = topic.text === old.text ? pair.wordedBy : pair.mine.userId;
+	return refuseClosed(pair) ?? { ...pair, topic, wordedBy };
+}
+
+function draft(pair: Pair, move: MoveOf<'draft'>): Outcome {
+	if (move.text === pair.mine.text) return pair;
+	return refuseWriting(pair, move) ?? withText(pair, move.text);
+}
+
+function commit(pair: Pair, move: MoveOf<'commit'>, now: string): Outcome {
+	const { mine, theirs } = pair;
+	const isSameText = (move.text ?? mine.text) === mine.text;
+	if (mine.committedAt && isSameText) return pair;
+	// Words that are already stored overwrite nothing, whichever version they were based on.
+	const refusal = refuseWriting(pair, move.text === mine.text ? {} : move);
+	if (refusal) return refusal;
+	const text = move.text ?? mine.text;
+	if (isBlank(text)) return refuse('invalid', 'Write something before you finish.');
+	if (theirs.committedAt && move.mayReveal === false)
+		return refuse('conflict', 'Your partner got there first, so this will open both.');
+
+	const written = isSameText ? pair : withText(pair, text);
+	const committed = withMine(written, { committedAt: mine.committedAt ?? now });
+	return theirs.committedAt
+		? { ...committed, state: 'revealed', revealedAt: now }
+		: { ...committed, isFrozen: true };
+}
+
+function withdraw(pair: Pair): Outcome {
+	if (!pair.mine.committedAt) return pair;
+	const refusal = pair.state === 'passed' ? null : refuseClosed(pair);
+	return refusal ?? withMine(withText(pair, ''), { committedAt: null });
+}
+
+/** Whether it succeeds never depends on the partner's draft, which outlives the item. */
+function remove(pair: Pair): Outcome {
+	if (pair.state === 'revealed') return refuse('locked', 'What has been revealed stays.');
+	if (pair.state === 'removed' && isBlank(pair.mine.text)) return pair;
+	if (pair.state !== 'removed' && pair.createdBy !== pair.mine.userId)
+		return refuse('forbidden', `Only the one who started this ${pair.kind} can remove it.`);
+	if (pair.theirs.committedAt)
+		return refuse('locked', `Your partner has written to this ${pair.kind}, so it stays.`);
+	return {
+		...withMine(pair, { text: '', committedAt: null }),
+		state: 'removed',
+		topic: isBlank(pair.theirs.text) ? NO_TOPIC : pair.topic,
+	};
+}
+
+function nudge(pair: Pair, now: string): Outcome {
+	if (pair.mine.nudgedAt) return pair;
+	if (pair.state === 'open' && pair.mine.committedAt) return withMine(pair, { nudgedAt: now });
+	return refuse('conflict', 'You can nudge only while you’re waiting for your partner.');
+}
+
+function note(pair: Pair, { text }: MoveOf<'note'>, now: string): Outcome {
+	if (pair.mine.note === text) return pair;
+	if (pair.state !== 'revealed') return refuse('conflict', 'Notes come after the reveal.');
+	if (pair.mine.note !== null) return refuse('locked', 'You’ve already left your note here.');
+	return withMine(pair, { note: text, notedAt: now });
+}
+
+function open(pair: Pair, now: string): Outcome {
+	if (pair.state !== 'revealed') return refuse('conflict', 'This opens once you’re both in.');
+	return pair.mine.openedAt ? pair : withMine(pair, { openedAt: now });
+}
+
+/**
+ * The one rule of memories and questions: what a move by the owner of `pair.mine` leads to.
+ * A move that has already taken effect returns the very same pair.
+ */
+export function applyMove(pair: Pair, move: Move, now: string): Outcome {
+	if (pair.state === 'removed' && move.type !== 'remove') {
+		const isReplay =
+			move.type === 'draft' && !isBlank(move.text) && move.text === pair.mine.text;
+		return isReplay ? pair : refuse('deleted', `This ${pair.kind} was removed.`);
+	}
+	switch (move.type) {
+		case 'reword':
+			return reword(pair, move);
+		case 'draft':
+			return draft(pair, move);
+		case 'commit':
+			return commit(pair, move, now);
+		case 'withdraw':
+			return withdraw(pair);
+		case 'pass':
+			if (pair.state === 'passed') return pair;
+			return refuseClosed(pair) ?? { ...pair, state: 'passed' };
+		case 'remove':
+			return remove(pair);
+		case 'nudge':
+			return nudge(pair, now);
+		case 'note':
+			return note(pair, move, now);
+		case 'open':
+			return open(pair, now);
+	}
+}
