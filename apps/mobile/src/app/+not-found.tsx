@@ -4,15 +4,17 @@ import type { ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { EmptyState } from '@/components/ui/states';
+import { useHome } from '@/hooks/use-go-back';
 
 export default function NotFoundScreen(): ReactNode {
+	const home = useHome();
 	return (
 		<InnerPage>
 			<EmptyState
 				icon={Compass}
 				title="Nothing on this page"
 				message="The link may be old, or mistyped."
-				action={{ label: 'Open the journal', onPress: () => router.replace('/') }}
+				action={{ label: 'Open the journal', onPress: () => router.replace(home) }}
 			/>
 		</InnerPage>
 	);

@@ -1,20 +1,25 @@
 import '../global.css';
 import '@/services/intl';
 
-import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppFrame } from '@/components/layout/app-frame';
-import { FONTS } from '@/constants/fonts';
+import { RootStack } from '@/components/layout/root-stack';
+import { SwitcherCover } from '@/components/lock/switcher-cover';
+import { LockProvider } from '@/providers/lock-provider';
+import { StoreProvider } from '@/providers/store-provider';
 
 export { CrashPage as ErrorBoundary } from '@/components/layout/crash-page';
 
 export default function RootLayout(): ReactNode {
-	useFonts(FONTS);
 	return (
-		<AppFrame>
-			<Stack screenOptions={{ headerShown: false }} />
-		</AppFrame>
+		<StoreProvider>
+			<AppFrame>
+				<LockProvider>
+					<RootStack />
+				</LockProvider>
+				<SwitcherCover />
+			</AppFrame>
+		</StoreProvider>
 	);
 }

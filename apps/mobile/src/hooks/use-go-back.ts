@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 
-function goBack(): void {
-	if (router.canGoBack()) router.back();
-	else router.replace('/');
-}
+import { useStage } from '@/hooks/use-stage';
 
 /** Goes back, or home when a link or a notice opened this screen with nothing behind it. */
 export function useGoBack(): () => void {
-	return goBack;
+	const home = useHome();
+	return useCallback(() => (router.canGoBack() ? router.back() : router.replace(home)), [home]);
+}
+
+/** The first screen that this person may open. */
+export function useHome(): string {
+	const stage = useStage();
+	return stage === 'journal' || stage === 'loading' ? '/' : `/${stage}`;
 }

@@ -1,11 +1,19 @@
 import { router } from 'expo-router';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { Avatar } from '@/components/ui/person';
+import { Touchable } from '@/components/ui/touchable';
+import { useCouple } from '@/hooks/use-couple';
 
 export function SettingsButton(): ReactNode {
+	const { me } = useCouple();
 	return (
-		<IconButton icon={UserRound} label="Settings" onPress={() => router.push('/settings')} />
+		<Touchable
+			aria-label="Settings"
+			onPress={() => router.navigate('/settings')}
+			className="size-11 items-center justify-center"
+		>
+			<Avatar person={me} />
+		</Touchable>
 	);
 }

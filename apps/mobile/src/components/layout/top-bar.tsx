@@ -10,13 +10,14 @@ export interface TopBarProps {
 	readonly header?: ReactNode;
 	readonly actions?: ReactNode;
 	readonly onBack?: () => void;
+	readonly hasBack?: boolean;
 }
 
-export function TopBar({ header, actions, onBack }: TopBarProps): ReactNode {
+export function TopBar({ header, actions, onBack, hasBack = true }: TopBarProps): ReactNode {
 	const goBack = useGoBack();
 	return (
 		<View className="min-h-15 flex-row items-center gap-1 py-2 pr-3 pl-1">
-			<IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />
+			{hasBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />}
 			<View className="flex-1 flex-row items-center gap-2">{header}</View>
 			{actions}
 		</View>

@@ -3,8 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import type { Person as Partner } from '@/store/session/couple';
 
-export type Person = Pick<Member, 'displayName' | 'role'>;
+/** One of `useCouple`'s people, or a member of a circle as the server sends it. */
+export type Person = Pick<Partner, 'name' | 'role'> | Pick<Member, 'displayName' | 'role'>;
+
+function nameOf(person: Person): string {
+	return 'name' in person ? person.name : person.displayName;
+}
 
 const GROUNDS = {
 	creator: { solid: 'bg-creator', soft: 'bg-creator-soft' },
@@ -18,7 +24,7 @@ export function Avatar({
 	readonly person: Person;
 	readonly size?: number;
 }): ReactNode {
-	const [initial = ''] = person.displayName.trim();
+	const [initial = ''] = nameOf(person).trim();
 	return (
 		<View
 			aria-hidden
@@ -58,7 +64,7 @@ export function NameTag({
 				numberOfLines={1}
 				className="shrink text-[14px]"
 			>
-				{label ?? person.displayName}
+				{label ?? nameOf(person)}
 			</Text>
 		</View>
 	);

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { NameForm } from '@/components/settings/name-form';
+import { Button } from '@/components/ui/button';
+import { Doorstep } from '@/components/welcome/doorstep';
+import { useSession } from '@/hooks/use-session';
+
+export default function NameScreen(): ReactNode {
+	const { signOut } = useSession();
+	return (
+		<Doorstep
+			title="What do they call you?"
+			message="A first name or a pet name. Only your partner sees it."
+		>
+			<NameForm submitLabel="Continue" />
+			<Button
+				variant="ghost"
+				size="sm"
+				label="Use another email"
+				onPress={signOut}
+				className="-my-2"
+			/>
+		</Doorstep>
+	);
+}

@@ -1,0 +1,12 @@
+import { type ReactNode, useState } from 'react';
+
+import { CodeStep } from '@/components/welcome/code-step';
+import { EmailStep } from '@/components/welcome/email-step';
+import { useSession } from '@/hooks/use-session';
+
+export default function WelcomeScreen(): ReactNode {
+	const { expiredEmail } = useSession();
+	const [{ email, isSent }, setStep] = useState({ email: expiredEmail ?? '', isSent: false });
+	if (isSent) return <CodeStep email={email} onBack={() => setStep({ email, isSent: false })} />;
+	return <EmailStep email={email} onSent={(typed) => setStep({ email: typed, isSent: true })} />;
+}

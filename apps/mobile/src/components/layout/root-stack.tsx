@@ -1,0 +1,71 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Uniwind } from 'uniwind';
+
+import { FONTS } from '@/constants/fonts';
+import { useSession } from '@/hooks/use-session';
+import { useStage } from '@/hooks/use-stage';
+import { useThemeColours } from '@/hooks/use-theme-colours';
+import { forgetSharedFiles } from '@/services/share-file';
+
+/** A route that is missing here would open without signing in; a test holds the list complete. */
+const JOURNAL_SCREENS = [
+	'(tabs)',
+	'day/[dayKey]',
+	'entry/[id]',
+	'write',
+	'search',
+	'unsent',
+	'memory/[id]',
+	'question/[id]',
+	'ask',
+	'event/[id]',
+	'roulette',
+];
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A screen that stops being allowed leaves the history, and the first allowed one opens. */
+export function RootStack(): ReactNode {
+	const stage = useStage();
+	const { appearance, status } = useSession();
+	const { background } = useThemeColours();
+	const [hasFonts, fontError] = useFonts(FONTS);
+	// A browser swaps a font in when it arrives. A phone would keep the wrong one.
+	const canDrawText = hasFonts || fontError !== null || process.env.EXPO_OS === 'web';
+	const isReady = stage !== 'loading' && canDrawText;
+
+	useLayoutEffect(() => Uniwind.setTheme(appearance), [appearance]);
+	useEffect(() => void setBackgroundColorAsync(background), [background]);
+	// An export stays on the device no longer than the next launch or sign-out.
+	useEffect(forgetSharedFiles, [status]);
+	useEffect(() => {
+		if (isReady) void SplashScreen.hideAsync();
+	}, [isReady]);
+
+	if (!isReady) return null;
+	return (
+		<Stack
+			screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
+		>
+			<Stack.Protected guard={stage === 'welcome'}>
+				<Stack.Screen name="welcome" />
+			</Stack.Protected>
+			<Stack.Protected guard={stage === 'name'}>
+				<Stack.Screen name="name" />
+			</Stack.Protected>
+			<Stack.Protected guard={stage === 'journal'}>
+				{JOURNAL_SCREENS.map((name) => (
+					<Stack.Screen key={name} name={name} />
+				))}
+			</Stack.Protected>
+			<Stack.Protected guard={stage === 'journal' || stage === 'pairing'}>
+				<Stack.Screen name="pairing" />
+				<Stack.Screen name="settings" />
+				<Stack.Screen name="premium" />
+			</Stack.Protected>
+		</Stack>
+	);
+}

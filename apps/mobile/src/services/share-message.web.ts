@@ -1,0 +1,12 @@
+/** Most desktop browsers have no share sheet, so there the message is copied. */
+export async function shareMessage(message: string): Promise<'shared' | 'copied'> {
+	if (!navigator.share) {
+		await navigator.clipboard.writeText(message);
+		return 'copied';
+	}
+	await navigator.share({ text: message }).catch((error: unknown) => {
+		const isCancelled = error instanceof DOMException && error.name === 'AbortError';
+		if (!isCancelled) throw error;
+	});
+	return 'shared';
+}
