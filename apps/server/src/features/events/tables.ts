@@ -1,1 +1,48 @@
-export type EventTables = Record<never, never>;
+import type { EventKind } from '@journal/core';
+
+export interface EventRow {
+	id: string;
+	circle_id: string;
+	/** A deleted event keeps its row, so that a late replay cannot bring it back. */
+	is_deleted: number;
+	kind: EventKind;
+	date: string;
+	time: string | null;
+	time_zone: string | null;
+	recurs_yearly: number;
+	is_start: number;
+	organiser_id: string | null;
+	organiser_changed_by: string | null;
+	created_by: string;
+	created_at: string;
+	updated_at: string;
+	version: number;
+	/** The version that the last edit made. Only the roulette has raised `version` since. */
+	edited_version: number;
+	title: string;
+	/** JSON: who wrote each stretch of the text. See authorship.ts. */
+	title_authors: string;
+	notes: string;
+	notes_authors: string;
+}
+
+export interface SpinRow {
+	/** The key: a plan is spun once. */
+	event_id: string;
+	circle_id: string;
+	/** 1 for the circle's first spin. */
+	turn: number;
+	spun_by: string;
+	chosen_id: string;
+	/** JSON. */
+	odds: string;
+	draw: number;
+	spun_at: string;
+	/** The partner, until they have watched it. */
+	unseen_by: string | null;
+}
+
+export interface EventTables {
+	events: EventRow;
+	spins: SpinRow;
+}

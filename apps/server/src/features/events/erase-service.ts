@@ -1,0 +1,29 @@
+import type { Tx } from '../../db/transact';
+
+import { changeEvent, everyEvent } from './event-queries';
+import { keptWords } from './event-words';
+import { tombstoneOf } from './write-service';
+
+const PLAIN_TITLES = { date_plan: 'A date', anniversary: 'An anniversary' } as const;
+
+/** Takes one person's words out of every event. One that was all theirs is deleted. */
+export async function eraseEventWords(
+	tx: Tx,
+	userId: string,
+	circleIds: readonly string[],
+): Promise<void> {
+	for (const circleId of circleIds) {
+		for await (const row of everyEvent(tx.db, circleId)) {
+			const words = keptWords(row, (authorId) => authorId !== userId);
+			if (words.title === row.title && words.notes === row.notes) continue;
+			const wasAllTheirs = row.created_by === userId && !words.title && !words.notes;
+			await changeEvent(
+				tx.db,
+				row.id,
+				row.is_deleted || wasAllTheirs
+					? tombstoneOf({ ...row, ...words })
+					: { ...words, title: words.title || PLAIN_TITLES[row.kind] },
+			);
+		}
+	}
+}

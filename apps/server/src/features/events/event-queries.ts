@@ -1,0 +1,128 @@
+import type { DayRange } from '@journal/core';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
+
+import type { Db, Tables } from '../../db/tables';
+
+import type { EventRow, SpinRow } from './tables';
+
+const SPIN_COLUMNS = ['spun_by', 'chosen_id', 'odds', 'draw', 'spun_at'] as const;
+
+export type SpinColumns = Pick<SpinRow, (typeof SPIN_COLUMNS)[number]>;
+/** An event, with its spin if it has had one. */
+export type FullEvent = EventRow & Nullable<SpinColumns>;
+
+type Select = SelectQueryBuilder<
+	Omit<Tables, 'spins'> & { spins: Nullable<SpinRow> },
+	'events' | 'spins',
+	FullEvent
+>;
+
+function allEvents(db: Db): Select {
+	return db
+		.selectFrom('events')
+		.leftJoin('spins', 'spins.event_id', 'events.id')
+		.selectAll('events')
+		.select(SPIN_COLUMNS);
+}
+
+function eventsOf(db: Db, circleId: string, yearly: 0 | 1): Select {
+	return allEvents(db)
+		.where('events.circle_id', '=', circleId)
+		.where('is_deleted', '=', 0)
+		.where('recurs_yearly', '=', yearly);
+}
+
+/** Also finds a deleted event. */
+export function findEvent(db: Db, id: string): Promise<FullEvent | undefined> {
+	return allEvents(db).where('id', '=', id).executeTakeFirst();
+}
+
+export function yearlyEvents(db: Db, circleId: string): Promise<FullEvent[]> {
+	return eventsOf(db, circleId, 1).orderBy('date').orderBy('id').execute();
+}
+
+/** Events that happen once, by their own date. */
+export function singleEvents(db: Db, circleId: string, range: DayRange): Promise<FullEvent[]> {
+	return eventsOf(db, circleId, 0)
+		.where('date', '>=', range.from)
+		.where('date', '<=', range.to)
+		.orderBy('date')
+		.orderBy('id')
+		.execute();
+}
+
+export function startEvent(db: Db, circleId: string): Promise<FullEvent | undefined> {
+	return allEvents(db)
+		.where('events.circle_id', '=', circleId)
+		.where('is_start', '=', 1)
+		.executeTakeFirst();
+}
+
+/** The latest distinct dates of events that happen once, newest first. */
+export async function latestSingleDates(
+	db: Db,
+	circleId: string,
+	{ until, count }: { until: string; count: number },
+): Promise<string[]> {
+	const rows = await db
+		.selectFrom('events')
+		.select('date')
+		.distinct()
+		.where('circle_id', '=', circleId)
+		.where('is_deleted', '=', 0)
+		.where('recurs_yearly', '=', 0)
+		.where('date', '<=', until)
+		.orderBy('date', 'desc')
+		.limit(count)
+		.execute();
+	return rows.map((row) => row.date);
+}
+
+export async function countYearlyEvents(db: Db, circleId: string): Promise<number> {
+	const { count } = await eventsOf(db, circleId, 1)
+		.clearSelect()
+		.select(({ fn }) => fn.countAll().as('count'))
+		.executeTakeFirstOrThrow();
+	return Number(count);
+}
+
+/** Every row of a circle by date, deleted ones too, read a page at a time. */
+export async function* everyEvent(db: Db, circleId: string): AsyncIterable<FullEvent> {
+	let last: FullEvent | undefined;
+	do {
+		const { date = '', id = '' } = last ?? {};
+		const rows = await allEvents(db)
+			.where('events.circle_id', '=', circleId)
+			.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'id'), '>', tuple(date, id)))
+			.orderBy('date')
+			.orderBy('id')
+			.limit(200)
+			.execute();
+		yield* rows;
+		last = rows.at(-1);
+	} while (last);
+}
+
+/** False when another circle took the id at the same moment. */
+export async function addEvent(db: Db, row: EventRow): Promise<boolean> {
+	const added = await db
+		.insertInto('events')
+		.values(row)
+		.onConflict((conflict) => conflict.column('id').doNothing())
+		.returning('id')
+		.executeTakeFirst();
+	return added !== undefined;
+}
+
+export async function changeEvent(db: Db, id: string, change: Partial<EventRow>): Promise<void> {
+	await db.updateTable('events').set(change).where('id', '=', id).execute();
+}
+
+export async function clearStart(db: Db, circleId: string): Promise<void> {
+	await db
+		.updateTable('events')
+		.set({ is_start: 0 })
+		.where('circle_id', '=', circleId)
+		.where('is_start', '=', 1)
+		.execute();
+}

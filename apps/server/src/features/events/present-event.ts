@@ -1,0 +1,50 @@
+import { oddsSchema, type CoupleEvent, type Spin, type SpinRecord } from '@journal/core';
+
+import type { FullEvent, SpinColumns } from './event-queries';
+import type { TitledSpin } from './spin-queries';
+
+export function wasSpun(row: FullEvent): row is FullEvent & SpinColumns {
+	return row.spun_at !== null;
+}
+
+function presentSpin(row: SpinColumns): Spin {
+	return {
+		spunBy: row.spun_by,
+		organiserId: row.chosen_id,
+		odds: oddsSchema.parse(JSON.parse(row.odds)),
+		draw: row.draw,
+		spunAt: row.spun_at,
+	};
+}
+
+export function presentSpinRecord(row: TitledSpin, viewerId: string): SpinRecord {
+	return {
+		...presentSpin(row),
+		eventId: row.event_id,
+		title: row.title,
+		isPlanDeleted: row.is_deleted === 1,
+		isSeen: row.unseen_by !== viewerId,
+	};
+}
+
+export function presentEvent(row: FullEvent): CoupleEvent {
+	return {
+		id: row.id,
+		circleId: row.circle_id,
+		kind: row.kind,
+		title: row.title,
+		date: row.date,
+		time: row.time,
+		timeZone: row.time_zone,
+		recursYearly: row.recurs_yearly === 1,
+		organiserId: row.organiser_id,
+		organiserChangedBy: row.organiser_changed_by,
+		notes: row.notes,
+		isStart: row.is_start === 1,
+		spin: wasSpun(row) ? presentSpin(row) : null,
+		createdBy: row.created_by,
+		createdAt: row.created_at,
+		updatedAt: row.updated_at,
+		version: row.version,
+	};
+}

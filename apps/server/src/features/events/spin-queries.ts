@@ -1,0 +1,48 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Db, Tables } from '../../db/tables';
+
+import type { EventRow, SpinRow } from './tables';
+
+export type TitledSpin = SpinRow & Pick<EventRow, 'title' | 'is_deleted'>;
+
+function newestSpins(db: Db): SelectQueryBuilder<Tables, 'spins' | 'events', TitledSpin> {
+	return db
+		.selectFrom('spins')
+		.innerJoin('events', 'events.id', 'spins.event_id')
+		.selectAll('spins')
+		.select(['title', 'is_deleted'])
+		.orderBy('turn', 'desc');
+}
+
+export function findSpin(db: Db, eventId: string): Promise<TitledSpin | undefined> {
+	return newestSpins(db).where('event_id', '=', eventId).executeTakeFirst();
+}
+
+export function latestSpins(
+	db: Db,
+	circleId: string,
+	{ limit, beforeTurn }: { limit: number; beforeTurn?: number },
+): Promise<TitledSpin[]> {
+	const spins = newestSpins(db).where('spins.circle_id', '=', circleId).limit(limit);
+	return (beforeTurn === undefined ? spins : spins.where('turn', '<', beforeTurn)).execute();
+}
+
+export function unseenSpins(db: Db, circleId: string, userId: string): Promise<TitledSpin[]> {
+	return newestSpins(db)
+		.where('spins.circle_id', '=', circleId)
+		.where('unseen_by', '=', userId)
+		.execute();
+}
+
+export async function addSpin(db: Db, spin: SpinRow): Promise<void> {
+	await db.insertInto('spins').values(spin).execute();
+}
+
+export async function markSeen(db: Db, eventId: string): Promise<void> {
+	await db
+		.updateTable('spins')
+		.set({ unseen_by: null })
+		.where('event_id', '=', eventId)
+		.execute();
+}

@@ -1,0 +1,161 @@
+import { MAX_YEARLY_EVENTS, type CoupleEvent, type EventBody } from '@journal/core';
+
+import type { Context, Viewer } from '../../context';
+import { transact, type Tx } from '../../db/transact';
+import { notFound, Refusal } from '../../refusal';
+import {
+	circleChanged,
+	lockWriter,
+	mayReadCircle,
+	requireCouple,
+	type Couple,
+} from '../circles/access';
+
+import {
+	addEvent,
+	changeEvent,
+	clearStart,
+	countYearlyEvents,
+	findEvent,
+	type FullEvent,
+} from './event-queries';
+import { deletedWords, editedWords, NO_WORDS } from './event-words';
+import { wasSpun } from './present-event';
+import { readEvent } from './read-service';
+import type { EventRow } from './tables';
+
+type Content = Pick<
+	EventRow,
+	| 'kind'
+	| 'title'
+	| 'date'
+	| 'time'
+	| 'time_zone'
+	| 'recurs_yearly'
+	| 'is_start'
+	| 'organiser_id'
+	| 'notes'
+>;
+
+interface Opened {
+	readonly old: FullEvent | undefined;
+	/** Refuses unless the writer is paired, in the circle that the write was meant for. */
+	couple(writtenFor?: string | null): Couple;
+}
+
+/** Takes the circle's lock and finds the event. Another couple's is not found. */
+export async function openEvent(tx: Tx, viewer: Viewer, id: string): Promise<Opened> {
+	const circle = await lockWriter(tx, viewer);
+	const old = await findEvent(tx.db, id);
+	if (old && old.circle_id !== circle?.id) {
+		const isKept = await mayReadCircle(tx.db, { ...viewer, circleId: null }, old.circle_id);
+		if (!isKept) throw notFound('date');
+	}
+	return {
+		old,
+		couple(writtenFor) {
+			if (old && old.circle_id !== circle?.id) throw circleChanged();
+			return requireCouple(tx, viewer, circle, writtenFor);
+		},
+	};
+}
+
+/** True for an edit that is current but for the spin, which its writer cannot have seen. */
+function missedSpin(old: EventRow, { baseVersion }: EventBody): boolean {
+	return old.version > old.edited_version && (baseVersion ?? 0) < old.version;
+}
+
+function organiserOf(body: EventBody, old: EventRow | undefined): string | null {
+	// "Nobody" from before the spin repeats what the writer saw. It does not undo the spin.
+	const isKept =
+		body.organiserId === undefined ||
+		(body.organiserId === null && old !== undefined && missedSpin(old, body));
+	return (isKept ? old?.organiser_id : body.organiserId) ?? null;
+}
+
+function contentOf(body: EventBody, viewer: Viewer, old: EventRow | undefined): Content {
+	const isStart = body.kind === 'anniversary' && (body.isStart ?? old?.is_start === 1);
+	return {
+		kind: body.kind,
+		title: body.title,
+		date: body.date,
+		time: body.time ?? null,
+		time_zone: body.time ? (body.timeZone ?? viewer.timeZone) : null,
+		recurs_yearly: Number(body.recursYearly ?? false),
+		is_start: Number(isStart),
+		organiser_id: organiserOf(body, old),
+		notes: body.notes ?? '',
+	};
+}
+
+function alreadySays(old: EventRow, content: Content): boolean {
+	const stored = new Map(Object.entries(old));
+	return Object.entries(content).every(([column, value]) => stored.get(column) === value);
+}
+
+function requireCurrent(old: EventRow, body: EventBody, content: Content): void {
+	if (body.baseVersion === old.version) return;
+	const hasLatestEdit = (body.baseVersion ?? 0) >= old.edited_version;
+	if (!hasLatestEdit || !missedSpin(old, body))
+		throw new Refusal('stale', 'This date was changed on another phone in the meantime.');
+	if (content.organiser_id !== old.organiser_id)
+		throw new Refusal('stale', 'The roulette chose an organiser in the meantime.');
+}
+
+async function requireYearlyRoom(tx: Tx, circleId: string): Promise<void> {
+	if ((await countYearlyEvents(tx.db, circleId)) < MAX_YEARLY_EVENTS) return;
+	throw new Refusal('conflict', `A circle holds at most ${MAX_YEARLY_EVENTS} yearly dates.`);
+}
+
+export function putEvent(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	body: EventBody,
+): Promise<CoupleEvent> {
+	return transact(ctx, async (tx) => {
+		const { old, couple } = await openEvent(tx, viewer, id);
+		if (old?.is_deleted) throw new Refusal('deleted', 'This date was deleted.');
+		const content = contentOf(body, viewer, old);
+		if (old && alreadySays(old, content)) return readEvent(tx.db, viewer, id);
+
+		const { circle, bothIds } = couple(body.circleId);
+		if (content.organiser_id !== null && !bothIds.includes(content.organiser_id))
+			throw new Refusal('invalid', 'The organiser has to be one of you two.');
+		if (old) requireCurrent(old, body, content);
+		if (content.recurs_yearly && !old?.recurs_yearly) await requireYearlyRoom(tx, circle.id);
+		if (content.is_start) await clearStart(tx.db, circle.id);
+
+		const now = tx.now.toISOString();
+		const version = (old?.version ?? 0) + 1;
+		const keepsOrganiser = content.organiser_id === (old?.organiser_id ?? null);
+		const change = {
+			...content,
+			...editedWords(old ?? NO_WORDS, content, viewer.id),
+			organiser_changed_by: keepsOrganiser ? (old?.organiser_changed_by ?? null) : viewer.id,
+			updated_at: now,
+			version,
+			edited_version: version,
+		};
+		const origin = { id, circle_id: circle.id, created_by: viewer.id, created_at: now };
+		if (old) await changeEvent(tx.db, id, change);
+		else if (!(await addEvent(tx.db, { ...change, ...origin, is_deleted: 0 })))
+			throw notFound('date');
+		tx.signal(bothIds, 'events');
+		return readEvent(tx.db, viewer, id);
+	});
+}
+
+export function tombstoneOf(row: FullEvent): Partial<EventRow> {
+	return { ...deletedWords(row, wasSpun(row)), is_deleted: 1, is_start: 0 };
+}
+
+export function deleteEvent(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+	return transact(ctx, async (tx) => {
+		const { old, couple } = await openEvent(tx, viewer, id);
+		if (!old) throw notFound('date');
+		if (old.is_deleted) return;
+		tx.signal(couple().bothIds, 'events');
+		await changeEvent(tx.db, id, tombstoneOf(old));
+	});
+}
