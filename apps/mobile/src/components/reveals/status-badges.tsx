@@ -1,0 +1,51 @@
+import { isUnderWay } from '@journal/core';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Feather from 'lucide-react-native/icons/feather';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { useCouple } from '@/hooks/use-couple';
+import type { Tone } from '@/hooks/use-theme-colours';
+import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { Couple } from '@/store/session/couple';
+
+interface Status {
+	readonly label: string;
+	readonly icon?: LucideIcon;
+	readonly tone?: Tone;
+}
+
+function statusesOf({ reveal, stage, mine, theirs }: RevealView, couple: Couple): Status[] {
+	if (reveal.state === 'revealed') {
+		const revealed = { label: 'Revealed', icon: MailOpen };
+		return stage === 'sealed' && !couple.isReadOnly
+			? [{ label: 'Open the envelope', icon: Mail, tone: 'inverse' }, { label: 'Revealed' }]
+			: [revealed];
+	}
+	if (reveal.state === 'passed') return [{ label: 'Set aside' }];
+	if (!isUnderWay(reveal)) return [{ label: 'Removed · your draft is kept', icon: Lock }];
+	if (couple.isReadOnly) return [{ label: 'Never opened', icon: Lock }];
+	if (mine.isCommitted) return [{ label: 'Waiting for partner', icon: Hourglass }];
+
+	const waiting: Status = { label: 'Waiting for you', icon: Feather, tone: couple.me.role };
+	const label = reveal.kind === 'memory' ? 'Partner finished' : 'Partner answered';
+	return theirs.isCommitted ? [waiting, { label, tone: couple.partner?.role }] : [waiting];
+}
+
+export function StatusBadges({ view }: { readonly view: RevealView }): ReactNode {
+	const statuses = statusesOf(view, useCouple());
+	return (
+		<View className="flex-row flex-wrap gap-1.5">
+			{statuses.map((status) => (
+				<Badge key={status.label} {...status} />
+			))}
+			{view.mine.isPending && <Badge label="Pending" icon={CloudUpload} />}
+		</View>
+	);
+}

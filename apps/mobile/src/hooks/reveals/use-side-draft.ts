@@ -1,0 +1,68 @@
+import { isBlank, type RevealKind } from '@journal/core';
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { useDraft, type Draft } from '@/hooks/use-draft';
+import { useOutbox } from '@/hooks/use-outbox';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { baseSchema } from '@/store/outbox/stored-write';
+import type { Write } from '@/store/outbox/write-kind';
+import { sideWritesOf } from '@/store/reveals/reveal-overlay';
+import type { SidePayload } from '@/store/writes/reveal-write';
+
+const typedSchema = z.object({
+	text: z.string(),
+	base: baseSchema,
+	/** Names the draft once its memory or question is gone. */
+	topic: z.string(),
+	/** The refused write whose words were taken back into this draft. */
+	resolves: z.string().optional(),
+});
+const draftSchema = typedSchema.nullable();
+
+export type Typed = z.infer<typeof typedSchema>;
+
+/** Words that only this device has. With null, the editor follows the server and the outbox. */
+export interface SideDraft extends Draft<Typed | null> {
+	/** The latest refused write to this item that has not been taken back. */
+	readonly refused: Write<SidePayload> | undefined;
+}
+
+export const sideDraftPrefix = (kind: RevealKind): string => `side:${kind}:`;
+
+export function useSideDraft(kind: RevealKind, id: string): SideDraft {
+	const draft = useDraft(sideDraftPrefix(kind) + id, draftSchema, null);
+	const writes = useAppSelector(({ outbox }) => outbox.writes);
+	const resolves = draft.value?.resolves;
+	const refused = useMemo(
+		() =>
+			sideWritesOf(writes, id)
+				.filter((write) => write.status === 'refused' && write.id !== resolves)
+				.at(-1),
+		[writes, id, resolves],
+	);
+	return { ...draft, refused };
+}
+
+/** Words that can no longer become my side, because it was locked, closed or removed first. */
+export interface Leftover {
+	readonly text: string;
+	/** Call once the words are safe elsewhere, or unwanted. */
+	clear(): Promise<void>;
+}
+
+export function useLeftover(draft: SideDraft, storedText: string): Leftover | null {
+	const outbox = useOutbox();
+	const { value, refused } = draft;
+	if (value && !isBlank(value.text) && value.text !== storedText) {
+		return {
+			text: value.text,
+			async clear() {
+				if (value.resolves) await outbox.discard(value.resolves);
+				draft.setValue(null);
+			},
+		};
+	}
+	if (!refused || isBlank(refused.payload.text)) return null;
+	return { text: refused.payload.text, clear: () => outbox.discard(refused.id) };
+}
