@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
 	stale: 409,
 	deleted: 409,
 	locked: 409,
+	would_reveal: 409,
 	circle_changed: 409,
 	already_paired: 409,
 	own_code_waiting: 409,

@@ -81,6 +81,7 @@ export async function closeCircle(tx: Tx, circle: CircleRow, leaverId: string): 
 	});
 	await removePairCode(tx.db, circle.id);
 	for (const id of members) await changeUser(tx.db, id, { circle_id: null });
+	await carryPremium(tx, circle.id);
 }
 
 /** With `circleId`, a late repeat cannot close the next circle. */
