@@ -1,6 +1,8 @@
 import type { CircleRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
+import { noteChange } from './change-queries';
+
 export interface SharedEntryChange {
 	readonly circle: CircleRow;
 	readonly entryId: string;
@@ -8,4 +10,7 @@ export interface SharedEntryChange {
 	readonly change: 'added' | 'edited' | 'removed';
 }
 
-export async function sharedEntryChanged(_tx: Tx, _change: SharedEntryChange): Promise<void> {}
+/** Runs inside every shared write, so it only leaves a note for `followChangesJob`. */
+export function sharedEntryChanged(tx: Tx, { entryId }: SharedEntryChange): Promise<void> {
+	return noteChange(tx.db, entryId);
+}

@@ -1,1 +1,33 @@
-export type InsightTables = Record<never, never>;
+import type { PeriodKind } from '@journal/core';
+
+/** A shared entry that was written, edited or removed, and has not been followed up yet. */
+export interface ChangeRow {
+	entry_id: string;
+	/** Replaced by each change, so that one made during the follow-up is not missed. */
+	stamp: string;
+}
+
+export interface InsightRow {
+	id: string;
+	circle_id: string;
+	period_start: string;
+	period: PeriodKind;
+	/** JSON. */
+	themes: string;
+	/** JSON. */
+	summaries: string;
+	created_at: string;
+}
+
+/** An entry that an insight read. It outlives the entry, to show which insight needs redoing. */
+export interface SourceRow {
+	insight_id: string;
+	entry_id: string;
+	author_id: string;
+}
+
+export interface InsightTables {
+	changed_entries: ChangeRow;
+	insights: InsightRow;
+	insight_sources: SourceRow;
+}

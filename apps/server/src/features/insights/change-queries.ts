@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Db, EntryRow } from '../../db/tables';
+
+import type { ChangeRow } from './tables';
+
+export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'mood' | 'tags'>;
+
+export async function noteChange(db: Db, entryId: string): Promise<void> {
+	const stamp = randomUUID();
+	await db
+		.insertInto('changed_entries')
+		.values({ entry_id: entryId, stamp })
+		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp }))
+		.execute();
+}
+
+export function waitingChanges(db: Db, limit: number): Promise<ChangeRow[]> {
+	return db.selectFrom('changed_entries').selectAll().limit(limit).execute();
+}
+
+export async function clearChanges(db: Db, changes: readonly ChangeRow[]): Promise<void> {
+	const column = (name: keyof ChangeRow): string[] => changes.map((change) => change[name]);
+	await db
+		.deleteFrom('changed_entries')
+		.where('entry_id', 'in', column('entry_id'))
+		.where('stamp', 'in', column('stamp'))
+		.execute();
+}
+
+/** Those of the entries that are shared now. The join cannot reach a private one. */
+export function sharedAmong(
+	db: Db,
+	ids: readonly string[],
+): Promise<(SharedEntry & { circleId: string })[]> {
+	return db
+		.selectFrom('entries')
+		.innerJoin('circles', 'circles.id', 'entries.circle_id')
+		.select(['entries.id', 'version', 'day_key', 'text', 'mood', 'tags'])
+		.select('circles.id as circleId')
+		.where('entries.id', 'in', ids)
+		.execute();
+}
+
+/** Changes neither version nor time, and nothing at all if the entry was edited since. */
+export async function setTags(db: Db, entry: SharedEntry, tags: readonly string[]): Promise<void> {
+	await db
+		.updateTable('entries')
+		.set({ tags: JSON.stringify(tags) })
+		.where('id', '=', entry.id)
+		.where('version', '=', entry.version)
+		.execute();
+}

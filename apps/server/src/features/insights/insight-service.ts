@@ -1,0 +1,128 @@
+import {
+	dayKeyField,
+	LIMITS,
+	periodField,
+	THEME_EVIDENCE,
+	type Entry,
+	type Insight,
+	type Page,
+	type Theme,
+} from '@journal/core';
+import { z } from 'zod';
+
+import type { Context, Viewer } from '../../context';
+import { readCursor, toPage } from '../../db/paging';
+import type { Db } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+import { notFound } from '../../refusal';
+import { circleToRead, mayReadCircle } from '../circles/access';
+import { findEntry } from '../entries/entry-queries';
+import { presentEntry } from '../entries/present-entry';
+import { audienceOf } from '../photos/photo-links';
+
+import {
+	entriesNeeded,
+	findInsight,
+	goneSources,
+	latestInsights,
+	removeDrawnFrom,
+} from './insight-queries';
+import type { InsightRow, SourceRow } from './tables';
+
+const insightKey = z.tuple([dayKeyField, periodField]);
+
+interface ListQuery {
+	readonly limit: number;
+	readonly circleId?: string | null;
+	readonly cursor?: string;
+}
+
+/** Leaves out whatever rests on an entry that is gone, without waiting for the job to redo it. */
+function presentInsight(row: InsightRow, allGone: readonly SourceRow[]): Insight {
+	const gone = allGone.filter((source) => source.insight_id === row.id);
+	const themes: Theme[] = JSON.parse(row.themes);
+	const summaries: Record<string, string> = JSON.parse(row.summaries);
+	for (const source of gone) delete summaries[source.author_id];
+	return {
+		id: row.id,
+		circleId: row.circle_id,
+		period: row.period,
+		periodStart: row.period_start,
+		themes: themes.flatMap((theme) => {
+			const entryIds = theme.entryIds.filter((id) =>
+				gone.every((one) => one.entry_id !== id),
+			);
+			const evidenceCount = entryIds.length;
+			return evidenceCount < THEME_EVIDENCE ? [] : [{ ...theme, entryIds, evidenceCount }];
+		}),
+		partnerSummaries: summaries,
+		createdAt: row.created_at,
+	};
+}
+
+function saysSomething({ themes, partnerSummaries }: Insight): boolean {
+	return themes.length > 0 || Object.keys(partnerSummaries).length > 0;
+}
+
+/** A circle that falls below the minimum of entries shows no insights until it is back above. */
+async function showsInsights(db: Db, circleId: string): Promise<boolean> {
+	return (await entriesNeeded(db, circleId)) === 0;
+}
+
+export async function listInsights(
+	{ db }: Context,
+	viewer: Viewer,
+	{ cursor, limit, circleId: asked }: ListQuery,
+): Promise<Page<Insight>> {
+	const after = readCursor(cursor, insightKey);
+	const circleId = await circleToRead(db, viewer, asked);
+	if (!circleId || !(await showsInsights(db, circleId))) return { items: [], nextCursor: null };
+	const rows = await latestInsights(db, circleId, { after, limit: limit + 1 });
+	const gone = await goneSources(db, rows);
+	const page = toPage(
+		rows,
+		limit,
+		(row) => [row.period_start, row.period],
+		(row) => presentInsight(row, gone),
+	);
+	return { ...page, items: page.items.filter(saysSomething) };
+}
+
+export async function readInsight(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+): Promise<Insight & { entries: Entry[] }> {
+	const { db } = ctx;
+	const row = await findInsight(db, id);
+	if (!row || !(await mayReadCircle(db, viewer, row.circle_id))) throw notFound('insight');
+	const insight = presentInsight(row, await goneSources(db, [row]));
+	if (!saysSomething(insight) || !(await showsInsights(db, row.circle_id))) {
+		throw notFound('insight');
+	}
+
+	const audience = audienceOf(ctx, viewer);
+	const entries: Entry[] = [];
+	for (const entryId of new Set(insight.themes.flatMap((theme) => theme.entryIds))) {
+		const entry = await findEntry(db, entryId);
+		if (entry?.circle_id === row.circle_id) entries.push(presentEntry(entry, audience));
+	}
+	return { ...insight, entries };
+}
+
+export async function readProgress(
+	{ db }: Context,
+	viewer: Viewer,
+	asked?: string | null,
+): Promise<{ entriesNeeded: number }> {
+	const circleId = await circleToRead(db, viewer, asked);
+	return { entriesNeeded: circleId ? await entriesNeeded(db, circleId) : LIMITS.insightEntries };
+}
+
+export async function eraseInsights(
+	tx: Tx,
+	userId: string,
+	circleIds: readonly string[],
+): Promise<void> {
+	for (const circleId of circleIds) await removeDrawnFrom(tx.db, userId, circleId);
+}
