@@ -94,7 +94,10 @@ export interface MoodRow {
 	day_key: string;
 	user_id: string;
 	value: number;
+	/** When it was last logged, which decides between two values. */
 	logged_at: string;
+	/** When it became this value. */
+	updated_at: string;
 }
 
 export interface JobRow {

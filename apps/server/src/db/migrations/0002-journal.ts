@@ -74,6 +74,7 @@ export const journal: Step = async ({ schema }, { key }) => {
 		.addColumn('user_id', key, ownedBy('users.id'))
 		.addColumn('value', 'integer', required)
 		.addColumn('logged_at', key, required)
+		.addColumn('updated_at', key, required)
 		.addPrimaryKeyConstraint('moods_key', ['circle_id', 'day_key', 'user_id'])
 		.execute();
 	await schema.createIndex('moods_user').on('moods').column('user_id').execute();

@@ -13,7 +13,7 @@ export function presentMood(row: MoodRow): MoodLog {
 		circleId: row.circle_id,
 		dayKey: row.day_key,
 		value: row.value,
-		updatedAt: row.logged_at,
+		updatedAt: row.updated_at,
 	};
 }
 
@@ -30,15 +30,17 @@ export function logMood(
 		const loggedAt = claimedTime(body.loggedAt, tx.now);
 		if (old && old.logged_at > loggedAt) return presentMood(old);
 
+		const isRepeat = old?.value === body.value;
 		const row = {
 			circle_id: circle.id,
 			day_key: dayKey,
 			user_id: viewer.id,
 			value: body.value,
 			logged_at: loggedAt,
+			updated_at: isRepeat ? old.updated_at : loggedAt,
 		};
 		await storeMood(tx.db, row);
-		if (old?.value !== row.value) tx.signal(bothIds, 'moods');
+		if (!isRepeat) tx.signal(bothIds, 'moods');
 		return presentMood(row);
 	});
 }

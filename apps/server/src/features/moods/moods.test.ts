@@ -59,6 +59,7 @@ test('a replay changes nothing', async () => {
 	b.signals.length = 0;
 	server.advance(MINUTE_MS);
 	expect(await log(a, 6, body)).toEqual(first);
+	expect(await log(a, 6)).toEqual(first);
 	expect(b.signals).toEqual([]);
 });
 
