@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Entry, Photo, Visibility } from '@journal/core';
+
+import { entriesApi, RECENT_PRIVATE, recentShared } from '@/store/entries/entries-api';
+import { overEntries, selectLocalEntries, type EntryView } from '@/store/entries/entry-overlay';
+import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
+import type { EnqueueOptions } from '@/store/outbox/queue';
+import type { StoredWrite } from '@/store/outbox/stored-write';
+import { selectCouple } from '@/store/session/couple';
+
+import { samplePicture } from '../../../server/src/test/sample-photo';
+import type { Person, TestServer } from '../../../server/src/test/test-server';
+
+import { backendOf } from './server-backend';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './test-device';
+
+export const SAMPLE_JPEG = await samplePicture(48, 48).jpeg().toBuffer();
+
+/** A device on which `person` has signed in and synced. */
+export async function deviceOf(
+	server: TestServer,
+	person: Pick<Person, 'email'>,
+	options?: TestDeviceOptions,
+): Promise<TestDevice> {
+	const device = createTestDevice(backendOf(server), options);
+	await device.launch();
+	await device.signIn(person.email);
+	await device.settle();
+	return device;
+}
+
+export async function write(
+	device: TestDevice,
+	fields: Partial<EntryInput> = {},
+	how?: EnqueueOptions,
+): Promise<{ id: string; writeId: string }> {
+	const entry: EntryInput = {
+		id: randomUUID(),
+		text: 'Sample entry',
+		visibility: 'shared',
+		dayKey: '2027-03-10',
+		photos: [],
+		...fields,
+	};
+	return { id: entry.id, writeId: await saveEntry(device.runtime, entry, how) };
+}
+
+export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): Promise<Photo> {
+	device.gallery.set('file:///cache/picked.jpg', bytes);
+	return device.runtime
+		.account()
+		.keepPhoto({ uri: 'file:///cache/picked.jpg', width: 48, height: 48 });
+}
+
+/** The entries that the device's lists show now. */
+export function shown(device: TestDevice, visibility: Visibility = 'shared'): EntryView[] {
+	const state = device.runtime.store.getState();
+	const request =
+		visibility === 'private' ? RECENT_PRIVATE : recentShared(selectCouple(state).circleId ?? '');
+	const items = entriesApi.endpoints.recentEntries.select(request)(state).data?.items ?? [];
+	return overEntries(items, selectLocalEntries(state), (entry) => entry.visibility === visibility);
+}
+
+export async function onServer(person: Person, visibility: Visibility = 'shared'): Promise<Entry[]> {
+	return (await person.call('listEntries', { query: { visibility, limit: 100 } })).items;
+}
+
+export const queueOf = (device: TestDevice): readonly StoredWrite[] =>
+	device.runtime.store.getState().outbox.writes;
+
+export const textsOf = (entries: readonly Entry[]): string[] => entries.map(({ text }) => text);
+
+export const diskText = (device: TestDevice): string => JSON.stringify([...device.disk.records]);

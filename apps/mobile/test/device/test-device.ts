@@ -1,0 +1,223 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import type {
+	Cancel,
+	DeviceServices,
+	Http,
+	HttpReply,
+	HttpRequest,
+	SocketListener,
+} from '@/services/device-services';
+import { createRuntime, type Runtime } from '@/store/runtime';
+
+import { createTestClock, type TestClock } from './test-clock';
+
+export interface Backend {
+	readonly http: Http;
+	readonly listen?: (listener: SocketListener) => Promise<Cancel | undefined>;
+	readonly codeFor?: (email: string) => string;
+}
+
+/** What outlives the app. Two devices that share one are two tabs of a browser. */
+export interface Disk {
+	readonly records: Map<string, string>;
+	readonly files: Map<string, Uint8Array>;
+	readonly watchers: Set<(key: string) => void>;
+	token: string | null;
+}
+
+export interface TestDeviceOptions {
+	readonly disk?: Disk;
+	readonly clock?: TestClock;
+	readonly services?: Partial<DeviceServices>;
+	/** Awaited before and after everything that the app does to the world. */
+	readonly step?: () => Promise<void>;
+}
+
+export interface TestDevice {
+	readonly disk: Disk;
+	readonly clock: TestClock;
+	readonly requests: HttpRequest[];
+	/** Pictures that a picker could hand over, by URI. */
+	readonly gallery: Map<string, Uint8Array>;
+	runtime: Runtime;
+	isOnline: boolean;
+	/** Characters of storage. */
+	capacity: number;
+	/** Stands between the app and the backend. */
+	network: (request: HttpRequest, deliver: () => Promise<HttpReply>) => Promise<HttpReply>;
+	/** Kills the app, if it runs, and starts it. */
+	launch(): Promise<Runtime>;
+	/** Ends the app at once: nothing that it has begun is finished. */
+	kill(): void;
+	signIn(email: string): Promise<void>;
+	setOnline(isOnline: boolean): void;
+	/** Lets `ms` pass, and waits until the app has nothing left to do. */
+	settle(ms?: number): Promise<void>;
+}
+
+export const TEST_SERVER = 'https://journal.test';
+const NEVER = new Promise<never>(() => undefined);
+const ABNORMAL_CLOSE = 1006;
+
+/** The app's real store on a device made of memory. Call `launch()` first. */
+export function createTestDevice(backend: Backend, options: TestDeviceOptions = {}): TestDevice {
+	const { clock = createTestClock(), step } = options;
+	const disk = options.disk ?? {
+		records: new Map(),
+		files: new Map(),
+		watchers: new Set(),
+		token: null,
+	};
+	const sockets = new Set<Cancel>();
+	let life = { isOver: true, endings: new Set<Cancel>() };
+	let busy = 0;
+
+	function servicesOf(own: typeof life): DeviceServices {
+		async function act<Result>(effect: () => Result | Promise<Result>): Promise<Result> {
+			await step?.();
+			if (own.isOver) return NEVER;
+			const outcome = Promise.resolve().then(effect);
+			await outcome.catch(() => undefined);
+			await step?.();
+			return own.isOver ? NEVER : outcome;
+		}
+
+		async function deliver(request: HttpRequest): Promise<HttpReply> {
+			busy += 1;
+			return backend.http(request).finally(() => (busy -= 1));
+		}
+
+		let ownWatcher: unknown;
+		const tellTabs = (key: string): void =>
+			disk.watchers.forEach((watcher) => watcher !== ownWatcher && watcher(key));
+
+		function ending(cancel: Cancel): Cancel {
+			own.endings.add(cancel);
+			return cancel;
+		}
+
+		return {
+			defaultServer: TEST_SERVER,
+			random: { uuid: randomUUID, fraction: () => 0.5 },
+			cipher: { seal: async (text) => text, open: async (text) => text },
+			forgetPhotos: async () => undefined,
+			clock: {
+				now: clock.now,
+				timeZone: clock.timeZone,
+				after: (ms, task) => clock.after(ms, () => own.isOver || task()),
+			},
+			token: {
+				read: () => act(() => disk.token),
+				write: (value) => act(() => void (disk.token = value)),
+				clear: () => act(() => void (disk.token = null)),
+			},
+			storage: {
+				keys: () => act(() => [...disk.records.keys()]),
+				get: (key) => act(() => disk.records.get(key) ?? null),
+				set: (key, value) =>
+					act(() => {
+						const others = [...disk.records].filter(([other]) => other !== key);
+						const used = others.reduce((sum, [, text]) => sum + text.length, 0);
+						if (used + value.length > device.capacity) throw new Error('Storage is full');
+						disk.records.set(key, value);
+						tellTabs(key);
+					}),
+				remove: async (keys) => {
+					for (const key of keys) await act(() => disk.records.delete(key) && tellTabs(key));
+				},
+				watch(listener) {
+					ownWatcher = listener;
+					disk.watchers.add(listener);
+					return ending(() => disk.watchers.delete(listener));
+				},
+			},
+			photoFiles: {
+				keep: (name, uri) => act(() => void disk.files.set(name, device.gallery.get(uri)!)),
+				uriOf: (name) => act(() => (disk.files.has(name) ? `file:///kept/${name}` : null)),
+				names: () => act(() => [...disk.files.keys()]),
+				remove: (name) => act(() => void disk.files.delete(name)),
+				uploadOf: (name) =>
+					act(() => {
+						const bytes = disk.files.get(name);
+						if (!bytes) return null;
+						const form = new FormData();
+						form.set('file', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
+						return { form, bytes: bytes.length };
+					}),
+			},
+			http: (request) =>
+				act(() => {
+					device.requests.push(request);
+					if (!device.isOnline) throw new Error('Offline');
+					return device.network(request, () => deliver(request));
+				}),
+			openSocket(_url, listener) {
+				let isClosed = false;
+				let stop: Cancel | undefined;
+				const pass = (tell: () => void): void => void act(() => isClosed || tell());
+				const drop = (code = ABNORMAL_CLOSE): void => pass(() => listener.onClose(code));
+				sockets.add(drop);
+				void act(async () => {
+					if (!device.isOnline) return drop();
+					busy += 1;
+					stop = await backend.listen?.({
+						hello: listener.hello,
+						onMessage: (text) => pass(() => listener.onMessage(text)),
+						onClose: drop,
+					});
+					busy -= 1;
+					if (isClosed) stop?.();
+				});
+				return ending(() => {
+					isClosed = true;
+					sockets.delete(drop);
+					stop?.();
+				});
+			},
+			...options.services,
+		};
+	}
+
+	const device: TestDevice = {
+		disk,
+		clock,
+		requests: [],
+		gallery: new Map(),
+		runtime: createRuntime(servicesOf(life)),
+		isOnline: true,
+		capacity: Infinity,
+		network: (_request, deliver) => deliver(),
+		async launch() {
+			device.kill();
+			life = { isOver: false, endings: new Set() };
+			const runtime = (device.runtime = createRuntime(servicesOf(life)));
+			await runtime.start();
+			return runtime;
+		},
+		kill() {
+			life.isOver = true;
+			life.endings.forEach((end) => end());
+		},
+		async signIn(email) {
+			const { session } = device.runtime;
+			await session.requestCode(email);
+			await session.signIn(email, backend.codeFor?.(email) ?? '123456');
+		},
+		setOnline(isOnline) {
+			device.isOnline = isOnline;
+			if (!isOnline) sockets.forEach((drop) => drop());
+			if (!life.isOver) device.runtime.wake();
+		},
+		async settle(ms = 1000) {
+			const until = clock.now() + ms;
+			do {
+				do await setImmediate();
+				while (busy > 0);
+			} while (clock.runNext(until));
+			clock.setNow(until);
+		},
+	};
+	return device;
+}
