@@ -39,7 +39,7 @@ export function useDraft<Value>(
 	initial: Value,
 ): Draft<Value> {
 	const drafts = useAccountDrafts();
-	const [opened] = useState(() => ({ key, stored: schema.safeParse(drafts.get(key)).data }));
+	const [opened] = useState(() => ({ key, stored: drafts.get(key, schema) }));
 	const [state, setState] = useState({
 		value: opened.stored ?? initial,
 		clean: initial,

@@ -177,13 +177,16 @@ export function createAccount(
 			store.dispatch(outboxClosed());
 			store.dispatch(api.util.resetApiState());
 			await drafts.flush();
-			await Promise.all([cache.clear(), services.forgetPhotos()]);
+			await Promise.all([cache.clear(), services.forgetPhotos()]).catch(
+				context.reportStorageFailure,
+			);
 		},
 		async erase() {
 			await drafts.drop();
+			// Waits for a write that is just being stored, or it would land after the erasing.
 			await queue.remove([]);
-			await records.remove(await records.names());
 			await photos.removeAll();
+			await records.remove(await records.names());
 		},
 	};
 }

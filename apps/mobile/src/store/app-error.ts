@@ -45,6 +45,11 @@ export function toAppError(thrown: unknown): AppError {
 	return appErrorSchema.safeParse(thrown).data ?? UNEXPECTED;
 }
 
+export function toOnlineOnlyError(thrown: unknown): AppError {
+	const error = toAppError(thrown);
+	return error.code === 'unreachable' ? NEEDS_CONNECTION : error;
+}
+
 /** The server said no, and asking again would change nothing. */
 export function isRefusal({ status }: AppError): boolean {
 	return status >= 400 && status < 500 && ![401, 408, 429].includes(status);

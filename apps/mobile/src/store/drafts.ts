@@ -5,6 +5,7 @@ import { createTurns } from '@/utils/in-turn';
 
 import type { AccountContext } from './account-context';
 import { timedName } from './records';
+import { unreadableFound } from './session/session-slice';
 
 /** A draft is stored at most this long after a keystroke, also while typing goes on. */
 const AUTOSAVE_MS = 250;
@@ -23,7 +24,8 @@ interface Draft {
 export interface Drafts {
 	/** Resolves to the number of records that cannot be read. */
 	load(): Promise<number>;
-	get(key: string): unknown;
+	/** A draft that no longer fits `schema` is left on the device, and counted as unreadable. */
+	get<Value>(key: string, schema: z.ZodType<Value>): Value | undefined;
 	keys(): string[];
 	set(key: string, value: unknown): void;
 	/** Stores every change now. A failure is reported to the user. */
@@ -95,7 +97,15 @@ export function createDrafts(context: AccountContext): Drafts {
 			replaceAll(stored.sort((a, b) => (a.revision < b.revision ? 1 : -1)));
 			return unreadable.length;
 		},
-		get: (key) => find(key)?.value,
+		get(key, schema) {
+			const draft = find(key);
+			const parsed = schema.safeParse(draft?.value);
+			if (!draft || parsed.success) return parsed.data;
+			drafts = drafts.filter((other) => other !== draft);
+			// Later, because an editor asks while it is rendering.
+			void inTurn(async () => context.dispatch(unreadableFound()));
+			return undefined;
+		},
 		keys: () => [...new Set(drafts.map(({ key }) => key))],
 		set(key, value) {
 			const draft = find(key);

@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { createTurns } from '@/utils/in-turn';
-import { tidyServerAddress } from '@/utils/server-address';
+import { isExposed, tidyServerAddress } from '@/utils/server-address';
 
 import { createAccount, recordsOf, type Account, type Credentials } from './account';
 import { ApiGateway } from './api';
-import { DEVICE_STORAGE, invalid, SIGNED_OUT, toAppError } from './app-error';
+import { DEVICE_STORAGE, invalid, SIGNED_OUT, toAppError, toOnlineOnlyError } from './app-error';
 import { createCall } from './call';
 import { openRecords } from './records';
 import {
@@ -20,6 +20,7 @@ import {
 import { createStore, type AppStore } from './store';
 
 const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');
+const EXPOSED_SERVER = invalid('Use https:// for a server outside your home network.');
 
 const settingsSchema = z
 	.object({
@@ -40,6 +41,8 @@ export interface SessionActions {
 	signIn(email: string, code: string): Promise<void>;
 	/** Clears the account from this device, unsent work included. Works offline. */
 	signOut(): Promise<void>;
+	/** Deletes the account on the server, then clears it from this device. */
+	deleteAccount(): Promise<void>;
 }
 
 export interface Runtime {
@@ -86,11 +89,13 @@ export function createRuntime(services: DeviceServices): Runtime {
 		await opened.open(me);
 	}
 
+	/** An account whose token has ended keeps its unsent work. Any other is erased. */
 	async function close(closing: Account, expiredEmail: string | null): Promise<void> {
 		account = undefined;
 		gateway.answer = undefined;
 		show({ ...NO_ACCOUNT, status: 'signed-out', expiredEmail });
 		await closing.close();
+		if (expiredEmail === null) await closing.erase().catch(reportStorageFailure);
 		// Another browser tab may have signed in since.
 		if ((await storedCredentials())?.token !== closing.credentials.token) return;
 		await saveSettings({ expiredEmail });
@@ -98,7 +103,7 @@ export function createRuntime(services: DeviceServices): Runtime {
 	}
 
 	function expire(expired: Account): Promise<void> {
-		const email = store.getState().session.me?.user.email ?? null;
+		const email = store.getState().session.me?.user.email ?? '';
 		return inTurn(async () => {
 			if (account === expired) await close(expired, email);
 		}).catch(reportStorageFailure);
@@ -110,7 +115,11 @@ export function createRuntime(services: DeviceServices): Runtime {
 		show({ server, timeZone: services.clock.timeZone(), ...settings });
 		const credentials = await storedCredentials();
 		// iOS keeps the keychain when an app is removed. A token without its records is from then.
-		const me = credentials && (await recordsOf(services, credentials).get('me', meSchema));
+		const me =
+			credentials &&
+			(await recordsOf(services, credentials)
+				.get('me', meSchema)
+				.catch(() => undefined));
 		if (credentials && me) await open(credentials, me);
 		else show({ status: 'signed-out' });
 	}
@@ -147,10 +156,22 @@ export function createRuntime(services: DeviceServices): Runtime {
 		const leaving = account;
 		if (!leaving) return;
 		const { server, token } = leaving.credentials;
-		await close(leaving, null);
 		// Offline, the token is forgotten here and lapses on the server.
 		void createCall(services, server, token)(ROUTES.signOut, {}).catch(() => undefined);
-		await leaving.erase();
+		await close(leaving, null);
+	}
+
+	async function deleteAccount(): Promise<void> {
+		const leaving = current();
+		await leaving.call(ROUTES.deleteMe, {}).catch((error: unknown) => {
+			throw toOnlineOnlyError(error);
+		});
+		await close(leaving, null);
+	}
+
+	function current(): Account {
+		if (!account) throw SIGNED_OUT;
+		return account;
 	}
 
 	const action = (task: () => Promise<void>): Promise<void> =>
@@ -164,6 +185,8 @@ export function createRuntime(services: DeviceServices): Runtime {
 				action(async () => {
 					const server = tidyServerAddress(typed.trim() || services.defaultServer);
 					if (!server) throw NO_SERVER;
+					const isDefault = server === tidyServerAddress(services.defaultServer);
+					if (!isDefault && isExposed(server)) throw EXPOSED_SERVER;
 					if (account) throw invalid('Sign out before you change the server.');
 					await saveSettings({ server });
 				}),
@@ -175,11 +198,9 @@ export function createRuntime(services: DeviceServices): Runtime {
 				}),
 			signIn: (email, code) => action(() => signIn(email, code)),
 			signOut: () => action(signOut),
+			deleteAccount: () => action(deleteAccount),
 		},
-		account() {
-			if (!account) throw SIGNED_OUT;
-			return account;
-		},
+		account: current,
 		start: () =>
 			inTurn(restore).catch(() => {
 				account = undefined;

@@ -1,7 +1,15 @@
 const ADDRESS =
 	/^(?:(https?):?\/{1,2})?([\p{L}\p{M}\p{N}_.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^?#\s]*)?(?:[?#].*)?$/iu;
-const HOME_NETWORK =
-	/^(?:[^.]+|.+\.(?:local|lan|home\.arpa)|(?:127|10)(?:\.\d+){3}|(?:192\.168|172\.(?:1[6-9]|2\d|3[01]))(?:\.\d+){2})$/;
+// Single labels, local names, and the loopback, private, link-local and carrier-grade NAT ranges.
+const HOME_NETWORK = [
+	/^[^.[]+$|\.(?:local|localhost|lan|internal|home\.arpa)$/,
+	/^(?:127|10)(?:\.\d+){3}$/,
+	/^(?:192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01]))(?:\.\d+){2}$/,
+	/^100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7])(?:\.\d+){2}$/,
+	/^\[(?:::1\]|f[cd][\da-f]{2}:|fe80:)/,
+];
+
+const isAtHome = (host: string): boolean => HOME_NETWORK.some((pattern) => pattern.test(host));
 
 /**
  * A server's address as people type or paste it, in one spelling; null if it is none. Without a
@@ -11,10 +19,15 @@ export function tidyServerAddress(typed: string): string | null {
 	const match = ADDRESS.exec(typed.normalize('NFKC').trim());
 	const host = match?.[2]?.toLowerCase().replace(/\.$/, '');
 	if (!match || !host || /^https?$|^[.-]|\.\./.test(host)) return null;
-	const scheme = match[1]?.toLowerCase() ?? (HOME_NETWORK.test(host) ? 'http' : 'https');
+	const scheme = match[1]?.toLowerCase() ?? (isAtHome(host) ? 'http' : 'https');
 	const usualPort = scheme === 'https' ? 443 : 80;
 	const port = Number(match[3] ?? usualPort);
 	if (port < 1 || port > 65_535) return null;
 	const path = (match[4] ?? '').replace(/\/app(?:\/.*)?$/, '').replace(/\/+$/, '');
 	return `${scheme}://${host}${port === usualPort ? '' : `:${port}`}${path}`;
+}
+
+/** True if the journal would cross the internet unencrypted. Takes a tidied address. */
+export function isExposed(server: string): boolean {
+	return server.startsWith('http:') && !isAtHome(ADDRESS.exec(server)?.[2] ?? '');
 }

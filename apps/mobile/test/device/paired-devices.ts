@@ -57,12 +57,21 @@ export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): 
 export function shown(device: TestDevice, visibility: Visibility = 'shared'): EntryView[] {
 	const state = device.runtime.store.getState();
 	const request =
-		visibility === 'private' ? RECENT_PRIVATE : recentShared(selectCouple(state).circleId ?? '');
+		visibility === 'private'
+			? RECENT_PRIVATE
+			: recentShared(selectCouple(state).circleId ?? '');
 	const items = entriesApi.endpoints.recentEntries.select(request)(state).data?.items ?? [];
-	return overEntries(items, selectLocalEntries(state), (entry) => entry.visibility === visibility);
+	return overEntries(
+		items,
+		selectLocalEntries(state),
+		(entry) => entry.visibility === visibility,
+	);
 }
 
-export async function onServer(person: Person, visibility: Visibility = 'shared'): Promise<Entry[]> {
+export async function onServer(
+	person: Person,
+	visibility: Visibility = 'shared',
+): Promise<Entry[]> {
 	return (await person.call('listEntries', { query: { visibility, limit: 100 } })).items;
 }
 

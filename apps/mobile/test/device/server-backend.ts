@@ -10,7 +10,9 @@ export function backendOf(server: TestServer): Backend {
 	return {
 		codeFor: (email) => server.codes.get(email) ?? '',
 		async http({ method, url, token, query, body }) {
-			const given = Object.entries(query ?? {}).filter(([, value]) => (value ?? null) !== null);
+			const given = Object.entries(query ?? {}).filter(
+				([, value]) => (value ?? null) !== null,
+			);
 			const response = await server.app.inject({
 				method,
 				url: new URL(url).pathname,

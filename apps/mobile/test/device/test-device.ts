@@ -53,6 +53,7 @@ export interface TestDevice {
 	kill(): void;
 	signIn(email: string): Promise<void>;
 	setOnline(isOnline: boolean): void;
+	isAwaitingServer(): boolean;
 	/** Lets `ms` pass, and waits until the app has nothing left to do. */
 	settle(ms?: number): Promise<void>;
 }
@@ -120,12 +121,14 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 					act(() => {
 						const others = [...disk.records].filter(([other]) => other !== key);
 						const used = others.reduce((sum, [, text]) => sum + text.length, 0);
-						if (used + value.length > device.capacity) throw new Error('Storage is full');
+						if (used + value.length > device.capacity)
+							throw new Error('Storage is full');
 						disk.records.set(key, value);
 						tellTabs(key);
 					}),
 				remove: async (keys) => {
-					for (const key of keys) await act(() => disk.records.delete(key) && tellTabs(key));
+					for (const key of keys)
+						await act(() => disk.records.delete(key) && tellTabs(key));
 				},
 				watch(listener) {
 					ownWatcher = listener;
@@ -210,6 +213,7 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			if (!isOnline) sockets.forEach((drop) => drop());
 			if (!life.isOver) device.runtime.wake();
 		},
+		isAwaitingServer: () => busy > 0,
 		async settle(ms = 1000) {
 			const until = clock.now() + ms;
 			do {

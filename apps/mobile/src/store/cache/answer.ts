@@ -1,6 +1,6 @@
 import type { AccountContext } from '@/store/account-context';
 import { readRefused, readRestored, type Answer, type ApiRequest } from '@/store/api';
-import { isRefusal, NEEDS_CONNECTION, toAppError } from '@/store/app-error';
+import { isRefusal, toAppError, toOnlineOnlyError } from '@/store/app-error';
 
 import type { DiskCache } from './disk-cache';
 import type { Sync } from './sync';
@@ -40,11 +40,10 @@ export function createAnswer(context: AccountContext, cache: DiskCache, sync: Sy
 			const result = await call(route, parts);
 			await sync.changed(kinds);
 			return result;
-		} catch (thrown) {
-			const error = toAppError(thrown);
+		} catch (error) {
 			// A refusal means that the screen was behind, and a lost reply may hide a success.
 			void sync.changed(kinds);
-			throw error.code === 'unreachable' ? NEEDS_CONNECTION : error;
+			throw toOnlineOnlyError(error);
 		}
 	}
 

@@ -14,8 +14,8 @@ import {
 	textsOf,
 	write,
 } from '../../../test/device/paired-devices';
-import { createTestDevice, type TestDevice } from '../../../test/device/test-device';
 import { backendOf } from '../../../test/device/server-backend';
+import { createTestDevice, type TestDevice } from '../../../test/device/test-device';
 
 import { keepAsPrivate, selectRefused } from './refused';
 
@@ -109,19 +109,22 @@ test('an edit follows a write whose reply was lost', async () => {
 	expect(textsOf(await onServer(a, 'private'))).toEqual(['Second']);
 });
 
-test.each(['made private', 'deleted'])('a pending entry that is %s never reaches the partner', async (how) => {
-	const { b, phone } = await couple();
-	b.signals.length = 0;
-	phone.setOnline(false);
-	const { id, writeId } = await write(phone);
-	await phone.settle();
-	if (how === 'deleted') await phone.runtime.account().enqueue(entryDelete, { id });
-	else await write(phone, { id, visibility: 'private' }, { base: writeId });
-	phone.setOnline(true);
-	await phone.settle(MINUTES);
-	expect(b.signals).toEqual([]);
-	expect(queueOf(phone)).toEqual([]);
-});
+test.each(['made private', 'deleted'])(
+	'a pending entry that is %s never reaches the partner',
+	async (how) => {
+		const { b, phone } = await couple();
+		b.signals.length = 0;
+		phone.setOnline(false);
+		const { id, writeId } = await write(phone);
+		await phone.settle();
+		if (how === 'deleted') await phone.runtime.account().enqueue(entryDelete, { id });
+		else await write(phone, { id, visibility: 'private' }, { base: writeId });
+		phone.setOnline(true);
+		await phone.settle(MINUTES);
+		expect(b.signals).toEqual([]);
+		expect(queueOf(phone)).toEqual([]);
+	},
+);
 
 test('an entry made private during its upload never reaches the partner', async () => {
 	const { a, b, phone } = await couple();
@@ -187,17 +190,20 @@ test('Retry-After holds the queue, also when the app returns', async () => {
 	expect(queueOf(phone)).toEqual([]);
 });
 
-test.each([200, 401, 403, 404])('a Wi-Fi sign-in page that answers %i decides nothing', async (status) => {
-	const { phone } = await couple();
-	phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
-	await write(phone);
-	await phone.settle(MINUTES);
-	expect(queueOf(phone)).toMatchObject([{ status: 'pending' }]);
-	expect(phone.runtime.store.getState().session).toMatchObject({
-		status: 'signed-in',
-		isOffline: true,
-	});
-});
+test.each([200, 401, 403, 404])(
+	'a Wi-Fi sign-in page that answers %i decides nothing',
+	async (status) => {
+		const { phone } = await couple();
+		phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
+		await write(phone);
+		await phone.settle(MINUTES);
+		expect(queueOf(phone)).toMatchObject([{ status: 'pending' }]);
+		expect(phone.runtime.store.getState().session).toMatchObject({
+			status: 'signed-in',
+			isOffline: true,
+		});
+	},
+);
 
 test('a stalled photo holds back only its own entry, and survives a restart', async () => {
 	const { b, phone } = await couple();

@@ -38,7 +38,8 @@ export const selectRefused = createSelector(
 			const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
 			// A private copy with the same photos would only be refused again.
 			const arePhotosRefused =
-				ownPhotos.length > photoAllowance(isPremium) || ['bad_photo', 'too_large'].includes(code);
+				ownPhotos.length > photoAllowance(isPremium) ||
+				['bad_photo', 'too_large'].includes(code);
 			return {
 				...unsent,
 				write,

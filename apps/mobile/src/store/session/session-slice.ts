@@ -46,10 +46,13 @@ export const sessionSlice = createSlice({
 		sessionChanged(state, { payload }: PayloadAction<Partial<SessionState>>) {
 			Object.assign(state, payload);
 		},
+		unreadableFound(state) {
+			state.unreadableCount += 1;
+		},
 		preferenceSet(state, { payload }: PayloadAction<{ name: string; value: unknown }>) {
 			state.preferences[payload.name] = payload.value;
 		},
 	},
 });
 
-export const { sessionChanged, preferenceSet } = sessionSlice.actions;
+export const { sessionChanged, preferenceSet, unreadableFound } = sessionSlice.actions;
