@@ -139,7 +139,6 @@ export function createAccount(
 		refresh,
 		wake,
 		async enqueue(kind, payload, how) {
-			if (!isOpen) throw SIGNED_OUT;
 			const id = await queue.add(kind, payload, how).catch((error: unknown) => {
 				throw toAppError(error);
 			});
@@ -166,7 +165,10 @@ export function createAccount(
 			);
 			wake();
 			stops.push(
-				keepRecentEntries(store),
+				keepRecentEntries(
+					store,
+					() => void services.forgetPhotos().catch(context.reportStorageFailure),
+				),
 				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
 			void photos.sweep().catch(context.reportStorageFailure);
@@ -176,6 +178,7 @@ export function createAccount(
 			[...stops, live.stop, sender.stop, sync.stop].forEach((stop) => stop());
 			store.dispatch(outboxClosed());
 			store.dispatch(api.util.resetApiState());
+			await queue.drain();
 			await drafts.flush();
 			await Promise.all([cache.clear(), services.forgetPhotos()]).catch(
 				context.reportStorageFailure,
@@ -183,8 +186,6 @@ export function createAccount(
 		},
 		async erase() {
 			await drafts.drop();
-			// Waits for a write that is just being stored, or it would land after the erasing.
-			await queue.remove([]);
 			await photos.removeAll();
 			await records.remove(await records.names());
 		},

@@ -14,6 +14,7 @@ export async function saveEntry(
 	entry: EntryInput,
 	how?: EnqueueOptions,
 ): Promise<string> {
+	const account = runtime.account();
 	const state = runtime.store.getState();
 	const circleId = entry.visibility === 'shared' ? selectCouple(state).openCircleId : undefined;
 	if (circleId === null)
@@ -23,5 +24,5 @@ export async function saveEntry(
 		pending?.visibility === entry.visibility
 			? pending.createdAt
 			: new Date(runtime.services.clock.now()).toISOString();
-	return runtime.account().enqueue(entryPut, { ...entry, circleId, writtenAt }, how);
+	return account.enqueue(entryPut, { ...entry, circleId, writtenAt }, how);
 }

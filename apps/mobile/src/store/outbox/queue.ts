@@ -1,5 +1,5 @@
 import type { AccountContext } from '@/store/account-context';
-import type { AppError } from '@/store/app-error';
+import { SIGNED_OUT, type AppError } from '@/store/app-error';
 import type { Drafts } from '@/store/drafts';
 import { timedName } from '@/store/records';
 import { bindWrite } from '@/store/writes/all-writes';
@@ -37,6 +37,8 @@ export interface Queue {
 	finish(id: string, receipt: Receipt, refusal?: AppError): Promise<void>;
 	receiptFor(base: Base): Promise<Receipt>;
 	remove(ids: readonly string[]): Promise<void>;
+	/** Resolves once the changes that are under way have been stored. */
+	drain(): Promise<void>;
 	/** Takes over what another browser tab did to a write. */
 	mirror(id: string): Promise<StoredWrite | undefined>;
 }
@@ -82,6 +84,8 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 
 		add: (kind, input, { base = null, draftKey, resolves } = {}) =>
 			inTurn(async () => {
+				// A closed account no longer sees its queue. The words stay in their draft.
+				if (!context.isOpen()) throw SIGNED_OUT;
 				const payload = kind.schema.parse(input);
 				const item = kind.item(payload);
 				const { writes } = getState().outbox;
@@ -151,6 +155,8 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 				await records.remove(ids);
 				dispatch(writesChanged({ removed: ids }));
 			}),
+
+		drain: () => inTurn(async () => undefined),
 
 		mirror: (id) =>
 			inTurn(async () => {

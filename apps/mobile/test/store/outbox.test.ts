@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
 import type { HttpReply } from '@/services/device-services';
+import { keepAsPrivate, selectRefused } from '@/store/outbox/refused';
 import { entryDelete } from '@/store/writes/entry-delete';
 
-import { useServer } from '../../../../server/src/test/use-server';
+import { useServer } from '../../../server/src/test/use-server';
 import {
 	deviceOf,
 	diskText,
@@ -13,11 +14,9 @@ import {
 	shown,
 	textsOf,
 	write,
-} from '../../../test/device/paired-devices';
-import { backendOf } from '../../../test/device/server-backend';
-import { createTestDevice, type TestDevice } from '../../../test/device/test-device';
-
-import { keepAsPrivate, selectRefused } from './refused';
+} from '../device/paired-devices';
+import { backendOf } from '../device/server-backend';
+import { createTestDevice, type TestDevice } from '../device/test-device';
 
 const server = await useServer();
 const MINUTES = 120_000;
