@@ -1,9 +1,23 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
+const PORT_MESSAGE = 'use a number from 0 to 65535';
+
+function isProxyRange(range: string): boolean {
+	const [, address = '', bits = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+	const isAddress = isIP(address) > 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
+	return isAddress || ['loopback', 'linklocal', 'uniquelocal'].includes(range);
+}
+
 const settingsSchema = z.object({
-	PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+	PORT: z.coerce
+		.number(PORT_MESSAGE)
+		.int(PORT_MESSAGE)
+		.min(0, PORT_MESSAGE)
+		.max(65_535, PORT_MESSAGE)
+		.default(3000),
 	HOST: z.string().default('127.0.0.1'),
 	DATA_DIR: z
 		.string()
@@ -20,12 +34,20 @@ const settingsSchema = z.object({
 	MAIL_FROM: z.string().default('Couples Journal <journal@localhost>'),
 	BILLING: z.enum(['stores', 'local']).default('stores'),
 	REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
-	TRUST_PROXY: z.string().default('loopback'),
+	TRUST_PROXY: z
+		.string()
+		.default('loopback')
+		.transform((list) => (list === 'none' ? [] : list.split(',').map((range) => range.trim())))
+		.refine(
+			(ranges) => ranges.every(isProxyRange),
+			'list the proxies’ addresses or ranges, such as 10.0.0.0/8, or say loopback, uniquelocal or none',
+		),
 });
 
 export type Env = Readonly<Record<string, string | undefined>>;
 export type Config = z.infer<typeof settingsSchema>;
 
+/** Something that the operator has to put right, with a message that says what. */
 export class SettingError extends Error {}
 
 /** Reads a group of settings. An empty variable counts as unset. */

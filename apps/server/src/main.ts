@@ -1,4 +1,50 @@
-import { createServer } from './server';
+#!/usr/bin/env node
+import { Command } from 'commander';
 
-const server = await createServer({ env: process.env, webFolder: process.env.WEB_DIR });
-server.ctx.log.info(`Couples Journal is at ${await server.listen()}`);
+import { version } from '../../../package.json';
+
+import { backUp, restore } from './cli/backup';
+import { explainFailure } from './cli/explain-failure';
+import { serve } from './cli/serve';
+import { createLog } from './log';
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST     Where to listen (3000, 127.0.0.1)
+  DATA_DIR       The embedded database and the photos (./data)
+  SMTP_URL       Where to send mail. Without it, sign-in codes are printed here
+  DATABASE_URL   Use this PostgreSQL instead of the embedded database
+
+The rest are in docs/self-hosting.md.`;
+
+// A log that cannot be written, as on a full disk, is no reason to stop serving.
+process.stdout.on('error', () => undefined);
+const log = createLog((line) => process.stdout.write(`${line}\n`));
+
+const program = new Command('couples-journal')
+	.description('A private journal for two, with its own server')
+	.version(version)
+	.showHelpAfterError()
+	.addHelpText('after', SETTINGS_HELP);
+
+program
+	.command('serve', { isDefault: true })
+	.description('serve the API and the app (the default)')
+	.action(() => serve(process.env, log));
+
+program
+	.command('backup')
+	.description('copy the journal to a new folder, even while it runs')
+	.argument('<folder>', 'a new or empty folder')
+	.action((folder: string) => backUp(process.env, folder, log));
+
+program
+	.command('restore')
+	.description('copy a backup into a new or empty DATA_DIR')
+	.argument('<folder>', 'a folder that "backup" made')
+	.action((folder: string) => restore(process.env, folder, log));
+
+await program.parseAsync().catch((error: unknown) => {
+	process.stderr.write(`${explainFailure(error)}\n`);
+	process.exit(1);
+});

@@ -1,25 +1,24 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import type { FastifyInstance } from 'fastify';
 
 import { createMailer } from './adapters/mailer';
 import { createNotifier } from './adapters/notifier';
-import { folderPhotoStore, PHOTO_FOLDER } from './adapters/photo-store';
+import { openPhotoStore } from './adapters/photo-store';
 import { readConfig, type Env } from './config';
 import type { Context } from './context';
 import { migrate } from './db/migrate';
-import { openPostgres } from './db/postgres';
+import { openDatabase } from './db/open-database';
 import { loadSigner } from './db/signer';
-import { openSqlite, SQLITE_FILE } from './db/sqlite';
 import { FEATURES } from './features';
 import { createApp, type AppOptions } from './http/app';
 import { createJobRunner, type JobRunner } from './jobs/runner';
 import { createLiveHub } from './live/hub';
+import { relayThroughPostgres } from './live/relay';
 import { createLog } from './log';
 
 export interface ServerOptions
-	extends AppOptions, Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'notifier'>> {
+	extends
+		AppOptions,
+		Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'notifier' | 'features'>> {
 	readonly env: Env;
 	/** Keeps the embedded database in memory. */
 	readonly inMemory?: boolean;
@@ -35,31 +34,24 @@ export interface Server {
 	close(): Promise<void>;
 }
 
-export async function createServer(options: ServerOptions): Promise<Server> {
-	const { env, log = createLog((line) => process.stdout.write(`${line}\n`)) } = options;
-	const config = readConfig(env);
-	await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
-	const database = config.DATABASE_URL
-		? openPostgres(config.DATABASE_URL, log)
-		: openSqlite(options.inMemory ? ':memory:' : join(config.DATA_DIR, SQLITE_FILE));
-	await migrate(database);
+type Foundation = Pick<Context, 'config' | 'env' | 'log' | 'database' | 'live'>;
 
+async function assemble(options: ServerOptions, base: Foundation): Promise<Server> {
+	const { config, env, log, database } = base;
+	await migrate(database);
 	const ctx: Context = {
-		config,
-		env,
-		database,
+		...base,
 		db: database.db,
-		log,
 		clock: options.clock ?? (() => new Date()),
 		sign: await loadSigner(database.db),
-		live: createLiveHub(),
 		mailer: options.mailer ?? createMailer(config, log),
 		notifier: options.notifier ?? createNotifier(env, log),
-		photos: folderPhotoStore(join(config.DATA_DIR, PHOTO_FOLDER)),
-		features: FEATURES,
+		photos: await openPhotoStore(config, env, log),
+		features: options.features ?? FEATURES,
 		wakeJobs: () => jobs.wake(),
 	};
 	const jobs = await createJobRunner(ctx);
+	for (const feature of ctx.features) await feature.start?.(ctx);
 	const app = await createApp(ctx, options);
 
 	return {
@@ -73,7 +65,26 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 		},
 		async close() {
 			await Promise.all([app.close(), jobs.stop()]);
-			await database.db.destroy();
+			await release(base);
 		},
 	};
+}
+
+async function release({ live, database }: Foundation): Promise<void> {
+	await live.close();
+	await database.db.destroy();
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+	const { env, log = createLog((line) => process.stdout.write(`${line}\n`)) } = options;
+	const config = readConfig(env);
+	const database = await openDatabase(config, log, options.inMemory);
+	const live = config.DATABASE_URL
+		? await relayThroughPostgres(createLiveHub(), config.DATABASE_URL, log)
+		: createLiveHub();
+	const base = { config, env, log, database, live };
+	return assemble(options, base).catch(async (error: unknown) => {
+		await release(base);
+		throw error;
+	});
 }

@@ -1,6 +1,9 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
+/** How long requests and jobs get to finish when the server stops. Docker allows ten seconds. */
+export const SHUTDOWN_GRACE_MS = 5000;
+
 export type Clock = () => Date;
 
 /** Instants are stored as ISO text in UTC, which sorts by time. */

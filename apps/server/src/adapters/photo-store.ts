@@ -1,7 +1,8 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { errorCodeOf } from '../log';
+import type { Config, Env } from '../config';
+import { errorCodeOf, type Log } from '../log';
 
 export const PHOTO_FOLDER = 'photos';
 
@@ -12,10 +13,11 @@ export interface PhotoStore {
 	remove(name: string): Promise<void>;
 }
 
-async function syncFolder(folder: string): Promise<void> {
+/** Flushes a file, or the names in a folder, to the disk. */
+export async function syncPath(path: string): Promise<void> {
 	// Windows cannot open a folder, and its renames need no such step.
 	if (process.platform === 'win32') return;
-	const handle = await open(folder, 'r');
+	const handle = await open(path, 'r');
 	await handle.sync().finally(() => handle.close());
 }
 
@@ -25,10 +27,16 @@ export function folderPhotoStore(root: string): PhotoStore {
 		async put(name, bytes) {
 			const file = locate(name);
 			const created = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-			await writeFile(`${file}.part`, bytes, { flush: true, mode: 0o600 });
+			try {
+				await writeFile(`${file}.part`, bytes, { flush: true, mode: 0o600 });
+			} catch (error) {
+				// On a full disk, half a photo would take the last room from the writing.
+				await rm(`${file}.part`, { force: true });
+				throw error;
+			}
 			await rename(`${file}.part`, file);
-			await syncFolder(dirname(file));
-			if (created) await syncFolder(dirname(created));
+			await syncPath(dirname(file));
+			if (created) await syncPath(dirname(created));
 		},
 		get: (name) =>
 			readFile(locate(name)).catch((error: unknown) => {
@@ -40,4 +48,12 @@ export function folderPhotoStore(root: string): PhotoStore {
 			await rm(`${locate(name)}.part`, { force: true });
 		},
 	};
+}
+
+export async function openPhotoStore(config: Config, env: Env, log: Log): Promise<PhotoStore> {
+	if (!env.S3_BUCKET && !env.S3_ENDPOINT) {
+		return folderPhotoStore(join(config.DATA_DIR, PHOTO_FOLDER));
+	}
+	const { s3PhotoStore } = await import('./s3-photo-store');
+	return s3PhotoStore(env, log);
 }

@@ -1,5 +1,7 @@
 import { Migrator, sql, type Kysely } from 'kysely';
 
+import { SettingError } from '../config';
+
 import type { Database } from './database';
 import { accounts } from './migrations/0001-accounts';
 import { journal } from './migrations/0002-journal';
@@ -32,6 +34,11 @@ export async function migrate({ db, kind }: Database): Promise<void> {
 	const provider = { getMigrations: () => Promise.resolve(migrations) };
 	async function run(target: typeof db): Promise<void> {
 		const { error } = await new Migrator({ db: target, provider }).migrateToLatest();
+		if (error instanceof Error && /executed migration \S+ is missing/.test(error.message)) {
+			throw new SettingError(
+				'This journal was last opened by a newer version of Couples Journal. Install that version or a later one. Nothing was changed.',
+			);
+		}
 		if (error) throw error;
 	}
 

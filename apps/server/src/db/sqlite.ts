@@ -18,6 +18,8 @@ export function openSqlite(file: string): Database {
 
 	const statements = new Map<string, Sqlite.Statement>();
 	function prepare(text: string): Sqlite.Statement {
+		// On a full disk SQLite rolls back by itself, and a second rollback would hide the cause.
+		if (text === 'rollback' && !sqlite.inTransaction) return prepare('select 1');
 		if (statements.size >= MAX_STATEMENTS) statements.clear();
 		const statement = statements.get(text) ?? sqlite.prepare(text);
 		statements.set(text, statement);

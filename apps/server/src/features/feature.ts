@@ -20,6 +20,8 @@ export interface ExportScope {
 }
 
 export interface Feature {
+	/** Runs before the first request. Throw a SettingError to stop the start. */
+	start?(ctx: Context): Promise<void>;
 	routes?(router: Router, ctx: Context): void;
 	readonly jobs?: readonly AnyJob[];
 	exportSections?(ctx: Context, scope: ExportScope): ExportSection[];

@@ -11,6 +11,7 @@ import { serveLiveSocket } from '../live/socket';
 import { Refusal, tooMany } from '../refusal';
 import { MINUTE_MS } from '../time';
 
+import { drainOnClose } from './draining';
 import { errorHandler, sendRefusal } from './errors';
 import { serveOpenApi } from './openapi';
 import { createRouter, type ResultCheck } from './router';
@@ -44,7 +45,10 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 		trustProxy: ctx.config.TRUST_PROXY,
 		requestTimeout: 5 * MINUTE_MS,
 		frameworkErrors: onError,
+		// A request that arrives on an open connection during shutdown is still answered.
+		return503OnClosing: false,
 	});
+	drainOnClose(app);
 	app.setErrorHandler(onError);
 	app.setNotFoundHandler((_, reply) =>
 		sendRefusal(reply, new Refusal('not_found', 'There is nothing at this address.')),

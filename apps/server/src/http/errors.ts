@@ -7,7 +7,10 @@ import { Refusal } from '../refusal';
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 // Socket errors, a busy SQLite, and PostgreSQL's connection, shutdown and deadlock states.
 const OUT_OF_REACH =
-	/^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+	/^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+// The pg driver gives these no code.
+const CONNECTION_LOST =
+	/^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
 function statusOf(error: unknown): number {
 	return error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
@@ -30,7 +33,10 @@ function serverFault(error: unknown): Refusal {
 	if (DISK_FULL.test(code)) {
 		return new Refusal('storage_full', 'The server’s storage is full, so this was not saved.');
 	}
-	if (OUT_OF_REACH.test(code)) {
+	if (
+		OUT_OF_REACH.test(code) ||
+		(error instanceof Error && CONNECTION_LOST.test(error.message))
+	) {
 		return new Refusal('unavailable', 'The server can’t reach its storage. Try again soon.', 2);
 	}
 	return new Refusal('internal', 'Something went wrong on the server. Please try again.');

@@ -15,12 +15,18 @@ export async function ensureRecurring({ db, clock }: Context, name: string): Pro
 }
 
 /** Takes due jobs by moving them a lease into the future, so a dead process's jobs come back. */
-export async function claimDue({ db, clock, database }: Context, limit: number): Promise<JobRow[]> {
+export async function claimDue(
+	{ db, clock, database }: Context,
+	limit: number,
+	except: { readonly names: string[]; readonly keys: string[] },
+): Promise<JobRow[]> {
 	const now = clock();
 	const due = db
 		.selectFrom('jobs')
 		.select('key')
 		.where('run_at', '<=', now.toISOString())
+		.$if(except.names.length > 0, (query) => query.where('name', 'not in', except.names))
+		.$if(except.keys.length > 0, (query) => query.where('key', 'not in', except.keys))
 		.orderBy('run_at')
 		.limit(limit);
 	return db

@@ -1,12 +1,14 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { Context } from '../context';
 import type { JobRow } from '../db/tables';
-import { HOUR_MS, isoAfter } from '../time';
+import { HOUR_MS, isoAfter, SHUTDOWN_GRACE_MS } from '../time';
 
 import type { AnyJob } from './job';
 import { changeClaimed, claimDue, ensureRecurring, LEASE_MS, removeClaimed } from './job-queries';
 
 const POLL_MS = 1000;
-const BATCH = 8;
+const BATCH = 4;
 const FIRST_RETRY_MS = 5000;
 
 export interface JobRunner {
@@ -14,7 +16,7 @@ export interface JobRunner {
 	drain(): Promise<void>;
 	start(): void;
 	wake(): void;
-	/** Lets the running jobs finish. */
+	/** Gives the running jobs a few seconds. One that takes longer comes back after its lease. */
 	stop(): Promise<void>;
 }
 
@@ -23,7 +25,7 @@ async function attempt(ctx: Context, job: AnyJob | undefined, row: JobRow): Prom
 		changeClaimed(ctx.db, row, { run_at: isoAfter(ctx.clock(), LEASE_MS) }).catch((error) =>
 			ctx.log.failure(`Renewing the lease of job ${row.name}`, error),
 		);
-	}, LEASE_MS / 3);
+	}, LEASE_MS / 3).unref();
 	try {
 		// An unknown name belongs to a newer process that shares the database.
 		await job?.runStored(ctx, row.payload);
@@ -47,36 +49,82 @@ async function runClaimed(ctx: Context, job: AnyJob | undefined, row: JobRow): P
 	return job?.everyMs ? runIn(job.everyMs, 0) : removeClaimed(ctx.db, row);
 }
 
+/** Each kind of job gets its own few places, so that one that hangs holds up no other kind. */
+function crowdedNames(busy: readonly JobRow[]): string[] {
+	const names = [...new Set(busy.map((row) => row.name))];
+	return names.filter((name) => busy.filter((row) => row.name === name).length >= BATCH);
+}
+
 export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 	const all = ctx.features.flatMap((feature) => feature.jobs ?? []);
 	const jobs = new Map(all.map((job) => [job.name, job]));
 	for (const job of all) if (job.everyMs) await ensureRecurring(ctx, job.name);
 
+	const running = new Map<JobRow, Promise<void>>();
+	let claiming: Promise<unknown> = Promise.resolve();
 	let poller: NodeJS.Timeout | undefined;
-	let running: Promise<void> | undefined;
+	let ended = 0;
+	let isAwake = false;
+	let isFailing = false;
 	let isStopped = false;
 
-	async function drain(): Promise<void> {
-		while (!isStopped) {
-			const rows = await claimDue(ctx, BATCH);
-			if (rows.length === 0) return;
-			await Promise.all(rows.map((row) => runClaimed(ctx, jobs.get(row.name), row)));
+	function launch(row: JobRow): void {
+		const run = runClaimed(ctx, jobs.get(row.name), row)
+			// The lease brings the job back.
+			.catch((error) => ctx.log.failure(`Recording the end of job ${row.name}`, error))
+			.finally(() => {
+				running.delete(row);
+				ended++;
+				wake();
+			});
+		running.set(row, run);
+	}
+
+	async function launchDue(): Promise<void> {
+		for (;;) {
 			// SQLite answers without leaving the event loop's turn, so let requests in.
 			await new Promise(setImmediate);
+			if (isStopped) return;
+			const busy = [...running.keys()];
+			const rows = await claimDue(ctx, BATCH, {
+				names: crowdedNames(busy),
+				keys: busy.map((row) => row.key),
+			});
+			rows.forEach(launch);
+			if (rows.length < BATCH) return;
 		}
 	}
 
+	/** One claim at a time, so that each sees what the last one launched. */
+	function inTurn(step: () => Promise<void>): Promise<void> {
+		const turn = claiming.then(step);
+		claiming = turn.catch(() => undefined);
+		return turn;
+	}
+
 	function wake(): void {
-		if (!poller) return;
-		running ??= new Promise(setImmediate)
-			.then(drain)
-			.catch((error) => ctx.log.failure('Running jobs', error))
-			.finally(() => (running = undefined));
+		if (!poller || isAwake) return;
+		isAwake = true;
+		inTurn(async () => {
+			isAwake = false;
+			await launchDue();
+			isFailing = false;
+		}).catch((error) => {
+			if (!isFailing) ctx.log.failure('Looking for jobs', error);
+			isFailing = true;
+		});
 	}
 
 	return {
-		drain,
 		wake,
+		async drain() {
+			let endedBefore: number;
+			do {
+				if (running.size > 0) await Promise.race(running.values());
+				endedBefore = ended;
+				await inTurn(launchDue);
+			} while (running.size > 0 || ended > endedBefore);
+		},
 		start() {
 			poller = setInterval(wake, POLL_MS);
 			wake();
@@ -84,7 +132,10 @@ export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 		async stop() {
 			isStopped = true;
 			clearInterval(poller);
-			await running;
+			await Promise.race([
+				claiming.then(() => Promise.all(running.values())),
+				delay(SHUTDOWN_GRACE_MS, undefined, { ref: false }),
+			]);
 		},
 	};
 }

@@ -4,6 +4,7 @@ export interface Listener {
 	readonly tokenHash: string;
 	onChange(kinds: readonly ChangeKind[]): void;
 	onSignOut(): void;
+	onInterrupt?(): void;
 }
 
 export interface LiveHub {
@@ -12,6 +13,9 @@ export interface LiveHub {
 	publish(userIds: readonly string[], kinds: readonly ChangeKind[]): void;
 	/** Ends the sockets of one token or, without `tokenHash`, all of the user's. */
 	signOut(userId: string, tokenHash?: string): void;
+	/** Tells every listener that it may have missed changes or a sign-out. */
+	interrupt(): void;
+	close(): Promise<void>;
 }
 
 export function createLiveHub(): LiveHub {
@@ -34,5 +38,9 @@ export function createLiveHub(): LiveHub {
 				if ((tokenHash ?? listener.tokenHash) === listener.tokenHash) listener.onSignOut();
 			});
 		},
+		interrupt() {
+			for (const own of listeners.values()) own.forEach((one) => one.onInterrupt?.());
+		},
+		close: () => Promise.resolve(),
 	};
 }

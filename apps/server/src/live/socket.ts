@@ -27,6 +27,8 @@ async function follow(ctx: Context, socket: WebSocket, authorization: string): P
 			tokenHash: viewer.tokenHash,
 			onChange: (kinds) => send({ type: 'changed', kinds: [...kinds] }),
 			onSignOut: () => socket.close(LIVE_SIGNED_OUT),
+			// The app comes back at once, has its token checked again, and refetches.
+			onInterrupt: () => socket.close(TRY_AGAIN_LATER),
 		});
 		socket.on('close', stop);
 		send({ type: 'ready' });

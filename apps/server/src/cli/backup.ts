@@ -1,0 +1,115 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+import {
+	folderPhotoStore,
+	openPhotoStore,
+	PHOTO_FOLDER,
+	syncPath,
+	type PhotoStore,
+} from '../adapters/photo-store';
+import { readConfig, SettingError, type Config, type Env } from '../config';
+import { SQLITE_FILE } from '../db/sqlite';
+import { isInUse, takeSnapshot } from '../db/sqlite-snapshot';
+import { thumbnailName } from '../features/photos/photo-service';
+import type { Log } from '../log';
+
+const MAX_SNAPSHOTS = 5;
+
+/** A data directory, or a backup, which has the same layout. */
+interface Journal {
+	readonly folder: string;
+	readonly photos: PhotoStore;
+}
+
+function backupIn(folder: string): Journal {
+	return { folder: resolve(folder), photos: folderPhotoStore(resolve(folder, PHOTO_FOLDER)) };
+}
+
+function embeddedConfig(env: Env): Config {
+	const config = readConfig(env);
+	if (!config.DATABASE_URL) return config;
+	throw new SettingError(
+		'This command is for the embedded database. With DATABASE_URL, use pg_dump and copy the photos.',
+	);
+}
+
+async function requireRoom({ folder }: Journal): Promise<void> {
+	const database = join(folder, SQLITE_FILE);
+	if (existsSync(database) && isInUse(database)) {
+		throw new SettingError(`A server is running on ${folder}. Nothing was changed.`);
+	}
+	await mkdir(folder, { recursive: true, mode: 0o700 });
+	if ((await readdir(folder)).some((name) => name !== 'lost+found')) {
+		throw new SettingError(
+			`${folder} is not empty, and nothing is ever overwritten. Move it aside, or name another folder.`,
+		);
+	}
+}
+
+/** False when the source no longer has it. */
+async function copyPhoto(from: PhotoStore, to: PhotoStore, path: string): Promise<boolean> {
+	for (const name of [path, thumbnailName(path)]) {
+		const bytes = await from.get(name);
+		if (!bytes) return false;
+		await to.put(name, bytes);
+	}
+	return true;
+}
+
+/**
+ * Photos never change, so a snapshot and the photos that it names are consistent, unless one is
+ * deleted before it is copied. A newer snapshot then no longer names it.
+ */
+async function copyInto(draft: string, from: Journal, to: Journal): Promise<string[]> {
+	const copied = new Set<string>();
+	for (let round = 1; ; round++) {
+		await rm(draft, { force: true });
+		const photos = takeSnapshot(join(from.folder, SQLITE_FILE), draft);
+		const missing: string[] = [];
+		for (const { path, isAttached } of photos.filter(({ path }) => !copied.has(path))) {
+			if (await copyPhoto(from.photos, to.photos, path)) copied.add(path);
+			else if (isAttached) missing.push(path);
+		}
+		if (missing.length > 0 && round < MAX_SNAPSHOTS) continue;
+
+		for (const { path } of photos) copied.delete(path);
+		for (const path of copied) {
+			await Promise.all([to.photos.remove(path), to.photos.remove(thumbnailName(path))]);
+		}
+		return missing;
+	}
+}
+
+export async function copyJournal(from: Journal, to: Journal, log: Log): Promise<void> {
+	if (!existsSync(join(from.folder, SQLITE_FILE))) {
+		throw new SettingError(`There is no journal in ${from.folder}.`);
+	}
+	await requireRoom(to);
+	// The database gets its name last, so that an interrupted copy is never taken for a journal.
+	const draft = join(to.folder, `${SQLITE_FILE}.part`);
+	const missing = await copyInto(draft, from, to).catch(async (error: unknown) => {
+		await rm(draft, { force: true });
+		await rm(join(to.folder, PHOTO_FOLDER), { recursive: true, force: true });
+		throw error;
+	});
+	await syncPath(draft);
+	await rename(draft, join(to.folder, SQLITE_FILE));
+	await syncPath(to.folder);
+	for (const path of missing) log.info(`Photo ${path} was already missing from ${from.folder}.`);
+}
+
+export async function backUp(env: Env, folder: string, log: Log): Promise<void> {
+	const config = embeddedConfig(env);
+	const live = { folder: config.DATA_DIR, photos: await openPhotoStore(config, env, log) };
+	await copyJournal(live, backupIn(folder), log);
+	log.info(`Backed up to ${resolve(folder)}. It holds private writing, so keep it safe.`);
+}
+
+export async function restore(env: Env, folder: string, log: Log): Promise<void> {
+	const config = embeddedConfig(env);
+	const live = { folder: config.DATA_DIR, photos: await openPhotoStore(config, env, log) };
+	await copyJournal(backupIn(folder), live, log);
+	log.info(`Restored to ${config.DATA_DIR}. You can start the server now.`);
+}

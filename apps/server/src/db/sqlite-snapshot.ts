@@ -1,0 +1,53 @@
+import { writeFileSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+
+import { SettingError } from '../config';
+import { errorCodeOf } from '../log';
+
+interface NamedPhoto {
+	readonly path: string;
+	/** 1 if an entry holds it. */
+	readonly isAttached: number;
+}
+
+function withDatabase<Result>(
+	file: string,
+	options: Sqlite.Options,
+	work: (sqlite: Sqlite.Database) => Result,
+): Result {
+	const sqlite = new Sqlite(file, { fileMustExist: true, ...options });
+	try {
+		return work(sqlite);
+	} finally {
+		sqlite.close();
+	}
+}
+
+/** Copies the database as of one instant, without holding up writers. Returns the photos in it. */
+export function takeSnapshot(source: string, target: string): NamedPhoto[] {
+	writeFileSync(target, '', { mode: 0o600 });
+	withDatabase(source, { readonly: true }, (sqlite) =>
+		sqlite.prepare('vacuum into ?').run(target),
+	);
+	return withDatabase(target, { readonly: true }, (sqlite) => {
+		if (sqlite.pragma('integrity_check', { simple: true }) !== 'ok') {
+			throw new SettingError(`${source} is damaged.`);
+		}
+		const photos =
+			'select path, path in (select path from entry_photos) isAttached from photos';
+		return sqlite.prepare<[], NamedPhoto>(photos).all();
+	});
+}
+
+/** In WAL mode every open connection holds a shared lock, which dies with its process. */
+export function isInUse(file: string): boolean {
+	try {
+		withDatabase(file, { timeout: 0 }, (sqlite) =>
+			sqlite.exec('pragma locking_mode = exclusive; begin exclusive; rollback'),
+		);
+		return false;
+	} catch (error) {
+		return errorCodeOf(error) === 'SQLITE_BUSY';
+	}
+}
