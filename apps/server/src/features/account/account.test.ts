@@ -1,0 +1,134 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { describe, expect, test } from 'vitest';
+
+import { everyRead, unzipped } from '../../test/every-read';
+import { furnishCircle, markOf } from '../../test/furnished-circle';
+import { useServer } from '../../test/use-server';
+import { MINUTE_MS } from '../../time';
+
+import { markdownText } from './markdown';
+
+const server = await useServer({ inMemory: false });
+const exportOf = async (person) => unzipped((await person.send('exportMe')).rawPayload);
+const photosIn = (files) => Object.keys(files).filter((name) => name.startsWith('photos/'));
+
+describe('export', () => {
+	test('holds JSON, Markdown and the photos of what the user wrote or may read', async () => {
+		const { a, b } = await furnishCircle(server);
+		const files = await exportOf(b);
+		const json = Object.fromEntries(
+			Object.entries(files).flatMap(([name, text]) =>
+				name.endsWith('.json') ? [[name, JSON.parse(text)]] : [],
+			),
+		);
+		expect(json['entries.json']).toHaveLength(12);
+		expect(json['just-for-me.json']).toMatchObject([{ text: markOf(b, 'private') }]);
+		const places = json['entries.json'].filter((entry) => entry.place);
+		expect(places.map(({ authorId, place }) => [authorId, 'lat' in place]).sort()).toEqual(
+			[
+				[a.id, false],
+				[b.id, true],
+			].sort(),
+		);
+		expect(photosIn(files)).toHaveLength(3);
+		for (const name of photosIn(files))
+			expect(files['entries.md'] + files['just-for-me.md']).toContain(`](${name})`);
+		for (const name of ['entries', 'memories', 'questions', 'moods', 'insights']) {
+			expect(json[`${name}.json`].length, name).toBeGreaterThan(0);
+			expect(files[`${name}.md`]).toMatch(/^# .+\n\n./);
+		}
+	});
+
+	test('runs past a page of entries, oldest first', async () => {
+		const person = await server.signIn();
+		const texts = Array.from({ length: 205 }, (_, index) => `Sample ${index}`);
+		for (const text of texts) {
+			server.advance(1);
+			await person.write({ text, visibility: 'private' });
+		}
+		expect(
+			JSON.parse((await exportOf(person))['just-for-me.json']).map((entry) => entry.text),
+		).toEqual(texts);
+	});
+
+	test('Markdown keeps a person’s text as text', () => {
+		expect(markdownText('# Hi <b>\n- ![x](y)\n\n1. *a* &amp;')).toBe(
+			'\\# Hi \\<b\\>  \n\\- !\\[x\\](y)  \n\n1\\. \\*a\\* \\&amp;',
+		);
+	});
+});
+
+describe('deleting an account', () => {
+	async function allThatIsStored() {
+		const { db, config } = server.ctx;
+		const tables = await db.introspection.getTables();
+		const rows = await Promise.all(
+			tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
+		);
+		const found = await readdir(config.DATA_DIR, { recursive: true, withFileTypes: true });
+		const files = found
+			.filter((file) => file.isFile())
+			.map((file) => join(file.parentPath, file.name));
+		const contents = await Promise.all(files.map((file) => readFile(file, 'latin1')));
+		return { files: files.join(), text: JSON.stringify(rows) + contents.join() };
+	}
+
+	test.each(['while paired', 'after leaving', 'after being left'])(
+		'%s leaves none of their words or photos',
+		async (when) => {
+			const { a, b, ids, circleId } = await furnishCircle(server);
+			const own = await exportOf(a);
+			const photos = [
+				...JSON.parse(own['entries.json']),
+				...JSON.parse(own['just-for-me.json']),
+			]
+				.filter((entry) => entry.authorId === a.id)
+				.flatMap((entry) => entry.photoPaths.map((path) => path.replace('.jpg', '')));
+			const traces = [a.email, markOf(a, 'seen'), markOf(a, 'sealed'), markOf(a, 'private')];
+			const before = await allThatIsStored();
+			expect([
+				traces.filter((trace) => before.text.includes(trace)),
+				photos.filter((photo) => before.files.includes(photo)).length,
+			]).toEqual([traces, 2]);
+
+			if (when !== 'while paired')
+				await (when === 'after leaving' ? a : b).call('leaveCircle');
+			await a.call('deleteMe');
+			expect(await a.outcome('getMe')).toBe('401 signed_out');
+			const { text } = await allThatIsStored();
+			expect(traces.filter((trace) => text.includes(trace))).toEqual([]);
+			server.advance(MINUTE_MS);
+			await server.jobs.drain();
+			const { files } = await allThatIsStored();
+			expect(photos.filter((photo) => files.includes(photo))).toEqual([]);
+
+			const left = Object.values(await everyRead(b, ids, circleId)).join();
+			for (const audience of ['seen', 'sealed', 'private'])
+				expect(left).toContain(markOf(b, audience));
+			expect(JSON.parse((await exportOf(b))['entries.json'])).toHaveLength(6);
+			expect((await server.signIn(a.email)).id).not.toBe(a.id);
+		},
+	);
+
+	test('both partners can delete at once, while still writing', async () => {
+		const { a, b } = await furnishCircle(server);
+		const body = { text: 'Last words', visibility: 'private', dayKey: '2027-03-10' };
+		const write = (person) =>
+			person.outcome('putEntry', { params: { id: crypto.randomUUID() }, body });
+		const outcomes = await Promise.all([
+			write(a),
+			a.outcome('deleteMe'),
+			write(a),
+			write(b),
+			b.outcome('deleteMe'),
+			write(b),
+		]);
+		expect([outcomes[1], outcomes[4]]).toEqual(['204', '204']);
+		expect(outcomes.filter((outcome) => outcome.startsWith('5'))).toEqual([]);
+		expect((await allThatIsStored()).text).not.toMatch(
+			new RegExp(`Last words|${markOf(a, 'seen')}|${markOf(b, 'seen')}`),
+		);
+	});
+});

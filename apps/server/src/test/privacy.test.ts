@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { MINUTE_MS } from '../time';
+
+import { everyRead } from './every-read';
+import { furnishCircle, FURNISHED_AT, markOf } from './furnished-circle';
+import { openLiveSocket } from './live-socket';
+import { uploadSample } from './sample-photo';
+import { useServer } from './use-server';
+
+const server = await useServer();
+// Jobs run only when a test drains them.
+const address = await server.app.listen({ port: 0, host: '127.0.0.1' });
+const allText = (reads) => Object.values(reads).join('\n');
+
+const privateWrite = fc.record({
+	action: fc.constantFrom('put', 'put', 'put', 'stale put', 'delete', 'draft', 'edit answer'),
+	slot: fc.nat(3),
+	text: fc.oneof(
+		fc.constant('An awful, exhausting day at work with my boss.'),
+		fc.string({ unit: 'grapheme' }),
+	),
+	dayKey: fc.constantFrom('2027-03-10', '2027-03-09', '2027-03-03', '2027-02-08', '2026-03-09'),
+	mood: fc.option(fc.integer({ min: 1, max: 10 })),
+	hasPhoto: fc.boolean(),
+});
+
+test('promise 1: after any private writes by A, every read by B is unchanged and B’s socket is silent', async () => {
+	const { a, b, ids, circleId, openMemoryId, openQuestionId } = await furnishCircle(server);
+	const socket = await openLiveSocket(address, b.token);
+	const outcomes = new Set();
+
+	async function perform({ action, slot, text, dayKey, mood, hasPhoto }, slots) {
+		const params = { id: slots[slot] };
+		if (action === 'delete') return a.outcome('deleteEntry', { params });
+		if (action === 'draft')
+			return a.outcome('putPerspective', { params: { id: openMemoryId }, body: { text } });
+		if (action === 'edit answer')
+			return a.outcome('putAnswer', { params: { id: openQuestionId }, body: { text } });
+		const baseVersion =
+			action === 'put' ? (await a.send('getEntry', { params })).json().version : 99;
+		const photoPaths = hasPhoto ? [await uploadSample(a)] : [];
+		const body = {
+			visibility: 'private',
+			text,
+			dayKey,
+			mood,
+			photoPaths,
+			baseVersion,
+			circleId,
+		};
+		return a.outcome('putEntry', { params, body });
+	}
+
+	const property = fc.asyncProperty(
+		fc.array(privateWrite, { minLength: 1, maxLength: 20, size: 'max' }),
+		async (writes) => {
+			// B even knows the ids in advance, and first sees them as ids that never existed.
+			const slots = Array.from({ length: 4 }, () => randomUUID());
+			async function observe() {
+				const now = server.ctx.clock();
+				server.setTime(FURNISHED_AT);
+				const reads = await everyRead(b, [...ids, ...slots]);
+				const deletes = await Promise.all(
+					slots.map(async (id) => (await b.send('deleteEntry', { params: { id } })).body),
+				);
+				server.setTime(now);
+				return {
+					reads,
+					deletes,
+					notices: server.ctx.notifier.recorded.filter(({ userId }) => userId === b.id),
+				};
+			}
+			const before = await observe();
+			await socket.heard();
+			for (const write of writes) {
+				server.advance(MINUTE_MS);
+				outcomes.add(`${write.action} ${await perform(write, slots)}`);
+				await server.jobs.drain();
+			}
+			expect(await socket.heard()).toEqual([]);
+			expect(await observe()).toEqual(before);
+		},
+	);
+	await fc.assert(property, { seed: 20270310, numRuns: 8, endOnFailure: true });
+	expect([...outcomes]).toEqual(
+		expect.arrayContaining(['put 200', 'delete 204', 'draft 200', 'edit answer 200']),
+	);
+});
+
+test('a partner reads what is shared, insights included, and nothing private or sealed', async () => {
+	const { a, b, ids } = await furnishCircle(server);
+	const text = allText(await everyRead(b, ids));
+	for (const mark of [
+		markOf(a, 'seen'),
+		markOf(b, 'private'),
+		markOf(b, 'sealed'),
+		'evidenceCount',
+	]) {
+		expect(text.includes(mark), mark).toBe(true);
+	}
+	for (const mark of [markOf(a, 'private'), markOf(a, 'sealed'), a.email])
+		expect(text.includes(mark), mark).toBe(false);
+});
+
+test('an entry made private answers the partner exactly as a deleted one', async () => {
+	const { a, b } = await server.pair();
+	const [hidden, deleted] = [await a.write(), await a.write()];
+	async function answers(entry, change) {
+		b.signals.length = 0;
+		await change();
+		const body = { text: 'Mine now', visibility: 'private', dayKey: '2027-03-10' };
+		const tries = [
+			b.send('getEntry', { params: entry }),
+			b.send('deleteEntry', { params: entry }),
+			b.send('putEntry', { params: entry, body }),
+		];
+		return [
+			[...b.signals],
+			(await Promise.all(tries)).map((reply) => `${reply.statusCode} ${reply.body}`),
+		];
+	}
+	expect(
+		await answers(hidden, () => a.write({ visibility: 'private', baseVersion: 1 }, hidden.id)),
+	).toEqual(await answers(deleted, () => a.call('deleteEntry', { params: deleted })));
+});
+
+test.each(['stayer', 'leaver'])(
+	'the new partner of the %s can read nothing from before',
+	async (who) => {
+		const { a, b, ids, circleId } = await furnishCircle(server);
+		await a.call('leaveCircle');
+		const returning = who === 'stayer' ? b : a;
+		await returning.call('updateMe', { body: { displayName: 'Sample name' } });
+		const { b: newcomer } = await server.pair(returning);
+		server.advance(5 * MINUTE_MS);
+		await server.jobs.drain();
+		const text =
+			allText(await everyRead(newcomer, ids)) +
+			allText(await everyRead(newcomer, ids, circleId));
+		expect(text).not.toMatch(/(seen|sealed|private)[0-9a-f]{32}|evidenceCount|"value"/);
+	},
+);
+
+test('after leaving, the leaver reads only their own words, and sealed texts never open', async () => {
+	const { a, b, ids, circleId } = await furnishCircle(server);
+	await a.call('leaveCircle');
+	const { 'exportMe {}': exported, ...leaverReads } = await everyRead(a, ids, circleId);
+	expect(allText(leaverReads)).not.toMatch(/(sealed[0-9a-f]{32}|evidenceCount)/);
+	expect(allText(leaverReads) + exported).not.toMatch(
+		new RegExp(`[a-z]${b.id.replaceAll('-', '')}`),
+	);
+	for (const audience of ['seen', 'sealed', 'private'])
+		expect(exported).toContain(markOf(a, audience));
+
+	const kept = allText(await everyRead(b, ids, circleId));
+	expect(kept).toContain(markOf(a, 'seen'));
+	expect(kept).not.toContain(markOf(a, 'sealed'));
+});
