@@ -7,11 +7,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { type Tab, TabBar } from '@/components/layout/tab-bar';
+import { useTogetherBadge } from '@/hooks/use-together-badge';
 
 export default function TabsLayout(): ReactNode {
+	const count = useTogetherBadge();
 	const tabs: Tab[] = [
 		{ name: 'index', title: 'Timeline', icon: BookOpen },
-		{ name: 'together', title: 'Together', icon: HeartHandshake },
+		{ name: 'together', title: 'Together', icon: HeartHandshake, count },
 		{ name: 'mood', title: 'Mood', icon: Smile },
 		{ name: 'insights', title: 'Insights', icon: Sparkles },
 		{ name: 'private', title: 'Just for me', icon: LockKeyhole },

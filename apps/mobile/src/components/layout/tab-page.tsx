@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { PageFrame } from '@/components/layout/page-frame';
 import { SettingsButton } from '@/components/layout/settings-button';
+import { SyncBanner } from '@/components/sync/sync-banner';
 import { Text } from '@/components/ui/text';
 
 const NARROW = 360;
@@ -31,6 +32,7 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
 				{actions}
 				<SettingsButton />
 			</View>
+			<SyncBanner />
 			<View className="flex-1">{children}</View>
 		</PageFrame>
 	);

@@ -1,4 +1,3 @@
-import { ROUTES } from '@journal/core';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,7 +10,6 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { type Confirmation, useConfirm } from '@/hooks/use-confirm';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { useExport } from '@/hooks/use-export';
-import { useRuntime } from '@/hooks/use-runtime';
 import { useSession } from '@/hooks/use-session';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useToast } from '@/hooks/use-toast';
@@ -41,8 +39,7 @@ function signOutQuestion(unsent: number): Confirmation {
 }
 
 export function AccountSection(): ReactNode {
-	const { me, signOut } = useSession();
-	const runtime = useRuntime();
+	const { me, signOut, deleteAccount } = useSession();
 	const { pendingCount, refusedCount } = useSyncStatus();
 	const unsent = useDraftKeys('').length + pendingCount + refusedCount;
 	const exporting = useExport();
@@ -56,8 +53,7 @@ export function AccountSection(): ReactNode {
 	}
 
 	async function deleteForGood(): Promise<void> {
-		await runtime.account().call(ROUTES.deleteMe, {});
-		await signOut();
+		await deleteAccount();
 		toast('Your account has been deleted');
 	}
 

@@ -1,0 +1,63 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { currentPath, openApp, routes, server } from './screens/open-app';
+
+const press = async (name: string | RegExp) =>
+	fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+	fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a new person signs in, gives a name, shares a code, and moves on when the partner joins', async () => {
+	const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+	await openApp();
+	await type('Email', 'ana@example.test');
+	await press('Send me a code');
+	await screen.findByText('Check your mail');
+	await type('Sign-in code', await server.codeFor('ana@example.test'));
+	await type('Your name', 'Ana');
+	await press('Continue');
+	await press('Create circle');
+	await press('Share code');
+
+	const code = share.mock.calls[0][0].message.slice(-6);
+	expect(screen.getByText(code)).toBeOnTheScreen();
+	await (await server.signIn('Ben')).call('joinCircle', { body: { code } });
+
+	expect(await screen.findByRole('tab', { name: 'Timeline', selected: true })).toBeOnTheScreen();
+});
+
+test('the server’s address can be changed, and a bad one is explained', async () => {
+	const device = await openApp();
+	await press(/^Server:/);
+	await type('Server address', 'not an address');
+	await press('Use this server');
+	expect(await screen.findByRole('alert')).toHaveTextContent(/server’s address/);
+
+	await type('Server address', 'Journal.Example.test/app/');
+	await press('Use this server');
+	await screen.findByText('Server: journal.example.test');
+	expect(device.requests).toEqual([]);
+});
+
+test('a session that has ended asks for the same account again', async () => {
+	const { a } = await server.pair();
+	const device = await openApp({ as: a, route: '/settings' });
+	await screen.findByText('You and Ben');
+	await server.advance(181 * 86_400_000);
+	device.runtime.wake();
+
+	await screen.findByText('Welcome back');
+	expect(screen.getByLabelText('Email')).toHaveDisplayValue(a.email);
+});
+
+const paths = routes
+	.keys()
+	.filter((file) => !/_layout|\+not-found|welcome/.test(file))
+	.map((file) => file.replace(/^\.|\/\(tabs\)|index|\.tsx$/g, '').replace(/\[\w+\]/, 'x'));
+
+test.each(paths)('signed out, a link to %s opens Welcome', async (route) => {
+	await openApp({ route });
+	await screen.findByText('Send me a code');
+	await waitFor(() => expect(currentPath()).toBe('/welcome'));
+});

@@ -1,0 +1,1 @@
+// Stands in for global.css: classes mean nothing without Metro.
