@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Thumbnail } from '@/components/photos/thumbnail';
+import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+import { usePhotoGestures } from '@/hooks/use-photo-gestures';
+import type { Size } from '@/utils/photo-check';
+
+export interface ShownPhoto extends Size {
+	readonly url: string;
+	readonly thumbnailUrl: string;
+}
+
+interface ZoomProps {
+	readonly photo: ShownPhoto;
+	readonly onSwipe: (step: 1 | -1) => void;
+	readonly onPullDown: () => void;
+}
+
+function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
+	const { width, height } = useWindowDimensions();
+	const fit = Math.min(width / photo.width, height / photo.height);
+	const shown = { width: photo.width * fit, height: photo.height * fit };
+	const { gesture, style } = usePhotoGestures({ frame: { width, height }, shown, ...handlers });
+	return (
+		<GestureDetector gesture={gesture}>
+			<View collapsable={false} className="absolute inset-0 items-center justify-center">
+				<Animated.View testID="zoomable-photo" pointerEvents="none" style={style}>
+					<Thumbnail
+						uri={photo.url}
+						previewUri={photo.thumbnailUrl}
+						className="rounded-none"
+						style={shown}
+					/>
+				</Animated.View>
+			</View>
+		</GestureDetector>
+	);
+}
+
+interface Props {
+	readonly photos: readonly ShownPhoto[];
+	readonly startAt: number;
+	readonly onClose: () => void;
+}
+
+export function PhotoViewer({ photos, startAt, onClose }: Props): ReactNode {
+	const insets = useSafeAreaInsets();
+	const [wanted, setWanted] = useState(startAt);
+	const last = photos.length - 1;
+	const index = Math.min(wanted, last);
+	const photo = photos[index];
+	const turn = (step: number): void => setWanted(Math.max(0, Math.min(last, index + step)));
+	if (!photo) return null;
+	return (
+		<Overlay label="Photos" onDismiss={onClose}>
+			<View className="flex-1 overflow-hidden bg-background">
+				<Zoomable key={index} photo={photo} onSwipe={turn} onPullDown={onClose} />
+				<View className="absolute right-3" style={{ top: insets.top + 8 }}>
+					<IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
+				</View>
+				{last > 0 && (
+					<View
+						className="absolute flex-row items-center gap-1 self-center rounded-full bg-default"
+						style={{ bottom: insets.bottom + 16 }}
+					>
+						<IconButton
+							icon={ChevronLeft}
+							label="Previous photo"
+							isDisabled={index === 0}
+							onPress={() => turn(-1)}
+						/>
+						<Text variant="label" aria-live="polite">
+							{index + 1} of {photos.length}
+						</Text>
+						<IconButton
+							icon={ChevronRight}
+							label="Next photo"
+							isDisabled={index === last}
+							onPress={() => turn(1)}
+						/>
+					</View>
+				)}
+			</View>
+		</Overlay>
+	);
+}

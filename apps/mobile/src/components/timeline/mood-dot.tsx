@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Person } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+
+const GROUNDS = {
+	creator: { pill: 'bg-creator-soft', dot: 'bg-creator' },
+	joiner: { pill: 'bg-joiner-soft', dot: 'bg-joiner' },
+} as const;
+
+interface Props {
+	readonly person: Person;
+	readonly value: number | undefined;
+}
+
+/** A person's mood of the day: their initial, and the number on their colour. */
+export function MoodDot({ person, value }: Props): ReactNode {
+	const [initial = ''] = person.displayName.trim();
+	const isLogged = value !== undefined;
+	const ground = GROUNDS[person.role];
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`${person.displayName}’s mood: ${isLogged ? `${value} of 10` : 'not logged'}`}
+			className={`flex-row items-center gap-1.5 rounded-full p-0.5 pl-2.5 ${isLogged ? ground.pill : 'bg-background'}`}
+		>
+			<Text
+				variant="label"
+				tone={isLogged ? person.role : 'muted'}
+				maxFontSizeMultiplier={1.3}
+				className="text-[12px]"
+			>
+				{initial.toUpperCase()}
+			</Text>
+			<View
+				className={`size-7 items-center justify-center rounded-full ${isLogged ? ground.dot : ''}`}
+			>
+				<Text
+					variant="label"
+					tone={isLogged ? 'inverse' : 'muted'}
+					maxFontSizeMultiplier={1.3}
+					className="text-[13px]"
+				>
+					{value ?? '–'}
+				</Text>
+			</View>
+		</View>
+	);
+}
