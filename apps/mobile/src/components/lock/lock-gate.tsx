@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 
+import { InnerPage } from '@/components/layout/inner-page';
 import { EmptyState } from '@/components/ui/states';
 import { useAwayState } from '@/hooks/use-away-state';
 import { useDeviceLock, useLockHold } from '@/hooks/use-device-lock';
@@ -42,8 +43,15 @@ function Locked(): ReactNode {
 	);
 }
 
+interface Props {
+	readonly children: ReactNode;
+	/** The children are a whole page, so the lock brings its own way back. */
+	readonly isPage?: boolean;
+}
+
 /** Its children are not mounted until the device's lock is passed. */
-export function LockGate({ children }: { readonly children: ReactNode }): ReactNode {
+export function LockGate({ children, isPage = false }: Props): ReactNode {
 	useLockHold(true);
-	return useDeviceLock().isOpen ? children : <Locked />;
+	if (useDeviceLock().isOpen) return children;
+	return isPage ? <InnerPage><Locked /></InnerPage> : <Locked />;
 }

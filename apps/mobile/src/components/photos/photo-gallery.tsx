@@ -1,7 +1,8 @@
+import type { Photo } from '@journal/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { PhotoViewer, type ShownPhoto } from '@/components/photos/photo-viewer';
+import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Thumbnail } from '@/components/photos/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 
@@ -9,7 +10,7 @@ const TALLEST = 4 / 5;
 const WIDEST = 2;
 
 /** The first photo large and the others in a row beneath it. Each opens the viewer. */
-export function PhotoGallery({ photos }: { readonly photos: readonly ShownPhoto[] }): ReactNode {
+export function PhotoGallery({ photos }: { readonly photos: readonly Photo[] }): ReactNode {
 	const [opened, setOpened] = useState<number | null>(null);
 	const [first, ...others] = photos;
 	if (!first) return null;
@@ -18,8 +19,8 @@ export function PhotoGallery({ photos }: { readonly photos: readonly ShownPhoto[
 		<View className="gap-2">
 			<Touchable aria-label={nameOf(0)} onPress={() => setOpened(0)}>
 				<Thumbnail
-					uri={first.url}
-					previewUri={first.thumbnailUrl}
+					link={first.url}
+					previewLink={first.thumbnailUrl}
 					style={{
 						aspectRatio: Math.min(WIDEST, Math.max(TALLEST, first.width / first.height)),
 					}}
@@ -35,8 +36,8 @@ export function PhotoGallery({ photos }: { readonly photos: readonly ShownPhoto[
 							className="flex-1"
 						>
 							<Thumbnail
-								uri={others.length === 1 ? photo.url : photo.thumbnailUrl}
-								previewUri={photo.thumbnailUrl}
+								link={others.length === 1 ? photo.url : photo.thumbnailUrl}
+								previewLink={photo.thumbnailUrl}
 								style={{ aspectRatio: others.length === 1 ? 3 / 2 : 1 }}
 							/>
 						</Touchable>

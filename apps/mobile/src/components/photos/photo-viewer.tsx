@@ -1,3 +1,4 @@
+import type { Photo } from '@journal/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -12,15 +13,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { usePhotoGestures } from '@/hooks/use-photo-gestures';
-import type { Size } from '@/utils/photo-check';
-
-export interface ShownPhoto extends Size {
-	readonly url: string;
-	readonly thumbnailUrl: string;
-}
 
 interface ZoomProps {
-	readonly photo: ShownPhoto;
+	readonly photo: Photo;
 	readonly onSwipe: (step: 1 | -1) => void;
 	readonly onPullDown: () => void;
 }
@@ -35,8 +30,8 @@ function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
 			<View collapsable={false} className="absolute inset-0 items-center justify-center">
 				<Animated.View testID="zoomable-photo" pointerEvents="none" style={style}>
 					<Thumbnail
-						uri={photo.url}
-						previewUri={photo.thumbnailUrl}
+						link={photo.url}
+						previewLink={photo.thumbnailUrl}
 						className="rounded-none"
 						style={shown}
 					/>
@@ -47,7 +42,7 @@ function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
 }
 
 interface Props {
-	readonly photos: readonly ShownPhoto[];
+	readonly photos: readonly Photo[];
 	readonly startAt: number;
 	readonly onClose: () => void;
 }

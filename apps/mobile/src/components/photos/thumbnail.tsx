@@ -6,19 +6,23 @@ import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { photoSource } from '@/utils/photo-source';
 
 interface Props {
-	readonly uri: string | null | undefined;
-	/** A smaller copy to show until `uri` has loaded, or in its place when offline. */
-	readonly previewUri?: string;
+	/** A photo's `url` or `thumbnailUrl`. */
+	readonly link: string | null | undefined;
+	/** A smaller copy to show until `link` has loaded, or in its place when offline. */
+	readonly previewLink?: string;
 	/** How many photos it stands for. */
 	readonly count?: number;
 	readonly className?: string;
 	readonly style?: ViewStyle;
 }
 
-function Layer({ uri }: { readonly uri: string }): ReactNode {
+function Layer({ link }: { readonly link: string }): ReactNode {
+	const uri = usePhotoUri(link);
+	if (!uri) return null;
 	const source = photoSource(uri);
 	return (
 		<Image
@@ -34,7 +38,7 @@ function Layer({ uri }: { readonly uri: string }): ReactNode {
 }
 
 /** Fills its box. Until a photo has loaded, the box shows that one belongs there. */
-export function Thumbnail({ uri, previewUri, count = 1, className, style }: Props): ReactNode {
+export function Thumbnail({ link, previewLink, count = 1, className, style }: Props): ReactNode {
 	return (
 		<View
 			aria-hidden
@@ -45,8 +49,8 @@ export function Thumbnail({ uri, previewUri, count = 1, className, style }: Prop
 			style={style}
 		>
 			<Icon icon={ImageIcon} tone="muted" />
-			{previewUri && previewUri !== uri ? <Layer uri={previewUri} /> : null}
-			{uri ? <Layer uri={uri} /> : null}
+			{previewLink && previewLink !== link ? <Layer link={previewLink} /> : null}
+			{link ? <Layer link={link} /> : null}
 			{count > 1 && (
 				<View className="absolute right-1 bottom-1 rounded-full bg-surface px-1.5">
 					<Text variant="label" className="text-[11px] leading-[18px]">

@@ -1,0 +1,1 @@
+export { PrivateScreen as default } from '@/components/private/private-screen';

@@ -1,0 +1,88 @@
+import { dayKeyField, shiftDay } from '@journal/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DayColumn } from '@/components/day/day-column';
+import { ReadFallback } from '@/components/entry/read-fallback';
+import { InnerPage } from '@/components/layout/inner-page';
+import { PairGate } from '@/components/layout/pair-gate';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { EmptyState } from '@/components/ui/states';
+import { useAuthors } from '@/hooks/use-authors';
+import { useCouple } from '@/hooks/use-couple';
+import { useDay } from '@/hooks/use-day';
+import { useToday } from '@/hooks/use-today';
+import { fullDay, relativeDay } from '@/utils/day-labels';
+
+function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
+	const authors = useAuthors();
+	const { day, ...read } = useDay(dayKey);
+	if (!day) return <ReadFallback read={read} />;
+	return (
+		<>
+			<View className="flex-row items-start gap-2">
+				{authors.map((author) => (
+					<DayColumn key={author.id} author={author} day={day} />
+				))}
+			</View>
+		</>
+	);
+}
+
+function DayPage({ dayKey }: { readonly dayKey: string }): ReactNode {
+	const today = useToday();
+	const { isPaired, isReadOnly } = useCouple();
+	const turn = (days: number): void => router.setParams({ dayKey: shiftDay(dayKey, days) });
+	const canWrite = isPaired && !isReadOnly && dayKey <= today;
+	return (
+		<InnerPage
+			title={relativeDay(dayKey, today)}
+			subtitle={fullDay(dayKey)}
+			actions={
+				<>
+					<IconButton icon={ArrowLeft} label="Previous day" variant="soft" onPress={() => turn(-1)} />
+					<IconButton
+						icon={ArrowRight}
+						label="Next day"
+						variant="soft"
+						isDisabled={dayKey >= today}
+						onPress={() => turn(1)}
+					/>
+				</>
+			}
+			footer={
+				canWrite && (
+					<Button
+						icon={PenLine}
+						label="Write for this day"
+						onPress={() => router.push(`/write?day=${dayKey}`)}
+					/>
+				)
+			}
+		>
+			<PairGate>
+				<DayContent dayKey={dayKey} />
+			</PairGate>
+		</InnerPage>
+	);
+}
+
+export function DayScreen(): ReactNode {
+	const dayKey = dayKeyField.safeParse(useLocalSearchParams().dayKey).data;
+	if (dayKey) return <DayPage dayKey={dayKey} />;
+	return (
+		<InnerPage>
+			<EmptyState
+				icon={CalendarX}
+				title="There’s no such day"
+				action={{ label: 'Open the Timeline', onPress: () => router.dismissTo('/') }}
+			/>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,71 @@
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { MoodSheet } from '@/components/editor/mood-sheet';
+import { PlaceSheet } from '@/components/editor/place-sheet';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { useCouple } from '@/hooks/use-couple';
+import type { EntryEditor } from '@/hooks/use-entry-editor';
+
+export function EditorTools({ editor }: { readonly editor: EntryEditor }): ReactNode {
+	const { draft, change } = editor;
+	const { me } = useCouple();
+	const [sheet, setSheet] = useState<'mood' | 'place' | null>(null);
+	const close = (): void => setSheet(null);
+	const isSaved = draft.base !== null && draft.resolves === undefined;
+	return (
+		<View className="flex-row items-center gap-1">
+			<ScrollView
+				horizontal
+				keyboardShouldPersistTaps="always"
+				showsHorizontalScrollIndicator={false}
+				contentContainerStyle={{ gap: 6 }}
+			>
+				<Chip
+					icon={Smile}
+					label={draft.mood === null ? 'Mood' : `Mood ${draft.mood}`}
+					accessibilityLabel={draft.mood === null ? 'Add mood' : undefined}
+					onPress={() => setSheet('mood')}
+				/>
+				<Chip
+					icon={ImagePlus}
+					label="Photo"
+					accessibilityLabel="Add photo"
+					onPress={editor.photos.add}
+				/>
+				<Chip
+					icon={MapPin}
+					label={draft.place?.label ?? 'Place'}
+					accessibilityLabel={draft.place ? `Place: ${draft.place.label}` : 'Add place'}
+					onPress={() => setSheet('place')}
+				/>
+			</ScrollView>
+			{isSaved ? (
+				<IconButton icon={Trash} label="Delete entry" onPress={editor.remove} />
+			) : (
+				editor.isUnsaved && (
+					<IconButton icon={Trash} label="Discard draft" onPress={editor.discard} />
+				)
+			)}
+			<MoodSheet
+				isOpen={sheet === 'mood'}
+				onClose={close}
+				tone={me.role}
+				value={draft.mood}
+				onChange={(mood) => change({ mood })}
+			/>
+			{sheet === 'place' && (
+				<PlaceSheet
+					value={draft.place}
+					onChange={(place) => change({ place })}
+					onClose={close}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { EditorPage } from '@/components/editor/editor-page';
+import { MissingEntry } from '@/components/entry/missing-entry';
+import { LockGate } from '@/components/lock/lock-gate';
+import { useCouple } from '@/hooks/use-couple';
+import { useDeviceLock, useLockHold } from '@/hooks/use-device-lock';
+import { type EditorParams, useEditorStart } from '@/hooks/use-editor-start';
+import { useEntryEditor } from '@/hooks/use-entry-editor';
+import { isEmptyDraft, isSafeToShow, type NamedDraft } from '@/store/entries/entry-draft';
+
+interface Props {
+	readonly start: NamedDraft;
+	readonly onDiscarded: () => void;
+}
+
+/**
+ * Holds the editor's state above the lock, so that locking loses nothing. Words that the person
+ * has just typed need no lock, but private ones do once they are opened again or the app is left.
+ */
+function GuardedEditor({ start, onDiscarded }: Props): ReactNode {
+	const editor = useEntryEditor(start, onDiscarded);
+	const { openCircleId } = useCouple();
+	const { departures } = useDeviceLock();
+	const holdsSecrets = !isSafeToShow(editor.draft, openCircleId) && !isEmptyDraft(editor.draft);
+
+	const [guard, setGuard] = useState({ departures, isOn: holdsSecrets });
+	if (guard.departures !== departures) setGuard({ departures, isOn: holdsSecrets });
+	useLockHold(!editor.isShared);
+
+	const page = <EditorPage editor={editor} />;
+	return guard.isOn ? <LockGate isPage>{page}</LockGate> : page;
+}
+
+export function WriteScreen(): ReactNode {
+	const { start, read, restart } = useEditorStart(useLocalSearchParams<EditorParams>());
+	useLockHold(read.isLoading);
+	if (!start) return <MissingEntry read={read} />;
+	return <GuardedEditor key={start.name} start={start} onDiscarded={restart} />;
+}

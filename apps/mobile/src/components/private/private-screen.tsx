@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Feather from 'lucide-react-native/icons/feather';
+import type { ReactNode } from 'react';
+
+import { DraftCards } from '@/components/editor/draft-cards';
+import { TabPage } from '@/components/layout/tab-page';
+import { LockGate } from '@/components/lock/lock-gate';
+import { EntrySearch } from '@/components/search/entry-search';
+import { Fab } from '@/components/ui/fab';
+import { EmptyState } from '@/components/ui/states';
+import { useEntryList } from '@/hooks/use-entry-list';
+
+const WRITE = {
+	label: 'Write privately',
+	onPress: () => router.push('/write?visibility=private'),
+};
+
+function PrivateEntries(): ReactNode {
+	const { entries, isLoading, error } = useEntryList('private');
+	const drafts = <DraftCards visibility="private" />;
+	const empty = (
+		<EmptyState
+			icon={Feather}
+			title="Private thoughts live here"
+			message="Only you can read them, and nobody else can tell that they exist."
+			action={WRITE}
+		/>
+	);
+	return (
+		<>
+			<EntrySearch
+				visibility="private"
+				label="Search your private entries"
+				header={drafts}
+				empty={empty}
+			/>
+			{(entries.length > 0 || isLoading || error) && <Fab {...WRITE} />}
+		</>
+	);
+}
+
+export function PrivateScreen(): ReactNode {
+	return (
+		<TabPage title="Just for me">
+			<LockGate>
+				<PrivateEntries />
+			</LockGate>
+		</TabPage>
+	);
+}

@@ -1,0 +1,64 @@
+import { LIMITS, type Visibility } from '@journal/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { EntryRow } from '@/components/entry/entry-row';
+import { PagedList } from '@/components/entry/paged-list';
+import { Banner } from '@/components/ui/banner';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyState } from '@/components/ui/states';
+import { useEntryList } from '@/hooks/use-entry-list';
+import { useSettled } from '@/hooks/use-settled';
+
+const TYPING_PAUSE_MS = 150;
+
+interface Props {
+	readonly visibility: Visibility;
+	readonly label: string;
+	readonly autoFocus?: boolean;
+	/** Above the entries, and in their place when there are none, while nothing is searched for. */
+	readonly header?: ReactElement;
+	readonly empty: ReactNode;
+}
+
+/** A search field over the shared or the private entries, which are all listed until it is used. */
+export function EntrySearch({ visibility, label, autoFocus, header, empty }: Props): ReactNode {
+	const [typed, setTyped] = useState('');
+	const query = useSettled(typed.trim(), TYPING_PAUSE_MS);
+	const { entries, ...read } = useEntryList(visibility, query);
+	const isSearching = query !== '';
+
+	const offlineNote = read.isStale ? (
+		<View className="pb-3">
+			<Banner icon={CloudOff} message="Searching only the entries kept on this device." />
+		</View>
+	) : undefined;
+	const nothingFound = (
+		<EmptyState icon={SearchX} title="Nothing found" message="Try fewer words, or part of one." />
+	);
+
+	return (
+		<View className="flex-1">
+			<View className="px-4 pb-2">
+				<SearchField
+					label={label}
+					value={typed}
+					onChangeText={setTyped}
+					maxLength={LIMITS.searchQuery}
+					autoFocus={autoFocus}
+				/>
+			</View>
+			<PagedList
+				key={query}
+				items={entries}
+				read={read}
+				header={isSearching ? offlineNote : header}
+				empty={isSearching ? nothingFound : empty}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => <EntryRow entry={item} query={query} />}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PendingBadge } from '@/components/entry/pending-badge';
+import { Thumbnail } from '@/components/photos/thumbnail';
+import { Badge } from '@/components/ui/badge';
+import { NameTag } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import type { Author } from '@/hooks/use-authors';
+import type { TimelineEntryView } from '@/store/entries/entry-overlay';
+
+const SHOWN = 3;
+
+interface Props {
+	readonly author: Author;
+	/** Newest first. */
+	readonly entries: readonly TimelineEntryView[];
+	readonly newIds: ReadonlySet<string>;
+}
+
+/** One person's part of a day's card: how much they wrote, and how the latest of it begins. */
+export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
+	if (entries.length === 0) return null;
+	const pending = entries.find(({ isPending }) => isPending);
+	return (
+		<View className="gap-2">
+			<View className="-mb-1 min-h-6 flex-row items-center gap-2">
+				<NameTag person={author} label={author.label} />
+				<Text variant="caption" className="grow">
+					{entries.length === 1 ? '1 entry' : `${entries.length} entries`}
+				</Text>
+				{pending && <PendingBadge entryId={pending.id} />}
+				{entries.some(({ id }) => newIds.has(id)) && <Badge label="New" tone={author.role} />}
+			</View>
+			{/* Keyed by position, so that a recycled card keeps its views. */}
+			{entries.slice(0, SHOWN).map((entry, index) => (
+				<View key={index} className={`flex-row gap-3 ${index > 0 ? 'border-t border-default pt-2' : ''}`}>
+					<Text variant="excerpt" numberOfLines={entries.length > 1 ? 2 : 3} className="flex-1">
+						{entry.excerpt}
+					</Text>
+					{entry.photoCount > 0 && (
+						<Thumbnail link={entry.thumbnailUrl} count={entry.photoCount} className="size-16" />
+					)}
+				</View>
+			))}
+		</View>
+	);
+}

@@ -1,0 +1,79 @@
+import { daysBetween } from '@journal/core';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Heart from 'lucide-react-native/icons/heart';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AuthorEntries } from '@/components/timeline/author-entries';
+import { MoodDot } from '@/components/timeline/mood-dot';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useAuthors } from '@/hooks/use-authors';
+import { useToday } from '@/hooks/use-today';
+import type { TimelineDayView } from '@/store/entries/entry-overlay';
+import { formatDay, relativeDay, shortDay } from '@/utils/day-labels';
+
+/** A week back, "3 months ago" no longer tells one card from the next, so the date leads. */
+function headingOf(dayKey: string, today: string): [title: string, caption: string] {
+	const relative = relativeDay(dayKey, today);
+	return daysBetween(dayKey, today) < 7
+		? [relative, formatDay(dayKey, 'EEEE, d MMM')]
+		: [shortDay(dayKey, today), `${formatDay(dayKey, 'EEE')} · ${relative}`];
+}
+
+interface Props {
+	readonly day: TimelineDayView;
+	readonly newIds: ReadonlySet<string>;
+	readonly onOpen: (day: TimelineDayView) => void;
+}
+
+export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): ReactNode {
+	const authors = useAuthors();
+	const [title, caption] = headingOf(day.dayKey, useToday());
+	return (
+		<Card testID={`day-${day.dayKey}`} onPress={() => onOpen(day)} className="gap-4">
+			<View className="flex-row flex-wrap items-center justify-between gap-2">
+				<View>
+					<Text variant="title" className="text-[22px] leading-[28px]">
+						{title}
+					</Text>
+					<Text variant="caption">{caption}</Text>
+				</View>
+				<View className="flex-row gap-1">
+					{authors.map((author) => (
+						<MoodDot
+							key={author.id}
+							person={author}
+							value={day.moods.find(({ userId }) => userId === author.id)?.value}
+						/>
+					))}
+				</View>
+			</View>
+			{authors.map((author) => (
+				<AuthorEntries
+					key={author.id}
+					author={author}
+					entries={day.entries.filter(({ authorId }) => authorId === author.id)}
+					newIds={newIds}
+				/>
+			))}
+			{day.memories.length + day.events.length > 0 && (
+				<View className="flex-row flex-wrap gap-1.5">
+					{day.memories.map(({ id, title: name }) => (
+						<Badge key={id} icon={MailOpen} tone="foreground" label={`Memory · ${name}`} />
+					))}
+					{day.events.map(({ id, title: name, kind }) => (
+						<Badge
+							key={id}
+							icon={kind === 'anniversary' ? Heart : CalendarHeart}
+							tone="foreground"
+							label={name}
+						/>
+					))}
+				</View>
+			)}
+		</Card>
+	);
+});

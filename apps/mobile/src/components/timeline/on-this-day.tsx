@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { EntryRow } from '@/components/entry/entry-row';
+import { Section } from '@/components/layout/section';
+import { useOnThisDay } from '@/hooks/use-day';
+import { useToday } from '@/hooks/use-today';
+
+function yearsAgo(dayKey: string, today: string): string {
+	const years = Number(today.slice(0, 4)) - Number(dayKey.slice(0, 4));
+	return years === 1 ? 'A year ago' : `${years} years ago`;
+}
+
+export function OnThisDay(): ReactNode {
+	const today = useToday();
+	const entries = useOnThisDay(today);
+	if (entries.length === 0) return null;
+	const rows = entries.map((entry) => (
+		<EntryRow
+			key={entry.id}
+			entry={entry}
+			when={yearsAgo(entry.dayKey, today)}
+			className={entries.length > 1 ? 'w-66' : undefined}
+		/>
+	));
+	return (
+		<View testID="on-this-day" className="pb-5">
+			<Section title="On this day">
+				{entries.length === 1 ? (
+					rows
+				) : (
+					<ScrollView
+						horizontal
+						showsHorizontalScrollIndicator={false}
+						className="-mx-4 -my-1"
+						contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingVertical: 4 }}
+					>
+						{rows}
+					</ScrollView>
+				)}
+			</Section>
+		</View>
+	);
+}

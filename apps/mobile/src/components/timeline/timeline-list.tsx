@@ -1,0 +1,60 @@
+import type { TimelineDay } from '@journal/core';
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { type ReactNode, useCallback } from 'react';
+
+import { DraftCards } from '@/components/editor/draft-cards';
+import { PagedList } from '@/components/entry/paged-list';
+import { DayCard } from '@/components/timeline/day-card';
+import { OnThisDay } from '@/components/timeline/on-this-day';
+import { EmptyState } from '@/components/ui/states';
+import { useCouple } from '@/hooks/use-couple';
+import { useNewEntries } from '@/hooks/use-new-entries';
+import { useTimeline } from '@/hooks/use-timeline';
+
+function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
+	const { partner, isReadOnly } = useCouple();
+	if (until || isReadOnly) {
+		const message = until ? 'Your journal begins after this day.' : undefined;
+		return <EmptyState icon={NotebookPen} title="Nothing was shared" message={message} />;
+	}
+	return (
+		<EmptyState
+			icon={NotebookPen}
+			title="Your first page"
+			message={`A line or two is enough. Tap + and tell ${partner?.name} about your day.`}
+		/>
+	);
+}
+
+/** The days from the latest back, or from `until` back. */
+export function TimelineList({ until }: { readonly until: string | undefined }): ReactNode {
+	const { isReadOnly } = useCouple();
+	const { days, ...read } = useTimeline(until);
+	const { ids, markRead } = useNewEntries(until || read.isLoading || read.error ? undefined : days);
+
+	const open = useCallback(
+		(day: TimelineDay) => {
+			markRead(day);
+			router.push(`/day/${day.dayKey}`);
+		},
+		[markRead],
+	);
+
+	const header = (
+		<>
+			<DraftCards visibility="shared" />
+			<OnThisDay />
+		</>
+	);
+	return (
+		<PagedList
+			items={days}
+			read={read}
+			header={until || isReadOnly ? undefined : header}
+			empty={<NoDays until={until} />}
+			keyExtractor={({ dayKey }) => dayKey}
+			renderItem={({ item }) => <DayCard day={item} newIds={ids} onOpen={open} />}
+		/>
+	);
+}

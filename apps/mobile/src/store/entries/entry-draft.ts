@@ -1,0 +1,68 @@
+import { isBlank, photoSchema, placeField } from '@journal/core';
+import { z } from 'zod';
+
+import { baseSchema, type Base } from '@/store/outbox/stored-write';
+
+export const ENTRY_DRAFTS = 'entry:';
+
+export const entryDraftSchema = z.object({
+	id: z.string(),
+	text: z.string(),
+	/** The circle that it is meant for, so that no later partner inherits it. Null is private. */
+	sharedIn: z.string().nullable(),
+	/** Null until writing starts. */
+	dayKey: z.string().nullable(),
+	mood: z.number().nullable(),
+	place: placeField.nullable(),
+	photos: z.array(photoSchema),
+	base: baseSchema,
+	/** It began as private writing, and stays behind the lock until it is saved as shared. */
+	wasPrivate: z.boolean(),
+	/** The write under "Couldn't send" that saving it takes the place of. */
+	resolves: z.string().optional(),
+});
+
+export type EntryDraft = z.infer<typeof entryDraftSchema>;
+
+/** A draft, and the name that it is stored under. */
+export interface NamedDraft {
+	readonly name: string;
+	readonly draft: EntryDraft;
+}
+
+export function blankDraft(id: string, sharedIn: string | null, dayKey: string | null): EntryDraft {
+	const nothing = { text: '', mood: null, place: null, photos: [], base: null };
+	return { ...nothing, id, sharedIn, dayKey, wasPrivate: false };
+}
+
+interface Written extends Pick<EntryDraft, 'id' | 'text' | 'photos'> {
+	readonly visibility: 'shared' | 'private';
+	readonly dayKey: string;
+	readonly mood?: number | null;
+	readonly place?: unknown;
+}
+
+export function draftOfEntry(entry: Written, base: Base, circleId: string | null): EntryDraft {
+	const { id, text, dayKey, photos, mood = null } = entry;
+	const wasPrivate = entry.visibility === 'private';
+	const place = placeField.safeParse(entry.place).data ?? null;
+	const sharedIn = wasPrivate ? null : circleId;
+	return { id, text, sharedIn, dayKey, mood, place, photos, base, wasPrivate };
+}
+
+export function isShared({ sharedIn }: EntryDraft, openCircleId: string | null): boolean {
+	return sharedIn !== null && sharedIn === openCircleId;
+}
+
+/** Only these may be shown outside the lock. */
+export function isSafeToShow(draft: EntryDraft, openCircleId: string | null): boolean {
+	return isShared(draft, openCircleId) && !draft.wasPrivate;
+}
+
+export function isEmptyDraft({ text, photos }: EntryDraft): boolean {
+	return isBlank(text) && photos.length === 0;
+}
+
+export function isNewEntry({ base, resolves }: EntryDraft): boolean {
+	return base === null && resolves === undefined;
+}
