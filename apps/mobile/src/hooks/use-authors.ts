@@ -1,8 +1,7 @@
-import type { Member } from '@journal/core';
-
 import { useCouple } from '@/hooks/use-couple';
+import type { Person } from '@/store/session/couple';
 
-export interface Author extends Pick<Member, 'id' | 'displayName' | 'role'> {
+export interface Author extends Person {
 	readonly isMe: boolean;
 	/** "You", or the partner's name. */
 	readonly label: string;
@@ -11,11 +10,6 @@ export interface Author extends Pick<Member, 'id' | 'displayName' | 'role'> {
 /** Me, then the partner if there is one. */
 export function useAuthors(): Author[] {
 	const { me, partner } = useCouple();
-	return (partner ? [me, partner] : [me]).map(({ id, name, role }) => ({
-		id,
-		role,
-		displayName: name,
-		isMe: id === me.id,
-		label: id === me.id ? 'You' : name,
-	}));
+	const self = { ...me, isMe: true, label: 'You' };
+	return partner ? [self, { ...partner, isMe: false, label: partner.name }] : [self];
 }

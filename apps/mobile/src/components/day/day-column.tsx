@@ -20,7 +20,13 @@ export function DayColumn({ author, day }: Props): ReactNode {
 	return (
 		<View role="group" aria-label={author.label} className="min-w-0 flex-1 gap-2">
 			<View className={`rounded-3xl px-4 py-3 ${GROUNDS[author.role]}`}>
-				<Text role="heading" aria-level={2} variant="label" tone={author.role} numberOfLines={1}>
+				<Text
+					role="heading"
+					aria-level={2}
+					variant="label"
+					tone={author.role}
+					numberOfLines={1}
+				>
 					{author.label}
 				</Text>
 				<View

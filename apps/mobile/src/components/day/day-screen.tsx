@@ -46,7 +46,12 @@ function DayPage({ dayKey }: { readonly dayKey: string }): ReactNode {
 			subtitle={fullDay(dayKey)}
 			actions={
 				<>
-					<IconButton icon={ArrowLeft} label="Previous day" variant="soft" onPress={() => turn(-1)} />
+					<IconButton
+						icon={ArrowLeft}
+						label="Previous day"
+						variant="soft"
+						onPress={() => turn(-1)}
+					/>
 					<IconButton
 						icon={ArrowRight}
 						label="Next day"

@@ -34,7 +34,9 @@ function Byline({ entry }: Props): ReactNode {
 	const author = useAuthors().find(({ id }) => id === entry.authorId);
 	return (
 		<View className="flex-row flex-wrap items-center gap-2 px-1">
-			{entry.visibility === 'private' && <Badge icon={LockKeyhole} label="Just for me" tone="foreground" />}
+			{entry.visibility === 'private' && (
+				<Badge icon={LockKeyhole} label="Just for me" tone="foreground" />
+			)}
 			{entry.visibility === 'shared' && author && (
 				<View className="max-w-full flex-row items-center gap-2 pr-1">
 					<Avatar person={author} size={24} />
@@ -43,7 +45,9 @@ function Byline({ entry }: Props): ReactNode {
 					</Text>
 				</View>
 			)}
-			{entry.mood !== null && <Badge icon={Smile} label={`Mood ${entry.mood}`} tone="foreground" />}
+			{entry.mood !== null && (
+				<Badge icon={Smile} label={`Mood ${entry.mood}`} tone="foreground" />
+			)}
 			{entry.isPending && <PendingBadge entryId={entry.id} />}
 		</View>
 	);
@@ -65,7 +69,11 @@ function Actions({ entry }: Props): ReactNode {
 			)}
 			{canChange && (
 				<>
-					<IconButton icon={Trash} label="Delete entry" onPress={() => deleteEntry(entry.id, isShared)} />
+					<IconButton
+						icon={Trash}
+						label="Delete entry"
+						onPress={() => deleteEntry(entry.id, isShared)}
+					/>
 					<IconButton
 						icon={Pencil}
 						label="Edit entry"

@@ -27,7 +27,11 @@ function Excerpt({ text, query }: { readonly text: string; readonly query: strin
 	if (!stretches) return excerptOf(text, LIMITS.excerpt);
 	return stretches.map((stretch, index) =>
 		stretch.isMatch ? (
-			<Span key={index} testID="match" className="bg-border font-writing text-foreground underline">
+			<Span
+				key={index}
+				testID="match"
+				className="bg-border font-writing text-foreground underline"
+			>
 				{stretch.text}
 			</Span>
 		) : (
@@ -37,7 +41,12 @@ function Excerpt({ text, query }: { readonly text: string; readonly query: strin
 }
 
 /** An entry in a list. It opens the entry's page. */
-export const EntryRow = memo(function EntryRow({ entry, query = '', when, className }: Props): ReactNode {
+export const EntryRow = memo(function EntryRow({
+	entry,
+	query = '',
+	when,
+	className,
+}: Props): ReactNode {
 	const today = useToday();
 	const author = useAuthors().find(({ id }) => id === entry.authorId);
 	const [photo] = entry.photos;
@@ -47,13 +56,20 @@ export const EntryRow = memo(function EntryRow({ entry, query = '', when, classN
 		entry.place?.label,
 	];
 	return (
-		<Card onPress={() => router.push(`/entry/${entry.id}`)} className={`gap-2.5 ${className ?? ''}`}>
+		<Card
+			onPress={() => router.push(`/entry/${entry.id}`)}
+			className={`gap-2.5 ${className ?? ''}`}
+		>
 			<View className="grow flex-row gap-3">
 				<Text variant="excerpt" numberOfLines={3} className="flex-1">
 					<Excerpt text={entry.text} query={query} />
 				</Text>
 				{photo && (
-					<Thumbnail link={photo.thumbnailUrl} count={entry.photos.length} className="size-16" />
+					<Thumbnail
+						link={photo.thumbnailUrl}
+						count={entry.photos.length}
+						className="size-16"
+					/>
 				)}
 			</View>
 			<View className="flex-row items-center gap-2">

@@ -15,7 +15,10 @@ const DRAW_AHEAD = 900;
 const SCREENS_AHEAD = 4;
 const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: false };
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType'> {
+interface Props<Item> extends Pick<
+	FlashListProps<Item>,
+	'renderItem' | 'keyExtractor' | 'getItemType'
+> {
 	readonly items: readonly Item[];
 	readonly read: PagedState;
 	readonly header?: ReactElement;
@@ -52,7 +55,10 @@ export function PagedList<Item>({ items, read, header, empty, ...rows }: Props<I
 
 	function refresh(): void {
 		setIsRefreshing(true);
-		void runtime.account().refresh().finally(() => setIsRefreshing(false));
+		void runtime
+			.account()
+			.refresh()
+			.finally(() => setIsRefreshing(false));
 	}
 
 	if (items.length === 0) {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState, LoadingState, OfflineState } from '@/components/ui/states';
+import { FailureState } from '@/components/ui/query-state';
+import { LoadingState } from '@/components/ui/states';
 import type { ReadState } from '@/hooks/read-state';
 
 interface Props {
@@ -12,7 +13,5 @@ interface Props {
 /** Says why a read has nothing to show. */
 export function ReadFallback({ read, children }: Props): ReactNode {
 	if (read.isLoading) return <LoadingState />;
-	if (!read.error) return children;
-	if (read.error.code === 'unreachable') return <OfflineState onRetry={read.retry} />;
-	return <ErrorState message={read.error.message} onRetry={read.retry} />;
+	return read.error ? <FailureState error={read.error} onRetry={read.retry} /> : children;
 }

@@ -53,5 +53,11 @@ interface Props {
 export function LockGate({ children, isPage = false }: Props): ReactNode {
 	useLockHold(true);
 	if (useDeviceLock().isOpen) return children;
-	return isPage ? <InnerPage><Locked /></InnerPage> : <Locked />;
+	return isPage ? (
+		<InnerPage>
+			<Locked />
+		</InnerPage>
+	) : (
+		<Locked />
+	);
 }

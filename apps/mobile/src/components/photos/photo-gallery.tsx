@@ -22,7 +22,10 @@ export function PhotoGallery({ photos }: { readonly photos: readonly Photo[] }):
 					link={first.url}
 					previewLink={first.thumbnailUrl}
 					style={{
-						aspectRatio: Math.min(WIDEST, Math.max(TALLEST, first.width / first.height)),
+						aspectRatio: Math.min(
+							WIDEST,
+							Math.max(TALLEST, first.width / first.height),
+						),
 					}}
 				/>
 			</Touchable>

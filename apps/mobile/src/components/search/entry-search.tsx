@@ -36,7 +36,11 @@ export function EntrySearch({ visibility, label, autoFocus, header, empty }: Pro
 		</View>
 	) : undefined;
 	const nothingFound = (
-		<EmptyState icon={SearchX} title="Nothing found" message="Try fewer words, or part of one." />
+		<EmptyState
+			icon={SearchX}
+			title="Nothing found"
+			message="Try fewer words, or part of one."
+		/>
 	);
 
 	return (

@@ -30,16 +30,29 @@ export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
 					{entries.length === 1 ? '1 entry' : `${entries.length} entries`}
 				</Text>
 				{pending && <PendingBadge entryId={pending.id} />}
-				{entries.some(({ id }) => newIds.has(id)) && <Badge label="New" tone={author.role} />}
+				{entries.some(({ id }) => newIds.has(id)) && (
+					<Badge label="New" tone={author.role} />
+				)}
 			</View>
 			{/* Keyed by position, so that a recycled card keeps its views. */}
 			{entries.slice(0, SHOWN).map((entry, index) => (
-				<View key={index} className={`flex-row gap-3 ${index > 0 ? 'border-t border-default pt-2' : ''}`}>
-					<Text variant="excerpt" numberOfLines={entries.length > 1 ? 2 : 3} className="flex-1">
+				<View
+					key={index}
+					className={`flex-row gap-3 ${index > 0 ? 'border-t border-default pt-2' : ''}`}
+				>
+					<Text
+						variant="excerpt"
+						numberOfLines={entries.length > 1 ? 2 : 3}
+						className="flex-1"
+					>
 						{entry.excerpt}
 					</Text>
 					{entry.photoCount > 0 && (
-						<Thumbnail link={entry.thumbnailUrl} count={entry.photoCount} className="size-16" />
+						<Thumbnail
+							link={entry.thumbnailUrl}
+							count={entry.photoCount}
+							className="size-16"
+						/>
 					)}
 				</View>
 			))}

@@ -62,7 +62,12 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 			{day.memories.length + day.events.length > 0 && (
 				<View className="flex-row flex-wrap gap-1.5">
 					{day.memories.map(({ id, title: name }) => (
-						<Badge key={id} icon={MailOpen} tone="foreground" label={`Memory · ${name}`} />
+						<Badge
+							key={id}
+							icon={MailOpen}
+							tone="foreground"
+							label={`Memory · ${name}`}
+						/>
 					))}
 					{day.events.map(({ id, title: name, kind }) => (
 						<Badge

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Person } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
+import type { Person } from '@/store/session/couple';
 
 const GROUNDS = {
 	creator: { pill: 'bg-creator-soft', dot: 'bg-creator' },
@@ -16,14 +16,14 @@ interface Props {
 
 /** A person's mood of the day: their initial, and the number on their colour. */
 export function MoodDot({ person, value }: Props): ReactNode {
-	const [initial = ''] = person.displayName.trim();
+	const [initial = ''] = person.name.trim();
 	const isLogged = value !== undefined;
 	const ground = GROUNDS[person.role];
 	return (
 		<View
 			accessible
 			role="img"
-			aria-label={`${person.displayName}’s mood: ${isLogged ? `${value} of 10` : 'not logged'}`}
+			aria-label={`${person.name}’s mood: ${isLogged ? `${value} of 10` : 'not logged'}`}
 			className={`flex-row items-center gap-1.5 rounded-full p-0.5 pl-2.5 ${isLogged ? ground.pill : 'bg-background'}`}
 		>
 			<Text

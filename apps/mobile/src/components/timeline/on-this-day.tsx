@@ -33,7 +33,11 @@ export function OnThisDay(): ReactNode {
 						horizontal
 						showsHorizontalScrollIndicator={false}
 						className="-mx-4 -my-1"
-						contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingVertical: 4 }}
+						contentContainerStyle={{
+							gap: 12,
+							paddingHorizontal: 16,
+							paddingVertical: 4,
+						}}
 					>
 						{rows}
 					</ScrollView>

@@ -31,7 +31,9 @@ function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 export function TimelineList({ until }: { readonly until: string | undefined }): ReactNode {
 	const { isReadOnly } = useCouple();
 	const { days, ...read } = useTimeline(until);
-	const { ids, markRead } = useNewEntries(until || read.isLoading || read.error ? undefined : days);
+	const { ids, markRead } = useNewEntries(
+		until || read.isLoading || read.error ? undefined : days,
+	);
 
 	const open = useCallback(
 		(day: TimelineDay) => {

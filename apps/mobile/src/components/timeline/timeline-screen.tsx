@@ -30,7 +30,11 @@ export function TimelineScreen(): ReactNode {
 	const actions = (
 		<>
 			<IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
-			<IconButton icon={CalendarDays} label="Jump to a date" onPress={() => setIsPicking(true)} />
+			<IconButton
+				icon={CalendarDays}
+				label="Jump to a date"
+				onPress={() => setIsPicking(true)}
+			/>
 		</>
 	);
 	return (
