@@ -22,7 +22,7 @@ export function useEntryDrafts(visibility?: Visibility): NamedDraft[] {
 	if (runtime.store.getState().session.status !== 'signed-in') return [];
 
 	return keys.flatMap((key) => {
-		const draft = entryDraftSchema.safeParse(runtime.account().drafts.get(key)).data;
+		const draft = runtime.account().drafts.get(key, entryDraftSchema);
 		if (!draft || isEmptyDraft(draft)) return [];
 		const belongsTo = isSafeToShow(draft, openCircleId) ? 'shared' : 'private';
 		if (visibility !== undefined && visibility !== belongsTo) return [];
