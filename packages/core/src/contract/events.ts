@@ -94,6 +94,19 @@ export const eventSchema = z.object({
 	version: z.int(),
 });
 
+/** What a form holds. It accepts unfinished input: `eventBodySchema` has the rules. */
+export const eventFieldsSchema = eventSchema.pick({
+	kind: true,
+	title: true,
+	date: true,
+	time: true,
+	timeZone: true,
+	recursYearly: true,
+	organiserId: true,
+	notes: true,
+	isStart: true,
+});
+
 const occurrenceTimeSchema = z.object({
 	/** The date in the caller's zone. */
 	occursOn: z.string(),
@@ -116,6 +129,7 @@ export const agendaSchema = z.object({
 export type EventKind = z.infer<typeof eventKindField>;
 export type EventBody = z.infer<typeof eventBodySchema>;
 export type CoupleEvent = z.infer<typeof eventSchema>;
+export type EventFields = z.infer<typeof eventFieldsSchema>;
 export type OccurrenceTime = z.infer<typeof occurrenceTimeSchema>;
 export type Occurrence = z.infer<typeof occurrenceSchema>;
 export type Odds = z.infer<typeof oddsSchema>;

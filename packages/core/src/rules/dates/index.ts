@@ -1,3 +1,4 @@
+export * from './edits';
 export * from './milestones';
 export * from './occurrences';
 export * from './roulette';

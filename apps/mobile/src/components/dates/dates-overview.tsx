@@ -1,0 +1,74 @@
+import { upcomingOccurrences, type EventFields } from '@journal/core';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DatesCalendar } from '@/components/dates/dates-calendar';
+import { DatesShortcuts } from '@/components/dates/dates-shortcuts';
+import { NextUpCard } from '@/components/dates/next-up-card';
+import { OccurrenceCard } from '@/components/dates/occurrence-card';
+import { TogetherCard } from '@/components/dates/together-card';
+import { UnseenSpin } from '@/components/dates/unseen-spin';
+import { Section } from '@/components/layout/section';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/states';
+import { useCouple } from '@/hooks/use-couple';
+import { useTimeZone, useToday } from '@/hooks/use-today';
+import type { EventView } from '@/store/events/event-overlay';
+
+const SHOWN_AT_FIRST = 4;
+const SHOWN_A_STEP = 20;
+const START = { kind: 'anniversary', recursYearly: true, isStart: true } as const;
+
+interface Props {
+	readonly events: readonly EventView[];
+	readonly onAdd: (preset: Partial<EventFields>) => void;
+}
+
+/** All of Dates above the past. A closed circle counts down to nothing. */
+export function DatesOverview({ events, onAdd }: Props): ReactNode {
+	const { isReadOnly } = useCouple();
+	const [today, zone] = [useToday(), useTimeZone()];
+	const [shown, setShown] = useState(SHOWN_AT_FIRST);
+	const upcoming = useMemo(() => upcomingOccurrences(events, today, zone), [events, today, zone]);
+	const next = isReadOnly ? undefined : upcoming[0];
+	const later = upcoming.slice(next ? 1 : 0);
+	const start = events.find((event) => event.isStart);
+
+	return (
+		<View className="gap-6 pb-6">
+			<View className="gap-3">
+				<UnseenSpin />
+				{next && <NextUpCard occurrence={next} />}
+				{!next && !isReadOnly && (
+					<EmptyState
+						icon={CalendarHeart}
+						title="Nothing planned yet"
+						message="Give yourselves something to look forward to."
+						action={{ label: 'Plan a date', onPress: () => onAdd({}) }}
+					/>
+				)}
+				{start && !isReadOnly && <TogetherCard start={start} />}
+				<DatesShortcuts
+					onMarkStart={start || isReadOnly ? undefined : () => onAdd(START)}
+				/>
+			</View>
+			{later.length > 0 && (
+				<Section title="Upcoming">
+					{later.slice(0, shown).map((occurrence) => (
+						<OccurrenceCard key={occurrence.id} occurrence={occurrence} />
+					))}
+					{later.length > shown && (
+						<Button
+							variant="ghost"
+							size="sm"
+							label={`Show ${Math.min(SHOWN_A_STEP, later.length - shown)} more`}
+							onPress={() => setShown(shown + SHOWN_A_STEP)}
+						/>
+					)}
+				</Section>
+			)}
+			<DatesCalendar onAdd={(date) => onAdd({ date })} />
+		</View>
+	);
+}

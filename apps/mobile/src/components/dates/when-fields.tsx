@@ -1,0 +1,88 @@
+import { occurrenceAfter, type EventFields } from '@journal/core';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TimePickerSheet } from '@/components/dates/time-picker-sheet';
+import { Banner } from '@/components/ui/banner';
+import { Chip } from '@/components/ui/chip';
+import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
+import { Text } from '@/components/ui/text';
+import { useTimeZone, useToday } from '@/hooks/use-today';
+import { formatDay, fullDay, shortDay } from '@/utils/day-labels';
+import { zoneLabel } from '@/utils/event-labels';
+
+export interface FieldsProps {
+	readonly fields: EventFields;
+	readonly onChange: (change: Partial<EventFields>) => void;
+}
+
+/** Says so when the time as typed is not what this device's clock will show. */
+function ZoneNote({ fields, onChange }: FieldsProps): ReactNode {
+	const [today, zone] = [useToday(), useTimeZone()];
+	const { date, time, timeZone } = fields;
+	const { occursOn, localTime } = occurrenceAfter(fields, 0, zone);
+	if (occursOn === date && localTime === time) return null;
+	if (timeZone === null || timeZone === zone) {
+		const message = `The clocks skip ${time} that day, so it starts at ${localTime}.`;
+		return <Banner icon={Clock} message={message} />;
+	}
+	return (
+		<Banner
+			icon={Globe}
+			message={`That’s ${zoneLabel(timeZone)} time: ${shortDay(occursOn, today)}, ${localTime} for you.`}
+			action={{
+				label: 'Use my time',
+				onPress: () => onChange({ date: occursOn, time: localTime, timeZone: zone }),
+			}}
+		/>
+	);
+}
+
+export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
+	const zone = useTimeZone();
+	const [picker, setPicker] = useState<'date' | 'time' | null>(null);
+	const { date, time, timeZone } = fields;
+	const close = (): void => setPicker(null);
+
+	return (
+		<View className="gap-1">
+			<Text variant="label" className="px-1">
+				When
+			</Text>
+			<View className="flex-row flex-wrap gap-x-2">
+				<Chip
+					icon={Calendar}
+					label={formatDay(date, 'EEE d MMM yyyy')}
+					accessibilityLabel={`Date: ${fullDay(date)}`}
+					onPress={() => setPicker('date')}
+				/>
+				<Chip
+					icon={Clock}
+					label={time ?? 'All day'}
+					accessibilityLabel={`Time: ${time ?? 'All day'}`}
+					onPress={() => setPicker('time')}
+				/>
+			</View>
+			<ZoneNote fields={fields} onChange={onChange} />
+			<DatePickerSheet
+				isOpen={picker === 'date'}
+				title="Which day?"
+				value={date}
+				onChange={(next) => onChange({ date: next })}
+				onClose={close}
+			/>
+			{picker === 'time' && (
+				<TimePickerSheet
+					value={time}
+					onChange={(next) =>
+						onChange({ time: next, timeZone: next && (timeZone ?? zone) })
+					}
+					onClose={close}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,17 @@
+import type { SpinRecord } from '@journal/core';
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { eventsApi } from '@/store/events/events-api';
+
+import { useCouple } from './use-couple';
+
+/** The partner's spins that wait to be watched, newest first. A closed circle has none. */
+export function useSpinsToWatch(): readonly SpinRecord[] {
+	const { circleId, isReadOnly } = useCouple();
+	const request = circleId && !isReadOnly ? { query: { circleId } } : skipToken;
+	return eventsApi.useAgendaQuery(request).currentData?.unseenSpins ?? [];
+}
+
+export function useUnseenSpins(): number {
+	return useSpinsToWatch().length;
+}
