@@ -50,11 +50,9 @@ async function requireRoom({ folder }: Journal): Promise<void> {
 
 /** False when the source no longer has it. */
 async function copyPhoto(from: PhotoStore, to: PhotoStore, path: string): Promise<boolean> {
-	for (const name of [path, thumbnailName(path)]) {
-		const bytes = await from.get(name);
-		if (!bytes) return false;
-		await to.put(name, bytes);
-	}
+	const [full, thumbnail] = await Promise.all([from.get(path), from.get(thumbnailName(path))]);
+	if (!full || !thumbnail) return false;
+	await Promise.all([to.put(path, full), to.put(thumbnailName(path), thumbnail)]);
 	return true;
 }
 
