@@ -30,7 +30,7 @@ function bytesOf(base64: string): Uint8Array {
 	return bytes;
 }
 
-/** AES-256-GCM. A sealed text is base64 of the 12-byte nonce, the ciphertext and the 16-byte tag. */
+/** AES-256-GCM over JSON. Sealed, it is base64 of the 12-byte nonce, the ciphertext and the 16-byte tag. */
 export const cipher: Cipher = {
 	async seal(text) {
 		const sealed = await aesEncryptAsync(new TextEncoder().encode(text), await deviceKey());
@@ -38,6 +38,9 @@ export const cipher: Cipher = {
 	},
 	async open(text) {
 		const sealed = AESSealedData.fromCombined(bytesOf(text));
-		return new TextDecoder().decode(await aesDecryptAsync(sealed, await deviceKey()));
+		const bytes = await aesDecryptAsync(sealed, await deviceKey());
+		// Android hands back its whole output buffer, which may be longer than the text.
+		const padding = bytes.indexOf(0);
+		return new TextDecoder().decode(padding < 0 ? bytes : bytes.subarray(0, padding));
 	},
 };

@@ -152,7 +152,8 @@ export function createAccount(
 		},
 		async open(me) {
 			const { found } = await preferences.list(z.unknown());
-			const unreadableCount = (await drafts.load()) + (await queue.load());
+			// The queue goes first: it removes the drafts that its writes have saved.
+			const unreadableCount = (await queue.load()) + (await drafts.load());
 			dispatch(
 				sessionChanged({
 					status: 'signed-in',

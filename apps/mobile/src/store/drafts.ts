@@ -47,7 +47,6 @@ export function createDrafts(context: AccountContext): Drafts {
 	let drafts: Draft[] = [];
 	let cancelTimer: Cancel | undefined;
 
-	// Two browser tabs can each leave a draft under one key. The later is offered first.
 	const find = (key: string): Draft | undefined => drafts.find((draft) => draft.key === key);
 
 	function replaceAll(next: Draft[]): void {
@@ -94,7 +93,9 @@ export function createDrafts(context: AccountContext): Drafts {
 		async load() {
 			const { found, unreadable } = await records.list(storedDraftSchema);
 			const stored = [...found].map(([name, draft]) => ({ ...draft, name, isDirty: false }));
-			replaceAll(stored.sort((a, b) => (a.revision < b.revision ? 1 : -1)));
+			stored.sort((a, b) => (a.revision < b.revision ? -1 : 1));
+			// Two browser tabs can each leave a draft under one key. The earlier waits for its turn.
+			replaceAll([...new Map(stored.map((draft) => [draft.key, draft])).values()]);
 			return unreadable.length;
 		},
 		get(key, schema) {
@@ -106,7 +107,7 @@ export function createDrafts(context: AccountContext): Drafts {
 			void inTurn(async () => context.dispatch(unreadableFound()));
 			return undefined;
 		},
-		keys: () => [...new Set(drafts.map(({ key }) => key))],
+		keys: () => drafts.map(({ key }) => key),
 		set(key, value) {
 			const draft = find(key);
 			if (draft) Object.assign(draft, { value, isDirty: true });

@@ -83,7 +83,9 @@ test('two browser tabs that continue one draft both keep their words', async () 
 
 	await phone.launch();
 	expect(draftOf(phone)).toBe('Start, right');
+	await write(phone, { text: 'Start, right' }, { draftKey: 'entry' });
 	await draftsOf(phone).discard('entry');
+	await phone.launch();
 	expect(draftOf(phone)).toBe('Start, left');
 });
 

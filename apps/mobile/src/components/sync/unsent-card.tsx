@@ -23,7 +23,11 @@ function Rival({ refused }: Props): ReactNode {
 	if (!entry || (entry.visibility === 'private' && !refused.isPrivate)) return null;
 	return (
 		<View className="gap-1.5 border-l-2 border-border pl-3">
-			<Text variant="overline">What it says now</Text>
+			<Text variant="overline">
+				{refused.isPrivate && entry.visibility === 'shared'
+					? 'Still shared'
+					: 'What it says now'}
+			</Text>
 			<Text variant="excerpt" tone="muted">
 				{entry.text}
 			</Text>
