@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
 
+import { DEVICE_STORAGE } from '@/store/app-error';
 import type { Drafts } from '@/store/drafts';
 
-import { useRuntime } from './use-runtime';
+import { useAppSelector, useRuntime } from './use-runtime';
+import { useToast } from './use-toast';
 
 export interface Draft<Value> {
 	readonly value: Value;
@@ -27,6 +29,15 @@ function useAccountDrafts(): Drafts {
 	return useState(() => runtime.account().drafts)[0];
 }
 
+/** An editor covers the tabs and their banner, and its writer is the one who has to know. */
+function useStorageWarning(): void {
+	const toast = useToast();
+	const hasFailed = useAppSelector(({ session }) => session.hasStorageFailed);
+	useEffect(() => {
+		if (hasFailed) toast(DEVICE_STORAGE.message);
+	}, [hasFailed, toast]);
+}
+
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /**
@@ -48,6 +59,7 @@ export function useDraft<Value>(
 	const latest = useRef(state);
 	const saving = useRef<Promise<void>>(undefined);
 
+	useStorageWarning();
 	useEffect(() => () => void drafts.flush(), [drafts]);
 
 	const actions = useMemo(() => {
