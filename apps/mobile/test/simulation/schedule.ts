@@ -40,7 +40,8 @@ export interface Actor {
 export interface Outcome {
 	readonly actors: readonly Actor[];
 	readonly texts: readonly Text[];
-	readonly deletedIds: ReadonlySet<string>;
+	/** The ids and texts of deleted entries. A text that was kept as private has a new id. */
+	readonly deleted: ReadonlySet<string>;
 	readonly faults: Readonly<Record<string, number>>;
 }
 
@@ -54,7 +55,7 @@ export async function runSchedule(server: TestServer, seed: number): Promise<Out
 	const { a, b } = await server.pair();
 	const waiting: (() => void)[] = [];
 	const texts: Text[] = [];
-	const deletedIds = new Set<string>();
+	const deleted = new Set<string>();
 	const faults: Record<string, number> = {};
 	const surprises: unknown[] = [];
 	let isStormy = false;
@@ -129,7 +130,7 @@ export async function runSchedule(server: TestServer, seed: number): Promise<Out
 		if (!own || dice.chance(0.25)) return save(actor);
 		if (dice.chance(0.5)) return save(actor, own);
 		if (dice.chance(0.75)) return void (actor.editing = own);
-		deletedIds.add(own.id);
+		deleted.add(own.id).add(own.text);
 		await device.runtime.account().enqueue(entryDelete, { id: own.id });
 	}
 
@@ -189,5 +190,5 @@ export async function runSchedule(server: TestServer, seed: number): Promise<Out
 	for (const actor of actors.filter((each) => !isSignedIn(each))) await use(actor);
 	await settleAll();
 	if (surprises.length > 0) throw surprises[0];
-	return { actors, texts, deletedIds, faults };
+	return { actors, texts, deleted, faults };
 }

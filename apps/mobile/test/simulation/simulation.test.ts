@@ -16,7 +16,7 @@ const tally = (name: string, by = 1): void => void (totals[name] = (totals[name]
 
 afterAll(() => process.env.SCHEDULES && console.info(totals));
 
-async function check({ actors, texts, deletedIds }: Outcome): Promise<void> {
+async function check({ actors, texts, deleted }: Outcome): Promise<void> {
 	const people = [...new Set(actors.map(({ person }) => person))];
 	const shared = await onServer(people[0]!);
 	const privates = await Promise.all(people.map((person) => onServer(person, 'private')));
@@ -27,7 +27,7 @@ async function check({ actors, texts, deletedIds }: Outcome): Promise<void> {
 		if (stored.some((entry) => entry.text === text)) return 'on the server';
 		if (refused.some((item) => item.text === text)) return 'refused';
 		if (texts.some((later) => later.editedFrom === text && fateOf(later))) return 'replaced';
-		return deletedIds.has(id) ? 'deleted' : undefined;
+		return deleted.has(id) || deleted.has(text) ? 'deleted' : undefined;
 	}
 
 	for (const text of texts.filter(({ isSaved }) => isSaved)) {
