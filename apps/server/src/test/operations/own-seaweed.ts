@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { CreateBucketCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { launch, type Running } from './command';
 import { freePorts } from './ports';
@@ -51,8 +51,7 @@ export async function startOwnSeaweed(weed: string): Promise<OwnSeaweed> {
 				`-${service}.port.grpc=${ports[2 * index + 1]}`,
 			]),
 		],
-		// A young master adds further volumes only after a wait, and holds up writes meanwhile.
-		{ HOME: folder, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
+		{ HOME: folder },
 	);
 	const endpoint = `http://127.0.0.1:${ports[2 * SERVICES.indexOf('s3')]}`;
 	const client = new S3Client({
@@ -64,9 +63,11 @@ export async function startOwnSeaweed(weed: string): Promise<OwnSeaweed> {
 	});
 	onTestFinished(() => client.destroy());
 	await eventually(() => client.send(new CreateBucketCommand({ Bucket })));
-	await eventually(() =>
-		client.send(new PutObjectCommand({ Bucket, Key: 'ready', Body: 'yes' })),
-	);
+	// For its first 15 seconds the master waits for volume servers, and stalls some writes.
+	await eventually(async () => {
+		await client.send(new PutObjectCommand({ Bucket, Key: 'ready', Body: 'yes' }));
+		expect(running.output()).toContain('Registered Volume 2');
+	});
 	const env = {
 		S3_ENDPOINT: endpoint,
 		S3_BUCKET: Bucket,
