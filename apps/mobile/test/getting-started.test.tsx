@@ -1,12 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { press, type } from './screens/gestures';
 import { currentPath, openApp, routes, server } from './screens/open-app';
-
-const press = async (name: string | RegExp) =>
-	fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) =>
-	fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a new person signs in, gives a name, shares a code, and moves on when the partner joins', async () => {
 	const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

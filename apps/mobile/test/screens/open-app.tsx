@@ -3,12 +3,14 @@ import { join } from 'node:path';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
+import { routingQueue } from 'expo-router/build/global-state/routing';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { AppState } from 'react-native';
 import WebSocket from 'ws';
 
 import { device as phone } from '@/services/device';
 import { openSocket } from '@/services/socket';
+import { api } from '@/store/api';
 
 import { createTestDevice } from '../device/test-device';
 
@@ -21,7 +23,10 @@ let device;
 const appStateListeners = new Set();
 
 beforeEach(() => {
-	globalThis.WebSocket = WebSocket;
+	// Unlike a phone's socket, Node's throws an error that nobody listens for.
+	globalThis.WebSocket = function (url) {
+		return new WebSocket(url).on('error', () => undefined);
+	};
 	AppState.currentState = 'active';
 	AppState.addEventListener = (_type, listener) => {
 		appStateListeners.add(listener);
@@ -31,6 +36,9 @@ beforeEach(() => {
 
 afterEach(() => {
 	cleanup();
+	routingQueue.queue = [];
+	// Stops the cache's timers, which would keep jest running.
+	device?.runtime.store.dispatch(api.util.resetApiState());
 	device?.kill();
 });
 

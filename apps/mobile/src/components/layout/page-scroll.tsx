@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { LIST_PADDING } from '@/constants/layout';
 
+interface Props extends Readonly<ScrollViewProps> {
+	readonly ref?: Ref<ScrollView>;
+}
+
 export function PageScroll({
 	contentContainerStyle,
 	...rest
-}: Readonly<ScrollViewProps>): ReactNode {
+}: Props): ReactNode {
 	return (
 		<ScrollView
 			// A page of plain text must scroll from a browser's keyboard too.

@@ -36,10 +36,10 @@ export function CircleSection(): ReactNode {
 	}
 
 	async function leave(): Promise<void> {
-		await leaveCircle({ body: { circleId: openCircleId } }).unwrap();
-		setIsLeaving(false);
 		// Their private entries are still theirs, so the journal stays open behind Pairing.
 		setWritingPrivately(true);
+		await leaveCircle({ body: { circleId: openCircleId } }).unwrap();
+		setIsLeaving(false);
 		toast('You’ve left the circle');
 		router.replace('/pairing');
 	}

@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { authenticateAsync } from 'expo-local-authentication';
+import { shareAsync } from 'expo-sharing';
+
+import { press, type } from './screens/gestures';
+import { openApp, server } from './screens/open-app';
+
+test('export asks for the device’s lock, then hands the file to the share sheet', async () => {
+	const download = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(undefined);
+	const { a } = await server.pair();
+	await openApp({ as: a, route: '/settings' });
+
+	jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false });
+	await press(/^Export/);
+	await waitFor(() => expect(authenticateAsync).toHaveBeenCalledTimes(1));
+	await screen.findByText(/in one ZIP file/);
+	expect(download).not.toHaveBeenCalled();
+
+	await press(/^Export/);
+	await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+	expect(download.mock.calls[0][0]).toBe(`${server.url}/me/export`);
+	expect(jest.mocked(shareAsync).mock.calls[0][1]).toMatchObject({ mimeType: 'application/zip' });
+});
+
+test('a name that is too long is explained, and a good one reaches the partner', async () => {
+	const { a, b } = await server.pair();
+	await openApp({ as: a, route: '/settings' });
+	await press(/^Name/);
+	await type('Your name', 'A'.repeat(41));
+	await press('Save');
+	expect(await screen.findByRole('alert')).toHaveTextContent(/too long/);
+
+	await type('Your name', ' Анна ');
+	await press('Save');
+	await screen.findByText('Анна');
+	expect((await b.call('getMe')).circle.members[0].displayName).toBe('Анна');
+});
+
+test('leaving needs a connection, and ends on Pairing', async () => {
+	const { a } = await server.pair();
+	const device = await openApp({ as: a, route: '/settings' });
+	const leave = async () => {
+		await press('Leave circle');
+		await press('Leave for good');
+	};
+	await press('Leave circle');
+	device.setOnline(false);
+	await leave();
+	await screen.findByText('Needs a connection');
+
+	device.setOnline(true);
+	await leave();
+	await screen.findByText('Create circle');
+	expect((await a.call('getMe')).circle).toBeNull();
+});
+
+test('deleting the account clears it from the phone', async () => {
+	const { a, b } = await server.pair();
+	const { disk } = await openApp({ as: a, route: '/settings' });
+	await press('Delete account');
+	await screen.findByText('Export first');
+	await press('Delete account');
+	await press('Delete for good');
+
+	await screen.findByText('Your account has been deleted');
+	expect(screen.getByText('Send me a code')).toBeOnTheScreen();
+	expect(disk.token).toBeNull();
+	expect([...disk.records].join()).not.toContain(a.id);
+	expect((await b.call('getMe')).pastCircles).toHaveLength(1);
+});
