@@ -23,6 +23,7 @@ const JOURNAL_SCREENS = [
 	'ask',
 	'event/[id]',
 	'roulette',
+	'insight/[id]',
 ];
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { PairGate } from '@/components/layout/pair-gate';
+import { TabPage } from '@/components/layout/tab-page';
+import { InsightsPane } from '@/components/insights/insights-pane';
+
+export default function InsightsScreen(): ReactNode {
+	return (
+		<TabPage title="Insights">
+			<PairGate>
+				<InsightsPane />
+			</PairGate>
+		</TabPage>
+	);
+}

@@ -1,0 +1,50 @@
+import type { Insight } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/entry/paged-list';
+import { MonthCard } from '@/components/insights/month-card';
+import { NoInsights } from '@/components/insights/no-insights';
+import { PremiumLink } from '@/components/insights/premium-link';
+import { WeekCard } from '@/components/insights/week-card';
+import { Section } from '@/components/layout/section';
+import { useInsights } from '@/hooks/use-insights';
+import { useToday } from '@/hooks/use-today';
+import { periodLabel } from '@/utils/insight-labels';
+
+interface ItemProps {
+	readonly insight: Insight;
+	readonly isFirst: boolean;
+}
+
+function InsightItem({ insight, isFirst }: ItemProps): ReactNode {
+	const period = periodLabel(insight, useToday());
+	return (
+		<View className="gap-3 pb-3">
+			{insight.period === 'month' ? (
+				<Section title={`Theme of ${period}`}>
+					<MonthCard insight={insight} />
+				</Section>
+			) : (
+				<Section title={period}>
+					<WeekCard insight={insight} />
+				</Section>
+			)}
+			{isFirst && <PremiumLink />}
+		</View>
+	);
+}
+
+export function InsightsPane(): ReactNode {
+	const read = useInsights();
+	return (
+		<PagedList
+			items={read.insights}
+			read={read}
+			empty={<NoInsights />}
+			keyExtractor={(insight) => insight.id}
+			getItemType={(insight) => insight.period}
+			renderItem={({ item, index }) => <InsightItem insight={item} isFirst={index === 0} />}
+		/>
+	);
+}

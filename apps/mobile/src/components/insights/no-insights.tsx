@@ -1,0 +1,38 @@
+import { LIMITS } from '@journal/core';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { ReadFallback } from '@/components/entry/read-fallback';
+import { PremiumLink } from '@/components/insights/premium-link';
+import { EmptyState } from '@/components/ui/states';
+import { useCouple } from '@/hooks/use-couple';
+import { useEntriesNeeded } from '@/hooks/use-insights';
+
+export function NoInsights(): ReactNode {
+	const { isPremium, isReadOnly } = useCouple();
+	const progress = useEntriesNeeded();
+	if (isReadOnly) {
+		return <EmptyState icon={Sparkles} title="No insights" message="This circle has none." />;
+	}
+	const when = isPremium ? 'each Monday and on the 1st' : 'on the 1st of each month';
+	return (
+		<ReadFallback read={progress}>
+			{progress.entriesNeeded > 0 ? (
+				<EmptyState
+					icon={Sparkles}
+					title="A little more writing first"
+					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${progress.entriesNeeded} more to go. Just for me is never read.`}
+					action={{ label: 'Write an entry', onPress: () => router.push('/write') }}
+				/>
+			) : (
+				<EmptyState
+					icon={Sparkles}
+					title="No theme yet"
+					message={`You have written enough. Themes arrive ${when}, when a subject has come up more than once. Only entries in English are read.`}
+				/>
+			)}
+			<PremiumLink />
+		</ReadFallback>
+	);
+}

@@ -1,0 +1,48 @@
+import { THEME_KIND_NAMES } from '@journal/core';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { EntryRow } from '@/components/entry/entry-row';
+import { PagedList } from '@/components/entry/paged-list';
+import { InnerPage } from '@/components/layout/inner-page';
+import { EmptyState } from '@/components/ui/states';
+import { useThemeEvidence } from '@/hooks/use-insights';
+import { useToday } from '@/hooks/use-today';
+import { periodLabel, themeTitle } from '@/utils/insight-labels';
+
+const ONE_PAGE = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
+
+interface Props {
+	readonly insightId: string;
+	readonly label: string | undefined;
+}
+
+/** The entries behind a theme. */
+export function ThemePage({ insightId, label }: Props): ReactNode {
+	const today = useToday();
+	const { found, ...read } = useThemeEvidence(insightId, label);
+	return (
+		<InnerPage
+			isScrolling={false}
+			title={found && themeTitle(found.theme)}
+			subtitle={
+				found &&
+				`${THEME_KIND_NAMES[found.theme.kind]} · ${periodLabel(found.insight, today)}`
+			}
+		>
+			<PagedList
+				items={found?.entries ?? []}
+				read={{ ...read, ...ONE_PAGE }}
+				keyExtractor={(entry) => entry.id}
+				renderItem={({ item }) => <EntryRow entry={item} />}
+				empty={
+					<EmptyState
+						icon={Sparkles}
+						title="This theme has gone"
+						message="The entries behind it have changed."
+					/>
+				}
+			/>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,74 @@
+import type { Member } from '@journal/core';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { MoodLine, type Spot } from '@/components/mood/mood-line';
+import { Text } from '@/components/ui/text';
+import { useThemeColours } from '@/hooks/use-theme-colours';
+import type { MoodPoint, MoodSpan } from '@/utils/mood-chart';
+
+const STEP = 20;
+const MARGIN = 9;
+const HEIGHT = 9 * STEP + 2 * MARGIN;
+const GUIDES = [10, 7, 4, 1];
+const THICKNESS: Record<MoodSpan, number> = { 30: 2, 90: 1.5, 365: 1 };
+/** The joiner's rings are drawn first, so that the creator's dots show inside them. */
+const LAYERS = ['joiner', 'creator'] as const;
+
+function heightOf(value: number): number {
+	return MARGIN + (10 - value) * STEP;
+}
+
+interface Props {
+	readonly span: MoodSpan;
+	readonly lines: readonly { role: Member['role']; runs: readonly (readonly MoodPoint[])[] }[];
+}
+
+export function MoodPlot({ span, lines }: Props): ReactNode {
+	const { border } = useThemeColours();
+	const [width, setWidth] = useState(0);
+	const spotOf = ({ index, value }: MoodPoint): Spot => ({
+		x: MARGIN + (index / (span - 1)) * (width - 2 * MARGIN),
+		y: heightOf(value),
+	});
+	return (
+		<View className="flex-row" style={{ height: HEIGHT }}>
+			<View className="w-5 justify-between">
+				{GUIDES.map((value) => (
+					<Text key={value} variant="caption" allowFontScaling={false}>
+						{value}
+					</Text>
+				))}
+			</View>
+			<View
+				testID="mood-plot"
+				className="flex-1"
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+			>
+				{width > 0 && (
+					<Svg width={width} height={HEIGHT}>
+						{GUIDES.map(heightOf).map((y) => (
+							<Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={border} />
+						))}
+						{LAYERS.map((role) => {
+							const runs = lines.find((line) => line.role === role)?.runs ?? [];
+							// Longer spans have no room for a dot a day, but a lone day has no line.
+							const dotted =
+								span === 30 ? runs : runs.filter((run) => run.length === 1);
+							return (
+								<MoodLine
+									key={role}
+									role={role}
+									runs={runs.map((run) => run.map(spotOf))}
+									dots={dotted.flat().map(spotOf)}
+									thickness={THICKNESS[span]}
+								/>
+							);
+						})}
+					</Svg>
+				)}
+			</View>
+		</View>
+	);
+}
