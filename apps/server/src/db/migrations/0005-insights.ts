@@ -8,6 +8,21 @@ export const insights: Step = async ({ schema }, { key }) => {
 		.execute();
 
 	await schema
+		.createTable('pending_periods')
+		.addColumn('circle_id', key, ownedBy('circles.id'))
+		.addColumn('period_start', key, required)
+		.addColumn('period', key, required)
+		.addColumn('due_at', key, required)
+		.addColumn('stamp', key, required)
+		.addPrimaryKeyConstraint('pending_periods_key', ['circle_id', 'period_start', 'period'])
+		.execute();
+	await schema
+		.createIndex('pending_periods_due')
+		.on('pending_periods')
+		.column('due_at')
+		.execute();
+
+	await schema
 		.createTable('insights')
 		.addColumn('id', key, primary)
 		.addColumn('circle_id', key, ownedBy('circles.id'))

@@ -10,7 +10,7 @@ export interface SharedEntryChange {
 	readonly change: 'added' | 'edited' | 'removed';
 }
 
-/** Runs inside every shared write, so it only leaves a note for `followChangesJob`. */
+/** Runs inside every shared write, so it only leaves a note for `followChanges`. */
 export function sharedEntryChanged(tx: Tx, { entryId }: SharedEntryChange): Promise<void> {
 	return noteChange(tx.db, entryId);
 }

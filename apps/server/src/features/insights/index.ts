@@ -2,10 +2,9 @@ import { ROUTES } from '@journal/core';
 
 import type { Feature } from '../feature';
 
-import { followChangesJob, watchChangesJob } from './change-jobs';
+import { analyseJob, watchAnalysisJob } from './analysis-jobs';
 import { insightSections } from './insight-export';
 import { eraseInsights, listInsights, readInsight, readProgress } from './insight-service';
-import { periodJob } from './period-job';
 import { tagBacklogJob } from './premium-started';
 
 export const insightsFeature: Feature = {
@@ -16,7 +15,7 @@ export const insightsFeature: Feature = {
 			readProgress(ctx, viewer, query.circleId),
 		);
 	},
-	jobs: [watchChangesJob, followChangesJob, periodJob, tagBacklogJob],
+	jobs: [watchAnalysisJob, analyseJob, tagBacklogJob],
 	exportSections: insightSections,
 	erase: eraseInsights,
 };

@@ -170,6 +170,28 @@ describe('when insights are made', () => {
 		expect(await periods(a)).toEqual(['week 2027-02-08', 'month 2027-02-01']);
 	});
 
+	test('a circle whose insight fails holds up no other, and is tried again', async () => {
+		const [broken, sound] = [await server.pair(), await server.pair()];
+		for (const { a } of [broken, sound]) await writeAll(a, '2027-02-10');
+		const setZone = (time_zone) =>
+			server.ctx.db
+				.updateTable('users')
+				.set({ time_zone })
+				.where('id', '=', broken.a.id)
+				.execute();
+		await setZone('Nowhere/Known');
+		await settle();
+		expect([await periods(broken.a), await periods(sound.a)]).toEqual([
+			[],
+			['month 2027-02-01'],
+		]);
+		expect(server.logged.splice(0).join()).toContain('Making an insight failed');
+
+		await setZone('UTC');
+		await settle();
+		expect(await periods(broken.a)).toEqual(['month 2027-02-01']);
+	});
+
 	test('a quiet circle leaves no work waiting', async () => {
 		const { a } = await server.pair();
 		await writeAll(a, '2027-03-10');
@@ -177,8 +199,7 @@ describe('when insights are made', () => {
 		server.advance(40 * DAY_MS);
 		await settle();
 		const { db } = server.ctx;
-		const jobs = db.selectFrom('jobs').selectAll().where('name', '=', 'make-insight');
-		expect(await jobs.execute()).toEqual([]);
+		expect(await db.selectFrom('pending_periods').selectAll().execute()).toEqual([]);
 		expect(await db.selectFrom('changed_entries').selectAll().execute()).toEqual([]);
 	});
 });
@@ -266,7 +287,7 @@ describe('tags', () => {
 		expect((await periods(b)).filter((one) => one.startsWith('week'))).toEqual([
 			'week 2027-03-01',
 		]);
-	}, 30_000);
+	});
 });
 
 describe('parting', () => {

@@ -7,7 +7,7 @@ import { defineJob } from '../../jobs/job';
 import { findCircle } from '../circles/circle-queries';
 import { keyOfEntry, listShelf } from '../entries/entry-queries';
 
-import { creatorZone, schedulePeriod } from './period-job';
+import { creatorZone, schedulePeriod } from './period-service';
 import { tagEntries } from './tag-service';
 
 const PAGE = 100;

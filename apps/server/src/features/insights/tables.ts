@@ -7,11 +7,20 @@ export interface ChangeRow {
 	stamp: string;
 }
 
-export interface InsightRow {
-	id: string;
+export interface PeriodKey {
 	circle_id: string;
 	period_start: string;
 	period: PeriodKind;
+}
+
+/** A period that was written in, and whose insight is still to be made, or made again. */
+export interface PendingPeriodRow extends PeriodKey {
+	due_at: string;
+	stamp: string;
+}
+
+export interface InsightRow extends PeriodKey {
+	id: string;
 	/** JSON. */
 	themes: string;
 	/** JSON. */
@@ -28,6 +37,7 @@ export interface SourceRow {
 
 export interface InsightTables {
 	changed_entries: ChangeRow;
+	pending_periods: PendingPeriodRow;
 	insights: InsightRow;
 	insight_sources: SourceRow;
 }

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { dayAfterPeriod, instantAt, periodField, type Period } from '@journal/core';
-import { z } from 'zod';
+import { dayAfterPeriod, instantAt, type Period } from '@journal/core';
 
 import type { Context } from '../../context';
-import type { CircleRow } from '../../db/tables';
+import type { CircleRow, Db } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { defineJob } from '../../jobs/job';
+import { MINUTE_MS } from '../../time';
 import { isPremium, readersOf } from '../circles/access';
 import { findCircle, findUsers, lockCircle } from '../circles/circle-queries';
 
@@ -22,38 +21,34 @@ import {
 	removeInsight,
 	type PeriodEntry,
 } from './insight-queries';
+import { duePeriods, setPending, settlePending, type CirclePeriod } from './period-queries';
+import type { PeriodKey } from './tables';
 
 /** Where every day starts first. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
+const BATCH = 10;
+const RETRY_MS = MINUTE_MS;
 
-export type CirclePeriod = Period & { readonly circleId: string };
+export function targetOf(row: PeriodKey): CirclePeriod {
+	return { circleId: row.circle_id, period: row.period, periodStart: row.period_start };
+}
 
 function endOf(period: Period, timeZone: string): Date {
 	return instantAt(dayAfterPeriod(period), '00:00', timeZone);
 }
 
-export async function creatorZone(db: Context['db'], circle: CircleRow): Promise<string> {
+export async function creatorZone(db: Db, circle: CircleRow): Promise<string> {
 	const [creator] = await findUsers(db, [circle.creator_id]);
 	return creator?.time_zone ?? 'UTC';
 }
 
 /**
  * Has the period's insight made once the period is over, or made again if it is over already.
- * The creator may yet change zone, so the job first wakes when the period ends anywhere.
+ * The creator may yet change zone, so it is first looked at when it ends anywhere on earth.
  */
-export function schedulePeriod(
-	tx: Tx,
-	{ circleId, period, periodStart }: CirclePeriod,
-	notBefore = endOf({ period, periodStart }, EARLIEST_ZONE),
-): Promise<void> {
-	return periodJob.enqueue(
-		tx,
-		{ circleId, period, periodStart },
-		{
-			key: `${circleId}:${period}:${periodStart}`,
-			runAt: notBefore > tx.now ? notBefore : tx.now,
-		},
-	);
+export function schedulePeriod({ db, now }: Tx, target: CirclePeriod): Promise<void> {
+	const earliestEnd = endOf(target, EARLIEST_ZONE);
+	return setPending(db, target, earliestEnd > now ? earliestEnd : now);
 }
 
 /** Premium counts as of the day that the week came due, so downtime takes nothing away. */
@@ -97,24 +92,33 @@ async function makeInsight(
 	});
 }
 
-async function runPeriod(ctx: Context, target: CirclePeriod): Promise<void> {
+/** Resolves to the period's end if that is still to come, and otherwise to null. */
+async function runPeriod(ctx: Context, target: CirclePeriod): Promise<Date | null> {
 	const { db } = ctx;
 	const circle = await findCircle(db, target.circleId);
-	if (!circle || circle.closed_at) return;
-	const read = (): Promise<PeriodEntry[]> => entriesOfPeriod(db, circle.id, target);
+	if (!circle || circle.closed_at) return null;
 	// One that exists is always kept true, whatever has become of premium or the zone.
-	if (await insightOfPeriod(db, circle.id, target)) return makeInsight(ctx, target, await read());
-
+	const isNew = !(await insightOfPeriod(db, circle.id, target));
 	const end = endOf(target, await creatorZone(db, circle));
-	if (ctx.clock() < end) return transact(ctx, (tx) => schedulePeriod(tx, target, end));
-	if ((await entriesNeeded(db, circle.id)) > 0) return;
-	const entries = await read();
-	if (target.period === 'week' && !isPaidFor(circle, end, entries)) return;
+	if (isNew && ctx.clock() < end) return end;
+	if (isNew && (await entriesNeeded(db, circle.id)) > 0) return null;
+	const entries = await entriesOfPeriod(db, circle.id, target);
+	if (isNew && target.period === 'week' && !isPaidFor(circle, end, entries)) return null;
 	await makeInsight(ctx, target, entries);
+	return null;
 }
 
-export const periodJob = defineJob({
-	name: 'make-insight',
-	payload: z.object({ circleId: z.string(), period: periodField, periodStart: z.string() }),
-	run: runPeriod,
-});
+export async function hasDuePeriods({ db, clock }: Context): Promise<boolean> {
+	return (await duePeriods(db, clock(), 1)).length > 0;
+}
+
+/** A period that fails is tried again later, and holds up no other. */
+export async function makeDueInsights(ctx: Context): Promise<void> {
+	for (const row of await duePeriods(ctx.db, ctx.clock(), BATCH)) {
+		const nextTry = await runPeriod(ctx, targetOf(row)).catch((error: unknown) => {
+			ctx.log.failure('Making an insight', error);
+			return new Date(ctx.clock().getTime() + RETRY_MS);
+		});
+		await settlePending(ctx.db, row, nextTry);
+	}
+}
