@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { InsightsPane } from '@/components/insights/insights-pane';
 import { PairGate } from '@/components/layout/pair-gate';
 import { TabPage } from '@/components/layout/tab-page';
-import { InsightsPane } from '@/components/insights/insights-pane';
 
 export default function InsightsScreen(): ReactNode {
 	return (
