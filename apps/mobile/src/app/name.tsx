@@ -9,7 +9,7 @@ export default function NameScreen(): ReactNode {
 	const { signOut } = useSession();
 	return (
 		<Doorstep
-			title="What do they call you?"
+			title="What’s your name?"
 			message="A first name or a pet name. Only your partner sees it."
 		>
 			<NameForm submitLabel="Continue" />

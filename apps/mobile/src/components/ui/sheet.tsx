@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,8 +24,10 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 	const sheet = useRef<BottomSheet>(null);
 	const [dismissals, setDismissals] = useState(0);
 
-	// The page's keyboard goes before a field in the sheet can ask for its own.
-	useState(() => Keyboard.dismiss());
+	// The page's keyboard would cover the sheet. A browser moves the focus by itself.
+	useLayoutEffect(() => {
+		if (process.env.EXPO_OS !== 'web') Keyboard.dismiss();
+	}, []);
 
 	// Still mounted after being dragged away: the owner kept it open, so it comes back.
 	useEffect(() => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { useUniwind } from 'uniwind';
 
 import { useThemeColours } from '@/hooks/use-theme-colours';
 
@@ -18,7 +19,8 @@ const STARS = [
 
 /** Two people on a hill, watching the sun go down. It fills its box, and is cropped from the top. */
 export function DuskScene(): ReactNode {
-	const { creator, creatorSoft, joiner, joinerSoft, surface } = useThemeColours();
+	const { creator, creatorSoft, joiner, joinerSoft } = useThemeColours();
+	const glow = useUniwind().theme === 'dark' ? 0.16 : 1;
 	return (
 		<View aria-hidden className="absolute inset-0">
 			<Svg
@@ -31,8 +33,8 @@ export function DuskScene(): ReactNode {
 				{STARS.map(([x, y, radius]) => (
 					<Circle key={x} cx={x} cy={y} r={radius} fill={creator} opacity={0.6} />
 				))}
-				<Circle cx={180} cy={232} r={124} fill={surface} opacity={0.3} />
-				<Circle cx={180} cy={232} r={88} fill={surface} />
+				<Circle cx={180} cy={232} r={124} fill="white" opacity={glow * 0.3} />
+				<Circle cx={180} cy={232} r={88} fill="white" opacity={glow} />
 				<Path
 					d="M0 214c40-22 72-8 110 22s80 30 130 4 84-52 120-44v144H0z"
 					fill={creator}
