@@ -6,7 +6,7 @@ import { SettingsButton } from '@/components/layout/settings-button';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { Text } from '@/components/ui/text';
 
-const NARROW = 360;
+const NARROW = 375;
 
 interface Props {
 	readonly title: string;
@@ -25,7 +25,7 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
 					variant="display"
 					numberOfLines={1}
 					adjustsFontSizeToFit
-					className={isNarrow ? 'flex-1 text-[40px] leading-[52px]' : 'flex-1'}
+					className={isNarrow ? 'flex-1 text-[36px] leading-[48px]' : 'flex-1'}
 				>
 					{title}
 				</Text>

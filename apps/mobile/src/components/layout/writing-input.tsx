@@ -26,7 +26,7 @@ export function WritingInput({ label, limit, ...input }: Props): ReactNode {
 				textAlignVertical="top"
 				placeholderTextColorClassName="accent-muted"
 				cursorColorClassName="accent-foreground"
-				className="flex-1 px-0 py-2 font-writing text-[17px] leading-[30px] text-foreground web:outline-none"
+				className="flex-1 px-0 py-2 font-writing text-[17px] leading-[30px] text-foreground web:resize-none web:outline-none"
 				{...input}
 			/>
 			{left <= Math.max(LEAST_HINT, limit * HINT_SHARE) && (
