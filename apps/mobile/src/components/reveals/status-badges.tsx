@@ -10,10 +10,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { useCouple } from '@/hooks/use-couple';
 import type { Tone } from '@/hooks/use-theme-colours';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import type { Couple } from '@/store/session/couple';
 
 interface Status {
 	readonly label: string;
@@ -21,12 +19,11 @@ interface Status {
 	readonly tone?: Tone;
 }
 
-function statusesOf({ reveal, stage, mine, theirs }: RevealView, couple: Couple): Status[] {
+function statusesOf({ reveal, couple, stage, mine, theirs }: RevealView): Status[] {
 	if (reveal.state === 'revealed') {
-		const revealed = { label: 'Revealed', icon: MailOpen };
-		return stage === 'sealed' && !couple.isReadOnly
+		return stage === 'sealed'
 			? [{ label: 'Open the envelope', icon: Mail, tone: 'inverse' }, { label: 'Revealed' }]
-			: [revealed];
+			: [{ label: 'Revealed', icon: MailOpen }];
 	}
 	if (reveal.state === 'passed') return [{ label: 'Set aside' }];
 	if (!isUnderWay(reveal)) return [{ label: 'Removed · your draft is kept', icon: Lock }];
@@ -39,7 +36,7 @@ function statusesOf({ reveal, stage, mine, theirs }: RevealView, couple: Couple)
 }
 
 export function StatusBadges({ view }: { readonly view: RevealView }): ReactNode {
-	const statuses = statusesOf(view, useCouple());
+	const statuses = statusesOf(view);
 	return (
 		<View className="flex-row flex-wrap gap-1.5">
 			{statuses.map((status) => (

@@ -3,12 +3,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
 import { readState, type ReadState } from '@/hooks/read-state';
-import { useCouple } from '@/hooks/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { isRefusal, toAppError } from '@/store/app-error';
 import { selectListedReveal } from '@/store/reveals/listed-reveal';
 import { overReveal, type RevealView } from '@/store/reveals/reveal-overlay';
 import { revealsApi } from '@/store/reveals/reveals-api';
+import { coupleOf } from '@/store/session/couple';
 
 export interface OneReveal extends ReadState {
 	readonly reveal: Reveal | undefined;
@@ -29,6 +29,9 @@ export function useReveal(kind: RevealKind, id: string): OneReveal {
 
 export function useRevealView(reveal: Reveal): RevealView {
 	const writes = useAppSelector(({ outbox }) => outbox.writes);
-	const couple = useCouple();
-	return useMemo(() => overReveal(reveal, writes, couple), [reveal, writes, couple]);
+	const me = useAppSelector(({ session }) => session.me);
+	return useMemo(
+		() => overReveal(reveal, writes, coupleOf(me, reveal.circleId)),
+		[reveal, writes, me],
+	);
 }

@@ -26,6 +26,8 @@ export type Typed = z.infer<typeof typedSchema>;
 export interface SideDraft extends Draft<Typed | null> {
 	/** The latest refused write to this item that has not been taken back. */
 	readonly refused: Write<SidePayload> | undefined;
+	/** The refused write whose words are in the draft. */
+	readonly takenBack: Write<SidePayload> | undefined;
 }
 
 export const sideDraftPrefix = (kind: RevealKind): string => `side:${kind}:`;
@@ -34,14 +36,18 @@ export function useSideDraft(kind: RevealKind, id: string): SideDraft {
 	const draft = useDraft(sideDraftPrefix(kind) + id, draftSchema, null);
 	const writes = useAppSelector(({ outbox }) => outbox.writes);
 	const resolves = draft.value?.resolves;
-	const refused = useMemo(
-		() =>
-			sideWritesOf(writes, id)
-				.filter((write) => write.status === 'refused' && write.id !== resolves)
-				.at(-1),
-		[writes, id, resolves],
-	);
-	return { ...draft, refused };
+	const refusals = useMemo(() => {
+		const all = sideWritesOf(writes, id).filter(({ status }) => status === 'refused');
+		return {
+			refused: all.filter((write) => write.id !== resolves).at(-1),
+			takenBack: all.find((write) => write.id === resolves),
+		};
+	}, [writes, id, resolves]);
+	return { ...draft, ...refusals };
+}
+
+export function saysMore({ text }: Typed, storedText: string): boolean {
+	return !isBlank(text) && text !== storedText;
 }
 
 /** Words that can no longer become my side, because it was locked, closed or removed first. */
@@ -54,7 +60,7 @@ export interface Leftover {
 export function useLeftover(draft: SideDraft, storedText: string): Leftover | null {
 	const outbox = useOutbox();
 	const { value, refused } = draft;
-	if (value && !isBlank(value.text) && value.text !== storedText) {
+	if (value && saysMore(value, storedText)) {
 		return {
 			text: value.text,
 			async clear() {

@@ -1,7 +1,6 @@
 import { isBlank, perspectiveTextField } from '@journal/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useCouple } from '@/hooks/use-couple';
 import { useOutbox } from '@/hooks/use-outbox';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
 import { answerPut, perspectivePut } from '@/store/writes/reveal-write';
@@ -20,8 +19,10 @@ export interface SideEditor {
 	takeBack(): void;
 }
 
-export function useSideEditor({ reveal, topic, mine }: RevealView, draft: SideDraft): SideEditor {
-	const { me } = useCouple();
+export function useSideEditor(
+	{ reveal, couple, topic, mine }: RevealView,
+	draft: SideDraft,
+): SideEditor {
 	const outbox = useOutbox();
 	const { value, refused, setValue } = draft;
 	const shown: Typed = value ?? { text: mine.text, base: mine.base, topic };
@@ -30,7 +31,7 @@ export function useSideEditor({ reveal, topic, mine }: RevealView, draft: SideDr
 	async function queue(mayReveal = false): Promise<string> {
 		const { id, circleId, kind } = reveal;
 		const { text, base, resolves } = shown;
-		const payload = { id, circleId, topic, text, userId: me.id };
+		const payload = { id, circleId, topic, text, userId: couple.me.id };
 		const how = { base, resolves, draftKey: sideDraftPrefix(kind) + id };
 		isQueuing.current = true;
 		const writeId = await (

@@ -14,6 +14,8 @@ import {
 /** A memory or a question as its screens need it: the server's view under this device's writes. */
 export interface RevealView {
 	readonly reveal: Reveal;
+	/** The two of its own circle, which may be a closed one. */
+	readonly couple: Couple;
 	readonly topic: string;
 	readonly stage: Stage;
 	readonly mine: {
@@ -44,8 +46,9 @@ export function sideWritesOf(writes: readonly StoredWrite[], id: string): Write<
 export function overReveal(
 	reveal: Reveal,
 	writes: readonly StoredWrite[],
-	{ me, partner }: Pick<Couple, 'me' | 'partner'>,
+	couple: Couple,
 ): RevealView {
+	const { me, partner } = couple;
 	const live = writes.filter(({ status }) => status !== 'refused');
 	const isMine = (write?: Write<{ id: string }>): boolean => write?.payload.id === reveal.id;
 	const own = textBy(reveal, me.id);
@@ -63,8 +66,9 @@ export function overReveal(
 	const unopened = isAnswering ? 'their_turn' : reveal.stage;
 	return {
 		reveal,
+		couple,
 		topic: topicOf(reveal),
-		stage: isOpened ? 'done' : unopened,
+		stage: isOpened || couple.isReadOnly ? 'done' : unopened,
 		mine: {
 			text: latest?.payload.text ?? own?.text ?? '',
 			isCommitted: isAnswering || Boolean(own?.committedAt),

@@ -1,0 +1,124 @@
+import { LIMITS } from '@journal/core';
+import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { WritingInput } from '@/components/layout/writing-input';
+import { WritingPage } from '@/components/layout/writing-page';
+import { OptionsButton } from '@/components/reveals/options-button';
+import { StatusBadges } from '@/components/reveals/status-badges';
+import { TopicHeading } from '@/components/reveals/topic-heading';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { InlineError } from '@/components/ui/inline-error';
+import { Text } from '@/components/ui/text';
+import { useCommit } from '@/hooks/reveals/use-commit';
+import type { SideDraft } from '@/hooks/reveals/use-side-draft';
+import { useSideEditor } from '@/hooks/reveals/use-side-editor';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useConfirm } from '@/hooks/use-confirm';
+import type { RevealView } from '@/store/reveals/reveal-overlay';
+
+function promiseOf({ reveal, couple, mine, theirs }: RevealView): string {
+	const name = couple.partner?.name;
+	if (theirs.isCommitted && !mine.isCommitted) {
+		const nudge = theirs.hasNudged ? `${name} sent a nudge. ` : '';
+		return `${nudge}${reveal.kind === 'memory' ? 'Finishing' : 'Answering'} opens both.`;
+	}
+	return reveal.kind === 'memory'
+		? 'Only you, until you’ve both finished.'
+		: 'It opens as soon as both are in.';
+}
+
+function commitLabelOf({ reveal, mine }: RevealView): string {
+	if (reveal.kind === 'memory') return 'Finish';
+	return mine.isCommitted ? 'Save' : 'Answer';
+}
+
+interface Props {
+	readonly view: RevealView;
+	readonly draft: SideDraft;
+}
+
+export function EditorPage({ view, draft }: Props): ReactNode {
+	const editor = useSideEditor(view, draft);
+	const commit = useCommit(view, draft, editor);
+	const confirm = useConfirm();
+	const { run, isBusy, error, clearError } = useAttempt();
+	const isMemory = view.reveal.kind === 'memory';
+	const isRevising = view.mine.isCommitted;
+	const wasOvertaken = draft.takenBack?.refusal?.code === 'would_reveal';
+
+	async function stopRevising(): Promise<void> {
+		const mayDrop =
+			editor.text === view.mine.text ||
+			(await confirm({
+				title: 'Discard this edit?',
+				message: 'Your answer stays as it was.',
+				confirmLabel: 'Discard',
+				cancelLabel: 'Keep writing',
+				isDestructive: true,
+			}));
+		if (mayDrop) draft.setValue(null);
+	}
+
+	return (
+		<WritingPage
+			header={isRevising && <Text variant="label">Edit your answer</Text>}
+			onBack={isRevising ? () => void stopRevising() : undefined}
+			actions={<OptionsButton view={view} draft={draft} />}
+			footer={
+				<>
+					<InlineError message={error} />
+					<View className="flex-row items-center gap-2 pl-1">
+						<Icon icon={Lock} size={14} tone="muted" />
+						<Text variant="caption" className="flex-1">
+							{promiseOf(view)}
+						</Text>
+						<Button
+							label={commitLabelOf(view)}
+							isBusy={isBusy}
+							onPress={() => void run(commit)}
+						/>
+					</View>
+				</>
+			}
+		>
+			{/* With the keyboard up, a long question scrolls here and leaves the editor its room. */}
+			<ScrollView
+				className="max-h-[45%] grow-0"
+				contentContainerClassName="gap-3 pb-1"
+				tabIndex={0}
+			>
+				<TopicHeading view={view} isCompact />
+				{!isRevising && <StatusBadges view={view} />}
+			</ScrollView>
+			{draft.refused && (
+				<Banner
+					icon={History}
+					message={`Some words from this device weren’t saved. ${draft.refused.refusal?.message}`}
+					action={{ label: 'Add them here', onPress: editor.takeBack }}
+				/>
+			)}
+			{wasOvertaken && (
+				<Banner
+					message={`Not sent yet: ${view.couple.partner?.name} answered just before you.`}
+				/>
+			)}
+			<WritingInput
+				label={isMemory ? 'Your side' : 'Your answer'}
+				placeholder={isMemory ? 'How do you remember it?' : 'Your answer…'}
+				limit={LIMITS.sealedText}
+				autoFocus={isRevising}
+				readOnly={isBusy}
+				value={editor.text}
+				onChangeText={(text) => {
+					editor.setText(text);
+					clearError();
+				}}
+			/>
+		</WritingPage>
+	);
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type Action } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { InlineError } from '@/components/ui/inline-error';
+import { Text } from '@/components/ui/text';
+import type { Leftover } from '@/hooks/reveals/use-side-draft';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useEntryActions } from '@/hooks/use-entry';
+import { useOutbox } from '@/hooks/use-outbox';
+import { useToast } from '@/hooks/use-toast';
+import { useToday } from '@/hooks/use-today';
+
+interface Props {
+	readonly leftover: Leftover;
+	readonly title: string;
+	readonly offer?: Action;
+}
+
+/** Words that missed their place, with ways to keep them. */
+export function LeftoverCard({ leftover, title, offer }: Props): ReactNode {
+	const entries = useEntryActions();
+	const { newId } = useOutbox();
+	const dayKey = useToday();
+	const confirm = useConfirm();
+	const toast = useToast();
+	const { run, error } = useAttempt();
+
+	async function keep(): Promise<void> {
+		const { text } = leftover;
+		await entries.save({ id: newId(), text, dayKey, visibility: 'private', photos: [] });
+		toast('Kept in Just for me');
+		await leftover.clear();
+	}
+
+	async function discard(): Promise<void> {
+		const isSure = await confirm({
+			title: 'Discard these words?',
+			message: 'They aren’t saved anywhere else.',
+			confirmLabel: 'Discard',
+			isDestructive: true,
+		});
+		if (isSure) await leftover.clear();
+	}
+
+	return (
+		<Card className="gap-3">
+			<View className="gap-0.5">
+				<Text variant="label">{title}</Text>
+				<Text variant="caption">Only you can see this.</Text>
+			</View>
+			<Text selectable variant="excerpt">
+				{leftover.text}
+			</Text>
+			<InlineError message={error} />
+			<View className="flex-row flex-wrap gap-2">
+				{offer && <Button size="sm" {...offer} />}
+				<Button
+					size="sm"
+					variant="secondary"
+					label="Keep as private"
+					onPress={() => void run(keep)}
+				/>
+				<Button
+					size="sm"
+					variant="ghost"
+					label="Discard"
+					onPress={() => void run(discard)}
+				/>
+			</View>
+		</Card>
+	);
+}

@@ -1,0 +1,59 @@
+import { dayKeyField } from '@journal/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import Mails from 'lucide-react-native/icons/mails';
+import { useState, type ReactNode } from 'react';
+
+import { MemorySheet } from '@/components/reveals/memory-sheet';
+import { RevealList } from '@/components/reveals/reveal-list';
+import { Fab } from '@/components/ui/fab';
+import { EmptyState } from '@/components/ui/states';
+import { useCouple } from '@/hooks/use-couple';
+import { useToday } from '@/hooks/use-today';
+import { revealPath } from '@/store/writes/reveal-write';
+
+/** With `title` and `date` in the address, it opens New memory with them filled in. */
+export function MemoriesPane(): ReactNode {
+	const { isReadOnly } = useCouple();
+	const today = useToday();
+	const { title, date } = useLocalSearchParams<{ title?: string; date?: string }>();
+	const [isAdding, setIsAdding] = useState(false);
+
+	function close(): void {
+		setIsAdding(false);
+		if (title) router.setParams({ title: undefined, date: undefined });
+	}
+
+	const invitation = {
+		message:
+			'Pick a moment you shared. You each write how it was, unseen, then open both together.',
+		action: { label: 'Start a memory', onPress: () => setIsAdding(true) },
+	};
+	return (
+		<>
+			<RevealList
+				kind="memory"
+				empty={
+					isReadOnly ? (
+						<EmptyState icon={Mails} title="No memories here" />
+					) : (
+						<EmptyState icon={Mails} title="One moment, two sides" {...invitation} />
+					)
+				}
+			/>
+			{!isReadOnly && <Fab label="New memory" onPress={() => setIsAdding(true)} />}
+			{!isReadOnly && (isAdding || Boolean(title)) && (
+				<MemorySheet
+					start={{
+						title: String(title ?? ''),
+						date: dayKeyField.catch(today).parse(date),
+					}}
+					onClose={close}
+					onSaved={(id) => {
+						close();
+						router.push(revealPath('memory', id));
+					}}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,89 @@
+import { memoryBodySchema } from '@journal/core';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useCouple } from '@/hooks/use-couple';
+import { useDraft } from '@/hooks/use-draft';
+import { useOutbox } from '@/hooks/use-outbox';
+import { fullDay } from '@/utils/day-labels';
+
+const formSchema = z.object({ title: z.string(), date: z.string() });
+
+interface Props {
+	/** Of the memory to change. Without it, a new one is made. */
+	readonly id?: string;
+	readonly start: z.infer<typeof formSchema>;
+	readonly onClose: () => void;
+	readonly onSaved: (id: string) => void;
+}
+
+export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
+	const { openCircleId: circleId } = useCouple();
+	const { newId } = useOutbox();
+	const [memoryId] = useState(id ?? newId);
+	const draft = useDraft(`memory-form:${id ?? start.title}`, formSchema, formSchema.parse(start));
+	const [isPicking, setIsPicking] = useState(false);
+	const actions = useRevealActions();
+	const { run, isBusy, error, clearError } = useAttempt();
+	const { title, date } = draft.value;
+
+	const save = (): Promise<void> =>
+		run(async () => {
+			await draft.save((form) =>
+				actions.saveMemory(memoryId, memoryBodySchema.parse({ ...form, circleId })),
+			);
+			onSaved(memoryId);
+		});
+
+	return (
+		<Sheet isOpen onClose={onClose} title={id ? 'Title and date' : 'New memory'}>
+			<TextField
+				autoFocus
+				label="Title"
+				placeholder="The night we missed the last train"
+				hint="You each write your side of it, unseen."
+				enterKeyHint="done"
+				value={title}
+				error={error}
+				onSubmitEditing={() => void save()}
+				onChangeText={(typed) => {
+					draft.setValue({ date, title: typed });
+					clearError();
+				}}
+			/>
+			<View className="items-start gap-0.5">
+				<Text aria-hidden variant="label" className="px-1">
+					Date
+				</Text>
+				<Chip
+					icon={CalendarDays}
+					label={fullDay(date)}
+					accessibilityLabel={`Date: ${fullDay(date)}`}
+					onPress={() => setIsPicking(true)}
+				/>
+			</View>
+			<Button
+				label={id ? 'Save' : 'Start writing'}
+				isBusy={isBusy}
+				onPress={() => void save()}
+			/>
+			<DatePickerSheet
+				isOpen={isPicking}
+				onClose={() => setIsPicking(false)}
+				title="When was it?"
+				value={date}
+				onChange={(picked) => draft.setValue({ title, date: picked })}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,61 @@
+import { countCodePoints, LIMITS, questionTextField, type Question } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useCouple } from '@/hooks/use-couple';
+import { useDraft } from '@/hooks/use-draft';
+import { useOutbox } from '@/hooks/use-outbox';
+
+const textSchema = z.string();
+
+interface Props {
+	/** The question to reword. Without it, a new one is asked. */
+	readonly question?: Question;
+	readonly onClose: () => void;
+	readonly onSaved: (id: string) => void;
+}
+
+export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNode {
+	const { openCircleId: circleId } = useCouple();
+	const { newId } = useOutbox();
+	const [id] = useState(question?.id ?? newId);
+	const draft = useDraft(`question-form:${question?.id ?? ''}`, textSchema, question?.text ?? '');
+	const actions = useRevealActions();
+	const { run, isBusy, error, clearError } = useAttempt();
+
+	async function save(): Promise<void> {
+		if (question && !draft.isChanged) return onClose();
+		await draft.save((typed) =>
+			actions.saveQuestion(id, { circleId, text: questionTextField.parse(typed) }),
+		);
+		onSaved(id);
+	}
+
+	return (
+		<Sheet isOpen onClose={onClose} title="Your own question">
+			<TextField
+				multiline
+				autoFocus
+				label="Question"
+				hint={`${countCodePoints(draft.value)} of ${LIMITS.questionText} characters. You both answer it.`}
+				className="font-writing"
+				value={draft.value}
+				error={error}
+				onChangeText={(text) => {
+					draft.setValue(text);
+					clearError();
+				}}
+			/>
+			<Button
+				label={question ? 'Save' : 'Ask this'}
+				isBusy={isBusy}
+				onPress={() => void run(save)}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,56 @@
+import type { Prompt, PromptCategory } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { InlineError } from '@/components/ui/inline-error';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useCouple } from '@/hooks/use-couple';
+import { useOutbox } from '@/hooks/use-outbox';
+
+export const CATEGORY_NAMES: Readonly<Record<PromptCategory, string>> = {
+	memories: 'Memories',
+	dreams: 'Dreams',
+	gratitude: 'Gratitude',
+	unasked: 'Rarely asked',
+};
+
+interface Props {
+	readonly prompt: Prompt;
+	readonly onClose: () => void;
+	readonly onOpen: (questionId: string) => void;
+}
+
+export function PromptSheet({ prompt, onClose, onOpen }: Props): ReactNode {
+	const { openCircleId: circleId } = useCouple();
+	const [id] = useState(useOutbox().newId);
+	const actions = useRevealActions();
+	const { run, isBusy, error } = useAttempt();
+	const { questionId } = prompt;
+
+	async function ask(): Promise<void> {
+		await actions.saveQuestion(id, { circleId, promptId: prompt.id });
+		onOpen(id);
+	}
+
+	return (
+		<Sheet isOpen onClose={onClose} title={CATEGORY_NAMES[prompt.category]}>
+			<Text variant="writing" className="text-[18px] leading-[29px]">
+				{prompt.text}
+			</Text>
+			<Text variant="caption">
+				{questionId ? 'The two of you have had this one.' : 'You both answer it, unseen.'}
+			</Text>
+			<InlineError message={error} />
+			{questionId && <Button label="Go to it" onPress={() => onOpen(questionId)} />}
+			<Button
+				variant={questionId ? 'secondary' : 'primary'}
+				label={questionId ? 'Ask it again' : 'Ask this'}
+				isBusy={isBusy}
+				onPress={() => void run(ask)}
+			/>
+		</Sheet>
+	);
+}

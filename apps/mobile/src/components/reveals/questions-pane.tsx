@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
+
+import { RevealList } from '@/components/reveals/reveal-list';
+import { TodaysQuestionCard } from '@/components/reveals/todays-question-card';
+import { Fab } from '@/components/ui/fab';
+import { EmptyState } from '@/components/ui/states';
+import { useTodaysQuestion } from '@/hooks/reveals/use-prompts';
+import { useCouple } from '@/hooks/use-couple';
+
+export function QuestionsPane(): ReactNode {
+	const { isReadOnly } = useCouple();
+	const today = useTodaysQuestion();
+	const todaysId = today?.prompt.questionId;
+	return (
+		<>
+			<RevealList
+				kind="question"
+				todaysId={todaysId}
+				header={today && !todaysId && <TodaysQuestionCard {...today} />}
+				empty={
+					<EmptyState
+						icon={MessagesSquare}
+						title="Nothing asked yet"
+						message={
+							isReadOnly
+								? undefined
+								: 'You both answer unseen, and the answers open together.'
+						}
+					/>
+				}
+			/>
+			{!isReadOnly && <Fab label="Ask" onPress={() => router.push('/ask')} />}
+		</>
+	);
+}

@@ -1,0 +1,107 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { PageScroll } from '@/components/layout/page-scroll';
+import { Section } from '@/components/layout/section';
+import { BothSides } from '@/components/reveals/both-sides';
+import { LeftoverCard } from '@/components/reveals/leftover-card';
+import { NoteSheet } from '@/components/reveals/note-sheet';
+import { StatusBadges } from '@/components/reveals/status-badges';
+import { TopicHeading } from '@/components/reveals/topic-heading';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { NameTag } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import type { Leftover } from '@/hooks/reveals/use-side-draft';
+import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { Person } from '@/store/session/couple';
+
+interface NoteProps {
+	readonly author: Person;
+	readonly label?: string;
+	readonly text: string | null;
+	readonly isPending?: boolean;
+}
+
+function Note({ author, label, text, isPending }: NoteProps): ReactNode {
+	if (text === null) return null;
+	return (
+		<Card className="gap-2">
+			<NameTag person={author} label={label} />
+			<Text selectable variant="excerpt">
+				{text}
+			</Text>
+			{isPending && <Badge label="Pending" icon={CloudUpload} />}
+		</Card>
+	);
+}
+
+interface Props {
+	readonly view: RevealView;
+	readonly partner: Person;
+	readonly leftover: Leftover | null;
+	readonly isJustOpened: boolean;
+}
+
+export function ReadingPage({ view, partner, leftover, isJustOpened }: Props): ReactNode {
+	const { couple, mine, theirs } = view;
+	const [noting, setNoting] = useState<{ from?: Leftover } | null>(null);
+	const scroll = useRef<ScrollView>(null);
+	const mayNote = mine.note === null && !couple.isReadOnly;
+
+	return (
+		<InnerPage isScrolling={false} actions={<StatusBadges view={view} />}>
+			<PageScroll ref={scroll} contentContainerStyle={{ paddingBottom: 32 }}>
+				<TopicHeading view={view} />
+				<Animated.View entering={isJustOpened ? FadeInDown : undefined}>
+					<BothSides
+						view={view}
+						partner={partner}
+						onTurn={() => scroll.current?.scrollTo({ y: 0, animated: false })}
+					/>
+				</Animated.View>
+				{leftover && (
+					<LeftoverCard
+						leftover={leftover}
+						title="This edit came after the reveal"
+						offer={
+							mayNote
+								? {
+										label: 'Add as a note',
+										onPress: () => setNoting({ from: leftover }),
+									}
+								: undefined
+						}
+					/>
+				)}
+				{(mayNote || mine.note !== null || theirs.note !== null) && (
+					<Section title="Notes">
+						<View className="gap-2">
+							<Note author={partner} text={theirs.note} />
+							<Note
+								author={couple.me}
+								label="You"
+								text={mine.note}
+								isPending={mine.isNotePending}
+							/>
+							{mayNote && (
+								<Button
+									variant="secondary"
+									icon={MessageCircle}
+									label="Leave a note"
+									onPress={() => setNoting({})}
+								/>
+							)}
+						</View>
+					</Section>
+				)}
+			</PageScroll>
+			{noting && <NoteSheet view={view} from={noting.from} onClose={() => setNoting(null)} />}
+		</InnerPage>
+	);
+}

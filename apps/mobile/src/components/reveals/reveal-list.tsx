@@ -1,0 +1,90 @@
+import { waitsOnMe, type Reveal, type RevealKind } from '@journal/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PageScroll } from '@/components/layout/page-scroll';
+import { MemoryCard } from '@/components/reveals/memory-card';
+import { QuestionCard } from '@/components/reveals/question-card';
+import { StrayDrafts } from '@/components/reveals/stray-drafts';
+import { FailureState } from '@/components/ui/query-state';
+import { LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { LIST_PADDING } from '@/constants/layout';
+import { useRevealList } from '@/hooks/reveals/use-reveal-list';
+import { useCouple } from '@/hooks/use-couple';
+
+/** New items belong at the top, in sight, and not above a row that the list holds in place. */
+const FOLLOW_TOP = { disabled: true };
+
+function groupOf({ stage }: Reveal): string {
+	if (waitsOnMe(stage)) return 'Your turn';
+	return stage === 'their_turn' ? 'Their turn' : 'Earlier';
+}
+
+/** The server lists them group by group, so a heading goes wherever the group changes. */
+function withHeadings(reveals: readonly Reveal[]): (Reveal | string)[] {
+	const groups = reveals.map(groupOf);
+	return reveals.flatMap((reveal, index) =>
+		groups.indexOf(groupOf(reveal)) === index ? [groupOf(reveal), reveal] : [reveal],
+	);
+}
+
+interface Props {
+	readonly kind: RevealKind;
+	readonly empty: ReactElement;
+	readonly header?: ReactNode;
+	readonly todaysId?: string | null;
+}
+
+export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode {
+	const { isReadOnly } = useCouple();
+	const { reveals, error, retry, loadMore, isLoadingMore } = useRevealList(kind);
+	const rows = useMemo(
+		() => (isReadOnly ? reveals : reveals && withHeadings(reveals)),
+		[reveals, isReadOnly],
+	);
+	if (!reveals) {
+		return (
+			<PageScroll>
+				{error ? <FailureState error={error} onRetry={retry} /> : <LoadingState />}
+			</PageScroll>
+		);
+	}
+
+	function renderRow(row: Reveal | string): ReactNode {
+		if (typeof row !== 'string') {
+			return row.kind === 'memory' ? (
+				<MemoryCard memory={row} />
+			) : (
+				<QuestionCard question={row} isTodays={row.id === todaysId} />
+			);
+		}
+		return (
+			<Text role="heading" aria-level={2} variant="overline" className="-mb-1 pt-3 pl-1">
+				{row}
+			</Text>
+		);
+	}
+
+	return (
+		<FlashList
+			data={rows}
+			extraData={todaysId}
+			keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+			getItemType={(row) => typeof row}
+			renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
+			contentContainerStyle={LIST_PADDING}
+			maintainVisibleContentPosition={FOLLOW_TOP}
+			onEndReached={loadMore}
+			ListHeaderComponent={
+				<View className="gap-3 pb-1">
+					{header}
+					<StrayDrafts kind={kind} listed={reveals} />
+				</View>
+			}
+			ListEmptyComponent={empty}
+			ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
+		/>
+	);
+}

@@ -1,0 +1,101 @@
+import { isUnderWay, type Reveal, type RevealKind } from '@journal/core';
+import MailX from 'lucide-react-native/icons/mail-x';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { ClosedPage } from '@/components/reveals/closed-page';
+import { EditorPage } from '@/components/reveals/editor-page';
+import { LeftoverCard } from '@/components/reveals/leftover-card';
+import { ReadingPage } from '@/components/reveals/reading-page';
+import { SealedPage } from '@/components/reveals/sealed-page';
+import { WaitingPage } from '@/components/reveals/waiting-page';
+import { FailureState } from '@/components/ui/query-state';
+import { EmptyState, LoadingState } from '@/components/ui/states';
+import { useReveal, useRevealView } from '@/hooks/reveals/use-reveal';
+import {
+	saysMore,
+	useLeftover,
+	useSideDraft,
+	type SideDraft,
+} from '@/hooks/reveals/use-side-draft';
+import { useOutbox } from '@/hooks/use-outbox';
+import { envelopeOpen } from '@/store/writes/reveal-write';
+
+interface LoadedProps {
+	readonly reveal: Reveal;
+	readonly draft: SideDraft;
+}
+
+function Loaded({ reveal, draft }: LoadedProps): ReactNode {
+	const view = useRevealView(reveal);
+	const { couple, stage, mine } = view;
+	const leftover = useLeftover(draft, mine.text);
+	const outbox = useOutbox();
+	const [isJustOpened, setIsJustOpened] = useState(false);
+	const isWritable = isUnderWay(reveal) && !couple.isReadOnly;
+	const isEditing =
+		isWritable && (!mine.isCommitted || (reveal.kind === 'question' && draft.value !== null));
+
+	// A draft that says nothing new has no use once the editor has gone.
+	const isSpent = !isEditing && draft.value !== null && !saysMore(draft.value, mine.text);
+	const { setValue } = draft;
+	useEffect(() => {
+		if (isSpent) setValue(null);
+	}, [isSpent, setValue]);
+
+	function markOpened(): void {
+		const { kind, id, circleId } = reveal;
+		setIsJustOpened(true);
+		// If the device cannot store this, the envelope merely shows again next time.
+		outbox.enqueue(envelopeOpen, { kind, id, circleId }).catch(() => undefined);
+	}
+
+	const { partner } = couple;
+	if (!partner) return null;
+	if (isEditing) return <EditorPage view={view} draft={draft} />;
+	const page = { view, partner, draft, leftover };
+	if (isWritable) return <WaitingPage {...page} />;
+	if (reveal.state !== 'revealed') return <ClosedPage {...page} />;
+	if (stage === 'sealed' && !isJustOpened) return <SealedPage {...page} onOpened={markOpened} />;
+	return <ReadingPage {...page} isJustOpened={isJustOpened} />;
+}
+
+function Gone({
+	kind,
+	draft,
+}: {
+	readonly kind: RevealKind;
+	readonly draft: SideDraft;
+}): ReactNode {
+	const leftover = useLeftover(draft, '');
+	return (
+		<>
+			<EmptyState
+				icon={MailX}
+				title={`This ${kind} isn’t here`}
+				message={leftover ? 'What you wrote is still yours.' : 'It may have been removed.'}
+			/>
+			{leftover && (
+				<LeftoverCard
+					leftover={leftover}
+					title={draft.value?.topic ?? 'Your unsent words'}
+				/>
+			)}
+		</>
+	);
+}
+
+/** One screen for a memory and for a question, from the first word to the notes. */
+export function RevealScreen({
+	kind,
+	id,
+}: {
+	readonly kind: RevealKind;
+	readonly id: string;
+}): ReactNode {
+	const { reveal, isGone, error, retry } = useReveal(kind, id);
+	const draft = useSideDraft(kind, id);
+	if (reveal) return <Loaded reveal={reveal} draft={draft} />;
+	const failure = error ? <FailureState error={error} onRetry={retry} /> : <LoadingState />;
+	return <InnerPage>{isGone ? <Gone kind={kind} draft={draft} /> : failure}</InnerPage>;
+}

@@ -1,0 +1,56 @@
+import { useConfirm } from '@/hooks/use-confirm';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useOutbox } from '@/hooks/use-outbox';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useToast } from '@/hooks/use-toast';
+import { sideWritesOf, type RevealView } from '@/store/reveals/reveal-overlay';
+
+import { useRevealActions } from './use-reveal-actions';
+import type { SideDraft } from './use-side-draft';
+
+export type RevealOptions = Record<'withdraw' | 'pass' | 'remove', () => Promise<void>>;
+
+export function useRevealOptions(
+	{ reveal, topic, mine }: RevealView,
+	draft: SideDraft,
+): RevealOptions {
+	const actions = useRevealActions();
+	const { store } = useRuntime();
+	const outbox = useOutbox();
+	const confirm = useConfirm();
+	const toast = useToast();
+	const goBack = useGoBack();
+
+	return {
+		async withdraw() {
+			// The words are a draft before the server lets go of them, in case its reply is lost.
+			const typed = draft.value ?? { text: mine.text, base: mine.base, topic };
+			draft.setValue(typed);
+			const { ownVersion } = await actions.withdraw(reveal);
+			draft.setValue((now) => ({ ...(now ?? typed), base: ownVersion }));
+			toast('Withdrawn. It’s a draft again.');
+		},
+		async pass() {
+			const isSure = await confirm({
+				title: 'Set this one aside?',
+				message: 'It closes for both of you, unopened. Whatever you wrote stays yours.',
+				confirmLabel: 'Set aside',
+			});
+			if (isSure) await actions.pass(reveal);
+		},
+		async remove() {
+			const isSure = await confirm({
+				title: `Remove this ${reveal.kind}?`,
+				message: 'It goes for both of you, along with what you wrote in it.',
+				confirmLabel: 'Remove',
+				isDestructive: true,
+			});
+			if (!isSure) return;
+			await actions.remove(reveal);
+			draft.setValue(null);
+			for (const { id } of sideWritesOf(store.getState().outbox.writes, reveal.id))
+				await outbox.discard(id);
+			goBack();
+		},
+	};
+}
