@@ -40,7 +40,7 @@ interface Props {
 export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const { reveals, error, retry, loadMore, isLoadingMore } = useRevealList(kind);
-	const rows = useMemo(
+	const rows = useMemo<readonly (Reveal | string)[] | undefined>(
 		() => (isReadOnly ? reveals : reveals && withHeadings(reveals)),
 		[reveals, isReadOnly],
 	);

@@ -153,7 +153,7 @@ describe('a question', () => {
 		const { a, b } = await server.pair();
 		const item = await ask(a);
 		expect(await answer(a, item, 'Lisbon', { mayReveal: false })).toBe('200');
-		expect(await answer(b, item, 'Home', { mayReveal: false })).toBe('409 conflict');
+		expect(await answer(b, item, 'Home', { mayReveal: false })).toBe('409 would_reveal');
 		expect(await b.call('getQuestion', item)).toMatchObject({
 			state: 'pending',
 			ownVersion: 0,

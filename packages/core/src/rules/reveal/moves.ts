@@ -82,7 +82,7 @@ function commit(pair: Pair, move: MoveOf<'commit'>, now: string): Outcome {
 	const text = move.text ?? mine.text;
 	if (isBlank(text)) return refuse('invalid', 'Write something before you finish.');
 	if (theirs.committedAt && move.mayReveal === false)
-		return refuse('conflict', 'Your partner got there first, so this will open both.');
+		return refuse('would_reveal', 'Your partner got there first, so this will open both.');
 
 	const written = isSameText ? pair : withText(pair, text);
 	const committed = withMine(written, { committedAt: mine.committedAt ?? now });
