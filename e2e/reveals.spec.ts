@@ -4,7 +4,8 @@ import { answer, ask, finish, startMemory } from '../apps/server/src/test/reveal
 
 import { expect, expectAccessible, shots, test } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+	page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, name: string) =>
 	page.getByRole('dialog').getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -19,7 +20,9 @@ function eavesdrop(page: Page): () => Promise<string> {
 			received.push(response.text().catch(() => ''));
 	});
 	page.on('websocket', (socket) =>
-		socket.on('framereceived', ({ payload }) => received.push(Promise.resolve(String(payload)))),
+		socket.on('framereceived', ({ payload }) =>
+			received.push(Promise.resolve(String(payload))),
+		),
 	);
 	return async () =>
 		JSON.stringify({
@@ -34,7 +37,9 @@ async function expectSideBySide(page: Page, mine: string, [name, theirs]: [strin
 	await expect(side(page, 'You')).toContainText(mine);
 	await expect(side(page, name)).toContainText(theirs);
 	await expect(async () => {
-		const [left, right] = await Promise.all(['You', name].map((who) => side(page, who).boundingBox()));
+		const [left, right] = await Promise.all(
+			['You', name].map((who) => side(page, who).boundingBox()),
+		);
 		expect(left.y).toBe(right.y);
 		expect(left.x + left.width).toBeLessThan(right.x);
 	}).toPass();
@@ -96,7 +101,9 @@ test('acceptance 5: a memory is revealed once both have finished', async ({ coup
 	await expect(shown(b.page, 'The night ferry')).toBeVisible();
 });
 
-test('acceptance 6: a question is revealed once both have answered', async ({ couple: { a, b } }) => {
+test('acceptance 6: a question is revealed once both have answered', async ({
+	couple: { a, b },
+}) => {
 	const knownToAlex = eavesdrop(a.page);
 	await Promise.all([a, b].map((user) => user.open('/together?tab=questions')));
 	await expect(shown(a.page, 'Today’s question')).toBeVisible();
@@ -149,89 +156,102 @@ const solo = test.extend<{ pair }>({
 
 const stateOf = async (person, item) => (await person.call('getQuestion', item)).state;
 
-solo('a partner who commits just before my tap causes a question, not a reveal', async ({ pair }) => {
-	const { me, page, alex, sam } = pair;
-	const [question, memory] = [await ask(alex), await startMemory(alex)];
-	await me.open(`/question/${question.params.id}`);
-	await field(page, 'Your answer').fill('Home');
-	await page.route('**/answer', (route) => answer(sam, question, 'Lisbon').then(() => route.continue()), { times: 1 });
-	await button(page, 'Answer').click();
-	await expect(shown(page, 'Not sent yet: Sam answered just before you.')).toBeVisible();
-	await expect(field(page, 'Your answer')).toHaveValue('Home');
-	expect(await stateOf(sam, question)).toBe('pending');
-	await button(page, 'Answer').click();
-	await inDialog(page, 'Answer and reveal').click();
-	await button(page, 'Open the envelope').click();
-	await expectSideBySide(page, 'Home', ['Sam', 'Lisbon']);
-	await expect(button(page, 'Discard')).toHaveCount(0);
+solo(
+	'a partner who commits just before my tap causes a question, not a reveal',
+	async ({ pair }) => {
+		const { me, page, alex, sam } = pair;
+		const [question, memory] = [await ask(alex), await startMemory(alex)];
+		await me.open(`/question/${question.params.id}`);
+		await field(page, 'Your answer').fill('Home');
+		await page.route(
+			'**/answer',
+			(route) => answer(sam, question, 'Lisbon').then(() => route.continue()),
+			{ times: 1 },
+		);
+		await button(page, 'Answer').click();
+		await expect(shown(page, 'Not sent yet: Sam answered just before you.')).toBeVisible();
+		await expect(field(page, 'Your answer')).toHaveValue('Home');
+		expect(await stateOf(sam, question)).toBe('pending');
+		await button(page, 'Answer').click();
+		await inDialog(page, 'Answer and reveal').click();
+		await button(page, 'Open the envelope').click();
+		await expectSideBySide(page, 'Home', ['Sam', 'Lisbon']);
+		await expect(button(page, 'Discard')).toHaveCount(0);
 
-	await me.open(`/memory/${memory.params.id}`);
-	await field(page, 'Your side').fill('Rain');
-	await button(page, 'Finish').click();
-	await expect(page.getByRole('dialog', { name: 'Finish your side?' })).toBeVisible();
-	await finish(sam, memory, 'Chips');
-	await inDialog(page, 'Finish').click();
-	await expect(page.getByRole('dialog', { name: 'Finish and reveal both?' })).toBeVisible();
-	await inDialog(page, 'Keep writing').click();
-	expect((await sam.call('getMemory', memory)).state).toBe('open');
-});
+		await me.open(`/memory/${memory.params.id}`);
+		await field(page, 'Your side').fill('Rain');
+		await button(page, 'Finish').click();
+		await expect(page.getByRole('dialog', { name: 'Finish your side?' })).toBeVisible();
+		await finish(sam, memory, 'Chips');
+		await inDialog(page, 'Finish').click();
+		await expect(page.getByRole('dialog', { name: 'Finish and reveal both?' })).toBeVisible();
+		await inDialog(page, 'Keep writing').click();
+		expect((await sam.call('getMemory', memory)).state).toBe('open');
+	},
+);
 
-solo('offline, an answer is queued after asking, and a late edit becomes my note', async ({ pair }) => {
-	const { me, page, alex, sam } = pair;
-	const item = await ask(alex);
-	await me.open(`/question/${item.params.id}`);
-	await field(page, 'Your answer').fill('Home');
-	await me.context.setOffline(true);
-	await button(page, 'Answer').click();
-	await inDialog(page, 'Send when online').click();
-	await expect(shown(page, /^Pending$/)).toBeVisible();
-	await me.context.setOffline(false);
-	await expect(button(page, 'Send a nudge')).toBeVisible();
-
-	await me.context.setOffline(true);
-	await page.route('**/questions/*', (route) => route.abort());
-	await button(page, 'Edit answer').click();
-	await field(page, 'Your answer').fill('Home, by the slow road');
-	await button(page, 'Save').click();
-	await expect(shown(page, /^Pending$/)).toBeVisible();
-	await answer(sam, item, 'Lisbon');
-	await page.unrouteAll();
-	await me.context.setOffline(false);
-	await button(page, 'Open the envelope').click();
-	await expect(button(page, 'Add as a note')).toBeVisible();
-	await shots(page, 'late-edit');
-	await button(page, 'Add as a note').click();
-	await button(page, 'Add note').click();
-	await expect
-		.poll(() => sam.call('getQuestion', item))
-		.toMatchObject({
-			answers: { [alex.id]: { text: 'Home' } },
-			notes: { [alex.id]: { text: 'Home, by the slow road' } },
-		});
-	await expect(button(page, 'Discard')).toHaveCount(0);
-});
-
-solo('offline, Finish and a revealing answer need a connection and keep the words', async ({ pair }) => {
-	const { me, page, alex, sam } = pair;
-	const [question, memory] = [await ask(alex), await startMemory(alex)];
-	await answer(sam, question, 'Lisbon');
-	for (const [path, label, action] of [
-		[`/question/${question.params.id}`, 'Your answer', 'Answer'],
-		[`/memory/${memory.params.id}`, 'Your side', 'Finish'],
-	]) {
-		await me.open(path);
-		await expect(field(page, label)).toBeVisible();
+solo(
+	'offline, an answer is queued after asking, and a late edit becomes my note',
+	async ({ pair }) => {
+		const { me, page, alex, sam } = pair;
+		const item = await ask(alex);
+		await me.open(`/question/${item.params.id}`);
+		await field(page, 'Your answer').fill('Home');
 		await me.context.setOffline(true);
-		await field(page, label).fill('In the tunnel');
-		await button(page, action).click();
-		await expect(shown(page, 'Needs a connection')).toBeVisible();
+		await button(page, 'Answer').click();
+		await inDialog(page, 'Send when online').click();
+		await expect(shown(page, /^Pending$/)).toBeVisible();
 		await me.context.setOffline(false);
-		await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(true);
-		await expect(field(page, label)).toHaveValue('In the tunnel');
-	}
-	expect(await stateOf(sam, question)).toBe('pending');
-	expect((await sam.call('getMemory', memory)).perspectives).toEqual({});
-});
+		await expect(button(page, 'Send a nudge')).toBeVisible();
+
+		await me.context.setOffline(true);
+		await page.route('**/questions/*', (route) => route.abort());
+		await button(page, 'Edit answer').click();
+		await field(page, 'Your answer').fill('Home, by the slow road');
+		await button(page, 'Save').click();
+		await expect(shown(page, /^Pending$/)).toBeVisible();
+		await answer(sam, item, 'Lisbon');
+		await page.unrouteAll();
+		await me.context.setOffline(false);
+		await button(page, 'Open the envelope').click();
+		await expect(button(page, 'Add as a note')).toBeVisible();
+		await shots(page, 'late-edit');
+		await button(page, 'Add as a note').click();
+		await button(page, 'Add note').click();
+		await expect
+			.poll(() => sam.call('getQuestion', item))
+			.toMatchObject({
+				answers: { [alex.id]: { text: 'Home' } },
+				notes: { [alex.id]: { text: 'Home, by the slow road' } },
+			});
+		await expect(button(page, 'Discard')).toHaveCount(0);
+	},
+);
+
+solo(
+	'offline, Finish and a revealing answer need a connection and keep the words',
+	async ({ pair }) => {
+		const { me, page, alex, sam } = pair;
+		const [question, memory] = [await ask(alex), await startMemory(alex)];
+		await answer(sam, question, 'Lisbon');
+		for (const [path, label, action] of [
+			[`/question/${question.params.id}`, 'Your answer', 'Answer'],
+			[`/memory/${memory.params.id}`, 'Your side', 'Finish'],
+		]) {
+			await me.open(path);
+			await expect(field(page, label)).toBeVisible();
+			await me.context.setOffline(true);
+			await field(page, label).fill('In the tunnel');
+			await button(page, action).click();
+			await expect(shown(page, 'Needs a connection')).toBeVisible();
+			await me.context.setOffline(false);
+			await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(true);
+			await expect(field(page, label)).toHaveValue('In the tunnel');
+		}
+		expect(await stateOf(sam, question)).toBe('pending');
+		expect((await sam.call('getMemory', memory)).perspectives).toEqual({});
+	},
+);
 
 solo('my side is saved as I type, and resumes on another device', async ({ pair, onPhone }) => {
 	const { me, page, alex } = pair;
@@ -251,7 +271,9 @@ solo('my side is saved as I type, and resumes on another device', async ({ pair,
 	await expect(field(page, 'Your side')).toHaveValue('From the tablet.');
 	await shots(page, 'two-devices');
 	await button(page, 'Add them here').click();
-	await expect(field(tablet.page, 'Your side')).toHaveValue('From the tablet.\n\nFrom the phone.');
+	await expect(field(tablet.page, 'Your side')).toHaveValue(
+		'From the tablet.\n\nFrom the phone.',
+	);
 });
 
 solo('withdrawing, passing and removing lose nobody’s words', async ({ pair }) => {
@@ -290,9 +312,18 @@ solo('withdrawing, passing and removing lose nobody’s words', async ({ pair })
 solo('two texts of 10,000 characters read at full width on a small phone', async ({ pair }) => {
 	const { me, page, alex, sam } = pair;
 	const item = await startMemory(alex);
-	const long = (line: string, end: string) => line.repeat(200).slice(0, 10_000 - end.length) + end;
-	await finish(alex, item, long('We stood on the deck until the lights of the harbour had gone. ', ' Mine ends.'));
-	await finish(sam, item, long('You had brought one flask and no cups, which was typical.\n\n', ' Theirs ends.'));
+	const long = (line: string, end: string) =>
+		line.repeat(200).slice(0, 10_000 - end.length) + end;
+	await finish(
+		alex,
+		item,
+		long('We stood on the deck until the lights of the harbour had gone. ', ' Mine ends.'),
+	);
+	await finish(
+		sam,
+		item,
+		long('You had brought one flask and no cups, which was typical.\n\n', ' Theirs ends.'),
+	);
 	await page.setViewportSize({ width: 320, height: 568 });
 	await me.open(`/memory/${item.params.id}`);
 	await button(page, 'Open the envelope').click();
@@ -307,38 +338,53 @@ solo('two texts of 10,000 characters read at full width on a small phone', async
 	await expect(side(page, 'You')).toContainText('Mine ends.');
 });
 
-solo('Together lists what waits on me first, and a closed circle is read-only', async ({ pair }) => {
-	const { me, page, alex, sam } = pair;
-	const titles = ['Lost above the lake', 'The power cut', 'Dumplings', 'The day we got the keys'];
-	const [read, sealed, waiting, ready] = await Promise.all(titles.map((title) => startMemory(alex, title)));
-	for (const item of [read, sealed, waiting]) await finish(alex, item, 'Mine');
-	for (const item of [read, sealed, ready]) await finish(sam, item, 'Theirs');
-	await alex.call('openMemory', read);
-	await answer(sam, await ask(sam, 'Which ordinary day would you live again?'), 'Sunday');
+solo(
+	'Together lists what waits on me first, and a closed circle is read-only',
+	async ({ pair }) => {
+		const { me, page, alex, sam } = pair;
+		const titles = [
+			'Lost above the lake',
+			'The power cut',
+			'Dumplings',
+			'The day we got the keys',
+		];
+		const [read, sealed, waiting, ready] = await Promise.all(
+			titles.map((title) => startMemory(alex, title)),
+		);
+		for (const item of [read, sealed, waiting]) await finish(alex, item, 'Mine');
+		for (const item of [read, sealed, ready]) await finish(sam, item, 'Theirs');
+		await alex.call('openMemory', read);
+		await answer(sam, await ask(sam, 'Which ordinary day would you live again?'), 'Sunday');
 
-	await me.open('/together?tab=memories&title=Picnic&date=2026-05-04');
-	await expect(field(page, 'Title')).toHaveValue('Picnic');
-	await expect(button(page, 'Date: Monday, 4 May 2026')).toBeVisible();
-	await button(page, 'Close').click();
-	await expect(page.getByRole('tab', { name: 'Memories, 2 waiting' })).toBeVisible();
-	await expect(button(page, /August 2026/)).toContainText([titles[1], titles[3], titles[2], titles[0]]);
-	await shots(page, 'memories');
-	await expectAccessible(page);
+		await me.open('/together?tab=memories&title=Picnic&date=2026-05-04');
+		await expect(field(page, 'Title')).toHaveValue('Picnic');
+		await expect(button(page, 'Date: Monday, 4 May 2026')).toBeVisible();
+		await button(page, 'Close').click();
+		await expect(page.getByRole('tab', { name: 'Memories, 2 waiting' })).toBeVisible();
+		await expect(button(page, /August 2026/)).toContainText([
+			titles[1],
+			titles[3],
+			titles[2],
+			titles[0],
+		]);
+		await shots(page, 'memories');
+		await expectAccessible(page);
 
-	await page.getByRole('tab', { name: 'Questions, 1 waiting' }).click();
-	await expect(button(page, 'Answer this')).toBeVisible();
-	await shots(page, 'questions');
-	await button(page, 'Answer this').click();
-	const { today } = await sam.call('getTodaysQuestion');
-	await expect(page.getByRole('heading', { name: today.prompt.text })).toBeVisible();
-	await button(page, 'Back').click();
+		await page.getByRole('tab', { name: 'Questions, 1 waiting' }).click();
+		await expect(button(page, 'Answer this')).toBeVisible();
+		await shots(page, 'questions');
+		await button(page, 'Answer this').click();
+		const { today } = await sam.call('getTodaysQuestion');
+		await expect(page.getByRole('heading', { name: today.prompt.text })).toBeVisible();
+		await button(page, 'Back').click();
 
-	await sam.call('leaveCircle');
-	await expect(shown(page, 'This circle is closed.')).toBeVisible();
-	await page.getByRole('tab', { name: 'Memories' }).click();
-	await expect(button(page, 'New memory')).toHaveCount(0);
-	await button(page, /Dumplings.*Never opened/).click();
-	await expect(side(page, 'Only you')).toContainText('Mine');
-	await expect(page.getByRole('textbox')).toHaveCount(0);
-	await shots(page, 'closed');
-});
+		await sam.call('leaveCircle');
+		await expect(shown(page, 'This circle is closed.')).toBeVisible();
+		await page.getByRole('tab', { name: 'Memories' }).click();
+		await expect(button(page, 'New memory')).toHaveCount(0);
+		await button(page, /Dumplings.*Never opened/).click();
+		await expect(side(page, 'Only you')).toContainText('Mine');
+		await expect(page.getByRole('textbox')).toHaveCount(0);
+		await shots(page, 'closed');
+	},
+);

@@ -82,13 +82,17 @@ async function seedSample({ a, b, day, travel }: SampleCircle, sample: Sample): 
 		await starter.call('putMemory', { params, body });
 	} else await starter.call('putQuestion', { params, body: topic });
 	for (const [person, text] of sides) {
-		if (text) await person.call(isMemory ? 'finishMemory' : 'putAnswer', { params, body: { text } });
+		if (text)
+			await person.call(isMemory ? 'finishMemory' : 'putAnswer', { params, body: { text } });
 	}
 	if (!alex || !sam || isUnopened) return;
 	for (const [person, , text] of sides) {
 		await person.call(isMemory ? 'openMemory' : 'openQuestion', { params });
 		if (text)
-			await person.call(isMemory ? 'putMemoryNote' : 'putQuestionNote', { params, body: { text } });
+			await person.call(isMemory ? 'putMemoryNote' : 'putQuestionNote', {
+				params,
+				body: { text },
+			});
 	}
 }
 

@@ -1,6 +1,7 @@
 import type { Seed } from './seed';
 import { seedEntries } from './seed-entries';
 import { seedMoods } from './seed-moods';
+import { seedReveals } from './seed-reveals';
 
 /** Run in this order, each starting at the present. The jobs that are due run after the last. */
-export const SEEDS: readonly Seed[] = [seedEntries, seedMoods];
+export const SEEDS: readonly Seed[] = [seedEntries, seedMoods, seedReveals];

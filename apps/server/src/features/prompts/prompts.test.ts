@@ -30,14 +30,15 @@ describe('the library', () => {
 		// Add new prompts under higher numbers. Change this only to mend the wording of an old one.
 		const known = LIBRARY.filter(({ id }) => Number(id.slice(-3)) <= 100);
 		expect(createHash('sha256').update(JSON.stringify(known)).digest('hex').slice(0, 16)).toBe(
-			'FINGERPRINT',
+			'fbfc56afbcd92987',
 		);
 	});
 
 	test('no two are near-twins: none share half of their telling words', () => {
 		const words = LIBRARY.map(({ text }) => new Set(foldForSearch(text).match(/[a-z]+/g)));
 		const uses = new Map<string, number>();
-		for (const word of words.flatMap((set) => [...set])) uses.set(word, (uses.get(word) ?? 0) + 1);
+		for (const word of words.flatMap((set) => [...set]))
+			uses.set(word, (uses.get(word) ?? 0) + 1);
 		const telling = words.map((set) => [...set].filter((word) => uses.get(word) < 20));
 		const twins = telling.flatMap((one, index) =>
 			telling.slice(0, index).flatMap((other, earlier) => {
@@ -90,7 +91,9 @@ describe('today’s question', () => {
 		const { a, b } = await server.pair();
 		const { prompt, askAs } = await todayOf(a);
 		const item = { params: { id: askAs } };
-		const [{ askedBy }] = await Promise.all([a, b].map((one) => askPrompt(one, prompt.id, item)));
+		const [{ askedBy }] = await Promise.all(
+			[a, b].map((one) => askPrompt(one, prompt.id, item)),
+		);
 		expect((await a.call('listQuestions')).items).toHaveLength(1);
 		expect((await todayOf(b)).prompt).toEqual({ ...prompt, questionId: askAs });
 

@@ -116,8 +116,11 @@ test.each(['memory', 'question'] as const)(
 				if (!isSeen) expect(seen[1 - request.who]).toEqual(before[1 - request.who]);
 				for (const viewer of [0, 1]) {
 					const reply = viewer === request.who ? response.body : '';
-					const texts = new Set((JSON.stringify(seen[viewer]) + reply).match(/<secret.*?>/g));
-					const readable = model.state === 'revealed' ? model.sides : [model.sides[viewer]];
+					const texts = new Set(
+						(JSON.stringify(seen[viewer]) + reply).match(/<secret.*?>/g),
+					);
+					const readable =
+						model.state === 'revealed' ? model.sides : [model.sides[viewer]];
 					expect(texts).toEqual(new Set(readable.map((one) => one.text).filter(Boolean)));
 				}
 			}

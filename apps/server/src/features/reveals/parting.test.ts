@@ -32,7 +32,9 @@ async function writtenCircle() {
 
 test('an export holds what its owner wrote or may read, and no sealed text', async () => {
 	const { a, b } = await writtenCircle();
-	const shared = 'A-note A-opened A-title A-untouched A-wording B-note B-opened B-title'.split(' ');
+	const shared = 'A-note A-opened A-title A-untouched A-wording B-note B-opened B-title'.split(
+		' ',
+	);
 	expect((await exported(a)).words).toEqual([...shared, 'A-sealed'].sort());
 	expect((await exported(b)).words).toEqual([...shared, 'B-draft', 'B-sealed'].sort());
 });
@@ -78,7 +80,10 @@ test('new partner: after pairing again, they can read nothing from before', asyn
 test('deleting an account takes its texts, notes, titles and wording, and only those', async () => {
 	const { a, b, opened, question, untouched } = await writtenCircle();
 	const fromLibrary = newItem();
-	const { text } = await a.call('putQuestion', { ...fromLibrary, body: { promptId: 'dreams-001' } });
+	const { text } = await a.call('putQuestion', {
+		...fromLibrary,
+		body: { promptId: 'dreams-001' },
+	});
 	await answer(b, fromLibrary, 'B-dream');
 	await a.call('deleteMe');
 
@@ -89,7 +94,9 @@ test('deleting an account takes its texts, notes, titles and wording, and only t
 		.where('created_by', 'in', [a.id, b.id])
 		.execute();
 	expect(JSON.stringify(rows)).not.toMatch(/A-[a-z]/);
-	expect((await exported(b)).words.join()).toBe('B-draft,B-dream,B-note,B-opened,B-sealed,B-title');
+	expect((await exported(b)).words.join()).toBe(
+		'B-draft,B-dream,B-note,B-opened,B-sealed,B-title',
+	);
 	const memory = await b.call('getMemory', opened);
 	expect([memory.title, Object.keys(memory.perspectives)]).toEqual(['A memory', [b.id]]);
 	expect((await b.call('getQuestion', question)).text).toBe('A question');

@@ -51,7 +51,9 @@ test(
 			const [edited, read] =
 				index % 3 === 0
 					? await Promise.all([edit(), reveal()])
-					: await Promise.all([reveal(), edit()]).then(([one, two]) => [two, one] as const);
+					: await Promise.all([reveal(), edit()]).then(
+							([one, two]) => [two, one] as const,
+						);
 
 			const text = edited === '200' ? 'Edited' : 'First';
 			expect(read.answers[a.id].text).toBe(text);

@@ -107,7 +107,8 @@ export const GRATITUDE_PROMPTS: Readonly<Record<string, string>> = {
 	'gratitude-084': 'Which bit of the internet has been truly good to you?',
 	'gratitude-085': 'What risk did your partner take for the sake of the two of you?',
 	'gratitude-086': 'Which texture or temperature gave you a moment of pleasure today?',
-	'gratitude-087': 'What lingers, like a tune, once you and your partner have said goodbye for the day?',
+	'gratitude-087':
+		'What lingers, like a tune, once you and your partner have said goodbye for the day?',
 	'gratitude-088': 'Whose good example do you quietly copy?',
 	'gratitude-089':
 		'Which tedious task is better when your partner keeps you company, in person or from afar?',
