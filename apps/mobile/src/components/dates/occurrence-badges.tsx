@@ -27,7 +27,7 @@ export function OccurrenceBadges({ occurrence }: { readonly occurrence: Occurren
 			)}
 			{organiser && <Badge tone={organiser.role} label={organiserLabel(organiser)} />}
 			{isUnseen && <Badge icon={Dices} label="The wheel has spun" />}
-			{isPending && <Badge icon={Clock} label="pending" />}
+			{isPending && <Badge icon={Clock} label="Pending" />}
 		</View>
 	);
 }

@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, shots, test } from './support';
+import { addEvent, DATES } from './support/dates';
+import { button } from './support/journal';
+
+const verdict = (page: Page) => page.getByRole('alert').filter({ hasText: /organises?!/ });
+const SPIN_TIME = { timeout: 30_000 };
+
+/** The name on the slice that the pointer rests on, read from the drawing itself. */
+function nameUnderPointer(page: Page): Promise<string | null | undefined> {
+	return page.getByTestId('wheel').evaluate((wheel) => {
+		const { left, top, width } = wheel.getBoundingClientRect();
+		const point = new DOMPoint(left + width / 2, top + width * 0.15);
+		const slices = [...wheel.querySelectorAll<SVGPathElement>('g > path')];
+		const under = slices.find((slice) =>
+			slice.isPointInFill(point.matrixTransform(slice.getScreenCTM()?.inverse())),
+		);
+		return under?.parentElement?.textContent;
+	});
+}
+
+test('acceptance 11: a spin names an organiser, stores it, and the partner sees the same spin', async ({
+	couple: { a, b },
+	server,
+}) => {
+	// The server's draw cannot be steered, so earlier plans are spun until A organised last.
+	for (let lastId: string | null = null; lastId !== a.id;) {
+		const params = await addEvent(a.api, { title: 'Earlier plan' });
+		lastId = (await a.api.call('spinEvent', { params })).organiserId;
+		await b.api.call('markSpinSeen', { params });
+	}
+	const plan = await addEvent(b.api, { title: 'Picnic by the river' });
+
+	await a.open(DATES);
+	await button(a.page, /^Roulette/).click();
+	await expect(a.page.getByText('30% Alex')).toBeVisible();
+	await expect(a.page.getByText('70% Sam')).toBeVisible();
+	await expect(a.page.getByTestId('wheel').getByText('Sam')).toHaveCount(7);
+	await expectAccessible(a.page);
+	await shots(a.page, 'roulette');
+	await a.page.getByTestId('wheel').tap();
+	await expect(verdict(a.page)).toBeVisible(SPIN_TIME);
+
+	const { organiserId } = await b.api.call('getEvent', { params: plan });
+	const isAlex = organiserId === a.id;
+	await expect(verdict(a.page)).toHaveText(isAlex ? 'You organise!' : 'Sam organises!');
+	expect(await nameUnderPointer(a.page)).toBe(isAlex ? 'Alex' : 'Sam');
+	expect((await a.api.call('getMe')).circle?.roulette.lastOrganiserId).toBe(organiserId);
+	await expect(button(a.page, /Picnic by the river.*turn/)).toBeVisible();
+	await shots(a.page, 'roulette-result');
+	await server.jobs.drain();
+	expect(
+		server.ctx.notifier.recorded.filter(({ notice }) => notice.subjectId === plan.id),
+	).toMatchObject([{ userId: b.id, notice: { kind: 'roulette' } }]);
+
+	await b.page.getByRole('tab', { name: 'Together, 1 waiting' }).click();
+	await b.page.getByRole('tab', { name: /^Dates/ }).click();
+	await shots(b.page, 'dates-unseen');
+	await button(b.page, /^Alex spun the wheel/).click();
+	await expect(verdict(b.page)).toHaveText(
+		isAlex ? 'Alex organises!' : 'You organise!',
+		SPIN_TIME,
+	);
+	expect(await nameUnderPointer(b.page)).toBe(isAlex ? 'Alex' : 'Sam');
+	await button(b.page, 'Done').click();
+	await expect(b.page.getByRole('tab', { name: 'Together', exact: true })).toBeVisible();
+});
+
+test('a plan made on the spot is spun with a flick; offline it needs a connection', async ({
+	couple: { a, b },
+}) => {
+	const { page } = a;
+	await a.open('/roulette');
+	await expect(page.getByText('50% Sam')).toBeVisible();
+	await shots(page, 'roulette-empty');
+	await a.context.setOffline(true);
+	await button(page, 'Make a plan').click();
+	await page.getByRole('textbox', { name: 'Title' }).fill('Night market');
+	await button(page, 'Save').click();
+	await button(page, 'Spin').click();
+	await expect(page.getByRole('alert')).toHaveText('Needs a connection');
+	await shots(page, 'roulette-offline');
+
+	await a.context.setOffline(false);
+	await expect.poll(async () => (await b.api.call('getAgenda')).events).toHaveLength(1);
+	const box = await page.getByTestId('wheel').boundingBox();
+	const [x, y] = [(box?.x ?? 0) + (box?.width ?? 0) / 2, (box?.y ?? 0) + 60];
+	await page.mouse.move(x + 70, y);
+	await page.mouse.down();
+	await page.mouse.move(x - 70, y, { steps: 6 });
+	await page.mouse.up();
+	await expect(verdict(page)).toBeVisible(SPIN_TIME);
+	const { events } = await b.api.call('getAgenda');
+	expect(await nameUnderPointer(page)).toBe(events[0]?.organiserId === a.id ? 'Alex' : 'Sam');
+});
+
+test('with reduced motion the wheel shows its answer without turning', async ({
+	server,
+	newAccount,
+	onPhone,
+}) => {
+	const { a, b } = await server.pair(await newAccount('Alex'), await newAccount('Sam'));
+	const { page, open } = await onPhone(a, { reducedMotion: 'reduce' });
+	const plan = await addEvent(b, {});
+	await open(`/event/${plan.id}`);
+	await button(page, 'Let the wheel decide').click();
+	await expect(button(page, 'Spin')).toBeEnabled();
+	const positions = await page.getByTestId('wheel').evaluateHandle((wheel) => {
+		const seen = new Set<string | null>();
+		const face = wheel.children[0] as Element;
+		new MutationObserver(() => seen.add(face.getAttribute('style'))).observe(face, {
+			attributes: true,
+		});
+		return seen;
+	});
+	await button(page, 'Spin').click();
+	await expect(verdict(page)).toBeVisible();
+	const { organiserId } = await b.call('getEvent', { params: plan });
+	await expect.poll(() => nameUnderPointer(page)).toBe(organiserId === a.id ? 'Alex' : 'Sam');
+	expect(await positions.evaluate((seen) => seen.size)).toBeLessThan(3);
+});

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { shiftDay, type CoupleEvent, type EventBody } from '@journal/core';
+import type { Person } from '@journal/server/test/test-server';
+
+import { utcToday } from './journal';
+
+export const DATES = '/together?tab=dates';
+
+export function inDays(days: number): string {
+	return shiftDay(utcToday(), days);
+}
+
+export function addEvent(who: Person, body: Partial<EventBody>): Promise<CoupleEvent> {
+	return who.call('putEvent', {
+		params: { id: randomUUID() },
+		body: { kind: 'date_plan', title: 'Sample plan', date: inDays(5), ...body },
+	});
+}
