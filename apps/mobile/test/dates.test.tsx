@@ -4,15 +4,11 @@ import { dayKeyAt, shiftDay } from '@journal/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
+import { press, type } from './screens/gestures';
 import { currentPath, openApp, server } from './screens/open-app';
 
 const DATES = '/together?tab=dates';
 const inDays = (days: number) => shiftDay(dayKeyAt(new Date(), 'UTC'), days);
-
-const press = async (name: string | RegExp) =>
-	fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) =>
-	fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function save(who, body = {}, id = randomUUID()) {
 	const plan = { kind: 'date_plan', title: 'Picnic', date: inDays(5), ...body };

@@ -94,7 +94,7 @@ export function EventSheet({ isForRoulette, onSaved, onClose, ...source }: Props
 				value={fields.notes}
 				error={errors.notes}
 				onChangeText={(notes) => change({ notes })}
-				className="min-h-20 font-writing"
+				className="font-writing"
 			/>
 			<InlineError message={form.saveError} />
 			<Button label="Save" isBusy={form.isSaving} onPress={() => form.save(finish)} />

@@ -27,7 +27,7 @@ function EmptyStage({ onPlan }: { readonly onPlan: () => void }): ReactNode {
 	return (
 		<View className="gap-4">
 			<Text tone="muted" className="text-center">
-				Make a plan, and the wheel says who organises it.
+				Make a plan, and the wheel picks who organises.
 			</Text>
 			<Wheel
 				odds={odds}
@@ -76,7 +76,7 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 				<ScrollView
 					horizontal
 					showsHorizontalScrollIndicator={false}
-					className="-mx-4 -my-3 grow-0"
+					className="-mx-4 -mt-3 -mb-2 grow-0"
 					contentContainerClassName="gap-2 px-4"
 				>
 					<Chip icon={Plus} label="New plan" onPress={() => setIsPlanning(true)} />

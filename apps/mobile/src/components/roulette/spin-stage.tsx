@@ -63,6 +63,7 @@ export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
 	const [isStopped, setIsStopped] = useState(false);
 	const goBack = useGoBack();
 	const canSpin = title !== undefined && !problem && !spin && !isAsking && !isReadOnly;
+	const failure = problem ?? plan.error;
 	const isMoving = !isStopped && (isAsking || spin !== undefined);
 
 	function ask(): void {
@@ -97,7 +98,11 @@ export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
 					<OddsLegend odds={odds} />
 				)}
 			</View>
-			<InlineError message={problem ?? plan.error} />
+			{failure && (
+				<View className="items-center">
+					<InlineError message={failure} />
+				</View>
+			)}
 			{isStopped ? (
 				<Button variant="secondary" label="Done" onPress={goBack} />
 			) : (

@@ -28,7 +28,7 @@ interface Props extends WheelCue {
 export function Wheel({ odds, isStopped, onSpin, ...cue }: Props): ReactNode {
 	const { foreground, surface } = useThemeColours();
 	const { width, height } = useWindowDimensions();
-	const size = Math.min(LARGEST, width - 72, height * 0.4);
+	const size = Math.min(LARGEST, width - 72, height * 0.37);
 	const { rotation, direction, flap } = useWheelMotion(cue);
 	const grip = useSharedValue(0);
 	const spin = (): void => onSpin?.();
@@ -49,10 +49,12 @@ export function Wheel({ odds, isStopped, onSpin, ...cue }: Props): ReactNode {
 			rotation.set(rotation.get() + turned);
 		})
 		.onEnd(({ x, y, velocityX, velocityY }, isReleased) => {
+			// Cancelled, because the partner has spun meanwhile: the wheel is already on its way.
+			if (!isReleased) return;
 			const [dx, dy] = [x - size / 2, y - size / 2];
 			const radians = (dx * velocityY - dy * velocityX) / Math.max(1, dx * dx + dy * dy);
 			rotation.set(withSpring(Math.round(rotation.get() / SLICE_DEGREES) * SLICE_DEGREES));
-			if (!isReleased || Math.abs((radians * 180) / Math.PI) < FLICK_SPEED) return;
+			if (Math.abs((radians * 180) / Math.PI) < FLICK_SPEED) return;
 			direction.set(Math.sign(radians));
 			scheduleOnRN(spin);
 		});
