@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { circleSchema } from './circles';
 import { bare, type RouteTable } from './route';
 
+/** The one subscription, by the same id in App Store Connect and the Play Console. */
+export const PREMIUM_PRODUCT_ID = 'couples_journal_premium';
+
 export const storeField = z.enum(['apple', 'google', 'local']);
 
 const RECEIPT_MESSAGE = 'The receipt is missing or too long.';
@@ -25,10 +28,30 @@ export const purchaseSchema = z.discriminatedUnion(
 	'store is apple, google or local.',
 );
 
+export const subscriptionSchema = z.object({
+	store: storeField,
+	payerId: z.string(),
+	/** The end of the period that is paid for. */
+	expiresAt: z.string(),
+	renews: z.boolean(),
+});
+
+export type Subscription = z.infer<typeof subscriptionSchema>;
 export type StoreName = z.infer<typeof storeField>;
 export type PurchaseReport = z.infer<typeof purchaseSchema>;
 
 export const premiumRoutes = {
+	getSubscription: {
+		...bare,
+		method: 'GET',
+		path: '/circles/premium',
+		summary: 'The caller’s running subscription or, without one, their partner’s',
+		result: z.object({
+			subscription: subscriptionSchema.nullable(),
+			/** Where this server can verify a purchase. The app sells nowhere else. */
+			stores: z.array(storeField),
+		}),
+	},
 	reportPurchase: {
 		...bare,
 		method: 'POST',

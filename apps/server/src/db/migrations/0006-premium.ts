@@ -7,7 +7,9 @@ export const premium: Step = async ({ schema }, { key }) => {
 		.addColumn('payer_id', key, ownedBy('users.id'))
 		.addColumn('store', 'text', required)
 		.addColumn('reference', 'text', required)
-		.addColumn('paid_until', key, required)
+		.addColumn('expires_at', key, required)
+		.addColumn('renews', 'integer', required)
+		.addColumn('counts_until', key, required)
 		.addColumn('as_of', key, required)
 		.execute();
 	await schema

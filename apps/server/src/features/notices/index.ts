@@ -1,3 +1,17 @@
+import { ROUTES } from '@journal/core';
+
 import type { Feature } from '../feature';
 
-export const noticesFeature: Feature = {};
+import { noticeJob, pushJob } from './delivery-service';
+import { changeToggles, readToggles, registerDevice } from './notice-service';
+
+export const noticesFeature: Feature = {
+	routes({ signedIn }, ctx) {
+		signedIn(ROUTES.putDevice, ({ viewer, body }) => registerDevice(ctx, viewer, body));
+		signedIn(ROUTES.getNoticeToggles, ({ viewer }) => readToggles(ctx, viewer));
+		signedIn(ROUTES.updateNoticeToggles, ({ viewer, body }) =>
+			changeToggles(ctx, viewer, body),
+		);
+	},
+	jobs: [noticeJob, pushJob],
+};

@@ -1,6 +1,7 @@
 import type { Tx } from '../../db/transact';
-import { readersOf } from '../circles/access';
+import { isPremium, readersOf } from '../circles/access';
 import { changeCircle, findCircle } from '../circles/circle-queries';
+import { premiumStarted } from '../insights/premium-started';
 
 import { subscriptionsOf } from './subscription-queries';
 
@@ -10,8 +11,10 @@ export async function carryPremium(tx: Tx, circleId: string): Promise<void> {
 	if (!circle) return;
 	const members = readersOf(circle);
 	const [longest] = circle.closed_at ? [] : await subscriptionsOf(tx.db, members);
-	const until = longest?.paid_until ?? null;
+	const until = longest?.counts_until ?? null;
 	if (until === circle.premium_until) return;
 	await changeCircle(tx.db, circleId, { premium_until: until });
 	tx.signal(members, 'me');
+	const hasStarted = !isPremium(circle, tx.now) && isPremium({ premium_until: until }, tx.now);
+	if (hasStarted) await premiumStarted(tx, circleId);
 }

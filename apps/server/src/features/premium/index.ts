@@ -1,17 +1,28 @@
 import { ROUTES } from '@journal/core';
 
-import { Refusal } from '../../refusal';
+import { storesOf } from '../../adapters/stores';
 import type { Feature } from '../feature';
 
-import { switchLocalPremium } from './local-service';
+import { dropLocalPurchases, switchLocalPremium } from './local-service';
+import { acceptedStores, readSubscription } from './read-service';
+import { acceptReceipt, recheckJob } from './store-service';
 
 export const premiumFeature: Feature = {
-	routes({ signedIn }, ctx) {
-		signedIn(ROUTES.reportPurchase, async ({ viewer, body }) => {
-			if (body.store !== 'local') {
-				throw new Refusal('bad_receipt', 'This server is not set up for that store.');
-			}
-			return { circle: await switchLocalPremium(ctx, viewer, body.active) };
-		});
+	async start(ctx) {
+		// Wrong store settings stop the server here, not at the first purchase.
+		storesOf(ctx.env);
+		await dropLocalPurchases(ctx);
 	},
+	routes({ signedIn }, ctx) {
+		signedIn(ROUTES.getSubscription, async ({ viewer }) => ({
+			subscription: await readSubscription(ctx, viewer),
+			stores: acceptedStores(ctx),
+		}));
+		signedIn(ROUTES.reportPurchase, async ({ viewer, body }) => ({
+			circle: await (body.store === 'local'
+				? switchLocalPremium(ctx, viewer, body.active)
+				: acceptReceipt(ctx, viewer, body.store, body.receipt)),
+		}));
+	},
+	jobs: [recheckJob],
 };

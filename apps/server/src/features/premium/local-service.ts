@@ -4,7 +4,12 @@ import type { Context, Viewer } from '../../context';
 import { Refusal } from '../../refusal';
 
 import { changeSubscriptions } from './payer';
-import { removeLocalSubscriptions, saveSubscription, subscriptionId } from './subscription-queries';
+import {
+	localPayers,
+	removeLocalSubscriptions,
+	saveSubscription,
+	subscriptionId,
+} from './subscription-queries';
 
 const UNTIL_SWITCHED_OFF = '9999-12-31T00:00:00.000Z';
 
@@ -24,9 +29,19 @@ export function switchLocalPremium(
 					payer_id: viewer.id,
 					store: 'local',
 					reference: viewer.id,
-					paid_until: UNTIL_SWITCHED_OFF,
+					expires_at: UNTIL_SWITCHED_OFF,
+					renews: 0,
+					counts_until: UNTIL_SWITCHED_OFF,
 					as_of: tx.now.toISOString(),
 				})
 			: removeLocalSubscriptions(tx.db, memberIds),
 	);
+}
+
+/** Local purchases stop counting when the operator goes back to the stores. */
+export async function dropLocalPurchases(ctx: Context): Promise<void> {
+	if (ctx.config.BILLING === 'local') return;
+	for (const payerId of await localPayers(ctx.db)) {
+		await changeSubscriptions(ctx, payerId, (tx) => removeLocalSubscriptions(tx.db, [payerId]));
+	}
 }

@@ -16,17 +16,41 @@ export function subscriptionsOf(db: Db, payerIds: readonly string[]): Promise<Su
 		.selectFrom('subscriptions')
 		.selectAll()
 		.where('payer_id', 'in', payerIds)
-		.orderBy('paid_until', 'desc')
+		.orderBy('counts_until', 'desc')
 		.orderBy('id')
 		.execute();
 }
 
+export function findSubscription(db: Db, id: string): Promise<SubscriptionRow | undefined> {
+	return db.selectFrom('subscriptions').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Leaves alone a row of another payer, and one that holds a newer word from the store. */
 export async function saveSubscription(db: Db, row: SubscriptionRow): Promise<void> {
 	await db
 		.insertInto('subscriptions')
 		.values(row)
-		.onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+		.onConflict((conflict) =>
+			conflict
+				.column('id')
+				.doUpdateSet(row)
+				.where('subscriptions.payer_id', '=', row.payer_id)
+				.where('subscriptions.as_of', '<=', row.as_of),
+		)
 		.execute();
+}
+
+export async function removeSubscription(db: Db, id: string): Promise<void> {
+	await db.deleteFrom('subscriptions').where('id', '=', id).execute();
+}
+
+export async function localPayers(db: Db): Promise<string[]> {
+	const rows = await db
+		.selectFrom('subscriptions')
+		.select('payer_id')
+		.where('store', '=', 'local')
+		.execute();
+	return rows.map((row) => row.payer_id);
 }
 
 export async function removeLocalSubscriptions(db: Db, payerIds: readonly string[]): Promise<void> {

@@ -7,7 +7,10 @@ export interface SubscriptionRow {
 	store: StoreName;
 	/** What the store knows it by: an original transaction id, or a purchase token. */
 	reference: string;
-	paid_until: string;
+	expires_at: string;
+	renews: number;
+	/** When it stops giving premium unless the store says more. */
+	counts_until: string;
 	/** When the store said so. An older word never replaces a newer one. */
 	as_of: string;
 }

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { MINUTE_MS } from '../../time';
+import { signAppleToken } from '../apple-token';
+import { ServiceError } from '../service-error';
+import { appIdSetting, appleKeyFile, timeoutSetting, urlSetting } from '../service-settings';
+
+import { http2Poster } from './http2-post';
+import { PUSH_LIFE_SECONDS, type PushSender } from './sender';
+
+export const apnsSettings = z.object({
+	APNS_KEY_FILE: appleKeyFile,
+	APNS_KEY_ID: z.string('give the id of the key'),
+	APNS_TEAM_ID: z.string('give the id of your Apple team'),
+	APNS_URL: urlSetting('https://api.push.apple.com'),
+	APP_ID: appIdSetting,
+	VENDOR_TIMEOUT_MS: timeoutSetting,
+});
+
+// APNs refuses a token that is over an hour old, and a new one within 20 minutes of the last.
+const TOKEN_LIFE_MS = 40 * MINUTE_MS;
+
+const answerSchema = z.object({ reason: z.string().regex(/^\w{1,60}$/) });
+
+export function apnsSender(settings: z.infer<typeof apnsSettings>): PushSender {
+	const post = http2Poster(settings.APNS_URL, settings.VENDOR_TIMEOUT_MS);
+	let provider: { token: Promise<string>; madeAt: number } | undefined;
+
+	function providerToken(now: Date): Promise<string> {
+		if (!provider || now.getTime() - provider.madeAt >= TOKEN_LIFE_MS) {
+			const key = { id: settings.APNS_KEY_ID, secret: settings.APNS_KEY_FILE };
+			const token = signAppleToken(key, now, { issuer: settings.APNS_TEAM_ID });
+			provider = { token, madeAt: now.getTime() };
+		}
+		return provider.token;
+	}
+
+	return async ({ token, text, notice, collapseId }, now) => {
+		const { status, body } = await post(
+			{
+				':path': `/3/device/${token}`,
+				authorization: `bearer ${await providerToken(now)}`,
+				'apns-topic': settings.APP_ID,
+				'apns-push-type': 'alert',
+				'apns-collapse-id': collapseId,
+				'apns-expiration': Math.floor(now.getTime() / 1000) + PUSH_LIFE_SECONDS,
+			},
+			// On iOS, expo-notifications hands the app what a push holds under `body`, and no more.
+			JSON.stringify({ aps: { alert: { body: text }, sound: 'default' }, body: notice }),
+		);
+		if (status === 200) return 'sent';
+		if (status >= 500) throw new ServiceError(`APNs ${status}`);
+
+		const { reason } = answerSchema.parse(JSON.parse(body));
+		if (status === 410 || reason === 'BadDeviceToken') return 'dead';
+		if (reason === 'ExpiredProviderToken') provider = undefined;
+		const mayPassLater = status === 403 || status === 429 || reason === 'IdleTimeout';
+		if (mayPassLater) throw new ServiceError(`APNs ${status} ${reason}`);
+		return { refused: `APNs ${status} ${reason}` };
+	};
+}
