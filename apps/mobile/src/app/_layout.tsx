@@ -7,6 +7,7 @@ import { AppFrame } from '@/components/layout/app-frame';
 import { RootStack } from '@/components/layout/root-stack';
 import { SwitcherCover } from '@/components/lock/switcher-cover';
 import { LockProvider } from '@/providers/lock-provider';
+import { NoticesProvider } from '@/providers/notices-provider';
 import { StoreProvider } from '@/providers/store-provider';
 
 export { CrashPage as ErrorBoundary } from '@/components/layout/crash-page';
@@ -16,7 +17,9 @@ export default function RootLayout(): ReactNode {
 		<StoreProvider>
 			<AppFrame>
 				<LockProvider>
-					<RootStack />
+					<NoticesProvider>
+						<RootStack />
+					</NoticesProvider>
 				</LockProvider>
 				<SwitcherCover />
 			</AppFrame>

@@ -106,6 +106,24 @@ jest.mock('expo-location', () => ({
 	getLastKnownPositionAsync: mockAnswer(null),
 	getCurrentPositionAsync: mockAnswer({ coords: { latitude: 52.52, longitude: 13.405 } }),
 }));
+jest.mock('expo-notifications', () => ({
+	...jest.requireActual('expo-notifications/build/Notifications.types'),
+	...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+	setNotificationHandler() {},
+	setNotificationChannelAsync: async () => null,
+	getPermissionsAsync: mockAnswer({ granted: false, canAskAgain: false }),
+	requestPermissionsAsync: mockGranted(),
+	getDevicePushTokenAsync: mockAnswer({ type: 'ios', data: 'a'.repeat(64) }),
+	addPushTokenListener: mockListener(),
+	unregisterForNotificationsAsync: mockSteerable(),
+	getAllScheduledNotificationsAsync: mockAnswer([]),
+	scheduleNotificationAsync: mockSteerable(),
+	cancelScheduledNotificationAsync: mockSteerable(),
+	dismissAllNotificationsAsync: mockSteerable(),
+	addNotificationResponseReceivedListener: mockListener(),
+	getLastNotificationResponse: mockSteerable(() => null),
+	clearLastNotificationResponse: mockSteerable(() => undefined),
+}));
 
 // Each test has a device of its own, where the app keeps one for the life of the process.
 jest.mock('@/providers/store-provider', () => ({

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { PremiumActions } from '@/components/premium/premium-actions';
+import { PremiumBenefits } from '@/components/premium/premium-benefits';
+import { SubscriptionCard } from '@/components/premium/subscription-card';
+import { QueryState } from '@/components/ui/query-state';
+import { useSubscriptionQuery } from '@/store/premium-api';
+
+export function PremiumPage(): ReactNode {
+	const query = useSubscriptionQuery({});
+	const plan = query.currentData;
+	return (
+		<InnerPage
+			title="Premium"
+			subtitle="One subscription covers you both."
+			footer={plan && <PremiumActions {...plan} />}
+		>
+			<QueryState query={{ ...query, data: plan }}>
+				{({ subscription }) => (
+					<>
+						{subscription && <SubscriptionCard subscription={subscription} />}
+						<PremiumBenefits />
+					</>
+				)}
+			</QueryState>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,35 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import { useUnfinishedPurchases } from '@/hooks/use-billing';
+import { useDeviceNotices } from '@/hooks/use-device-notices';
+import { useReminders } from '@/hooks/use-reminders';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { notifier } from '@/services/notifier';
+
+function AccountWatchers(): ReactNode {
+	useDeviceNotices();
+	useReminders();
+	useUnfinishedPurchases();
+	return null;
+}
+
+/** Runs what the phone's own services need while someone is signed in, and clears up after. */
+export function NoticesProvider({ children }: { readonly children?: ReactNode }): ReactNode {
+	const userId = useAppSelector(({ session }) =>
+		session.status === 'signed-in' ? session.me?.user.id : undefined,
+	);
+	const lastUserId = useRef(userId);
+
+	useEffect(() => {
+		// Giving up the token fails offline, by which time the reminders are gone all the same.
+		if (lastUserId.current && !userId) notifier.forget().catch(() => undefined);
+		lastUserId.current = userId;
+	}, [userId]);
+
+	return (
+		<>
+			{children}
+			{userId ? <AccountWatchers key={userId} /> : null}
+		</>
+	);
+}

@@ -1,0 +1,131 @@
+import { DAY_MS, PREMIUM_PRODUCT_ID as sku } from '@journal/core';
+import { useServer } from '@journal/server/test/use-server';
+import { fetchLoopbackOnly } from '@journal/server/test/vendors/loopback-only';
+import { mockAppStore } from '@journal/server/test/vendors/mock-app-store';
+import { mockPlay } from '@journal/server/test/vendors/mock-play';
+import { describe, expect, test, vi } from 'vitest';
+
+import { createStoreBilling } from '@/services/billing/store-billing';
+
+// A stand-in for expo-iap, written from its types. The server and its verification are real.
+const { iap, Platform } = vi.hoisted(() => ({ iap: {}, Platform: { OS: '' } }));
+vi.mock('expo-iap', () => iap);
+vi.mock('react-native', () => ({ Platform }));
+vi.mock('expo', () => ({ isRunningInExpoGo: () => false }));
+vi.mock('expo-constants', () => ({ default: {} }));
+
+fetchLoopbackOnly();
+const apple = await mockAppStore(() => server.ctx.clock());
+const google = await mockPlay();
+const server = await useServer({ env: { ...apple.env, ...google.env, BILLING: 'stores' } });
+
+const phase = (formattedPrice, billingPeriod) => ({ formattedPrice, billingPeriod });
+const offer = (offerTokenAndroid, ...pricingPhaseList) => ({
+	offerTokenAndroid,
+	pricingPhasesAndroid: { pricingPhaseList },
+});
+const PRODUCTS = {
+	ios: {
+		displayPrice: '£3.99',
+		subscriptionPeriodNumberIOS: '1',
+		subscriptionPeriodUnitIOS: 'month',
+	},
+	android: {
+		subscriptionOffers: [
+			offer('trial', phase('Free', 'P1W'), phase('£3.99', 'P1M')),
+			offer('base', phase('£3.99', 'P1M')),
+		],
+	},
+};
+
+describe.each([
+	['ios', apple],
+	['android', google],
+])('%s', (platform, store) => {
+	/** A phone whose purchase sheet ends as `sheet` says: with fields of a sale, or an error's code. */
+	async function phoneWith(sheet = {}) {
+		const { a, b } = await server.pair();
+		const [updates, errors, owned] = [new Set(), new Set(), []];
+		const listen = (set) => (listener) => {
+			set.add(listener);
+			return { remove: () => set.delete(listener) };
+		};
+		const sales = [];
+		Platform.OS = platform;
+		Object.assign(iap, {
+			ErrorCode: {
+				UserCancelled: 'user-cancelled',
+				DeferredPayment: 'deferred-payment',
+				Pending: 'pending',
+				AlreadyOwned: 'already-owned',
+			},
+			initConnection: async () => true,
+			restorePurchases: async () => undefined,
+			fetchProducts: async () => [{ id: sku, type: 'subs', platform, ...PRODUCTS[platform] }],
+			getAvailablePurchases: async () => owned,
+			finishTransaction: vi.fn(async () => undefined),
+			purchaseUpdatedListener: listen(updates),
+			purchaseErrorListener: listen(errors),
+			async requestPurchase({ request }) {
+				if (sheet.code) return errors.forEach((listener) => listener({ code: sheet.code }));
+				const accountId =
+					platform === 'ios'
+						? request.apple.appAccountToken
+						: request.google.obfuscatedAccountId;
+				const sale = store.sell({
+					accountId,
+					expiresAt: server.ctx.clock().getTime() + 30 * DAY_MS,
+					...sheet,
+				});
+				sales.push({ ...sale, request });
+				owned.push({
+					productId: sku,
+					purchaseToken: sale.receipt,
+					purchaseState: 'purchased',
+				});
+				updates.forEach((listener) => listener(owned.at(-1)));
+			},
+		});
+		const billing = createStoreBilling({
+			id: a.id,
+			report: (body) => a.call('reportPurchase', { body }),
+			activeStore: async () => (await a.call('getSubscription')).subscription?.store,
+		});
+		const isPremium = async () => (await b.call('getMe')).circle.premium;
+		return { a, billing, sales, isPremium, listenerCount: () => updates.size + errors.size };
+	}
+
+	test('a purchase at the regular price names its payer, and covers the partner', async () => {
+		const { a, billing, sales, isPremium, listenerCount } = await phoneWith();
+		expect(await billing.getStatus()).toEqual({ isActive: false, price: '£3.99 a month' });
+		expect(await billing.restore()).toBe('nothing');
+		expect(await billing.purchase()).toBe('active');
+		expect(sales[0].purchase.accountId).toBe(a.id);
+		expect(sales[0].request.google.subscriptionOffers).toEqual(
+			platform === 'ios' ? [] : [{ sku, offerToken: 'base' }],
+		);
+		expect([await isPremium(), listenerCount()]).toEqual([true, 0]);
+		expect(iap.finishTransaction).toHaveBeenCalledTimes(1);
+	});
+
+	test.each([
+		['user-cancelled', 'cancelled'],
+		['deferred-payment', 'pending'],
+	])('%s changes nothing', async (code, outcome) => {
+		const { billing, isPremium } = await phoneWith({ code });
+		expect([await billing.purchase(), await isPremium()]).toEqual([outcome, false]);
+	});
+
+	test.each(['restore', 'watch'])(
+		'a purchase that the server missed stays unfinished until %s',
+		async (next) => {
+			const { billing, sales, isPremium } = await phoneWith({ fault: { status: 503 } });
+			await expect(billing.purchase()).rejects.toThrow('unavailable');
+			expect(iap.finishTransaction).not.toHaveBeenCalled();
+			sales[0].purchase.fault = undefined;
+			await billing[next]();
+			await vi.waitFor(() => expect(iap.finishTransaction).toHaveBeenCalledTimes(1), 30_000);
+			expect(await isPremium()).toBe(true);
+		},
+	);
+});
