@@ -74,19 +74,19 @@ test('gaps break the line, and a lone day is a dot in every span', async ({ coup
 		for (const { api } of [a, b]) await api.call('putMood', { params, body: { value } });
 	}
 	await a.open('/mood');
-	const line = (role: string) => chart(a.page).getByTestId(`mood-line-${role}`);
-	await expect(line('creator').locator('circle')).toHaveCount(6);
-	const paths = await Promise.all(
-		['creator', 'joiner'].map((role) => line(role).locator('path').getAttribute('d')),
-	);
-	expect(paths[0]).toMatch(/^M[^ML]+L[^ML]+M[^ML]+L[^ML]+L[^ML]+$/);
-	expect(paths[1]).not.toBe(paths[0]);
+	const part = (name: string) => chart(a.page).getByTestId(`mood-${name}`);
+	await expect(part('dot-creator')).toHaveCount(6);
+	for (const role of ['creator', 'joiner']) {
+		const twoDaysThenThree = /^M[^ML]+L[^ML]+M[^ML]+L[^ML]+L[^ML]+$/;
+		await expect(part(`line-${role}`)).toHaveAttribute('d', twoDaysThenThree);
+	}
+	await expect(part('line-joiner')).toHaveAttribute('stroke-dasharray');
 	await shots(a.page, 'mood-equal');
 
 	await a.page.getByRole('tab', { name: '90 days' }).click();
-	await expect(line('joiner').locator('circle')).toHaveCount(1);
+	await expect(part('dot-joiner')).toHaveCount(1);
 	await a.page.getByRole('tab', { name: '365 days' }).click();
-	await expect(line('joiner').locator('circle')).toHaveCount(2);
+	await expect(part('dot-joiner')).toHaveCount(2);
 });
 
 test('moods logged in Auckland stay on their days in Los Angeles', async ({

@@ -21,8 +21,8 @@ export function NoInsights(): ReactNode {
 			{progress.entriesNeeded > 0 ? (
 				<EmptyState
 					icon={Sparkles}
-					title="A little more writing first"
-					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${progress.entriesNeeded} more to go. Just for me is never read.`}
+					title="Keep writing"
+					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${progress.entriesNeeded} more to go. Private entries are never analysed.`}
 					action={{ label: 'Write an entry', onPress: () => router.push('/write') }}
 				/>
 			) : (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { MoodLine } from '@/components/mood/mood-line';
+import { MoodLines } from '@/components/mood/mood-lines';
 import { MoodPlot } from '@/components/mood/mood-plot';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -19,8 +19,7 @@ import {
 	type MoodSpan,
 } from '@/utils/mood-chart';
 
-const KEY_LINE = [0, 32].map((x) => ({ x, y: 6 }));
-const KEY_DOT = { x: 16, y: 6 };
+const KEY = { runs: [[0, 32].map((x) => ({ x, y: 6 }))], dots: [{ x: 16, y: 6 }] };
 
 interface Props {
 	readonly moods: Pick<Moods, 'series' | 'lastDay'>;
@@ -72,7 +71,7 @@ export function MoodChart({ moods, span }: Props): ReactNode {
 					{lines.map(({ id, role, label, runs }) => (
 						<View key={id} accessible className="flex-row items-center gap-2.5">
 							<Svg aria-hidden width={32} height={12}>
-								<MoodLine role={role} runs={[KEY_LINE]} dots={[KEY_DOT]} />
+								<MoodLines drawings={{ [role]: KEY }} />
 							</Svg>
 							<Text variant="label" tone={role} numberOfLines={1} className="flex-1">
 								{label}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { MoodLine, type Spot } from '@/components/mood/mood-line';
+import { MoodLines, type Drawing, type Spot } from '@/components/mood/mood-lines';
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 import type { MoodPoint, MoodSpan } from '@/utils/mood-chart';
@@ -13,16 +13,16 @@ const MARGIN = 9;
 const HEIGHT = 9 * STEP + 2 * MARGIN;
 const GUIDES = [10, 7, 4, 1];
 const THICKNESS: Record<MoodSpan, number> = { 30: 2, 90: 1.5, 365: 1 };
-/** The joiner's rings are drawn first, so that the creator's dots show inside them. */
-const LAYERS = ['joiner', 'creator'] as const;
 
 function heightOf(value: number): number {
 	return MARGIN + (10 - value) * STEP;
 }
 
+type Runs = readonly (readonly MoodPoint[])[];
+
 interface Props {
 	readonly span: MoodSpan;
-	readonly lines: readonly { role: Member['role']; runs: readonly (readonly MoodPoint[])[] }[];
+	readonly lines: readonly { role: Member['role']; runs: Runs }[];
 }
 
 export function MoodPlot({ span, lines }: Props): ReactNode {
@@ -32,6 +32,12 @@ export function MoodPlot({ span, lines }: Props): ReactNode {
 		x: MARGIN + (index / (span - 1)) * (width - 2 * MARGIN),
 		y: heightOf(value),
 	});
+	function draw(runs: Runs): Drawing {
+		// Longer spans have no room for a dot a day, but a lone day has no line.
+		const dotted = span === 30 ? runs : runs.filter((run) => run.length === 1);
+		return { runs: runs.map((run) => run.map(spotOf)), dots: dotted.flat().map(spotOf) };
+	}
+	const drawings = Object.fromEntries(lines.map(({ role, runs }) => [role, draw(runs)]));
 	return (
 		<View className="flex-row" style={{ height: HEIGHT }}>
 			<View className="w-5 justify-between">
@@ -51,21 +57,7 @@ export function MoodPlot({ span, lines }: Props): ReactNode {
 						{GUIDES.map(heightOf).map((y) => (
 							<Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={border} />
 						))}
-						{LAYERS.map((role) => {
-							const runs = lines.find((line) => line.role === role)?.runs ?? [];
-							// Longer spans have no room for a dot a day, but a lone day has no line.
-							const dotted =
-								span === 30 ? runs : runs.filter((run) => run.length === 1);
-							return (
-								<MoodLine
-									key={role}
-									role={role}
-									runs={runs.map((run) => run.map(spotOf))}
-									dots={dotted.flat().map(spotOf)}
-									thickness={THICKNESS[span]}
-								/>
-							);
-						})}
+						<MoodLines drawings={drawings} thickness={THICKNESS[span]} />
 					</Svg>
 				)}
 			</View>
