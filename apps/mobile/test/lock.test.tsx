@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -13,6 +13,8 @@ const SECRET = 'The ring is in the blue sock';
 const prompt = jest.mocked(authenticateAsync);
 const refuse = () => prompt.mockResolvedValue({ success: false, error: 'user_cancel' });
 const allow = () => prompt.mockResolvedValue({ success: true });
+
+const choose = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 /** Hidden screens count too: nothing private may be drawn at all. */
 const isDrawn = () =>
@@ -53,7 +55,7 @@ test('Just for me draws nothing until the lock is passed, and asks on every open
 	await screen.findByText('Your first page');
 	expect(prompt).not.toHaveBeenCalled();
 
-	await press('Just for me', 'tab');
+	await choose('tab', 'Just for me');
 	await screen.findByText('Locked');
 	expect(isDrawn()).toBe(false);
 	expect(prompt).toHaveBeenCalledTimes(1);
@@ -64,10 +66,10 @@ test('Just for me draws nothing until the lock is passed, and asks on every open
 	await press('Unlock');
 	await screen.findByText(SECRET);
 
-	await press('Timeline', 'tab');
+	await choose('tab', 'Timeline');
 	await waitFor(() => expect(isDrawn()).toBe(false));
 	refuse();
-	await press('Just for me', 'tab');
+	await choose('tab', 'Just for me');
 	await screen.findByText('Locked');
 	expect(isDrawn()).toBe(false);
 	expect(prompt).toHaveBeenCalledTimes(3);
@@ -162,7 +164,7 @@ test('a private draft is locked after leaving the app and after a kill, and is n
 	const device = await openApp({ as: (await server.pair()).a, route: '/write' });
 	await type('Your entry', SECRET);
 	await press(/^Who will read this/);
-	await press(/^Just for me/, 'radio');
+	await choose('radio', /^Just for me/);
 	expect(prompt).not.toHaveBeenCalled();
 
 	refuse();

@@ -7,10 +7,13 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { OccurrenceCard } from '@/components/dates/occurrence-card';
 import { DayColumn } from '@/components/day/day-column';
 import { ReadFallback } from '@/components/entry/read-fallback';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
+import { Section } from '@/components/layout/section';
+import { MemoryCard } from '@/components/reveals/memory-card';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/states';
@@ -31,6 +34,16 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 					<DayColumn key={author.id} author={author} day={day} />
 				))}
 			</View>
+			{day.memories.length > 0 && (
+				<Section title="Revealed this day">
+					{day.memories.map((memory) => <MemoryCard key={memory.id} memory={memory} />)}
+				</Section>
+			)}
+			{day.events.length > 0 && (
+				<Section title="On the calendar">
+					{day.events.map((event) => <OccurrenceCard key={event.id} occurrence={event} />)}
+				</Section>
+			)}
 		</>
 	);
 }

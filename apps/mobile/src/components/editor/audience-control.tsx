@@ -95,7 +95,7 @@ export function AudienceControl({ isShared, onChange }: Props): ReactNode {
 					<Choice
 						icon={LockKeyhole}
 						title="Just for me"
-						detail="Only you. Nobody else can tell that it exists."
+						detail="Only you. It leaves no trace on the Timeline."
 						isChosen={!isShared}
 						onPress={() => choose(null)}
 					/>

@@ -22,7 +22,7 @@ export function DateLine({ value, onChange }: Props): ReactNode {
 			<Touchable
 				aria-label={`Date: ${dayLabel(value, today)}, ${fullDay(value)}`}
 				onPress={() => setIsOpen(true)}
-				className="-mb-2 min-h-11 flex-row items-center gap-1.5 self-start"
+				className="min-h-11 shrink flex-row items-center gap-1.5"
 			>
 				<Text variant="title" className="shrink text-[24px] leading-[32px]">
 					{dayLabel(value, today)}

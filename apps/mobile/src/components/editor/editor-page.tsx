@@ -1,14 +1,12 @@
 import { LIMITS } from '@journal/core';
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
 import { AttachedPhotos } from '@/components/editor/attached-photos';
 import { AudienceControl } from '@/components/editor/audience-control';
-import { DateLine } from '@/components/editor/date-line';
 import { EditorTools } from '@/components/editor/editor-tools';
+import { PageHead } from '@/components/editor/page-head';
 import { WritingInput } from '@/components/layout/writing-input';
 import { WritingPage } from '@/components/layout/writing-page';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import type { EntryEditor } from '@/hooks/use-entry-editor';
@@ -44,14 +42,7 @@ export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactN
 				</>
 			}
 		>
-			{editor.isRestored && (
-				<Banner
-					icon={History}
-					message="Your unsaved draft is back."
-					action={{ label: 'Discard', onPress: editor.discard }}
-				/>
-			)}
-			<DateLine value={editor.dayKey} onChange={(dayKey) => change({ dayKey })} />
+			<PageHead editor={editor} />
 			<WritingInput
 				autoFocus
 				label="Your entry"

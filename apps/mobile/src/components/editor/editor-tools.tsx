@@ -1,14 +1,12 @@
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MoodSheet } from '@/components/editor/mood-sheet';
 import { PlaceSheet } from '@/components/editor/place-sheet';
 import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
 import { useCouple } from '@/hooks/use-couple';
 import type { EntryEditor } from '@/hooks/use-entry-editor';
 
@@ -17,14 +15,13 @@ export function EditorTools({ editor }: { readonly editor: EntryEditor }): React
 	const { me } = useCouple();
 	const [sheet, setSheet] = useState<'mood' | 'place' | null>(null);
 	const close = (): void => setSheet(null);
-	const isSaved = draft.base !== null && draft.resolves === undefined;
 	return (
-		<View className="flex-row items-center gap-1">
+		<View className="-mx-4">
 			<ScrollView
 				horizontal
 				keyboardShouldPersistTaps="always"
 				showsHorizontalScrollIndicator={false}
-				contentContainerStyle={{ gap: 6 }}
+				contentContainerStyle={{ gap: 6, paddingHorizontal: 16 }}
 			>
 				<Chip
 					icon={Smile}
@@ -45,13 +42,6 @@ export function EditorTools({ editor }: { readonly editor: EntryEditor }): React
 					onPress={() => setSheet('place')}
 				/>
 			</ScrollView>
-			{isSaved ? (
-				<IconButton icon={Trash} label="Delete entry" onPress={editor.remove} />
-			) : (
-				editor.isUnsaved && (
-					<IconButton icon={Trash} label="Discard draft" onPress={editor.discard} />
-				)
-			)}
 			<MoodSheet
 				isOpen={sheet === 'mood'}
 				onClose={close}

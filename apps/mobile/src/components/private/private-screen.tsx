@@ -22,7 +22,7 @@ function PrivateEntries(): ReactNode {
 		<EmptyState
 			icon={Feather}
 			title="Private thoughts live here"
-			message="Only you can read them, and nobody else can tell that they exist."
+			message="Only you can read them. Your partner can’t even tell they exist."
 			action={WRITE}
 		/>
 	);

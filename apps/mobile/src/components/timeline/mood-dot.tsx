@@ -24,7 +24,7 @@ export function MoodDot({ person, value }: Props): ReactNode {
 			accessible
 			role="img"
 			aria-label={`${person.name}’s mood: ${isLogged ? `${value} of 10` : 'not logged'}`}
-			className={`flex-row items-center gap-1.5 rounded-full p-0.5 pl-2.5 ${isLogged ? ground.pill : 'bg-background'}`}
+			className={`flex-row items-center gap-1.5 rounded-full border p-px pl-2.5 ${isLogged ? `border-transparent ${ground.pill}` : 'border-default'}`}
 		>
 			<Text
 				variant="label"
