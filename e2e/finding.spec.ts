@@ -83,7 +83,7 @@ test('a day shows both moods and counts, and a long text reads in full at 320 px
 
 	await page.setViewportSize({ width: 320, height: 568 });
 	await card.click();
-	await expect(page.getByRole('group', { name: 'You' })).toContainText('8of 10');
+	await expect(page.getByRole('group', { name: 'You' })).toContainText('Mood8');
 	await expectAccessible(page);
 	await shown(page, 'Read in full').click();
 	const text = shown(page, 'At last, the lighthouse.');

@@ -88,7 +88,8 @@ test('the partner’s screen follows writing, editing, making private and deleti
 	await button(a.page, 'Edit entry').click();
 	await button(a.page, 'Delete entry').click();
 	await button(a.page, 'Delete').click();
-	await expect(shown(a.page, 'No entry from you')).toBeVisible();
+	await expect(a.page.getByRole('group', { name: 'You' })).toHaveText(/Write for this day/);
+	await expect(shown(a.page, 'bakery')).toBeHidden();
 	await expect(shown(b.page, 'This entry isn’t here')).toBeVisible();
 });
 

@@ -8,6 +8,7 @@ import {
 	entryField,
 	pickPhotos,
 	saveEntry,
+	sharedEntries,
 	shown,
 	startEntry,
 	test,
@@ -17,8 +18,6 @@ import { fileOf, jpegFile, landscape } from './support/photo-files';
 
 const setPremium = ({ api }: User, active: boolean) =>
 	api.call('reportPurchase', { body: { store: 'local', active } });
-
-const sharedEntries = async ({ api }: User) => (await api.call('listEntries')).items;
 
 async function storedPhotos(server: AppServer, user: User, count: number) {
 	await expect.poll(async () => (await sharedEntries(user))[0]?.photos.length).toBe(count);
@@ -82,6 +81,26 @@ test('written offline with a photo and closed, it reaches the partner once after
 	await expect(reopened.getByTestId(card)).toContainText('1 entry');
 	await expect(reopened.getByTestId(card)).not.toContainText('Pending');
 	expect(await sharedEntries(b)).toMatchObject([{ photos: [{ width: 1200, height: 900 }] }]);
+});
+
+test('a slow upload shows its progress', async ({ me }) => {
+	const { page, context } = me;
+	const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+	const grainy = sharp({
+		create: { width: 1600, height: 1200, channels: 3, background: 'grey', noise },
+	});
+	await startEntry(page, 'Grain');
+	await pickPhotos(page, await jpegFile(grainy));
+	await expect(button(page, 'Photo 1')).toBeVisible();
+	const browser = await context.newCDPSession(page);
+	await browser.send('Network.emulateNetworkConditions', {
+		offline: false,
+		latency: 0,
+		downloadThroughput: -1,
+		uploadThroughput: 10_000,
+	});
+	await saveEntry(page);
+	await expect(shown(page, /^Pending · \d+%$/)).toBeVisible();
 });
 
 test('a bad file is refused with its cause, and the text is kept', async ({ me }) => {

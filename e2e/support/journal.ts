@@ -1,3 +1,4 @@
+import type { Entry } from '@journal/core';
 import type { Person } from '@journal/server/test/test-server';
 import { expect, type Locator, type Page } from '@playwright/test';
 
@@ -22,6 +23,10 @@ export const shown = (page: Page, text: string | RegExp): Locator =>
 	page.getByText(text).filter({ visible: true });
 
 export const utcToday = (): string => new Date().toISOString().slice(0, 10);
+
+export async function sharedEntries({ api }: User): Promise<Entry[]> {
+	return (await api.call('listEntries')).items;
+}
 
 export async function openTab(page: Page, name: string): Promise<void> {
 	await page.getByRole('tab', { name }).click();

@@ -11,7 +11,8 @@ import type { EntryView } from '@/store/entries/entry-overlay';
 import { timeOfEntry } from '@/utils/entry-time';
 
 /** As much as reads well in half a phone's width. The rest is on the entry's own page. */
-const COLUMN_LETTERS = 320;
+const COLUMN_LETTERS = 280;
+const EXCERPT_LETTERS = 180;
 const COLUMN_LINES = 12;
 
 export function DayEntry({ entry }: { readonly entry: EntryView }): ReactNode {
@@ -32,7 +33,7 @@ export function DayEntry({ entry }: { readonly entry: EntryView }): ReactNode {
 					style={{ aspectRatio: 4 / 3 }}
 				/>
 			)}
-			<Text variant="excerpt">{isLong ? excerptOf(text, COLUMN_LETTERS * 0.75) : text}</Text>
+			<Text variant="excerpt">{isLong ? excerptOf(text, EXCERPT_LETTERS) : text}</Text>
 			{isLong && (
 				<Text variant="label" className="text-[14px] underline">
 					Read in full

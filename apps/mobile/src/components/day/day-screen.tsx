@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,11 +13,9 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { Section } from '@/components/layout/section';
 import { MemoryCard } from '@/components/reveals/memory-card';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/states';
 import { useAuthors } from '@/hooks/use-authors';
-import { useCouple } from '@/hooks/use-couple';
 import { useDay } from '@/hooks/use-day';
 import { useToday } from '@/hooks/use-today';
 import { fullDay, relativeDay } from '@/utils/day-labels';
@@ -36,12 +33,16 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 			</View>
 			{day.memories.length > 0 && (
 				<Section title="Revealed this day">
-					{day.memories.map((memory) => <MemoryCard key={memory.id} memory={memory} />)}
+					{day.memories.map((memory) => (
+						<MemoryCard key={memory.id} memory={memory} />
+					))}
 				</Section>
 			)}
 			{day.events.length > 0 && (
 				<Section title="On the calendar">
-					{day.events.map((event) => <OccurrenceCard key={event.id} occurrence={event} />)}
+					{day.events.map((event) => (
+						<OccurrenceCard key={event.id} occurrence={event} />
+					))}
 				</Section>
 			)}
 		</>
@@ -50,9 +51,7 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 
 function DayPage({ dayKey }: { readonly dayKey: string }): ReactNode {
 	const today = useToday();
-	const { isPaired, isReadOnly } = useCouple();
 	const turn = (days: number): void => router.setParams({ dayKey: shiftDay(dayKey, days) });
-	const canWrite = isPaired && !isReadOnly && dayKey <= today;
 	return (
 		<InnerPage
 			title={relativeDay(dayKey, today)}
@@ -73,15 +72,6 @@ function DayPage({ dayKey }: { readonly dayKey: string }): ReactNode {
 						onPress={() => turn(1)}
 					/>
 				</>
-			}
-			footer={
-				canWrite && (
-					<Button
-						icon={PenLine}
-						label="Write for this day"
-						onPress={() => router.push(`/write?day=${dayKey}`)}
-					/>
-				)
 			}
 		>
 			<PairGate>

@@ -1,12 +1,13 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
+import { useSyncStatus } from '@/hooks/use-sync-status';
 import { photoSource } from '@/utils/photo-source';
 
 interface Props {
@@ -22,7 +23,10 @@ interface Props {
 
 function Layer({ link }: { readonly link: string }): ReactNode {
 	const uri = usePhotoUri(link);
-	if (!uri) return null;
+	// A photo that failed to load is tried again when the connection or its link changes.
+	const attempt = `${useSyncStatus().isOffline} ${uri}`;
+	const [failed, setFailed] = useState<string>();
+	if (!uri || failed === attempt) return null;
 	const source = photoSource(uri);
 	return (
 		<Image
@@ -32,6 +36,7 @@ function Layer({ link }: { readonly link: string }): ReactNode {
 			recyclingKey={source.cacheKey ?? uri}
 			cachePolicy={source.cacheKey ? 'memory-disk' : 'memory'}
 			contentFit="cover"
+			onError={() => setFailed(attempt)}
 			style={StyleSheet.absoluteFill}
 		/>
 	);

@@ -5,6 +5,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PendingMoodBadge } from '@/components/mood/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
 import { MoodDot } from '@/components/timeline/mood-dot';
 import { Badge } from '@/components/ui/badge';
@@ -51,6 +52,7 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 					))}
 				</View>
 			</View>
+			<PendingMoodBadge dayKey={day.dayKey} />
 			{authors.map((author) => (
 				<AuthorEntries
 					key={author.id}
