@@ -1,4 +1,6 @@
-import { say } from '../lib/run.js';
+import { explainFailure } from '@journal/server/cli/explain-failure';
+
+import { giveUp, say } from '../lib/run.js';
 
 import { PARTNERS, startDemo } from './start-demo';
 
@@ -11,7 +13,7 @@ const server = await startDemo({
 });
 const address = await server.listen().catch(async (error: unknown) => {
 	await server.close();
-	throw error;
+	return giveUp(explainFailure(error));
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
 

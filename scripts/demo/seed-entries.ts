@@ -71,7 +71,7 @@ async function writeYear(circle: SampleCircle, who: Who): Promise<void> {
 	const weekend = deck(who === 'a' ? everyday.ALEX_WEEKENDS : everyday.SAM_WEEKENDS, random);
 	const afterthought = deck(everyday.AFTERTHOUGHTS, random);
 	// Newest first, so that the weeks that people scroll through repeat nothing.
-	for (let daysAgo = 1; daysAgo < 365; daysAgo++) {
+	for (let daysAgo = 1; daysAgo < circle.days; daysAgo++) {
 		if (random() > (daysAgo < 45 ? 0.8 : 0.4)) continue;
 		const sample = weekdayOf(day(daysAgo)) >= 5 ? weekend() : weekday();
 		if (!sample) continue;

@@ -3,8 +3,8 @@ import { weekdayOf } from '@journal/core';
 import type { Seed } from './seed';
 
 /** Slow swells, better weekends, a little noise, and days on which nothing was logged. */
-export const seedMoods: Seed = async ({ a, b, day, travel, random }) => {
-	for (let daysAgo = 365; daysAgo >= 0; daysAgo--) {
+export const seedMoods: Seed = async ({ a, b, days, day, travel, random }) => {
+	for (let daysAgo = days; daysAgo >= 0; daysAgo--) {
 		travel(daysAgo, '21:00');
 		for (const [index, person] of [a, b].entries()) {
 			if (daysAgo > 6 && random() < 0.12) continue;

@@ -8,6 +8,8 @@ export interface SampleCircle {
 	readonly b: Person;
 	readonly server: TestServer;
 	readonly timeZone: string;
+	/** How many days of everyday entries and moods to write. */
+	readonly days: number;
 	/** The day key so many days ago. A negative number lies ahead. */
 	day(daysAgo: number): string;
 	/** Sets the server's clock to that day and local time, but never past the present. */

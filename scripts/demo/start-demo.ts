@@ -18,6 +18,7 @@ const PAIRED_DAYS_AGO = 3 * 366 + 10;
 interface DemoOptions {
 	readonly env?: Env;
 	readonly timeZone: string;
+	readonly days?: number;
 	/** Hears the codes of those who sign in once the demo is ready. */
 	onCode?(email: string, code: string): void;
 }
@@ -29,7 +30,8 @@ function seededRandom(): () => number {
 }
 
 /** A server in memory, with one circle full of sample writing. Closing it leaves nothing behind. */
-export async function startDemo({ env, timeZone, onCode }: DemoOptions): Promise<TestServer> {
+export async function startDemo(options: DemoOptions): Promise<TestServer> {
+	const { env, timeZone, days = 365, onCode } = options;
 	let past = Infinity;
 	let isReady = false;
 	const server: TestServer = await startTestServer({
@@ -65,7 +67,7 @@ export async function startDemo({ env, timeZone, onCode }: DemoOptions): Promise
 	past = Infinity;
 	const [a, b] = [await signIn(PARTNERS.a), await signIn(PARTNERS.b)];
 	for (const seed of SEEDS) {
-		await seed({ a, b, server, timeZone, day, travel, random: seededRandom() });
+		await seed({ a, b, server, timeZone, days, day, travel, random: seededRandom() });
 		past = Infinity;
 	}
 	await server.jobs.drain();

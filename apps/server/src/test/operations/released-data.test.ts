@@ -1,0 +1,38 @@
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
+
+import { expect, test } from 'vitest';
+
+import { createClient } from '../client';
+
+import { readEverything } from './read-everything';
+import { ON_POSTGRES, scratchFolder, scratchServer } from './scratch';
+
+// Made by `npm run fixture`, once for each release, and never changed afterwards.
+const FIXTURES = fileURLToPath(new URL('../../../fixtures', import.meta.url));
+
+test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
+	'the data of release %s opens, reads as it did, and takes new writing',
+	async (release) => {
+		const recorded = gunzipSync(readFileSync(join(FIXTURES, release, 'reads.json.gz')));
+		const { now, today, people } = JSON.parse(String(recorded));
+		const DATA_DIR = scratchFolder();
+		cpSync(join(FIXTURES, release, 'data'), DATA_DIR, { recursive: true });
+		const server = await scratchServer({ env: { DATA_DIR }, inMemory: false });
+		server.setTime(now);
+
+		for (const { sampleToken, reads } of people) {
+			const client = createClient(server.app, sampleToken);
+			// Later versions may add routes and fields.
+			expect(await readEverything(client, today)).toMatchObject(reads);
+			expect(await client.outcome('exportMe')).toBe('200');
+		}
+
+		const person = await server.signIn(people[0].reads['/me'].user.email);
+		expect(await person.write()).toMatchObject({ circleId: people[0].reads['/me'].circle.id });
+		await server.jobs.drain();
+		expect(server.logged.join('\n')).not.toContain('failed');
+	},
+);

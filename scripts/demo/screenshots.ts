@@ -1,0 +1,89 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { dayKeyAt } from '@journal/core';
+import { chromium, type Page } from '@playwright/test';
+import sharp, { type Sharp } from 'sharp';
+
+import { signInThroughWelcome } from '../../e2e/support/sign-in';
+import { launchOptions, PHONE } from '../lib/chromium.js';
+import { ROOT, say } from '../lib/run.js';
+import { ensureChromium } from '../lib/suites.js';
+
+import { PARTNERS, startDemo } from './start-demo';
+
+const FOLDER = join(ROOT, 'docs/screenshots');
+const TIME_ZONE = 'Europe/London';
+const SETTLE_MS = 2500;
+const IN_STRIP = ['timeline', 'day', 'question', 'dates', 'mood'];
+const GAP = 24;
+const RADIUS = 28;
+
+async function save(image: Sharp, name: string): Promise<void> {
+	await image.png({ palette: true, dither: 0.5 }).toFile(join(FOLDER, `${name}.png`));
+}
+
+async function capture(page: Page, url: string): Promise<Buffer> {
+	await page.goto(url, { waitUntil: 'networkidle' });
+	await page.waitForTimeout(SETTLE_MS);
+	return page.screenshot();
+}
+
+async function strip(screens: readonly Buffer[]): Promise<Sharp> {
+	const { width, height } = PHONE.viewport;
+	const outline = (paint: string): Buffer =>
+		Buffer.from(`<svg width="${width}" height="${height}">
+			<rect x="0.5" y="0.5" width="${width - 1}" height="${height - 1}" rx="${RADIUS}" ${paint}/>
+		</svg>`);
+	const cards = screens.map(async (screen, index) => ({
+		input: await sharp(screen)
+			.resize(width, height)
+			.composite([
+				{ input: outline(''), blend: 'dest-in' },
+				{ input: outline('fill="none" stroke="#d4d4d8"') },
+			])
+			.toBuffer(),
+		left: index * (width + GAP),
+		top: 0,
+	}));
+	const canvas = { width: screens.length * (width + GAP) - GAP, height, background: '#0000' };
+	return sharp({ create: { ...canvas, channels: 4 } }).composite(await Promise.all(cards));
+}
+
+await ensureChromium();
+await mkdir(FOLDER, { recursive: true });
+const server = await startDemo({ timeZone: TIME_ZONE });
+const browser = await chromium.launch(launchOptions());
+try {
+	const app = `${await server.listen()}/app`;
+	const alex = await server.signIn(PARTNERS.a.email);
+	const { items } = await alex.call('listQuestions');
+	const revealed = items.find(({ state }) => state === 'revealed');
+	if (!revealed) throw new Error('The demo has no revealed question.');
+	await alex.call('openQuestion', { params: { id: revealed.id } });
+	const routes = {
+		timeline: '/',
+		day: `/day/${dayKeyAt(new Date(), TIME_ZONE)}`,
+		question: `/question/${revealed.id}`,
+		dates: '/together?tab=dates',
+		mood: '/mood',
+		insights: '/insights',
+	};
+
+	const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, timezoneId: TIME_ZONE });
+	await page.goto(`${app}/welcome`);
+	await signInThroughWelcome(page, alex.email, (email) => server.codes.get(email) ?? '');
+	const forStrip: Buffer[] = [];
+	for (const [name, route] of Object.entries(routes)) {
+		const screen = await capture(page, app + route);
+		await save(sharp(screen), name);
+		if (IN_STRIP.includes(name)) forStrip.push(screen);
+	}
+	await page.emulateMedia({ colorScheme: 'dark' });
+	await save(sharp(await capture(page, app)), 'timeline-dark');
+	await save(await strip(forStrip), 'strip');
+	say(`Saved the screenshots in ${FOLDER}`);
+} finally {
+	await browser.close();
+	await server.close();
+}

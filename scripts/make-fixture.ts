@@ -1,0 +1,57 @@
+// Saves a small data directory of this release, with what the API read from it.
+// Every later version has to open it and read the same: see released-data.test.ts.
+import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { dayKeyAt } from '@journal/core';
+import { PHOTO_FOLDER } from '@journal/server/adapters/photo-store';
+import { SQLITE_FILE } from '@journal/server/db/sqlite';
+import { readEverything } from '@journal/server/test/operations/read-everything';
+import { sql } from 'kysely';
+
+import { version } from '../package.json';
+
+import { PARTNERS, startDemo } from './demo/start-demo';
+import { giveUp, ROOT, say } from './lib/run.js';
+
+const TIME_ZONE = 'Europe/London';
+
+const server = await startDemo({ timeZone: TIME_ZONE, days: 14 });
+const { db, config, clock } = server.ctx;
+const [a, b] = [await server.signIn(PARTNERS.a.email), await server.signIn(PARTNERS.b.email)];
+const today = dayKeyAt(clock(), TIME_ZONE);
+
+// What the demo leaves out.
+await a.call('putDevice', { body: { service: 'fcm', token: 'sample-device-token' } });
+await b.call('updateNoticeToggles', { body: { entries: false } });
+await a.call('getTodaysQuestion');
+await a.call('deleteEntry', { params: { id: (await a.write({ dayKey: today })).id } });
+await b.write({ dayKey: today, text: 'Sample: блины, café, 日本語 👨‍👩‍👧' });
+
+const now = clock();
+const people = [];
+for (const person of [a, b]) {
+	people.push({ sampleToken: person.token, reads: await readEverything(person, today) });
+}
+
+const empty = [];
+for (const { name } of await db.introspection.getTables()) {
+	const { rows } = await sql`select 1 from ${sql.table(name)} limit 1`.execute(db);
+	if (rows.length === 0) empty.push(name);
+}
+if (empty.length > 0) {
+	await server.close();
+	giveUp(`Write something to these tables first: ${empty.join(', ')}.`);
+}
+
+const folder = join(ROOT, 'apps/server/fixtures', version);
+rmSync(folder, { recursive: true, force: true });
+mkdirSync(join(folder, 'data'), { recursive: true });
+await sql`vacuum into ${join(folder, 'data', SQLITE_FILE)}`.execute(db);
+cpSync(join(config.DATA_DIR, PHOTO_FOLDER), join(folder, 'data', PHOTO_FOLDER), {
+	recursive: true,
+});
+writeFileSync(join(folder, 'reads.json.gz'), gzipSync(JSON.stringify({ now, today, people })));
+await server.close();
+say(`Saved sample data in ${folder}`);
