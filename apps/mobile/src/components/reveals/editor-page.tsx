@@ -49,7 +49,7 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 	const { run, isBusy, error, clearError } = useAttempt();
 	const isMemory = view.reveal.kind === 'memory';
 	const isRevising = view.mine.isCommitted;
-	const wasOvertaken = draft.takenBack?.refusal?.code === 'would_reveal';
+	const setback = isMemory ? undefined : draft.takenBack?.refusal;
 
 	async function stopRevising(): Promise<void> {
 		const mayDrop =
@@ -102,9 +102,13 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 					action={{ label: 'Add them here', onPress: editor.takeBack }}
 				/>
 			)}
-			{wasOvertaken && (
+			{setback && (
 				<Banner
-					message={`Not sent yet: ${view.couple.partner?.name} answered just before you.`}
+					message={
+						setback.code === 'would_reveal'
+							? `Not sent yet: ${view.couple.partner?.name} answered just before you.`
+							: `Not sent yet. ${setback.message}`
+					}
 				/>
 			)}
 			<WritingInput

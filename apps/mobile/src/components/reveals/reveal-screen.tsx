@@ -33,11 +33,12 @@ function Loaded({ reveal, draft }: LoadedProps): ReactNode {
 	const outbox = useOutbox();
 	const [isJustOpened, setIsJustOpened] = useState(false);
 	const isWritable = isUnderWay(reveal) && !couple.isReadOnly;
-	const isEditing =
-		isWritable && (!mine.isCommitted || (reveal.kind === 'question' && draft.value !== null));
+	const isRevising = reveal.kind === 'question' && draft.value !== null && !draft.value.isSpare;
+	const isEditing = isWritable && (!mine.isCommitted || isRevising);
 
-	// A draft that says nothing new has no use once the editor has gone.
-	const isSpent = !isEditing && draft.value !== null && !saysMore(draft.value, mine.text);
+	// A draft that says nothing new has no use once my side can no longer change.
+	const isLocked = !isWritable || (reveal.kind === 'memory' && mine.isCommitted);
+	const isSpent = isLocked && draft.value !== null && !saysMore(draft.value, mine.text);
 	const { setValue } = draft;
 	useEffect(() => {
 		if (isSpent) setValue(null);

@@ -91,7 +91,8 @@ export function useCommit(
 			return true;
 		}
 		// An edit of an answer that the server holds can reveal nothing.
-		const isBlind = isOffline() && reveal.stage !== 'their_turn';
+		const isHeld = reveal.stage === 'their_turn' || (mine.isCommitted && !mine.isPending);
+		const isBlind = isOffline() && !isHeld;
 		if (isBlind && !(await confirm(askToQueue(name)))) return false;
 		await editor.queue(isBlind);
 		return true;

@@ -24,7 +24,7 @@ export function useRevealOptions(
 	return {
 		async withdraw() {
 			// The words are a draft before the server lets go of them, in case its reply is lost.
-			const typed = draft.value ?? { text: mine.text, base: mine.base, topic };
+			const typed = draft.value ?? { text: mine.text, base: mine.base, topic, isSpare: true };
 			draft.setValue(typed);
 			const { ownVersion } = await actions.withdraw(reveal);
 			draft.setValue((now) => ({ ...(now ?? typed), base: ownVersion }));

@@ -17,6 +17,8 @@ const typedSchema = z.object({
 	topic: z.string(),
 	/** The refused write whose words were taken back into this draft. */
 	resolves: z.string().optional(),
+	/** A copy of an answer that is being withdrawn. It counts only once the answer has gone. */
+	isSpare: z.boolean().optional(),
 });
 const draftSchema = typedSchema.nullable();
 

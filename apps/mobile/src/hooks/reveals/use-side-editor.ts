@@ -63,13 +63,14 @@ export function useSideEditor(
 		const timer = setTimeout(() => autosave(), PAUSE_MS);
 		return () => clearTimeout(timer);
 	}, [value]);
+	useEffect(() => () => autosave(), []);
 
 	const fillEmptyEditor = useEffectEvent(() => !value && isBlank(mine.text) && takeBack());
 	useEffect(() => void fillEmptyEditor(), [refused]);
 
 	return {
 		text: shown.text,
-		setText: (text) => setValue((now) => ({ ...(now ?? shown), text })),
+		setText: (text) => setValue((now) => ({ ...(now ?? shown), text, isSpare: undefined })),
 		queue,
 		takeBack,
 	};

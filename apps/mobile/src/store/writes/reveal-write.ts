@@ -54,7 +54,8 @@ function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>):
 	const ways: Record<string, Unsent['edit']> = {
 		stale: { label: 'Edit', href },
 		would_reveal: { label: 'Review and send', href },
-		locked: { label: 'Open', href },
+		conflict: { label: 'Open', href },
+		locked: { label: kind === 'question' ? 'Add as a note' : 'Open', href },
 	};
 	return {
 		title: `${kind === 'memory' ? 'Your side of' : 'Your answer to'} “${payload.topic}”`,

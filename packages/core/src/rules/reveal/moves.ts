@@ -40,7 +40,7 @@ function refuseClosed({ state, kind }: Pair): RefusedMove | null {
 	if (state === 'open') return null;
 	if (state === 'removed') return refuse('deleted', `This ${kind} was removed.`);
 	return state === 'passed'
-		? refuse('locked', 'This question was set aside.')
+		? refuse('conflict', 'This question was set aside.')
 		: refuse('locked', `This ${kind} has been revealed, so it can’t change any more.`);
 }
 
