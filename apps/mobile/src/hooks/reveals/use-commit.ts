@@ -1,6 +1,7 @@
 import { answerTextField, isBlank, perspectiveTextField, type RevealKind } from '@journal/core';
 
 import { useConfirm, type Confirmation } from '@/hooks/use-confirm';
+import { useNoticePermission } from '@/hooks/use-notice-permission';
 import { useOutbox } from '@/hooks/use-outbox';
 import { useRuntime } from '@/hooks/use-runtime';
 import { haptics } from '@/services/haptics';
@@ -56,6 +57,7 @@ export function useCommit(
 	const outbox = useOutbox();
 	const actions = useRevealActions();
 	const confirm = useConfirm();
+	const askForNotices = useNoticePermission();
 	const name = view.couple.partner?.name ?? '';
 	const { text } = editor;
 	const isOffline = (): boolean => runtime.store.getState().session.isOffline;
@@ -101,5 +103,6 @@ export function useCommit(
 	return async () => {
 		if (!(await (reveal.kind === 'memory' ? finish() : answer()))) return;
 		haptics.tap();
+		if (!theirs.isCommitted) askForNotices();
 	};
 }
