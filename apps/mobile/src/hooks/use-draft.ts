@@ -90,7 +90,7 @@ export function useDraft<Value>(
 		return {
 			setValue(next: Value | ((current: Value) => Value)): void {
 				update({ value: next instanceof Function ? next(latest.current.value) : next });
-				if (!saving.current) keep();
+				keep();
 			},
 			save: (task: Parameters<typeof run>[0]) =>
 				(saving.current ??= Promise.resolve(task).then(run)),

@@ -13,7 +13,11 @@ export function usePreference<Value>(
 	const stored = useAppSelector(({ session }) => session.preferences[name]);
 	const parsed = useMemo(() => schema.safeParse(stored), [schema, stored]);
 	const set = useCallback(
-		(value: Value) => void runtime.account().setPreference(name, value),
+		(value: Value) => {
+			// A screen's effect can still run just after its token has ended.
+			if (runtime.store.getState().session.status !== 'signed-in') return;
+			void runtime.account().setPreference(name, value);
+		},
 		[runtime, name],
 	);
 	return [parsed.success ? parsed.data : fallback, set];
