@@ -70,3 +70,16 @@
 		}
 	}
 }
+
+/*
+ * In a browser the navigator hides the screens behind with display: none. A list there would
+ * measure its rows as 0 px high, draw every one of them and lose its place, so they keep their size.
+ */
+@layer base {
+	[aria-hidden='true'][style*='display: none'] {
+		@variant web {
+			display: flex !important;
+			visibility: hidden;
+		}
+	}
+}

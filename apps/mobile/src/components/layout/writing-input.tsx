@@ -1,5 +1,5 @@
 import { countCodePoints } from '@journal/core';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -16,12 +16,19 @@ interface Props extends Readonly<TextInputProps> {
 }
 
 export function WritingInput({ label, limit, ...input }: Props): ReactNode {
+	// A browser would put the caret before the words that the page opens with.
+	const [opening, setOpening] = useState<TextInputProps['selection']>({
+		start: input.value.length,
+		end: input.value.length,
+	});
+	useEffect(() => setOpening(undefined), []);
 	const left = limit - countCodePoints(input.value);
 	const characters = `${Math.abs(left)} ${Math.abs(left) === 1 ? 'character' : 'characters'}`;
 	return (
 		<View className="min-h-24 flex-1">
 			<TextInput
 				multiline
+				selection={opening}
 				aria-label={label}
 				textAlignVertical="top"
 				placeholderTextColorClassName="accent-muted"
