@@ -18,6 +18,12 @@ function heightOf(value: number): number {
 	return MARGIN + (10 - value) * STEP;
 }
 
+/** A lone day, or a level stretch of a few days that is only a point or two wide. */
+function isSpeck(run: readonly MoodPoint[], span: MoodSpan): boolean {
+	const isShort = run.length <= Math.ceil(span / 100);
+	return isShort && new Set(run.map(({ value }) => value)).size === 1;
+}
+
 type Runs = readonly (readonly MoodPoint[])[];
 
 interface Props {
@@ -33,8 +39,8 @@ export function MoodPlot({ span, lines }: Props): ReactNode {
 		y: heightOf(value),
 	});
 	function draw(runs: Runs): Drawing {
-		// Longer spans have no room for a dot a day, but a lone day has no line.
-		const dotted = span === 30 ? runs : runs.filter((run) => run.length === 1);
+		// Longer spans have no room for a dot a day, so only what would not show gets one.
+		const dotted = span === 30 ? runs : runs.filter((run) => isSpeck(run, span));
 		return { runs: runs.map((run) => run.map(spotOf)), dots: dotted.flat().map(spotOf) };
 	}
 	const drawings = Object.fromEntries(lines.map(({ role, runs }) => [role, draw(runs)]));
