@@ -106,6 +106,11 @@ jest.mock('expo-location', () => ({
 	getLastKnownPositionAsync: mockAnswer(null),
 	getCurrentPositionAsync: mockAnswer({ coords: { latitude: 52.52, longitude: 13.405 } }),
 }));
+// jest-expo mocks Expo Go's native module too, and the app would take that for Expo Go.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+	isRunningInExpoGo: () => false,
+	getExpoGoProjectConfig: () => null,
+}));
 jest.mock('expo-notifications', () => ({
 	...jest.requireActual('expo-notifications/build/Notifications.types'),
 	...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
