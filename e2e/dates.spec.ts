@@ -103,10 +103,10 @@ test('two zones: each partner sees their own time', async ({ server, newAccount,
 
 	await button(page, 'Edit').click();
 	await expect(page.getByText(/Los Angeles time: 13 Jun \d+, 14:00 for you/)).toBeVisible();
+	await expectAccessible(page);
 	await shots(page, 'form-plan');
 	await button(page, 'Time: 19:00').click();
 	await page.getByRole('radio', { name: 'Minute 30' }).click();
-	await expectAccessible(page);
 	await shots(page, 'form-time');
 	await button(page, 'Set 19:30').click();
 	await button(page, 'Save').click();

@@ -44,7 +44,7 @@ export function DatesOverview({ events, onAdd }: Props): ReactNode {
 					<EmptyState
 						icon={CalendarHeart}
 						title="Nothing planned yet"
-						message="Give yourselves something to look forward to."
+						message="What shall you two look forward to?"
 						action={{ label: 'Plan a date', onPress: () => onAdd({}) }}
 					/>
 				)}

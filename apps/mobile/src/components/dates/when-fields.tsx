@@ -11,7 +11,7 @@ import { Chip } from '@/components/ui/chip';
 import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
 import { Text } from '@/components/ui/text';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { formatDay, fullDay, shortDay } from '@/utils/day-labels';
+import { formatDay, shortDay } from '@/utils/day-labels';
 import { zoneLabel } from '@/utils/event-labels';
 
 export interface FieldsProps {
@@ -45,6 +45,7 @@ export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 	const zone = useTimeZone();
 	const [picker, setPicker] = useState<'date' | 'time' | null>(null);
 	const { date, time, timeZone } = fields;
+	const day = formatDay(date, 'EEE d MMM yyyy');
 	const close = (): void => setPicker(null);
 
 	return (
@@ -55,8 +56,8 @@ export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 			<View className="flex-row flex-wrap gap-x-2">
 				<Chip
 					icon={Calendar}
-					label={formatDay(date, 'EEE d MMM yyyy')}
-					accessibilityLabel={`Date: ${fullDay(date)}`}
+					label={day}
+					accessibilityLabel={`Date: ${day}`}
 					onPress={() => setPicker('date')}
 				/>
 				<Chip

@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCouple } from '@/hooks/use-couple';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useMember } from '@/hooks/use-member';
+import { useNoticePermission } from '@/hooks/use-notice-permission';
 import { usePlanSpin, type PlanSpin } from '@/hooks/use-roulette';
 import { haptics } from '@/services/haptics';
 import { organiserLabel, whoLabel } from '@/utils/event-labels';
@@ -62,6 +63,7 @@ export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
 	const { title, problem, odds, spin, isAsking } = plan;
 	const [isStopped, setIsStopped] = useState(false);
 	const goBack = useGoBack();
+	const askForNotices = useNoticePermission();
 	const canSpin = title !== undefined && !problem && !spin && !isAsking && !isReadOnly;
 	const failure = problem ?? plan.error;
 	const isMoving = !isStopped && (isAsking || spin !== undefined);
@@ -76,6 +78,12 @@ export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
 		setIsStopped(true);
 		plan.markSeen();
 		onRevealed();
+	}
+
+	// Asked on leaving, so that the system's question does not cover the result.
+	function finish(): void {
+		askForNotices();
+		goBack();
 	}
 
 	return (
@@ -104,7 +112,7 @@ export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
 				</View>
 			)}
 			{isStopped ? (
-				<Button variant="secondary" label="Done" onPress={goBack} />
+				<Button variant="secondary" label="Done" onPress={finish} />
 			) : (
 				<Button
 					label={isMoving ? 'Spinning…' : 'Spin'}

@@ -60,7 +60,7 @@ export function WheelFace({ odds, size, litSlice, isPlain = false }: Props): Rea
 						{!isPlain && (
 							<Text
 								transform="rotate(-90)"
-								x={RADIUS - 9}
+								x={RADIUS - 13}
 								y={4}
 								textAnchor="end"
 								fontFamily={NAME_FONT}
