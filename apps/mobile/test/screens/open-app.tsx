@@ -17,7 +17,8 @@ import { createTestDevice } from '../device/test-device';
 import { server } from './server';
 
 export { server };
-export const routes = getMockContext(join(__dirname, '../../src/app'));
+const readRoutes = () => getMockContext(join(__dirname, '../../src/app'));
+export const routes = readRoutes();
 
 let device;
 const appStateListeners = new Set();
@@ -75,6 +76,7 @@ export async function openApp({ as = null, route = '/', disk = undefined } = {})
 		await session.requestCode(as.email);
 		await session.signIn(as.email, await server.codeFor(as.email));
 	}
-	render(<ExpoRoot context={routes} location={route} />);
+	// On Android the router restores its last screen whenever it meets the same context again.
+	render(<ExpoRoot context={readRoutes()} location={route} />);
 	return device;
 }

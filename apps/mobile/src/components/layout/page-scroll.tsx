@@ -7,10 +7,7 @@ interface Props extends Readonly<ScrollViewProps> {
 	readonly ref?: Ref<ScrollView>;
 }
 
-export function PageScroll({
-	contentContainerStyle,
-	...rest
-}: Props): ReactNode {
+export function PageScroll({ contentContainerStyle, ...rest }: Props): ReactNode {
 	return (
 		<ScrollView
 			// A page of plain text must scroll from a browser's keyboard too.
