@@ -48,6 +48,7 @@ const edit = (person, { id, text, dayKey, version }, change) =>
 async function premiumPair() {
 	const couple = await server.pair();
 	await setPremium(couple.a, true);
+	await settle();
 	return couple;
 }
 
