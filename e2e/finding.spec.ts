@@ -120,6 +120,21 @@ test('the Timeline pages to its first day with no blank rows, and jumps to a dat
 		expect(await page.getByTestId(/^day-/).count()).toBeLessThan(45);
 	}
 
+	// Behind another screen, the list must neither draw all its rows nor lose its place.
+	const middle = page.getByTestId(`day-${days.at(-20)}`);
+	while (!(await middle.isVisible())) await page.mouse.wheel(0, -400);
+	await middle.scrollIntoViewIfNeeded();
+	for (const [leave, comeBack] of [
+		[() => middle.click(), () => button(page, 'Back').click()],
+		[() => openTab(page, 'Just for me'), () => openTab(page, 'Timeline')],
+	]) {
+		await leave();
+		await expect(page.getByRole('heading', { name: /ago|Just for me/ })).toBeVisible();
+		expect(await page.getByTestId(/^day-/).count()).toBeLessThan(45);
+		await comeBack();
+		await expect(middle).toBeInViewport();
+	}
+
 	await button(page, 'Jump to a date').click();
 	await button(page, 'Previous month').click();
 	await page.getByRole('button', { name: /day, 1 \w+ \d{4}/ }).click();

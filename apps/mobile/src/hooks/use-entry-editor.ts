@@ -6,6 +6,7 @@ import { useDeleteEntry } from '@/hooks/use-delete-entry';
 import { useDraft } from '@/hooks/use-draft';
 import { useEntryActions } from '@/hooks/use-entry';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useNoticePermission } from '@/hooks/use-notice-permission';
 import { type PhotoAttachment, usePhotoAttachment } from '@/hooks/use-photo-attachment';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
@@ -40,6 +41,7 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 	const stored = useDraft(ENTRY_DRAFTS + start.name, entryDraftSchema, start.draft);
 	const { openCircleId } = useCouple();
 	const actions = useEntryActions();
+	const askForNotices = useNoticePermission();
 	const deleteEntry = useDeleteEntry();
 	const [confirm, toast, goBack, today] = [useConfirm(), useToast(), useGoBack(), useToday()];
 	const [problem, setProblem] = useState<string | null>(null);
@@ -76,6 +78,7 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 		const entry = { ...fields, dayKey: dayKey ?? today, visibility } as const;
 		await actions.save(entry, { base, draftKey, resolves });
 		if (visibility === 'private') toast('Saved to Just for me');
+		else askForNotices();
 	}
 
 	async function save(): Promise<void> {

@@ -17,7 +17,7 @@ const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: f
 
 interface Props<Item> extends Pick<
 	FlashListProps<Item>,
-	'renderItem' | 'keyExtractor' | 'getItemType'
+	'renderItem' | 'keyExtractor' | 'getItemType' | 'onStartReached'
 > {
 	readonly items: readonly Item[];
 	readonly read: PagedState;

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useCouple } from '@/hooks/use-couple';
 import { useNewEntries } from '@/hooks/use-new-entries';
 import { useTimeline } from '@/hooks/use-timeline';
+import { useTimelineTrim } from '@/hooks/use-timeline-trim';
 
 function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	const { partner, isReadOnly } = useCouple();
@@ -35,6 +36,8 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 		until || read.isLoading || read.error ? undefined : days,
 	);
 
+	const trim = useTimelineTrim(until);
+
 	const open = useCallback(
 		(day: TimelineDay) => {
 			markRead(day);
@@ -53,6 +56,7 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 		<PagedList
 			items={days}
 			read={read}
+			onStartReached={trim}
 			header={until || isReadOnly ? undefined : header}
 			empty={<NoDays until={until} />}
 			keyExtractor={({ dayKey }) => dayKey}
