@@ -13,9 +13,13 @@ export function useTimelineTrim(until: string | undefined): () => void {
 	const { circleId } = useCouple();
 	return () =>
 		void store.dispatch(
-			entriesApi.util.updateQueryData('timeline', { query: { circleId, until } }, (loaded) => {
-				loaded.pages.splice(PAGES_KEPT);
-				loaded.pageParams.splice(PAGES_KEPT);
-			}),
+			entriesApi.util.updateQueryData(
+				'timeline',
+				{ query: { circleId, until } },
+				(loaded) => {
+					loaded.pages.splice(PAGES_KEPT);
+					loaded.pageParams.splice(PAGES_KEPT);
+				},
+			),
 		);
 }
