@@ -17,6 +17,7 @@ import {
 	type Appearance,
 	type SessionState,
 } from './session/session-slice';
+import { createSignOuts } from './session/sign-outs';
 import { createStore, type AppStore } from './store';
 
 const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');
@@ -61,6 +62,7 @@ export function createRuntime(services: DeviceServices): Runtime {
 	const gateway = new ApiGateway();
 	const store = createStore(gateway);
 	const deviceRecords = openRecords(services);
+	const signOuts = createSignOuts(services);
 	const inTurn = createTurns();
 	let settings: Settings = {};
 	let account: Account | undefined;
@@ -82,8 +84,13 @@ export function createRuntime(services: DeviceServices): Runtime {
 			.data;
 	}
 
+	function accountOf(credentials: Credentials): Account {
+		const made = createAccount(services, store, credentials, () => void expire(made));
+		return made;
+	}
+
 	async function open(credentials: Credentials, me: Me): Promise<void> {
-		const opened = createAccount(services, store, credentials, () => void expire(opened));
+		const opened = accountOf(credentials);
 		account = opened;
 		gateway.answer = opened.answer;
 		await opened.open(me);
@@ -113,7 +120,10 @@ export function createRuntime(services: DeviceServices): Runtime {
 		settings = (await deviceRecords.get('settings', settingsSchema).catch(() => ({}))) ?? {};
 		const server = tidyServerAddress(services.defaultServer) ?? '';
 		show({ server, timeZone: services.clock.timeZone(), ...settings });
-		const credentials = await storedCredentials();
+		const [credentials] = await Promise.all([storedCredentials(), signOuts.load()]);
+		// The app was ended in the middle of signing out.
+		if (credentials && signOuts.has(credentials.token))
+			return close(accountOf(credentials), null);
 		// iOS keeps the keychain when an app is removed. A token without its records is from then.
 		const me =
 			credentials &&
@@ -155,10 +165,8 @@ export function createRuntime(services: DeviceServices): Runtime {
 	async function signOut(): Promise<void> {
 		const leaving = account;
 		if (!leaving) return;
-		const { server, token } = leaving.credentials;
-		// Offline, the token is forgotten here and lapses on the server.
-		void createCall(services, server, token)(ROUTES.signOut, {}).catch(() => undefined);
-		await close(leaving, null);
+		await signOuts.add(leaving.credentials).catch(reportStorageFailure);
+		await close(leaving, null).finally(signOuts.send);
 	}
 
 	async function deleteAccount(): Promise<void> {
@@ -202,13 +210,16 @@ export function createRuntime(services: DeviceServices): Runtime {
 		},
 		account: current,
 		start: () =>
-			inTurn(restore).catch(() => {
-				account = undefined;
-				show({ status: 'signed-out', hasStorageFailed: true });
-			}),
+			inTurn(restore)
+				.then(signOuts.send)
+				.catch(() => {
+					account = undefined;
+					show({ status: 'signed-out', hasStorageFailed: true });
+				}),
 		wake() {
 			show({ timeZone: services.clock.timeZone() });
 			account?.wake();
+			void inTurn(async () => signOuts.send());
 		},
 		sleep: async () => account?.drafts.flush(),
 	};

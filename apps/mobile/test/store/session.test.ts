@@ -144,6 +144,48 @@ test.each(['signOut', 'deleteAccount'] as const)(
 	},
 );
 
+test.each(['still open', 'restarted', 'used by the partner'])(
+	'an offline sign-out ends the token once the network is back, with the app %s',
+	async (how) => {
+		const { a, b } = await server.pair();
+		const phone = await deviceOf(server, a);
+		const client = createClient(server.app, tokenOf(phone));
+		phone.setOnline(false);
+		await phone.runtime.session.signOut();
+		await phone.settle(600_000);
+		expect(await client.outcome('getMe')).toBe('200');
+
+		phone.isOnline = true;
+		if (how === 'restarted') await phone.launch();
+		if (how === 'used by the partner') await phone.signIn(b.email);
+		await phone.settle(60_000);
+		expect(await client.outcome('getMe')).toBe('401 signed_out');
+		expect(diskText(phone)).not.toContain('token');
+		expect(sessionOf(phone).me?.user.id).toBe(how === 'used by the partner' ? b.id : undefined);
+	},
+);
+
+test('a sign-out that a kill interrupts is finished at the next start', async () => {
+	const { a } = await server.pair();
+	for (let steps = 2; ; steps++) {
+		let left = Infinity;
+		const step = async () => void (--left === 0 && phone.kill());
+		server.advance(3_600_000);
+		const phone = await deviceOf(server, a, { step });
+		phone.setOnline(false);
+		await write(phone, { text: 'Private words', visibility: 'private' });
+		await phone.settle();
+		left = steps;
+		void phone.runtime.session.signOut();
+		await phone.settle();
+		if (left > 0) break;
+		await phone.launch();
+		await phone.settle();
+		expect(sessionOf(phone).status, `killed at step ${steps}`).toBe('signed-out');
+		expect(diskText(phone)).not.toContain('Private words');
+	}
+});
+
 test('the server follows the device’s zone, and two devices do not fight over it', async () => {
 	const { a } = await server.pair();
 	const [phone, tablet] = [await deviceOf(server, a), await deviceOf(server, a)];
