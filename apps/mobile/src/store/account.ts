@@ -166,10 +166,7 @@ export function createAccount(
 			);
 			wake();
 			stops.push(
-				keepRecentEntries(
-					store,
-					() => void services.forgetPhotos().catch(context.reportStorageFailure),
-				),
+				keepRecentEntries(store),
 				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
 			void photos.sweep().catch(context.reportStorageFailure);

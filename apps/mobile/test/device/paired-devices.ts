@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Entry, Photo, Visibility } from '@journal/core';
+import type { CoupleEvent, Entry, Photo, Visibility } from '@journal/core';
 
 import { entriesApi, RECENT_PRIVATE, recentShared } from '@/store/entries/entries-api';
 import { overEntries, selectLocalEntries, type EntryView } from '@/store/entries/entry-overlay';
@@ -44,6 +44,29 @@ export async function write(
 		...fields,
 	};
 	return { id: entry.id, writeId: await saveEntry(device.runtime, entry, how) };
+}
+
+export function samplePlan(id: string, circleId: string): CoupleEvent {
+	const now = '2027-03-10T12:00:00.000Z';
+	return {
+		id,
+		circleId,
+		kind: 'date_plan',
+		title: 'Sample plan',
+		notes: '',
+		date: '2027-04-01',
+		time: null,
+		timeZone: null,
+		recursYearly: false,
+		isStart: false,
+		organiserId: null,
+		organiserChangedBy: null,
+		spin: null,
+		createdBy: '',
+		createdAt: now,
+		updatedAt: now,
+		version: 0,
+	};
 }
 
 export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): Promise<Photo> {

@@ -94,6 +94,28 @@ test.each([
 	expect(forgetPhotos).toHaveBeenCalled();
 });
 
+test('the image cache is emptied for an old photo that is taken back, and only then', async () => {
+	const { a, b } = await server.pair();
+	const old = { dayKey: '2020-01-01', photoPaths: [await uploadSample(b)] };
+	const { id } = await b.write(old);
+	const secret = await b.write({ visibility: 'private', photoPaths: [await uploadSample(b)] });
+	for (let count = 0; count < 101; count++) await b.write();
+	const forgetPhotos = vi.fn(async () => undefined);
+	const phone = await deviceOf(server, a, { services: { forgetPhotos } });
+	await b.write({ ...old, text: 'Edited', baseVersion: 1 }, id);
+	await b.call('deleteEntry', { params: { id: secret.id } });
+	await phone.launch();
+	await phone.settle();
+	expect(forgetPhotos).not.toHaveBeenCalled();
+
+	await b.write({ ...old, photoPaths: [], baseVersion: 2 }, id);
+	await phone.settle();
+	expect(forgetPhotos).toHaveBeenCalledOnce();
+	await b.call('deleteMe');
+	await phone.settle();
+	expect(forgetPhotos).toHaveBeenCalledTimes(2);
+});
+
 test('a circle that was left on another device leaves memory and disk', async () => {
 	const { a, b, circleId } = await server.pair();
 	await b.write({ text: 'From before' });

@@ -5,6 +5,7 @@ import { keepAsPrivate, selectRefused } from '@/store/outbox/refused';
 import { entryDelete } from '@/store/writes/entry-delete';
 
 import { useServer } from '../../../server/src/test/use-server';
+import { loseReply, once } from '../device/faults';
 import {
 	deviceOf,
 	diskText,
@@ -32,19 +33,6 @@ const failure = (status: number, code: string): HttpReply => ({
 	status,
 	body: { error: { code, message: 'Sample reason' } },
 });
-
-function once(phone: TestDevice, method: string, network: TestDevice['network']): void {
-	phone.network = (request, deliver) => {
-		if (request.method !== method) return deliver();
-		phone.network = (_request, next) => next();
-		return network(request, deliver);
-	};
-}
-
-const loseReply: TestDevice['network'] = async (_request, deliver) => {
-	await deliver();
-	throw new Error('Lost');
-};
 
 test('an entry saved offline is stored, pending, and sent after a restart', async () => {
 	const { b, phone } = await couple();

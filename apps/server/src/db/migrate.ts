@@ -10,6 +10,7 @@ import { events } from './migrations/0004-events';
 import { insights } from './migrations/0005-insights';
 import { premium } from './migrations/0006-premium';
 import { notices } from './migrations/0007-notices';
+import { devices } from './migrations/0008-devices';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -21,6 +22,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0005-insights': insights,
 	'0006-premium': premium,
 	'0007-notices': notices,
+	'0008-devices': devices,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

@@ -100,6 +100,14 @@ export interface MoodRow {
 	updated_at: string;
 }
 
+export interface WriteRow {
+	user_id: string;
+	id: string;
+	/** The version that it led to. Null if it was settled before it took effect. */
+	version: number | null;
+	created_at: string;
+}
+
 export interface JobRow {
 	key: string;
 	name: string;
@@ -124,7 +132,9 @@ export interface Tables
 	deleted_entries: { id: string; author_id: string };
 	photos: PhotoRow;
 	entry_photos: { entry_id: string; path: string };
+	photo_removals: { user_id: string; total: number };
 	moods: MoodRow;
+	writes: WriteRow;
 	jobs: JobRow;
 }
 

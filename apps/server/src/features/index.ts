@@ -11,6 +11,7 @@ import { photosFeature } from './photos';
 import { premiumFeature } from './premium';
 import { revealsFeature } from './reveals';
 import { timelineFeature } from './timeline';
+import { writesFeature } from './writes';
 
 export const FEATURES: readonly Feature[] = [
 	authFeature,
@@ -25,4 +26,5 @@ export const FEATURES: readonly Feature[] = [
 	insightsFeature,
 	premiumFeature,
 	noticesFeature,
+	writesFeature,
 ];

@@ -17,6 +17,7 @@ import {
 import { LIMITS } from './limits';
 import { photoPathField, photoSchema } from './photos';
 import { bare, type RouteTable } from './route';
+import { writeIdField } from './writes';
 
 export const visibilityField = z.enum(['shared', 'private'], 'visibility is shared or private.');
 
@@ -41,6 +42,7 @@ export const entryBodySchema = circleScope.extend({
 	/** When a queued entry was first saved on the device. It becomes a new entry's createdAt. */
 	writtenAt: instantField.optional(),
 	baseVersion: versionField.nullish(),
+	writeId: writeIdField.optional(),
 });
 
 export const entrySchema = z.object({

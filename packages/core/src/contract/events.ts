@@ -16,6 +16,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
+import { writeIdField } from './writes';
 
 /** Every read of a range expands each yearly event, so a circle's are capped. */
 export const MAX_YEARLY_EVENTS = 500;
@@ -43,6 +44,7 @@ export const eventBodySchema = circleScope
 		/** Marks the day that the couple count from, in place of any other. Left out, it stays. */
 		isStart: z.boolean('isStart is true or false.').optional(),
 		baseVersion: versionField.nullish(),
+		writeId: writeIdField.optional(),
 	})
 	.refine(({ kind, isStart }) => !isStart || kind === 'anniversary', {
 		path: ['isStart'],

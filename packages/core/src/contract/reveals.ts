@@ -12,6 +12,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { bare, type RouteTable } from './route';
+import { writeIdField } from './writes';
 
 export const promptCategoryField = z.enum(
 	['memories', 'dreams', 'gratitude', 'unasked'],
@@ -94,7 +95,10 @@ export const questionBodySchema = circleScope
 		'Either pick a prompt or write a question.',
 	);
 
-const versioned = circleScope.extend({ baseVersion: versionField.nullish() });
+const versioned = circleScope.extend({
+	baseVersion: versionField.nullish(),
+	writeId: writeIdField.optional(),
+});
 const committing = versioned.extend({
 	/** With false, a write that would cause the reveal is refused, so that the app can ask first. */
 	mayReveal: z.boolean().optional(),
@@ -204,7 +208,12 @@ export const revealRoutes = {
 		method: 'DELETE',
 		path: '/questions/:id/answer',
 		summary: 'Take back the caller’s answer before the reveal',
-		query: circleScope,
+		query: circleScope.extend({
+			baseVersion: z.coerce
+				.number<number>('baseVersion is a whole number.')
+				.pipe(versionField)
+				.optional(),
+		}),
 	},
 	passQuestion: {
 		...question,

@@ -12,6 +12,7 @@ import { premiumRoutes } from './premium';
 import { revealRoutes } from './reveals';
 import { bare, type RouteTable } from './route';
 import { timelineRoutes } from './timeline';
+import { writeRoutes } from './writes';
 
 /** The route table: the server, the app, OpenAPI and the privacy tests all read it. */
 export const ROUTES = {
@@ -34,6 +35,7 @@ export const ROUTES = {
 	...insightRoutes,
 	...premiumRoutes,
 	...noticeRoutes,
+	...writeRoutes,
 } as const satisfies RouteTable;
 
 export type RouteName = keyof typeof ROUTES;

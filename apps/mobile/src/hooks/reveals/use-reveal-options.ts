@@ -24,9 +24,10 @@ export function useRevealOptions(
 	return {
 		async withdraw() {
 			// The words are a draft before the server lets go of them, in case its reply is lost.
-			const typed = draft.value ?? { text: mine.text, base: mine.base, topic, isSpare: true };
+			const spare = { text: mine.text, base: mine.base, topic, isSpare: true };
+			const typed = draft.value && !draft.value.isSpare ? draft.value : spare;
 			draft.setValue(typed);
-			const { ownVersion } = await actions.withdraw(reveal);
+			const { ownVersion } = await actions.withdraw(reveal, mine.version);
 			draft.setValue((now) => ({ ...(now ?? typed), base: ownVersion }));
 			toast('Withdrawn. It’s a draft again.');
 		},

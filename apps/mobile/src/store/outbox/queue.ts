@@ -16,7 +16,6 @@ import {
 import type { WriteKind } from './write-kind';
 
 const MOST_RECEIPTS = 300;
-const MOST_UNCONFIRMED = 10;
 
 export interface EnqueueOptions {
 	readonly base?: Base;
@@ -109,10 +108,9 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 					notes: origin?.notes ?? {},
 					replaces: [...cancelled.map(({ id }) => id), ...(resolves ? [resolves] : [])],
 					draft: draftKey === undefined ? undefined : await drafts.hold(draftKey),
-					unconfirmed: [
-						...(origin?.unconfirmed ?? []),
-						...(origin?.wasTried ? [origin.payload] : []),
-					].slice(-MOST_UNCONFIRMED),
+					unconfirmed: cancelled.flatMap(({ id, wasTried, unconfirmed }) =>
+						wasTried ? [id] : unconfirmed,
+					),
 				};
 				await put(write, write.replaces);
 				await removeReplaced(write).catch(context.reportStorageFailure);
@@ -133,7 +131,6 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 				await receipts.set(id, receipt);
 				await put({
 					...write,
-					unconfirmed: [],
 					...(refusal
 						? {
 								status: 'refused',

@@ -1,4 +1,4 @@
-import type { ChangeKind } from '@journal/core';
+import { ROUTES, type ChangeKind } from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/account-context';
@@ -31,15 +31,25 @@ export function createSender(
 	const waiting = new Map<string, { failures: number; cancel?: Cancel }>();
 	let cancelPause: Cancel | undefined;
 
+	/** The version that these unanswered writes led to, if any. The rest can no longer arrive. */
+	async function settle(writeIds: string[]): Promise<number | null> {
+		return (await context.call(ROUTES.settleWrites, { body: { writeIds } })).version;
+	}
+
 	async function attempt(write: StoredWrite, bound: BoundWrite): Promise<void> {
-		if (!write.wasTried && !(await queue.amend(write.id, { wasTried: true }))) return;
 		const base = await queue.receiptFor(write.base);
 		let notes = { ...base.notes, ...write.notes };
+		let baseVersion = base.version;
+		if (!write.wasTried) {
+			const reached = write.unconfirmed.length > 0 ? await settle(write.unconfirmed) : null;
+			baseVersion = reached ?? baseVersion;
+			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, notes };
+			if (!(await queue.amend(write.id, begun))) return;
+		}
 		try {
 			const version = await bound.send({
-				baseVersion: base.version,
+				stamp: { baseVersion, writeId: write.id },
 				notes,
-				unconfirmed: write.unconfirmed,
 				photoFiles,
 				call(route, request) {
 					// It may have been made private or deleted while its photos were on their way.
@@ -56,7 +66,10 @@ export function createSender(
 		} catch (thrown) {
 			const error = toAppError(thrown);
 			if (!isRefusal(error)) throw error;
-			await queue.finish(write.id, { version: base.version, notes }, error);
+			// An earlier try may have got through, and been built on since.
+			const reached = write.wasTried ? await settle([write.id]) : null;
+			const refusal = reached === null ? error : undefined;
+			await queue.finish(write.id, { version: reached ?? baseVersion, notes }, refusal);
 		}
 		onFinished(bound.changes);
 	}

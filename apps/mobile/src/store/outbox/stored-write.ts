@@ -29,8 +29,8 @@ export const storedWriteSchema = z.object({
 	/** Writes and a draft that it took the place of. They are removed again at start-up. */
 	replaces: z.array(z.string()),
 	draft: z.string().optional(),
-	/** Payloads of replaced writes that may have reached the server without a reply. */
-	unconfirmed: z.array(z.unknown()),
+	/** Replaced writes that were sent without a reply. They are settled before this one is sent. */
+	unconfirmed: z.array(z.string()),
 });
 
 export type StoredWrite = z.infer<typeof storedWriteSchema>;

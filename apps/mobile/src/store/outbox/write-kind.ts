@@ -8,11 +8,11 @@ import type { Base, Notes, StoredWrite } from './stored-write';
 
 export type Write<Payload> = Omit<StoredWrite, 'payload'> & { readonly payload: Payload };
 
-export interface SendContext<Payload> {
+export interface SendContext {
 	readonly call: Call;
-	readonly baseVersion: number | null;
+	/** Goes into the body of a write to something that has versions. */
+	readonly stamp: { readonly baseVersion: number | null; readonly writeId: string };
 	readonly notes: Notes;
-	readonly unconfirmed: readonly Payload[];
 	readonly photoFiles: PhotoFiles;
 	saveNotes(notes: Notes): Promise<void>;
 	reportProgress(fraction: number): void;
@@ -48,7 +48,7 @@ export interface WriteSpec<Payload> {
 	/** Slow writes have a lane of their own. */
 	readonly isSlow?: (payload: Payload) => boolean;
 	/** Resolves to the item's new version, if it has versions. Must be safe to repeat. */
-	readonly send: (payload: Payload, context: SendContext<Payload>) => Promise<number | void>;
+	readonly send: (payload: Payload, context: SendContext) => Promise<number | void>;
 	readonly unsent: (write: Write<Payload>) => Unsent;
 	/** Lay the write over what the server said, which may already include it. */
 	readonly overDay?: (day: Day, write: Write<Payload>, viewer: Viewer) => Day;
@@ -63,7 +63,7 @@ export interface WriteSpec<Payload> {
 export interface BoundWrite {
 	readonly changes: readonly ChangeKind[];
 	readonly isSlow: boolean;
-	send(context: SendContext<unknown>): Promise<number | void>;
+	send(context: SendContext): Promise<number | void>;
 	unsent(): Unsent;
 	overDay(day: Day, viewer: Viewer): Day;
 	overTimeline(days: readonly TimelineDay[], viewer: Viewer): readonly TimelineDay[];
@@ -96,14 +96,7 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 		return {
 			changes: spec.changes,
 			isSlow: spec.isSlow?.(write.payload) ?? false,
-			send: (context) =>
-				spec.send(write.payload, {
-					...context,
-					unconfirmed: context.unconfirmed.flatMap((payload) => {
-						const earlier = spec.schema.safeParse(payload);
-						return earlier.success ? [earlier.data] : [];
-					}),
-				}),
+			send: (context) => spec.send(write.payload, context),
 			unsent: () => spec.unsent(write),
 			overDay: (day, viewer) => spec.overDay?.(day, write, viewer) ?? day,
 			overTimeline: (days, viewer) => spec.overTimeline?.(days, write, viewer) ?? days,

@@ -17,7 +17,7 @@ export interface RevealActions {
 	saveMemory(id: string, body: MemoryBody): Promise<Reveal>;
 	saveQuestion(id: string, body: QuestionBody): Promise<Reveal>;
 	commit(reveal: Reveal, commitment: Commitment): Promise<Reveal>;
-	withdraw(reveal: Reveal): Promise<Reveal>;
+	withdraw(reveal: Reveal, baseVersion: number): Promise<Reveal>;
 	pass(reveal: Reveal): Promise<Reveal>;
 	nudge(reveal: Reveal): Promise<Reveal>;
 	remove(reveal: Reveal): Promise<unknown>;
@@ -49,8 +49,10 @@ export function createRevealActions({ dispatch }: AppStore): RevealActions {
 				? show(dispatch(endpoints.finishMemory.initiate(request, UNTRACKED)))
 				: show(dispatch(endpoints.answerNow.initiate(request, UNTRACKED)));
 		},
-		withdraw: (reveal) =>
-			show(dispatch(endpoints.withdrawAnswer.initiate(inQuery(reveal), UNTRACKED))),
+		withdraw({ id, circleId }, baseVersion) {
+			const request = { params: { id }, query: { circleId, baseVersion } };
+			return show(dispatch(endpoints.withdrawAnswer.initiate(request, UNTRACKED)));
+		},
 		pass: (reveal) =>
 			show(dispatch(endpoints.passQuestion.initiate(inBody(reveal), UNTRACKED))),
 		nudge: (reveal) =>

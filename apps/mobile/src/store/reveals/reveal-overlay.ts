@@ -24,6 +24,8 @@ export interface RevealView {
 		/** The text is still on its way to the server. */
 		readonly isPending: boolean;
 		readonly base: Base;
+		/** The latest version that the server is known to hold. */
+		readonly version: number;
 		readonly note: string | null;
 		readonly isNotePending: boolean;
 		readonly hasNudged: boolean;
@@ -74,6 +76,7 @@ export function overReveal(
 			isCommitted: isAnswering || Boolean(own?.committedAt),
 			isPending: latest?.status === 'pending',
 			base: baseOf(latest, reveal.ownVersion),
+			version: latest?.version ?? reveal.ownVersion,
 			note: reveal.notes[me.id]?.text ?? note?.payload.text ?? null,
 			isNotePending: note?.status === 'pending',
 			hasNudged: me.id in reveal.nudges,

@@ -46,7 +46,8 @@ export function createMeRefresher(context: AccountContext, cache: DiskCache): ()
 		dispatch(sessionChanged(hasPaired ? { me, viewedCircleId: null } : { me }));
 		if (hasLeft) dispatch(api.util.invalidateTags(changeKindField.options));
 		await cache.keepCircles(circleIds);
-		if (hasLeft) await context.services.forgetPhotos();
+		if (hasLeft || me.photoRemovals !== before?.photoRemovals)
+			await context.services.forgetPhotos().catch(context.reportStorageFailure);
 		await records.set('me', me).catch(context.reportStorageFailure);
 	}
 

@@ -1,4 +1,4 @@
-import { entryBodySchema, idField, photoSchema, ROUTES, type Entry } from '@journal/core';
+import { entryBodySchema, idField, photoSchema, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
 import { toAppError } from '@/store/app-error';
@@ -12,42 +12,13 @@ const entryPayloadSchema = entryBodySchema
 	.extend({ id: idField, photos: z.array(photoSchema), writtenAt: z.string() });
 
 export type EntryPayload = z.infer<typeof entryPayloadSchema>;
-type Context = SendContext<EntryPayload>;
 
 export const entryItem = (id: string): string => `entry:${id}`;
 
-function hasSameWords(entry: Entry, payload: EntryPayload): boolean {
-	return (
-		entry.text === payload.text &&
-		entry.visibility === payload.visibility &&
-		entry.dayKey === payload.dayKey &&
-		entry.mood === (payload.mood ?? null) &&
-		entry.place?.label === payload.place?.label
-	);
-}
-
-/** The server's version, if what it holds is an earlier write of this device whose reply was lost. */
-async function ownVersion(id: string, { call, unconfirmed }: Context): Promise<number | undefined> {
-	if (unconfirmed.length === 0) return undefined;
-	const entry = await call(ROUTES.getEntry, { params: { id } });
-	return unconfirmed.some((payload) => hasSameWords(entry, payload)) ? entry.version : undefined;
-}
-
-async function put(payload: EntryPayload, context: Context): Promise<number | undefined> {
+async function put(payload: EntryPayload, context: SendContext): Promise<number | undefined> {
 	const { id, photos, ...fields } = payload;
-	const photoPaths = await uploadPhotos(photos, context);
-	const putOver = async (baseVersion: number | null): Promise<number | undefined> => {
-		const body = { ...fields, photoPaths, baseVersion };
-		return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
-	};
-	try {
-		return await putOver(context.baseVersion);
-	} catch (error) {
-		const version =
-			toAppError(error).code === 'stale' ? await ownVersion(id, context) : undefined;
-		if (version === undefined) throw error;
-		return putOver(version);
-	}
+	const body = { ...fields, ...context.stamp, photoPaths: await uploadPhotos(photos, context) };
+	return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
 }
 
 export const entryPut = defineWrite<EntryPayload>({

@@ -65,14 +65,14 @@ export const eventPut = defineWrite({
 	schema: eventEditSchema,
 	changes: ['events'],
 	item: ({ event }) => eventItem(event.id),
-	async send({ event, before }, { call, baseVersion }) {
+	async send({ event, before }, { call, stamp }) {
 		// What the edit did not touch is left out, so that it cannot undo a spin or move the start.
 		const body = {
 			...fieldsOf(event),
 			organiserId: event.organiserId === before?.organiserId ? undefined : event.organiserId,
 			isStart: event.isStart === before?.isStart ? undefined : event.isStart,
 			circleId: event.circleId,
-			baseVersion,
+			...stamp,
 		};
 		return (await call(ROUTES.putEvent, { params: { id: event.id }, body })).version;
 	},

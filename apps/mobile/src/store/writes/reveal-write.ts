@@ -4,8 +4,6 @@ import {
 	noteTextField,
 	perspectiveTextField,
 	ROUTES,
-	textBy,
-	type Reveal,
 	type RevealKind,
 } from '@journal/core';
 import { z } from 'zod';
@@ -32,21 +30,9 @@ export function revealPath(kind: RevealKind, id: string): string {
 
 const sideItem = ({ id }: { id: string }): string => `reveal:${id}`;
 
-/** A write of this device whose reply was lost must not make the next one look stale. */
-async function putVersioned<Payload extends SidePayload>(
-	{ userId }: Payload,
-	{ baseVersion, unconfirmed }: SendContext<Payload>,
-	server: { put(baseVersion: number): Promise<Reveal>; get(): Promise<Reveal> },
-): Promise<number> {
-	try {
-		return (await server.put(baseVersion ?? 0)).ownVersion;
-	} catch (error) {
-		if (toAppError(error).code !== 'stale' || unconfirmed.length === 0) throw error;
-		const stored = await server.get();
-		const storedText = textBy(stored, userId)?.text ?? '';
-		if (!unconfirmed.some(({ text }) => text === storedText)) throw error;
-		return (await server.put(stored.ownVersion)).ownVersion;
-	}
+/** The server checks a side's version only when it is given, and an unwritten side has version 0. */
+function sideStamp({ stamp }: SendContext): SendContext['stamp'] {
+	return { ...stamp, baseVersion: stamp.baseVersion ?? 0 };
 }
 
 function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>): Unsent {
@@ -70,17 +56,9 @@ export const perspectivePut = defineWrite<SidePayload>({
 	changes: ['memories'],
 	item: sideItem,
 	replaces: 'base',
-	send(payload, context) {
-		const { id, circleId, text } = payload;
-		const params = { id };
-		return putVersioned(payload, context, {
-			put: (baseVersion) =>
-				context.call(ROUTES.putPerspective, {
-					params,
-					body: { circleId, text, baseVersion },
-				}),
-			get: () => context.call(ROUTES.getMemory, { params }),
-		});
+	async send({ id, circleId, text }, context) {
+		const body = { circleId, text, ...sideStamp(context) };
+		return (await context.call(ROUTES.putPerspective, { params: { id }, body })).ownVersion;
 	},
 	unsent: (write) => unsentSide('memory', write),
 });
@@ -92,17 +70,9 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	changes: ['questions'],
 	item: sideItem,
 	replaces: 'base',
-	send(payload, context) {
-		const { id, circleId, text, mayReveal } = payload;
-		const params = { id };
-		return putVersioned(payload, context, {
-			put: (baseVersion) =>
-				context.call(ROUTES.putAnswer, {
-					params,
-					body: { circleId, text, mayReveal, baseVersion },
-				}),
-			get: () => context.call(ROUTES.getQuestion, { params }),
-		});
+	async send({ id, circleId, text, mayReveal }, context) {
+		const body = { circleId, text, mayReveal, ...sideStamp(context) };
+		return (await context.call(ROUTES.putAnswer, { params: { id }, body })).ownVersion;
 	},
 	unsent: (write) => unsentSide('question', write),
 });

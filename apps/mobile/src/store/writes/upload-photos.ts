@@ -9,7 +9,7 @@ const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add
 /** Uploads the photos that are only on this device, and resolves to the server's path for each. */
 export async function uploadPhotos(
 	photos: readonly Photo[],
-	{ call, notes, photoFiles, saveNotes, reportProgress }: SendContext<unknown>,
+	{ call, notes, photoFiles, saveNotes, reportProgress }: SendContext,
 ): Promise<string[]> {
 	const uploaded = { ...notes };
 	for (const [index, { path }] of photos.entries()) {

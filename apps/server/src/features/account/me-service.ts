@@ -9,6 +9,7 @@ import { changeUser, findCircle, findUsers, keptCircles } from '../circles/circl
 import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
+import { photoRemovalsOf } from '../photos/photo-removals';
 
 export function presentUser(row: UserRow, pushToken: string | null): User {
 	return {
@@ -23,10 +24,11 @@ export function presentUser(row: UserRow, pushToken: string | null): User {
 }
 
 export async function readMe({ db, clock, sign, config }: Context, viewer: Viewer): Promise<Me> {
-	const [[user], kept, pushToken] = await Promise.all([
+	const [[user], kept, pushToken, photoRemovals] = await Promise.all([
 		findUsers(db, [viewer.id]),
 		keptCircles(db, viewer.id),
 		pushTokenOf(db, viewer.tokenHash),
+		photoRemovalsOf(db, viewer.id),
 	]);
 	if (!user) throw signedOut();
 	const found = user.circle_id ? await findCircle(db, user.circle_id) : undefined;
@@ -37,6 +39,7 @@ export async function readMe({ db, clock, sign, config }: Context, viewer: Viewe
 		pastCircles: await Promise.all(kept.map((circle) => presentCircle(db, circle, clock()))),
 		pairCode: open && !open.joiner_id ? await unusedPairCode(db, sign, open.id) : null,
 		billing: config.BILLING,
+		photoRemovals,
 	};
 }
 

@@ -18,7 +18,9 @@ import { circleChanged, isPremium, lockWriter, readersOf, requireCouple } from '
 import { sharedEntryChanged } from '../insights/entry-changed';
 import { notify } from '../notices/notify';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
+import { announcePhotoRemoval } from '../photos/photo-removals';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
+import { recordWrite } from '../writes/write-log-service';
 
 import {
 	addEntry,
@@ -106,6 +108,21 @@ async function announce(
 	}
 }
 
+/** For the partner, making an entry private counts exactly as deleting it. */
+async function announceLostPhotos(
+	tx: Tx,
+	circle: CircleRow | null,
+	before: ShownEntry,
+	after?: ShownEntry,
+): Promise<void> {
+	const readers = circle && before.circle_id ? readersOf(circle) : [before.author_id];
+	const losers = readers.filter((id) => {
+		const kept = id === before.author_id || after?.circle_id ? pathsOf(after) : [];
+		return pathsOf(before).some((path) => !kept.includes(path));
+	});
+	await announcePhotoRemoval(tx, losers);
+}
+
 type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;
 
 function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntry): EntryRow {
@@ -155,7 +172,9 @@ export async function putEntry(
 		const identity = { id, author_id: viewer.id, circle_id: couple?.circle.id ?? null, photos };
 		const row = nextRow(tx.now, identity, body, old);
 		if (!(await (old ? replaceEntry(tx.db, row) : addEntry(tx.db, row)))) throw stale();
+		await recordWrite(tx, viewer, body.writeId, row.version);
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
+		if (old) await announceLostPhotos(tx, circle, old, row);
 		await announce(tx, circle, row, {
 			before: Boolean(old?.circle_id),
 			after: couple !== null,
@@ -174,6 +193,7 @@ export function deleteEntry(ctx: Context, viewer: Viewer, id: string): Promise<v
 		requireOpen(old, circle);
 		await attachPhotos(tx, id, { before: pathsOf(old), after: [] });
 		await removeEntry(tx.db, old);
+		await announceLostPhotos(tx, circle, old);
 		await announce(tx, circle, old, { before: old.circle_id !== null, after: false });
 	});
 }

@@ -10,6 +10,7 @@ import {
 	requireCouple,
 	type Couple,
 } from '../circles/access';
+import { recordWrite } from '../writes/write-log-service';
 
 import {
 	addEvent,
@@ -141,6 +142,7 @@ export function putEvent(
 		if (old) await changeEvent(tx.db, id, change);
 		else if (!(await addEvent(tx.db, { ...change, ...origin, is_deleted: 0 })))
 			throw notFound('date');
+		await recordWrite(tx, viewer, body.writeId, version);
 		tx.signal(bothIds, 'events');
 		return readEvent(tx.db, viewer, id);
 	});

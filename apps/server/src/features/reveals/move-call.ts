@@ -13,10 +13,11 @@ export interface MoveCall {
 	readonly viewer: Viewer;
 	readonly params: { readonly id: string };
 	readonly query: Scoped;
-	readonly body: Scoped;
+	readonly body: Scoped & { readonly writeId?: string };
 }
 
 export function moveFor(ctx: Context, kind: RevealKind, call: MoveCall, move: Move): Promise<Pair> {
 	const circleId = call.body.circleId ?? call.query.circleId;
-	return makeMove(ctx, call.viewer, { kind, id: call.params.id, circleId }, move);
+	const target = { kind, id: call.params.id, circleId, writeId: call.body.writeId };
+	return makeMove(ctx, call.viewer, target, move);
 }

@@ -23,7 +23,7 @@ export function questionRoutes({ signedIn }: Router, ctx: Context): void {
 		move(call, { type: 'reword', topic: topicOfQuestion(call.body) }),
 	);
 	signedIn(ROUTES.putAnswer, (call) => move(call, { type: 'commit', ...call.body }));
-	signedIn(ROUTES.withdrawAnswer, (call) => move(call, { type: 'withdraw' }));
+	signedIn(ROUTES.withdrawAnswer, (call) => move(call, { type: 'withdraw', ...call.query }));
 	signedIn(ROUTES.passQuestion, (call) => move(call, { type: 'pass' }));
 	signedIn(ROUTES.putQuestionNote, (call) => move(call, { type: 'note', ...call.body }));
 	signedIn(ROUTES.nudgeQuestion, (call) => move(call, { type: 'nudge' }));

@@ -19,6 +19,7 @@ import { notFound, Refusal } from '../../refusal';
 import { circleChanged, lockWriter, requireCouple } from '../circles/access';
 import { notify } from '../notices/notify';
 import { freeAskAs } from '../prompts/prompt-queries';
+import { recordWrite } from '../writes/write-log-service';
 
 import { placeOnTimeline } from './day-queries';
 import { readablePair, type Address } from './read-service';
@@ -29,6 +30,7 @@ const CHANGE_KINDS = { memory: 'memories', question: 'questions' } as const;
 export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
 	readonly circleId?: string | null;
+	readonly writeId?: string;
 }
 
 function partnersView(pair: Pair): unknown {
@@ -111,6 +113,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 		if (before.circleId !== circle?.id) throw circleChanged();
 		requireCouple(tx, viewer, circle, target.circleId);
 		if ('refused' in after) throw new Refusal(after.refused, after.message);
+		await recordWrite(tx, viewer, target.writeId, after.mine.version);
 		await record(tx, viewer, before, after);
 		return after;
 	});

@@ -12,7 +12,8 @@ export type Move =
 	| ({ readonly type: 'draft'; readonly text: string } & Writing)
 	| ({ readonly type: 'commit'; readonly text?: string; readonly mayReveal?: boolean } & Writing)
 	| { readonly type: 'note'; readonly text: string }
-	| { readonly type: 'withdraw' | 'pass' | 'remove' | 'nudge' | 'open' };
+	| ({ readonly type: 'withdraw' } & Writing)
+	| { readonly type: 'pass' | 'remove' | 'nudge' | 'open' };
 
 export interface RefusedMove {
 	readonly refused: ErrorCode;
@@ -91,9 +92,9 @@ function commit(pair: Pair, move: MoveOf<'commit'>, now: string): Outcome {
 		: { ...committed, isFrozen: true };
 }
 
-function withdraw(pair: Pair): Outcome {
+function withdraw(pair: Pair, move: MoveOf<'withdraw'>): Outcome {
 	if (!pair.mine.committedAt) return pair;
-	const refusal = pair.state === 'passed' ? null : refuseClosed(pair);
+	const refusal = pair.state === 'passed' ? null : refuseWriting(pair, move);
 	return refusal ?? withMine(withText(pair, ''), { committedAt: null });
 }
 
@@ -148,7 +149,7 @@ export function applyMove(pair: Pair, move: Move, now: string): Outcome {
 		case 'commit':
 			return commit(pair, move, now);
 		case 'withdraw':
-			return withdraw(pair);
+			return withdraw(pair, move);
 		case 'pass':
 			if (pair.state === 'passed') return pair;
 			return refuseClosed(pair) ?? { ...pair, state: 'passed' };

@@ -1,0 +1,49 @@
+import type { TestDevice } from '../device/test-device';
+
+import type { World } from './activity';
+
+const FAULTS = ['lost request', 'lost reply', '5xx before', '5xx after', 'late request'] as const;
+const FAILURE = { status: 500, body: { error: { code: 'internal', message: 'Sample failure' } } };
+
+export interface FaultyNetwork {
+	readonly carry: TestDevice['network'];
+	/** Lets a request arrive that its device has given up on. False if there is none. */
+	deliverOneLate(): Promise<boolean>;
+	/** The server has said yes to these words, whether or not the device heard it. */
+	hasAccepted(payload: unknown): boolean;
+}
+
+const wordsIn = (value: unknown): string | undefined => JSON.stringify(value).match(/<\d+>/)?.[0];
+
+export function createFaultyNetwork(world: World, isStormy: () => boolean): FaultyNetwork {
+	const { dice } = world;
+	const late: (() => Promise<unknown>)[] = [];
+	const accepted = new Set<string | undefined>();
+
+	return {
+		async carry({ method, body }, deliver) {
+			async function arrive(): ReturnType<typeof deliver> {
+				const reply = await deliver();
+				if (method === 'PUT' && reply.status === 200) accepted.add(wordsIn(body));
+				return reply;
+			}
+			const isWrite = method === 'PUT' || method === 'DELETE';
+			const fault =
+				isStormy() &&
+				dice.chance(isWrite ? 0.5 : 0.2) &&
+				dice.pick(isWrite ? FAULTS : FAULTS.slice(0, -1));
+			if (!fault) return arrive();
+			world.count(fault);
+			if (fault === 'late request') late.push(arrive);
+			if (fault === 'lost reply' || fault === '5xx after') await arrive();
+			if (fault.startsWith('5xx')) return FAILURE;
+			throw new Error('Lost');
+		},
+		async deliverOneLate() {
+			const [arrive] = late.splice(Math.floor(dice.fraction() * late.length), 1);
+			await arrive?.();
+			return arrive !== undefined;
+		},
+		hasAccepted: (payload) => accepted.has(wordsIn(payload) ?? ''),
+	};
+}
