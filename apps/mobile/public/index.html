@@ -2,7 +2,10 @@
 <html lang="en-GB">
 	<head>
 		<meta charset="utf-8" />
-		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+		<meta
+			name="viewport"
+			content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+		/>
 		<meta name="theme-color" media="(prefers-color-scheme: light)" content="#f5f5f5" />
 		<meta name="theme-color" media="(prefers-color-scheme: dark)" content="#060607" />
 		<meta name="robots" content="noindex" />

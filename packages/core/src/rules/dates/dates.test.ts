@@ -79,11 +79,14 @@ describe('the roulette', () => {
 		['a', 30],
 		['b', 70],
 		[null, 50],
-	])('after %s, 100,000 seeded draws give A %i per cent, within half a point', (last, percent) => {
-		const odds = rouletteOdds(['a', 'b'], last);
-		const draws = Array.from({ length: 100_000 }, seeded(11));
-		const wins = draws.filter((draw) => drawnOrganiser(odds, draw) === 'a').length;
-		expect(odds.map((slice) => slice.percent)).toEqual([percent, 100 - percent]);
-		expect(Math.abs(wins / 1000 - percent)).toBeLessThan(0.5);
-	});
+	])(
+		'after %s, 100,000 seeded draws give A %i per cent, within half a point',
+		(last, percent) => {
+			const odds = rouletteOdds(['a', 'b'], last);
+			const draws = Array.from({ length: 100_000 }, seeded(11));
+			const wins = draws.filter((draw) => drawnOrganiser(odds, draw) === 'a').length;
+			expect(odds.map((slice) => slice.percent)).toEqual([percent, 100 - percent]);
+			expect(Math.abs(wins / 1000 - percent)).toBeLessThan(0.5);
+		},
+	);
 });
