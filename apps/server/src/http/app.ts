@@ -3,7 +3,7 @@ import { isUtf8 } from 'node:buffer';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, ROUTES } from '@journal/core';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
@@ -23,8 +23,12 @@ export interface AppOptions {
 	readonly checkResult?: ResultCheck;
 }
 
-/** Many clients label a request as JSON and send no body, which is fine where none is needed. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Clients label a request as JSON or a form and send no body, which is fine where none is needed. */
+function acceptEmptyBodies(app: FastifyInstance): void {
+	app.addContentTypeParser('*', ({ headers }, _, done) => {
+		const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']);
+		done(hasBody ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null);
+	});
 	const parseJson = app.getDefaultJsonParser('error', 'error');
 	const utf8 = new TextDecoder();
 	app.addContentTypeParser<Buffer>(
@@ -57,7 +61,7 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 		reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
 		done();
 	});
-	acceptEmptyJson(app);
+	acceptEmptyBodies(app);
 
 	if (ctx.config.REQUESTS_PER_MINUTE > 0) {
 		await app.register(rateLimit, {
@@ -65,6 +69,12 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 			max: ctx.config.REQUESTS_PER_MINUTE,
 			timeWindow: MINUTE_MS,
 			allowList: (request) => request.url === ROUTES.health.path,
+			// Partners often share an address, where a count would show each other's private writes.
+			addHeadersOnExceeding: {
+				'x-ratelimit-limit': false,
+				'x-ratelimit-remaining': false,
+				'x-ratelimit-reset': false,
+			},
 			errorResponseBuilder: (_, { ttl }) => tooMany('requests', ttl),
 		});
 		// As a hook of the whole app it runs before a route's own, so before any token is looked up.

@@ -1,6 +1,6 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { LIVE_PATH, LIVE_SIGNED_OUT, liveHelloSchema, type LiveMessage } from '@journal/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import { authenticate } from '../features/auth/session-service';
@@ -51,7 +51,7 @@ function keepAlive(socket: WebSocket): void {
 
 export async function serveLiveSocket(app: FastifyInstance, ctx: Context): Promise<void> {
 	await app.register(websocket, { options: { maxPayload: 1024 } });
-	app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket, request) => {
+	function wsHandler(socket: WebSocket, request: FastifyRequest): void {
 		keepAlive(socket);
 		const { authorization } = request.headers;
 		if (authorization) return void follow(ctx, socket, authorization);
@@ -63,5 +63,14 @@ export async function serveLiveSocket(app: FastifyInstance, ctx: Context): Promi
 			clearTimeout(timeout);
 			void follow(ctx, socket, readHello(String(data)));
 		});
+	}
+	app.route({
+		method: 'GET',
+		url: LIVE_PATH,
+		schema: { hide: true },
+		wsHandler,
+		handler() {
+			throw new Refusal('invalid', 'Open this address as a WebSocket.');
+		},
 	});
 }

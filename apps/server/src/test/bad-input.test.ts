@@ -206,3 +206,11 @@ test.each([
 	).inject({ method: 'PATCH', url: '/me', ...request });
 	expect([response.statusCode, response.json().error.code]).toEqual([400, 'invalid']);
 });
+
+test('a call that needs no body may be labelled as a form, and a form is refused', async () => {
+	const person = await server.signIn();
+	const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+	const post = (payload) => person.inject({ method: 'POST', url: '/circles', headers, payload });
+	expect((await post(undefined)).statusCode).toBe(200);
+	expect((await post('a=1')).json().error.message).toBe('Send the body as application/json.');
+});

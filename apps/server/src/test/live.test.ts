@@ -48,3 +48,8 @@ test('signing out ends that device’s socket and no other', async () => {
 	expect((await closed)[0]).toBe(LIVE_SIGNED_OUT);
 	expect(await kept.heard()).toEqual([]);
 });
+
+test('a plain request for the socket is told what to do', async () => {
+	const answer = await fetch(`${address}/live`);
+	expect([answer.status, (await answer.json()).error.code]).toEqual([400, 'invalid']);
+});

@@ -82,3 +82,12 @@ test.each([
 	expect(await json(answer)).toMatchObject({ error: { code: 'too_large' } });
 	call.destroy();
 });
+
+test('partners on one address cannot count each other’s private writes by the limit', async () => {
+	const server = await scratchServer({ env: { REQUESTS_PER_MINUTE: '100' } });
+	const { a, b } = await server.pair();
+	const headersOfRead = async () => ({ ...(await b.send('getTimeline')).headers, date: '' });
+	const before = await headersOfRead();
+	await a.write({ visibility: 'private' });
+	expect(await headersOfRead()).toEqual(before);
+});
