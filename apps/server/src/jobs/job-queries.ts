@@ -6,11 +6,23 @@ import { isoAfter, MINUTE_MS } from '../time';
 
 export const LEASE_MS = MINUTE_MS;
 
-export async function ensureRecurring({ db, clock }: Context, name: string): Promise<void> {
+/** One that is further off than it can ever be put was timed by a clock that has been set back. */
+export async function ensureRecurring(
+	{ db, clock }: Context,
+	name: string,
+	everyMs: number,
+): Promise<void> {
+	const now = clock();
+	const run_at = now.toISOString();
 	await db
 		.insertInto('jobs')
-		.values({ key: name, name, payload: '{}', run_at: clock().toISOString(), attempts: 0 })
-		.onConflict((conflict) => conflict.doNothing())
+		.values({ key: name, name, payload: '{}', run_at, attempts: 0 })
+		.onConflict((conflict) =>
+			conflict
+				.column('key')
+				.doUpdateSet({ run_at })
+				.where('jobs.run_at', '>', isoAfter(now, Math.max(everyMs, LEASE_MS))),
+		)
 		.execute();
 }
 

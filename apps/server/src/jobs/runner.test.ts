@@ -162,3 +162,12 @@ test('a job that only a newer version knows is kept for it', async () => {
 	await server.jobs.drain();
 	expect(await waiting(server)).toMatchObject([{ name: 'sample', claim: null }]);
 });
+
+test('a recurring job goes on when the clock is set back', async () => {
+	const { job, run } = sampleJob({ everyMs: MINUTE_MS });
+	const server = await serverWith(job);
+	await server.jobs.drain();
+	await after(server, -1000 * HOUR_MS);
+	await after(server, MINUTE_MS);
+	expect(run).toHaveBeenCalledTimes(3);
+});

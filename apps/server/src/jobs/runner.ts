@@ -58,7 +58,13 @@ function crowdedNames(busy: readonly JobRow[]): string[] {
 export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 	const all = ctx.features.flatMap((feature) => feature.jobs ?? []);
 	const jobs = new Map(all.map((job) => [job.name, job]));
-	for (const job of all) if (job.everyMs) await ensureRecurring(ctx, job.name);
+
+	async function scheduleRecurring(): Promise<void> {
+		for (const { name, everyMs } of all) if (everyMs) await ensureRecurring(ctx, name, everyMs);
+	}
+
+	await scheduleRecurring();
+	let lastLook = ctx.clock().getTime();
 
 	const running = new Map<JobRow, Promise<void>>();
 	let claiming: Promise<unknown> = Promise.resolve();
@@ -81,6 +87,9 @@ export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 	}
 
 	async function launchDue(): Promise<void> {
+		const now = ctx.clock().getTime();
+		if (now < lastLook) await scheduleRecurring();
+		lastLook = now;
 		for (;;) {
 			// SQLite answers without leaving the event loop's turn, so let requests in.
 			await new Promise(setImmediate);
