@@ -18,6 +18,7 @@ export * from './contract/timeline';
 export * from './rules/dates';
 export * from './rules/day-keys';
 export * from './rules/insights';
+export * from './rules/photo-check';
 export * from './rules/reminders';
 export * from './rules/reveal';
 export * from './rules/search';

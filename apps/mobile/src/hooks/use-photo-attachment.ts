@@ -1,4 +1,4 @@
-import { LIMITS, type Photo, photoAllowance } from '@journal/core';
+import { LIMITS, type Photo, PHOTO_FAULTS, photoAllowance } from '@journal/core';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Linking } from 'react-native';
@@ -9,7 +9,6 @@ import { useEntryActions } from '@/hooks/use-entry';
 import { dropPicked } from '@/services/photo-decoder';
 import { choosePhotos, preparePhoto } from '@/services/photo-picker';
 import { toAppError } from '@/store/app-error';
-import { PHOTO_FAULTS } from '@/utils/photo-check';
 
 interface Options {
 	readonly count: number;

@@ -1,3 +1,4 @@
+import type { Size } from '@journal/core';
 import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
@@ -10,7 +11,6 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPRING } from '@/constants/layout';
-import type { Size } from '@/utils/photo-check';
 
 const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;

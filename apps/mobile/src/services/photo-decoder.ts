@@ -1,7 +1,6 @@
+import { keptSize, type Size } from '@journal/core';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
-import { keptSize, type Size } from '@/utils/photo-check';
 
 export interface PickedPhoto extends Size {
 	readonly uri: string;

@@ -1,4 +1,4 @@
-import { keptSize, type Size } from '@/utils/photo-check';
+import { keptSize, type Size } from '@journal/core';
 
 async function blobAt(uri: string): Promise<Blob> {
 	return (await fetch(uri)).blob();

@@ -1,4 +1,4 @@
-import { LIMITS } from '@journal/core';
+import { fileKind, LIMITS, type PhotoFault, photoFault } from '@journal/core';
 import {
 	type ImagePickerAsset,
 	launchImageLibraryAsync,
@@ -9,7 +9,6 @@ import { Platform } from 'react-native';
 
 import { duringSystemDialog } from '@/services/app-presence';
 import { dropPicked, type PickedPhoto, readPicked, toJpeg } from '@/services/photo-decoder';
-import { isHeic, type PhotoFault, photoFault } from '@/utils/photo-check';
 
 const JPEG_QUALITY = 0.85;
 
@@ -38,7 +37,7 @@ export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | 'denie
 async function checkAndConvert(asset: ImagePickerAsset): Promise<PickedPhoto | PhotoFault> {
 	if ((asset.fileSize ?? 0) > LIMITS.photoBytes) return 'heavy';
 	const bytes = await readPicked(asset.uri);
-	const undecodable = Platform.OS === 'web' && isHeic(bytes) ? 'heic' : 'damaged';
+	const undecodable = Platform.OS === 'web' && fileKind(bytes) === 'heic' ? 'heic' : 'damaged';
 	return photoFault(bytes, asset) ?? toJpeg(asset.uri, JPEG_QUALITY).catch(() => undecodable);
 }
 

@@ -1,10 +1,9 @@
-import { LIMITS } from '@journal/core';
+import { fileKind, isVast, LIMITS, PHOTO_FAULTS, type PhotoFault } from '@journal/core';
 import sharp, { type ResizeOptions } from 'sharp';
 
 import { Refusal } from '../../refusal';
 
 const THUMBNAIL_EDGE = 480;
-const FORMATS = 'Use a JPEG, PNG or WebP photo.';
 
 // Every photo is decoded once, so a cache would only hold memory.
 sharp.cache(false);
@@ -16,19 +15,16 @@ export interface EncodedPhoto {
 	readonly height: number;
 }
 
-function badPhoto(message: string): Refusal {
-	return new Refusal('bad_photo', message);
+function badPhoto(fault: PhotoFault): Refusal {
+	return new Refusal('bad_photo', PHOTO_FAULTS[fault]);
 }
 
-/** Goes by the first bytes, so that no other kind of file ever reaches a decoder. */
+/** No other kind of file ever reaches a decoder. */
 function requirePhotoFormat(bytes: Buffer): void {
-	const head = bytes.toString('latin1', 0, 1024);
-	if (/^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s.test(head)) return;
-	if (bytes.length === 0) throw badPhoto('That file is empty.');
-	if (/<svg/i.test(head)) throw badPhoto(`That is an SVG drawing, not a photo. ${FORMATS}`);
-	if (/^.{4}ftyp(hei|hev|mif1)/s.test(head))
-		throw badPhoto(`The server can’t read HEIC. ${FORMATS}`);
-	throw badPhoto(`That file isn’t a photo we can read. ${FORMATS}`);
+	const kind = fileKind(bytes);
+	if (kind === 'jpeg' || kind === 'png' || kind === 'webp') return;
+	if (kind === 'heic') throw badPhoto('heicUpload');
+	throw badPhoto(kind === 'convertible' ? 'foreign' : kind);
 }
 
 function within(edge: number): ResizeOptions {
@@ -36,20 +32,15 @@ function within(edge: number): ResizeOptions {
 }
 
 function damaged(): never {
-	throw badPhoto('That photo is damaged or cut short. Try another copy of it.');
+	throw badPhoto('damaged');
 }
 
 /** An upright sRGB JPEG and its thumbnail. Sharp writes no metadata unless it is asked to. */
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
 	requirePhotoFormat(bytes);
 	const source = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-	const { width, height } = await source.metadata().catch(damaged);
-	if (width * height > LIMITS.photoPixels) {
-		throw new Refusal(
-			'too_large',
-			`That photo has more than ${LIMITS.photoPixels / 1e6} megapixels.`,
-		);
-	}
+	if (isVast(await source.metadata().catch(damaged)))
+		throw new Refusal('too_large', PHOTO_FAULTS.vast);
 	const { data: full, info } = await source
 		.autoOrient()
 		.resize(within(LIMITS.photoEdge))

@@ -1,4 +1,4 @@
-import { LIMITS, ROUTES } from '@journal/core';
+import { LIMITS, PHOTO_FAULTS, ROUTES } from '@journal/core';
 import type { FastifyRequest } from 'fastify';
 
 import { errorCodeOf } from '../../log';
@@ -11,7 +11,7 @@ import { readPhoto, uploadPhoto } from './photo-service';
 const MULTIPART_OVERHEAD = 64 * 1024;
 
 function tooLarge(): Refusal {
-	return new Refusal('too_large', `That photo is over ${LIMITS.photoBytes / 2 ** 20} MB.`);
+	return new Refusal('too_large', PHOTO_FAULTS.heavy);
 }
 
 async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {

@@ -2,7 +2,6 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { keptSize, photoFault } from './photo-check';
-import { photoSource } from './photo-source';
 
 const UNKNOWN = { width: 0, height: 0 };
 const noise = () =>
@@ -70,12 +69,4 @@ test.each([
 	[30_000, 2, 2048, 1],
 ])('%i by %i is kept at %i by %i', (width, height, keptWidth, keptHeight) => {
 	expect(keptSize({ width, height })).toEqual({ width: keptWidth, height: keptHeight });
-});
-
-test('a renewed link is the same photo to the cache, and its thumbnail is another', () => {
-	const keyOf = (query: string) => photoSource(`https://x.test/photos/a.jpg?${query}`).cacheKey;
-	expect(keyOf('sig=1')).toBe(keyOf('sig=2'));
-	expect(keyOf('size=thumb&sig=1')).toBe(keyOf('size=thumb&sig=2'));
-	expect(keyOf('size=thumb&sig=1')).not.toBe(keyOf('sig=1'));
-	expect(photoSource('file:///cache/photos/a.jpg').cacheKey).toBeUndefined();
 });

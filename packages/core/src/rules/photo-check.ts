@@ -1,4 +1,4 @@
-import { LIMITS } from '@journal/core';
+import { LIMITS } from '../contract/limits';
 
 const FORMATS = 'Use a JPEG, PNG or WebP photo.';
 
@@ -10,6 +10,7 @@ export const PHOTO_FAULTS = {
 	foreign: `That file isn’t a photo we can read. ${FORMATS}`,
 	damaged: 'That photo is damaged or cut short. Try another copy of it.',
 	heic: `This browser can’t read HEIC photos. ${FORMATS}`,
+	heicUpload: `The server can’t read HEIC. ${FORMATS}`,
 } as const;
 
 export type PhotoFault = keyof typeof PHOTO_FAULTS;
@@ -23,8 +24,22 @@ function latin1(bytes: Uint8Array): string {
 	return String.fromCharCode(...bytes);
 }
 
-export function isHeic(bytes: Uint8Array): boolean {
-	return /^ftyp(hei|hev|mif1|msf1)/.test(latin1(bytes.subarray(4, 12)));
+type FileKind = 'jpeg' | 'png' | 'webp' | 'heic' | 'convertible' | 'empty' | 'drawing' | 'foreign';
+
+const SIGNATURES: readonly (readonly [RegExp, FileKind])[] = [
+	[/^$/, 'empty'],
+	[/^\xff\xd8\xff/, 'jpeg'],
+	[/^\x89PNG/, 'png'],
+	[/^RIFF.{4}WEBP/s, 'webp'],
+	[/^.{4}ftyp(hei|hev|mif1|msf1)/s, 'heic'],
+	[/^(.{4}ftypavif|GIF8|II\*\0|MM\0\*)/s, 'convertible'],
+	[/<svg/i, 'drawing'],
+];
+
+/** Goes by the first bytes. A phone turns a HEIC or a `convertible` picture into a JPEG. */
+export function fileKind(bytes: Uint8Array): FileKind {
+	const head = latin1(bytes.subarray(0, 1024));
+	return SIGNATURES.find(([signature]) => signature.test(head))?.[1] ?? 'foreign';
 }
 
 /** Searches from the end, where the mark is unless a motion photo's video follows it. */
@@ -36,7 +51,7 @@ function holdsAfter(bytes: Uint8Array, start: number, mark: string): boolean {
 	return false;
 }
 
-function isVast({ width, height }: Size): boolean {
+export function isVast({ width, height }: Size): boolean {
 	return width * height > LIMITS.photoPixels;
 }
 
@@ -71,17 +86,14 @@ function pngFault(bytes: Uint8Array, view: DataView): PhotoFault | null {
  * photo that was cut short with grey, and run out of memory on a vast one.
  */
 export function photoFault(bytes: Uint8Array, reported: Size): PhotoFault | null {
-	if (bytes.length === 0) return 'empty';
+	const kind = fileKind(bytes);
+	if (kind === 'empty') return kind;
 	if (isVast(reported)) return 'vast';
-	const head = latin1(bytes.subarray(0, 1024));
 	const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-	if (head.startsWith('\xff\xd8\xff')) return jpegFault(bytes, view);
-	if (head.startsWith('\x89PNG')) return pngFault(bytes, view);
-	if (head.startsWith('RIFF') && head.startsWith('WEBP', 8))
-		return view.getUint32(4, true) + 8 > bytes.length ? 'damaged' : null;
-	if (isHeic(bytes) || head.startsWith('ftypavif', 4) || /^(GIF8|II\*\0|MM\0\*)/.test(head))
-		return null;
-	return /<svg/i.test(head) ? 'drawing' : 'foreign';
+	if (kind === 'jpeg') return jpegFault(bytes, view);
+	if (kind === 'png') return pngFault(bytes, view);
+	if (kind === 'webp') return view.getUint32(4, true) + 8 > bytes.length ? 'damaged' : null;
+	return kind === 'heic' || kind === 'convertible' ? null : kind;
 }
 
 /** The size at which a photo is kept. A small one is never enlarged. */
