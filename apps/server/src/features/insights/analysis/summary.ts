@@ -11,6 +11,10 @@ const OPENINGS: Record<Feeling, string> = {
 	neutral: '',
 };
 
+function nameOf(topic: Topic): string {
+	return topic === 'outdoors' ? 'the outdoors' : topic;
+}
+
 /** The most written about first. The partner is left out wherever the entry was a hard one. */
 function subjectsOf(entries: readonly AnalysedEntry[]): Topic[] {
 	const counts = new Map<Topic, number>();
@@ -36,9 +40,9 @@ export function summaryOf(entries: readonly AnalysedEntry[]): string {
 	const drain = themes.find((theme) => theme.kind === 'drains');
 	return [
 		OPENINGS[feeling],
-		subjects.length > 0 && `They wrote about ${list.format(subjects)}.`,
-		lift && `There seemed to be joy in ${lift.label}.`,
-		drain && `Things around ${drain.label} may have taken some energy.`,
+		subjects.length > 0 && `They wrote about ${list.format(subjects.map(nameOf))}.`,
+		lift && `There seemed to be joy in ${nameOf(lift.label)}.`,
+		drain && `Things around ${nameOf(drain.label)} may have taken some energy.`,
 		(drain || feeling === 'bad') && 'It might be kind to ask how they are.',
 	]
 		.filter(Boolean)

@@ -63,6 +63,7 @@ describe('the summary of a week', () => {
 
 	test('does not judge a week by one entry, and may say nothing', () => {
 		expect(summaryOf(read('Work was awful.'))).toBe('They wrote about work.');
+		expect(summaryOf(read('We sat in the park.'))).toBe('They wrote about the outdoors.');
 		expect(summaryOf(read('Tuesday.', 'Heute war ein schöner Tag.'))).toBe('');
 	});
 });
