@@ -35,7 +35,7 @@ export const eventBodySchema = circleScope
 		title: requiredText('The title', LIMITS.title),
 		date: dayKeyField,
 		time: timeField.nullish(),
-		/** The zone of `time`: the caller's if left out. An all-day event has none. */
+		/** The zone of `time`. Left out, a new date or time is in the caller's. All-day has none. */
 		timeZone: timeZoneField.nullish(),
 		recursYearly: z.boolean('recursYearly is true or false.').optional(),
 		/** Left out, the organiser stays. Null clears it. */

@@ -62,6 +62,8 @@ export const pageQuery = circleScope.extend({
 		.default(LIMITS.defaultPage),
 });
 
+export type PageQuery = z.output<typeof pageQuery>;
+
 export const rangeQuery = circleScope
 	.extend({ from: dayKeyField, to: dayKeyField })
 	.refine(({ from, to }) => from <= to, 'The range ends before it starts.')

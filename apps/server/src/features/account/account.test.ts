@@ -1,10 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { everyRead, unzipped } from '../../test/every-read';
 import { furnishCircle, markOf } from '../../test/furnished-circle';
+import { samplePicture } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
 
@@ -13,6 +14,13 @@ import { markdownText } from './markdown';
 const server = await useServer({ inMemory: false });
 const exportOf = async (person) => unzipped((await person.send('exportMe')).rawPayload);
 const photosIn = (files) => Object.keys(files).filter((name) => name.startsWith('photos/'));
+
+test('a name and a time zone that are sent at once are both kept', async () => {
+	const person = await server.signIn();
+	const changes = [{ timeZone: 'Europe/Berlin' }, { displayName: 'Sample' }, {}];
+	await Promise.all(changes.map((body) => person.call('updateMe', { body })));
+	expect((await person.call('getMe')).user).toMatchObject({ ...changes[0], ...changes[1] });
+});
 
 describe('export', () => {
 	test('holds JSON, Markdown and the photos of what the user wrote or may read', async () => {
@@ -111,6 +119,46 @@ describe('deleting an account', () => {
 			expect((await server.signIn(a.email)).id).not.toBe(a.id);
 		},
 	);
+
+	test('an upload that it overtakes is refused, and leaves no file', async () => {
+		const person = await server.signIn();
+		const { put } = server.ctx.photos;
+		let deletion;
+		const slowStore = vi
+			.spyOn(server.ctx.photos, 'put')
+			.mockImplementation(async (name, bytes) => {
+				await (deletion ??= person.call('deleteMe').then(server.jobs.drain));
+				return put(name, bytes);
+			});
+		const answer = await person.upload(await samplePicture().jpeg().toBuffer());
+		const [[name]] = slowStore.mock.calls;
+		slowStore.mockRestore();
+		expect(answer.statusCode).toBe(401);
+		expect((await allThatIsStored()).files).not.toContain(name.replace('.jpg', ''));
+	});
+
+	test('uploads and settings that race it succeed or are told to sign in', async () => {
+		const [person, photo] = [await server.signIn(), await samplePicture().jpeg().toBuffer()];
+		const answers = await Promise.all([
+			person.upload(photo),
+			person.send('updateNoticeToggles', { body: { entries: false, reveals: false } }),
+			person.send('deleteMe'),
+			person.upload(photo),
+		]);
+		for (const { statusCode } of answers) expect([200, 204, 401]).toContain(statusCode);
+		expect(await person.outcome('getMe')).toBe('401 signed_out');
+	});
+
+	test('the second of the two takes the circle with it', async () => {
+		const { a, b, circleId } = await furnishCircle(server);
+		const rows = () =>
+			server.ctx.db.selectFrom('circles').select('id').where('id', '=', circleId).execute();
+		await a.call('leaveCircle');
+		await b.call('deleteMe');
+		expect(await rows()).toHaveLength(1);
+		await a.call('deleteMe');
+		expect(await rows()).toEqual([]);
+	});
 
 	test('both partners can delete at once, while still writing', async () => {
 		const { a, b } = await furnishCircle(server);

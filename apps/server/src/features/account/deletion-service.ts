@@ -8,6 +8,7 @@ import {
 	everyCircleOf,
 	lockCircle,
 	lockUser,
+	removeIfAbandoned,
 	removeUser,
 } from '../circles/circle-queries';
 import { closeCircle } from '../circles/circle-service';
@@ -28,6 +29,7 @@ export async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void>
 		}
 		for (const feature of ctx.features) await feature.erase?.(tx, viewer.id, circleIds);
 		await removeUser(tx.db, viewer.id);
+		for (const id of circleIds) await removeIfAbandoned(tx.db, id);
 	});
 	ctx.live.signOut(viewer.id);
 	await ctx.database.scrub();

@@ -46,13 +46,14 @@ export async function readMe({ db, clock, sign, config }: Context, viewer: Viewe
 export async function updateMe(
 	ctx: Context,
 	viewer: Viewer,
-	{ displayName, timeZone = viewer.timeZone }: { displayName?: string; timeZone?: string },
+	{ displayName, timeZone }: { displayName?: string; timeZone?: string },
 ): Promise<Me> {
+	if (!displayName && !timeZone) return readMe(ctx, viewer);
 	await transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
 		await changeUser(tx.db, viewer.id, { display_name: displayName, time_zone: timeZone });
 		// Local times of events follow the zone. The partner does not learn that it changed.
-		if (timeZone !== viewer.timeZone) tx.signal([viewer.id], 'me', 'events');
+		if (timeZone && timeZone !== viewer.timeZone) tx.signal([viewer.id], 'me', 'events');
 		if (displayName) tx.signal(circle ? readersOf(circle) : [viewer.id], 'me');
 	});
 	return readMe(ctx, viewer);

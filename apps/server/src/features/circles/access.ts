@@ -1,5 +1,5 @@
 import type { Context, Viewer } from '../../context';
-import type { CircleRow, Db } from '../../db/tables';
+import type { CircleRow, Db, UserRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal, signedOut } from '../../refusal';
 
@@ -44,12 +44,19 @@ export async function circleToRead(
 	throw notFound('circle');
 }
 
+/** Keeps the viewer's account from being deleted until the transaction ends. */
+export async function lockViewer(tx: Tx, viewer: Pick<Viewer, 'id'>): Promise<UserRow> {
+	const user = await lockUser(tx, viewer.id);
+	if (!user) throw signedOut();
+	return user;
+}
+
 /** Takes the lock of a write: the writer's open circle or, without one, the writer. */
 export async function lockWriter(tx: Tx, viewer: Viewer): Promise<CircleRow | null> {
 	const circle = viewer.circleId === null ? undefined : await lockCircle(tx, viewer.circleId);
 	if (circle && !circle.closed_at) return circle;
-	if (await lockUser(tx, viewer.id)) return null;
-	throw signedOut();
+	await lockViewer(tx, viewer);
+	return null;
 }
 
 export function circleChanged(): Refusal {
@@ -57,13 +64,17 @@ export function circleChanged(): Refusal {
 }
 
 /** `writtenFor` is the `circleId` that the client sent with the write, if any. */
+export function isForAnother(circle: CircleRow | null, writtenFor?: string | null): boolean {
+	return Boolean(writtenFor) && writtenFor !== circle?.id;
+}
+
 export function requireCouple(
 	tx: Tx,
 	viewer: Viewer,
 	circle: CircleRow | null,
 	writtenFor?: string | null,
 ): Couple {
-	if (writtenFor && writtenFor !== circle?.id) throw circleChanged();
+	if (isForAnother(circle, writtenFor)) throw circleChanged();
 	if (!circle?.joiner_id)
 		throw new Refusal('not_paired', 'Pair with your partner to share this.');
 	return {

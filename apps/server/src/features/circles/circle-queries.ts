@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { CircleRow, Db, PairCodeRow, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
@@ -89,4 +91,17 @@ export async function markPairCodeUsed(db: Db, circleId: string): Promise<void> 
 
 export async function removeUser(db: Db, id: string): Promise<void> {
 	await db.deleteFrom('users').where('id', '=', id).execute();
+}
+
+/** Deletes the circle, with its plans and dates, once neither partner has an account. */
+export async function removeIfAbandoned(db: Db, id: string): Promise<void> {
+	const members = db
+		.selectFrom('users')
+		.select('users.id')
+		.where(sql<boolean>`users.id in (circles.creator_id, circles.joiner_id)`);
+	await db
+		.deleteFrom('circles')
+		.where('id', '=', id)
+		.where(({ not, exists }) => not(exists(members)))
+		.execute();
 }

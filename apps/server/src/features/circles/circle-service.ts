@@ -5,16 +5,15 @@ import { changeKindField, type Circle, type PairCode } from '@journal/core';
 import type { Context, Viewer } from '../../context';
 import type { CircleRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { Refusal, signedOut } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { carryPremium } from '../premium/carry-premium';
 
-import { lockWriter, readersOf } from './access';
+import { lockViewer, lockWriter, readersOf } from './access';
 import {
 	addCircle,
 	changeCircle,
 	changeUser,
 	findCircle,
-	lockUser,
 	removeCircle,
 	removePairCode,
 } from './circle-queries';
@@ -46,8 +45,7 @@ async function startCircle(tx: Tx, creatorId: string): Promise<string> {
 export function createCircle(ctx: Context, viewer: Viewer): Promise<PairCode & { circle: Circle }> {
 	return transact(ctx, async (tx) => {
 		await lockWriter(tx, viewer);
-		const user = await lockUser(tx, viewer.id);
-		if (!user) throw signedOut();
+		const user = await lockViewer(tx, viewer);
 		const id = user.circle_id ?? (await startCircle(tx, user.id));
 		if ((await findCircle(tx.db, id))?.joiner_id) throw alreadyPaired();
 

@@ -3,17 +3,17 @@ import type { Circle } from '@journal/core';
 import type { Context, Viewer } from '../../context';
 import type { CircleRow, PairCodeRow, UserRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { Refusal, signedOut, tooMany } from '../../refusal';
+import { Refusal, tooMany } from '../../refusal';
 import { HOUR_MS, MINUTE_MS, timesWithin } from '../../time';
 import { carryPremium } from '../premium/carry-premium';
 
+import { lockViewer } from './access';
 import {
 	changeCircle,
 	changeUser,
 	findCircle,
 	findPairCode,
 	lockCircle,
-	lockUser,
 	markPairCodeUsed,
 	removeCircle,
 } from './circle-queries';
@@ -55,8 +55,7 @@ interface Locked {
 async function lockForJoin(tx: Tx, viewer: Viewer, codeHash: string): Promise<Locked> {
 	const seen = await findPairCode(tx.db, 'code_hash', codeHash);
 	for (const id of [seen?.circle_id, viewer.circleId].sort()) if (id) await lockCircle(tx, id);
-	const user = await lockUser(tx, viewer.id);
-	if (!user) throw signedOut();
+	const user = await lockViewer(tx, viewer);
 	return {
 		user,
 		own: user.circle_id ? await findCircle(tx.db, user.circle_id) : undefined,

@@ -14,6 +14,16 @@ const texts = async (person, query) =>
 	(await person.call('listEntries', { query })).items.map((entry) => entry.text);
 
 describe('writing', () => {
+	test('a write for a circle that the writer left is told so, whatever its id', async () => {
+		const { a, b, circleId } = await server.pair();
+		const entries = [await a.write(), await b.write({ visibility: 'private' })];
+		await a.call('leaveCircle');
+		for (const id of [...entries.map((entry) => entry.id), randomUUID()]) {
+			const late = { text: 'Late', baseVersion: 1, circleId };
+			expect(await put(a, id, late)).toBe('409 circle_changed');
+		}
+	});
+
 	test('the partner reads a shared entry, without its version or coordinates', async () => {
 		const { a, b } = await server.pair();
 		const place = { lat: 52.516275, lng: 13.377704, label: 'The gate' };

@@ -14,8 +14,15 @@ import type { CircleRow, EntryRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime } from '../../time';
-import { circleChanged, isPremium, lockWriter, readersOf, requireCouple } from '../circles/access';
-import { sharedEntryChanged } from '../insights/entry-changed';
+import {
+	circleChanged,
+	isForAnother,
+	isPremium,
+	lockWriter,
+	readersOf,
+	requireCouple,
+} from '../circles/access';
+import { noteChange } from '../insights/change-queries';
 import { notify } from '../notices/notify';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
 import { announcePhotoRemoval } from '../photos/photo-removals';
@@ -46,14 +53,15 @@ async function ownEntry(
 	tx: Tx,
 	viewer: Viewer,
 	id: string,
+	unseen = (): Refusal => notFound('entry'),
 ): Promise<ShownEntry | 'deleted' | undefined> {
 	const row = await findEntry(tx.db, id);
 	if (!row) {
 		const authorId = await authorOfDeleted(tx.db, id);
-		if (authorId && authorId !== viewer.id) throw notFound('entry');
+		if (authorId && authorId !== viewer.id) throw unseen();
 		return authorId ? 'deleted' : undefined;
 	}
-	if (!(await maySeeEntry(tx.db, viewer, row))) throw notFound('entry');
+	if (!(await maySeeEntry(tx.db, viewer, row))) throw unseen();
 	if (row.author_id !== viewer.id)
 		throw new Refusal('forbidden', 'Only its author can change an entry.');
 	return row;
@@ -98,11 +106,10 @@ async function announce(
 	shared: { before: boolean; after: boolean },
 ): Promise<void> {
 	if (!circle || (!shared.before && !shared.after)) return tx.signal([author_id], 'entries');
-	const change = shared.after ? (shared.before ? 'edited' : 'added') : 'removed';
 	const readers = readersOf(circle);
 	tx.signal(readers, 'entries');
-	await sharedEntryChanged(tx, { circle, entryId: id, change });
-	if (change !== 'added') return;
+	await noteChange(tx.db, id);
+	if (shared.before) return;
 	for (const partnerId of readers.filter((reader) => reader !== author_id)) {
 		await notify(tx, partnerId, { kind: 'entry', subject: 'entry', subjectId: id });
 	}
@@ -157,7 +164,8 @@ export async function putEntry(
 ): Promise<Entry> {
 	const saved = await transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
-		const old = await ownEntry(tx, viewer, id);
+		const isLate = body.visibility === 'shared' && isForAnother(circle, body.circleId);
+		const old = await ownEntry(tx, viewer, id, isLate ? circleChanged : undefined);
 		if (old === 'deleted') throw new Refusal('deleted', 'This entry was deleted.');
 		if (old && alreadySays(old, body)) return old;
 

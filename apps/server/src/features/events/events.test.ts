@@ -40,6 +40,25 @@ describe('writing', () => {
 		expect(await edit(a, event, { notes: 'Flowers' })).toEqual(edited);
 	});
 
+	test('an edit without a zone moves a plan only if it changes the date or time', async () => {
+		const { a, b } = await server.pair();
+		await b.call('updateMe', { body: { timeZone: 'Pacific/Auckland' } });
+		const event = await plan(a, { time: '19:00', timeZone: 'America/Los_Angeles' });
+		const renamed = await edit(b, event, { title: 'Supper', timeZone: undefined });
+		expect(renamed.timeZone).toBe('America/Los_Angeles');
+		const moved = await edit(b, renamed, { time: '09:00', timeZone: undefined });
+		expect(moved.timeZone).toBe('Pacific/Auckland');
+	});
+
+	test('a late edit by the one who left is told that the circle has closed', async () => {
+		const { a, circleId } = await server.pair();
+		const { id } = await plan(a);
+		await a.call('leaveCircle');
+		const late = { title: 'Lunch', baseVersion: 1 };
+		expect(await put(a, { ...late, circleId }, id)).toBe('409 circle_changed');
+		expect(await put(a, late, id)).toBe('404 not_found');
+	});
+
 	test('an edit needs the current version', async () => {
 		const { a, b } = await server.pair();
 		const event = await plan(a);

@@ -8,6 +8,7 @@ import {
 	type DayRange,
 	type Occurrence,
 	type Page,
+	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -35,11 +36,6 @@ const dayCursor = z.tuple([z.iso.date().refine((day) => day > FIRST_DAY && day <
 
 interface InCircle {
 	readonly circleId?: string | null;
-}
-
-export interface PageRequest extends InCircle {
-	readonly limit: number;
-	readonly cursor?: string;
 }
 
 export async function readEvent(db: Db, viewer: Viewer, id: string): Promise<CoupleEvent> {
@@ -109,7 +105,7 @@ export async function listEvents(
 export async function listPastEvents(
 	ctx: Context,
 	viewer: Viewer,
-	query: PageRequest,
+	query: PageQuery,
 ): Promise<Page<Occurrence>> {
 	const [before = todayOf(ctx, viewer)] = readCursor(query.cursor, dayCursor) ?? [];
 	const circleId = await circleToRead(ctx.db, viewer, query.circleId);

@@ -6,6 +6,7 @@ import {
 	type CoupleEvent,
 	type Page,
 	type SpinRecord,
+	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -20,7 +21,7 @@ import { notify } from '../notices/notify';
 
 import { changeEvent } from './event-queries';
 import { presentSpinRecord } from './present-event';
-import { readEvent, type PageRequest } from './read-service';
+import { readEvent } from './read-service';
 import { addSpin, findSpin, latestSpins, markSeen } from './spin-queries';
 import { openEvent } from './write-service';
 
@@ -58,7 +59,7 @@ export function spinEvent(
 	writtenFor?: string | null,
 ): Promise<CoupleEvent> {
 	return transact(ctx, async (tx) => {
-		const opened = await openEvent(tx, viewer, id);
+		const opened = await openEvent(tx, viewer, id, writtenFor);
 		const { old } = opened;
 		if (!old || old.is_deleted) throw notFound('date');
 		if (old.kind !== 'date_plan')
@@ -66,7 +67,7 @@ export function spinEvent(
 		if (old.chosen_id && old.organiser_id) return readEvent(tx.db, viewer, id);
 
 		// Clearing the organiser buys no second draw: the first one is put back.
-		const couple = opened.couple(writtenFor);
+		const couple = opened.couple();
 		await changeEvent(tx.db, id, {
 			organiser_id: old.chosen_id ?? (await drawFor(tx, id, viewer.id, couple)),
 			organiser_changed_by: null,
@@ -97,7 +98,7 @@ export function markSpinSeen(ctx: Context, viewer: Viewer, eventId: string): Pro
 export async function listSpins(
 	ctx: Context,
 	viewer: Viewer,
-	{ limit, cursor, circleId: asked }: PageRequest,
+	{ limit, cursor, circleId: asked }: PageQuery,
 ): Promise<Page<SpinRecord>> {
 	const [beforeTurn] = readCursor(cursor, turnCursor) ?? [];
 	const circleId = await circleToRead(ctx.db, viewer, asked);

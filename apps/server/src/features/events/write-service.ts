@@ -5,6 +5,7 @@ import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal } from '../../refusal';
 import {
 	circleChanged,
+	isForAnother,
 	lockWriter,
 	mayReadCircle,
 	requireCouple,
@@ -41,20 +42,25 @@ type Content = Pick<
 interface Opened {
 	readonly old: FullEvent | undefined;
 	/** Refuses unless the writer is paired, in the circle that the write was meant for. */
-	couple(writtenFor?: string | null): Couple;
+	couple(): Couple;
 }
 
 /** Takes the circle's lock and finds the event. Another couple's is not found. */
-export async function openEvent(tx: Tx, viewer: Viewer, id: string): Promise<Opened> {
+export async function openEvent(
+	tx: Tx,
+	viewer: Viewer,
+	id: string,
+	writtenFor?: string | null,
+): Promise<Opened> {
 	const circle = await lockWriter(tx, viewer);
 	const old = await findEvent(tx.db, id);
 	if (old && old.circle_id !== circle?.id) {
 		const isKept = await mayReadCircle(tx.db, { ...viewer, circleId: null }, old.circle_id);
-		if (!isKept) throw notFound('date');
+		if (!isKept) throw isForAnother(circle, writtenFor) ? circleChanged() : notFound('date');
 	}
 	return {
 		old,
-		couple(writtenFor) {
+		couple() {
 			if (old && old.circle_id !== circle?.id) throw circleChanged();
 			return requireCouple(tx, viewer, circle, writtenFor);
 		},
@@ -74,6 +80,13 @@ function organiserOf(body: EventBody, old: EventRow | undefined): string | null 
 	return (isKept ? old?.organiser_id : body.organiserId) ?? null;
 }
 
+/** An edit that leaves the date and time alone does not move them to the editor's zone. */
+function zoneOf(body: EventBody, viewer: Viewer, old: EventRow | undefined): string | null {
+	if (!body.time) return null;
+	const isUnmoved = old?.date === body.date && old.time === body.time;
+	return body.timeZone ?? (isUnmoved ? old.time_zone : viewer.timeZone);
+}
+
 function contentOf(body: EventBody, viewer: Viewer, old: EventRow | undefined): Content {
 	const isStart = body.kind === 'anniversary' && (body.isStart ?? old?.is_start === 1);
 	return {
@@ -81,7 +94,7 @@ function contentOf(body: EventBody, viewer: Viewer, old: EventRow | undefined): 
 		title: body.title,
 		date: body.date,
 		time: body.time ?? null,
-		time_zone: body.time ? (body.timeZone ?? viewer.timeZone) : null,
+		time_zone: zoneOf(body, viewer, old),
 		recurs_yearly: Number(body.recursYearly ?? false),
 		is_start: Number(isStart),
 		organiser_id: organiserOf(body, old),
@@ -115,12 +128,12 @@ export function putEvent(
 	body: EventBody,
 ): Promise<CoupleEvent> {
 	return transact(ctx, async (tx) => {
-		const { old, couple } = await openEvent(tx, viewer, id);
+		const { old, couple } = await openEvent(tx, viewer, id, body.circleId);
 		if (old?.is_deleted) throw new Refusal('deleted', 'This date was deleted.');
 		const content = contentOf(body, viewer, old);
 		if (old && alreadySays(old, content)) return readEvent(tx.db, viewer, id);
 
-		const { circle, bothIds } = couple(body.circleId);
+		const { circle, bothIds } = couple();
 		if (content.organiser_id !== null && !bothIds.includes(content.organiser_id))
 			throw new Refusal('invalid', 'The organiser has to be one of you two.');
 		if (old) requireCurrent(old, body, content);

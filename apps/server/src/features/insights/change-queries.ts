@@ -6,6 +6,7 @@ import type { ChangeRow } from './tables';
 
 export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'mood' | 'tags'>;
 
+/** Runs inside every shared write, so it only leaves a note for `followChanges`. */
 export async function noteChange(db: Db, entryId: string): Promise<void> {
 	const stamp = randomUUID();
 	await db

@@ -7,6 +7,7 @@ import {
 	type Insight,
 	type Page,
 	type Theme,
+	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -30,12 +31,6 @@ import {
 import type { InsightRow, SourceRow } from './tables';
 
 const insightKey = z.tuple([dayKeyField, periodField]);
-
-interface ListQuery {
-	readonly limit: number;
-	readonly circleId?: string | null;
-	readonly cursor?: string;
-}
 
 /** Leaves out whatever rests on an entry that is gone, without waiting for the job to redo it. */
 function presentInsight(row: InsightRow, allGone: readonly SourceRow[]): Insight {
@@ -72,7 +67,7 @@ async function showsInsights(db: Db, circleId: string): Promise<boolean> {
 export async function listInsights(
 	{ db }: Context,
 	viewer: Viewer,
-	{ cursor, limit, circleId: asked }: ListQuery,
+	{ cursor, limit, circleId: asked }: PageQuery,
 ): Promise<Page<Insight>> {
 	const after = readCursor(cursor, insightKey);
 	const circleId = await circleToRead(db, viewer, asked);

@@ -1,10 +1,7 @@
+import type { DayRange } from '@journal/core';
+
 import type { Db, MoodRow } from '../../db/tables';
 import type { DayWindow } from '../timeline/day-source';
-
-export interface DayRange {
-	readonly from: string;
-	readonly to: string;
-}
 
 export function moodsBetween(db: Db, circleId: string, { from, to }: DayRange): Promise<MoodRow[]> {
 	return db

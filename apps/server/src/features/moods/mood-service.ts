@@ -1,11 +1,11 @@
-import type { BodyOf, MoodLog, ROUTES } from '@journal/core';
+import type { BodyOf, MoodLog, ROUTES, DayRange } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import type { MoodRow } from '../../db/tables';
 import { claimedTime } from '../../time';
 import { circleToRead, writeToCircle } from '../circles/access';
 
-import { moodsBetween, storeMood, type DayRange } from './mood-queries';
+import { moodsBetween, storeMood } from './mood-queries';
 
 export function presentMood(row: MoodRow): MoodLog {
 	return {

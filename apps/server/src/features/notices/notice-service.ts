@@ -3,11 +3,13 @@ import { noticeTogglesSchema, type Device, type NoticeToggles } from '@journal/c
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { signedOut } from '../../refusal';
+import { lockViewer } from '../circles/access';
 
 import { lockSession, saveDevice, setToggle, togglesOf } from './notice-queries';
 
 function inSession(ctx: Context, viewer: Viewer, work: (tx: Tx) => Promise<void>): Promise<void> {
 	return transact(ctx, async (tx) => {
+		await lockViewer(tx, viewer);
 		if (!(await lockSession(tx, viewer.tokenHash))) throw signedOut();
 		await work(tx);
 		tx.signal([viewer.id], 'me');

@@ -8,7 +8,7 @@ import { findCircle } from '../circles/circle-queries';
 
 import { lockLoosePhotos, pathsOwnedBy, removeUnattached, setLooseSince } from './photo-queries';
 import { announcePhotoRemoval } from './photo-removals';
-import { thumbnailName } from './photo-service';
+import { removeFiles } from './photo-service';
 
 // With the hourly sweep, a photo that no entry holds is gone within a day.
 const GRACE_MS = 23 * HOUR_MS;
@@ -17,9 +17,8 @@ const BATCH = 200;
 export const removePhotoFilesJob = defineJob({
 	name: 'remove-photo-files',
 	payload: z.object({ paths: z.array(z.string()) }),
-	async run({ photos }, { paths }) {
-		for (const path of paths)
-			await Promise.all([photos.remove(path), photos.remove(thumbnailName(path))]);
+	async run(ctx, { paths }) {
+		for (const path of paths) await removeFiles(ctx, path);
 	},
 });
 

@@ -5,6 +5,11 @@ export async function addPhoto(db: Db, photo: PhotoRow): Promise<void> {
 	await db.insertInto('photos').values(photo).execute();
 }
 
+export async function hasPhoto(db: Db, path: string): Promise<boolean> {
+	const photo = db.selectFrom('photos').select('path').where('path', '=', path);
+	return (await photo.executeTakeFirst()) !== undefined;
+}
+
 /** The lock keeps the sweep from taking a photo while it is being attached. */
 export function lockOwnPhotos(
 	tx: Tx,

@@ -2,27 +2,38 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context, Viewer } from '../../context';
 import { sameSecret } from '../../db/signer';
-import type { Tx } from '../../db/transact';
-import { notFound, Refusal } from '../../refusal';
+import { transact, type Tx } from '../../db/transact';
+import { notFound, Refusal, signedOut } from '../../refusal';
+import { lockViewer } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { maySeeEntry } from '../entries/read-service';
 
 import { encodePhoto } from './encode-photo';
 import { linkSignature, storedPhotos, type StoredPhoto } from './photo-links';
-import { addPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
+import { addPhoto, hasPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
 
 export function thumbnailName(path: string): string {
 	return path.replace(/\.jpg$/, '.thumb.jpg');
+}
+
+export async function removeFiles({ photos }: Context, path: string): Promise<void> {
+	await Promise.all([photos.remove(path), photos.remove(thumbnailName(path))]);
 }
 
 export async function uploadPhoto(ctx: Context, viewer: Viewer, bytes: Buffer): Promise<string> {
 	const { full, thumbnail, width, height } = await encodePhoto(bytes);
 	const path = `${randomUUID()}.jpg`;
 	// The row comes first, so that the sweep also finds the files of an upload that was cut short.
-	const now = ctx.clock().toISOString();
-	await addPhoto(ctx.db, { path, owner_id: viewer.id, width, height, loose_since: now });
+	await transact(ctx, async (tx) => {
+		await lockViewer(tx, viewer);
+		const loose_since = tx.now.toISOString();
+		await addPhoto(tx.db, { path, owner_id: viewer.id, width, height, loose_since });
+	});
 	await Promise.all([ctx.photos.put(path, full), ctx.photos.put(thumbnailName(path), thumbnail)]);
-	return path;
+	if (await hasPhoto(ctx.db, path)) return path;
+	// The account was deleted meanwhile, and its files may have been removed before these arrived.
+	await removeFiles(ctx, path);
+	throw signedOut();
 }
 
 /** Someone else's photo answers like an unknown one. */

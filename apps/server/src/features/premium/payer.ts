@@ -2,9 +2,9 @@ import type { Circle } from '@journal/core';
 
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/transact';
-import { Refusal, signedOut } from '../../refusal';
-import { readersOf } from '../circles/access';
-import { findUsers, lockCircle, lockUser } from '../circles/circle-queries';
+import { Refusal } from '../../refusal';
+import { lockViewer, readersOf } from '../circles/access';
+import { findUsers, lockCircle } from '../circles/circle-queries';
 import { currentCircle } from '../circles/present-circle';
 
 import { carryPremium } from './carry-premium';
@@ -18,8 +18,7 @@ export function changeSubscriptions(
 	return transact(ctx, async (tx) => {
 		const [seen] = await findUsers(tx.db, [payerId]);
 		const circle = seen?.circle_id ? await lockCircle(tx, seen.circle_id) : undefined;
-		const payer = await lockUser(tx, payerId);
-		if (!payer) throw signedOut();
+		const payer = await lockViewer(tx, { id: payerId });
 		if (payer.circle_id !== (circle?.id ?? null)) {
 			throw new Refusal('unavailable', 'Your circle changed just now. Please try again.', 1);
 		}

@@ -9,6 +9,7 @@ import {
 	type QuestionBody,
 	type TodaysQuestion,
 	type Topic,
+	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -32,11 +33,8 @@ export function topicOfQuestion({ promptId, text }: QuestionBody): Topic {
 
 const promptCursor = z.tuple([z.string().refine((id) => PROMPTS_BY_ID.has(id))]);
 
-interface PromptQuery {
-	readonly limit: number;
+interface PromptQuery extends PageQuery {
 	readonly category?: PromptCategory;
-	readonly circleId?: string | null;
-	readonly cursor?: string;
 }
 
 export async function listPrompts(

@@ -6,6 +6,7 @@ import {
 	type Pair,
 	type RevealKind,
 	type WaitingCounts,
+	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -43,16 +44,10 @@ export async function readPair(ctx: Context, viewer: Viewer, address: Address): 
 
 const placeCursor = z.tuple([z.string().regex(/^\d$/).transform(Number), instantField, idField]);
 
-interface ListQuery {
-	readonly limit: number;
-	readonly circleId?: string | null;
-	readonly cursor?: string;
-}
-
 export async function listPairs<View>(
 	ctx: Context,
 	viewer: Viewer,
-	query: ListQuery & { readonly kind: RevealKind },
+	query: PageQuery & { readonly kind: RevealKind },
 	view: (pair: Pair) => View,
 ): Promise<Page<View>> {
 	const after = readCursor(query.cursor, placeCursor);

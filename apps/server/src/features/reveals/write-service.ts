@@ -16,7 +16,7 @@ import {
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal } from '../../refusal';
-import { circleChanged, lockWriter, requireCouple } from '../circles/access';
+import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
 import { notify } from '../notices/notify';
 import { freeAskAs } from '../prompts/prompt-queries';
 import { recordWrite } from '../writes/write-log-service';
@@ -101,7 +101,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 		const now = tx.now.toISOString();
 
 		if (!before) {
-			if (target.circleId && target.circleId !== circle?.id) throw circleChanged();
+			if (isForAnother(circle, target.circleId)) throw circleChanged();
 			if (move.type !== 'reword') throw notFound(target.kind);
 			const couple = requireCouple(tx, viewer, circle);
 			const by = { ...couple, circleId: couple.circle.id, userId: viewer.id, now };
