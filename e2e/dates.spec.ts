@@ -123,6 +123,7 @@ test('an offline edit shows as pending, and two edits at once lose neither’s w
 	await a.open(`/event/${plan.id}`);
 	await button(page, 'Edit').click();
 	await a.context.setOffline(true);
+	await field(page, 'Title').fill('Lunch outside');
 	await field(page, 'Notes').fill('Blanket\nStrawberries');
 	await button(page, 'Save').click();
 	await expect(page.getByText('Pending', { exact: true })).toBeVisible();
@@ -138,7 +139,7 @@ test('an offline edit shows as pending, and two edits at once lose neither’s w
 	await expect(button(page, 'Review')).toBeVisible();
 	await shots(page, 'event-refused');
 	await button(page, 'Review').click();
-	await expect(field(page, 'Title')).toHaveValue('Picnic on the hill');
+	await expect(field(page, 'Title')).toHaveValue('Picnic on the hill / Lunch outside');
 	await expect(field(page, 'Notes')).toHaveValue('Blanket\nThe kite\nStrawberries');
 	await shots(page, 'form-merged');
 	await button(page, 'Save').click();

@@ -38,6 +38,13 @@ test('two notes keep the words of both', () => {
 	});
 });
 
-test('two titles clash, so that a person chooses', () => {
-	expect(merged({ title: 'Hike' }, { title: 'Swim' }).clashes).toEqual(['title']);
+test.each([
+	['Hike', 'Swim', 'Swim / Hike'],
+	['Picnic at noon', 'Picnic at noon, by the river', 'Picnic at noon, by the river'],
+	['A long hike', 'hike', 'A long hike'],
+])('the titles %s and %s clash, and the form holds both', (mine, theirs, title) => {
+	expect(merged({ title: mine }, { title: theirs })).toEqual({
+		fields: { ...before, title },
+		clashes: ['title'],
+	});
 });

@@ -18,9 +18,15 @@ function bothNotes(before: string, mine: string, theirs: string): string {
 	return [theirs, ...added].filter((part) => part !== '').join('\n');
 }
 
+/** Both titles, for a person to keep or trim. One that holds the other stands alone. */
+function bothTitles(mine: string, theirs: string): string {
+	if (mine.includes(theirs)) return mine;
+	return theirs.includes(mine) ? theirs : `${theirs} / ${mine}`;
+}
+
 /**
  * Joins two edits that started from `before`. Each field takes the value of whoever changed it.
- * Where both did, mine stands, except that a note keeps the words of both.
+ * Where both did, mine stands, except that a title and a note keep the words of both.
  */
 export function mergeEdits(
 	before: EventFields,
@@ -34,6 +40,7 @@ export function mergeEdits(
 		...theirs,
 		...Object.fromEntries(changed.map((name) => [name, mine[name]])),
 	});
+	if (clashes.includes('title')) fields.title = bothTitles(mine.title, theirs.title);
 	if (clashes.includes('notes')) fields.notes = bothNotes(before.notes, mine.notes, theirs.notes);
 	return { fields, clashes };
 }
