@@ -86,7 +86,9 @@ test('gaps break the line, and a lone day is a dot in every span', async ({ coup
 	await a.page.getByRole('tab', { name: '90 days' }).click();
 	await expect(part('dot-joiner')).toHaveCount(1);
 	await a.page.getByRole('tab', { name: '365 days' }).click();
-	await expect(part('dot-joiner')).toHaveCount(2);
+	// In weekly averages, the recent days make one line, and the day long ago stands alone.
+	await expect(part('line-joiner')).toHaveAttribute('d', /^M[^ML]+L[^ML]+$/);
+	await expect(part('dot-joiner')).toHaveCount(1);
 });
 
 test('moods logged in Auckland stay on their days in Los Angeles', async ({

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { daysOfSpan, describeLine, moodRuns } from './mood-chart';
+import { daysOfSpan, describeLine, moodRuns, weeklyRuns } from './mood-chart';
 
 const TODAY = '2027-03-15';
 const series = new Map([
@@ -21,6 +21,18 @@ test('a span holds its number of days and ends on the last', () => {
 test('a gap breaks the line, a lone day stands alone, and older days are left out', () => {
 	expect(runs.map((run) => run.map(({ value }) => value))).toEqual([[4, 6], [2], [9, 8]]);
 	expect(runs.flat().map(({ index }) => index)).toEqual([14, 15, 17, 28, 29]);
+});
+
+test('a year is drawn in weekly averages, and a week without a mood breaks the line', () => {
+	const year = moodRuns(series, daysOfSpan(TODAY, 365)).flat();
+	expect(weeklyRuns(year, 365)).toEqual([
+		[{ index: 334, value: 1 }],
+		[
+			{ index: 349.5, value: 5 },
+			{ index: 352, value: 2 },
+			{ index: 363.5, value: 8.5 },
+		],
+	]);
 });
 
 test('a line is described in words', () => {

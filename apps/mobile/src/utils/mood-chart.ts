@@ -33,6 +33,25 @@ export function moodRuns(series: MoodSeries | undefined, days: readonly string[]
 	return runs;
 }
 
+/** A place on the chart: a day, or the middle of the logged days of a week. */
+export type PlotPoint = Pick<MoodPoint, 'index' | 'value'>;
+
+/**
+ * A year has less than a pixel a day, so it is drawn as the average of each seven days, counted
+ * back from the last. A week without a mood ends a stretch.
+ */
+export function weeklyRuns(points: readonly MoodPoint[], span: MoodSpan): PlotPoint[][] {
+	const runs: PlotPoint[][] = [[]];
+	for (let end = span % 7 || 7; end <= span; end += 7) {
+		const week = points.filter(({ index }) => index >= end - 7 && index < end);
+		const mean = (key: keyof PlotPoint): number =>
+			week.reduce((sum, point) => sum + point[key], 0) / week.length;
+		if (week.length === 0) runs.push([]);
+		else runs.at(-1)?.push({ index: mean('index'), value: mean('value') });
+	}
+	return runs.filter((run) => run.length > 0);
+}
+
 /** "8 today", "6 on 3 Mar" */
 export function describeLatest(points: readonly MoodPoint[], today: string): string {
 	const latest = points.at(-1);

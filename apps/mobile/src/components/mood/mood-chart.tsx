@@ -79,6 +79,7 @@ export function MoodChart({ moods, span }: Props): ReactNode {
 							<Text variant="caption">{describeLatest(runs.flat(), today)}</Text>
 						</View>
 					))}
+					{span === 365 && <Text variant="caption">Each point is a week’s average.</Text>}
 				</View>
 			)}
 		</Card>

@@ -23,7 +23,7 @@ interface Props {
 function pathOf(runs: Drawing['runs']): string {
 	return runs
 		.filter((run) => run.length > 1)
-		.map((run) => `M${run.map(({ x, y }) => `${x.toFixed(1)} ${y}`).join('L')}`)
+		.map((run) => `M${run.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`)
 		.join('');
 }
 

@@ -6,22 +6,16 @@ import Svg, { Line } from 'react-native-svg';
 import { MoodLines, type Drawing, type Spot } from '@/components/mood/mood-lines';
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
-import type { MoodPoint, MoodSpan } from '@/utils/mood-chart';
+import { type MoodPoint, type MoodSpan, type PlotPoint, weeklyRuns } from '@/utils/mood-chart';
 
 const STEP = 20;
 const MARGIN = 9;
 const HEIGHT = 9 * STEP + 2 * MARGIN;
 const GUIDES = [10, 7, 4, 1];
-const THICKNESS: Record<MoodSpan, number> = { 30: 2, 90: 1.5, 365: 1 };
+const THICKNESS: Record<MoodSpan, number> = { 30: 2, 90: 1.5, 365: 2 };
 
 function heightOf(value: number): number {
 	return MARGIN + (10 - value) * STEP;
-}
-
-/** A lone day, or a level stretch of a few days that is only a point or two wide. */
-function isSpeck(run: readonly MoodPoint[], span: MoodSpan): boolean {
-	const isShort = run.length <= Math.ceil(span / 100);
-	return isShort && new Set(run.map(({ value }) => value)).size === 1;
 }
 
 type Runs = readonly (readonly MoodPoint[])[];
@@ -34,13 +28,14 @@ interface Props {
 export function MoodPlot({ span, lines }: Props): ReactNode {
 	const { border } = useThemeColours();
 	const [width, setWidth] = useState(0);
-	const spotOf = ({ index, value }: MoodPoint): Spot => ({
+	const spotOf = ({ index, value }: PlotPoint): Spot => ({
 		x: MARGIN + (index / (span - 1)) * (width - 2 * MARGIN),
 		y: heightOf(value),
 	});
-	function draw(runs: Runs): Drawing {
+	function draw(days: Runs): Drawing {
+		const runs = span === 365 ? weeklyRuns(days.flat(), span) : days;
 		// Longer spans have no room for a dot a day, so only what would not show gets one.
-		const dotted = span === 30 ? runs : runs.filter((run) => isSpeck(run, span));
+		const dotted = span === 30 ? runs : runs.filter((run) => run.length === 1);
 		return { runs: runs.map((run) => run.map(spotOf)), dots: dotted.flat().map(spotOf) };
 	}
 	const drawings = Object.fromEntries(lines.map(({ role, runs }) => [role, draw(runs)]));
