@@ -5,3 +5,5 @@ export const COLUMN_WIDTH = 480;
 export const LIST_PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 104 } as const;
 
 export const SPRING = { damping: 22, stiffness: 260, mass: 0.8 } as const;
+
+export const FADE = { duration: 220 } as const;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmHost } from '@/components/ui/confirm-host';
+import { SheetExitHost } from '@/components/ui/sheet-exit';
 import { ToastHost } from '@/components/ui/toast-host';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { ThemeProvider } from '@/providers/theme-provider';
@@ -17,14 +18,16 @@ export function AppFrame({ children }: { readonly children: ReactNode }): ReactN
 			<HeroUINativeProviderRaw config={HERO_CONFIG}>
 				<ThemeProvider>
 					<View className="flex-1 bg-background">
-						<View
-							className="w-full flex-1 self-center web:outline web:outline-border"
-							style={{ maxWidth: COLUMN_WIDTH }}
-						>
-							<ToastHost>
-								<ConfirmHost>{children}</ConfirmHost>
-							</ToastHost>
-						</View>
+						<SheetExitHost>
+							<View
+								className="w-full flex-1 self-center web:outline web:outline-border"
+								style={{ maxWidth: COLUMN_WIDTH }}
+							>
+								<ToastHost>
+									<ConfirmHost>{children}</ConfirmHost>
+								</ToastHost>
+							</View>
+						</SheetExitHost>
 					</View>
 				</ThemeProvider>
 			</HeroUINativeProviderRaw>

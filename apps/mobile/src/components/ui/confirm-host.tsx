@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
+import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
@@ -29,12 +30,7 @@ export function ConfirmHost({ children }: { readonly children: ReactNode }): Rea
 			{children}
 			{asked && (
 				<Overlay label={asked.title} onDismiss={cancel}>
-					<Pressable
-						aria-hidden
-						tabIndex={-1}
-						onPress={cancel}
-						className="absolute inset-0 bg-backdrop"
-					/>
+					<Backdrop onPress={cancel} />
 					<View
 						pointerEvents="box-none"
 						className="flex-1 items-center justify-center px-5 py-16"

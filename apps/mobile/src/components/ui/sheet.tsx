@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Backdrop } from '@/components/ui/backdrop';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
+import { SheetExitHost, useSheetExit } from '@/components/ui/sheet-exit';
 import { Text } from '@/components/ui/text';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { useThemeColours } from '@/hooks/use-theme-colours';
@@ -22,6 +24,7 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 	const colours = useThemeColours();
 	const insets = useSafeAreaInsets();
 	const sheet = useRef<BottomSheet>(null);
+	const exit = useSheetExit();
 	const [dismissals, setDismissals] = useState(0);
 
 	// The page's keyboard would cover the sheet. A browser moves the focus by itself.
@@ -36,56 +39,57 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 
 	return (
 		<Overlay label={title} onDismiss={onClose}>
-			<Pressable
-				aria-hidden
-				tabIndex={-1}
-				onPress={() => onClose()}
-				className="absolute inset-0 bg-backdrop"
-			/>
-			<KeyboardAvoidingView
-				behavior="padding"
-				pointerEvents="box-none"
-				className="w-full flex-1 self-center"
-				style={{ maxWidth: COLUMN_WIDTH }}
-			>
-				<View pointerEvents="box-none" className="sheet-stage flex-1">
-					<BottomSheet
-						ref={sheet}
-						accessible={false}
-						accessibilityRole="none"
-						accessibilityLabel={null}
-						enablePanDownToClose
-						activeOffsetY={[-12, 12]}
-						topInset={insets.top + 16}
-						handleComponent={Handle}
-						backgroundComponent={null}
-						style={{
-							backgroundColor: colours.surface,
-							borderTopLeftRadius: 24,
-							borderTopRightRadius: 24,
-						}}
-						onClose={() => {
-							onClose();
-							setDismissals((count) => count + 1);
-						}}
-					>
-						<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-							<View
-								className="gap-4 px-5"
-								style={{ paddingBottom: insets.bottom + 24 }}
+			<SheetExitHost>
+				<Backdrop onPress={onClose} />
+				<KeyboardAvoidingView
+					behavior="padding"
+					pointerEvents="box-none"
+					className="w-full flex-1 self-center"
+					style={{ maxWidth: COLUMN_WIDTH }}
+				>
+					<View pointerEvents="box-none" className="sheet-stage flex-1">
+						<BottomSheet
+							ref={sheet}
+							accessible={false}
+							accessibilityRole="none"
+							accessibilityLabel={null}
+							enablePanDownToClose
+							activeOffsetY={[-12, 12]}
+							topInset={insets.top + 16}
+							handleComponent={Handle}
+							backgroundComponent={null}
+							style={{
+								backgroundColor: colours.surface,
+								borderTopLeftRadius: 24,
+								borderTopRightRadius: 24,
+							}}
+							onChange={exit.onChange}
+							onClose={() => {
+								onClose();
+								setDismissals((count) => count + 1);
+							}}
+						>
+							<BottomSheetScrollView
+								keyboardShouldPersistTaps="handled"
+								onLayout={exit.onLayout}
 							>
-								<View className="-mr-2 flex-row items-center gap-2">
-									<Text role="heading" variant="title" className="flex-1">
-										{title}
-									</Text>
-									<IconButton icon={X} label="Close" onPress={onClose} />
+								<View
+									className="gap-4 px-5"
+									style={{ paddingBottom: insets.bottom + 24 }}
+								>
+									<View className="-mr-2 flex-row items-center gap-2">
+										<Text role="heading" variant="title" className="flex-1">
+											{title}
+										</Text>
+										<IconButton icon={X} label="Close" onPress={onClose} />
+									</View>
+									{children}
 								</View>
-								{children}
-							</View>
-						</BottomSheetScrollView>
-					</BottomSheet>
-				</View>
-			</KeyboardAvoidingView>
+							</BottomSheetScrollView>
+						</BottomSheet>
+					</View>
+				</KeyboardAvoidingView>
+			</SheetExitHost>
 		</Overlay>
 	);
 }
