@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, shots, test } from './support';
+import { button } from './support/journal';
 
 const DAY_MS = 86_400_000;
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const timeline = (page: Page) => page.getByRole('tab', { name: 'Timeline', selected: true });
 
 async function createCircle(page: Page): Promise<string> {

@@ -4,10 +4,9 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { expect, expectAccessible, shots, test } from './support';
+import { button } from './support/journal';
 
 const dayKey = '2026-12-24';
-const button = (page: Page, name: string | RegExp) =>
-	page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, name: string) =>
 	page.getByRole('dialog').getByRole('button', { name });
 const seen = (page: Page, text: string | RegExp) =>

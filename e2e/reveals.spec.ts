@@ -3,14 +3,12 @@ import type { Page } from '@playwright/test';
 import { answer, ask, finish, startMemory } from '../apps/server/src/test/reveal-steps';
 
 import { expect, expectAccessible, shots, test } from './support';
+import { button, shown } from './support/journal';
 
-const button = (page: Page, name: string | RegExp) =>
-	page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, name: string) =>
 	page.getByRole('dialog').getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const side = (page: Page, name: string) => page.getByRole('article', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 /** Returns a function that gives all that the page has received and all that it stores. */
 function eavesdrop(page: Page): () => Promise<string> {
@@ -358,7 +356,7 @@ solo(
 
 		await me.open('/together?tab=memories&title=Picnic&date=2026-05-04');
 		await expect(field(page, 'Title')).toHaveValue('Picnic');
-		await expect(button(page, 'Date: Monday, 4 May 2026')).toBeVisible();
+		await expect(button(page, 'Date: Mon 4 May 2026')).toBeVisible();
 		await button(page, 'Close').click();
 		await expect(page.getByRole('tab', { name: 'Memories, 2 waiting' })).toBeVisible();
 		await expect(button(page, /August 2026/)).toContainText([

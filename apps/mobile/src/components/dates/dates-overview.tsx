@@ -1,5 +1,4 @@
 import { upcomingOccurrences, type EventFields } from '@journal/core';
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +10,8 @@ import { TogetherCard } from '@/components/dates/together-card';
 import { UnseenSpin } from '@/components/dates/unseen-spin';
 import { Section } from '@/components/layout/section';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/states';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/use-couple';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import type { EventView } from '@/store/events/event-overlay';
@@ -41,12 +41,18 @@ export function DatesOverview({ events, onAdd }: Props): ReactNode {
 				<UnseenSpin />
 				{next && <NextUpCard occurrence={next} />}
 				{!next && !isReadOnly && (
-					<EmptyState
-						icon={CalendarHeart}
-						title="Nothing planned yet"
-						message="What shall you two look forward to?"
-						action={{ label: 'Plan a date', onPress: () => onAdd({}) }}
-					/>
+					<Card className="items-start gap-1 p-5">
+						<Text variant="title" className="text-[24px] leading-[30px]">
+							Nothing planned yet
+						</Text>
+						<Text tone="muted">What shall you two look forward to?</Text>
+						<Button
+							size="sm"
+							label="Plan a date"
+							onPress={() => onAdd({})}
+							className="mt-3"
+						/>
+					</Card>
 				)}
 				{start && !isReadOnly && <TogetherCard start={start} />}
 				<DatesShortcuts

@@ -8,7 +8,7 @@ import { EventSheet } from '@/components/dates/event-sheet';
 import { OccurrenceCard } from '@/components/dates/occurrence-card';
 import { Section } from '@/components/layout/section';
 import { Fab } from '@/components/ui/fab';
-import { FailureState } from '@/components/ui/query-state';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { LoadingState } from '@/components/ui/states';
 import { LIST_PADDING } from '@/constants/layout';
 import { useAgenda } from '@/hooks/use-agenda';
@@ -27,15 +27,13 @@ function renderPast({ item }: { readonly item: OccurrenceView }): ReactElement {
 
 export function DatesPane(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
-	const { events, isLoading, error, retry } = useAgenda(circleId);
+	const { events, ...read } = useAgenda(circleId);
 	const { past, loadMore, isLoadingMore } = usePastOccurrences();
 	const [preset, setPreset] = useState<Partial<EventFields> | null>(null);
 
 	return (
 		<View className="flex-1">
-			{isLoading && <LoadingState />}
-			{error && <FailureState error={error} onRetry={retry} />}
-			{!isLoading && !error && (
+			<ReadFallback read={read}>
 				<FlashList
 					data={past}
 					keyExtractor={({ id, occursOn }) => `${id}:${occursOn}`}
@@ -53,7 +51,7 @@ export function DatesPane(): ReactNode {
 					}
 					ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
 				/>
-			)}
+			</ReadFallback>
 			{!isReadOnly && <Fab label="New date" onPress={() => setPreset({})} />}
 			{preset && (
 				<EventSheet

@@ -22,8 +22,8 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineError } from '@/components/ui/inline-error';
-import { FailureState } from '@/components/ui/query-state';
-import { EmptyState, LoadingState } from '@/components/ui/states';
+import { ReadFallback } from '@/components/ui/read-fallback';
+import { EmptyState } from '@/components/ui/states';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useCouple } from '@/hooks/use-couple';
@@ -71,7 +71,7 @@ interface Props {
 
 export function EventScreen({ id, on, unsent }: Props): ReactNode {
 	const { openCircleId, isReadOnly } = useCouple();
-	const { event, isGone, isLoading, error, retry } = useEvent(id);
+	const { event, isGone, ...read } = useEvent(id);
 	const occurrence = useOccurrence(event, on);
 	const refused = useRefusedEdit(id, unsent);
 	const draftKey = eventDraftKey(id);
@@ -127,8 +127,7 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 					}
 				/>
 			)}
-			{!isGone && isLoading && <LoadingState />}
-			{!isGone && error && <FailureState error={error} onRetry={retry} />}
+			{!isGone && <ReadFallback read={read} />}
 			{isFormOpen && canWrite && (event || isGone) && (
 				<EventSheet
 					draftKey={form === 'refused' ? eventDraftKey(`${id}:${refused?.id}`) : draftKey}

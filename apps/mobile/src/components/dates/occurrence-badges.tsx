@@ -1,11 +1,10 @@
 import type { Occurrence } from '@journal/core';
-import Clock from 'lucide-react-native/icons/clock';
 import Dices from 'lucide-react-native/icons/dices';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
+import { Badge, PendingMark } from '@/components/ui/badge';
 import { useIsEventPending } from '@/hooks/use-event';
 import { useMember } from '@/hooks/use-member';
 import { useSpinsToWatch } from '@/hooks/use-unseen-spins';
@@ -27,7 +26,7 @@ export function OccurrenceBadges({ occurrence }: { readonly occurrence: Occurren
 			)}
 			{organiser && <Badge tone={organiser.role} label={organiserLabel(organiser)} />}
 			{isUnseen && <Badge icon={Dices} label="The wheel has spun" />}
-			{isPending && <Badge icon={Clock} label="Pending" />}
+			{isPending && <PendingMark />}
 		</View>
 	);
 }

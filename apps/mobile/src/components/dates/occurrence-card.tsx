@@ -15,11 +15,7 @@ export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence
 	const { id, kind, title, occursOn, localTime } = occurrence;
 	const today = useToday();
 	const isThisYear = occursOn.slice(0, 4) === today.slice(0, 4);
-	const when = dotted(
-		relativeDay(occursOn, today),
-		formatDay(occursOn, isThisYear ? 'EEE' : 'yyyy'),
-		localTime,
-	);
+	const when = dotted(relativeDay(occursOn, today), formatDay(occursOn, 'EEE'), localTime);
 
 	return (
 		<Card className="p-0" onPress={() => openOccurrence(occurrence)}>
@@ -32,6 +28,7 @@ export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence
 					<Text variant="overline" className="tracking-[1px]">
 						{formatDay(occursOn, 'MMM')}
 					</Text>
+					{!isThisYear && <Text variant="caption">{formatDay(occursOn, 'yyyy')}</Text>}
 				</View>
 				<View className="flex-1 gap-0.5">
 					<Text variant="writing" numberOfLines={2} className="leading-[24px]">

@@ -1,5 +1,4 @@
 import { occurrenceAfter, type EventFields } from '@journal/core';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
@@ -8,10 +7,10 @@ import { View } from 'react-native';
 import { TimePickerSheet } from '@/components/dates/time-picker-sheet';
 import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
-import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
+import { DateChip } from '@/components/ui/date-chip';
 import { Text } from '@/components/ui/text';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { formatDay, shortDay } from '@/utils/day-labels';
+import { shortDay } from '@/utils/day-labels';
 import { zoneLabel } from '@/utils/event-labels';
 
 export interface FieldsProps {
@@ -43,10 +42,8 @@ function ZoneNote({ fields, onChange }: FieldsProps): ReactNode {
 
 export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 	const zone = useTimeZone();
-	const [picker, setPicker] = useState<'date' | 'time' | null>(null);
+	const [isPickingTime, setIsPickingTime] = useState(false);
 	const { date, time, timeZone } = fields;
-	const day = formatDay(date, 'EEE d MMM yyyy');
-	const close = (): void => setPicker(null);
 
 	return (
 		<View className="gap-1">
@@ -54,34 +51,26 @@ export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 				When
 			</Text>
 			<View className="flex-row flex-wrap gap-x-2">
-				<Chip
-					icon={Calendar}
-					label={day}
-					accessibilityLabel={`Date: ${day}`}
-					onPress={() => setPicker('date')}
+				<DateChip
+					question="Which day?"
+					value={date}
+					onChange={(next) => onChange({ date: next })}
 				/>
 				<Chip
 					icon={Clock}
 					label={time ?? 'All day'}
 					accessibilityLabel={`Time: ${time ?? 'All day'}`}
-					onPress={() => setPicker('time')}
+					onPress={() => setIsPickingTime(true)}
 				/>
 			</View>
 			<ZoneNote fields={fields} onChange={onChange} />
-			<DatePickerSheet
-				isOpen={picker === 'date'}
-				title="Which day?"
-				value={date}
-				onChange={(next) => onChange({ date: next })}
-				onClose={close}
-			/>
-			{picker === 'time' && (
+			{isPickingTime && (
 				<TimePickerSheet
 					value={time}
 					onChange={(next) =>
 						onChange({ time: next, timeZone: next && (timeZone ?? zone) })
 					}
-					onClose={close}
+					onClose={() => setIsPickingTime(false)}
 				/>
 			)}
 		</View>

@@ -8,12 +8,12 @@ import { PendingMoodBadge } from '@/components/mood/pending-mood-badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { SOFT_GROUND } from '@/constants/grounds';
 import type { Author } from '@/hooks/use-authors';
 import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-today';
 import type { DayView } from '@/store/entries/day-overlay';
 
-const GROUNDS = { creator: 'bg-creator-soft', joiner: 'bg-joiner-soft' } as const;
 const BLANK = 'min-h-20 items-center justify-center gap-1 rounded-3xl border border-dashed p-3';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 function ColumnHead({ author, day }: Props): ReactNode {
 	const mood = day.moods.find(({ userId }) => userId === author.id)?.value;
 	return (
-		<View className={`rounded-3xl px-4 pt-3 pb-2 ${GROUNDS[author.role]}`}>
+		<View className={`rounded-3xl px-4 pt-3 pb-2 ${SOFT_GROUND[author.role]}`}>
 			<Text
 				role="heading"
 				aria-level={2}

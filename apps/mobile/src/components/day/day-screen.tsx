@@ -8,12 +8,12 @@ import { View } from 'react-native';
 
 import { OccurrenceCard } from '@/components/dates/occurrence-card';
 import { DayColumn } from '@/components/day/day-column';
-import { ReadFallback } from '@/components/entry/read-fallback';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { Section } from '@/components/layout/section';
 import { MemoryCard } from '@/components/reveals/memory-card';
 import { IconButton } from '@/components/ui/icon-button';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { EmptyState } from '@/components/ui/states';
 import { useAuthors } from '@/hooks/use-authors';
 import { useDay } from '@/hooks/use-day';

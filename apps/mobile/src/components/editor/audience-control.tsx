@@ -10,10 +10,9 @@ import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { SOFT_GROUND } from '@/constants/grounds';
 import { useCouple } from '@/hooks/use-couple';
 import { haptics } from '@/services/haptics';
-
-const GROUNDS = { creator: 'bg-creator-soft', joiner: 'bg-joiner-soft' } as const;
 
 interface ChoiceProps {
 	readonly icon: LucideIcon;
@@ -70,7 +69,7 @@ export function AudienceControl({ isShared, onChange }: Props): ReactNode {
 			<Touchable
 				aria-label={`Who will read this: ${label}`}
 				onPress={() => setIsOpen(true)}
-				className={`min-h-11 shrink flex-row items-center gap-1.5 rounded-full px-3 ${role ? GROUNDS[role] : 'bg-default'}`}
+				className={`min-h-11 shrink flex-row items-center gap-1.5 rounded-full px-3 ${role ? SOFT_GROUND[role] : 'bg-default'}`}
 			>
 				<Icon icon={isShared ? UsersRound : LockKeyhole} size={16} tone={role} />
 				<Text variant="label" tone={role} numberOfLines={1} className="shrink text-[14px]">

@@ -37,8 +37,8 @@ export function EditorTools({ editor }: { readonly editor: EntryEditor }): React
 				/>
 				<Chip
 					icon={MapPin}
-					label={draft.place?.label ?? 'Place'}
-					accessibilityLabel={draft.place ? `Place: ${draft.place.label}` : 'Add place'}
+					label={draft.place?.label ?? 'Add place'}
+					accessibilityLabel={draft.place ? `Place: ${draft.place.label}` : undefined}
 					onPress={() => setSheet('place')}
 				/>
 			</ScrollView>

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
-import { ReadFallback } from '@/components/entry/read-fallback';
 import { InnerPage } from '@/components/layout/inner-page';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { EmptyState } from '@/components/ui/states';
 import type { ReadState } from '@/hooks/read-state';
 import { useGoBack } from '@/hooks/use-go-back';

@@ -2,9 +2,9 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { ReadFallback } from '@/components/entry/read-fallback';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { Banner } from '@/components/ui/banner';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { LoadingState } from '@/components/ui/states';
 import { LIST_PADDING } from '@/constants/layout';
 import type { PagedState } from '@/hooks/read-state';

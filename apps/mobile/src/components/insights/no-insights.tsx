@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { ReadFallback } from '@/components/entry/read-fallback';
 import { PremiumLink } from '@/components/insights/premium-link';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { EmptyState } from '@/components/ui/states';
 import { useCouple } from '@/hooks/use-couple';
 import { useEntriesNeeded } from '@/hooks/use-insights';

@@ -8,6 +8,7 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/use-couple';
 import { themeTitle } from '@/utils/insight-labels';
+import { shortName } from '@/utils/names';
 
 export function WeekCard({ insight }: { readonly insight: Insight }): ReactNode {
 	const { partner } = useCouple();
@@ -25,7 +26,7 @@ export function WeekCard({ insight }: { readonly insight: Insight }): ReactNode 
 			))}
 			{summary ? (
 				<View className="gap-1.5 p-4">
-					<NameTag person={partner} label={`${partner.name}’s week`} />
+					<NameTag person={partner} label={`${shortName(partner.name)}’s week`} />
 					<Text className="text-[15px]">{summary}</Text>
 				</View>
 			) : null}

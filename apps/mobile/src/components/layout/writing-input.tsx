@@ -25,7 +25,7 @@ export function WritingInput({ label, limit, ...input }: Props): ReactNode {
 	const left = limit - countCodePoints(input.value);
 	const characters = `${Math.abs(left)} ${Math.abs(left) === 1 ? 'character' : 'characters'}`;
 	return (
-		<View className="min-h-24 flex-1">
+		<View className="min-h-11 flex-1">
 			<TextInput
 				multiline
 				selection={opening}

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { ReadFallback } from '@/components/entry/read-fallback';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { Section } from '@/components/layout/section';
 import { MoodChart } from '@/components/mood/mood-chart';
 import { TodayCard } from '@/components/mood/today-card';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/use-couple';
 import { useMoods } from '@/hooks/use-moods';

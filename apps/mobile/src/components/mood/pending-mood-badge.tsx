@@ -1,10 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { Badge } from '@/components/ui/badge';
+import { PendingMark } from '@/components/ui/badge';
 import { useIsMoodPending } from '@/hooks/use-moods';
 
 /** Shows only while my mood of this day waits to be sent. */
 export function PendingMoodBadge({ dayKey }: { readonly dayKey: string }): ReactNode {
-	return useIsMoodPending(dayKey) ? <Badge icon={Clock} label="Mood pending" /> : null;
+	return useIsMoodPending(dayKey) ? <PendingMark label="Mood pending" /> : null;
 }

@@ -4,7 +4,8 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { SubscriptionCard } from '@/components/premium/subscription-card';
-import { QueryState } from '@/components/ui/query-state';
+import { ReadFallback } from '@/components/ui/read-fallback';
+import { readState } from '@/hooks/read-state';
 import { useSubscriptionQuery } from '@/store/premium-api';
 
 export function PremiumPage(): ReactNode {
@@ -16,14 +17,10 @@ export function PremiumPage(): ReactNode {
 			subtitle="One subscription covers you both."
 			footer={plan && <PremiumActions {...plan} />}
 		>
-			<QueryState query={{ ...query, data: plan }}>
-				{({ subscription }) => (
-					<>
-						{subscription && <SubscriptionCard subscription={subscription} />}
-						<PremiumBenefits />
-					</>
-				)}
-			</QueryState>
+			<ReadFallback read={readState(query, plan !== undefined)}>
+				{plan?.subscription && <SubscriptionCard subscription={plan.subscription} />}
+				<PremiumBenefits />
+			</ReadFallback>
 		</InnerPage>
 	);
 }

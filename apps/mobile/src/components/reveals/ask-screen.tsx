@@ -14,9 +14,9 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
-import { FailureState } from '@/components/ui/query-state';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { SearchField } from '@/components/ui/search-field';
-import { EmptyState, LoadingState } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
 import { usePrompts } from '@/hooks/reveals/use-prompts';
@@ -53,7 +53,7 @@ export function AskScreen(): ReactNode {
 	const [category, setCategory] = useState<PromptCategory | null>(null);
 	const [search, setSearch] = useState('');
 	const [chosen, setChosen] = useState<Prompt | 'own' | null>(null);
-	const { prompts, error, retry } = usePrompts(category, search);
+	const { prompts, ...read } = usePrompts(category, search);
 	if (!isPaired) return <Redirect href="/together" />;
 
 	const close = (): void => setChosen(null);
@@ -62,16 +62,11 @@ export function AskScreen(): ReactNode {
 		close();
 		router.replace(revealPath('question', questionId));
 	}
-	const unloaded = error ? <FailureState error={error} onRetry={retry} /> : <LoadingState />;
 
 	return (
 		<InnerPage
 			isScrolling={false}
-			header={
-				<Text role="heading" variant="title">
-					Ask
-				</Text>
-			}
+			barTitle="Ask"
 			actions={<Button size="sm" variant="secondary" icon={PenLine} {...writeOwn} />}
 		>
 			<View className="px-4">
@@ -118,7 +113,7 @@ export function AskScreen(): ReactNode {
 							action={{ ...writeOwn, label: 'Ask your own' }}
 						/>
 					) : (
-						unloaded
+						<ReadFallback read={read} />
 					)
 				}
 			/>

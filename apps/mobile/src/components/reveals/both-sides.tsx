@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
 import type { Person } from '@/store/session/couple';
+import { shortName } from '@/utils/names';
 
 /** A text longer than a column can hold comfortably shows only its opening there. */
 const COLUMN_CHARACTERS = 280;
@@ -76,7 +77,7 @@ export function BothSides({ view, partner, onTurn }: Props): ReactNode {
 					options={[
 						{ value: 'both', label: 'Both' },
 						{ value: 'mine', label: 'You' },
-						{ value: 'theirs', label: partner.name },
+						{ value: 'theirs', label: shortName(partner.name) },
 					]}
 				/>
 			)}

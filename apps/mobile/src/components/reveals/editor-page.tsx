@@ -66,30 +66,41 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 
 	return (
 		<WritingPage
-			header={isRevising && <Text variant="label">Edit your answer</Text>}
+			header={
+				isRevising && (
+					<Text variant="label" className="shrink">
+						Edit your answer
+					</Text>
+				)
+			}
 			onBack={isRevising ? () => void stopRevising() : undefined}
-			actions={<OptionsButton view={view} draft={draft} />}
+			actions={
+				<>
+					<OptionsButton view={view} draft={draft} />
+					<Button
+						size="sm"
+						label={commitLabelOf(view)}
+						isBusy={isBusy}
+						onPress={() => void run(commit)}
+					/>
+				</>
+			}
 			footer={
 				<>
 					<InlineError message={error} />
-					<View className="flex-row items-center gap-2 pl-1">
+					<View className="flex-row items-center gap-2 px-1 pb-1">
 						<Icon icon={Lock} size={14} tone="muted" />
 						<Text variant="caption" className="flex-1">
 							{promiseOf(view)}
 						</Text>
-						<Button
-							label={commitLabelOf(view)}
-							isBusy={isBusy}
-							onPress={() => void run(commit)}
-						/>
 					</View>
 				</>
 			}
 		>
 			{/* With the keyboard up, a long question scrolls here and leaves the editor its room. */}
 			<ScrollView
-				className="max-h-[45%] grow-0"
-				contentContainerClassName="gap-3 pb-1"
+				className="max-h-[45%] grow-0 border-b border-border"
+				contentContainerClassName="gap-3 pb-3"
 				tabIndex={0}
 			>
 				<TopicHeading view={view} isCompact />

@@ -5,6 +5,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 import type { Person } from '@/store/session/couple';
+import { initialOf } from '@/utils/names';
 import { wavePath } from '@/utils/waves';
 
 export const PAPER = { width: 240, height: 160, flap: 104 } as const;
@@ -92,7 +93,7 @@ interface LetterProps {
 export function Letter({ author, isMissing = false }: LetterProps): ReactNode {
 	const colours = useThemeColours();
 	const ink = colours[author.role];
-	const [initial = ''] = author.name.trim();
+
 	return (
 		<View>
 			<Svg {...LETTER}>
@@ -126,7 +127,7 @@ export function Letter({ author, isMissing = false }: LetterProps): ReactNode {
 				allowFontScaling={false}
 				className="absolute top-2 left-3.5 text-[22px] leading-[30px]"
 			>
-				{initial.toUpperCase()}
+				{initialOf(author.name)}
 			</Text>
 		</View>
 	);

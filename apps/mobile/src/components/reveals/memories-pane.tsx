@@ -7,6 +7,7 @@ import { MemorySheet } from '@/components/reveals/memory-sheet';
 import { RevealList } from '@/components/reveals/reveal-list';
 import { Fab } from '@/components/ui/fab';
 import { EmptyState } from '@/components/ui/states';
+import { useRevealList } from '@/hooks/reveals/use-reveal-list';
 import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-today';
 import { revealPath } from '@/store/writes/reveal-write';
@@ -14,6 +15,7 @@ import { revealPath } from '@/store/writes/reveal-write';
 /** With `title` and `date` in the address, it opens New memory with them filled in. */
 export function MemoriesPane(): ReactNode {
 	const { isReadOnly } = useCouple();
+	const isEmpty = useRevealList('memory').reveals?.length === 0;
 	const today = useToday();
 	const { title, date } = useLocalSearchParams<{ title?: string; date?: string }>();
 	const [isAdding, setIsAdding] = useState(false);
@@ -26,7 +28,7 @@ export function MemoriesPane(): ReactNode {
 	const invitation = {
 		message:
 			'Pick a moment you shared. You each write how it was, unseen, then open both together.',
-		action: { label: 'Start a memory', onPress: () => setIsAdding(true) },
+		action: { label: 'New memory', onPress: () => setIsAdding(true) },
 	};
 	return (
 		<>
@@ -40,7 +42,9 @@ export function MemoriesPane(): ReactNode {
 					)
 				}
 			/>
-			{!isReadOnly && <Fab label="New memory" onPress={() => setIsAdding(true)} />}
+			{!isReadOnly && !isEmpty && (
+				<Fab label="New memory" onPress={() => setIsAdding(true)} />
+			)}
 			{!isReadOnly && (isAdding || Boolean(title)) && (
 				<MemorySheet
 					start={{

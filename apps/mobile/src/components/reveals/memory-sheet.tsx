@@ -1,12 +1,10 @@
 import { memoryBodySchema } from '@journal/core';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
+import { DateChip } from '@/components/ui/date-chip';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -15,7 +13,6 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useCouple } from '@/hooks/use-couple';
 import { useDraft } from '@/hooks/use-draft';
 import { useOutbox } from '@/hooks/use-outbox';
-import { fullDay } from '@/utils/day-labels';
 
 const formSchema = z.object({ title: z.string(), date: z.string() });
 
@@ -32,7 +29,7 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 	const { newId } = useOutbox();
 	const [memoryId] = useState(id ?? newId);
 	const draft = useDraft(`memory-form:${id ?? start.title}`, formSchema, formSchema.parse(start));
-	const [isPicking, setIsPicking] = useState(false);
+
 	const actions = useRevealActions();
 	const { run, isBusy, error, clearError } = useAttempt();
 	const { title, date } = draft.value;
@@ -50,9 +47,10 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 			<TextField
 				autoFocus
 				label="Title"
-				placeholder="The night we missed the last train"
+				placeholder="The night ferry"
 				hint="You each write your side of it, unseen."
 				enterKeyHint="done"
+				className="font-writing"
 				value={title}
 				error={error}
 				onSubmitEditing={() => void save()}
@@ -65,24 +63,16 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 				<Text aria-hidden variant="label" className="px-1">
 					Date
 				</Text>
-				<Chip
-					icon={CalendarDays}
-					label={fullDay(date)}
-					accessibilityLabel={`Date: ${fullDay(date)}`}
-					onPress={() => setIsPicking(true)}
+				<DateChip
+					question="When was it?"
+					value={date}
+					onChange={(picked) => draft.setValue({ title, date: picked })}
 				/>
 			</View>
 			<Button
 				label={id ? 'Save' : 'Start writing'}
 				isBusy={isBusy}
 				onPress={() => void save()}
-			/>
-			<DatePickerSheet
-				isOpen={isPicking}
-				onClose={() => setIsPicking(false)}
-				title="When was it?"
-				value={date}
-				onChange={(picked) => draft.setValue({ title, date: picked })}
 			/>
 		</Sheet>
 	);

@@ -2,11 +2,8 @@ import { countCodePoints, LIMITS, questionTextField, type Question } from '@jour
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
+import { DraftSheet } from '@/components/reveals/draft-sheet';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useCouple } from '@/hooks/use-couple';
 import { useDraft } from '@/hooks/use-draft';
 import { useOutbox } from '@/hooks/use-outbox';
@@ -26,7 +23,6 @@ export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNo
 	const [id] = useState(question?.id ?? newId);
 	const draft = useDraft(`question-form:${question?.id ?? ''}`, textSchema, question?.text ?? '');
 	const actions = useRevealActions();
-	const { run, isBusy, error, clearError } = useAttempt();
 
 	async function save(): Promise<void> {
 		if (question && !draft.isChanged) return onClose();
@@ -37,25 +33,14 @@ export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNo
 	}
 
 	return (
-		<Sheet isOpen onClose={onClose} title="Your own question">
-			<TextField
-				multiline
-				autoFocus
-				label="Question"
-				hint={`${countCodePoints(draft.value)} of ${LIMITS.questionText} characters. You both answer it.`}
-				className="font-writing"
-				value={draft.value}
-				error={error}
-				onChangeText={(text) => {
-					draft.setValue(text);
-					clearError();
-				}}
-			/>
-			<Button
-				label={question ? 'Save' : 'Ask this'}
-				isBusy={isBusy}
-				onPress={() => void run(save)}
-			/>
-		</Sheet>
+		<DraftSheet
+			title="Your own question"
+			label="Question"
+			hint={`${countCodePoints(draft.value)} of ${LIMITS.questionText} characters. You both answer it.`}
+			draft={draft}
+			saveLabel={question ? 'Save' : 'Ask this'}
+			onSave={save}
+			onClose={onClose}
+		/>
 	);
 }

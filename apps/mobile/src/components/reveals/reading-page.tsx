@@ -1,4 +1,3 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
@@ -12,7 +11,7 @@ import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { NoteSheet } from '@/components/reveals/note-sheet';
 import { StatusBadges } from '@/components/reveals/status-badges';
 import { TopicHeading } from '@/components/reveals/topic-heading';
-import { Badge } from '@/components/ui/badge';
+import { PendingMark } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
@@ -36,7 +35,7 @@ function Note({ author, label, text, isPending }: NoteProps): ReactNode {
 			<Text selectable variant="excerpt">
 				{text}
 			</Text>
-			{isPending && <Badge label="Pending" icon={CloudUpload} />}
+			{isPending && <PendingMark />}
 		</Card>
 	);
 }

@@ -7,7 +7,7 @@ import { PageScroll } from '@/components/layout/page-scroll';
 import { MemoryCard } from '@/components/reveals/memory-card';
 import { QuestionCard } from '@/components/reveals/question-card';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
-import { FailureState } from '@/components/ui/query-state';
+import { ReadFallback } from '@/components/ui/read-fallback';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
@@ -39,7 +39,7 @@ interface Props {
 
 export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
-	const { reveals, error, retry, loadMore, isLoadingMore } = useRevealList(kind);
+	const { reveals, loadMore, isLoadingMore, ...read } = useRevealList(kind);
 	const rows = useMemo<readonly (Reveal | string)[] | undefined>(
 		() => (isReadOnly ? reveals : reveals && withHeadings(reveals)),
 		[reveals, isReadOnly],
@@ -47,7 +47,7 @@ export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode 
 	if (!reveals) {
 		return (
 			<PageScroll>
-				{error ? <FailureState error={error} onRetry={retry} /> : <LoadingState />}
+				<ReadFallback read={read} />
 			</PageScroll>
 		);
 	}

@@ -9,8 +9,8 @@ import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { ReadingPage } from '@/components/reveals/reading-page';
 import { SealedPage } from '@/components/reveals/sealed-page';
 import { WaitingPage } from '@/components/reveals/waiting-page';
-import { FailureState } from '@/components/ui/query-state';
-import { EmptyState, LoadingState } from '@/components/ui/states';
+import { ReadFallback } from '@/components/ui/read-fallback';
+import { EmptyState } from '@/components/ui/states';
 import { useReveal, useRevealView } from '@/hooks/reveals/use-reveal';
 import {
 	saysMore,
@@ -94,9 +94,13 @@ export function RevealScreen({
 	readonly kind: RevealKind;
 	readonly id: string;
 }): ReactNode {
-	const { reveal, isGone, error, retry } = useReveal(kind, id);
+	const { reveal, isGone, ...read } = useReveal(kind, id);
 	const draft = useSideDraft(kind, id);
 	if (reveal) return <Loaded reveal={reveal} draft={draft} />;
-	const failure = error ? <FailureState error={error} onRetry={retry} /> : <LoadingState />;
-	return <InnerPage>{isGone ? <Gone kind={kind} draft={draft} /> : failure}</InnerPage>;
+
+	return (
+		<InnerPage>
+			{isGone ? <Gone kind={kind} draft={draft} /> : <ReadFallback read={read} />}
+		</InnerPage>
+	);
 }

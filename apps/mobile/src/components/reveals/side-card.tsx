@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
+import { SOFT_GROUND } from '@/constants/grounds';
 import type { Person } from '@/store/session/couple';
-
-const GROUNDS = { creator: 'bg-creator-soft', joiner: 'bg-joiner-soft' } as const;
 
 interface Props {
 	readonly author: Person;
@@ -23,7 +22,7 @@ export function SideCard({ author, label, text, isNarrow, lines, children }: Pro
 		<View
 			role="article"
 			aria-label={label}
-			className={`gap-2 rounded-3xl ${GROUNDS[author.role]} ${isNarrow ? 'min-w-0 flex-1 px-3 py-4' : 'p-4'}`}
+			className={`gap-2 rounded-3xl ${SOFT_GROUND[author.role]} ${isNarrow ? 'min-w-0 flex-1 px-3 py-4' : 'p-4'}`}
 		>
 			<NameTag person={author} label={label} />
 			{text === null ? (

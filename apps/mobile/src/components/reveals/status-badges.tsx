@@ -1,6 +1,5 @@
 import { isUnderWay } from '@journal/core';
 import type { LucideIcon } from 'lucide-react-native';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Feather from 'lucide-react-native/icons/feather';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,7 +8,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
+import { Badge, PendingMark } from '@/components/ui/badge';
 import type { Tone } from '@/hooks/use-theme-colours';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
 
@@ -42,7 +41,7 @@ export function StatusBadges({ view }: { readonly view: RevealView }): ReactNode
 			{statuses.map((status) => (
 				<Badge key={status.label} {...status} />
 			))}
-			{view.mine.isPending && <Badge label="Pending" icon={CloudUpload} />}
+			{view.mine.isPending && <PendingMark />}
 		</View>
 	);
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
 import { formatDay } from '@/utils/day-labels';
+import { shortName } from '@/utils/names';
 
-const LONG_TOPIC = 120;
+/** How many characters get the large type, on a small phone and on any other. */
+const LARGE_UP_TO = { small: 48, other: 120 };
+const SMALL_PHONE_HEIGHT = 700;
 
 interface Props {
 	readonly view: RevealView;
@@ -15,11 +18,12 @@ interface Props {
 
 function originOf({ reveal, couple }: RevealView): string {
 	if (reveal.kind === 'memory') return reveal.date && formatDay(reveal.date, 'd MMMM yyyy');
-	return `${reveal.askedBy === couple.me.id ? 'You' : couple.partner?.name} asked`;
+	return `${reveal.askedBy === couple.me.id ? 'You' : shortName(couple.partner?.name ?? '')} asked`;
 }
 
 export function TopicHeading({ view, isCompact = false }: Props): ReactNode {
-	const isSmall = isCompact || view.topic.length > LONG_TOPIC;
+	const phone = useWindowDimensions().height < SMALL_PHONE_HEIGHT ? 'small' : 'other';
+	const isSmall = isCompact || view.topic.length > LARGE_UP_TO[phone];
 	return (
 		<View className={isCompact ? 'gap-1' : 'gap-2 px-1'}>
 			<Text variant="overline">{originOf(view)}</Text>

@@ -64,19 +64,19 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 
 	if (circleId === null) {
 		return (
-			<InnerPage title="Roulette" isScrolling={false}>
+			<InnerPage barTitle="Roulette" isScrolling={false}>
 				<PairGate>{null}</PairGate>
 			</InnerPage>
 		);
 	}
 
 	return (
-		<InnerPage title="Whose turn?">
+		<InnerPage barTitle="Whose turn?">
 			{canChoose && plans.length > 0 && (
 				<ScrollView
 					horizontal
 					showsHorizontalScrollIndicator={false}
-					className="-mx-4 -mt-3 -mb-2 grow-0"
+					className="-mx-4 -mt-1 -mb-2 grow-0"
 					contentContainerClassName="gap-2 px-4"
 				>
 					<Chip icon={Plus} label="New plan" onPress={() => setIsPlanning(true)} />

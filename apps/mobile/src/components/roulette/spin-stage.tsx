@@ -15,6 +15,7 @@ import { useNoticePermission } from '@/hooks/use-notice-permission';
 import { usePlanSpin, type PlanSpin } from '@/hooks/use-roulette';
 import { haptics } from '@/services/haptics';
 import { organiserLabel, whoLabel } from '@/utils/event-labels';
+import { shortName } from '@/utils/names';
 import { drawnAngle } from '@/utils/wheel';
 
 function Verdict({
@@ -27,14 +28,14 @@ function Verdict({
 	const member = useMember();
 	const { partner, me } = useCouple();
 	const chosen = member(chosenId);
-	const verdict = `${organiserLabel(chosen)}!`;
+	const verdict = `${organiserLabel({ ...chosen, name: shortName(chosen.name) })}!`;
 	useAnnouncement(verdict);
 
 	function footnote(): string {
 		if (plan.organiserId !== chosenId) return 'It has since been changed by hand.';
 		const isMine = plan.spin?.spunBy === me.id;
 		if (isMine && partner && !partner.isFormer)
-			return `${partner.name} can watch this spin too.`;
+			return `${shortName(partner.name)} can watch this spin too.`;
 		return `${whoLabel(member(plan.spin?.spunBy ?? ''))} spun the wheel.`;
 	}
 

@@ -9,7 +9,8 @@ import { pointAt, SLICE_DEGREES, sliceOwners } from '@/utils/wheel';
 const RIM = 100;
 const RADIUS = 91;
 const NAME_LETTERS = 7;
-const NAME_FONT = 'GoogleSansFlex_500Medium';
+/** A browser would fall back on a serif for other scripts. */
+const NAME_FONT = `GoogleSansFlex_500Medium${process.env.EXPO_OS === 'web' ? ', sans-serif' : ''}`;
 
 const EDGE = pointAt(SLICE_DEGREES / 2, RADIUS);
 /** A slice that points straight up. */

@@ -28,7 +28,7 @@ interface Props extends WheelCue {
 export function Wheel({ odds, isStopped, onSpin, ...cue }: Props): ReactNode {
 	const { foreground, surface } = useThemeColours();
 	const { width, height } = useWindowDimensions();
-	const size = Math.min(LARGEST, width - 72, height * 0.37);
+	const size = Math.min(LARGEST, width - 56, height * 0.39);
 	const { rotation, direction, flap } = useWheelMotion(cue);
 	const grip = useSharedValue(0);
 	const spin = (): void => onSpin?.();

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/states';
 
 export function SearchScreen(): ReactNode {
 	return (
-		<InnerPage title="Search" isScrolling={false}>
+		<InnerPage barTitle="Search" isScrolling={false}>
 			<PairGate>
 				<EntrySearch
 					autoFocus

@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
 import type { Person } from '@/store/session/couple';
-
-const GROUNDS = {
-	creator: { pill: 'bg-creator-soft', dot: 'bg-creator' },
-	joiner: { pill: 'bg-joiner-soft', dot: 'bg-joiner' },
-} as const;
+import { initialOf } from '@/utils/names';
 
 interface Props {
 	readonly person: Person;
@@ -16,15 +13,14 @@ interface Props {
 
 /** A person's mood of the day: their initial, and the number on their colour. */
 export function MoodDot({ person, value }: Props): ReactNode {
-	const [initial = ''] = person.name.trim();
 	const isLogged = value !== undefined;
-	const ground = GROUNDS[person.role];
+
 	return (
 		<View
 			accessible
 			role="img"
 			aria-label={`${person.name}’s mood: ${isLogged ? `${value} of 10` : 'not logged'}`}
-			className={`flex-row items-center gap-1.5 rounded-full border p-px pl-2.5 ${isLogged ? `border-transparent ${ground.pill}` : 'border-default'}`}
+			className={`flex-row items-center gap-1.5 rounded-full border p-px pl-2.5 ${isLogged ? `border-transparent ${SOFT_GROUND[person.role]}` : 'border-default'}`}
 		>
 			<Text
 				variant="label"
@@ -32,10 +28,10 @@ export function MoodDot({ person, value }: Props): ReactNode {
 				maxFontSizeMultiplier={1.3}
 				className="text-[12px]"
 			>
-				{initial.toUpperCase()}
+				{initialOf(person.name)}
 			</Text>
 			<View
-				className={`size-7 items-center justify-center rounded-full ${isLogged ? ground.dot : ''}`}
+				className={`size-7 items-center justify-center rounded-full ${isLogged ? SOLID_GROUND[person.role] : ''}`}
 			>
 				<Text
 					variant="label"

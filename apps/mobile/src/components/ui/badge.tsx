@@ -1,17 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { SOFT_GROUND } from '@/constants/grounds';
 import type { Tone } from '@/hooks/use-theme-colours';
 
 const GROUNDS: Record<Tone, string> = {
 	foreground: 'bg-default',
 	muted: 'bg-default',
 	danger: 'bg-default',
-	creator: 'bg-creator-soft',
-	joiner: 'bg-joiner-soft',
+	...SOFT_GROUND,
 	inverse: 'bg-accent',
 };
 
@@ -37,6 +38,11 @@ export function Badge({ label, icon, tone = 'muted' }: Props): ReactNode {
 			</Text>
 		</View>
 	);
+}
+
+/** Marks what is safe on the device but not yet on the server. */
+export function PendingMark({ label = 'Pending' }: { readonly label?: string }): ReactNode {
+	return <Badge icon={Clock} label={label} />;
 }
 
 /** The control that wears it says the number to a screen reader, with `withCount`. */

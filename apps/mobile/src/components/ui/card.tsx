@@ -1,6 +1,5 @@
+import { Surface } from 'heroui-native/surface';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Touchable } from '@/components/ui/touchable';
 
@@ -14,7 +13,11 @@ interface Props {
 }
 
 export function Card({ onPress, label, className, ...rest }: Props): ReactNode {
-	const classes = twMerge('overflow-hidden rounded-3xl bg-surface p-4 shadow-surface', className);
-	if (!onPress) return <View className={classes} {...rest} />;
-	return <Touchable aria-label={label} onPress={() => onPress()} className={classes} {...rest} />;
+	if (!onPress) return <Surface className={className} {...rest} />;
+
+	return (
+		<Surface asChild className={className}>
+			<Touchable aria-label={label} onPress={() => onPress()} {...rest} />
+		</Surface>
+	);
 }

@@ -19,7 +19,7 @@ export function Chip({ label, icon, isSelected, onPress, accessibilityLabel }: P
 	const tone = isSelected ? 'inverse' : 'foreground';
 	const pill = (
 		<View
-			className={`min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-surface'}`}
+			className={`min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-surface'}`}
 		>
 			{icon && <Icon icon={icon} size={16} tone={tone} />}
 			<Text variant="label" tone={tone} numberOfLines={1} className="shrink text-[14px]">

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
 import type { Person as Partner } from '@/store/session/couple';
+import { initialOf } from '@/utils/names';
 
 /** One of `useCouple`'s people, or a member of a circle as the server sends it. */
 export type Person = Pick<Partner, 'name' | 'role'> | Pick<Member, 'displayName' | 'role'>;
@@ -12,11 +14,6 @@ function nameOf(person: Person): string {
 	return 'name' in person ? person.name : person.displayName;
 }
 
-const GROUNDS = {
-	creator: { solid: 'bg-creator', soft: 'bg-creator-soft' },
-	joiner: { solid: 'bg-joiner', soft: 'bg-joiner-soft' },
-} as const;
-
 export function Avatar({
 	person,
 	size = 36,
@@ -24,11 +21,10 @@ export function Avatar({
 	readonly person: Person;
 	readonly size?: number;
 }): ReactNode {
-	const [initial = ''] = nameOf(person).trim();
 	return (
 		<View
 			aria-hidden
-			className={`items-center justify-center rounded-full ${GROUNDS[person.role].soft}`}
+			className={`items-center justify-center rounded-full ${SOFT_GROUND[person.role]}`}
 			style={{ width: size, height: size }}
 		>
 			<Text
@@ -37,14 +33,14 @@ export function Avatar({
 				allowFontScaling={false}
 				style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
 			>
-				{initial.toUpperCase()}
+				{initialOf(nameOf(person))}
 			</Text>
 		</View>
 	);
 }
 
 export function PersonDot({ role }: Readonly<Pick<Person, 'role'>>): ReactNode {
-	return <View className={`size-2 rounded-full ${GROUNDS[role].solid}`} />;
+	return <View className={`size-2 rounded-full ${SOLID_GROUND[role]}`} />;
 }
 
 /** A name in its colour. `label` replaces the name, as in "You". */

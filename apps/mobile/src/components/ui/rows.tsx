@@ -1,10 +1,11 @@
+import { ListGroup } from 'heroui-native/list-group';
+import { Separator } from 'heroui-native/separator';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -37,11 +38,13 @@ function RowContent({ icon, title, detail, tone }: Content): ReactNode {
 
 export function RowGroup({ children }: { readonly children: ReactNode }): ReactNode {
 	return (
-		<Card className="p-0">
+		<ListGroup className="p-0">
 			{Children.toArray(children).flatMap((row, index) =>
-				index === 0 ? [row] : [<View key={index} className="mx-4 h-px bg-border" />, row],
+				index === 0
+					? [row]
+					: [<Separator key={index} thickness={1} className="mx-4 bg-border" />, row],
 			)}
-		</Card>
+		</ListGroup>
 	);
 }
 

@@ -29,7 +29,7 @@ export function Segmented<Value extends string | number>({
 						aria-label={withCount(option.label, count)}
 						aria-selected={isSelected}
 						onPress={() => onChange(option.value)}
-						className="shrink grow py-1"
+						className="min-w-16 shrink grow py-1"
 					>
 						<View
 							className={`min-h-9 grow flex-row items-center justify-center gap-1 rounded-3xl px-2 ${isSelected ? 'bg-segment shadow-surface' : ''}`}
@@ -37,6 +37,8 @@ export function Segmented<Value extends string | number>({
 							<Text
 								variant="label"
 								tone={isSelected ? 'foreground' : 'muted'}
+								numberOfLines={1}
+								adjustsFontSizeToFit
 								maxFontSizeMultiplier={1.4}
 								className="shrink text-center text-[14px]"
 							>

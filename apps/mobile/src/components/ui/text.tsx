@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
 const text = tv({
+	// A phone's defaults. Without them a browser lets one long word push its neighbours out.
+	base: 'min-w-0 shrink-0',
 	variants: {
 		variant: {
 			display: 'font-title text-[48px] leading-[60px] text-foreground',
