@@ -31,6 +31,7 @@ export function openSqlite(file: string): Database {
 	return {
 		kind: 'sqlite',
 		db,
+		transaction: (work) => db.transaction().execute(work),
 		scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
 	};
 }

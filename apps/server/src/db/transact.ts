@@ -2,6 +2,7 @@ import type { ChangeKind } from '@journal/core';
 
 import type { Context } from '../context';
 
+import type { Database } from './database';
 import type { Db } from './tables';
 
 /** One transaction. Inside it, query only through `tx.db`: SQLite has a single connection. */
@@ -16,19 +17,26 @@ export interface Tx {
 	locking<Query extends { forNoKeyUpdate(): Query }>(query: Query): Query;
 }
 
+export function lockingOn<Query extends { forNoKeyUpdate(): Query }>(
+	kind: Database['kind'],
+	query: Query,
+): Query {
+	return kind === 'postgres' ? query.forNoKeyUpdate() : query;
+}
+
 export async function transact<Result>(
 	ctx: Context,
 	work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
 	const actions: (() => void)[] = [];
-	const result = await ctx.db.transaction().execute((db) =>
+	const result = await ctx.database.transaction((db) =>
 		work({
 			ctx,
 			db,
 			now: ctx.clock(),
 			signal: (userIds, ...kinds) => actions.push(() => ctx.live.publish(userIds, kinds)),
 			afterCommit: (action) => actions.push(action),
-			locking: (query) => (ctx.database.kind === 'postgres' ? query.forNoKeyUpdate() : query),
+			locking: (query) => lockingOn(ctx.database.kind, query),
 		}),
 	);
 	for (const action of actions) action();

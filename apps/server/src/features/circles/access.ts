@@ -1,5 +1,6 @@
 import type { Context, Viewer } from '../../context';
 import type { CircleRow, Db, UserRow } from '../../db/tables';
+import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal, signedOut } from '../../refusal';
 
@@ -57,6 +58,18 @@ export async function lockWriter(tx: Tx, viewer: Viewer): Promise<CircleRow | nu
 	if (circle && !circle.closed_at) return circle;
 	await lockViewer(tx, viewer);
 	return null;
+}
+
+/** Takes the lock of a write and reads under it, in one round trip. */
+export async function lockAndRead<Value>(
+	tx: Tx,
+	viewer: Viewer,
+	read: () => Promise<Value>,
+): Promise<[CircleRow | null, Value]> {
+	const [circle, value] = await together([lockWriter(tx, viewer), read()]);
+	// If the circle has just closed, the writer's own lock was taken only after the read.
+	const hasJustClosed = viewer.circleId !== null && circle === null;
+	return [circle, hasJustClosed ? await read() : value];
 }
 
 export function circleChanged(): Refusal {

@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
 
+import { compiledOnce, type Arg } from '../../db/compiled';
 import type { CircleRow, Db, PairCodeRow, UserRow } from '../../db/tables';
-import type { Tx } from '../../db/transact';
+import { lockingOn, type Tx } from '../../db/transact';
 
 export function findCircle(db: Db, id: string): Promise<CircleRow | undefined> {
 	return db.selectFrom('circles').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+const lockedCircle = compiledOnce((db, arg: Arg<{ id: string }>, kind) =>
+	lockingOn(kind, db.selectFrom('circles').selectAll().where('id', '=', arg('id'))),
+);
+
 /** Circles are locked before users, and several circles in the order of their ids. */
-export function lockCircle(tx: Tx, id: string): Promise<CircleRow | undefined> {
-	return tx
-		.locking(tx.db.selectFrom('circles').selectAll().where('id', '=', id))
-		.executeTakeFirst();
+export async function lockCircle(tx: Tx, id: string): Promise<CircleRow | undefined> {
+	return (await lockedCircle(tx.db, { id })).rows[0];
 }
 
 export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {

@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
+import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db, EntryRow, Tables } from '../../db/tables';
 import type { DayWindow } from '../timeline/day-source';
 
@@ -20,6 +21,7 @@ const SHOWN = [
 	'place_lng',
 	'text',
 ] as const;
+const STORED = [...SHOWN, 'excerpt', 'search_text'] as const;
 const PREVIEWED = ['id', 'author_id', 'day_key', 'mood', 'link_key', 'photos', 'excerpt'] as const;
 
 export type ShownEntry = Pick<EntryRow, (typeof SHOWN)[number]>;
@@ -103,19 +105,28 @@ export function findEntry(db: Db, id: string): Promise<ShownEntry | undefined> {
 	return db.selectFrom('entries').select(SHOWN).where('id', '=', id).executeTakeFirst();
 }
 
-export async function authorOfDeleted(db: Db, id: string): Promise<string | undefined> {
-	const row = db.selectFrom('deleted_entries').select('author_id').where('id', '=', id);
-	return (await row.executeTakeFirst())?.author_id;
+const authorById = compiledOnce((db, arg: Arg<{ id: string }>) => {
+	const among = (table: 'entries' | 'deleted_entries') =>
+		db.selectFrom(table).select('author_id').where('id', '=', arg('id'));
+	return among('entries').unionAll(among('deleted_entries'));
+});
+
+/** Who has used this id, for an entry that is there or for one that was deleted. */
+export async function authorOfId(db: Db, id: string): Promise<string | undefined> {
+	return (await authorById(db, { id })).rows[0]?.author_id;
 }
+
+const insertEntry = compiledOnce((db, arg: Arg<EntryRow>) =>
+	db
+		.insertInto('entries')
+		.columns(STORED)
+		.expression(sql`values (${sql.join(STORED.map(arg))})`)
+		.onConflict((conflict) => conflict.column('id').doNothing()),
+);
 
 /** False when the id is taken. */
 export async function addEntry(db: Db, row: EntryRow): Promise<boolean> {
-	const result = await db
-		.insertInto('entries')
-		.values(row)
-		.onConflict((conflict) => conflict.column('id').doNothing())
-		.executeTakeFirstOrThrow();
-	return result.numInsertedOrUpdatedRows === 1n;
+	return (await insertEntry(db, row)).numAffectedRows === 1n;
 }
 
 /** False when the entry is no longer at the version before this one. */

@@ -11,6 +11,7 @@ import {
 
 import type { Context, Viewer } from '../../context';
 import type { CircleRow, EntryRow } from '../../db/tables';
+import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime } from '../../time';
@@ -18,7 +19,7 @@ import {
 	circleChanged,
 	isForAnother,
 	isPremium,
-	lockWriter,
+	lockAndRead,
 	readersOf,
 	requireCouple,
 } from '../circles/access';
@@ -31,7 +32,7 @@ import { recordWrite } from '../writes/write-log-service';
 
 import {
 	addEntry,
-	authorOfDeleted,
+	authorOfId,
 	findEntry,
 	removeEntry,
 	replaceEntry,
@@ -53,13 +54,14 @@ async function ownEntry(
 	tx: Tx,
 	viewer: Viewer,
 	id: string,
+	authorId: string | undefined,
 	unseen = (): Refusal => notFound('entry'),
 ): Promise<ShownEntry | 'deleted' | undefined> {
+	if (!authorId) return undefined;
 	const row = await findEntry(tx.db, id);
 	if (!row) {
-		const authorId = await authorOfDeleted(tx.db, id);
-		if (authorId && authorId !== viewer.id) throw unseen();
-		return authorId ? 'deleted' : undefined;
+		if (authorId !== viewer.id) throw unseen();
+		return 'deleted';
 	}
 	if (!(await maySeeEntry(tx.db, viewer, row))) throw unseen();
 	if (row.author_id !== viewer.id)
@@ -108,11 +110,12 @@ async function announce(
 	if (!circle || (!shared.before && !shared.after)) return tx.signal([author_id], 'entries');
 	const readers = readersOf(circle);
 	tx.signal(readers, 'entries');
-	await noteChange(tx.db, id);
-	if (shared.before) return;
-	for (const partnerId of readers.filter((reader) => reader !== author_id)) {
-		await notify(tx, partnerId, { kind: 'entry', subject: 'entry', subjectId: id });
-	}
+	const partners = shared.before ? [] : readers.filter((reader) => reader !== author_id);
+	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
+	await together([
+		noteChange(tx.db, id),
+		...partners.map((partnerId) => notify(tx, partnerId, notice)),
+	]);
 }
 
 /** For the partner, making an entry private counts exactly as deleting it. */
@@ -163,9 +166,9 @@ export async function putEntry(
 	body: EntryBody,
 ): Promise<Entry> {
 	const saved = await transact(ctx, async (tx) => {
-		const circle = await lockWriter(tx, viewer);
+		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
 		const isLate = body.visibility === 'shared' && isForAnother(circle, body.circleId);
-		const old = await ownEntry(tx, viewer, id, isLate ? circleChanged : undefined);
+		const old = await ownEntry(tx, viewer, id, authorId, isLate ? circleChanged : undefined);
 		if (old === 'deleted') throw new Refusal('deleted', 'This entry was deleted.');
 		if (old && alreadySays(old, body)) return old;
 
@@ -179,14 +182,14 @@ export async function putEntry(
 		const photos = JSON.stringify(await ownPhotos(tx, viewer.id, paths));
 		const identity = { id, author_id: viewer.id, circle_id: couple?.circle.id ?? null, photos };
 		const row = nextRow(tx.now, identity, body, old);
-		if (!(await (old ? replaceEntry(tx.db, row) : addEntry(tx.db, row)))) throw stale();
-		await recordWrite(tx, viewer, body.writeId, row.version);
+		const [isSaved] = await together([
+			old ? replaceEntry(tx.db, row) : addEntry(tx.db, row),
+			recordWrite(tx, viewer, body.writeId, row.version),
+			announce(tx, circle, row, { before: Boolean(old?.circle_id), after: couple !== null }),
+		]);
+		if (!isSaved) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
 		if (old) await announceLostPhotos(tx, circle, old, row);
-		await announce(tx, circle, row, {
-			before: Boolean(old?.circle_id),
-			after: couple !== null,
-		});
 		return row;
 	});
 	return presentEntry(saved, audienceOf(ctx, viewer));
@@ -194,8 +197,8 @@ export async function putEntry(
 
 export function deleteEntry(ctx: Context, viewer: Viewer, id: string): Promise<void> {
 	return transact(ctx, async (tx) => {
-		const circle = await lockWriter(tx, viewer);
-		const old = await ownEntry(tx, viewer, id);
+		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
+		const old = await ownEntry(tx, viewer, id, authorId);
 		if (old === 'deleted') return;
 		if (!old) throw notFound('entry');
 		requireOpen(old, circle);

@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
+import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db, EntryRow } from '../../db/tables';
 
 import type { ChangeRow } from './tables';
 
 export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'mood' | 'tags'>;
 
+const upsertChange = compiledOnce((db, arg: Arg<ChangeRow>) =>
+	db
+		.insertInto('changed_entries')
+		.values({ entry_id: arg('entry_id'), stamp: arg('stamp') })
+		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp: arg('stamp') })),
+);
+
 /** Runs inside every shared write, so it only leaves a note for `followChanges`. */
 export async function noteChange(db: Db, entryId: string): Promise<void> {
-	const stamp = randomUUID();
-	await db
-		.insertInto('changed_entries')
-		.values({ entry_id: entryId, stamp })
-		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp }))
-		.execute();
+	await upsertChange(db, { entry_id: entryId, stamp: randomUUID() });
 }
 
 export function waitingChanges(db: Db, limit: number): Promise<ChangeRow[]> {
@@ -33,12 +36,12 @@ export async function clearChanges(db: Db, changes: readonly ChangeRow[]): Promi
 export function sharedAmong(
 	db: Db,
 	ids: readonly string[],
-): Promise<(SharedEntry & { circleId: string })[]> {
+): Promise<(SharedEntry & { circleId: string; premium_until: string | null })[]> {
 	return db
 		.selectFrom('entries')
 		.innerJoin('circles', 'circles.id', 'entries.circle_id')
 		.select(['entries.id', 'version', 'day_key', 'text', 'mood', 'tags'])
-		.select('circles.id as circleId')
+		.select(['circles.id as circleId', 'premium_until'])
 		.where('entries.id', 'in', ids)
 		.execute();
 }

@@ -2,6 +2,7 @@ import { periodField, periodOf } from '@journal/core';
 
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
+import { isPremium } from '../circles/access';
 
 import { clearChanges, sharedAmong, waitingChanges } from './change-queries';
 import { insightsThatRead } from './insight-queries';
@@ -20,8 +21,9 @@ export async function followChanges(ctx: Context): Promise<void> {
 	if (changes.length === 0) return;
 	const ids = changes.map((change) => change.entry_id);
 	const entries = await sharedAmong(ctx.db, ids);
-	for (const circleId of new Set(entries.map((entry) => entry.circleId))) {
-		const ofCircle = entries.filter((entry) => entry.circleId === circleId);
+	const paid = entries.filter((entry) => isPremium(entry, ctx.clock()));
+	for (const circleId of new Set(paid.map((entry) => entry.circleId))) {
+		const ofCircle = paid.filter((entry) => entry.circleId === circleId);
 		await tagEntries(ctx, circleId, ofCircle);
 	}
 
@@ -31,9 +33,14 @@ export async function followChanges(ctx: Context): Promise<void> {
 		),
 		...(await insightsThatRead(ctx.db, ids)).map(targetOf),
 	];
-	const distinct = new Map(periods.map((period) => [JSON.stringify(period), period]));
+	const distinct = new Map(
+		periods.map((period) => [
+			`${period.circleId} ${period.period} ${period.periodStart}`,
+			period,
+		]),
+	);
 	await transact(ctx, async (tx) => {
-		for (const period of distinct.values()) await schedulePeriod(tx, period);
+		await schedulePeriod(tx, ...distinct.values());
 		await clearChanges(tx.db, changes);
 	});
 }

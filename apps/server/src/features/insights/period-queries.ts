@@ -8,14 +8,28 @@ import type { PendingPeriodRow } from './tables';
 
 export type CirclePeriod = Period & { readonly circleId: string };
 
-export async function setPending(db: Db, target: CirclePeriod, dueAt: Date): Promise<void> {
-	const { circleId: circle_id, periodStart: period_start, period } = target;
-	const due = { due_at: dueAt.toISOString(), stamp: randomUUID() };
+/** No period may be in the list twice. */
+export async function setPending(
+	db: Db,
+	targets: readonly (CirclePeriod & { readonly dueAt: Date })[],
+): Promise<void> {
+	if (targets.length === 0) return;
+	const stamp = randomUUID();
 	await db
 		.insertInto('pending_periods')
-		.values({ circle_id, period_start, period, ...due })
+		.values(
+			targets.map(({ circleId, periodStart, period, dueAt }) => ({
+				circle_id: circleId,
+				period_start: periodStart,
+				period,
+				due_at: dueAt.toISOString(),
+				stamp,
+			})),
+		)
 		.onConflict((conflict) =>
-			conflict.columns(['circle_id', 'period_start', 'period']).doUpdateSet(due),
+			conflict
+				.columns(['circle_id', 'period_start', 'period'])
+				.doUpdateSet(({ ref }) => ({ due_at: ref('excluded.due_at'), stamp })),
 		)
 		.execute();
 }

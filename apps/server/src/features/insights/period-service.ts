@@ -46,9 +46,12 @@ export async function creatorZone(db: Db, circle: CircleRow): Promise<string> {
  * Has the period's insight made once the period is over, or made again if it is over already.
  * The creator may yet change zone, so it is first looked at when it ends anywhere on earth.
  */
-export function schedulePeriod({ db, now }: Tx, target: CirclePeriod): Promise<void> {
-	const earliestEnd = endOf(target, EARLIEST_ZONE);
-	return setPending(db, target, earliestEnd > now ? earliestEnd : now);
+export function schedulePeriod({ db, now }: Tx, ...targets: CirclePeriod[]): Promise<void> {
+	const timed = targets.map((target) => {
+		const earliestEnd = endOf(target, EARLIEST_ZONE);
+		return { ...target, dueAt: earliestEnd > now ? earliestEnd : now };
+	});
+	return setPending(db, timed);
 }
 
 /** Premium counts as of the day that the week came due, so downtime takes nothing away. */

@@ -1,5 +1,6 @@
 import type { NoticeTarget, NoticeToggles } from '@journal/core';
 
+import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
@@ -38,12 +39,12 @@ export async function removeDevice(db: Db, token: string): Promise<void> {
 	await db.deleteFrom('devices').where('token', '=', token).execute();
 }
 
+const mutedBy = compiledOnce((db, arg: Arg<{ userId: string }>) =>
+	db.selectFrom('muted_notices').select('toggle').where('user_id', '=', arg('userId')),
+);
+
 export async function togglesOf(db: Db, userId: string): Promise<NoticeToggles> {
-	const muted = await db
-		.selectFrom('muted_notices')
-		.select('toggle')
-		.where('user_id', '=', userId)
-		.execute();
+	const { rows: muted } = await mutedBy(db, { userId });
 	const toggles = { entries: true, reveals: true, roulette: true };
 	for (const { toggle } of muted) toggles[toggle] = false;
 	return toggles;
