@@ -31,17 +31,6 @@ export function entriesOfPeriod(db: Db, sharedIn: string, period: Period): Promi
 		.execute();
 }
 
-export async function areUnchanged(db: Db, entries: readonly PeriodEntry[]): Promise<boolean> {
-	if (entries.length === 0) return true;
-	const versions = new Map(entries.map(({ id, version }) => [id, version]));
-	const rows = await db
-		.selectFrom('entries')
-		.select(['id', 'version'])
-		.where('id', 'in', [...versions.keys()])
-		.execute();
-	return rows.filter(({ id, version }) => versions.get(id) === version).length === entries.length;
-}
-
 export function findInsight(db: Db, id: string): Promise<InsightRow | undefined> {
 	return db.selectFrom('insights').selectAll().where('id', '=', id).executeTakeFirst();
 }

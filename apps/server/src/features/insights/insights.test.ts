@@ -1,9 +1,12 @@
 import { DAY_MS, shiftDay } from '@journal/core';
 import { strFromU8, unzipSync } from 'fflate';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../test/test-server';
 import { MINUTE_MS } from '../../time';
+
+import * as reading from './analysis/reading';
+import { makeDueInsights } from './period-service';
 
 // Each test moves the clock, which starts on Wednesday 10 March 2027.
 let server: TestServer;
@@ -79,6 +82,23 @@ describe('when insights are made', () => {
 
 		await settle('2027-05-20T00:00:00Z');
 		expect(await insights(a)).toEqual(made);
+	});
+
+	test('a slow process does not replace an insight that another made from newer entries', async () => {
+		const { a } = await server.pair();
+		await writeAll(a, '2027-03-10');
+		await settle();
+		server.setTime('2027-04-01T00:00:00Z');
+		const { analyseEach } = reading;
+		const slow = vi.spyOn(reading, 'analyseEach').mockImplementationOnce(async (...given) => {
+			await a.write({ text: 'Work was terrible.' });
+			await settle();
+			return analyseEach(...given);
+		});
+		await makeDueInsights(server.ctx);
+		slow.mockRestore();
+		await settle();
+		expect((await insights(a)).map(themes)).toEqual([['work drains 4']]);
 	});
 
 	test('premium adds the week on Monday, with a summary of each partner', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { dayAfterPeriod, instantAt, type Period } from '@journal/core';
 
@@ -14,7 +15,6 @@ import { summaryOf } from './analysis/summary';
 import { themesFor } from './analysis/themes';
 import {
 	addInsight,
-	areUnchanged,
 	entriesNeeded,
 	entriesOfPeriod,
 	insightOfPeriod,
@@ -75,7 +75,9 @@ async function makeInsight(
 	await transact(ctx, async (tx) => {
 		const circle = await lockCircle(tx, target.circleId);
 		if (!circle || circle.closed_at) return;
-		if (!(await areUnchanged(tx.db, entries))) return schedulePeriod(tx, target);
+		// Another process may have finished this period already, from newer entries.
+		const current = await entriesOfPeriod(tx.db, circle.id, target);
+		if (!isDeepStrictEqual(current, entries)) return schedulePeriod(tx, target);
 
 		const old = await insightOfPeriod(tx.db, circle.id, target);
 		if (old) await removeInsight(tx.db, old.id);
