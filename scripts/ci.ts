@@ -4,7 +4,7 @@ import { startOwnPostgres } from '@journal/server/test/operations/own-postgres';
 
 import { checkPackage } from './lib/check-package';
 import { EXPO_ENV, MOBILE, ROOT, say, succeeds, tool } from './lib/run.js';
-import { conclude, SUITES, vitest, type Tally } from './lib/suites.js';
+import { conclude, npmTest, vitest, type Tally } from './lib/suites.js';
 
 const tallies: Tally[] = [];
 const failedChecks: string[] = [];
@@ -34,7 +34,7 @@ const { TEST_POSTGRES_BIN = '' } = process.env;
 // The first round is `npm test` as it runs without PostgreSQL.
 delete process.env.TEST_POSTGRES_BIN;
 delete process.env.TEST_DATABASE_URL;
-for (const run of Object.values(SUITES)) tallies.push(await run([]));
+tallies.push(npmTest());
 
 const postgres = await startOwnPostgres(TEST_POSTGRES_BIN);
 try {

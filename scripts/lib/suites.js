@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { findChromium } from './chromium.js';
@@ -38,6 +38,13 @@ function tallied(name, run) {
 export function vitest(name, args = [], env = {}) {
 	const command = [...tool('vitest'), 'run', '--reporter=default', '--reporter=json', ...args];
 	return tallied(name, (report) => succeeds([...command, `--outputFile=${report}`], { env }));
+}
+
+/** Runs `npm test` itself, which reports its totals to the file in TOTALS_REPORT. */
+export function npmTest() {
+	return tallied('with npm test', (report) =>
+		succeeds(['npm', 'test'], { env: { TOTALS_REPORT: report } }),
+	);
 }
 
 export async function ensureChromium() {
@@ -80,6 +87,8 @@ export const SUITES = {
 export function conclude(tallies) {
 	const passed = tallies.reduce((sum, tally) => sum + tally.passed, 0);
 	const failed = tallies.reduce((sum, tally) => sum + tally.failed, 0);
+	const report = JSON.stringify({ numPassedTests: passed, numFailedTests: failed });
+	if (process.env.TOTALS_REPORT) writeFileSync(process.env.TOTALS_REPORT, report);
 	console.log(`${passed} passed, ${failed} failed`);
 	process.exitCode = failed > 0 ? 1 : 0;
 }
