@@ -1,5 +1,5 @@
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 import { errorCodeOf } from '../log';
 
@@ -14,6 +14,16 @@ function nameOf({ sql, parameters }: CompiledQuery): string | undefined {
 	if (parameters.length === 0 || parameters.length > MAX_PREPARED_PARAMETERS) return undefined;
 	if (!names.has(sql)) names.set(sql, `s${names.size}`);
 	return names.get(sql);
+}
+
+/** Given as an object, the statement would be deep-copied by pg on every call. */
+function run(client: pg.PoolClient, query: CompiledQuery): Promise<pg.ResultBuilder> {
+	return new Promise((resolve, reject) => {
+		const statement = new pg.Query(query.sql, [...query.parameters], (error, result) =>
+			error ? reject(error) : resolve(result),
+		);
+		client.query(Object.assign(statement, { name: nameOf(query) }));
+	});
 }
 
 /**
@@ -35,14 +45,15 @@ export class PostgresConnection implements DatabaseConnection {
 		stream.cork();
 		process.nextTick(() => stream.uncork());
 		try {
-			const config = { name: nameOf(query), text: query.sql, values: [...query.parameters] };
-			const { command, rows, rowCount } = await client.query(config);
+			const { command, rows, rowCount } = await run(client, query);
 			// This is how PostgreSQL answers the commit of a transaction in which anything failed.
 			if (command === 'ROLLBACK' && query.sql === 'commit')
 				throw new Error('The transaction was rolled back.');
 			return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
 		} catch (error) {
 			this.#isSpoilt ||= query.sql === 'rollback' || errorCodeOf(error) === STALE_STATEMENT;
+			// Otherwise the log would show only the socket that the error came from.
+			if (error instanceof Error) Error.captureStackTrace(error);
 			throw error;
 		}
 	}

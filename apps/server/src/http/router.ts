@@ -1,3 +1,5 @@
+import { transcode } from 'node:buffer';
+
 import type { Route } from '@journal/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -44,6 +46,11 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 	throw new Refusal('invalid', message.endsWith('.') ? message : `Check ${subject}. ${message}.`);
 }
 
+/** Node 20 encodes a string that is not plain Latin-1 three times slower than ICU does. */
+function toJson(result: unknown): Buffer {
+	return transcode(Buffer.from(JSON.stringify(result), 'utf16le'), 'utf16le', 'utf8');
+}
+
 export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultCheck): Router {
 	app.decorateRequest('viewer', null);
 	// Handlers get their input from `parse`, typed. The schemas that Fastify holds are for OpenAPI.
@@ -71,7 +78,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultC
 				if (result === undefined) return reply.code(204).send();
 				if (route.produces) return reply.type(route.produces).send(result);
 				check?.(route, result);
-				return result;
+				return reply.type('application/json; charset=utf-8').send(toJson(result));
 			},
 		});
 	};

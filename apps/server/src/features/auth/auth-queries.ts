@@ -1,4 +1,4 @@
-import { compiledOnce, type Arg } from '../../db/compiled';
+import { batched } from '../../db/batched';
 import type { Db, SessionRow, SignInRow, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
@@ -50,19 +50,24 @@ export async function addSession(db: Db, session: SessionRow): Promise<void> {
 }
 
 type SessionUser = Pick<UserRow, 'id' | 'circle_id' | 'time_zone'> &
-	Pick<SessionRow, 'last_used_at'>;
+	Pick<SessionRow, 'token_hash' | 'last_used_at'>;
 
-const sessionByHash = compiledOnce((db, arg: Arg<{ tokenHash: string }>) =>
-	db
-		.selectFrom('sessions')
-		.innerJoin('users', 'users.id', 'sessions.user_id')
-		.select(['users.id', 'users.circle_id', 'users.time_zone', 'sessions.last_used_at'])
-		.where('token_hash', '=', arg('tokenHash')),
+export const findSession = batched<SessionUser>(
+	(db, tokenHashes) =>
+		db
+			.selectFrom('sessions')
+			.innerJoin('users', 'users.id', 'sessions.user_id')
+			.select([
+				'users.id',
+				'users.circle_id',
+				'users.time_zone',
+				'token_hash',
+				'last_used_at',
+			])
+			.where('token_hash', 'in', tokenHashes)
+			.execute(),
+	(session) => session.token_hash,
 );
-
-export async function findSession(db: Db, tokenHash: string): Promise<SessionUser | undefined> {
-	return (await sessionByHash(db, { tokenHash })).rows[0];
-}
 
 export async function touchSession(db: Db, tokenHash: string, now: string): Promise<void> {
 	await db

@@ -1,9 +1,10 @@
 import { fileKind, isVast, LIMITS, PHOTO_FAULTS, type PhotoFault } from '@journal/core';
-import sharp, { type ResizeOptions } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 
 import { Refusal } from '../../refusal';
 
 const THUMBNAIL_EDGE = 480;
+const PROGRESSIVE_PIXELS = 25_000_000;
 
 // Every photo is decoded once, so a cache would only hold memory.
 sharp.cache(false);
@@ -27,6 +28,17 @@ function requirePhotoFormat(bytes: Buffer): void {
 	throw badPhoto(kind === 'convertible' ? 'foreign' : kind);
 }
 
+/** A progressive picture cannot be decoded a strip at a time, so all of it has to fit in memory. */
+function requireRoom({ width, height, isProgressive }: Metadata): void {
+	if (isVast({ width, height })) throw new Refusal('too_large', PHOTO_FAULTS.vast);
+	if (isProgressive && width * height > PROGRESSIVE_PIXELS) {
+		throw new Refusal(
+			'too_large',
+			`A progressive photo can have at most ${PROGRESSIVE_PIXELS / 1e6} megapixels. Send a smaller copy.`,
+		);
+	}
+}
+
 function within(edge: number): ResizeOptions {
 	return { width: edge, height: edge, fit: 'inside', withoutEnlargement: true };
 }
@@ -39,8 +51,7 @@ function damaged(): never {
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
 	requirePhotoFormat(bytes);
 	const source = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-	if (isVast(await source.metadata().catch(damaged)))
-		throw new Refusal('too_large', PHOTO_FAULTS.vast);
+	requireRoom(await source.metadata().catch(damaged));
 	const { data: full, info } = await source
 		.autoOrient()
 		.resize(within(LIMITS.photoEdge))

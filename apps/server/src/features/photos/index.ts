@@ -14,23 +14,29 @@ function tooLarge(): Refusal {
 	return new Refusal('too_large', PHOTO_FAULTS.heavy);
 }
 
-async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
+async function* uploadedBytes(request: FastifyRequest): AsyncIterable<Buffer> {
 	if (Number(request.headers['content-length']) > LIMITS.photoBytes + MULTIPART_OVERHEAD)
 		throw tooLarge();
+	let isTooLarge: boolean;
 	try {
 		const limits = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };
 		const part = await request.file({ limits });
-		if (part?.fieldname === 'file') return await part.toBuffer();
+		if (part?.fieldname === 'file') {
+			yield* part.file;
+			if (!part.file.truncated) return;
+		}
+		isTooLarge = Boolean(part?.file.truncated);
 	} catch (error) {
-		if (errorCodeOf(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+		isTooLarge = errorCodeOf(error) === 'FST_REQ_FILE_TOO_LARGE';
 	}
+	if (isTooLarge) throw tooLarge();
 	throw new Refusal('invalid', 'Send one photo as the multipart field "file".');
 }
 
 export const photosFeature: Feature = {
 	routes({ anyone, signedIn }, ctx) {
 		signedIn(ROUTES.uploadPhoto, async ({ viewer, request }) => ({
-			path: await uploadPhoto(ctx, viewer, await uploadedBytes(request)),
+			path: await uploadPhoto(ctx, viewer, uploadedBytes(request)),
 		}));
 		anyone(ROUTES.getPhoto, async ({ params, query, reply }) => {
 			const bytes = await readPhoto(ctx, { ...params, ...query });

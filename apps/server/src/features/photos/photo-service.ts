@@ -8,9 +8,9 @@ import { lockViewer } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { maySeeEntry } from '../entries/read-service';
 
-import { encodePhoto } from './encode-photo';
 import { linkSignature, storedPhotos, type StoredPhoto } from './photo-links';
 import { addPhoto, hasPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
+import { receivePhoto } from './receive-photo';
 
 export function thumbnailName(path: string): string {
 	return path.replace(/\.jpg$/, '.thumb.jpg');
@@ -20,8 +20,12 @@ export async function removeFiles({ photos }: Context, path: string): Promise<vo
 	await Promise.all([photos.remove(path), photos.remove(thumbnailName(path))]);
 }
 
-export async function uploadPhoto(ctx: Context, viewer: Viewer, bytes: Buffer): Promise<string> {
-	const { full, thumbnail, width, height } = await encodePhoto(bytes);
+export async function uploadPhoto(
+	ctx: Context,
+	viewer: Viewer,
+	upload: AsyncIterable<Buffer>,
+): Promise<string> {
+	const { full, thumbnail, width, height } = await receivePhoto(upload);
 	const path = `${randomUUID()}.jpg`;
 	// The row comes first, so that the sweep also finds the files of an upload that was cut short.
 	await transact(ctx, async (tx) => {

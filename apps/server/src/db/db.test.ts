@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+
+import { lockAndRead } from '../features/circles/access';
+import { findCircle, lockCircle } from '../features/circles/circle-queries';
+import { eventually, ON_POSTGRES } from '../test/operations/scratch';
+import { useServer } from '../test/use-server';
+
+import { batched } from './batched';
+import type { Db } from './tables';
+import { together } from './together';
+import { transact } from './transact';
+
+const server = await useServer();
+const { ctx } = server;
+
+const addSecret = (db: Db, name: string) =>
+	db.insertInto('secrets').values({ name, value: '' }).execute();
+const secretsNamed = (db: Db, names: readonly string[]) =>
+	db.selectFrom('secrets').select('name').where('name', 'in', names).execute();
+
+test('when one of several steps fails, none is kept, not even a slower one', async () => {
+	const [early, late] = [randomUUID(), randomUUID()];
+	const attempt = transact(ctx, ({ db }) =>
+		together([
+			addSecret(db, early),
+			Promise.reject(new Error('Refused')),
+			delay(20).then(() => addSecret(db, late)),
+		]),
+	);
+	await expect(attempt).rejects.toThrow('Refused');
+	await delay(40);
+	expect(await secretsNamed(ctx.db, [early, late])).toEqual([]);
+});
+
+test('look-ups of one moment share a query, and a later one is never answered from it', async () => {
+	const asked: number[] = [];
+	const find = batched(
+		(db, names) => (asked.push(names.length), secretsNamed(db, names)),
+		(row) => row.name,
+	);
+	const names = Array.from({ length: 20 }, () => randomUUID());
+	for (const name of names.slice(1)) await addSecret(ctx.db, name);
+	const found = await Promise.all(names.map((name) => find(ctx.db, name)));
+	expect(found.map((row) => row?.name)).toEqual([undefined, ...names.slice(1)]);
+	expect(asked).toEqual([16, 4]);
+
+	await addSecret(ctx.db, names[0]);
+	expect(await find(ctx.db, names[0])).toEqual({ name: names[0] });
+});
+
+test('callers who arrive together are each known by their own token', async () => {
+	const people = await Promise.all([server.signIn(), server.signIn(), server.signIn()]);
+	await people[1].call('signOut');
+	const answers = await Promise.all(people.map((person) => person.send('getMe')));
+	expect(answers.map((answer) => answer.json().user?.id)).toEqual([
+		people[0].id,
+		undefined,
+		people[2].id,
+	]);
+});
+
+test.runIf(ON_POSTGRES)(
+	'a read that leaves with the lock sees what its last holder wrote',
+	async () => {
+		const { a, circleId } = await server.pair();
+		const viewer = { id: a.id, circleId, tokenHash: '', timeZone: 'UTC' };
+		const name = randomUUID();
+		const { waiter } = await transact(ctx, async (holder) => {
+			await lockCircle(holder, circleId);
+			const waiter = transact(ctx, (tx) =>
+				lockAndRead(tx, viewer, () => secretsNamed(tx.db, [name])),
+			);
+			await eventually(async () => {
+				const { rows } = await sql`select 1 from pg_stat_activity
+				where datname = current_database() and wait_event_type = 'Lock'`.execute(ctx.db);
+				expect(rows).toHaveLength(1);
+			});
+			await addSecret(holder.db, name);
+			return { waiter };
+		});
+		expect((await waiter)[1]).toEqual([{ name }]);
+	},
+);
+
+test.runIf(ON_POSTGRES)(
+	'a transaction that swallowed a failure is not taken for committed',
+	async () => {
+		const attempt = transact(ctx, ({ db }) => addSecret(db, 'signing').catch(() => undefined));
+		await expect(attempt).rejects.toThrow('rolled back');
+	},
+);
+
+test.runIf(ON_POSTGRES)(
+	'prepared statements recover after a newer version adds a column',
+	async () => {
+		const { circleId } = await server.pair();
+		await findCircle(ctx.db, circleId);
+		await sql`alter table circles add column added text`.execute(ctx.db);
+		await eventually(async () =>
+			expect(await findCircle(ctx.db, circleId)).toHaveProperty('added'),
+		);
+	},
+);
