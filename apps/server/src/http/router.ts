@@ -88,7 +88,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultC
 		signedIn: (route, handler) =>
 			bind(route, (call) => {
 				if (!call.request.viewer) throw signedOut();
-				return handler({ ...call, viewer: call.request.viewer });
+				return handler(Object.assign(call, { viewer: call.request.viewer }));
 			}),
 	};
 }

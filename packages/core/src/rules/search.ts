@@ -1,3 +1,5 @@
+import { SPACING } from './text';
+
 // Accents of Latin, Greek and Cyrillic, Hebrew points, Arabic vowel signs and tatweel, and
 // variation selectors. Marks that make another letter (Indic vowels, Japanese voicing) stay.
 const ACCENTS =
@@ -29,7 +31,7 @@ export function foldForSearch(text: string): string {
 		.toLowerCase()
 		.replace(ACCENTS, '')
 		.replace(HAS_PLAIN, (letter) => PLAIN[letter] ?? letter)
-		.replace(/\s+/g, ' ')
+		.replace(SPACING, ' ')
 		.normalize('NFC');
 }
 

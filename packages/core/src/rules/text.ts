@@ -3,6 +3,9 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 // Zero-width characters and fillers show nothing, so they cannot buy a look at a sealed text.
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
+/** White space that is not a single plain space already. */
+export const SPACING = /\s{2,}|[^\S ]/g;
+
 export function countCodePoints(text: string): number {
 	return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
@@ -18,13 +21,11 @@ export function isStorable(text: string): boolean {
 
 /** The start of a text on one line, at most `max` code points and an ellipsis. */
 export function excerptOf(text: string, max: number): string {
-	const points = Array.from(
-		text
-			.trim()
-			.replace(/\s+/g, ' ')
-			.slice(0, max * 2 + 2),
-	);
-	return points.length > max ? `${points.slice(0, max).join('').trimEnd()}…` : points.join('');
+	const line = text.trim().replace(SPACING, ' ');
+	let end = 0;
+	for (let points = 0; points < max && end < line.length; points++)
+		end += (line.codePointAt(end) ?? 0) > 0xffff ? 2 : 1;
+	return end < line.length ? `${line.slice(0, end).trimEnd()}…` : line;
 }
 
 /** Full-width digits and letters become ASCII; spaces, dashes and letter case are dropped. */

@@ -61,7 +61,8 @@ export function listShelf(db: Db, shelf: Shelf, options: ListOptions): Promise<S
 	}
 	if (days) query = query.where('day_key', 'in', days);
 	if (authorId) query = query.where('author_id', '=', authorId);
-	for (const term of terms) {
+	// The longest term is the likeliest to rule an entry out, and each term reads the text anew.
+	for (const term of terms.toSorted((left, right) => right.length - left.length)) {
 		const pattern = `%${term.replace(/[!%_]/g, '!$&')}%`;
 		query = query.where(sql<boolean>`search_text like ${pattern} escape '!'`);
 	}

@@ -6,6 +6,7 @@ import {
 	searchTerms,
 	type Entry,
 	type Page,
+	type PageQuery,
 	type TimelineEntry,
 	type Visibility,
 } from '@journal/core';
@@ -49,11 +50,8 @@ export async function readEntry(ctx: Context, viewer: Viewer, id: string): Promi
 	return presentEntry(row, audienceOf(ctx, viewer));
 }
 
-interface ListQuery {
+interface ListQuery extends PageQuery {
 	readonly visibility: Visibility;
-	readonly limit: number;
-	readonly circleId?: string | null;
-	readonly cursor?: string;
 	readonly q?: string;
 }
 

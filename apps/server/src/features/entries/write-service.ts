@@ -140,7 +140,6 @@ function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntr
 	// An entry that becomes shared starts afresh, so it tells nothing of its private life.
 	const becomesShared = old && !stays && identity.circle_id !== null;
 	return {
-		...identity,
 		day_key: body.dayKey,
 		created_at: becomesShared
 			? now.toISOString()
@@ -156,6 +155,7 @@ function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntr
 		excerpt: excerptOf(body.text, LIMITS.excerpt),
 		search_text: searchableText(body),
 		text: body.text,
+		...identity,
 	};
 }
 

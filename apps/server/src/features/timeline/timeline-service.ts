@@ -1,4 +1,11 @@
-import { dayKeyField, shiftDay, type Day, type Page, type TimelineDay } from '@journal/core';
+import {
+	dayKeyField,
+	shiftDay,
+	type Day,
+	type Page,
+	type PageQuery,
+	type TimelineDay,
+} from '@journal/core';
 import { z } from 'zod';
 
 import type { Context, Viewer } from '../../context';
@@ -12,10 +19,7 @@ import { memoryDays } from '../reveals/memory-days';
 const LAST_DAY = '2199-12-31';
 const dayCursor = z.tuple([dayKeyField]);
 
-interface TimelineQuery {
-	readonly limit: number;
-	readonly circleId?: string | null;
-	readonly cursor?: string;
+interface TimelineQuery extends PageQuery {
 	readonly until?: string;
 }
 

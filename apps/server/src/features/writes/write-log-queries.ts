@@ -1,13 +1,21 @@
+import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db, WriteRow } from '../../db/tables';
 
-/** Resolves to the number of rows that were new. */
-export async function addWrites(db: Db, rows: readonly WriteRow[]): Promise<number> {
-	const result = await db
+const insertWrite = compiledOnce((db, arg: Arg<WriteRow>) =>
+	db
 		.insertInto('writes')
-		.values(rows)
-		.onConflict((conflict) => conflict.doNothing())
-		.executeTakeFirstOrThrow();
-	return Number(result.numInsertedOrUpdatedRows);
+		.values({
+			user_id: arg('user_id'),
+			id: arg('id'),
+			version: arg('version'),
+			created_at: arg('created_at'),
+		})
+		.onConflict((conflict) => conflict.doNothing()),
+);
+
+/** False when it is there already. */
+export async function addWrite(db: Db, row: WriteRow): Promise<boolean> {
+	return (await insertWrite(db, row)).numAffectedRows === 1n;
 }
 
 export async function highestVersion(

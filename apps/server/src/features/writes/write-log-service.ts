@@ -2,13 +2,14 @@ import { DAY_MS } from '@journal/core';
 import { z } from 'zod';
 
 import type { Context, Viewer } from '../../context';
+import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { Refusal } from '../../refusal';
 import { isoAfter } from '../../time';
 import { lockWriter } from '../circles/access';
 
-import { addWrites, highestVersion, removeWritesBefore } from './write-log-queries';
+import { addWrite, highestVersion, removeWritesBefore } from './write-log-queries';
 
 /** A device that asks later than this hears "no", and keeps its words under "Couldn't send". */
 const KEPT_MS = 30 * DAY_MS;
@@ -22,7 +23,7 @@ export async function recordWrite(
 ): Promise<void> {
 	if (id === undefined) return;
 	const row = { user_id: viewer.id, id, version, created_at: tx.now.toISOString() };
-	if ((await addWrites(tx.db, [row])) === 0)
+	if (!(await addWrite(tx.db, row)))
 		throw new Refusal('stale', 'This change was overtaken by a later one.');
 }
 
@@ -35,8 +36,7 @@ export function settleWrites(
 	return transact(ctx, async (tx) => {
 		await lockWriter(tx, viewer);
 		const unapplied = { user_id: viewer.id, version: null, created_at: tx.now.toISOString() };
-		const rows = ids.map((id) => ({ ...unapplied, id }));
-		await addWrites(tx.db, rows);
+		await together(ids.map((id) => addWrite(tx.db, { ...unapplied, id })));
 		return highestVersion(tx.db, viewer.id, ids);
 	});
 }
