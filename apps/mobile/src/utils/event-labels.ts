@@ -1,3 +1,4 @@
+import { shortName } from '@/utils/names';
 import { daysBetween, type Occurrence } from '@journal/core';
 
 export function counted(amount: number, unit: string): string {
@@ -29,7 +30,7 @@ export function whoLabel({ isMe, name }: { isMe: boolean; name: string }): strin
 
 /** "You organise" or "Sam organises" */
 export function organiserLabel(person: { isMe: boolean; name: string }): string {
-	return `${whoLabel(person)} organise${person.isMe ? '' : 's'}`;
+	return `${shortName(whoLabel(person))} organise${person.isMe ? '' : 's'}`;
 }
 
 export function dotted(...parts: readonly (string | null | false | undefined)[]): string {

@@ -22,7 +22,10 @@ export function MoodSheet({ isOpen, onClose, ...slider }: Props): ReactNode {
 	}
 	return (
 		<Sheet isOpen={isOpen} onClose={onClose} title="How did it feel?">
-			<Text tone="muted">A number for this entry alone. Your daily mood stays as it is.</Text>
+			<Text tone="muted">
+				From 1, low, to 10, wonderful. It is for this entry alone: your daily mood stays as
+				it is.
+			</Text>
 			<MoodSlider label="Mood of this entry" {...slider} />
 			<View className="flex-row justify-end gap-2">
 				{slider.value !== null && (

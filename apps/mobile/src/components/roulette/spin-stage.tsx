@@ -28,7 +28,7 @@ function Verdict({
 	const member = useMember();
 	const { partner, me } = useCouple();
 	const chosen = member(chosenId);
-	const verdict = `${organiserLabel({ ...chosen, name: shortName(chosen.name) })}!`;
+	const verdict = `${organiserLabel(chosen)}!`;
 	useAnnouncement(verdict);
 
 	function footnote(): string {

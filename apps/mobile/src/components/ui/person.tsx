@@ -1,3 +1,4 @@
+import { Avatar as HeroAvatar } from 'heroui-native/avatar';
 import type { Member } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,9 +23,9 @@ export function Avatar({
 	readonly size?: number;
 }): ReactNode {
 	return (
-		<View
+		<HeroAvatar
 			aria-hidden
-			className={`items-center justify-center rounded-full ${SOFT_GROUND[person.role]}`}
+			className={`rounded-full  ${SOFT_GROUND[person.role]}`}
 			style={{ width: size, height: size }}
 		>
 			<Text
@@ -35,7 +36,7 @@ export function Avatar({
 			>
 				{initialOf(nameOf(person))}
 			</Text>
-		</View>
+		</HeroAvatar>
 	);
 }
 
