@@ -1,5 +1,6 @@
-import { shortName } from '@/utils/names';
 import { daysBetween, type Occurrence } from '@journal/core';
+
+import { shortName } from '@/utils/names';
 
 export function counted(amount: number, unit: string): string {
 	return `${amount.toLocaleString('en')} ${unit}${amount === 1 ? '' : 's'}`;

@@ -1,8 +1,8 @@
-import { InnerPage } from '@/components/layout/inner-page';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { InnerPage } from '@/components/layout/inner-page';
 import { EmptyState } from '@/components/ui/states';
 import { useDeviceLock, useLockHold } from '@/hooks/use-device-lock';
 import { useGoBack } from '@/hooks/use-go-back';

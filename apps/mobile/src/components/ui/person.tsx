@@ -1,5 +1,5 @@
-import { Avatar as HeroAvatar } from 'heroui-native/avatar';
 import type { Member } from '@journal/core';
+import { Avatar as HeroAvatar } from 'heroui-native/avatar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
