@@ -9,7 +9,9 @@ export const eventDays: DaySource<TimelineDay['events'][number], Occurrence> = {
 	async marks(scope, window) {
 		const today = todayOf(scope.ctx, scope.viewer);
 		const until = window.until < today ? window.until : today;
-		const found = await latestOccurrences(scope, { ...window, until });
+		const found = await (window.from
+			? occurrencesIn(scope, { from: window.from, to: until })
+			: latestOccurrences(scope, { ...window, until }));
 		return found.map(({ occursOn, id, title, kind }) => ({
 			dayKey: occursOn,
 			mark: { id, title, kind },

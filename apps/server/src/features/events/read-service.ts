@@ -66,12 +66,19 @@ export async function occurrencesIn(
 }
 
 /** Every occurrence of the latest days that hold any, earliest first. It may hold older days too. */
-export async function latestOccurrences(
+export async function latestOccurrences(scope: DayScope, window: DayWindow): Promise<Occurrence[]> {
+	const likely = await occurrencesBack(scope, window, window.days);
+	// Rarely, up to five dates of their own share one day of the viewer's.
+	const most = window.days * (2 * ZONE_SPREAD_DAYS + 1);
+	return likely.isWhole ? likely.found : (await occurrencesBack(scope, window, most)).found;
+}
+
+/** Looks back as far as the latest `count` dates of events that happen once. */
+async function occurrencesBack(
 	{ ctx, viewer, circleId }: DayScope,
 	{ until, days }: DayWindow,
-): Promise<Occurrence[]> {
-	// Up to five dates of their own can share one day of the viewer's.
-	const count = days * (2 * ZONE_SPREAD_DAYS + 1);
+	count: number,
+): Promise<{ found: Occurrence[]; isWhole: boolean }> {
 	const surely = { until: shiftDay(until, -ZONE_SPREAD_DAYS), count };
 	const oldest = (await latestSingleDates(ctx.db, circleId, surely))[count - 1];
 	const floor = oldest ? shiftDay(oldest, -ZONE_SPREAD_DAYS) : FIRST_DAY;
@@ -90,7 +97,7 @@ export async function latestOccurrences(
 		for (const { occursOn } of slice) seen.add(occursOn);
 		found.unshift(slice);
 	}
-	return found.flat();
+	return { found: found.flat(), isWhole: !oldest || seen.size >= days };
 }
 
 export async function listEvents(

@@ -56,7 +56,8 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
 		.autoOrient()
 		.resize(within(LIMITS.photoEdge))
 		.flatten({ background: '#ffffff' })
-		.jpeg({ quality: 85 })
+		// Optimised coding would save 3% of the file, for three times the memory.
+		.jpeg({ quality: 85, optimiseCoding: false })
 		.toBuffer({ resolveWithObject: true })
 		.catch(damaged);
 	const thumbnail = await sharp(full)

@@ -3,14 +3,17 @@ import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { LIMITS } from '@journal/core';
+
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
 
+// Each photo in turn is read into this. The system backs only as much of it as has been used.
+const room = Buffer.allocUnsafeSlow(LIMITS.photoBytes);
 let encoding: Promise<unknown> = Promise.resolve();
 
 async function readWhole(file: FileHandle): Promise<Buffer> {
-	const bytes = Buffer.alloc((await file.stat()).size);
-	await file.read({ buffer: bytes, position: 0 });
-	return bytes;
+	const { bytesRead } = await file.read({ buffer: room, position: 0 });
+	return room.subarray(0, bytesRead);
 }
 
 /**

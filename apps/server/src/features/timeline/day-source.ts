@@ -11,6 +11,8 @@ export interface DayScope {
 export interface DayWindow {
 	readonly until: string;
 	readonly days: number;
+	/** When it is known that no earlier day is needed. */
+	readonly from?: string;
 }
 
 /** What a feature adds to the Timeline and to Day Detail. */

@@ -38,11 +38,10 @@ export async function readTimeline(
 		until: after ? shiftDay(after[0], -1) : (query.until ?? LAST_DAY),
 		days: query.limit + 1,
 	};
-	const [entries, moods, memories, events] = await Promise.all([
+	const [entries, moods, memories] = await Promise.all([
 		entryDays.marks(scope, window),
 		moodDays.marks(scope, window),
 		memoryDays.marks(scope, window),
-		eventDays.marks(scope, window),
 	]);
 
 	const days = new Map<string, TimelineDay>();
@@ -65,10 +64,12 @@ export async function readTimeline(
 	}
 	for (const { dayKey, mark } of moods) dayOf(dayKey).moods.push(mark);
 	for (const { dayKey, mark } of memories) dayOf(dayKey).memories.push(mark);
-	for (const { dayKey, mark } of events) dayOf(dayKey).events.push(mark);
 
-	const newestFirst = [...days.keys()].sort().reverse();
-	return toPage(newestFirst, query.limit, (dayKey) => [dayKey], dayOf);
+	// Events cost the most to work out, so they are read only as far back as the page can reach.
+	const newestFirst = (): string[] => [...days.keys()].sort().reverse();
+	const events = await eventDays.marks(scope, { ...window, from: newestFirst()[query.limit] });
+	for (const { dayKey, mark } of events) dayOf(dayKey).events.push(mark);
+	return toPage(newestFirst(), query.limit, (dayKey) => [dayKey], dayOf);
 }
 
 export async function readDay(

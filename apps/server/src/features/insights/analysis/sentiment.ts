@@ -52,8 +52,13 @@ const NAMED_FEELINGS = new Set(
 	hate hated depressed`.split(/\s+/),
 );
 
+function polarity(text: string): number {
+	return vader.SentimentIntensityAnalyzer.polarity_scores(text).compound;
+}
+
+/** VADER is slow, and most clauses name no feeling, which leaves nothing but filler to score. */
 function score(words: readonly string[]): number {
-	return vader.SentimentIntensityAnalyzer.polarity_scores(words.join(' ')).compound;
+	return words.every((word) => word === FILLER) ? 0 : polarity(words.join(' '));
 }
 
 /** Below zero is negative. One plain word of praise or complaint is worth about a half. */
