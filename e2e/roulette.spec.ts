@@ -20,6 +20,25 @@ function nameUnderPointer(page: Page): Promise<string | null | undefined> {
 	});
 }
 
+/** Each event carries its own time, so that a busy machine cannot make a slow drag of it. */
+async function flick(page: Page): Promise<void> {
+	const { x, y, width } = await page.getByTestId('wheel').boundingBox();
+	const devtools = await page.context().newCDPSession(page);
+	const start = Date.now() / 1000;
+	const types = ['mousePressed', ...Array(8).fill('mouseMoved'), 'mouseReleased'];
+	for (const [step, type] of types.entries()) {
+		await devtools.send('Input.dispatchMouseEvent', {
+			type,
+			x: x + width / 2 + 70 - step * 16,
+			y: y + 60,
+			button: 'left',
+			buttons: type === 'mouseReleased' ? 0 : 1,
+			clickCount: 1,
+			timestamp: start + step * 0.01,
+		});
+	}
+}
+
 test('acceptance 11: a spin names an organiser, stores it, and the partner sees the same spin', async ({
 	couple: { a, b },
 	server,
@@ -84,12 +103,7 @@ test('a plan made on the spot is spun with a flick; offline it needs a connectio
 
 	await a.context.setOffline(false);
 	await expect.poll(async () => (await b.api.call('getAgenda')).events).toHaveLength(1);
-	const box = await page.getByTestId('wheel').boundingBox();
-	const [x, y] = [(box?.x ?? 0) + (box?.width ?? 0) / 2, (box?.y ?? 0) + 60];
-	await page.mouse.move(x + 70, y);
-	await page.mouse.down();
-	await page.mouse.move(x - 70, y, { steps: 6 });
-	await page.mouse.up();
+	await flick(page);
 	await expect(verdict(page)).toBeVisible(SPIN_TIME);
 	const { events } = await b.api.call('getAgenda');
 	expect(await nameUnderPointer(page)).toBe(events[0]?.organiserId === a.id ? 'Alex' : 'Sam');
