@@ -7,6 +7,7 @@ import {
 	chooseAudience,
 	entryField,
 	openTab,
+	pickPhotos,
 	saveEntry,
 	sharedEntries,
 	shown,
@@ -14,6 +15,7 @@ import {
 	test,
 	utcToday,
 } from './support/journal';
+import { jpegFile } from './support/photo-files';
 
 const THREE_LINES = 'The train was late.\nI did not mind.\nYou were on the platform.';
 
@@ -217,4 +219,16 @@ test('before pairing, writing is private and the Timeline leads to pairing', asy
 	await expect(shown(page, 'Before we begin')).toBeVisible();
 	await openTab(page, 'Timeline');
 	await expect(button(page, 'Pair with your partner')).toBeVisible();
+});
+
+test('a small phone with the keyboard up keeps room to write beside a photo', async ({ me }) => {
+	const { page } = me;
+	await startEntry(page, THREE_LINES);
+	await pickPhotos(page, await jpegFile());
+	await page.setViewportSize({ width: 320, height: 300 });
+	await expect
+		.poll(async () => (await entryField(page).boundingBox()).height)
+		.toBeGreaterThan(80);
+	for (const name of ['Save', 'Add mood', 'Remove photo 1'])
+		await expect(button(page, name)).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,6 @@
 import { LIMITS } from '@journal/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { AttachedPhotos } from '@/components/editor/attached-photos';
 import { AudienceControl } from '@/components/editor/audience-control';
@@ -11,10 +12,15 @@ import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import type { EntryEditor } from '@/hooks/use-entry-editor';
 
+/** On a shorter page, as on a small phone with the keyboard up, photos share the row of tools. */
+const ROOMY_HEIGHT = 400;
+
 export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactNode {
 	const { draft, change, photos } = editor;
+	const [isCramped, setIsCramped] = useState(false);
 	return (
 		<WritingPage
+			onHeight={(height) => setIsCramped(height < ROOMY_HEIGHT)}
 			onBack={editor.leave}
 			header={
 				<AudienceControl
@@ -33,12 +39,18 @@ export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactN
 			footer={
 				<>
 					<InlineError message={editor.problem} />
-					<AttachedPhotos
-						photos={draft.photos}
-						preparing={photos.preparing}
-						onChange={(kept) => change({ photos: kept })}
-					/>
-					<EditorTools editor={editor} />
+					<View className={isCramped ? 'flex-row items-end' : 'gap-1'}>
+						<View className={isCramped ? 'max-w-1/2' : undefined}>
+							<AttachedPhotos
+								photos={draft.photos}
+								preparing={photos.preparing}
+								onChange={(kept) => change({ photos: kept })}
+							/>
+						</View>
+						<View className={isCramped ? 'flex-1' : undefined}>
+							<EditorTools editor={editor} />
+						</View>
+					</View>
 				</>
 			}
 		>
