@@ -105,6 +105,16 @@ test('an iPhone’s HEIC becomes a JPEG of 2048 px, and is saved and shown', asy
 	});
 });
 
+test('a pick that Android hands over uncopied is never deleted', async () => {
+	await openEditor();
+	const uri = 'content://documents/letter';
+	mockFiles.set(uri, Buffer.from('Dear Ben'));
+	offer(Buffer.from('Dear Ben'), { uri });
+	await press('Add photo');
+	await screen.findByRole('alert');
+	expect(mockFiles.has(uri)).toBe(true);
+});
+
 test('with photos denied it offers the settings, and the text still saves', async () => {
 	jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue(DENIED);
 	const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();

@@ -3,8 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { getCurrentPositionAsync } from 'expo-location';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
+
+import { saveEntry } from '@/store/entries/save-entry';
 
 import { press, type } from './screens/gestures';
 import { currentPath, openApp, server, setAppState } from './screens/open-app';
@@ -146,6 +149,18 @@ test('going away with the picker open does lock', async () => {
 	expect(isDrawn()).toBe(false);
 });
 
+test('leaving while the phone looks for its position locks', async () => {
+	const { a, id } = await withSecret();
+	await openApp({ as: a, route: `/write?id=${id}` });
+	const search = stall(jest.mocked(getCurrentPositionAsync));
+	await press('Add place');
+	await search.shown();
+	refuse();
+	leaveAndReturn();
+	await screen.findByText('Locked');
+	await search.finish({ coords: { latitude: 0, longitude: 0 } });
+});
+
 test.each(['/entry/', '/write?id='])(
 	'a link to %s of a private entry meets the lock',
 	async (path) => {
@@ -180,6 +195,45 @@ test('a private draft is locked after leaving the app and after a kill, and is n
 	allow();
 	await press('Unlock');
 	await screen.findByDisplayValue(SECRET);
+});
+
+test('a private entry stays locked with its page emptied, since discarding restores it', async () => {
+	const { a, id } = await withSecret();
+	await openApp({ as: a, route: `/write?id=${id}` });
+	await type('Your entry', '');
+	refuse();
+	leaveAndReturn();
+	await screen.findByText('Locked');
+});
+
+test('a shared draft of an entry that has since become private meets the lock', async () => {
+	const { a, id } = await withSecret();
+	const body = { text: 'For both of us', dayKey: '2026-05-01' };
+	const put = (fields) => a.call('putEntry', { params: { id }, body: { ...body, ...fields } });
+	await put({ visibility: 'shared', baseVersion: 1 });
+	const device = await openApp({ as: a, route: `/write?id=${id}` });
+	await type('Your entry', 'For both of us, and more');
+	await device.runtime.account().drafts.flush();
+	device.kill();
+	screen.unmount();
+
+	await put({ text: SECRET, visibility: 'private', baseVersion: 2 });
+	refuse();
+	const disk = device.disk;
+	for (const key of disk.records.keys()) if (key.includes('/cache/')) disk.records.delete(key);
+	await openApp({ disk, route: `/write?id=${id}` });
+	await screen.findByText('Locked');
+});
+
+test('taking back a refused edit does not share again what was made private', async () => {
+	const { a, id } = await withSecret();
+	const device = await openApp({ as: a });
+	const edit = { id, text: 'Late edit', visibility: 'shared', dayKey: '2026-05-01', photos: [] };
+	await saveEntry(device.runtime, edit, { base: 0 });
+	await press('Review');
+	await press('Edit');
+	await screen.findByRole('button', { name: 'Who will read this: Just for me' });
+	expect(prompt).toHaveBeenCalledTimes(1);
 });
 
 test('a shared draft needs no lock', async () => {

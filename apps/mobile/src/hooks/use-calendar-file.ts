@@ -2,7 +2,8 @@ import { fillPath, ROUTES, type CoupleEvent } from '@journal/core';
 
 import { shareFile } from '@/services/share-file';
 import { NEEDS_CONNECTION } from '@/store/app-error';
-import { whenSent } from '@/store/events/when-sent';
+import { whenItemSent } from '@/store/outbox/when-sent';
+import { eventItem } from '@/store/writes/event-write';
 
 import { useAttempt, type Attempt } from './use-attempt';
 import { useRuntime } from './use-runtime';
@@ -16,7 +17,7 @@ export function useCalendarFile({
 	const { run, isBusy, error } = useAttempt();
 
 	async function share(): Promise<void> {
-		await whenSent(runtime, id);
+		await whenItemSent(runtime, eventItem(id));
 		const { server, token } = runtime.account().credentials;
 		await shareFile({
 			name: `date-${date}.ics`,

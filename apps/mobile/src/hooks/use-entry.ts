@@ -2,12 +2,12 @@ import type { Photo } from '@journal/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import type { PickedPhoto } from '@/services/device-services';
 import { isRefusal, toAppError } from '@/store/app-error';
 import { selectListedEntry } from '@/store/entries/cached-entry';
 import { entriesApi } from '@/store/entries/entries-api';
 import { overEntry, selectLocalEntries, type EntryView } from '@/store/entries/entry-overlay';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
-import type { PickedPhoto } from '@/store/kept-photos';
 import type { EnqueueOptions } from '@/store/outbox/queue';
 import { entryDelete } from '@/store/writes/entry-delete';
 import { entryItem } from '@/store/writes/entry-put';

@@ -3,7 +3,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
 import { eventsApi } from '@/store/events/events-api';
-import { whenSent } from '@/store/events/when-sent';
+import { whenItemSent } from '@/store/outbox/when-sent';
+import { eventItem } from '@/store/writes/event-write';
 
 import { pagedState, type PagedState } from './read-state';
 import { useAttempt } from './use-attempt';
@@ -72,7 +73,7 @@ export function usePlanSpin(id: string): PlanSpin {
 		ask: () =>
 			void run(async () => {
 				setAskedOdds(nextOdds);
-				await whenSent(runtime, id);
+				await whenItemSent(runtime, eventItem(id));
 				await spinEvent({ params: { id }, body: { circleId: openCircleId } }).unwrap();
 			}),
 		markSeen() {

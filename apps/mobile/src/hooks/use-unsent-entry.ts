@@ -28,8 +28,10 @@ export function useUnsentEntry(writeId: string | undefined): UnsentEntry {
 		const photos = entry.photos.filter(
 			({ path }) => keptFileOf(path) || (isSameEntry && current.photoPaths.includes(path)),
 		);
+		// Only a new choice in the editor shares what has become private since.
+		const visibility = current?.visibility === 'private' ? 'private' : entry.visibility;
 		return isSameEntry
-			? { entry: { ...entry, photos }, base: current.base }
+			? { entry: { ...entry, photos, visibility }, base: current.base }
 			: { entry: { ...entry, photos, id: newId }, base: null };
 	}, [payload, current, isLoading, newId]);
 

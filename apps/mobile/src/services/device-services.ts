@@ -53,6 +53,12 @@ export interface SocketListener {
 	onClose(code: number): void;
 }
 
+export interface PickedPhoto {
+	readonly uri: string;
+	readonly width: number;
+	readonly height: number;
+}
+
 /** The app's own copies of picked photos, by file name. */
 export interface PhotoFiles {
 	keep(name: string, sourceUri: string): Promise<void>;

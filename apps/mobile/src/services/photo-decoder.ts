@@ -1,10 +1,8 @@
-import { keptSize, type Size } from '@journal/core';
+import { keptSize } from '@journal/core';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-export interface PickedPhoto extends Size {
-	readonly uri: string;
-}
+import type { PickedPhoto } from './device-services';
 
 export function readPicked(uri: string): Promise<Uint8Array> {
 	return new File(uri).bytes();
@@ -24,6 +22,8 @@ export async function toJpeg(uri: string, quality: number): Promise<PickedPhoto>
 
 /** The picker's copy still holds the photo's metadata. */
 export function dropPicked(uri: string): void {
+	// Android hands over a file of unknown type as the user's own, not as a copy.
+	if (!uri.startsWith('file://')) return;
 	const copy = new File(uri);
 	if (copy.exists) copy.delete();
 }

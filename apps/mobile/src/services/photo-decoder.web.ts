@@ -1,4 +1,6 @@
-import { keptSize, type Size } from '@journal/core';
+import { keptSize } from '@journal/core';
+
+import type { PickedPhoto } from './device-services';
 
 async function blobAt(uri: string): Promise<Blob> {
 	return (await fetch(uri)).blob();
@@ -12,7 +14,7 @@ export async function readPicked(uri: string): Promise<Uint8Array> {
  * The manipulator's browser build resamples in JavaScript, which freezes the page, and turns what
  * is transparent black. The browser's own decoder does neither.
  */
-export async function toJpeg(uri: string, quality: number): Promise<Size & { uri: string }> {
+export async function toJpeg(uri: string, quality: number): Promise<PickedPhoto> {
 	const bitmap = await createImageBitmap(await blobAt(uri));
 	const { width, height } = keptSize(bitmap);
 	const canvas = new OffscreenCanvas(width, height);

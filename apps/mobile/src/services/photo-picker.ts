@@ -8,7 +8,8 @@ import {
 import { Platform } from 'react-native';
 
 import { duringSystemDialog } from '@/services/app-presence';
-import { dropPicked, type PickedPhoto, readPicked, toJpeg } from '@/services/photo-decoder';
+import type { PickedPhoto } from '@/services/device-services';
+import { dropPicked, readPicked, toJpeg } from '@/services/photo-decoder';
 
 const JPEG_QUALITY = 0.85;
 

@@ -1,6 +1,8 @@
 import type { Photo } from '@journal/core';
 import { z } from 'zod';
 
+import type { PickedPhoto } from '@/services/device-services';
+
 import type { AccountContext } from './account-context';
 import { DEVICE_STORAGE } from './app-error';
 import { timedName, timeOfName } from './records';
@@ -8,12 +10,6 @@ import { timedName, timeOfName } from './records';
 const KEPT = 'kept:';
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;
-
-export interface PickedPhoto {
-	readonly uri: string;
-	readonly width: number;
-	readonly height: number;
-}
 
 /** The file behind a photo's path or link, if the photo is still only on this device. */
 export function keptFileOf(pathOrLink: string): string | undefined {

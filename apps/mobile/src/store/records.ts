@@ -4,7 +4,7 @@ import type { Cancel, DeviceServices } from '@/services/device-services';
 
 import { DEVICE_STORAGE } from './app-error';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 const ROOT = 'journal/';
 const CACHE_KEY = /^journal\/[^/]+\/cache\//;
 

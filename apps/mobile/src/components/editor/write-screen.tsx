@@ -23,7 +23,10 @@ function GuardedEditor({ start, onDiscarded }: Props): ReactNode {
 	const editor = useEntryEditor(start, onDiscarded);
 	const { openCircleId } = useCouple();
 	const { departures } = useDeviceLock();
-	const holdsSecrets = !isSafeToShow(editor.draft, openCircleId) && !isEmptyDraft(editor.draft);
+	// Discarding a draft brings back what the editor started with.
+	const holdsSecrets = [editor.draft, start.draft].some(
+		(draft) => draft.wasPrivate || (!isSafeToShow(draft, openCircleId) && !isEmptyDraft(draft)),
+	);
 
 	const [guard, setGuard] = useState({ departures, isOn: holdsSecrets });
 	if (guard.departures !== departures) setGuard({ departures, isOn: holdsSecrets });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, type Action } from '@/components/ui/button';
@@ -27,10 +27,14 @@ export function LeftoverCard({ leftover, title, offer }: Props): ReactNode {
 	const confirm = useConfirm();
 	const toast = useToast();
 	const { run, error } = useAttempt();
+	const keptText = useRef<string>(undefined);
 
 	async function keep(): Promise<void> {
 		const { text } = leftover;
-		await entries.save({ id: newId(), text, dayKey, visibility: 'private', photos: [] });
+		// Clearing may need a connection, and trying that again must not make a second entry.
+		if (keptText.current !== text)
+			await entries.save({ id: newId(), text, dayKey, visibility: 'private', photos: [] });
+		keptText.current = text;
 		toast('Kept in Just for me');
 		await leftover.clear();
 	}

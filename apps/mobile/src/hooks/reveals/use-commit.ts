@@ -6,8 +6,8 @@ import { useOutbox } from '@/hooks/use-outbox';
 import { useRuntime } from '@/hooks/use-runtime';
 import { haptics } from '@/services/haptics';
 import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/app-error';
+import { whenWriteSent } from '@/store/outbox/when-sent';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import { whenSent } from '@/store/reveals/when-sent';
 
 import { useRevealActions } from './use-reveal-actions';
 import type { SideDraft } from './use-side-draft';
@@ -67,7 +67,7 @@ export function useCommit(
 		if (isBlank(text)) throw invalid('Write something before you finish.');
 		perspectiveTextField.parse(text);
 		const saved = await editor.queue();
-		const baseVersion = await whenSent(runtime, saved);
+		const baseVersion = await whenWriteSent(runtime, saved);
 		const send = (isAgreed: boolean): Promise<unknown> =>
 			actions.commit(reveal, { text, baseVersion, mayReveal: isAgreed });
 
