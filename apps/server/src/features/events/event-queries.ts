@@ -1,5 +1,5 @@
-import type { DayRange } from '@journal/core';
-import type { Nullable, SelectQueryBuilder } from 'kysely';
+import { daysBetween, shiftDay, type DayRange } from '@journal/core';
+import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 
 import type { Db, Tables } from '../../db/tables';
 
@@ -37,8 +37,17 @@ export function findEvent(db: Db, id: string): Promise<FullEvent | undefined> {
 	return allEvents(db).where('id', '=', id).executeTakeFirst();
 }
 
-export function yearlyEvents(db: Db, circleId: string): Promise<FullEvent[]> {
-	return eventsOf(db, circleId, 1).orderBy('date').orderBy('id').execute();
+/** At least those whose date comes round within the range. */
+export function yearlyEvents(db: Db, circleId: string, range: DayRange): Promise<FullEvent[]> {
+	const all = eventsOf(db, circleId, 1).orderBy('date').orderBy('id');
+	if (daysBetween(range.from, range.to) > 360) return all.execute();
+	// A day more, since 29 February is kept on the 28th in most years.
+	const [from, to] = [range.from.slice(5), shiftDay(range.to, 1).slice(5)];
+	const passesNewYear = from > to;
+	const day = sql<string>`substr(events.date, 6)`;
+	return all
+		.where((eb) => (passesNewYear ? eb.or : eb.and)([eb(day, '>=', from), eb(day, '<=', to)]))
+		.execute();
 }
 
 /** Events that happen once, by their own date. */

@@ -53,7 +53,10 @@ export function todayOf(ctx: Context, viewer: Viewer): string {
 async function eventsAround(db: Db, circleId: string, range: DayRange): Promise<FullEvent[]> {
 	const from = shiftDay(range.from, -ZONE_SPREAD_DAYS);
 	const to = shiftDay(range.to, ZONE_SPREAD_DAYS);
-	const found = [yearlyEvents(db, circleId), singleEvents(db, circleId, { from, to })];
+	const found = [
+		yearlyEvents(db, circleId, { from, to }),
+		singleEvents(db, circleId, { from, to }),
+	];
 	return (await Promise.all(found)).flat();
 }
 

@@ -28,11 +28,14 @@ export function latestSpins(
 	return (beforeTurn === undefined ? spins : spins.where('turn', '<', beforeTurn)).execute();
 }
 
-export function unseenSpins(db: Db, circleId: string, userId: string): Promise<TitledSpin[]> {
-	return newestSpins(db)
+/** Sorted here, or the database would walk the circle's whole history for its order. */
+export async function unseenSpins(db: Db, circleId: string, userId: string): Promise<TitledSpin[]> {
+	const spins = await newestSpins(db)
+		.clearOrderBy()
 		.where('spins.circle_id', '=', circleId)
 		.where('unseen_by', '=', userId)
 		.execute();
+	return spins.sort((left, right) => right.turn - left.turn);
 }
 
 export async function addSpin(db: Db, spin: SpinRow): Promise<void> {

@@ -74,17 +74,14 @@ export function insightsThatRead(db: Db, entryIds: readonly string[]): Promise<I
 export async function goneSources(db: Db, insights: readonly InsightRow[]): Promise<SourceRow[]> {
 	if (insights.length === 0) return [];
 	const ids = insights.map((insight) => insight.id);
+	// Given a join on id and circle, PostgreSQL would search the whole circle for each source.
+	const circleNow = sql`(select circle_id from entries where entries.id = sources.entry_id)`;
 	return db
 		.selectFrom('insight_sources as sources')
 		.innerJoin('insights', 'insights.id', 'sources.insight_id')
-		.leftJoin('entries', (join) =>
-			join
-				.onRef('entries.id', '=', 'sources.entry_id')
-				.onRef('entries.circle_id', '=', 'insights.circle_id'),
-		)
 		.selectAll('sources')
 		.where('sources.insight_id', 'in', ids)
-		.where('entries.id', 'is', null)
+		.where('insights.circle_id', 'is distinct from', circleNow)
 		.execute();
 }
 

@@ -20,10 +20,13 @@ export function memoriesInWindow(
 		.where('timeline_day', '<=', until)
 		.orderBy('timeline_day', 'desc')
 		.limit(days);
+	const firstDay = db
+		.selectFrom(latestDays.as('latest'))
+		.select(({ fn }) => fn.min('timeline_day').as('day'));
 	return memoriesOf(db, circleId)
 		.select(['id', 'topic', 'timeline_day'])
-		.where('timeline_day', 'is not', null)
-		.where('timeline_day', 'in', latestDays)
+		.where('timeline_day', '>=', firstDay)
+		.where('timeline_day', '<=', until)
 		.orderBy('revealed_at')
 		.orderBy('id')
 		.$narrowType<{ timeline_day: string }>()
