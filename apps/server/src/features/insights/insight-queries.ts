@@ -75,7 +75,7 @@ export async function goneSources(db: Db, insights: readonly InsightRow[]): Prom
 	if (insights.length === 0) return [];
 	const ids = insights.map((insight) => insight.id);
 	// Given a join on id and circle, PostgreSQL would search the whole circle for each source.
-	const circleNow = sql`(select circle_id from entries where entries.id = sources.entry_id)`;
+	const circleNow = sql<string>`(select circle_id from entries where entries.id = sources.entry_id)`;
 	return db
 		.selectFrom('insight_sources as sources')
 		.innerJoin('insights', 'insights.id', 'sources.insight_id')
