@@ -23,7 +23,7 @@ export function useDay(dayKey: string): ReadState & { readonly day: DayView | un
 	const day = useMemo(() => {
 		if (fromServer) return overDay(fromServer, overlay);
 		const pieced = overDay(dayFromLists(dayKey, circleId ?? '', days, recent ?? []), overlay);
-		const listed = days.find((other) => other.dayKey === dayKey);
+		const listed = days.find((other) => other.dayKey === dayKey && !other.isOutline);
 		// Half a day would read as "Nothing shared", so it shows only if no entry is missing.
 		return listed && pieced.entries.length >= listed.entries.length ? pieced : undefined;
 	}, [fromServer, overlay, dayKey, circleId, days, recent]);

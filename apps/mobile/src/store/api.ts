@@ -1,6 +1,7 @@
 import { changeKindField, type ChangeKind, type Route } from '@journal/core';
 import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { z } from 'zod';
 
 import { SIGNED_OUT, toAppError, type AppError } from './app-error';
 import type { RequestParts } from './call';
@@ -12,8 +13,17 @@ export interface ApiRequest {
 	readonly kinds: readonly ChangeKind[];
 	/** Where a read is kept for offline use, if it is. */
 	readonly slot?: string;
-	readonly isPaged?: boolean;
+	/** Which page of a list it is. */
+	readonly page?: number;
+	readonly outline?: z.ZodType;
 }
+
+export interface PageParam {
+	readonly page: number;
+	readonly cursor?: string;
+}
+
+export const FIRST_PAGE: PageParam = { page: 0 };
 
 export type Answer = (request: ApiRequest, queryCacheKey?: string) => Promise<unknown>;
 

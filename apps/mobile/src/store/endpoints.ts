@@ -7,7 +7,7 @@ import type {
 } from '@reduxjs/toolkit/query';
 import type { z } from 'zod';
 
-import type { ApiBaseQuery } from './api';
+import { FIRST_PAGE, type ApiBaseQuery, type PageParam } from './api';
 import type { RequestOf, RequestParts } from './call';
 
 type Build = EndpointBuilder<ApiBaseQuery, ChangeKind, 'api'>;
@@ -19,6 +19,14 @@ export interface ReadOptions<R extends Route> {
 	 * that may stand in for each other (a range that moves with the date), or null to keep none.
 	 */
 	readonly slot?: (request: RequestOf<R>) => string | null;
+}
+
+interface PagesOptions<R extends Route> extends ReadOptions<R> {
+	/**
+	 * With this, a change fetches only the pages near the reader again. Each of the others is cut
+	 * down to what this schema makes of it, which must hold nothing that anyone wrote.
+	 */
+	readonly outline?: z.ZodType<ResultOf<R>>;
 }
 
 function slotOf<R extends Route>(
@@ -61,21 +69,23 @@ export function readPages<R extends PagedRoute<unknown>>(
 	build: Build,
 	route: R,
 	kinds: readonly ChangeKind[],
-	options: ReadOptions<R> = {},
-): InfiniteQueryDefinition<RequestOf<R>, string, ApiBaseQuery, ChangeKind, ResultOf<R>, 'api'> {
-	return build.infiniteQuery<ResultOf<R>, RequestOf<R>, string>({
+	options: PagesOptions<R> = {},
+): InfiniteQueryDefinition<RequestOf<R>, PageParam, ApiBaseQuery, ChangeKind, ResultOf<R>, 'api'> {
+	return build.infiniteQuery<ResultOf<R>, RequestOf<R>, PageParam>({
 		infiniteQueryOptions: {
-			initialPageParam: '',
-			getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+			initialPageParam: FIRST_PAGE,
+			getNextPageParam: ({ nextCursor }: Page<unknown>, pages) =>
+				nextCursor === null ? null : { page: pages.length, cursor: nextCursor },
 		},
-		query: ({ queryArg, pageParam }) => {
+		query: ({ queryArg, pageParam: { page, cursor } }) => {
 			const { params, query }: RequestParts = queryArg;
 			return {
 				route,
 				kinds,
-				isPaged: true,
-				parts: { params, query: { ...Object(query), cursor: pageParam || undefined } },
-				slot: pageParam ? undefined : slotOf(route, queryArg, options),
+				page,
+				outline: options.outline,
+				parts: { params, query: { ...Object(query), cursor } },
+				slot: page > 0 ? undefined : slotOf(route, queryArg, options),
 			};
 		},
 		providesTags: kinds,

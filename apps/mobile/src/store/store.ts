@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { api, readRefused, readRestored, type ApiGateway } from './api';
+import { viewedPageSlice } from './cache/far-pages';
 import { outboxSlice } from './outbox/outbox-slice';
 import { sessionSlice } from './session/session-slice';
 
@@ -23,6 +24,7 @@ const reducer = combineReducers({
 	api: apiReducer,
 	session: sessionSlice.reducer,
 	outbox: outboxSlice.reducer,
+	viewedPage: viewedPageSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

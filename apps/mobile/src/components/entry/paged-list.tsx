@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { PageScroll } from '@/components/layout/page-scroll';
@@ -17,7 +17,7 @@ const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: f
 
 interface Props<Item> extends Pick<
 	FlashListProps<Item>,
-	'renderItem' | 'keyExtractor' | 'getItemType' | 'onStartReached'
+	'renderItem' | 'keyExtractor' | 'getItemType' | 'onViewableItemsChanged' | 'viewabilityConfig'
 > {
 	readonly items: readonly Item[];
 	readonly read: PagedState;
@@ -46,6 +46,9 @@ function ListEnd({ read }: { readonly read: PagedState }): ReactNode {
 export function PagedList<Item>({ items, read, header, empty, ...rows }: Props<Item>): ReactNode {
 	const runtime = useRuntime();
 	const [isRefreshing, setIsRefreshing] = useState(false);
+
+	// The rows in view are painted first, and those beyond the screen follow.
+	const drawDistance = useDeferredValue(items.length > 0 ? DRAW_AHEAD : 0, 0);
 
 	// The list reports its end once, perhaps during a refetch, so the wish is kept until it is met.
 	const [endReachedAt, setEndReachedAt] = useState<number | null>(null);
@@ -78,7 +81,7 @@ export function PagedList<Item>({ items, read, header, empty, ...rows }: Props<I
 			ListFooterComponent={<ListEnd read={read} />}
 			ItemSeparatorComponent={Gap}
 			contentContainerStyle={LIST_PADDING}
-			drawDistance={DRAW_AHEAD}
+			drawDistance={drawDistance}
 			maintainVisibleContentPosition={STAY_AT_TOP}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"

@@ -6,12 +6,15 @@ import { type ReactNode, useCallback } from 'react';
 import { DraftCards } from '@/components/editor/draft-cards';
 import { PagedList } from '@/components/entry/paged-list';
 import { DayCard } from '@/components/timeline/day-card';
+import { DayOutline } from '@/components/timeline/day-outline';
 import { OnThisDay } from '@/components/timeline/on-this-day';
 import { EmptyState } from '@/components/ui/states';
 import { useCouple } from '@/hooks/use-couple';
 import { useNewEntries } from '@/hooks/use-new-entries';
-import { useTimeline } from '@/hooks/use-timeline';
-import { useTimelineTrim } from '@/hooks/use-timeline-trim';
+import { useTimeline, useTimelineReader } from '@/hooks/use-timeline';
+
+/** By default a row counts as seen only after a pause, which a fling never makes. */
+const AT_ONCE = { minimumViewTime: 0 };
 
 function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	const { partner, isReadOnly } = useCouple();
@@ -35,8 +38,7 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 	const { ids, markRead } = useNewEntries(
 		until || read.isLoading || read.error ? undefined : days,
 	);
-
-	const trim = useTimelineTrim(until);
+	const onDayInView = useTimelineReader(until);
 
 	const open = useCallback(
 		(day: TimelineDay) => {
@@ -56,11 +58,20 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 		<PagedList
 			items={days}
 			read={read}
-			onStartReached={trim}
+			viewabilityConfig={AT_ONCE}
+			onViewableItemsChanged={({ viewableItems: [top] }) =>
+				top?.item && onDayInView(top.item.dayKey)
+			}
 			header={until || isReadOnly ? undefined : header}
 			empty={<NoDays until={until} />}
 			keyExtractor={({ dayKey }) => dayKey}
-			renderItem={({ item }) => <DayCard day={item} newIds={ids} onOpen={open} />}
+			renderItem={({ item }) =>
+				item.isOutline ? (
+					<DayOutline isOffline={read.isStale} />
+				) : (
+					<DayCard day={item} newIds={ids} onOpen={open} />
+				)
+			}
 		/>
 	);
 }

@@ -1,24 +1,40 @@
+import { z } from 'zod';
+
 import type { AccountContext } from '@/store/account-context';
-import { readRefused, readRestored, type Answer, type ApiRequest } from '@/store/api';
+import { FIRST_PAGE, readRefused, readRestored, type Answer, type ApiRequest } from '@/store/api';
 import { isRefusal, toAppError, toOnlineOnlyError } from '@/store/app-error';
 
 import type { DiskCache } from './disk-cache';
+import { isNearReader } from './far-pages';
 import type { Sync } from './sync';
+
+const loadedSchema = z.object({ pages: z.array(z.unknown()) });
 
 /** Answers the api's requests for one account. */
 export function createAnswer(context: AccountContext, cache: DiskCache, sync: Sync): Answer {
 	const { call, dispatch, getState } = context;
 
-	async function restore({ route, slot, isPaged }: ApiRequest, key: string): Promise<void> {
+	async function restore({ route, slot, page }: ApiRequest, key: string): Promise<void> {
 		if (slot === undefined || getState().api.queries[key]?.data !== undefined) return;
 		const stored = route.result.safeParse(await cache.get(slot));
 		if (!stored.success) return;
-		const data = isPaged ? { pages: [stored.data], pageParams: [''] } : stored.data;
+		const data =
+			page === undefined ? stored.data : { pages: [stored.data], pageParams: [FIRST_PAGE] };
 		dispatch(readRestored({ queryCacheKey: key, data }));
+	}
+
+	/** What stands in for a page that was loaded before, and is too far off to be fetched again. */
+	function outlineOf({ page, outline }: ApiRequest, key: string): unknown {
+		const { api, viewedPage } = getState();
+		if (!outline || page === undefined || isNearReader(page, viewedPage)) return undefined;
+		const loaded = loadedSchema.safeParse(api.queries[key]?.data).data?.pages[page];
+		return loaded === undefined ? undefined : outline.parse(loaded);
 	}
 
 	async function read(request: ApiRequest, queryCacheKey: string): Promise<unknown> {
 		const { route, parts, kinds, slot } = request;
+		const outline = outlineOf(request, queryCacheKey);
+		if (outline) return outline;
 		const restored = restore(request, queryCacheKey);
 		try {
 			if (slot === undefined) return await call(route, parts);

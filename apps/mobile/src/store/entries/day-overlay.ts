@@ -35,20 +35,31 @@ export const selectOverlay = createSelector(
 	}),
 );
 
+/** A page that was fetched again can reach into the outline after it, and then its days win. */
+function joinPages(pages: readonly Page<TimelineDay>[]): TimelineDay[] {
+	const days: TimelineDay[] = [];
+	for (const { items } of pages) {
+		const reached = days.at(-1)?.dayKey ?? '9';
+		days.push(...items.filter(({ dayKey }) => dayKey < reached));
+	}
+	return days;
+}
+
 export function overTimeline(
 	pages: readonly Page<TimelineDay>[],
 	{ viewer, entries, writes }: Overlay,
 	until?: string,
 ): TimelineDayView[] {
-	const loaded = pages.flatMap(({ items }) => items);
+	const loaded = joinPages(pages);
 	// A write to a day beyond the loaded pages shows when its page does.
 	const from = pages.at(-1)?.nextCursor ? (loaded.at(-1)?.dayKey ?? '') : '';
 	return writes
-		.reduce<readonly TimelineDay[]>(
+		.reduce<readonly TimelineDayView[]>(
 			(days, write) => write.overTimeline(days, viewer),
 			overTimelineEntries(loaded, entries, viewer.circleId),
 		)
-		.filter((day) => !isEmptyDay(day) && day.dayKey >= from && day.dayKey <= (until ?? '9'));
+		.filter((day) => day.isOutline || !isEmptyDay(day))
+		.filter(({ dayKey }) => dayKey >= from && dayKey <= (until ?? '9'));
 }
 
 export function overDay(fromServer: Day, { viewer, entries, writes }: Overlay): DayView {

@@ -21,6 +21,8 @@ export interface TimelineEntryView extends TimelineEntry {
 
 export interface TimelineDayView extends TimelineDay {
 	readonly entries: TimelineEntryView[];
+	/** Only the date is known: the day has to be fetched again before it can show. */
+	readonly isOutline?: boolean;
 }
 
 /** This device's last word on each entry, by id. Null for one that it deleted. */

@@ -1,4 +1,16 @@
-import type { TimelineDay } from '@journal/core';
+import { pageOf, type TimelineDay } from '@journal/core';
+import { z } from 'zod';
+
+function emptyDay(dayKey: string): TimelineDay {
+	return { dayKey, entryCounts: {}, entries: [], moods: [], memories: [], events: [] };
+}
+
+/** A page of the Timeline with only its dates left, which keep the rows in their places. */
+export const timelineOutline = pageOf(
+	z
+		.object({ dayKey: z.string() })
+		.transform(({ dayKey }) => ({ ...emptyDay(dayKey), isOutline: true })),
+);
 
 /** The days with one of them changed. It is added in its place if it was not there. */
 export function withDay(
@@ -6,10 +18,9 @@ export function withDay(
 	dayKey: string,
 	change: (day: TimelineDay) => TimelineDay,
 ): TimelineDay[] {
-	const empty = { dayKey, entryCounts: {}, entries: [], moods: [], memories: [], events: [] };
 	return [
 		...days.filter((day) => day.dayKey > dayKey),
-		change(days.find((day) => day.dayKey === dayKey) ?? empty),
+		change(days.find((day) => day.dayKey === dayKey) ?? emptyDay(dayKey)),
 		...days.filter((day) => day.dayKey < dayKey),
 	];
 }
