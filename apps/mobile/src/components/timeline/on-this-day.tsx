@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EntryRow } from '@/components/entry/entry-row';
 import { Section } from '@/components/layout/section';
 import { useOnThisDay } from '@/hooks/use-day';
 import { useToday } from '@/hooks/use-today';
+
+/** Ten years bring dozens of cards. Those out of view wait until the Timeline has been painted. */
+const IN_VIEW = 2;
 
 function yearsAgo(dayKey: string, today: string): string {
 	const years = Number(today.slice(0, 4)) - Number(dayKey.slice(0, 4));
@@ -14,15 +17,18 @@ function yearsAgo(dayKey: string, today: string): string {
 export function OnThisDay(): ReactNode {
 	const today = useToday();
 	const entries = useOnThisDay(today);
+	const drawn = Math.max(IN_VIEW, useDeferredValue(entries.length, 0));
 	if (entries.length === 0) return null;
-	const rows = entries.map((entry) => (
-		<EntryRow
-			key={entry.id}
-			entry={entry}
-			when={yearsAgo(entry.dayKey, today)}
-			className={entries.length > 1 ? 'w-66' : undefined}
-		/>
-	));
+	const rows = entries
+		.slice(0, drawn)
+		.map((entry) => (
+			<EntryRow
+				key={entry.id}
+				entry={entry}
+				when={yearsAgo(entry.dayKey, today)}
+				className={entries.length > 1 ? 'w-66' : undefined}
+			/>
+		));
 	return (
 		<View testID="on-this-day" className="pb-5">
 			<Section title="On this day">
