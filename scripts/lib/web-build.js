@@ -42,6 +42,20 @@ function addCompressedTwins(folder) {
 	}
 }
 
+/**
+ * @param {string} folder
+ * @param {Record<string, string>} [settings] For app.config.js.
+ */
+export function exportWeb(folder, settings) {
+	const command = [...tool('expo'), 'export', '--platform', 'web', '--output-dir', folder];
+	const env = { ...EXPO_ENV, NODE_ENV: 'production', ...settings };
+	if (!succeeds(command, { cwd: MOBILE, env, stdio: ['ignore', 2, 2] })) {
+		fs.rmSync(folder, { recursive: true, force: true });
+		giveUp('The browser build failed. The reason is above.');
+	}
+	addCompressedTwins(folder);
+}
+
 /** Builds the browser app, unless the build at hand came from these very sources. */
 export function ensureWebBuild() {
 	const sources = fingerprint();
@@ -51,13 +65,7 @@ export function ensureWebBuild() {
 	say('Building the app for the browser. The first time takes a minute or two.');
 	// Built aside and moved in whole, so that an interrupted build is never served.
 	const draft = join(ROOT, '.cache', `web-${process.pid}`);
-	const command = [...tool('expo'), 'export', '--platform', 'web', '--output-dir', draft];
-	const env = { ...EXPO_ENV, NODE_ENV: 'production' };
-	if (!succeeds(command, { cwd: MOBILE, env, stdio: ['ignore', 2, 2] })) {
-		fs.rmSync(draft, { recursive: true, force: true });
-		giveUp('The browser build failed. The reason is above.');
-	}
-	addCompressedTwins(draft);
+	exportWeb(draft);
 	fs.writeFileSync(join(draft, STAMP), sources);
 	fs.rmSync(stamp, { force: true });
 	fs.rmSync(WEB_FOLDER, { recursive: true, force: true });
