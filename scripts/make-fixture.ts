@@ -1,5 +1,6 @@
 // Saves a small data directory of this release, with what the API read from it.
 // Every later version has to open it and read the same: see released-data.test.ts.
+import { randomUUID } from 'node:crypto';
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -8,6 +9,7 @@ import { dayKeyAt } from '@journal/core';
 import { PHOTO_FOLDER } from '@journal/server/adapters/photo-store';
 import { SQLITE_FILE } from '@journal/server/db/sqlite';
 import { readEverything } from '@journal/server/test/operations/read-everything';
+import { uploadSample } from '@journal/server/test/sample-photo';
 import { sql } from 'kysely';
 
 import { version } from '../package.json';
@@ -26,7 +28,9 @@ const today = dayKeyAt(clock(), TIME_ZONE);
 await a.call('putDevice', { body: { service: 'fcm', token: 'sample-device-token' } });
 await b.call('updateNoticeToggles', { body: { entries: false } });
 await a.call('getTodaysQuestion');
-await a.call('deleteEntry', { params: { id: (await a.write({ dayKey: today })).id } });
+const photoPaths = [await uploadSample(a)];
+const deleted = await a.write({ dayKey: today, photoPaths, writeId: randomUUID() });
+await a.call('deleteEntry', { params: { id: deleted.id } });
 await b.write({ dayKey: today, text: 'Sample: блины, café, 日本語 👨‍👩‍👧' });
 
 const now = clock();
