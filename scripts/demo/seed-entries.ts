@@ -75,7 +75,8 @@ async function writeYear(circle: SampleCircle, who: Who): Promise<void> {
 		if (random() > (daysAgo < 45 ? 0.8 : 0.4)) continue;
 		const sample = weekdayOf(day(daysAgo)) >= 5 ? weekend() : weekday();
 		if (!sample) continue;
-		travel(daysAgo, `${18 + Math.floor(random() * 5)}:${Math.floor(random() * 60)}`);
+		const [hour, minute] = [18 + Math.floor(random() * 5), Math.floor(random() * 60)];
+		travel(daysAgo, `${hour}:${String(minute).padStart(2, '0')}`);
 		const text = random() < 0.35 ? `${sample[1]}\n\n${afterthought()}` : sample[1];
 		await write(circle, who, sample, { dayKey: day(daysAgo), text });
 	}

@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { dayKeyAt, shiftDay } from '@journal/core';
+import { dayKeyAt, instantAt, shiftDay } from '@journal/core';
 import type { Env } from '@journal/server/config';
 import { startTestServer, type Person, type TestServer } from '@journal/server/test/test-server';
 
+import { seededRandom } from '../lib/seeded-random';
 import { WEB_FOLDER } from '../lib/web-build.js';
 
 import type { SampleCircle } from './seed';
@@ -13,6 +13,7 @@ export const PARTNERS = {
 	b: { name: 'Sam', email: 'sam@example.test' },
 } as const;
 
+const RANDOM_SEED = 20_240_229;
 const PAIRED_DAYS_AGO = 3 * 366 + 10;
 
 interface DemoOptions {
@@ -21,12 +22,6 @@ interface DemoOptions {
 	readonly days?: number;
 	/** Hears the codes of those who sign in once the demo is ready. */
 	onCode?(email: string, code: string): void;
-}
-
-/** Park and Miller's generator. */
-function seededRandom(): () => number {
-	let state = 20_240_229;
-	return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
 
 /** A server in memory, with one circle full of sample writing. Closing it leaves nothing behind. */
@@ -50,9 +45,7 @@ export async function startDemo(options: DemoOptions): Promise<TestServer> {
 	const today = dayKeyAt(new Date(), timeZone);
 	const day: SampleCircle['day'] = (daysAgo) => shiftDay(today, -daysAgo);
 	const travel: SampleCircle['travel'] = (daysAgo, time = '20:00') => {
-		const [year = 0, month = 0, date = 0] = day(daysAgo).split('-').map(Number);
-		const [hours = 0, minutes = 0] = time.split(':').map(Number);
-		past = new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+		past = instantAt(day(daysAgo), time, timeZone).getTime();
 	};
 	async function signIn({ name, email }: { name: string; email: string }): Promise<Person> {
 		const person = await server.signIn(email);
@@ -67,7 +60,16 @@ export async function startDemo(options: DemoOptions): Promise<TestServer> {
 	past = Infinity;
 	const [a, b] = [await signIn(PARTNERS.a), await signIn(PARTNERS.b)];
 	for (const seed of SEEDS) {
-		await seed({ a, b, server, timeZone, days, day, travel, random: seededRandom() });
+		await seed({
+			a,
+			b,
+			server,
+			timeZone,
+			days,
+			day,
+			travel,
+			random: seededRandom(RANDOM_SEED),
+		});
 		past = Infinity;
 	}
 	await server.jobs.drain();
