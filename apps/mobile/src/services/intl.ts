@@ -1,4 +1,4 @@
-// Hermes's own Intl lacks the offsets that @date-fns/tz reads. The order is FormatJS's.
+// Hermes's own Intl lacks the zone data that core's date rules need. The order is FormatJS's.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
