@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { NameForm } from '@/components/settings/name-form';
+import { NameForm } from '@/components/account/name-form';
+import { Doorstep } from '@/components/auth/doorstep';
 import { Button } from '@/components/ui/button';
-import { Doorstep } from '@/components/welcome/doorstep';
-import { useSession } from '@/hooks/use-session';
+import { useSession } from '@/hooks/account/use-session';
 
 export default function NameScreen(): ReactNode {
 	const { signOut } = useSession();

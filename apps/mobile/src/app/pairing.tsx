@@ -2,21 +2,21 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { CodeCard } from '@/components/circles/code-card';
+import { CreateCard } from '@/components/circles/create-card';
+import { JoinCard } from '@/components/circles/join-card';
 import { InnerPage } from '@/components/layout/inner-page';
 import { SettingsButton } from '@/components/layout/settings-button';
-import { CodeCard } from '@/components/pairing/code-card';
-import { CreateCard } from '@/components/pairing/create-card';
-import { JoinCard } from '@/components/pairing/join-card';
 import { Button } from '@/components/ui/button';
-import { useCouple } from '@/hooks/use-couple';
-import { useSession } from '@/hooks/use-session';
-import { useStage } from '@/hooks/use-stage';
+import { useOnboardingStep } from '@/hooks/account/use-onboarding-step';
+import { useSession } from '@/hooks/account/use-session';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { haptics } from '@/services/haptics';
 
 export default function PairingScreen(): ReactNode {
 	const { me, setWritingPrivately } = useSession();
 	const { isPaired } = useCouple();
-	const isJournalOpen = useStage() === 'journal';
+	const isJournalOpen = useOnboardingStep() === 'journal';
 	const [wantsPrivacy, setWantsPrivacy] = useState(false);
 
 	useFocusEffect(

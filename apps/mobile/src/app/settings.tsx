@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { AccountSection } from '@/components/account/account-section';
+import { CircleSection } from '@/components/account/circle-section';
+import { ProfileSection } from '@/components/account/profile-section';
+import { ThemeChoice } from '@/components/account/theme-choice';
 import { InnerPage } from '@/components/layout/inner-page';
-import { AccountSection } from '@/components/settings/account-section';
-import { AppearanceSection } from '@/components/settings/appearance-section';
-import { CircleSection } from '@/components/settings/circle-section';
-import { NoticeSettings } from '@/components/settings/notice-settings';
-import { ProfileSection } from '@/components/settings/profile-section';
+import { NoticeSettings } from '@/components/notices/notice-settings';
 
 export default function SettingsScreen(): ReactNode {
 	return (
 		<InnerPage title="Settings">
 			<ProfileSection />
-			<AppearanceSection />
+			<ThemeChoice />
 			<NoticeSettings />
 			<CircleSection />
 			<AccountSection />

@@ -1,1 +1,1 @@
-export { UnsentScreen as default } from '@/components/sync/unsent-screen';
+export { UnsentScreen as default } from '@/components/outbox/unsent-screen';

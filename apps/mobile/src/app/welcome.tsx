@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { CodeStep } from '@/components/welcome/code-step';
-import { EmailStep } from '@/components/welcome/email-step';
-import { useSession } from '@/hooks/use-session';
+import { CodeStep } from '@/components/auth/code-step';
+import { EmailStep } from '@/components/auth/email-step';
+import { useSession } from '@/hooks/account/use-session';
 
 export default function WelcomeScreen(): ReactNode {
 	const { expiredEmail } = useSession();

@@ -1,1 +1,1 @@
-export { WriteScreen as default } from '@/components/editor/write-screen';
+export { WriteScreen as default } from '@/components/entries/editor/write-screen';

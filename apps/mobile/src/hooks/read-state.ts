@@ -1,4 +1,4 @@
-import { toAppError, type AppError } from '@/store/app-error';
+import { toAppError, type AppError } from '@/store/engine/app-error';
 
 interface QueryResult {
 	readonly error?: unknown;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { toAppError } from '@/store/app-error';
+import { toAppError } from '@/store/engine/app-error';
 
 export interface Attempt {
 	/** Ignores a second press while the first is under way. */

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
 
-import { DEVICE_STORAGE } from '@/store/app-error';
-import type { Drafts } from '@/store/drafts';
+import { DEVICE_STORAGE } from '@/store/engine/app-error';
+import type { Drafts } from '@/store/engine/drafts';
 
 import { useAppSelector, useRuntime } from './use-runtime';
 import { useToast } from './use-toast';

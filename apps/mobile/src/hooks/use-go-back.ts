@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useStage } from '@/hooks/use-stage';
+import { useOnboardingStep } from '@/hooks/account/use-onboarding-step';
 
 /** Goes back, or home when a link or a notice opened this screen with nothing behind it. */
 export function useGoBack(): () => void {
@@ -11,6 +11,6 @@ export function useGoBack(): () => void {
 
 /** The first screen that this person may open. */
 export function useHome(): string {
-	const stage = useStage();
-	return stage === 'journal' || stage === 'loading' ? '/' : `/${stage}`;
+	const step = useOnboardingStep();
+	return step === 'journal' || step === 'loading' ? '/' : `/${step}`;
 }

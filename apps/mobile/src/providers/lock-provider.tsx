@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
-import { DeviceLockContext } from '@/hooks/use-device-lock';
+import { DeviceLockContext } from '@/hooks/lock/use-device-lock';
 import { onLeavingApp } from '@/services/app-presence';
 import { passDeviceLock } from '@/services/device-lock';
 

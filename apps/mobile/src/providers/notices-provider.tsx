@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import { useUnfinishedPurchases } from '@/hooks/use-billing';
-import { useDeviceNotices } from '@/hooks/use-device-notices';
-import { useReminders } from '@/hooks/use-reminders';
+import { useDeviceNotices } from '@/hooks/notices/use-device-notices';
+import { useReminders } from '@/hooks/notices/use-reminders';
+import { useUnfinishedPurchases } from '@/hooks/premium/use-billing';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { notifier } from '@/services/notifier';
 

@@ -3,8 +3,8 @@ import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { z } from 'zod';
 
-import { SIGNED_OUT, toAppError, type AppError } from './app-error';
-import type { RequestParts } from './call';
+import { SIGNED_OUT, toAppError, type AppError } from './engine/app-error';
+import type { RequestParts } from './engine/call';
 
 export interface ApiRequest {
 	readonly route: Route;

@@ -8,7 +8,7 @@ import type {
 import type { z } from 'zod';
 
 import { FIRST_PAGE, type ApiBaseQuery, type PageParam } from './api';
-import type { RequestOf, RequestParts } from './call';
+import type { RequestOf, RequestParts } from './engine/call';
 
 type Build = EndpointBuilder<ApiBaseQuery, ChangeKind, 'api'>;
 type PagedRoute<Item> = Route & { readonly result: z.ZodType<Page<Item>> };

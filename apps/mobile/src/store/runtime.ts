@@ -5,19 +5,25 @@ import type { DeviceServices } from '@/services/device-services';
 import { createTurns } from '@/utils/in-turn';
 import { isExposed, tidyServerAddress } from '@/utils/server-address';
 
-import { createAccount, recordsOf, type Account, type Credentials } from './account';
 import { ApiGateway } from './api';
-import { DEVICE_STORAGE, invalid, SIGNED_OUT, toAppError, toOnlineOnlyError } from './app-error';
-import { createCall } from './call';
-import { openRecords } from './records';
+import { createAccount, recordsOf, type Account, type Credentials } from './engine/account';
+import {
+	DEVICE_STORAGE,
+	invalid,
+	SIGNED_OUT,
+	toAppError,
+	toOnlineOnlyError,
+} from './engine/app-error';
+import { createCall } from './engine/call';
+import { openRecords } from './engine/records';
 import {
 	appearanceSchema,
 	NO_ACCOUNT,
 	sessionChanged,
 	type Appearance,
 	type SessionState,
-} from './session/session-slice';
-import { createSignOuts } from './session/sign-outs';
+} from './engine/session/session-slice';
+import { createSignOuts } from './engine/session/sign-outs';
 import { createStore, type AppStore } from './store';
 
 const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');

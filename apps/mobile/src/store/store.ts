@@ -9,8 +9,8 @@ import {
 
 import { api, readRefused, readRestored, type ApiGateway } from './api';
 import { viewedPageSlice } from './cache/far-pages';
-import { outboxSlice } from './outbox/outbox-slice';
-import { sessionSlice } from './session/session-slice';
+import { outboxSlice } from './engine/outbox/outbox-slice';
+import { sessionSlice } from './engine/session/session-slice';
 
 const apiReducer: typeof api.reducer = (state, action) =>
 	createNextState(api.reducer(state, action), ({ queries }) => {

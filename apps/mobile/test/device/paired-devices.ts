@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { CoupleEvent, Entry, Photo, Visibility } from '@journal/core';
 
+import { selectCouple } from '@/store/circles/couple';
+import type { EnqueueOptions } from '@/store/engine/outbox/queue';
+import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { entriesApi, RECENT_PRIVATE, recentShared } from '@/store/entries/entries-api';
 import { overEntries, selectLocalEntries, type EntryView } from '@/store/entries/entry-overlay';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
-import type { EnqueueOptions } from '@/store/outbox/queue';
-import type { StoredWrite } from '@/store/outbox/stored-write';
-import { selectCouple } from '@/store/session/couple';
 
 import { samplePicture } from '../../../server/src/test/sample-photo';
 import type { Person, TestServer } from '../../../server/src/test/test-server';

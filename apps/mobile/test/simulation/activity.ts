@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { selectRefused, type Refused } from '@/store/outbox/refused';
+import { selectRefused, type Refused } from '@/store/review/refused';
 import type { RootState } from '@/store/store';
 
 import type { Person } from '../../../server/src/test/test-server';

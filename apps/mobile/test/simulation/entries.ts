@@ -1,10 +1,10 @@
 import type { Entry } from '@journal/core';
 import { expect } from 'vitest';
 
+import { entryDelete } from '@/store/entries/entry-delete';
 import type { EntryView } from '@/store/entries/entry-overlay';
-import { keepAsPrivate, selectRefused } from '@/store/outbox/refused';
-import { entryDelete } from '@/store/writes/entry-delete';
-import { entryPut } from '@/store/writes/entry-put';
+import { entryPut } from '@/store/entries/entry-put';
+import { keepAsPrivate, selectRefused } from '@/store/review/refused';
 
 import type { Person } from '../../../server/src/test/test-server';
 import { diskText, onServer, pickPhoto, shown, textsOf, write } from '../device/paired-devices';

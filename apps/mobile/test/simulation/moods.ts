@@ -1,8 +1,8 @@
 import type { MoodLog } from '@journal/core';
 import { expect } from 'vitest';
 
+import { moodPut } from '@/store/moods/mood-writes';
 import { moodsApi } from '@/store/moods-api';
-import { moodPut } from '@/store/writes/mood-write';
 
 import { stateOf, type Activity, type World } from './activity';
 

@@ -2,8 +2,8 @@ import type { CoupleEvent } from '@journal/core';
 import { expect } from 'vitest';
 
 import { overEvents, type EventView } from '@/store/events/event-overlay';
+import { eventDelete, eventPut } from '@/store/events/event-writes';
 import { eventsApi } from '@/store/events/events-api';
-import { eventDelete, eventPut } from '@/store/writes/event-write';
 
 import { samplePlan } from '../device/paired-devices';
 

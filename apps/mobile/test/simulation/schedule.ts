@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { expect } from 'vitest';
 import { z } from 'zod';
 
-import { toAppError } from '@/store/app-error';
-import { eventPut } from '@/store/writes/event-write';
+import { toAppError } from '@/store/engine/app-error';
+import { eventPut } from '@/store/events/event-writes';
 
 import { createClient } from '../../../server/src/test/client';
 import type { TestServer } from '../../../server/src/test/test-server';

@@ -1,10 +1,10 @@
 import { textBy, type Reveal, type RevealKind } from '@journal/core';
 import { expect } from 'vitest';
 
+import { selectCouple } from '@/store/circles/couple';
 import { overReveal, type RevealView } from '@/store/reveals/reveal-overlay';
+import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
 import { revealsApi } from '@/store/reveals/reveals-api';
-import { selectCouple } from '@/store/session/couple';
-import { answerPut, perspectivePut } from '@/store/writes/reveal-write';
 
 import type { Person } from '../../../server/src/test/test-server';
 import { diskText } from '../device/paired-devices';

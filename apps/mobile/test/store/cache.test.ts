@@ -6,7 +6,7 @@ import { CACHE_BOUNDS } from '@/store/cache/cache-bounds';
 import { onlineOnly } from '@/store/endpoints';
 import { overTimeline, selectOverlay } from '@/store/entries/day-overlay';
 import { entriesApi } from '@/store/entries/entries-api';
-import { entryDelete } from '@/store/writes/entry-delete';
+import { entryDelete } from '@/store/entries/entry-delete';
 
 import { uploadSample } from '../../../server/src/test/sample-photo';
 import { useServer } from '../../../server/src/test/use-server';

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { textBy } from '@journal/core';
 import { expect, test } from 'vitest';
 
+import { entryDelete } from '@/store/entries/entry-delete';
+import { eventDelete, eventPut } from '@/store/events/event-writes';
 import { createRevealActions } from '@/store/reveals/reveal-actions';
-import { entryDelete } from '@/store/writes/entry-delete';
-import { eventDelete, eventPut } from '@/store/writes/event-write';
-import { perspectivePut } from '@/store/writes/reveal-write';
+import { perspectivePut } from '@/store/reveals/reveal-writes';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { holdBack, loseReply, once } from '../device/faults';

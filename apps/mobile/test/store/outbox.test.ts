@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import type { HttpReply } from '@/services/device-services';
-import { keepAsPrivate, selectRefused } from '@/store/outbox/refused';
-import { entryDelete } from '@/store/writes/entry-delete';
+import { entryDelete } from '@/store/entries/entry-delete';
+import { keepAsPrivate, selectRefused } from '@/store/review/refused';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { loseReply, once } from '../device/faults';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { selectCouple } from '@/store/session/couple';
-import { sessionChanged } from '@/store/session/session-slice';
+import { selectCouple } from '@/store/circles/couple';
+import { sessionChanged } from '@/store/engine/session/session-slice';
 
 import { createClient } from '../../../server/src/test/client';
 import { useServer } from '../../../server/src/test/use-server';

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { cipher } from '@/services/cipher';
-import { selectRefused } from '@/store/outbox/refused';
+import { selectRefused } from '@/store/review/refused';
 
 import { diskText, queueOf, shown, textsOf, write } from '../device/paired-devices';
 import { createTestDevice } from '../device/test-device';

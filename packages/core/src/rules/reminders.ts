@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { occurrencesOf, sameDateIn, type Schedule } from './dates';
 import { DAY_MS, dayKeyAt, daysBetween, instantAt, shiftDay } from './day-keys';
+import { occurrencesOf, sameDateIn, type Schedule } from './events';
 
 export const REMINDER_HOUR = 9;
 /** iOS keeps this many scheduled notifications for an app, and drops the rest. */

@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { type Tab, TabBar } from '@/components/layout/tab-bar';
-import { useTogetherBadge } from '@/hooks/use-together-badge';
+import { useTogetherBadge } from '@/hooks/reveals/use-together-badge';
 
 export default function TabsLayout(): ReactNode {
 	const count = useTogetherBadge();

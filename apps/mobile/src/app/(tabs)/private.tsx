@@ -1,1 +1,1 @@
-export { PrivateScreen as default } from '@/components/private/private-screen';
+export { PrivateScreen as default } from '@/components/entries/private-screen';

@@ -1,1 +1,1 @@
-export { DayScreen as default } from '@/components/day/day-screen';
+export { DayScreen as default } from '@/components/timeline/day-screen';

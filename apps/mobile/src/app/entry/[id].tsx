@@ -1,1 +1,1 @@
-export { EntryScreen as default } from '@/components/entry/entry-screen';
+export { EntryScreen as default } from '@/components/entries/entry-screen';

@@ -2,13 +2,13 @@ import type { Insight } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PagedList } from '@/components/entry/paged-list';
+import { PagedList } from '@/components/entries/paged-list';
 import { MonthCard } from '@/components/insights/month-card';
 import { NoInsights } from '@/components/insights/no-insights';
 import { PremiumLink } from '@/components/insights/premium-link';
 import { WeekCard } from '@/components/insights/week-card';
-import { Section } from '@/components/layout/section';
-import { useInsights } from '@/hooks/use-insights';
+import { TitledGroup } from '@/components/layout/titled-group';
+import { useInsights } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';
 import { periodLabel } from '@/utils/insight-labels';
 
@@ -22,13 +22,13 @@ function InsightItem({ insight, isFirst }: ItemProps): ReactNode {
 	return (
 		<View className="gap-3 pb-3">
 			{insight.period === 'month' ? (
-				<Section title={`Theme of ${period}`}>
+				<TitledGroup title={`Theme of ${period}`}>
 					<MonthCard insight={insight} />
-				</Section>
+				</TitledGroup>
 			) : (
-				<Section title={period}>
+				<TitledGroup title={period}>
 					<WeekCard insight={insight} />
-				</Section>
+				</TitledGroup>
 			)}
 			{isFirst && <PremiumLink />}
 		</View>

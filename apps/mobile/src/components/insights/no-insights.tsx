@@ -5,28 +5,28 @@ import type { ReactNode } from 'react';
 
 import { PremiumLink } from '@/components/insights/premium-link';
 import { ReadFallback } from '@/components/ui/read-fallback';
-import { EmptyState } from '@/components/ui/states';
-import { useCouple } from '@/hooks/use-couple';
-import { useEntriesNeeded } from '@/hooks/use-insights';
+import { NothingHere } from '@/components/ui/states';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useEntriesNeeded } from '@/hooks/insights/use-insights';
 
 export function NoInsights(): ReactNode {
 	const { isPremium, isReadOnly } = useCouple();
 	const progress = useEntriesNeeded();
 	if (isReadOnly) {
-		return <EmptyState icon={Sparkles} title="No insights" message="This circle has none." />;
+		return <NothingHere icon={Sparkles} title="No insights" message="This circle has none." />;
 	}
 	const when = isPremium ? 'each Monday and on the 1st' : 'on the 1st of each month';
 	return (
 		<ReadFallback read={progress}>
 			{progress.entriesNeeded > 0 ? (
-				<EmptyState
+				<NothingHere
 					icon={Sparkles}
 					title="Keep writing"
 					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${progress.entriesNeeded} more to go. Private entries are never analysed.`}
 					action={{ label: 'Write an entry', onPress: () => router.push('/write') }}
 				/>
 			) : (
-				<EmptyState
+				<NothingHere
 					icon={Sparkles}
 					title="No theme yet"
 					message={`You have written enough. Themes arrive ${when}, when a subject has come up more than once. Only entries in English are read.`}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { useCouple } from '@/hooks/use-couple';
+import { useCouple } from '@/hooks/circles/use-couple';
 
 export function PremiumLink(): ReactNode {
 	const { isPremium, isReadOnly } = useCouple();

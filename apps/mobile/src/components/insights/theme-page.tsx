@@ -2,11 +2,11 @@ import { THEME_KIND_NAMES } from '@journal/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { EntryRow } from '@/components/entry/entry-row';
-import { PagedList } from '@/components/entry/paged-list';
+import { EntryRow } from '@/components/entries/entry-row';
+import { PagedList } from '@/components/entries/paged-list';
 import { InnerPage } from '@/components/layout/inner-page';
-import { EmptyState } from '@/components/ui/states';
-import { useThemeEvidence } from '@/hooks/use-insights';
+import { NothingHere } from '@/components/ui/states';
+import { useThemeEvidence } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';
 import { periodLabel, themeTitle } from '@/utils/insight-labels';
 
@@ -36,7 +36,7 @@ export function ThemePage({ insightId, label }: Props): ReactNode {
 				keyExtractor={(entry) => entry.id}
 				renderItem={({ item }) => <EntryRow entry={item} />}
 				empty={
-					<EmptyState
+					<NothingHere
 						icon={Sparkles}
 						title="This theme has gone"
 						message="The entries behind it have changed."

@@ -6,7 +6,7 @@ import { openTheme, THEME_ICONS } from '@/components/insights/theme-kinds';
 import { NameTag } from '@/components/ui/person';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { useCouple } from '@/hooks/use-couple';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { themeTitle } from '@/utils/insight-labels';
 import { shortName } from '@/utils/names';
 

@@ -3,13 +3,13 @@ import Bandage from 'lucide-react-native/icons/bandage';
 import type { ReactNode } from 'react';
 
 import { AppFrame } from '@/components/layout/app-frame';
-import { EmptyState } from '@/components/ui/states';
+import { NothingHere } from '@/components/ui/states';
 
 /** Replaces the whole app after a crash. It never shows the error, which may quote writing. */
 export function CrashPage({ retry }: Readonly<ErrorBoundaryProps>): ReactNode {
 	return (
 		<AppFrame>
-			<EmptyState
+			<NothingHere
 				icon={Bandage}
 				title="Something went wrong"
 				message="Your drafts and unsent writing are still on this device."

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { PageScroll } from '@/components/layout/page-scroll';
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/states';
-import { useCouple, useViewCircle } from '@/hooks/use-couple';
-import { useSession } from '@/hooks/use-session';
+import { NothingHere } from '@/components/ui/states';
+import { useSession } from '@/hooks/account/use-session';
+import { useCouple, useViewCircle } from '@/hooks/circles/use-couple';
 
 function openPairing(): void {
 	router.navigate('/pairing');
@@ -18,7 +18,7 @@ function PairFirst(): ReactNode {
 	const isWaiting = Boolean(useSession().me?.pairCode);
 	return (
 		<PageScroll>
-			<EmptyState
+			<NothingHere
 				icon={HeartHandshake}
 				title={isWaiting ? 'Waiting for your partner' : 'This page is for two'}
 				message={`It opens once ${isWaiting ? 'they enter your code' : 'you’ve paired'}. Until then, you can write in Just for me.`}

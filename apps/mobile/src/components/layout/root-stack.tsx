@@ -5,8 +5,8 @@ import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { Uniwind } from 'uniwind';
 
 import { FONTS } from '@/constants/fonts';
-import { useSession } from '@/hooks/use-session';
-import { useStage } from '@/hooks/use-stage';
+import { useOnboardingStep } from '@/hooks/account/use-onboarding-step';
+import { useSession } from '@/hooks/account/use-session';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 import { forgetSharedFiles } from '@/services/share-file';
 
@@ -30,13 +30,13 @@ void SplashScreen.preventAutoHideAsync();
 
 /** A screen that stops being allowed leaves the history, and the first allowed one opens. */
 export function RootStack(): ReactNode {
-	const stage = useStage();
+	const step = useOnboardingStep();
 	const { appearance, status } = useSession();
 	const { background } = useThemeColours();
 	const [hasFonts, fontError] = useFonts(FONTS);
 	// A browser swaps a font in when it arrives. A phone would keep the wrong one.
 	const canDrawText = hasFonts || fontError !== null || process.env.EXPO_OS === 'web';
-	const isReady = stage !== 'loading' && canDrawText;
+	const isReady = step !== 'loading' && canDrawText;
 
 	useLayoutEffect(() => Uniwind.setTheme(appearance), [appearance]);
 	useEffect(() => void setBackgroundColorAsync(background), [background]);
@@ -51,18 +51,18 @@ export function RootStack(): ReactNode {
 		<Stack
 			screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
 		>
-			<Stack.Protected guard={stage === 'welcome'}>
+			<Stack.Protected guard={step === 'welcome'}>
 				<Stack.Screen name="welcome" />
 			</Stack.Protected>
-			<Stack.Protected guard={stage === 'name'}>
+			<Stack.Protected guard={step === 'name'}>
 				<Stack.Screen name="name" />
 			</Stack.Protected>
-			<Stack.Protected guard={stage === 'journal'}>
+			<Stack.Protected guard={step === 'journal'}>
 				{JOURNAL_SCREENS.map((name) => (
 					<Stack.Screen key={name} name={name} />
 				))}
 			</Stack.Protected>
-			<Stack.Protected guard={stage === 'journal' || stage === 'pairing'}>
+			<Stack.Protected guard={step === 'journal' || step === 'pairing'}>
 				<Stack.Screen name="pairing" />
 				<Stack.Screen name="settings" />
 				<Stack.Screen name="premium" />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/person';
 import { Touchable } from '@/components/ui/touchable';
-import { useCouple } from '@/hooks/use-couple';
+import { useCouple } from '@/hooks/circles/use-couple';
 
 export function SettingsButton(): ReactNode {
 	const { me } = useCouple();

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { PageFrame } from '@/components/layout/page-frame';
 import { SettingsButton } from '@/components/layout/settings-button';
-import { SyncBanner } from '@/components/sync/sync-banner';
+import { SyncBanner } from '@/components/outbox/sync-banner';
 import { Text } from '@/components/ui/text';
 
 const NARROW = 375;

@@ -3,9 +3,9 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
-import { EmptyState } from '@/components/ui/states';
+import { NothingHere } from '@/components/ui/states';
+import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { useAwayState } from '@/hooks/use-away-state';
-import { useDeviceLock, useLockHold } from '@/hooks/use-device-lock';
 
 /** Asks once on each opening. After a refusal it waits for the button, or it would never let go. */
 function Locked(): ReactNode {
@@ -34,7 +34,7 @@ function Locked(): ReactNode {
 
 	if (!wasRefused) return null;
 	return (
-		<EmptyState
+		<NothingHere
 			icon={LockKeyhole}
 			title="Locked"
 			message="Use your face, fingerprint or passcode to see your private writing."

@@ -12,7 +12,7 @@ import { Thumbnail } from '@/components/photos/thumbnail';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
-import { usePhotoGestures } from '@/hooks/use-photo-gestures';
+import { usePhotoGestures } from '@/hooks/photos/use-photo-gestures';
 
 interface ZoomProps {
 	readonly photo: Photo;

@@ -6,8 +6,8 @@ import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { usePhotoUri } from '@/hooks/use-photo-uri';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useSyncStatus } from '@/hooks/outbox/use-sync-status';
+import { usePhotoUri } from '@/hooks/photos/use-photo-uri';
 import { photoSource } from '@/utils/photo-source';
 
 interface Props {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
-import { useBillingActions } from '@/hooks/use-billing-actions';
+import { useBillingActions } from '@/hooks/premium/use-billing-actions';
 import type { Billing } from '@/services/billing/billing';
 
 export function ManagePanel({ billing }: { readonly billing: Billing }): ReactNode {

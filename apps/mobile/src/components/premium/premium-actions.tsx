@@ -6,9 +6,9 @@ import { ManagePanel } from '@/components/premium/manage-panel';
 import { LocalPurchasePanel, StorePurchasePanel } from '@/components/premium/purchase-panel';
 import { STORE_NAMES } from '@/components/premium/store-names';
 import { Banner } from '@/components/ui/banner';
-import { useBilling } from '@/hooks/use-billing';
-import { useCouple } from '@/hooks/use-couple';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useSyncStatus } from '@/hooks/outbox/use-sync-status';
+import { useBilling } from '@/hooks/premium/use-billing';
 
 interface Props {
 	readonly subscription: Subscription | null;

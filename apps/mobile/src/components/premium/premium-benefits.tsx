@@ -4,13 +4,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 
-import { Section } from '@/components/layout/section';
+import { TitledGroup } from '@/components/layout/titled-group';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 
 export function PremiumBenefits(): ReactNode {
 	return (
-		<Section title="What it adds">
+		<TitledGroup title="What it adds">
 			<RowGroup>
 				<Row
 					icon={Sparkles}
@@ -29,6 +29,6 @@ export function PremiumBenefits(): ReactNode {
 				Everything you do together stays free. Insights and tags understand English, and
 				never read Just for me. If Premium ends, you keep your photos and past insights.
 			</Text>
-		</Section>
+		</TitledGroup>
 	);
 }

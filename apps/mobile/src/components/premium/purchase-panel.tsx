@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
-import { useBillingActions, useBillingStatus } from '@/hooks/use-billing-actions';
+import { useBillingActions, useBillingStatus } from '@/hooks/premium/use-billing-actions';
 import type { Billing } from '@/services/billing/billing';
 
 // Both stores want these on a paywall. They belong to whoever publishes the app.

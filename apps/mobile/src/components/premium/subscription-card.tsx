@@ -6,7 +6,7 @@ import { STORE_NAMES } from '@/components/premium/store-names';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
-import { useCouple } from '@/hooks/use-couple';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useTimeZone } from '@/hooks/use-today';
 import { formatDay } from '@/utils/day-labels';
 

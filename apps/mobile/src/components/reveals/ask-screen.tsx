@@ -16,12 +16,12 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { SearchField } from '@/components/ui/search-field';
-import { EmptyState } from '@/components/ui/states';
+import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { usePrompts } from '@/hooks/reveals/use-prompts';
-import { useCouple } from '@/hooks/use-couple';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 
 interface RowProps {
 	readonly prompt: Prompt;
@@ -106,7 +106,7 @@ export function AskScreen(): ReactNode {
 				)}
 				ListEmptyComponent={
 					prompts ? (
-						<EmptyState
+						<NothingHere
 							icon={SearchX}
 							title="No question like that"
 							message="Try another word, or ask it your way."

@@ -4,7 +4,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
-import type { Person } from '@/store/session/couple';
+import type { Person } from '@/store/circles/couple';
 import { initialOf } from '@/utils/names';
 import { wavePath } from '@/utils/waves';
 

@@ -20,7 +20,7 @@ import {
 	SealHalf,
 } from '@/components/reveals/envelope-parts';
 import { SPRING } from '@/constants/layout';
-import type { Person } from '@/store/session/couple';
+import type { Person } from '@/store/circles/couple';
 
 /** From the breaking of the seal: when the flap lifts, the letters rise, and all is at rest. */
 export const OPENING_MS = { flap: 160, letters: 480, end: 1500 } as const;

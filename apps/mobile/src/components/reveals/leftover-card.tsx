@@ -5,11 +5,11 @@ import { Button, type Action } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
+import { useEntryWrites } from '@/hooks/entries/use-entry';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useEntryActions } from '@/hooks/use-entry';
-import { useOutbox } from '@/hooks/use-outbox';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
 
@@ -21,7 +21,7 @@ interface Props {
 
 /** Words that missed their place, with ways to keep them. */
 export function LeftoverCard({ leftover, title, offer }: Props): ReactNode {
-	const entries = useEntryActions();
+	const entries = useEntryWrites();
 	const { newId } = useOutbox();
 	const dayKey = useToday();
 	const confirm = useConfirm();

@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 
 import { MemorySheet } from '@/components/reveals/memory-sheet';
 import { RevealList } from '@/components/reveals/reveal-list';
-import { Fab } from '@/components/ui/fab';
-import { EmptyState } from '@/components/ui/states';
+import { RoundAction } from '@/components/ui/round-action';
+import { NothingHere } from '@/components/ui/states';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useRevealList } from '@/hooks/reveals/use-reveal-list';
-import { useCouple } from '@/hooks/use-couple';
 import { useToday } from '@/hooks/use-today';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 
 /** With `title` and `date` in the address, it opens New memory with them filled in. */
 export function MemoriesPane(): ReactNode {
@@ -36,14 +36,14 @@ export function MemoriesPane(): ReactNode {
 				kind="memory"
 				empty={
 					isReadOnly ? (
-						<EmptyState icon={Mails} title="No memories here" />
+						<NothingHere icon={Mails} title="No memories here" />
 					) : (
-						<EmptyState icon={Mails} title="One moment, two sides" {...invitation} />
+						<NothingHere icon={Mails} title="One moment, two sides" {...invitation} />
 					)
 				}
 			/>
 			{!isReadOnly && !isEmpty && (
-				<Fab label="New memory" onPress={() => setIsAdding(true)} />
+				<RoundAction label="New memory" onPress={() => setIsAdding(true)} />
 			)}
 			{!isReadOnly && (isAdding || Boolean(title)) && (
 				<MemorySheet

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useRevealView } from '@/hooks/reveals/use-reveal';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 import { formatDay } from '@/utils/day-labels';
 
 /** It shows no writing, so that the envelope is always where a text is first read. */

@@ -8,11 +8,11 @@ import { DateChip } from '@/components/ui/date-chip';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useCouple } from '@/hooks/use-couple';
 import { useDraft } from '@/hooks/use-draft';
-import { useOutbox } from '@/hooks/use-outbox';
 
 const formSchema = z.object({ title: z.string(), date: z.string() });
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { DraftSheet } from '@/components/reveals/draft-sheet';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
 import { useDraft } from '@/hooks/use-draft';
-import { useOutbox } from '@/hooks/use-outbox';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import { notePut } from '@/store/writes/reveal-write';
+import { notePut } from '@/store/reveals/reveal-writes';
 
 const textSchema = z.string();
 

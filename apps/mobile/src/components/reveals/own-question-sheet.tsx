@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { DraftSheet } from '@/components/reveals/draft-sheet';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
-import { useCouple } from '@/hooks/use-couple';
 import { useDraft } from '@/hooks/use-draft';
-import { useOutbox } from '@/hooks/use-outbox';
 
 const textSchema = z.string();
 

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useCouple } from '@/hooks/use-couple';
-import { useOutbox } from '@/hooks/use-outbox';
 
 export const CATEGORY_NAMES: Readonly<Record<PromptCategory, string>> = {
 	memories: 'Memories',

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useRevealView } from '@/hooks/reveals/use-reveal';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 import { dayLabel } from '@/utils/day-labels';
 
 interface Props {

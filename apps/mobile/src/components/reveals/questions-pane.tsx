@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { RevealList } from '@/components/reveals/reveal-list';
 import { TodaysQuestionCard } from '@/components/reveals/todays-question-card';
-import { Fab } from '@/components/ui/fab';
-import { EmptyState } from '@/components/ui/states';
+import { RoundAction } from '@/components/ui/round-action';
+import { NothingHere } from '@/components/ui/states';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useTodaysQuestion } from '@/hooks/reveals/use-prompts';
-import { useCouple } from '@/hooks/use-couple';
 
 export function QuestionsPane(): ReactNode {
 	const { isReadOnly } = useCouple();
@@ -20,7 +20,7 @@ export function QuestionsPane(): ReactNode {
 				todaysId={todaysId}
 				header={today && !todaysId && <TodaysQuestionCard {...today} />}
 				empty={
-					<EmptyState
+					<NothingHere
 						icon={MessagesSquare}
 						title="Nothing asked yet"
 						message={
@@ -31,7 +31,7 @@ export function QuestionsPane(): ReactNode {
 					/>
 				}
 			/>
-			{!isReadOnly && <Fab label="Ask" onPress={() => router.push('/ask')} />}
+			{!isReadOnly && <RoundAction label="Ask" onPress={() => router.push('/ask')} />}
 		</>
 	);
 }

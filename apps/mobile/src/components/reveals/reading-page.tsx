@@ -5,7 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { PageScroll } from '@/components/layout/page-scroll';
-import { Section } from '@/components/layout/section';
+import { TitledGroup } from '@/components/layout/titled-group';
 import { BothSides } from '@/components/reveals/both-sides';
 import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { NoteSheet } from '@/components/reveals/note-sheet';
@@ -17,8 +17,8 @@ import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
+import type { Person } from '@/store/circles/couple';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import type { Person } from '@/store/session/couple';
 
 interface NoteProps {
 	readonly author: Person;
@@ -79,7 +79,7 @@ export function ReadingPage({ view, partner, leftover, isJustOpened }: Props): R
 					/>
 				)}
 				{(mayNote || mine.note !== null || theirs.note !== null) && (
-					<Section title="Notes">
+					<TitledGroup title="Notes">
 						<View className="gap-2">
 							<Note author={partner} text={theirs.note} />
 							<Note
@@ -97,7 +97,7 @@ export function ReadingPage({ view, partner, leftover, isJustOpened }: Props): R
 								/>
 							)}
 						</View>
-					</Section>
+					</TitledGroup>
 				)}
 			</PageScroll>
 			{noting && <NoteSheet view={view} from={noting.from} onClose={() => setNoting(null)} />}

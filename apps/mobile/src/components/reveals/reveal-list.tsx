@@ -11,8 +11,8 @@ import { ReadFallback } from '@/components/ui/read-fallback';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useRevealList } from '@/hooks/reveals/use-reveal-list';
-import { useCouple } from '@/hooks/use-couple';
 
 /** New items belong at the top, in sight, and not above a row that the list holds in place. */
 const FOLLOW_TOP = { disabled: true };

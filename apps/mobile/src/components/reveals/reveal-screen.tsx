@@ -10,7 +10,8 @@ import { ReadingPage } from '@/components/reveals/reading-page';
 import { SealedPage } from '@/components/reveals/sealed-page';
 import { WaitingPage } from '@/components/reveals/waiting-page';
 import { ReadFallback } from '@/components/ui/read-fallback';
-import { EmptyState } from '@/components/ui/states';
+import { NothingHere } from '@/components/ui/states';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useReveal, useRevealView } from '@/hooks/reveals/use-reveal';
 import {
 	saysMore,
@@ -18,8 +19,7 @@ import {
 	useSideDraft,
 	type SideDraft,
 } from '@/hooks/reveals/use-side-draft';
-import { useOutbox } from '@/hooks/use-outbox';
-import { envelopeOpen } from '@/store/writes/reveal-write';
+import { envelopeOpen } from '@/store/reveals/reveal-writes';
 
 interface LoadedProps {
 	readonly reveal: Reveal;
@@ -71,7 +71,7 @@ function Gone({
 	const leftover = useLeftover(draft, '');
 	return (
 		<>
-			<EmptyState
+			<NothingHere
 				icon={MailX}
 				title={`This ${kind} isn’t here`}
 				message={leftover ? 'What you wrote is still yours.' : 'It may have been removed.'}

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { haptics } from '@/services/haptics';
+import type { Person } from '@/store/circles/couple';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import type { Person } from '@/store/session/couple';
 
 const HEADLINE = 'You’re both in';
 

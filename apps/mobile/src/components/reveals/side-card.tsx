@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND } from '@/constants/grounds';
-import type { Person } from '@/store/session/couple';
+import type { Person } from '@/store/circles/couple';
 
 interface Props {
 	readonly author: Person;

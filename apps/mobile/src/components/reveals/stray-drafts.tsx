@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { sideDraftPrefix, useSideDraft } from '@/hooks/reveals/use-side-draft';
 import { useDraftKeys } from '@/hooks/use-draft';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 
 function StrayDraft({ kind, id }: { readonly kind: RevealKind; readonly id: string }): ReactNode {
 	return (

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useCouple } from '@/hooks/use-couple';
-import { revealPath } from '@/store/writes/reveal-write';
+import { revealPath } from '@/store/reveals/reveal-writes';
 
 export function TodaysQuestionCard({ prompt, askAs }: Readonly<TodaysQuestion>): ReactNode {
 	const { openCircleId: circleId } = useCouple();

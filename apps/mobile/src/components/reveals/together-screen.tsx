@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { DatesPane } from '@/components/dates/dates-pane';
+import { DatesPane } from '@/components/events/dates-pane';
 import { PairGate } from '@/components/layout/pair-gate';
 import { TabPage } from '@/components/layout/tab-page';
 import { MemoriesPane } from '@/components/reveals/memories-pane';
 import { QuestionsPane } from '@/components/reveals/questions-pane';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
 import { Segmented } from '@/components/ui/segmented';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useUnseenSpins } from '@/hooks/events/use-unseen-spins';
 import { useWaitingCounts } from '@/hooks/reveals/use-waiting-counts';
-import { useCouple } from '@/hooks/use-couple';
-import { useUnseenSpins } from '@/hooks/use-unseen-spins';
 
 const PANES = { memories: MemoriesPane, questions: QuestionsPane, dates: DatesPane };
 const tabField = z.enum(['memories', 'questions', 'dates']).catch('memories');

@@ -17,8 +17,8 @@ import { Text } from '@/components/ui/text';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import type { Leftover, SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
+import type { Person } from '@/store/circles/couple';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
-import type { Person } from '@/store/session/couple';
 
 interface Props {
 	readonly view: RevealView;

@@ -4,13 +4,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { EntryRow } from '@/components/entry/entry-row';
-import { PagedList } from '@/components/entry/paged-list';
+import { EntryRow } from '@/components/entries/entry-row';
+import { PagedList } from '@/components/entries/paged-list';
 import { Banner } from '@/components/ui/banner';
 import { SearchField } from '@/components/ui/search-field';
-import { EmptyState } from '@/components/ui/states';
-import { useEntryList } from '@/hooks/use-entry-list';
-import { useSettled } from '@/hooks/use-settled';
+import { NothingHere } from '@/components/ui/states';
+import { useEntryList } from '@/hooks/entries/use-entry-list';
+import { useDebounced } from '@/hooks/use-debounced';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -26,7 +26,7 @@ interface Props {
 /** A search field over the shared or the private entries, which are all listed until it is used. */
 export function EntrySearch({ visibility, label, autoFocus, header, empty }: Props): ReactNode {
 	const [typed, setTyped] = useState('');
-	const query = useSettled(typed.trim(), TYPING_PAUSE_MS);
+	const query = useDebounced(typed.trim(), TYPING_PAUSE_MS);
 	const { entries, ...read } = useEntryList(visibility, query);
 	const isSearching = query !== '';
 
@@ -36,7 +36,7 @@ export function EntrySearch({ visibility, label, autoFocus, header, empty }: Pro
 		</View>
 	) : undefined;
 	const nothingFound = (
-		<EmptyState
+		<NothingHere
 			icon={SearchX}
 			title="Nothing found"
 			message="Try fewer words, or part of one."

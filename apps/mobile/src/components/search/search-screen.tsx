@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { EntrySearch } from '@/components/search/entry-search';
-import { EmptyState } from '@/components/ui/states';
+import { NothingHere } from '@/components/ui/states';
 
 export function SearchScreen(): ReactNode {
 	return (
@@ -15,7 +15,7 @@ export function SearchScreen(): ReactNode {
 					visibility="shared"
 					label="Search shared entries"
 					empty={
-						<EmptyState
+						<NothingHere
 							icon={Search}
 							title="Nothing to search yet"
 							message="Whatever you share can be found here by a word or a place."

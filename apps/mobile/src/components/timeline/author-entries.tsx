@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PendingBadge } from '@/components/entry/pending-badge';
+import { PendingBadge } from '@/components/entries/pending-badge';
 import { Thumbnail } from '@/components/photos/thumbnail';
 import { Badge } from '@/components/ui/badge';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
-import type { Author } from '@/hooks/use-authors';
+import type { Author } from '@/hooks/circles/use-authors';
 import type { TimelineEntryView } from '@/store/entries/entry-overlay';
 
 const SHOWN = 3;

@@ -5,13 +5,13 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PendingMoodBadge } from '@/components/mood/pending-mood-badge';
+import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
 import { MoodDot } from '@/components/timeline/mood-dot';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useAuthors } from '@/hooks/use-authors';
+import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { TimelineDayView } from '@/store/entries/entry-overlay';
 import { formatDay, relativeDay, shortDay } from '@/utils/day-labels';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
-import type { Person } from '@/store/session/couple';
+import type { Person } from '@/store/circles/couple';
 import { initialOf } from '@/utils/names';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { EntryRow } from '@/components/entry/entry-row';
-import { Section } from '@/components/layout/section';
-import { useOnThisDay } from '@/hooks/use-day';
+import { EntryRow } from '@/components/entries/entry-row';
+import { TitledGroup } from '@/components/layout/titled-group';
+import { useOnThisDay } from '@/hooks/timeline/use-day';
 import { useToday } from '@/hooks/use-today';
 
 /** Ten years bring dozens of cards. Those out of view wait until the Timeline has been painted. */
@@ -31,7 +31,7 @@ export function OnThisDay(): ReactNode {
 		));
 	return (
 		<View testID="on-this-day" className="pb-5">
-			<Section title="On this day">
+			<TitledGroup title="On this day">
 				{entries.length === 1 ? (
 					rows
 				) : (
@@ -48,7 +48,7 @@ export function OnThisDay(): ReactNode {
 						{rows}
 					</ScrollView>
 				)}
-			</Section>
+			</TitledGroup>
 		</View>
 	);
 }

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useCallback } from 'react';
 
-import { DraftCards } from '@/components/editor/draft-cards';
-import { PagedList } from '@/components/entry/paged-list';
+import { DraftCards } from '@/components/entries/editor/draft-cards';
+import { PagedList } from '@/components/entries/paged-list';
 import { DayCard } from '@/components/timeline/day-card';
 import { DayOutline } from '@/components/timeline/day-outline';
 import { OnThisDay } from '@/components/timeline/on-this-day';
-import { EmptyState } from '@/components/ui/states';
-import { useCouple } from '@/hooks/use-couple';
-import { useNewEntries } from '@/hooks/use-new-entries';
-import { useTimeline, useTimelineReader } from '@/hooks/use-timeline';
+import { NothingHere } from '@/components/ui/states';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useNewEntries } from '@/hooks/timeline/use-new-entries';
+import { useTimeline, useTimelineReader } from '@/hooks/timeline/use-timeline';
 
 /** By default a row counts as seen only after a pause, which a fling never makes. */
 const AT_ONCE = { minimumViewTime: 0 };
@@ -20,10 +20,10 @@ function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	const { partner, isReadOnly } = useCouple();
 	if (until || isReadOnly) {
 		const message = until ? 'Your journal begins after this day.' : undefined;
-		return <EmptyState icon={NotebookPen} title="Nothing was shared" message={message} />;
+		return <NothingHere icon={NotebookPen} title="Nothing was shared" message={message} />;
 	}
 	return (
-		<EmptyState
+		<NothingHere
 			icon={NotebookPen}
 			title="Your first page"
 			message={`A line or two is enough. Tap + and tell ${partner?.name} about your day.`}

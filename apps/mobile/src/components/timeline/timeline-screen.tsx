@@ -9,9 +9,9 @@ import { TabPage } from '@/components/layout/tab-page';
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { Banner } from '@/components/ui/banner';
 import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
-import { Fab } from '@/components/ui/fab';
 import { IconButton } from '@/components/ui/icon-button';
-import { useCouple } from '@/hooks/use-couple';
+import { RoundAction } from '@/components/ui/round-action';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useToday } from '@/hooks/use-today';
 import { shortDay } from '@/utils/day-labels';
 
@@ -50,7 +50,7 @@ export function TimelineScreen(): ReactNode {
 					</View>
 				)}
 				<TimelineList key={`${circleId}/${until}`} until={until} />
-				{!isReadOnly && <Fab label="New entry" onPress={write} />}
+				{!isReadOnly && <RoundAction label="New entry" onPress={write} />}
 			</PairGate>
 			<DatePickerSheet
 				isOpen={isPicking}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
-import type { Person as Partner } from '@/store/session/couple';
+import type { Person as Partner } from '@/store/circles/couple';
 import { initialOf } from '@/utils/names';
 
 /** One of `useCouple`'s people, or a member of a circle as the server sends it. */

@@ -16,7 +16,7 @@ interface EmptyProps {
 	readonly action?: Action;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyProps): ReactNode {
+export function NothingHere({ icon, title, message, action }: EmptyProps): ReactNode {
 	return (
 		<View className="grow items-center justify-center gap-2 px-6 py-12">
 			<View className="mb-2 size-16 items-center justify-center rounded-full bg-default">
@@ -55,7 +55,7 @@ function retry(onRetry?: () => void): Action | undefined {
 
 export function ErrorState({ message, onRetry }: FailureProps): ReactNode {
 	return (
-		<EmptyState
+		<NothingHere
 			icon={CircleAlert}
 			title="That didn’t load"
 			message={message}
@@ -69,7 +69,7 @@ export function OfflineState({
 	onRetry,
 }: FailureProps): ReactNode {
 	return (
-		<EmptyState
+		<NothingHere
 			icon={CloudOff}
 			title="You’re offline"
 			message={message}

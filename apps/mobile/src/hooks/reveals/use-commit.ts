@@ -1,12 +1,12 @@
 import { answerTextField, isBlank, perspectiveTextField, type RevealKind } from '@journal/core';
 
+import { useNoticePermission } from '@/hooks/notices/use-notice-permission';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useConfirm, type Confirmation } from '@/hooks/use-confirm';
-import { useNoticePermission } from '@/hooks/use-notice-permission';
-import { useOutbox } from '@/hooks/use-outbox';
 import { useRuntime } from '@/hooks/use-runtime';
 import { haptics } from '@/services/haptics';
-import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/app-error';
-import { whenWriteSent } from '@/store/outbox/when-sent';
+import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/engine/app-error';
+import { whenWriteSent } from '@/store/engine/outbox/when-sent';
 import type { RevealView } from '@/store/reveals/reveal-overlay';
 
 import { useRevealActions } from './use-reveal-actions';

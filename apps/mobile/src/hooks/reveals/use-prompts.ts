@@ -8,8 +8,8 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 
+import { useCouple } from '@/hooks/circles/use-couple';
 import { readState, type ReadState } from '@/hooks/read-state';
-import { useCouple } from '@/hooks/use-couple';
 import { revealsApi } from '@/store/reveals/reveals-api';
 
 export interface PromptSearch extends ReadState {

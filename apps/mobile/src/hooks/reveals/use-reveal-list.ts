@@ -2,8 +2,8 @@ import type { Reveal, RevealKind } from '@journal/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useCouple } from '@/hooks/circles/use-couple';
 import { pagedState, type PagedState } from '@/hooks/read-state';
-import { useCouple } from '@/hooks/use-couple';
 import { revealsApi } from '@/store/reveals/reveals-api';
 
 /** A page holds whole texts, and the first is kept on the device. */

@@ -1,6 +1,6 @@
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useOutbox } from '@/hooks/use-outbox';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { sideWritesOf, type RevealView } from '@/store/reveals/reveal-overlay';

@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 
 import { readState, type ReadState } from '@/hooks/read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { isRefusal, toAppError } from '@/store/app-error';
+import { coupleOf } from '@/store/circles/couple';
+import { isRefusal, toAppError } from '@/store/engine/app-error';
 import { selectListedReveal } from '@/store/reveals/listed-reveal';
 import { overReveal, type RevealView } from '@/store/reveals/reveal-overlay';
 import { revealsApi } from '@/store/reveals/reveals-api';
-import { coupleOf } from '@/store/session/couple';
 
 export interface OneReveal extends ReadState {
 	readonly reveal: Reveal | undefined;

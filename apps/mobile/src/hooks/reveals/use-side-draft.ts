@@ -2,13 +2,13 @@ import { isBlank, type RevealKind } from '@journal/core';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
+import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useDraft, type Draft } from '@/hooks/use-draft';
-import { useOutbox } from '@/hooks/use-outbox';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { baseSchema } from '@/store/outbox/stored-write';
-import type { Write } from '@/store/outbox/write-kind';
+import { baseSchema } from '@/store/engine/outbox/stored-write';
+import type { Write } from '@/store/engine/outbox/write-kind';
 import { sideWritesOf } from '@/store/reveals/reveal-overlay';
-import type { SidePayload } from '@/store/writes/reveal-write';
+import type { SidePayload } from '@/store/reveals/reveal-writes';
 
 const typedSchema = z.object({
 	text: z.string(),

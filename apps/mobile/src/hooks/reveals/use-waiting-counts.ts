@@ -1,7 +1,7 @@
 import type { WaitingCounts } from '@journal/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useCouple } from '@/hooks/use-couple';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { revealsApi } from '@/store/reveals/reveals-api';
 
 const NONE: WaitingCounts = { memories: 0, questions: 0 };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { AccountContext } from '@/store/account-context';
 import { FIRST_PAGE, readRefused, readRestored, type Answer, type ApiRequest } from '@/store/api';
-import { isRefusal, toAppError, toOnlineOnlyError } from '@/store/app-error';
+import type { AccountContext } from '@/store/engine/account-context';
+import { isRefusal, toAppError, toOnlineOnlyError } from '@/store/engine/app-error';
 
 import type { DiskCache } from './disk-cache';
 import { isNearReader } from './far-pages';

@@ -1,8 +1,8 @@
 import { changeKindField, ROUTES, type ChangeKind, type Route } from '@journal/core';
 import { z } from 'zod';
 
-import type { AccountContext } from '@/store/account-context';
-import { isRefusal, toAppError } from '@/store/app-error';
+import type { AccountContext } from '@/store/engine/account-context';
+import { isRefusal, toAppError } from '@/store/engine/app-error';
 import { createTurns } from '@/utils/in-turn';
 
 import { fitRecord, overBudget, worthRefreshing } from './cache-bounds';

@@ -1,11 +1,11 @@
 import type { ChangeKind } from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
-import type { AccountContext } from '@/store/account-context';
+import { bindWrite } from '@/store/all-writes';
 import { api } from '@/store/api';
-import { backoffMs } from '@/store/backoff';
-import type { Queue } from '@/store/outbox/queue';
-import { bindWrite } from '@/store/writes/all-writes';
+import type { AccountContext } from '@/store/engine/account-context';
+import { backoffMs } from '@/store/engine/backoff';
+import type { Queue } from '@/store/engine/outbox/queue';
 
 import type { DiskCache } from './disk-cache';
 

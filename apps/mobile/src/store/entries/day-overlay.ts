@@ -1,10 +1,10 @@
 import type { Day, Entry, Page, TimelineDay } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { BoundWrite, Viewer } from '@/store/outbox/write-kind';
-import { selectCouple } from '@/store/session/couple';
+import { bindWrite } from '@/store/all-writes';
+import { selectCouple } from '@/store/circles/couple';
+import type { BoundWrite, Viewer } from '@/store/engine/outbox/write-kind';
 import type { RootState } from '@/store/store';
-import { bindWrite } from '@/store/writes/all-writes';
 
 import {
 	overEntries,

@@ -1,7 +1,7 @@
 import { isBlank, photoSchema, placeField } from '@journal/core';
 import { z } from 'zod';
 
-import { baseSchema, type Base } from '@/store/outbox/stored-write';
+import { baseSchema, type Base } from '@/store/engine/outbox/stored-write';
 
 export const ENTRY_DRAFTS = 'entry:';
 

@@ -1,11 +1,11 @@
 import { excerptOf, LIMITS, type Entry, type TimelineDay, type TimelineEntry } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Base } from '@/store/outbox/stored-write';
-import type { Write } from '@/store/outbox/write-kind';
+import type { Base } from '@/store/engine/outbox/stored-write';
+import type { Write } from '@/store/engine/outbox/write-kind';
+import { entryDelete } from '@/store/entries/entry-delete';
+import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { RootState } from '@/store/store';
-import { entryDelete } from '@/store/writes/entry-delete';
-import { entryPut, type EntryPayload } from '@/store/writes/entry-put';
 
 import { withDay } from './timeline-days';
 

@@ -1,5 +1,5 @@
 import type { Cancel } from '@/services/device-services';
-import { selectCouple } from '@/store/session/couple';
+import { selectCouple } from '@/store/circles/couple';
 import type { AppStore } from '@/store/store';
 
 import { entriesApi, RECENT_PRIVATE, recentShared } from './entries-api';

@@ -1,8 +1,8 @@
-import { invalid } from '@/store/app-error';
-import type { EnqueueOptions } from '@/store/outbox/queue';
+import { selectCouple } from '@/store/circles/couple';
+import { invalid } from '@/store/engine/app-error';
+import type { EnqueueOptions } from '@/store/engine/outbox/queue';
+import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { Runtime } from '@/store/runtime';
-import { selectCouple } from '@/store/session/couple';
-import { entryPut, type EntryPayload } from '@/store/writes/entry-put';
 
 import { selectLocalEntries } from './entry-overlay';
 

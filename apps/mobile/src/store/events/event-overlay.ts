@@ -1,7 +1,7 @@
 import { isTimeZone, type CoupleEvent, type OccurrenceTime } from '@journal/core';
 
-import type { Base, StoredWrite } from '@/store/outbox/stored-write';
-import { eventDelete, eventPut, withEdit } from '@/store/writes/event-write';
+import type { Base, StoredWrite } from '@/store/engine/outbox/stored-write';
+import { eventDelete, eventPut, withEdit } from '@/store/events/event-writes';
 
 export interface EventView extends CoupleEvent {
 	readonly isPending: boolean;

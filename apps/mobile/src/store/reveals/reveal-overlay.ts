@@ -1,15 +1,15 @@
 import { isUnderWay, textBy, topicOf, type Reveal, type Stage } from '@journal/core';
 
-import type { Base, StoredWrite } from '@/store/outbox/stored-write';
-import { baseOf, type Write } from '@/store/outbox/write-kind';
-import type { Couple } from '@/store/session/couple';
+import type { Couple } from '@/store/circles/couple';
+import type { Base, StoredWrite } from '@/store/engine/outbox/stored-write';
+import { baseOf, type Write } from '@/store/engine/outbox/write-kind';
 import {
 	answerPut,
 	envelopeOpen,
 	notePut,
 	perspectivePut,
 	type SidePayload,
-} from '@/store/writes/reveal-write';
+} from '@/store/reveals/reveal-writes';
 
 /** A memory or a question as its screens need it: the server's view under this device's writes. */
 export interface RevealView {

@@ -8,8 +8,7 @@ import { furnishCircle, markOf } from '../../test/furnished-circle';
 import { samplePicture } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
-
-import { markdownText } from './markdown';
+import { markdownText } from '../markdown';
 
 const server = await useServer({ inMemory: false });
 const exportOf = async (person) => unzipped((await person.send('exportMe')).rawPayload);

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
-import { markdownLine, markdownText } from '../account/markdown';
 import { everyCircleOf } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
+import { markdownLine, markdownText } from '../markdown';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
 
 import { keyOfEntry, listShelf, type EntryKey, type Shelf, type ShownEntry } from './entry-queries';

@@ -2,7 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db, EntryRow, Tables } from '../../db/tables';
-import type { DayWindow } from '../timeline/day-source';
+import type { DayWindow } from '../day-source';
 
 const SHOWN = [
 	'id',

@@ -17,8 +17,8 @@ import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
+import type { DaySource } from '../day-source';
 import { audienceOf } from '../photos/photo-links';
-import type { DaySource } from '../timeline/day-source';
 
 import {
 	findEntry,

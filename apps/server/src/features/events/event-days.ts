@@ -1,6 +1,6 @@
 import type { Occurrence, TimelineDay } from '@journal/core';
 
-import type { DaySource } from '../timeline/day-source';
+import type { DaySource } from '../day-source';
 
 import { latestOccurrences, occurrencesIn, todayOf } from './read-service';
 

@@ -1,9 +1,9 @@
 import type { CoupleEvent } from '@journal/core';
 
 import type { Context } from '../../context';
-import { markdownLine, markdownText } from '../account/markdown';
 import { everyCircleOf } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
+import { markdownLine, markdownText } from '../markdown';
 
 import { everyEvent } from './event-queries';
 import { keptWords } from './event-words';

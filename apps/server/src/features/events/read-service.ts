@@ -17,7 +17,7 @@ import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
-import type { DayScope, DayWindow } from '../timeline/day-source';
+import type { DayScope, DayWindow } from '../day-source';
 
 import {
 	findEvent,

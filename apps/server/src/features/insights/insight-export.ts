@@ -1,8 +1,8 @@
 import { LIMITS, THEME_KIND_NAMES, type Insight } from '@journal/core';
 
 import type { Context } from '../../context';
-import { markdownLine } from '../account/markdown';
 import type { ExportScope, ExportSection } from '../feature';
+import { markdownLine } from '../markdown';
 
 import { listInsights } from './insight-service';
 

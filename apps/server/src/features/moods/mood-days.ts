@@ -1,6 +1,6 @@
 import type { MoodLog, TimelineDay } from '@journal/core';
 
-import type { DaySource } from '../timeline/day-source';
+import type { DaySource } from '../day-source';
 
 import { latestMoods, moodsBetween } from './mood-queries';
 import { presentMood } from './mood-service';

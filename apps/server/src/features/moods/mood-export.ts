@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
-import { markdownLine } from '../account/markdown';
 import { everyCircleOf } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
+import { markdownLine } from '../markdown';
 
 import { moodsBetween } from './mood-queries';
 import { presentMood } from './mood-service';

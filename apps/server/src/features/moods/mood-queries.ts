@@ -1,7 +1,7 @@
 import type { DayRange } from '@journal/core';
 
 import type { Db, MoodRow } from '../../db/tables';
-import type { DayWindow } from '../timeline/day-source';
+import type { DayWindow } from '../day-source';
 
 export function moodsBetween(db: Db, circleId: string, { from, to }: DayRange): Promise<MoodRow[]> {
 	return db

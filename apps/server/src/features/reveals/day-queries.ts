@@ -1,5 +1,5 @@
 import type { Db } from '../../db/tables';
-import type { DayWindow } from '../timeline/day-source';
+import type { DayWindow } from '../day-source';
 
 export async function placeOnTimeline(db: Db, id: string, dayKey: string): Promise<void> {
 	await db.updateTable('reveals').set({ timeline_day: dayKey }).where('id', '=', id).execute();

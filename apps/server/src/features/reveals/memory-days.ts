@@ -1,6 +1,6 @@
 import { shownTopic, viewMemory, type Memory, type TimelineDay } from '@journal/core';
 
-import type { DaySource } from '../timeline/day-source';
+import type { DaySource } from '../day-source';
 
 import { memoriesInWindow, memoryIdsOn } from './day-queries';
 import { findPairs } from './reveal-queries';

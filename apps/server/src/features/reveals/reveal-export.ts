@@ -10,9 +10,9 @@ import {
 } from '@journal/core';
 
 import type { Context } from '../../context';
-import { markdownLine, markdownText } from '../account/markdown';
 import { everyCircleOf } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
+import { markdownLine, markdownText } from '../markdown';
 
 import { findPairs, listOldestFirst, type OwnList } from './reveal-queries';
 

@@ -1,0 +1,81 @@
+import Server from 'lucide-react-native/icons/server';
+import { type ReactNode, useState } from 'react';
+
+import { Doorstep } from '@/components/auth/doorstep';
+import { Icon } from '@/components/ui/icon';
+import { OneFieldForm } from '@/components/ui/one-field-form';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useSession } from '@/hooks/account/use-session';
+
+const SERVER_HINT =
+	process.env.EXPO_OS === 'web'
+		? 'A browser can only reach the server that this page came from. For another, open its address.'
+		: 'Your journal lives on a server that you choose. You both need the same one.';
+
+interface Props {
+	readonly email: string;
+	readonly onSent: (email: string) => void;
+}
+
+export function EmailStep({ email, onSent }: Props): ReactNode {
+	const { server, setServer, requestCode, expiredEmail } = useSession();
+	const [isChoosingServer, setIsChoosingServer] = useState(false);
+
+	async function send(typed: string): Promise<void> {
+		if (!server) return setIsChoosingServer(true);
+		await requestCode(typed);
+		onSent(typed.trim());
+	}
+
+	return (
+		<Doorstep
+			title={expiredEmail ? 'Welcome back' : 'Couples Journal'}
+			message={
+				expiredEmail
+					? 'You were signed out. Sign in with the same address, and anything unsent will be on its way.'
+					: 'One quiet notebook for the two of you. No feed, no followers, no likes.'
+			}
+		>
+			<OneFieldForm
+				label="Email"
+				placeholder="name@example.com"
+				defaultValue={email}
+				inputMode="email"
+				autoComplete="email"
+				autoCapitalize="none"
+				autoCorrect={false}
+				submitLabel="Send me a code"
+				onSubmit={send}
+			/>
+			<Touchable
+				onPress={() => setIsChoosingServer(true)}
+				className="-my-2 min-h-11 flex-row items-center justify-center gap-1.5"
+			>
+				<Icon icon={Server} size={14} tone="muted" />
+				<Text variant="caption" numberOfLines={1} className="shrink underline">
+					{server ? `Server: ${server.replace(/^https:\/\//, '')}` : 'Choose your server'}
+				</Text>
+			</Touchable>
+			<Sheet
+				isOpen={isChoosingServer}
+				onClose={() => setIsChoosingServer(false)}
+				title="Your server"
+			>
+				<OneFieldForm
+					autoFocus
+					label="Server address"
+					hint={SERVER_HINT}
+					placeholder="journal.example.com"
+					defaultValue={server}
+					inputMode="url"
+					autoCapitalize="none"
+					autoCorrect={false}
+					submitLabel="Use this server"
+					onSubmit={(typed) => setServer(typed).then(() => setIsChoosingServer(false))}
+				/>
+			</Sheet>
+		</Doorstep>
+	);
+}

@@ -1,0 +1,36 @@
+import { pairCodeField } from '@journal/core';
+import { type ReactNode, useState } from 'react';
+
+import { CODE_FIELD, OneFieldForm } from '@/components/ui/one-field-form';
+import { useJoinCircleMutation } from '@/store/account-api';
+import { toAppError } from '@/store/engine/app-error';
+
+export function JoinForm(): ReactNode {
+	const [joinCircle] = useJoinCircleMutation();
+	const [isOwnCodeInTheWay, setIsOwnCodeInTheWay] = useState(false);
+
+	async function join(typed: string): Promise<void> {
+		const body = { code: pairCodeField.parse(typed), discardOwn: isOwnCodeInTheWay };
+		const { error } = await joinCircle({ body });
+		if (!error) return;
+		if (toAppError(error).code !== 'own_code_waiting') throw error;
+		setIsOwnCodeInTheWay(true);
+	}
+
+	return (
+		<OneFieldForm
+			{...CODE_FIELD}
+			label="Partner’s code"
+			hint={
+				isOwnCodeInTheWay
+					? 'You both made a circle, and you only need one. Yours is empty, so nothing is lost.'
+					: 'Six letters and digits, from your partner’s screen.'
+			}
+			autoCapitalize="characters"
+			autoComplete="off"
+			submitLabel={isOwnCodeInTheWay ? 'Discard my code and join theirs' : 'Join circle'}
+			onChangeText={() => setIsOwnCodeInTheWay(false)}
+			onSubmit={join}
+		/>
+	);
+}

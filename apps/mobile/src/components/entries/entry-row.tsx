@@ -1,0 +1,88 @@
+import { type Entry, excerptOf, LIMITS } from '@journal/core';
+import { router } from 'expo-router';
+import { memo, type ReactNode, useMemo } from 'react';
+import { Text as Span, View } from 'react-native';
+
+import { PendingBadge } from '@/components/entries/pending-badge';
+import { Thumbnail } from '@/components/photos/thumbnail';
+import { Card } from '@/components/ui/card';
+import { NameTag } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import { useAuthors } from '@/hooks/circles/use-authors';
+import { useToday } from '@/hooks/use-today';
+import { dayLabel } from '@/utils/day-labels';
+import { matchingPart } from '@/utils/matching-part';
+
+interface Props {
+	readonly entry: Entry & { readonly isPending?: boolean };
+	/** A search, whose match is shown and marked in place of the text's start. */
+	readonly query?: string;
+	/** Replaces the date. */
+	readonly when?: string;
+	readonly className?: string;
+}
+
+function Excerpt({ text, query }: { readonly text: string; readonly query: string }): ReactNode {
+	const stretches = useMemo(() => query.trim() && matchingPart(text, query), [text, query]);
+	if (!stretches) return excerptOf(text, LIMITS.excerpt);
+	return stretches.map((stretch, index) =>
+		stretch.isMatch ? (
+			<Span
+				key={index}
+				testID="match"
+				className="bg-border font-writing text-foreground underline"
+			>
+				{stretch.text}
+			</Span>
+		) : (
+			stretch.text
+		),
+	);
+}
+
+/** An entry in a list. It opens the entry's page. */
+export const EntryRow = memo(function EntryRow({
+	entry,
+	query = '',
+	when,
+	className,
+}: Props): ReactNode {
+	const today = useToday();
+	const author = useAuthors().find(({ id }) => id === entry.authorId);
+	const [photo] = entry.photos;
+	const facts = [
+		when ?? dayLabel(entry.dayKey, today),
+		entry.mood && `Mood ${entry.mood}`,
+		entry.place?.label,
+	];
+	return (
+		<Card
+			onPress={() => router.push(`/entry/${entry.id}`)}
+			className={`gap-2.5 ${className ?? ''}`}
+		>
+			<View className="grow flex-row gap-3">
+				<Text variant="excerpt" numberOfLines={3} className="flex-1">
+					<Excerpt text={entry.text} query={query} />
+				</Text>
+				{photo && (
+					<Thumbnail
+						link={photo.thumbnailUrl}
+						count={entry.photos.length}
+						className="size-16"
+					/>
+				)}
+			</View>
+			<View className="flex-row items-center gap-2">
+				{entry.visibility === 'shared' && author && (
+					<View className="max-w-[45%]">
+						<NameTag person={author} label={author.label} />
+					</View>
+				)}
+				<Text variant="caption" numberOfLines={1} className="flex-1">
+					{facts.filter(Boolean).join(' · ')}
+				</Text>
+				{entry.isPending && <PendingBadge entryId={entry.id} />}
+			</View>
+		</Card>
+	);
+});

@@ -1,0 +1,65 @@
+import type { EventFields } from '@journal/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DatesOverview } from '@/components/events/dates-overview';
+import { EventSheet } from '@/components/events/event-sheet';
+import { OccurrenceCard } from '@/components/events/occurrence-card';
+import { TitledGroup } from '@/components/layout/titled-group';
+import { ReadFallback } from '@/components/ui/read-fallback';
+import { RoundAction } from '@/components/ui/round-action';
+import { LoadingState } from '@/components/ui/states';
+import { LIST_PADDING } from '@/constants/layout';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useAgenda } from '@/hooks/events/use-agenda';
+import { eventDraftKey } from '@/hooks/events/use-event-form';
+import { usePastOccurrences } from '@/hooks/events/use-occurrences';
+import type { OccurrenceView } from '@/store/events/event-overlay';
+
+function renderPast({ item }: { readonly item: OccurrenceView }): ReactElement {
+	return (
+		<View className="pt-2">
+			<OccurrenceCard occurrence={item} />
+		</View>
+	);
+}
+
+export function DatesPane(): ReactNode {
+	const { circleId, isReadOnly } = useCouple();
+	const { events, ...read } = useAgenda(circleId);
+	const { past, loadMore, isLoadingMore } = usePastOccurrences();
+	const [preset, setPreset] = useState<Partial<EventFields> | null>(null);
+
+	return (
+		<View className="flex-1">
+			<ReadFallback read={read}>
+				<FlashList
+					data={past}
+					keyExtractor={({ id, occursOn }) => `${id}:${occursOn}`}
+					getItemType={({ kind }) => kind}
+					renderItem={renderPast}
+					onEndReached={loadMore}
+					// The header changes height, and what is on screen must not shift to follow a past row.
+					maintainVisibleContentPosition={{ disabled: true }}
+					contentContainerStyle={LIST_PADDING}
+					ListHeaderComponent={
+						<>
+							<DatesOverview events={events} onAdd={setPreset} />
+							{past.length > 0 && <TitledGroup title="Past" />}
+						</>
+					}
+					ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
+				/>
+			</ReadFallback>
+			{!isReadOnly && <RoundAction label="New date" onPress={() => setPreset({})} />}
+			{preset && (
+				<EventSheet
+					draftKey={eventDraftKey(`${circleId}:${preset.isStart ? 'start' : 'new'}`)}
+					preset={preset}
+					onClose={() => setPreset(null)}
+				/>
+			)}
+		</View>
+	);
+}

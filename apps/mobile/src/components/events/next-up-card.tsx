@@ -1,0 +1,29 @@
+import type { Occurrence } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openOccurrence } from '@/components/events/event-links';
+import { OccurrenceBadges } from '@/components/events/occurrence-badges';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { WaveBanner } from '@/components/ui/wave-banner';
+import { useToday } from '@/hooks/use-today';
+import { fullDay } from '@/utils/day-labels';
+import { countdownTo, dotted } from '@/utils/event-labels';
+
+export function NextUpCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
+	const { id, title, occursOn, localTime } = occurrence;
+	return (
+		<Card className="p-0" testID="next-up" onPress={() => openOccurrence(occurrence)}>
+			<WaveBanner seed={id} height={72} />
+			<View className="gap-1 p-4">
+				<Text variant="title">{countdownTo(occursOn, useToday())}</Text>
+				<Text variant="writing" numberOfLines={3} className="text-[18px]">
+					{title}
+				</Text>
+				<Text variant="caption">{dotted(fullDay(occursOn), localTime)}</Text>
+				<OccurrenceBadges occurrence={occurrence} />
+			</View>
+		</Card>
+	);
+}

@@ -1,0 +1,43 @@
+import type { Occurrence } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openOccurrence } from '@/components/events/event-links';
+import { OccurrenceBadges } from '@/components/events/occurrence-badges';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { WaveBanner } from '@/components/ui/wave-banner';
+import { useToday } from '@/hooks/use-today';
+import { formatDay, relativeDay } from '@/utils/day-labels';
+import { dotted } from '@/utils/event-labels';
+
+export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
+	const { id, kind, title, occursOn, localTime } = occurrence;
+	const today = useToday();
+	const isThisYear = occursOn.slice(0, 4) === today.slice(0, 4);
+	const when = dotted(relativeDay(occursOn, today), formatDay(occursOn, 'EEE'), localTime);
+
+	return (
+		<Card className="p-0" onPress={() => openOccurrence(occurrence)}>
+			{kind === 'anniversary' && <WaveBanner seed={id} height={28} />}
+			<View className="flex-row items-center gap-4 p-4">
+				<View className="min-w-11 items-center">
+					<Text variant="title" className="text-[26px] leading-[30px]">
+						{formatDay(occursOn, 'd')}
+					</Text>
+					<Text variant="overline" className="tracking-[1px]">
+						{formatDay(occursOn, 'MMM')}
+					</Text>
+					{!isThisYear && <Text variant="caption">{formatDay(occursOn, 'yyyy')}</Text>}
+				</View>
+				<View className="flex-1 gap-0.5">
+					<Text variant="writing" numberOfLines={2} className="leading-[24px]">
+						{title}
+					</Text>
+					<Text variant="caption">{when}</Text>
+					<OccurrenceBadges occurrence={occurrence} />
+				</View>
+			</View>
+		</Card>
+	);
+}

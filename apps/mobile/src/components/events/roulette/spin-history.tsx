@@ -1,0 +1,84 @@
+import { dayKeyAt, type SpinRecord } from '@journal/core';
+import Dices from 'lucide-react-native/icons/dices';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openRoulette } from '@/components/events/event-links';
+import { TitledGroup } from '@/components/layout/titled-group';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Avatar } from '@/components/ui/person';
+import { RowGroup } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useMember } from '@/hooks/circles/use-member';
+import { useSpinHistory } from '@/hooks/events/use-roulette';
+import { useTimeZone, useToday } from '@/hooks/use-today';
+import { dayLabel } from '@/utils/day-labels';
+import { dotted } from '@/utils/event-labels';
+
+function SpinRow({ spin }: { readonly spin: SpinRecord }): ReactNode {
+	const [today, zone] = [useToday(), useTimeZone()];
+	const chosen = useMember()(spin.organiserId);
+	const turn = chosen.isMe ? 'Your turn' : `${chosen.name}’s turn`;
+	return (
+		<Touchable
+			onPress={() => openRoulette(spin.eventId)}
+			className="flex-row items-center gap-3 px-4 py-3"
+		>
+			{spin.isSeen ? (
+				<Avatar person={chosen} />
+			) : (
+				<View className="size-9 items-center justify-center rounded-full bg-default">
+					<Icon icon={Dices} size={18} />
+				</View>
+			)}
+			<View className="flex-1">
+				<Text variant="excerpt" numberOfLines={1}>
+					{spin.title || 'A plan'}
+				</Text>
+				<Text variant="caption">
+					{dotted(
+						spin.isSeen ? turn : 'Watch the spin',
+						dayLabel(dayKeyAt(new Date(spin.spunAt), zone), today),
+						spin.isPlanDeleted && 'plan deleted',
+					)}
+				</Text>
+			</View>
+		</Touchable>
+	);
+}
+
+/** `hiddenId` is the plan on the wheel, whose result must not show before the wheel stops. */
+export function SpinHistory({ hiddenId }: { readonly hiddenId?: string }): ReactNode {
+	const { spins, isLoading, error, hasMore, isLoadingMore, loadMore } = useSpinHistory();
+	const shown = spins.filter(({ eventId }) => eventId !== hiddenId);
+	if (isLoading) return null;
+
+	return (
+		<TitledGroup title="Whose turn it has been">
+			{shown.length > 0 ? (
+				<RowGroup>
+					{shown.map((spin) => (
+						<SpinRow key={spin.eventId} spin={spin} />
+					))}
+				</RowGroup>
+			) : (
+				<Text variant="caption" className="px-1">
+					{error
+						? 'The history couldn’t be loaded just now.'
+						: 'Every spin is kept here.'}
+				</Text>
+			)}
+			{hasMore && (
+				<Button
+					variant="ghost"
+					size="sm"
+					label="Show earlier spins"
+					isBusy={isLoadingMore}
+					onPress={loadMore}
+				/>
+			)}
+		</TitledGroup>
+	);
+}

@@ -1,0 +1,42 @@
+import { togetherness, type CoupleEvent } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openOccurrence } from '@/components/events/event-links';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/use-today';
+import { shortDay } from '@/utils/day-labels';
+import { counted } from '@/utils/event-labels';
+
+/** Days together, and the way to the next milestone. */
+export function TogetherCard({ start }: { readonly start: CoupleEvent }): ReactNode {
+	const today = useToday();
+	const count = togetherness(start.date, today);
+	if (!count) return null;
+
+	const { days, milestone, milestoneOn, lastMilestone } = count;
+	const progress = (days - lastMilestone) / (milestone - lastMilestone);
+	const next =
+		days === milestone
+			? 'A milestone, today'
+			: `${counted(milestone, 'day')} on ${shortDay(milestoneOn, today)} · ${counted(milestone - days, 'day')} to go`;
+
+	return (
+		<Card
+			className="gap-2"
+			onPress={() => openOccurrence({ id: start.id, occursOn: start.date })}
+		>
+			<Text tone="muted">
+				<Text variant="title">{counted(days, 'day')}</Text> together
+			</Text>
+			<View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-default">
+				<View
+					className="h-full rounded-full bg-accent"
+					style={{ width: `${progress * 100}%` }}
+				/>
+			</View>
+			<Text variant="caption">{next}</Text>
+		</Card>
+	);
+}

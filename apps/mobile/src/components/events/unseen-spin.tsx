@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openRoulette } from '@/components/events/event-links';
+import { WheelFace } from '@/components/events/roulette/wheel-face';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useMember } from '@/hooks/circles/use-member';
+import { useSpinsToWatch } from '@/hooks/events/use-unseen-spins';
+
+/** The oldest spin that waits to be watched. The others follow it in turn. */
+export function UnseenSpin(): ReactNode {
+	const member = useMember();
+	const spin = useSpinsToWatch().at(-1);
+	if (!spin) return null;
+
+	return (
+		<Card className="flex-row items-center gap-3" onPress={() => openRoulette(spin.eventId)}>
+			<WheelFace odds={spin.odds} size={44} isPlain />
+			<View className="flex-1">
+				<Text variant="label">{member(spin.spunBy).name} spun the wheel</Text>
+				<Text variant="excerpt" tone="muted" numberOfLines={1}>
+					{spin.title}
+				</Text>
+			</View>
+			<View>
+				<Badge tone="inverse" label="Watch" />
+			</View>
+		</Card>
+	);
+}

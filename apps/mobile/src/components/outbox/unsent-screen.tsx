@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { NothingHere } from '@/components/ui/states';
+import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
+import { useRefused } from '@/hooks/outbox/use-refused';
+import { useGoBack } from '@/hooks/use-go-back';
+
+import { LockedCard } from './locked-card';
+import { UnsentCard } from './unsent-card';
+
+const TITLE = "Couldn't send";
+
+export function UnsentScreen(): ReactNode {
+	const refused = useRefused();
+	const goBack = useGoBack();
+	const { isOpen, unlock } = useDeviceLock();
+	const privateCount = refused.filter(({ isPrivate }) => isPrivate).length;
+	useLockHold(privateCount > 0);
+
+	if (refused.length === 0) {
+		return (
+			<InnerPage title={TITLE}>
+				<NothingHere
+					icon={Check}
+					title="Nothing is stuck"
+					message="If something you write can’t be sent, it waits for you here."
+					action={{ label: 'Done', onPress: goBack }}
+				/>
+			</InnerPage>
+		);
+	}
+	return (
+		<InnerPage title={TITLE} subtitle="Your words are safe on this device until you decide.">
+			<View className="gap-3">
+				{!isOpen && privateCount > 0 && (
+					<LockedCard count={privateCount} onUnlock={() => void unlock()} />
+				)}
+				{refused
+					.filter(({ isPrivate }) => isOpen || !isPrivate)
+					.map((item) => (
+						<UnsentCard key={item.write.id} refused={item} />
+					))}
+			</View>
+		</InnerPage>
+	);
+}

@@ -1,0 +1,46 @@
+import { excerptOf } from '@journal/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PendingBadge } from '@/components/entries/pending-badge';
+import { Thumbnail } from '@/components/photos/thumbnail';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useTimeZone } from '@/hooks/use-today';
+import type { EntryView } from '@/store/entries/entry-overlay';
+import { timeOfEntry } from '@/utils/entry-time';
+
+/** As much as reads well in half a phone's width. The rest is on the entry's own page. */
+const COLUMN_LETTERS = 280;
+const EXCERPT_LETTERS = 180;
+const COLUMN_LINES = 12;
+
+export function DayEntry({ entry }: { readonly entry: EntryView }): ReactNode {
+	const [photo] = entry.photos;
+	const text = entry.text.trim();
+	const isLong = text.length > COLUMN_LETTERS || text.split('\n').length > COLUMN_LINES;
+	const facts = [
+		timeOfEntry(entry, useTimeZone()),
+		entry.mood && `Mood ${entry.mood}`,
+		entry.place?.label,
+	].filter(Boolean);
+	return (
+		<Card onPress={() => router.push(`/entry/${entry.id}`)} className="gap-2 p-3">
+			{photo && (
+				<Thumbnail
+					link={photo.thumbnailUrl}
+					count={entry.photos.length}
+					style={{ aspectRatio: 4 / 3 }}
+				/>
+			)}
+			<Text variant="excerpt">{isLong ? excerptOf(text, EXCERPT_LETTERS) : text}</Text>
+			{isLong && (
+				<Text variant="label" className="text-[14px] underline">
+					Read in full
+				</Text>
+			)}
+			{facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
+			{entry.isPending && <PendingBadge entryId={entry.id} />}
+		</Card>
+	);
+}

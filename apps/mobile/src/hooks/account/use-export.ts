@@ -1,0 +1,34 @@
+import { ROUTES } from '@journal/core';
+
+import { useDeviceLock } from '@/hooks/lock/use-device-lock';
+import { type Attempt, useAttempt } from '@/hooks/use-attempt';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useToday } from '@/hooks/use-today';
+import { shareFile } from '@/services/share-file';
+import { type AppError, UNREACHABLE } from '@/store/engine/app-error';
+
+const FAILED: AppError = {
+	...UNREACHABLE,
+	message: 'The export didn’t arrive. Check your connection and try again.',
+};
+
+/** The export holds private entries, so the device's lock comes first. */
+export function useExport(): Pick<Attempt, 'isBusy' | 'error'> & { readonly start: () => void } {
+	const runtime = useRuntime();
+	const { unlock } = useDeviceLock();
+	const { run, isBusy, error } = useAttempt();
+	const today = useToday();
+
+	async function exportJournal(): Promise<void> {
+		if (!(await unlock('Export your journal'))) return;
+		const { server, token } = runtime.account().credentials;
+		await shareFile({
+			name: `couples-journal-${today}.zip`,
+			mimeType: ROUTES.exportMe.produces,
+			uti: 'public.zip-archive',
+			content: { url: server + ROUTES.exportMe.path, token },
+		}).catch(() => Promise.reject(FAILED));
+	}
+
+	return { isBusy, error, start: () => void run(exportJournal) };
+}

@@ -1,0 +1,87 @@
+import { dayKeyField } from '@journal/core';
+import { useState } from 'react';
+
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useEntry } from '@/hooks/entries/use-entry';
+import { useEntryDrafts } from '@/hooks/entries/use-entry-drafts';
+import { useUnsentEntry } from '@/hooks/entries/use-unsent-entry';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
+import type { ReadState } from '@/hooks/read-state';
+import {
+	blankDraft,
+	draftOfEntry,
+	isNewEntry,
+	isSafeToShow,
+	type NamedDraft,
+} from '@/store/entries/entry-draft';
+
+/** What `/write` takes. With none of them it is a new shared entry for today. */
+export type EditorParams = {
+	/** An entry to edit. */
+	readonly id?: string;
+	/** A write under "Couldn't send" to edit. */
+	readonly unsent?: string;
+	/** A draft to go on with. */
+	readonly draft?: string;
+	readonly day?: string;
+	readonly visibility?: string;
+};
+
+export interface EditorStart {
+	/** What the editor holds unless a draft is stored under that name. Chosen once. */
+	readonly start: NamedDraft | undefined;
+	/** Why there is no start yet. */
+	readonly read: ReadState;
+	/** Call after a draft was discarded. */
+	readonly restart: () => void;
+}
+
+export function useEditorStart(params: EditorParams): EditorStart {
+	const { me, openCircleId } = useCouple();
+	const { newId } = useOutbox();
+	const drafts = useEntryDrafts();
+	const { entry, ...read } = useEntry(params.id);
+	const { unsent, isLoading } = useUnsentEntry(params.unsent);
+	const [start, setStart] = useState<NamedDraft>();
+
+	const sharedIn = params.visibility === 'private' ? null : openCircleId;
+	const day = dayKeyField.safeParse(params.day).data ?? null;
+
+	function blank(name?: string): NamedDraft {
+		const id = newId();
+		return { name: name ?? id, draft: blankDraft(id, sharedIn, day) };
+	}
+
+	function fromSaved(): NamedDraft | undefined {
+		if (params.unsent && unsent) {
+			const draft = draftOfEntry(unsent.entry, unsent.base, openCircleId);
+			return { name: params.unsent, draft: { ...draft, resolves: params.unsent } };
+		}
+		if (entry?.authorId !== me.id || (entry.circleId && entry.circleId !== openCircleId))
+			return undefined;
+		return { name: entry.id, draft: draftOfEntry(entry, entry.base, openCircleId) };
+	}
+
+	function choose(): NamedDraft | undefined {
+		if (params.id || params.unsent) return fromSaved();
+		const resumed = drafts.find(({ name, draft }) =>
+			params.draft
+				? name === params.draft
+				: isNewEntry(draft) &&
+					isSafeToShow(draft, openCircleId) === (sharedIn !== null) &&
+					(day === null || day === draft.dayKey),
+		);
+		return blank(resumed?.name);
+	}
+
+	const chosen = start ?? choose();
+	if (chosen !== start) setStart(chosen);
+	return {
+		start: chosen,
+		read: { ...read, isLoading: read.isLoading || isLoading },
+		restart: () => {
+			if (params.id || params.unsent) return;
+			setStart(blank());
+		},
+	};
+}

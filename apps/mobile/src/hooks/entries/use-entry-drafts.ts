@@ -1,0 +1,31 @@
+import type { Visibility } from '@journal/core';
+import { useIsFocused } from 'expo-router';
+
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useDraftKeys } from '@/hooks/use-draft';
+import { useRuntime } from '@/hooks/use-runtime';
+import {
+	ENTRY_DRAFTS,
+	entryDraftSchema,
+	isEmptyDraft,
+	isSafeToShow,
+	type NamedDraft,
+} from '@/store/entries/entry-draft';
+
+/** Unsaved entries, latest first. The private ones belong behind the lock. */
+export function useEntryDrafts(visibility?: Visibility): NamedDraft[] {
+	const { openCircleId } = useCouple();
+	const runtime = useRuntime();
+	const keys = useDraftKeys(ENTRY_DRAFTS);
+	// Typing tells no listener, so the drafts are read again whenever the screen comes back.
+	useIsFocused();
+	if (runtime.store.getState().session.status !== 'signed-in') return [];
+
+	return keys.flatMap((key) => {
+		const draft = runtime.account().drafts.get(key, entryDraftSchema);
+		if (!draft || isEmptyDraft(draft)) return [];
+		const belongsTo = isSafeToShow(draft, openCircleId) ? 'shared' : 'private';
+		if (visibility !== undefined && visibility !== belongsTo) return [];
+		return { name: key.slice(ENTRY_DRAFTS.length), draft };
+	});
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import type { Account } from '@/store/engine/account';
+import type { Write, WriteKind } from '@/store/engine/outbox/write-kind';
+
+export interface Outbox extends Pick<Account, 'enqueue' | 'discard'> {
+	/** An id for something new. */
+	newId(): string;
+}
+
+export function useOutbox(): Outbox {
+	const runtime = useRuntime();
+	return useMemo(
+		() => ({
+			enqueue: async (kind, payload, how) => runtime.account().enqueue(kind, payload, how),
+			discard: async (writeId) => runtime.account().discard(writeId),
+			newId: runtime.services.random.uuid,
+		}),
+		[runtime],
+	);
+}
+
+/** The writes of a kind to lay over server data, oldest first: pending, or sent a moment ago. */
+export function useWrites<Payload>(kind: WriteKind<Payload>): readonly Write<Payload>[] {
+	const writes = useAppSelector(({ outbox }) => outbox.writes);
+	return useMemo(
+		() => writes.flatMap((write) => (write.status !== 'refused' && kind.read(write)) || []),
+		[writes, kind],
+	);
+}
+
+/** A write under "Couldn't send", for the editor that takes it back. */
+export function useRefusedWrite<Payload>(
+	kind: WriteKind<Payload>,
+	writeId: string | undefined,
+): Write<Payload> | undefined {
+	return useAppSelector(({ outbox }) => {
+		const write = outbox.writes.find(({ id }) => id === writeId);
+		return write?.status === 'refused' ? kind.read(write) : undefined;
+	});
+}

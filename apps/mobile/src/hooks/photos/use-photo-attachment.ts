@@ -1,0 +1,84 @@
+import { LIMITS, type Photo, PHOTO_FAULTS, photoAllowance } from '@journal/core';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { Linking } from 'react-native';
+
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useEntryWrites } from '@/hooks/entries/use-entry';
+import { useConfirm } from '@/hooks/use-confirm';
+import { dropPicked } from '@/services/photo-decoder';
+import { choosePhotos, preparePhoto } from '@/services/photo-picker';
+import { toAppError } from '@/store/engine/app-error';
+
+interface Options {
+	readonly count: number;
+	readonly onAdd: (photo: Photo) => void;
+	readonly onProblem: (message: string) => void;
+}
+
+export interface PhotoAttachment {
+	/** Chosen photos that are still being made ready. */
+	readonly preparing: number;
+	readonly add: () => Promise<void>;
+}
+
+export function usePhotoAttachment({ count, onAdd, onProblem }: Options): PhotoAttachment {
+	const { isPremium } = useCouple();
+	const { keepPhoto } = useEntryWrites();
+	const confirm = useConfirm();
+	const [preparing, setPreparing] = useState(0);
+	const isAdding = useRef(false);
+	const room = photoAllowance(isPremium) - count;
+
+	async function explainLimit(): Promise<void> {
+		if (isPremium) return onProblem(`An entry holds at most ${LIMITS.premiumPhotos} photos.`);
+		const isCurious = await confirm({
+			title: 'More photos with Premium',
+			message: 'A free entry holds one photo. Premium allows five, for both of you.',
+			confirmLabel: 'See Premium',
+			cancelLabel: 'Not now',
+		});
+		if (isCurious) router.push('/premium');
+	}
+
+	async function offerSettings(): Promise<void> {
+		const isWilling = await confirm({
+			title: 'Photos are turned off',
+			message: 'Allow photos in your settings to add one. You can still save your words.',
+			confirmLabel: 'Open settings',
+			cancelLabel: 'Not now',
+		});
+		if (isWilling) await Linking.openSettings();
+	}
+
+	async function pick(): Promise<void> {
+		const chosen = await choosePhotos(room);
+		if (chosen === 'denied') return offerSettings();
+		if (typeof chosen === 'string') return onProblem(PHOTO_FAULTS[chosen]);
+		// A browser's picker knows no limit.
+		const fitting = chosen.slice(0, room);
+		chosen.slice(room).forEach(({ uri }) => dropPicked(uri));
+		for (const [done, asset] of fitting.entries()) {
+			setPreparing(fitting.length - done);
+			const photo = await preparePhoto(asset);
+			if (typeof photo === 'string') onProblem(PHOTO_FAULTS[photo]);
+			else onAdd(await keepPhoto(photo).finally(() => dropPicked(photo.uri)));
+		}
+		if (chosen.length > room) await explainLimit();
+	}
+
+	async function add(): Promise<void> {
+		if (isAdding.current) return;
+		isAdding.current = true;
+		try {
+			await (room > 0 ? pick() : explainLimit());
+		} catch (error) {
+			onProblem(toAppError(error).message);
+		} finally {
+			isAdding.current = false;
+			setPreparing(0);
+		}
+	}
+
+	return { preparing, add };
+}

@@ -1,0 +1,55 @@
+import type { TimelineDay } from '@journal/core';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { z } from 'zod';
+
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useAwayState } from '@/hooks/use-away-state';
+import { usePreference } from '@/hooks/use-preference';
+import { onLeavingApp } from '@/services/app-presence';
+
+/** Only the latest days are watched, which keeps the stored list short. */
+const WATCHED_DAYS = 30;
+const NONE: ReadonlySet<string> = new Set();
+
+const seenSchema = z.object({ since: z.string(), ids: z.array(z.string()) }).nullable();
+
+export interface NewEntries {
+	readonly ids: ReadonlySet<string>;
+	readonly markRead: (day: TimelineDay) => void;
+}
+
+/**
+ * The partner's entries that this device had not shown before. They stay new until their day is
+ * opened or the app is left. `days` is undefined unless it holds the Timeline's latest days.
+ */
+export function useNewEntries(days: readonly TimelineDay[] | undefined): NewEntries {
+	const { me, circleId } = useCouple();
+	const [seen, setSeen] = usePreference(`seen-entries:${circleId}`, seenSchema, null);
+	const [ids, setIds] = useState(NONE);
+	const [isFocused, away] = [useIsFocused(), useAwayState()];
+	const isLookedAt = isFocused && away === null;
+
+	useEffect(() => onLeavingApp(() => setIds(NONE)), []);
+
+	useEffect(() => {
+		if (!days || !isLookedAt) return;
+		const oldestWatched = days[WATCHED_DAYS - 1]?.dayKey ?? '';
+		const since = [oldestWatched, seen?.since ?? ''].reduce((a, b) => (a > b ? a : b));
+		const theirs = days
+			.filter(({ dayKey }) => dayKey >= since)
+			.flatMap(({ entries }) => entries.filter(({ authorId }) => authorId !== me.id))
+			.map(({ id }) => id);
+		const unseen = theirs.filter((id) => !seen?.ids.includes(id));
+		if (seen && unseen.length === 0) return;
+		// On a new device everything is unseen, and none of it is news.
+		if (seen) setIds((before) => new Set([...before, ...unseen]));
+		setSeen({ since, ids: theirs });
+	}, [days, isLookedAt, me.id, seen, setSeen]);
+
+	const markRead = useCallback(({ entries }: TimelineDay) => {
+		setIds((before) => new Set([...before].filter((id) => !entries.some((e) => e.id === id))));
+	}, []);
+
+	return { ids, markRead };
+}

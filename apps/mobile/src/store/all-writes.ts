@@ -1,0 +1,25 @@
+import type { StoredWrite } from '@/store/engine/outbox/stored-write';
+import type { AnyWriteKind, BoundWrite } from '@/store/engine/outbox/write-kind';
+
+import { entryDelete } from './entries/entry-delete';
+import { entryPut } from './entries/entry-put';
+import { eventWrites } from './events/event-writes';
+import { moodWrites } from './moods/mood-writes';
+import { revealWrites } from './reveals/reveal-writes';
+
+const KINDS: readonly AnyWriteKind[] = [
+	entryPut,
+	entryDelete,
+	...moodWrites,
+	...revealWrites,
+	...eventWrites,
+];
+
+/** Undefined for a write that this version of the app does not understand. */
+export function bindWrite(stored: StoredWrite): BoundWrite | undefined {
+	for (const kind of KINDS) {
+		const bound = kind.bind(stored);
+		if (bound) return bound;
+	}
+	return undefined;
+}

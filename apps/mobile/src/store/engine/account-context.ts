@@ -1,0 +1,19 @@
+import type { DeviceServices } from '@/services/device-services';
+import type { AppDispatch, RootState } from '@/store/store';
+
+import type { UncheckedCall } from './call';
+import type { Records } from './records';
+
+/** What the parts of one signed-in account share. Once it closes, none of it reaches the next. */
+export interface AccountContext {
+	readonly services: DeviceServices;
+	readonly userId: string;
+	readonly records: Records;
+	readonly call: UncheckedCall;
+	/** Plain actions only. Does nothing once the account has closed. */
+	readonly dispatch: (action: { readonly type: string }) => void;
+	readonly dispatchThunk: AppDispatch;
+	readonly getState: () => RootState;
+	readonly isOpen: () => boolean;
+	readonly reportStorageFailure: () => void;
+}

@@ -1,0 +1,166 @@
+import { bindWrite } from '@/store/all-writes';
+import type { AccountContext } from '@/store/engine/account-context';
+import { SIGNED_OUT, type AppError } from '@/store/engine/app-error';
+import type { Drafts } from '@/store/engine/drafts';
+import { timedName } from '@/store/engine/records';
+import { createTurns } from '@/utils/in-turn';
+
+import { writesChanged } from './outbox-slice';
+import {
+	receiptSchema,
+	storedWriteSchema,
+	type Base,
+	type Receipt,
+	type StoredWrite,
+} from './stored-write';
+import type { WriteKind } from './write-kind';
+
+const MOST_RECEIPTS = 300;
+
+export interface EnqueueOptions {
+	readonly base?: Base;
+	/** The key of the draft that this write saves. It is cleared with it. */
+	readonly draftKey?: string;
+	/** The id of a write under "Couldn't send" that this one takes the place of. */
+	readonly resolves?: string;
+}
+
+/** The stored queue. Every change reaches the disk before it reaches the screen. */
+export interface Queue {
+	/** Resolves to the number of records that cannot be read. */
+	load(): Promise<number>;
+	/** Resolves to the write's id, which is the base for the next edit of that item. */
+	add<Payload>(kind: WriteKind<Payload>, payload: Payload, how?: EnqueueOptions): Promise<string>;
+	/** Changes a write that is still pending. False if it has been replaced or finished. */
+	amend(id: string, change: Partial<StoredWrite>): Promise<boolean>;
+	finish(id: string, receipt: Receipt, refusal?: AppError): Promise<void>;
+	receiptFor(base: Base): Promise<Receipt>;
+	remove(ids: readonly string[]): Promise<void>;
+	/** Resolves once the changes that are under way have been stored. */
+	drain(): Promise<void>;
+	/** Takes over what another browser tab did to a write. */
+	mirror(id: string): Promise<StoredWrite | undefined>;
+}
+
+export function createQueue(context: AccountContext, drafts: Drafts): Queue {
+	const { services, dispatch, getState } = context;
+	const records = context.records.folder('outbox');
+	const receipts = context.records.folder('receipts');
+	const inTurn = createTurns();
+
+	async function put(write: StoredWrite, removed: readonly string[] = []): Promise<void> {
+		await records.set(write.id, write);
+		dispatch(writesChanged({ put: [write], removed }));
+	}
+
+	// Asks the disk, because another tab may have moved the write on.
+	async function stillPending(id: string): Promise<StoredWrite | undefined> {
+		if (!getState().outbox.writes.some((write) => write.id === id)) return undefined;
+		const write = await records.get(id, storedWriteSchema);
+		if (write?.status === 'pending') return write;
+		dispatch(writesChanged({ put: write && [write], removed: [id] }));
+		return undefined;
+	}
+
+	async function removeReplaced(write: StoredWrite): Promise<void> {
+		await records.remove(write.replaces);
+		if (write.draft) await drafts.removeStored(write.draft);
+	}
+
+	return {
+		async load() {
+			const { found, unreadable } = await records.list(storedWriteSchema);
+			const writes = [...found.values()];
+			const replaced = new Set(writes.flatMap((write) => write.replaces));
+			const current = writes.filter(({ id }) => !replaced.has(id));
+			const known = current.filter((write) => bindWrite(write));
+			await Promise.all(writes.map(removeReplaced)).catch(context.reportStorageFailure);
+			dispatch(writesChanged({ put: known }));
+			const old = (await receipts.names()).sort().slice(0, -MOST_RECEIPTS);
+			await receipts.remove(old).catch(context.reportStorageFailure);
+			return unreadable.length + current.length - known.length;
+		},
+
+		add: (kind, input, { base = null, draftKey, resolves } = {}) =>
+			inTurn(async () => {
+				// A closed account no longer sees its queue. The words stay in their draft.
+				if (!context.isOpen()) throw SIGNED_OUT;
+				const payload = kind.schema.parse(input);
+				const item = kind.item(payload);
+				const { writes } = getState().outbox;
+				const cancelled = writes.filter(
+					(write) =>
+						write.item === item &&
+						write.status === 'pending' &&
+						(kind.replaces === 'all' ||
+							(kind.replaces === 'base' && write.id === base)),
+				);
+				const origin = cancelled.find(({ id }) => id === base);
+				const write: StoredWrite = {
+					id: timedName(services),
+					position: (writes.at(-1)?.position ?? 0) + 1,
+					kind: kind.name,
+					item,
+					payload,
+					base: origin ? origin.base : base,
+					status: 'pending',
+					wasTried: false,
+					notes: origin?.notes ?? {},
+					replaces: [...cancelled.map(({ id }) => id), ...(resolves ? [resolves] : [])],
+					draft: draftKey === undefined ? undefined : await drafts.hold(draftKey),
+					unconfirmed: cancelled.flatMap(({ id, wasTried, unconfirmed }) =>
+						wasTried ? [id] : unconfirmed,
+					),
+				};
+				await put(write, write.replaces);
+				await removeReplaced(write).catch(context.reportStorageFailure);
+				return write.id;
+			}),
+
+		amend: (id, change) =>
+			inTurn(async () => {
+				const write = await stillPending(id);
+				if (write) await put({ ...write, ...change });
+				return write !== undefined;
+			}),
+
+		finish: (id, receipt, refusal) =>
+			inTurn(async () => {
+				const write = await stillPending(id);
+				if (!write) return;
+				await receipts.set(id, receipt);
+				await put({
+					...write,
+					...(refusal
+						? {
+								status: 'refused',
+								refusal: { code: refusal.code, message: refusal.message },
+							}
+						: { status: 'sent', version: receipt.version ?? undefined }),
+				});
+			}),
+
+		async receiptFor(base) {
+			if (typeof base !== 'string') return { version: base, notes: {} };
+			// With no version the server refuses an edit as stale, and the words are kept.
+			const receipt = await receipts.get(base, receiptSchema).catch(() => undefined);
+			return receipt ?? { version: null, notes: {} };
+		},
+
+		remove: (ids) =>
+			inTurn(async () => {
+				await records.remove(ids);
+				dispatch(writesChanged({ removed: ids }));
+			}),
+
+		drain: () => inTurn(async () => undefined),
+
+		mirror: (id) =>
+			inTurn(async () => {
+				const write = await records.get(id, storedWriteSchema).catch(() => undefined);
+				if (!write || !bindWrite(write)) dispatch(writesChanged({ removed: [id] }));
+				else dispatch(writesChanged({ put: [write], removed: write.replaces }));
+				return write;
+			}),
+	};
+}

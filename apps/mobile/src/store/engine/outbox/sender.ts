@@ -1,0 +1,136 @@
+import { ROUTES, type ChangeKind } from '@journal/core';
+
+import type { Cancel } from '@/services/device-services';
+import { bindWrite } from '@/store/all-writes';
+import type { AccountContext } from '@/store/engine/account-context';
+import { isRefusal, toAppError, UNREACHABLE } from '@/store/engine/app-error';
+import { backoffMs } from '@/store/engine/backoff';
+
+import { progressed } from './outbox-slice';
+import type { Queue } from './queue';
+import type { StoredWrite } from './stored-write';
+import type { BoundWrite } from './write-kind';
+
+export interface Sender {
+	/** Starts whatever is due. */
+	pump(): void;
+	/** Ends the backoff, but not a wait that the server asked for. */
+	retryNow(): void;
+	stop(): void;
+}
+
+/** Sends one write at a time in each of two lanes, so that photos never hold back words. */
+export function createSender(
+	context: AccountContext,
+	queue: Queue,
+	onFinished: (kinds: readonly ChangeKind[]) => void,
+): Sender {
+	const { services, dispatch, getState } = context;
+	const { clock, random, photoFiles } = services;
+	const sending = new Map<string, { isSlow: boolean }>();
+	const waiting = new Map<string, { failures: number; cancel?: Cancel }>();
+	let cancelPause: Cancel | undefined;
+
+	/** The version that these unanswered writes led to, if any. The rest can no longer arrive. */
+	async function settle(writeIds: string[]): Promise<number | null> {
+		return (await context.call(ROUTES.settleWrites, { body: { writeIds } })).version;
+	}
+
+	async function attempt(write: StoredWrite, bound: BoundWrite): Promise<void> {
+		const base = await queue.receiptFor(write.base);
+		let notes = { ...base.notes, ...write.notes };
+		let baseVersion = base.version;
+		if (!write.wasTried) {
+			const reached = write.unconfirmed.length > 0 ? await settle(write.unconfirmed) : null;
+			baseVersion = reached ?? baseVersion;
+			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, notes };
+			if (!(await queue.amend(write.id, begun))) return;
+		}
+		try {
+			const version = await bound.send({
+				stamp: { baseVersion, writeId: write.id },
+				notes,
+				photoFiles,
+				call(route, request) {
+					// It may have been made private or deleted while its photos were on their way.
+					const isWanted = getState().outbox.writes.some(({ id }) => id === write.id);
+					return isWanted ? context.call(route, request) : Promise.reject(UNREACHABLE);
+				},
+				async saveNotes(next) {
+					notes = next;
+					await queue.amend(write.id, { notes });
+				},
+				reportProgress: (fraction) => dispatch(progressed({ item: write.item, fraction })),
+			});
+			await queue.finish(write.id, { version: version ?? null, notes });
+		} catch (thrown) {
+			const error = toAppError(thrown);
+			if (!isRefusal(error)) throw error;
+			// An earlier try may have got through, and been built on since.
+			const reached = write.wasTried ? await settle([write.id]) : null;
+			const refusal = reached === null ? error : undefined;
+			await queue.finish(write.id, { version: reached ?? baseVersion, notes }, refusal);
+		}
+		onFinished(bound.changes);
+	}
+
+	function wait(id: string, thrown: unknown): void {
+		const { code, retryAfterMs } = toAppError(thrown);
+		if (code === 'device_storage') context.reportStorageFailure();
+		const failures = (waiting.get(id)?.failures ?? 0) + 1;
+		const cancel = clock.after(backoffMs(failures, random), () => {
+			waiting.set(id, { failures });
+			pump();
+		});
+		waiting.set(id, { failures, cancel });
+		if (retryAfterMs === undefined) return;
+		cancelPause?.();
+		cancelPause = clock.after(retryAfterMs, () => {
+			cancelPause = undefined;
+			pump();
+		});
+	}
+
+	async function send(write: StoredWrite, bound: BoundWrite): Promise<void> {
+		sending.set(write.item, bound);
+		try {
+			await attempt(write, bound);
+			waiting.delete(write.id);
+		} catch (error) {
+			if (context.isOpen()) wait(write.id, error);
+		}
+		sending.delete(write.item);
+		dispatch(progressed({ item: write.item }));
+		pump();
+	}
+
+	function pump(): void {
+		if (!context.isOpen() || cancelPause) return;
+		const seen = new Set(sending.keys());
+		for (const write of getState().outbox.writes) {
+			if (write.status !== 'pending' || seen.has(write.item)) continue;
+			seen.add(write.item);
+			const bound = bindWrite(write);
+			if (!bound || waiting.get(write.id)?.cancel) continue;
+			const isLaneBusy = [...sending.values()].some(({ isSlow }) => isSlow === bound.isSlow);
+			if (!isLaneBusy) void send(write, bound);
+		}
+	}
+
+	function endWaits(): void {
+		waiting.forEach(({ cancel }) => cancel?.());
+		waiting.clear();
+	}
+
+	return {
+		pump,
+		retryNow() {
+			endWaits();
+			pump();
+		},
+		stop() {
+			endWaits();
+			cancelPause?.();
+		},
+	};
+}

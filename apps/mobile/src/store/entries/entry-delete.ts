@@ -1,0 +1,17 @@
+import { ROUTES } from '@journal/core';
+import { z } from 'zod';
+
+import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import { defineWrite } from '@/store/engine/outbox/write-kind';
+
+import { entryItem } from './entry-put';
+
+export const entryDelete = defineWrite({
+	name: 'entry.delete',
+	schema: z.object({ id: z.string() }),
+	changes: ['entries'],
+	item: ({ id }) => entryItem(id),
+	replaces: 'all',
+	send: (params, { call }) => ignoreMissing(call(ROUTES.deleteEntry, { params })),
+	unsent: () => ({ title: 'Deleting an entry', text: '' }),
+});

@@ -1,0 +1,46 @@
+import { entryBodySchema, idField, photoSchema, ROUTES } from '@journal/core';
+import { z } from 'zod';
+
+import { toAppError } from '@/store/engine/app-error';
+import { defineWrite, type SendContext } from '@/store/engine/outbox/write-kind';
+import { keptFileOf } from '@/store/photos/kept-photos';
+import { uploadPhotos } from '@/store/photos/upload-photos';
+
+const entryPayloadSchema = entryBodySchema
+	.pick({ circleId: true, text: true, visibility: true, dayKey: true, mood: true, place: true })
+	.extend({ id: idField, photos: z.array(photoSchema), writtenAt: z.string() });
+
+export type EntryPayload = z.infer<typeof entryPayloadSchema>;
+
+export const entryItem = (id: string): string => `entry:${id}`;
+
+async function put(payload: EntryPayload, context: SendContext): Promise<number | undefined> {
+	const { id, photos, ...fields } = payload;
+	const body = { ...fields, ...context.stamp, photoPaths: await uploadPhotos(photos, context) };
+	return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
+}
+
+export const entryPut = defineWrite<EntryPayload>({
+	name: 'entry.put',
+	schema: entryPayloadSchema,
+	changes: ['entries'],
+	item: ({ id }) => entryItem(id),
+	replaces: 'base',
+	isSlow: ({ photos }) => photos.some(({ path }) => keptFileOf(path)),
+	async send(payload, context) {
+		try {
+			return await put(payload, context);
+		} catch (error) {
+			// The server removes an upload that no entry has claimed for a while.
+			if (toAppError(error).code !== 'photo_missing') throw error;
+			return put(payload, { ...context, notes: {} });
+		}
+	},
+	unsent: ({ id, payload: { text, photos, visibility } }) => ({
+		title: visibility === 'private' ? 'Private entry' : 'Shared entry',
+		text,
+		photos,
+		isPrivate: visibility === 'private',
+		edit: { label: 'Edit', href: `/write?unsent=${id}` },
+	}),
+});

@@ -1,0 +1,118 @@
+import {
+	answerTextField,
+	idField,
+	noteTextField,
+	perspectiveTextField,
+	ROUTES,
+	type RevealKind,
+} from '@journal/core';
+import { z } from 'zod';
+
+import { isRefusal, toAppError } from '@/store/engine/app-error';
+import {
+	defineWrite,
+	type AnyWriteKind,
+	type SendContext,
+	type Unsent,
+	type Write,
+} from '@/store/engine/outbox/write-kind';
+
+const target = z.object({ id: idField, circleId: idField });
+const eitherKind = target.extend({ kind: z.enum(['memory', 'question']) });
+/** `topic` names the item under "Couldn't send", where the item itself may be gone. */
+const side = target.extend({ userId: z.string(), topic: z.string() });
+
+export type SidePayload = z.infer<typeof side> & { readonly text: string };
+
+export function revealPath(kind: RevealKind, id: string): string {
+	return `/${kind}/${id}`;
+}
+
+const sideItem = ({ id }: { id: string }): string => `reveal:${id}`;
+
+/** The server checks a side's version only when it is given, and an unwritten side has version 0. */
+function sideStamp({ stamp }: SendContext): SendContext['stamp'] {
+	return { ...stamp, baseVersion: stamp.baseVersion ?? 0 };
+}
+
+function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>): Unsent {
+	const href = revealPath(kind, payload.id);
+	const ways: Record<string, Unsent['edit']> = {
+		stale: { label: 'Edit', href },
+		would_reveal: { label: 'Review and send', href },
+		conflict: { label: 'Open', href },
+		locked: { label: kind === 'question' ? 'Add as a note' : 'Open', href },
+	};
+	return {
+		title: `${kind === 'memory' ? 'Your side of' : 'Your answer to'} “${payload.topic}”`,
+		text: payload.text,
+		edit: ways[refusal?.code ?? ''],
+	};
+}
+
+export const perspectivePut = defineWrite<SidePayload>({
+	name: 'perspective.put',
+	schema: side.extend({ text: perspectiveTextField }),
+	changes: ['memories'],
+	item: sideItem,
+	replaces: 'base',
+	async send({ id, circleId, text }, context) {
+		const body = { circleId, text, ...sideStamp(context) };
+		return (await context.call(ROUTES.putPerspective, { params: { id }, body })).ownVersion;
+	},
+	unsent: (write) => unsentSide('memory', write),
+});
+
+export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean }>({
+	name: 'answer.put',
+	// `mayReveal` is true only if its author was told that it could open both, and agreed.
+	schema: side.extend({ text: answerTextField, mayReveal: z.boolean() }),
+	changes: ['questions'],
+	item: sideItem,
+	replaces: 'base',
+	async send({ id, circleId, text, mayReveal }, context) {
+		const body = { circleId, text, mayReveal, ...sideStamp(context) };
+		return (await context.call(ROUTES.putAnswer, { params: { id }, body })).ownVersion;
+	},
+	unsent: (write) => unsentSide('question', write),
+});
+
+export const notePut = defineWrite({
+	name: 'reveal.note',
+	schema: eitherKind.extend({ topic: z.string(), text: noteTextField }),
+	changes: ['memories', 'questions'],
+	item: sideItem,
+	async send({ kind, id, circleId, text }, { call }) {
+		const request = { params: { id }, body: { circleId, text } };
+		await (kind === 'memory'
+			? call(ROUTES.putMemoryNote, request)
+			: call(ROUTES.putQuestionNote, request));
+	},
+	unsent: ({ payload: { topic, text } }) => ({ title: `Your note on “${topic}”`, text }),
+});
+
+export const envelopeOpen = defineWrite({
+	name: 'reveal.open',
+	schema: eitherKind,
+	changes: ['memories', 'questions'],
+	item: sideItem,
+	async send({ kind, id, circleId }, { call }) {
+		const request = { params: { id }, body: { circleId } };
+		try {
+			await (kind === 'memory'
+				? call(ROUTES.openMemory, request)
+				: call(ROUTES.openQuestion, request));
+		} catch (error) {
+			// It holds no words, so a circle that has closed meanwhile is nothing to report.
+			if (!isRefusal(toAppError(error))) throw error;
+		}
+	},
+	unsent: () => ({ title: 'An opened envelope', text: '' }),
+});
+
+export const revealWrites: readonly AnyWriteKind[] = [
+	perspectivePut,
+	answerPut,
+	notePut,
+	envelopeOpen,
+];
