@@ -14,6 +14,7 @@ export * from './contract/premium';
 export * from './contract/reveals';
 export * from './contract/route';
 export * from './contract/routes';
+export * from './contract/sync';
 export * from './contract/timeline';
 export * from './rules/events';
 export * from './rules/day-keys';

@@ -7,15 +7,15 @@ export const photoPathField = z
 	.string()
 	.regex(/^[0-9a-f-]{36}\.jpg$/, 'That photo is unknown. Add it again.');
 
-export const photoSchema = z.object({
-	path: z.string(),
+export const photoFileSchema = z.object({ path: z.string(), width: z.int(), height: z.int() });
+
+export const photoSchema = photoFileSchema.extend({
 	/** Signed, relative to the server's address, and valid for 12 to 24 hours. */
 	url: z.string(),
 	thumbnailUrl: z.string(),
-	width: z.int(),
-	height: z.int(),
 });
 
+export type PhotoFile = z.infer<typeof photoFileSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 
 export const photoRoutes = {

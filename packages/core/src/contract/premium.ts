@@ -36,6 +36,12 @@ export const subscriptionSchema = z.object({
 	renews: z.boolean(),
 });
 
+export const billingSchema = z.object({
+	subscription: subscriptionSchema.nullable(),
+	/** Where this server can verify a purchase. The app sells nowhere else. */
+	stores: z.array(storeField),
+});
+
 export type Subscription = z.infer<typeof subscriptionSchema>;
 export type StoreName = z.infer<typeof storeField>;
 export type PurchaseReport = z.infer<typeof purchaseSchema>;
@@ -46,11 +52,7 @@ export const premiumRoutes = {
 		method: 'GET',
 		path: '/circles/premium',
 		summary: 'The caller’s running subscription or, without one, their partner’s',
-		result: z.object({
-			subscription: subscriptionSchema.nullable(),
-			/** Where this server can verify a purchase. The app sells nowhere else. */
-			stores: z.array(storeField),
-		}),
+		result: billingSchema,
 	},
 	reportPurchase: {
 		...bare,

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { meSchema } from './accounts';
+import { entrySchema } from './entries';
+import { eventSchema, spinRecordSchema } from './events';
+import { insightSchema } from './insights';
+import { moodLogSchema, type MoodLog } from './moods';
+import { noticeTogglesSchema } from './notices';
+import { photoFileSchema } from './photos';
+import { billingSchema } from './premium';
+import { memorySchema, questionSchema } from './reveals';
+import { bare, type RouteTable } from './route';
+
+/**
+ * Each kind of record in the feed. A device keeps records for years, so a field that is added
+ * after a release must be optional or have a default.
+ */
+export const RECORD_SCHEMAS = {
+	/** This and the next two are the caller's own, under the caller's id. */
+	me: meSchema,
+	notices: noticeTogglesSchema,
+	billing: billingSchema,
+	/** Links expire, so a record names its photos without them. */
+	entry: entrySchema.extend({ photos: z.array(photoFileSchema) }),
+	mood: moodLogSchema,
+	reveal: z.discriminatedUnion('kind', [memorySchema, questionSchema]),
+	event: eventSchema,
+	spin: spinRecordSchema,
+	insight: insightSchema,
+} as const;
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
+
+export function isRecordKind(kind: string): kind is RecordKind {
+	return Object.hasOwn(RECORD_SCHEMAS, kind);
+}
+
+/** The kind of the item that says that the caller left a circle: all its records go with it. */
+export const LEFT_CIRCLE = 'circle';
+
+export function moodId(mood: Pick<MoodLog, 'circleId' | 'dayKey' | 'userId'>): string {
+	return `${mood.circleId}:${mood.dayKey}:${mood.userId}`;
+}
+
+/** Its kind is any text, so that a client can skip one that it does not know. */
+export const syncItemSchema = z.object({
+	kind: z.string(),
+	id: z.string(),
+	/** The record as it stands. Null once it is deleted, or no longer the caller's to see. */
+	record: z.unknown(),
+});
+
+export const syncPageSchema = z.object({
+	items: z.array(syncItemSchema),
+	/** Send it with the next request, whether or not there is more now. */
+	nextCursor: z.string(),
+	hasMore: z.boolean(),
+});
+
+export type SyncItem = z.infer<typeof syncItemSchema>;
+export type SyncPage = z.infer<typeof syncPageSchema>;
+
+export const syncRoutes = {
+	sync: {
+		...bare,
+		method: 'GET',
+		path: '/sync',
+		summary:
+			'What changed for the caller since `cursor`. Without one, everything, newest first',
+		query: z.object({ cursor: z.string().max(400, 'That cursor is not valid.').optional() }),
+		result: syncPageSchema,
+	},
+} as const satisfies RouteTable;
