@@ -11,6 +11,7 @@ import { insights } from './migrations/0005-insights';
 import { premium } from './migrations/0006-premium';
 import { notices } from './migrations/0007-notices';
 import { devices } from './migrations/0008-devices';
+import { insightAuthors } from './migrations/0012-insight-authors';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -23,6 +24,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0006-premium': premium,
 	'0007-notices': notices,
 	'0008-devices': devices,
+	'0012-insight-authors': insightAuthors,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

@@ -12,6 +12,8 @@ export const themeSchema = z.object({
 	evidenceCount: z.int(),
 	/** The shared entries behind it, newest first. */
 	entryIds: z.array(z.string()),
+	/** Who wrote those entries, and so whose theme it is. */
+	authorIds: z.array(z.string()),
 });
 
 export const insightSchema = z.object({
@@ -23,6 +25,8 @@ export const insightSchema = z.object({
 	themes: z.array(themeSchema),
 	/** By the id of the person whose week it describes. Empty for a month. */
 	partnerSummaries: z.record(z.string(), z.string()),
+	/** By author, newest first: every entry of a week, or those behind a month's theme. */
+	entryIdsByAuthor: z.record(z.string(), z.array(z.string())),
 	createdAt: z.string(),
 });
 
@@ -51,7 +55,7 @@ export const insightRoutes = {
 		...bare,
 		method: 'GET',
 		path: '/insights/:id',
-		summary: 'One insight, with the entries behind its themes',
+		summary: 'One insight, with the entries behind it',
 		params: idParams,
 		result: insightSchema.extend({ entries: z.array(entrySchema) }),
 	},

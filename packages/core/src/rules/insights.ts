@@ -1,4 +1,5 @@
 import type { Insight, PeriodKind, Theme } from '../contract/insights';
+import { LIMITS } from '../contract/limits';
 
 import { shiftDay, weekdayOf } from './day-keys';
 
@@ -24,4 +25,43 @@ export function periodOf(period: PeriodKind, dayKey: string): Period {
 /** The first day of the next period, on which this one's insight is made. */
 export function dayAfterPeriod({ period, periodStart }: Period): string {
 	return periodOf(period, shiftDay(periodStart, period === 'month' ? 31 : 7)).periodStart;
+}
+
+/** How many more shared entries a circle needs. Until this is 0, it has no insights to show. */
+export function entriesNeededForInsights(sharedEntries: number): number {
+	return Math.max(0, LIMITS.insightEntries - sharedEntries);
+}
+
+/**
+ * An insight without what rests on an entry that was deleted or made private, or null if that
+ * leaves nothing. The server redoes such an insight too, but nobody has to wait for that.
+ */
+export function standingInsight(
+	insight: Insight,
+	isStillShared: (entryId: string) => boolean,
+): Insight | null {
+	const written = Object.entries(insight.entryIdsByAuthor);
+	const entryIdsByAuthor = Object.fromEntries(
+		written.map(([authorId, entryIds]) => [authorId, entryIds.filter(isStillShared)]),
+	);
+	const themes = insight.themes.flatMap((theme) => {
+		const entryIds = theme.entryIds.filter(isStillShared);
+		const authorIds = theme.authorIds.filter((authorId) =>
+			entryIdsByAuthor[authorId]?.some((id) => entryIds.includes(id)),
+		);
+		const evidenceCount = entryIds.length;
+		return evidenceCount < THEME_EVIDENCE
+			? []
+			: [{ ...theme, evidenceCount, entryIds, authorIds }];
+	});
+	const summaries = Object.entries(insight.partnerSummaries).filter(([authorId]) =>
+		insight.entryIdsByAuthor[authorId]?.every(isStillShared),
+	);
+	if (themes.length === 0 && summaries.length === 0) return null;
+	return {
+		...insight,
+		themes,
+		partnerSummaries: Object.fromEntries(summaries),
+		entryIdsByAuthor,
+	};
 }

@@ -1,4 +1,4 @@
-import { dayAfterPeriod, LIMITS, type Period } from '@journal/core';
+import { dayAfterPeriod, entriesNeededForInsights, LIMITS, type Period } from '@journal/core';
 import { sql } from 'kysely';
 
 import type { Db, EntryRow } from '../../db/tables';
@@ -15,7 +15,7 @@ export type InsightKey = readonly [periodStart: string, period: string];
 
 export async function entriesNeeded(db: Db, sharedIn: string): Promise<number> {
 	const some = entriesOn(db, { sharedIn }).select('id').limit(LIMITS.insightEntries);
-	return LIMITS.insightEntries - (await some.execute()).length;
+	return entriesNeededForInsights((await some.execute()).length);
 }
 
 /** Newest first. */

@@ -2,11 +2,10 @@ import {
 	dayKeyField,
 	LIMITS,
 	periodField,
-	THEME_EVIDENCE,
+	standingInsight,
 	type Entry,
 	type Insight,
 	type Page,
-	type Theme,
 	type PageQuery,
 } from '@journal/core';
 import { z } from 'zod';
@@ -32,31 +31,22 @@ import type { InsightRow, SourceRow } from './tables';
 
 const insightKey = z.tuple([dayKeyField, periodField]);
 
-/** Leaves out whatever rests on an entry that is gone, without waiting for the job to redo it. */
-function presentInsight(row: InsightRow, allGone: readonly SourceRow[]): Insight {
-	const gone = allGone.filter((source) => source.insight_id === row.id);
-	const themes: Theme[] = JSON.parse(row.themes);
-	const summaries: Record<string, string> = JSON.parse(row.summaries);
-	for (const source of gone) delete summaries[source.author_id];
-	return {
+/** Null when nothing is left of it once the entries that are gone are left out. */
+export function presentInsight(row: InsightRow, allGone: readonly SourceRow[]): Insight | null {
+	const gone = new Set(
+		allGone.filter((source) => source.insight_id === row.id).map((source) => source.entry_id),
+	);
+	const stored: Insight = {
 		id: row.id,
 		circleId: row.circle_id,
 		period: row.period,
 		periodStart: row.period_start,
-		themes: themes.flatMap((theme) => {
-			const entryIds = theme.entryIds.filter((id) =>
-				gone.every((one) => one.entry_id !== id),
-			);
-			const evidenceCount = entryIds.length;
-			return evidenceCount < THEME_EVIDENCE ? [] : [{ ...theme, entryIds, evidenceCount }];
-		}),
-		partnerSummaries: summaries,
+		themes: JSON.parse(row.themes),
+		partnerSummaries: JSON.parse(row.summaries),
+		entryIdsByAuthor: JSON.parse(row.entry_ids),
 		createdAt: row.created_at,
 	};
-}
-
-function saysSomething({ themes, partnerSummaries }: Insight): boolean {
-	return themes.length > 0 || Object.keys(partnerSummaries).length > 0;
+	return standingInsight(stored, (entryId) => !gone.has(entryId));
 }
 
 /** A circle that falls below the minimum of entries shows no insights until it is back above. */
@@ -80,7 +70,7 @@ export async function listInsights(
 		(row) => [row.period_start, row.period],
 		(row) => presentInsight(row, gone),
 	);
-	return { ...page, items: page.items.filter(saysSomething) };
+	return { ...page, items: page.items.filter((insight) => insight !== null) };
 }
 
 export async function readInsight(
@@ -92,13 +82,13 @@ export async function readInsight(
 	const row = await findInsight(db, id);
 	if (!row || !(await mayReadCircle(db, viewer, row.circle_id))) throw notFound('insight');
 	const insight = presentInsight(row, await goneSources(db, [row]));
-	if (!saysSomething(insight) || !(await showsInsights(db, row.circle_id))) {
+	if (!insight || !(await showsInsights(db, row.circle_id))) {
 		throw notFound('insight');
 	}
 
 	const audience = audienceOf(ctx, viewer);
 	const entries: Entry[] = [];
-	for (const entryId of new Set(insight.themes.flatMap((theme) => theme.entryIds))) {
+	for (const entryId of Object.values(insight.entryIdsByAuthor).flat()) {
 		const entry = await findEntry(db, entryId);
 		if (entry?.circle_id === row.circle_id) entries.push(presentEntry(entry, audience));
 	}

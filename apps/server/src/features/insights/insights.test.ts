@@ -238,7 +238,9 @@ describe('when an entry changes', () => {
 		const [week, ...others] = await insights(b);
 		expect(others).toEqual([]);
 		expect(week.partnerSummaries).toEqual({});
-		expect(JSON.stringify(await b.call('getInsight', { params: week }))).not.toMatch(/work/i);
+		expect(themes(week).join()).not.toContain('work');
+		const opened = JSON.stringify(await b.call('getInsight', { params: week }));
+		for (const { id } of entries.slice(0, 2)) expect(opened).not.toContain(id);
 
 		await settle();
 		const [redone, month] = await insights(b);

@@ -71,15 +71,21 @@ async function makeInsight(
 	const summaries = [...authorIds]
 		.map((id) => [id, summaryOf(analysed.filter((entry) => entry.author_id === id))])
 		.filter(([, summary]) => summary !== '');
+	const behind = entries.filter(
+		({ id }) => target.period === 'week' || themes.some((one) => one.entryIds.includes(id)),
+	);
+	const entryIdsByAuthor: Record<string, string[]> = {};
+	for (const { id, author_id } of behind) (entryIdsByAuthor[author_id] ??= []).push(id);
 
 	await transact(ctx, async (tx) => {
 		const circle = await lockCircle(tx, target.circleId);
-		if (!circle || circle.closed_at) return;
+		if (!circle) return;
 		// Another process may have finished this period already, from newer entries.
 		const current = await entriesOfPeriod(tx.db, circle.id, target);
 		if (!isDeepStrictEqual(current, entries)) return schedulePeriod(tx, target);
 
 		const old = await insightOfPeriod(tx.db, circle.id, target);
+		if (!old && circle.closed_at) return;
 		if (old) await removeInsight(tx.db, old.id);
 		const saysSomething = themes.length > 0 || summaries.length > 0;
 		if (old || saysSomething) tx.signal(readersOf(circle), 'insights');
@@ -91,6 +97,7 @@ async function makeInsight(
 			period_start: target.periodStart,
 			themes: JSON.stringify(themes),
 			summaries: JSON.stringify(Object.fromEntries(summaries)),
+			entry_ids: JSON.stringify(entryIdsByAuthor),
 			created_at: old?.created_at ?? tx.now.toISOString(),
 		};
 		await addInsight(tx.db, row, entries);
@@ -101,9 +108,10 @@ async function makeInsight(
 async function runPeriod(ctx: Context, target: CirclePeriod): Promise<Date | null> {
 	const { db } = ctx;
 	const circle = await findCircle(db, target.circleId);
-	if (!circle || circle.closed_at) return null;
-	// One that exists is always kept true, whatever has become of premium or the zone.
+	if (!circle) return null;
+	// One that exists is always kept true, whatever has become of premium, the zone or the circle.
 	const isNew = !(await insightOfPeriod(db, circle.id, target));
+	if (isNew && circle.closed_at) return null;
 	const end = endOf(target, await creatorZone(db, circle));
 	if (isNew && ctx.clock() < end) return end;
 	if (isNew && (await entriesNeeded(db, circle.id)) > 0) return null;

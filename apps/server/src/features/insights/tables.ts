@@ -25,6 +25,8 @@ export interface InsightRow extends PeriodKey {
 	themes: string;
 	/** JSON. */
 	summaries: string;
+	/** JSON. */
+	entry_ids: string;
 	created_at: string;
 }
 

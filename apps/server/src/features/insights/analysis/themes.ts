@@ -3,7 +3,7 @@ import { THEME_EVIDENCE, type PeriodKind, type Theme } from '@journal/core';
 import type { Analysis, Feeling } from './reading';
 import type { Topic } from './topic-lexicon';
 
-export type AnalysedEntry = Analysis & { readonly id: string };
+export type AnalysedEntry = Analysis & { readonly id: string; readonly author_id: string };
 export type TopicTheme = Theme & { readonly label: Topic };
 
 /** The topic of entries about the partner. */
@@ -23,8 +23,10 @@ export function prevailingFeeling(feelings: readonly Feeling[]): Feeling {
 }
 
 function themeOf(label: Topic, entries: readonly AnalysedEntry[]): TopicTheme[] {
-	const mentions = entries.flatMap(({ id, topics }) =>
-		topics.filter(({ topic }) => topic === label).map(({ feeling }) => ({ id, feeling })),
+	const mentions = entries.flatMap(({ id, author_id, topics }) =>
+		topics
+			.filter(({ topic }) => topic === label)
+			.map(({ feeling }) => ({ id, author_id, feeling })),
 	);
 	const feeling = prevailingFeeling(mentions.map((mention) => mention.feeling));
 	const behind = mentions.filter((one) => feeling === 'neutral' || one.feeling === feeling);
@@ -32,7 +34,15 @@ function themeOf(label: Topic, entries: readonly AnalysedEntry[]): TopicTheme[] 
 	const blamesPartner = label === PARTNER_TOPIC && behind.some((one) => one.feeling === 'bad');
 	if (behind.length < THEME_EVIDENCE || blamesPartner) return [];
 	const kind = ({ good: 'lifts', bad: 'drains', neutral: 'recurring' } as const)[feeling];
-	return [{ label, kind, evidenceCount: behind.length, entryIds: behind.map(({ id }) => id) }];
+	return [
+		{
+			label,
+			kind,
+			evidenceCount: behind.length,
+			entryIds: behind.map(({ id }) => id),
+			authorIds: [...new Set(behind.map((one) => one.author_id))],
+		},
+	];
 }
 
 /** Every theme with enough behind it, the strongest first. */
