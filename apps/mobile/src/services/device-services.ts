@@ -59,9 +59,12 @@ export interface PickedPhoto {
 	readonly height: number;
 }
 
-/** The app's own copies of picked photos, by file name. */
+/** The app's own copies of photos, by file name. A file is whole, or not there. */
 export interface PhotoFiles {
+	/** Copies a picked photo, or one of these files by its `uriOf`. */
 	keep(name: string, sourceUri: string): Promise<void>;
+	/** Rejects unless the address answers with a JPEG. */
+	download(name: string, url: string): Promise<void>;
 	/** An address that an image view can show. */
 	uriOf(name: string): Promise<string | null>;
 	uploadOf(name: string): Promise<Upload | null>;
@@ -89,8 +92,6 @@ export interface DeviceServices {
 	readonly http: Http;
 	readonly openSocket: (url: string, listener: SocketListener) => Cancel;
 	readonly photoFiles: PhotoFiles;
-	/** Empties the image cache. */
-	readonly forgetPhotos: () => Promise<void>;
 	readonly clock: Clock;
 	readonly random: Random;
 	readonly defaultServer: string;

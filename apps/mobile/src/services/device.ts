@@ -6,7 +6,6 @@ import { cipher } from './cipher';
 import type { DeviceServices } from './device-services';
 import { defaultServer } from './host';
 import { http } from './http';
-import { forgetPhotos } from './photo-cache';
 import { photoFiles } from './photo-files';
 import { secretNamed } from './secret';
 import { openSocket } from './socket';
@@ -20,7 +19,6 @@ export const device: DeviceServices = {
 	http,
 	openSocket,
 	photoFiles,
-	forgetPhotos,
 	defaultServer,
 	clock: {
 		now: () => Date.now(),

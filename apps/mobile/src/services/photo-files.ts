@@ -1,4 +1,6 @@
+import { fileKind } from '@journal/core';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { PhotoFiles } from './device-services';
 
@@ -17,11 +19,42 @@ function existing(name: string): File | null {
 	return file.exists ? file : null;
 }
 
-export const photoFiles: PhotoFiles = {
-	async keep(name, sourceUri) {
+/** Enough of a file to tell its kind. */
+const HEAD_BYTES = 64;
+
+function isJpeg(file: File): boolean {
+	const handle = file.open();
+	try {
+		return fileKind(handle.readBytes(HEAD_BYTES)) === 'jpeg';
+	} finally {
+		handle.close();
+	}
+}
+
+/** Writes in the cache first, because a copy or a download that is cut short leaves half a file. */
+async function writeWhole(name: string, write: (partial: File) => Promise<void>): Promise<void> {
+	const partial = (): File => new File(Paths.cache, `partial-${name}`);
+	try {
+		if (partial().exists) partial().delete();
+		await write(partial());
 		folder().create({ idempotent: true });
-		new File(sourceUri).copy(new File(folder(), name));
-	},
+		if (!existing(name)) partial().move(new File(folder(), name));
+	} finally {
+		if (partial().exists) partial().delete();
+	}
+}
+
+// Version 0.1.0 kept photos in the image cache, where nothing else would remove them.
+void Image.clearDiskCache().catch(() => false);
+
+export const photoFiles: PhotoFiles = {
+	keep: (name, sourceUri) =>
+		writeWhole(name, async (partial) => new File(sourceUri).copy(partial)),
+	download: (name, url) =>
+		writeWhole(name, async (partial) => {
+			await File.downloadFileAsync(url, partial);
+			if (!isJpeg(partial)) throw new Error('The answer is not a photo.');
+		}),
 	uriOf: async (name) => existing(name)?.uri ?? null,
 	async uploadOf(name) {
 		const file = existing(name);

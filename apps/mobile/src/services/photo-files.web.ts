@@ -37,9 +37,17 @@ export const photoFiles: PhotoFiles = {
 		const bytes = await (await fetch(sourceUri)).arrayBuffer();
 		await transact('readwrite', (store) => store.put(bytes, name));
 	},
+	async download(name, url) {
+		// The browser's own cache is passed by, because the app could not remove a photo from it.
+		const response = await fetch(url, { cache: 'no-store' });
+		if (!response.ok || response.headers.get('content-type') !== 'image/jpeg')
+			throw new Error('The answer is not a photo.');
+		const bytes = await response.arrayBuffer();
+		await transact('readwrite', (store) => store.put(bytes, name));
+	},
 	async uriOf(name) {
 		const blob = objectUrls.has(name) ? null : await blobOf(name);
-		if (blob) objectUrls.set(name, URL.createObjectURL(blob));
+		if (blob && !objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));
 		return objectUrls.get(name) ?? null;
 	},
 	async uploadOf(name) {

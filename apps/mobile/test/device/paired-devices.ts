@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CoupleEvent, Entry, Photo, Visibility } from '@journal/core';
+import type { CoupleEvent, Entry, PhotoFile, Visibility } from '@journal/core';
 
 import { selectCouple } from '@/store/circles/couple';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
@@ -69,7 +69,7 @@ export function samplePlan(id: string, circleId: string): CoupleEvent {
 	};
 }
 
-export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): Promise<Photo> {
+export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): Promise<PhotoFile> {
 	device.gallery.set('file:///cache/picked.jpg', bytes);
 	return device.runtime
 		.account()

@@ -10,9 +10,9 @@ export function backendOf(server: TestServer): Backend {
 	return {
 		codeFor: (email) => server.codes.get(email) ?? '',
 		async http({ method, url, token, query, body }) {
-			const given = Object.entries(query ?? {}).filter(
-				([, value]) => (value ?? null) !== null,
-			);
+			const given = Object.entries(
+				query ?? Object.fromEntries(new URL(url).searchParams),
+			).filter(([, value]) => (value ?? null) !== null);
 			const response = await server.app.inject({
 				method,
 				url: new URL(url).pathname,
@@ -20,6 +20,8 @@ export function backendOf(server: TestServer): Backend {
 				headers: token ? { authorization: `Bearer ${token}` } : {},
 				payload: body as object | undefined,
 			});
+			if (response.headers['content-type'] === 'image/jpeg')
+				return { status: response.statusCode, body: response.rawPayload };
 			return {
 				status: response.statusCode,
 				body: response.body ? response.json() : undefined,

@@ -59,6 +59,7 @@ export interface TestDevice {
 }
 
 export const TEST_SERVER = 'https://journal.test';
+const KEPT = 'file:///kept/';
 const NEVER = new Promise<never>(() => undefined);
 const ABNORMAL_CLOSE = 1006;
 
@@ -103,7 +104,6 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			defaultServer: TEST_SERVER,
 			random: { uuid: randomUUID, fraction: () => 0.5 },
 			cipher: { seal: async (text) => text, open: async (text) => text },
-			forgetPhotos: async () => undefined,
 			clock: {
 				now: clock.now,
 				timeZone: clock.timeZone,
@@ -137,8 +137,22 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 				},
 			},
 			photoFiles: {
-				keep: (name, uri) => act(() => void disk.files.set(name, device.gallery.get(uri)!)),
-				uriOf: (name) => act(() => (disk.files.has(name) ? `file:///kept/${name}` : null)),
+				keep: (name, uri) =>
+					act(() => {
+						const bytes =
+							device.gallery.get(uri) ?? disk.files.get(uri.slice(KEPT.length));
+						disk.files.set(name, bytes!);
+					}),
+				download: (name, url) =>
+					act(async () => {
+						const request = { method: 'GET', url, timeoutMs: 0 } as const;
+						device.requests.push(request);
+						if (!device.isOnline) throw new Error('Offline');
+						const { body } = await deliver(request);
+						if (!(body instanceof Uint8Array)) throw new Error('Not a photo');
+						disk.files.set(name, body);
+					}),
+				uriOf: (name) => act(() => (disk.files.has(name) ? KEPT + name : null)),
 				names: () => act(() => [...disk.files.keys()]),
 				remove: (name) => act(() => void disk.files.delete(name)),
 				uploadOf: (name) =>

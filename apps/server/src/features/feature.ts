@@ -1,4 +1,5 @@
 import type { Context, Viewer } from '../context';
+import type { Db } from '../db/tables';
 import type { Tx } from '../db/transact';
 import type { Router } from '../http/router';
 import type { AnyJob } from '../jobs/job';
@@ -19,11 +20,25 @@ export interface ExportScope {
 	nameOf(userId: string): string;
 }
 
+/** Something that shows a photo, such as an entry. */
+export interface PhotoHolder {
+	readonly id: string;
+	readonly path: string;
+	/** Changing it ends every link that was signed before. */
+	readonly link_key: string;
+}
+
 export interface Feature {
 	/** Runs before the first request. Throw a SettingError to stop the start. */
 	start?(ctx: Context): Promise<void>;
 	routes?(router: Router, ctx: Context): void;
 	readonly jobs?: readonly AnyJob[];
+	/** What shows any of these photos, among the things that the viewer may see now. */
+	photoHolders?(
+		db: Db,
+		viewer: Pick<Viewer, 'id' | 'circleId'>,
+		paths: readonly string[],
+	): Promise<PhotoHolder[]>;
 	exportSections?(ctx: Context, scope: ExportScope): ExportSection[];
 	/**
 	 * Removes what a user wrote, just before their row goes and takes its `ownedBy` rows with it.

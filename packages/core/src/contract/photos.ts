@@ -15,6 +15,12 @@ export const photoSchema = photoFileSchema.extend({
 	thumbnailUrl: z.string(),
 });
 
+export const photoLinksSchema = photoSchema.pick({ path: true, url: true, thumbnailUrl: true });
+
+export const PHOTO_LINKS_AT_ONCE = 50;
+
+export type PhotoSize = 'full' | 'thumb';
+export type PhotoLinks = z.infer<typeof photoLinksSchema>;
 export type PhotoFile = z.infer<typeof photoFileSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 
@@ -27,11 +33,29 @@ export const photoRoutes = {
 		consumes: 'multipart/form-data',
 		result: z.object({ path: z.string() }),
 	},
+	linkPhotos: {
+		...bare,
+		method: 'GET',
+		path: '/photo-links',
+		summary: 'Signed links for those of the comma-separated `paths` that the caller may see',
+		query: z.object({
+			paths: z
+				.string()
+				.default('')
+				.transform((paths) => paths.split(',').filter(Boolean))
+				.pipe(
+					z
+						.array(photoPathField)
+						.max(PHOTO_LINKS_AT_ONCE, `Ask for at most ${PHOTO_LINKS_AT_ONCE} photos.`),
+				),
+		}),
+		result: z.object({ items: z.array(photoLinksSchema) }),
+	},
 	getPhoto: {
 		...bare,
 		method: 'GET',
 		path: '/photos/:path',
-		summary: 'A photo, by a signed link from an entry',
+		summary: 'A photo, by a signed link',
 		isPublic: true,
 		params: z.object({ path: photoPathField }),
 		query: z.object({

@@ -65,11 +65,7 @@ export const EntryRow = memo(function EntryRow({
 					<Excerpt text={entry.text} query={query} />
 				</Text>
 				{photo && (
-					<Thumbnail
-						link={photo.thumbnailUrl}
-						count={entry.photos.length}
-						className="size-16"
-					/>
+					<Thumbnail path={photo.path} count={entry.photos.length} className="size-16" />
 				)}
 			</View>
 			<View className="flex-row items-center gap-2">

@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import type { PhotoFile } from '@journal/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ const TALLEST = 4 / 5;
 const WIDEST = 2;
 
 /** The first photo large and the others in a row beneath it. Each opens the viewer. */
-export function PhotoGallery({ photos }: { readonly photos: readonly Photo[] }): ReactNode {
+export function PhotoGallery({ photos }: { readonly photos: readonly PhotoFile[] }): ReactNode {
 	const [opened, setOpened] = useState<number | null>(null);
 	const [first, ...others] = photos;
 	if (!first) return null;
@@ -19,8 +19,8 @@ export function PhotoGallery({ photos }: { readonly photos: readonly Photo[] }):
 		<View className="gap-2">
 			<Touchable aria-label={nameOf(0)} onPress={() => setOpened(0)}>
 				<Thumbnail
-					link={first.url}
-					previewLink={first.thumbnailUrl}
+					path={first.path}
+					size="full"
 					style={{
 						aspectRatio: Math.min(
 							WIDEST,
@@ -39,8 +39,8 @@ export function PhotoGallery({ photos }: { readonly photos: readonly Photo[] }):
 							className="flex-1"
 						>
 							<Thumbnail
-								link={others.length === 1 ? photo.url : photo.thumbnailUrl}
-								previewLink={photo.thumbnailUrl}
+								path={photo.path}
+								size={others.length === 1 ? 'full' : 'thumb'}
 								style={{ aspectRatio: others.length === 1 ? 3 / 2 : 1 }}
 							/>
 						</Touchable>

@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import type { PhotoFile } from '@journal/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { usePhotoGestures } from '@/hooks/photos/use-photo-gestures';
 
 interface ZoomProps {
-	readonly photo: Photo;
+	readonly photo: PhotoFile;
 	readonly onSwipe: (step: 1 | -1) => void;
 	readonly onPullDown: () => void;
 }
@@ -30,8 +30,8 @@ function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
 			<View collapsable={false} className="absolute inset-0 items-center justify-center">
 				<Animated.View testID="zoomable-photo" pointerEvents="none" style={style}>
 					<Thumbnail
-						link={photo.url}
-						previewLink={photo.thumbnailUrl}
+						path={photo.path}
+						size="full"
 						className="rounded-none"
 						style={shown}
 					/>
@@ -42,7 +42,7 @@ function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
 }
 
 interface Props {
-	readonly photos: readonly Photo[];
+	readonly photos: readonly PhotoFile[];
 	readonly startAt: number;
 	readonly onClose: () => void;
 }

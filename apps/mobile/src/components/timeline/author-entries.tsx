@@ -49,7 +49,7 @@ export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
 					</Text>
 					{entry.photoCount > 0 && (
 						<Thumbnail
-							link={entry.thumbnailUrl}
+							path={entry.thumbnailUrl?.replace(/^\/photos\/|\?.*/g, '')}
 							count={entry.photoCount}
 							className="size-16"
 						/>

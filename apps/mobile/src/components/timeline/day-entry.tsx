@@ -28,7 +28,7 @@ export function DayEntry({ entry }: { readonly entry: EntryView }): ReactNode {
 		<Card onPress={() => router.push(`/entry/${entry.id}`)} className="gap-2 p-3">
 			{photo && (
 				<Thumbnail
-					link={photo.thumbnailUrl}
+					path={photo.path}
 					count={entry.photos.length}
 					style={{ aspectRatio: 4 / 3 }}
 				/>

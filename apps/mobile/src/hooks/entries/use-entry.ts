@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import type { PhotoFile } from '@journal/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
@@ -38,7 +38,7 @@ export interface EntryWrites {
 	save(entry: EntryInput, how?: EnqueueOptions): Promise<string>;
 	remove(id: string, how?: EnqueueOptions): Promise<string>;
 	/** Call when a photo is picked, and put the result in the draft. */
-	keepPhoto(picked: PickedPhoto): Promise<Photo>;
+	keepPhoto(picked: PickedPhoto): Promise<PhotoFile>;
 }
 
 export function useEntryWrites(): EntryWrites {

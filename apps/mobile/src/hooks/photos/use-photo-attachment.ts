@@ -1,4 +1,4 @@
-import { LIMITS, type Photo, PHOTO_FAULTS, photoAllowance } from '@journal/core';
+import { LIMITS, type PhotoFile, PHOTO_FAULTS, photoAllowance } from '@journal/core';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Linking } from 'react-native';
@@ -12,7 +12,7 @@ import { toAppError } from '@/store/engine/app-error';
 
 interface Options {
 	readonly count: number;
-	readonly onAdd: (photo: Photo) => void;
+	readonly onAdd: (photo: PhotoFile) => void;
 	readonly onProblem: (message: string) => void;
 }
 

@@ -1,27 +1,22 @@
+import type { PhotoSize } from '@journal/core';
 import { useEffect, useState } from 'react';
 
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import { keptFileOf } from '@/store/photos/kept-photos';
 
-/** An address that an image can load, for a photo's `url` or `thumbnailUrl`, sent or not. */
-export function usePhotoUri(link: string | null | undefined): string | undefined {
-	const { photoFiles } = useRuntime().services;
-	const server = useAppSelector(({ session }) => session.server);
-	const file = link ? keptFileOf(link) : undefined;
-	const [kept, setKept] = useState<{ file: string; uri: string | null }>();
+/** An address that an image can show, once the device has the photo. Sent or not, online or not. */
+export function usePhotoUri(path: string, size: PhotoSize): string | undefined {
+	const runtime = useRuntime();
+	const isSignedIn = useAppSelector(({ session }) => session.status === 'signed-in');
+	// A photo that could not be fetched is asked for again when the connection changes.
+	const isOffline = useAppSelector(({ session }) => session.isOffline);
+	const [loaded, setLoaded] = useState<{ path: string; uri: string }>();
 
 	useEffect(() => {
-		if (file === undefined) return undefined;
-		let isCurrent = true;
-		void photoFiles
-			.uriOf(file)
-			.catch(() => null)
-			.then((uri) => isCurrent && setKept({ file, uri }));
-		return () => {
-			isCurrent = false;
-		};
-	}, [photoFiles, file]);
+		if (!isSignedIn) return undefined;
+		return runtime
+			.account()
+			.photos.load({ path, size, onReady: (uri) => setLoaded({ path, uri }) });
+	}, [runtime, isSignedIn, isOffline, path, size]);
 
-	if (file === undefined) return link ? server + link : undefined;
-	return (kept?.file === file && kept.uri) || undefined;
+	return loaded?.path === path ? loaded.uri : undefined;
 }

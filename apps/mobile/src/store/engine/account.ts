@@ -34,6 +34,7 @@ export interface Account {
 	readonly call: Call;
 	readonly answer: Answer;
 	readonly drafts: Drafts;
+	readonly photos: KeptPhotos;
 	readonly keepPhoto: KeptPhotos['keep'];
 	readonly enqueue: Queue['add'];
 	/** Removes a write from "Couldn't send". */
@@ -135,6 +136,7 @@ export function createAccount(
 		call,
 		answer: createAnswer(context, cache, sync),
 		drafts,
+		photos,
 		keepPhoto: photos.keep,
 		refresh,
 		wake,
@@ -178,7 +180,7 @@ export function createAccount(
 			store.dispatch(api.util.resetApiState());
 			await queue.drain();
 			await drafts.flush();
-			await Promise.all([cache.clear(), services.forgetPhotos()]).catch(
+			await Promise.all([cache.clear(), photos.removeSeen()]).catch(
 				context.reportStorageFailure,
 			);
 		},

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Cancel, DeviceServices } from '@/services/device-services';
+import { dropSeenPhotos } from '@/store/photos/photo-names';
 
 import { DEVICE_STORAGE } from './app-error';
 
@@ -37,6 +38,7 @@ export function openRecords(services: DeviceServices, prefix = ROOT): Records {
 		} catch (error) {
 			if (CACHE_KEY.test(key)) throw error;
 			// The cache can be fetched again, so it gives up its room to the user's own words.
+			await dropSeenPhotos(services.photoFiles);
 			await storage.remove((await storage.keys()).filter((other) => CACHE_KEY.test(other)));
 			await storage.set(key, text);
 		}

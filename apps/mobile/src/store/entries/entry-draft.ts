@@ -1,4 +1,4 @@
-import { isBlank, photoSchema, placeField } from '@journal/core';
+import { isBlank, photoFileSchema, placeField } from '@journal/core';
 import { z } from 'zod';
 
 import { baseSchema, type Base } from '@/store/engine/outbox/stored-write';
@@ -14,7 +14,7 @@ export const entryDraftSchema = z.object({
 	dayKey: z.string().nullable(),
 	mood: z.number().nullable(),
 	place: placeField.nullable(),
-	photos: z.array(photoSchema),
+	photos: z.array(photoFileSchema),
 	base: baseSchema,
 	/** It began as private writing, and stays behind the lock until it is saved as shared. */
 	wasPrivate: z.boolean(),

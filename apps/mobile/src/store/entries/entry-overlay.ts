@@ -36,6 +36,7 @@ function viewOfWrite(write: Write<EntryPayload>, authorId: string): EntryView {
 		circleId: fields.visibility === 'shared' ? (circleId ?? null) : null,
 		mood: mood ?? null,
 		place: place ?? null,
+		photos: fields.photos.map((photo) => ({ ...photo, url: '', thumbnailUrl: '' })),
 		photoPaths: fields.photos.map(({ path }) => path),
 		tags: [],
 		createdAt: writtenAt,
@@ -128,7 +129,7 @@ export function overTimelineEntries(
 			excerpt: excerptOf(entry.text, LIMITS.excerpt),
 			mood: entry.mood,
 			photoCount: entry.photos.length,
-			thumbnailUrl: entry.photos[0]?.thumbnailUrl ?? null,
+			thumbnailUrl: entry.photos[0]?.path ?? null,
 			isPending: entry.isPending,
 		};
 		days = withDay(days, dayKey, (day) =>

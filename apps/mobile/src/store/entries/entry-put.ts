@@ -1,4 +1,4 @@
-import { entryBodySchema, idField, photoSchema, ROUTES } from '@journal/core';
+import { entryBodySchema, idField, photoFileSchema, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
@@ -8,7 +8,7 @@ import { uploadPhotos } from '@/store/photos/upload-photos';
 
 const entryPayloadSchema = entryBodySchema
 	.pick({ circleId: true, text: true, visibility: true, dayKey: true, mood: true, place: true })
-	.extend({ id: idField, photos: z.array(photoSchema), writtenAt: z.string() });
+	.extend({ id: idField, photos: z.array(photoFileSchema), writtenAt: z.string() });
 
 export type EntryPayload = z.infer<typeof entryPayloadSchema>;
 

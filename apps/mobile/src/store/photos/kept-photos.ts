@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import type { PhotoFile } from '@journal/core';
 import { z } from 'zod';
 
 import type { PickedPhoto } from '@/services/device-services';
@@ -6,50 +6,72 @@ import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE } from '@/store/engine/app-error';
 import { timedName, timeOfName } from '@/store/engine/records';
 
-const KEPT = 'kept:';
+import { createPhotoLoader, type LoadPhoto } from './photo-loader';
+import { dropSeenPhotos, pickedPathOf, serverFileOf, serverPathOf, suffixOf } from './photo-names';
+
+export { keptFileOf } from './photo-names';
+
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;
 
-/** The file behind a photo's path or link, if the photo is still only on this device. */
-export function keptFileOf(pathOrLink: string): string | undefined {
-	return pathOrLink.startsWith(KEPT) ? pathOrLink.slice(KEPT.length) : undefined;
-}
-
+/** One account's photos on this device: those picked here, and those seen. */
 export interface KeptPhotos {
-	/** Copies a picked photo out of the system's cache. Its path and links then name that copy. */
-	keep(picked: PickedPhoto): Promise<Photo>;
-	/** Removes the files that no write or draft needs. */
-	sweep(): Promise<void>;
+	/** Copies a picked photo out of the system's cache. Its path then names that copy. */
+	keep(picked: PickedPhoto): Promise<PhotoFile>;
+	/** A photo of the server's as if it had just been picked, so that a write uploads it again. */
+	pickAgain(photo: PhotoFile): Promise<PhotoFile | null>;
+	readonly load: LoadPhoto;
+	/**
+	 * Removes the files that no record, write or draft names. Without `inRecords`, which must hold
+	 * the paths of all records, it removes only picked files.
+	 */
+	sweep(inRecords?: ReadonlySet<string>): Promise<void>;
+	/** Removes the photos that the server has. */
+	removeSeen(): Promise<void>;
 	removeAll(): Promise<void>;
 }
 
-export function createKeptPhotos({ services, records, userId }: AccountContext): KeptPhotos {
+export function createKeptPhotos(context: AccountContext): KeptPhotos {
+	const { services, records } = context;
 	const { photoFiles, clock } = services;
-	const suffix = `-${encodeURIComponent(userId)}.jpg`;
+	const suffix = suffixOf(context.userId);
 	const ownFiles = async (): Promise<string[]> =>
 		(await photoFiles.names()).filter((name) => name.endsWith(suffix));
 
+	async function copy({ uri, width, height }: PickedPhoto): Promise<PhotoFile> {
+		const name = timedName(services) + suffix;
+		await photoFiles.keep(name, uri).catch(() => Promise.reject(DEVICE_STORAGE));
+		return { path: pickedPathOf(name), width, height };
+	}
+
 	return {
-		async keep({ uri, width, height }) {
-			const name = timedName(services) + suffix;
-			await photoFiles.keep(name, uri).catch(() => Promise.reject(DEVICE_STORAGE));
-			const path = KEPT + name;
-			return { path, url: path, thumbnailUrl: path, width, height };
+		keep: (picked) =>
+			copy(picked).catch(() => dropSeenPhotos(photoFiles).then(() => copy(picked))),
+		async pickAgain({ path, width, height }) {
+			const uri = await photoFiles.uriOf(serverFileOf(path, 'full', suffix));
+			return uri === null ? null : copy({ uri, width, height });
 		},
-		async sweep() {
-			const old = (await ownFiles()).filter(
-				(name) => timeOfName(name) < clock.now() - GRACE_MS,
-			);
-			if (old.length === 0) return;
+		load: createPhotoLoader(context),
+		async sweep(inRecords) {
+			const spare = (await ownFiles()).filter((name) => {
+				const path = serverPathOf(name);
+				if (path === undefined) return timeOfName(name) < clock.now() - GRACE_MS;
+				return inRecords !== undefined && !inRecords.has(path);
+			});
+			if (spare.length === 0) return;
 			const holders = await Promise.all(
 				['drafts', 'outbox'].map((folder) => records.folder(folder).list(z.unknown())),
 			);
-			if (holders.some(({ unreadable }) => unreadable.length > 0)) return;
 			const mentions = JSON.stringify(holders.map(({ found }) => [...found.values()]));
-			await Promise.all(
-				old.filter((name) => !mentions.includes(name)).map(photoFiles.remove),
-			);
+			// A write or draft that cannot be read may name a picked file, which is the only copy.
+			const isInDoubt = holders.some(({ unreadable }) => unreadable.length > 0);
+			const unnamed = spare.filter((name) => {
+				const path = serverPathOf(name);
+				return !mentions.includes(path ?? name) && (path !== undefined || !isInDoubt);
+			});
+			await Promise.all(unnamed.map(photoFiles.remove));
 		},
+		removeSeen: () => dropSeenPhotos(photoFiles, suffix),
 		async removeAll() {
 			await Promise.all((await ownFiles()).map(photoFiles.remove));
 		},

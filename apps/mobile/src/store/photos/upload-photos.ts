@@ -1,14 +1,15 @@
-import { ROUTES, type Photo } from '@journal/core';
+import { ROUTES, type PhotoFile } from '@journal/core';
 
 import { invalid } from '@/store/engine/app-error';
 import type { SendContext } from '@/store/engine/outbox/write-kind';
-import { keptFileOf } from '@/store/photos/kept-photos';
+
+import { keptFileOf, uploadedFileOf } from './photo-names';
 
 const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add it again.');
 
 /** Uploads the photos that are only on this device, and resolves to the server's path for each. */
 export async function uploadPhotos(
-	photos: readonly Photo[],
+	photos: readonly PhotoFile[],
 	{ call, notes, photoFiles, saveNotes, reportProgress }: SendContext,
 ): Promise<string[]> {
 	const uploaded = { ...notes };
@@ -19,8 +20,12 @@ export async function uploadPhotos(
 		if (!upload) throw FILE_GONE;
 		const onProgress = (part: number): void => reportProgress((index + part) / photos.length);
 		onProgress(0);
-		uploaded[path] = (await call(ROUTES.uploadPhoto, { upload, onProgress })).path;
+		const onServer = (await call(ROUTES.uploadPhoto, { upload, onProgress })).path;
+		uploaded[path] = onServer;
 		await saveNotes({ ...uploaded });
+		// Without room for this copy, the photo is fetched when it is next shown.
+		const uri = await photoFiles.uriOf(file);
+		if (uri) await photoFiles.keep(uploadedFileOf(file, onServer), uri).catch(() => undefined);
 	}
 	return photos.map(({ path }) => uploaded[path] ?? path);
 }

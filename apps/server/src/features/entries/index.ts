@@ -3,6 +3,7 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { entrySections } from './entry-export';
+import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
 import { deleteEntry, putEntry } from './write-service';
 
@@ -18,5 +19,6 @@ export const entriesFeature: Feature = {
 			items: await entriesOnThisDay(ctx, viewer, { ...params, ...query }),
 		}));
 	},
+	photoHolders: entriesHoldingPhotos,
 	exportSections: entrySections,
 };

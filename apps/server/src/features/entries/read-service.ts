@@ -38,7 +38,7 @@ const WHOLE_DAY = 1_000_000;
 export async function maySeeEntry(
 	db: Db,
 	viewer: Pick<Viewer, 'id' | 'circleId'>,
-	row: ShownEntry,
+	row: Pick<ShownEntry, 'author_id' | 'circle_id'>,
 ): Promise<boolean> {
 	if (row.circle_id === null) return row.author_id === viewer.id;
 	return mayReadCircle(db, viewer, row.circle_id);

@@ -6,7 +6,7 @@ import { Refusal } from '../../refusal';
 import type { Feature } from '../feature';
 
 import { erasePhotos, removePhotoFilesJob, sweepPhotosJob } from './photo-jobs';
-import { readPhoto, uploadPhoto } from './photo-service';
+import { linksToPhotos, readPhoto, uploadPhoto } from './photo-service';
 
 const MULTIPART_OVERHEAD = 64 * 1024;
 
@@ -37,6 +37,9 @@ export const photosFeature: Feature = {
 	routes({ anyone, signedIn }, ctx) {
 		signedIn(ROUTES.uploadPhoto, async ({ viewer, request }) => ({
 			path: await uploadPhoto(ctx, viewer, uploadedBytes(request)),
+		}));
+		signedIn(ROUTES.linkPhotos, async ({ viewer, query }) => ({
+			items: await linksToPhotos(ctx, viewer, query.paths),
 		}));
 		anyone(ROUTES.getPhoto, async ({ params, query, reply }) => {
 			const bytes = await readPhoto(ctx, { ...params, ...query });

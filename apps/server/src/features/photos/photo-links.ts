@@ -4,12 +4,13 @@ import type { Context, Viewer } from '../../context';
 import type { Signer } from '../../db/signer';
 import type { EntryRow } from '../../db/tables';
 import { HOUR_MS } from '../../time';
+import type { PhotoHolder } from '../feature';
 
 // A link stays the same for this long, so that devices can cache the photo, and lives twice that.
 const LINK_PERIOD_MS = 12 * HOUR_MS;
 
 export type StoredPhoto = Pick<Photo, 'path' | 'width' | 'height'>;
-type LinkedEntry = Pick<EntryRow, 'id' | 'link_key'>;
+type Holder = Omit<PhotoHolder, 'path'>;
 
 /** Who a result is for, and until when its links work. */
 export interface Audience {
@@ -28,12 +29,12 @@ export function storedPhotos(row: Pick<EntryRow, 'photos'>): StoredPhoto[] {
 	return JSON.parse(row.photos);
 }
 
-export function linkSignature(audience: Audience, entry: LinkedEntry, path: string): string {
+export function linkSignature(audience: Audience, holder: Holder, path: string): string {
 	return audience.sign(
 		'photo',
 		path,
-		entry.id,
-		entry.link_key,
+		holder.id,
+		holder.link_key,
 		audience.viewerId,
 		audience.expires,
 	);
@@ -41,10 +42,10 @@ export function linkSignature(audience: Audience, entry: LinkedEntry, path: stri
 
 export function photoLinks(
 	audience: Audience,
-	entry: LinkedEntry,
+	holder: Holder,
 	path: string,
 ): Pick<Photo, 'url' | 'thumbnailUrl'> {
-	const sig = linkSignature(audience, entry, path);
-	const query = `entry=${entry.id}&viewer=${audience.viewerId}&expires=${audience.expires}&sig=${sig}`;
+	const sig = linkSignature(audience, holder, path);
+	const query = `entry=${holder.id}&viewer=${audience.viewerId}&expires=${audience.expires}&sig=${sig}`;
 	return { url: `/photos/${path}?${query}`, thumbnailUrl: `/photos/${path}?size=thumb&${query}` };
 }

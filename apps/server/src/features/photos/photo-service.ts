@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import type { PhotoLinks, PhotoSize } from '@journal/core';
+
 import type { Context, Viewer } from '../../context';
 import { sameSecret } from '../../db/signer';
 import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
-import { findEntry } from '../entries/entry-queries';
-import { maySeeEntry } from '../entries/read-service';
+import type { PhotoHolder } from '../feature';
 
-import { linkSignature, storedPhotos, type StoredPhoto } from './photo-links';
+import { audienceOf, linkSignature, photoLinks, type StoredPhoto } from './photo-links';
 import { addPhoto, hasPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
 import { receivePhoto } from './receive-photo';
 
@@ -66,25 +67,48 @@ export async function attachPhotos(
 	if (added.length > 0) await linkPhotos(tx.db, entryId, added);
 }
 
+async function visibleHolders(
+	{ db, features }: Context,
+	viewer: Pick<Viewer, 'id' | 'circleId'>,
+	paths: readonly string[],
+): Promise<PhotoHolder[]> {
+	if (paths.length === 0) return [];
+	const found = features.map((feature) => feature.photoHolders?.(db, viewer, paths) ?? []);
+	return (await Promise.all(found)).flat();
+}
+
+/** A photo that the viewer may not see is left out, like one that never existed. */
+export async function linksToPhotos(
+	ctx: Context,
+	viewer: Viewer,
+	paths: readonly string[],
+): Promise<PhotoLinks[]> {
+	const holders = await visibleHolders(ctx, viewer, paths);
+	const audience = audienceOf(ctx, viewer);
+	return paths.flatMap((path) => {
+		const holder = holders.find((found) => found.path === path);
+		return holder ? { path, ...photoLinks(audience, holder, path) } : [];
+	});
+}
+
 interface PhotoLink {
 	readonly path: string;
-	readonly size?: 'full' | 'thumb';
+	readonly size?: PhotoSize;
 	readonly entry?: string;
 	readonly viewer?: string;
 	readonly expires?: string;
 	readonly sig?: string;
 }
 
-/** A link works only while the one it was made for can still see the photo on its entry. */
+/** A link works only while the one it was made for can still see the photo on its holder. */
 export async function readPhoto(ctx: Context, link: PhotoLink): Promise<Buffer> {
 	const { path, viewer: viewerId = '', expires = '', sig = '' } = link;
-	const entry = link.entry ? await findEntry(ctx.db, link.entry) : undefined;
+	const holders = await visibleHolders(ctx, { id: viewerId, circleId: null }, [path]);
+	const holder = holders.find(({ id }) => id === link.entry);
 	const works =
-		entry !== undefined &&
-		sameSecret(sig, linkSignature({ sign: ctx.sign, viewerId, expires }, entry, path)) &&
-		Number(expires) * 1000 > ctx.clock().getTime() &&
-		storedPhotos(entry).some((photo) => photo.path === path) &&
-		(await maySeeEntry(ctx.db, { id: viewerId, circleId: null }, entry));
+		holder !== undefined &&
+		sameSecret(sig, linkSignature({ sign: ctx.sign, viewerId, expires }, holder, path)) &&
+		Number(expires) * 1000 > ctx.clock().getTime();
 	const bytes =
 		works && (await ctx.photos.get(link.size === 'thumb' ? thumbnailName(path) : path));
 	if (!bytes) throw notFound('photo');

@@ -153,6 +153,23 @@ describe('links', () => {
 		expect(await status(url)).toBe(404);
 	});
 
+	test('are given for what the caller may see, and the rest looks unknown', async () => {
+		const { a, b, entry } = await sharedPhoto();
+		const [secret, loose] = [await uploadSample(a), await uploadSample(a)];
+		await a.write({ visibility: 'private', photoPaths: [secret] });
+		const paths = [secret, loose, `${randomUUID()}.jpg`, ...entry.photoPaths].join();
+		const linked = async (person) =>
+			(await person.call('linkPhotos', { query: { paths } })).items;
+
+		const [shared, ...others] = await linked(b);
+		expect([shared.path, others]).toEqual([entry.photoPaths[0], []]);
+		expect([await status(shared.url), await status(shared.thumbnailUrl)]).toEqual([200, 200]);
+		expect((await linked(a)).map(({ path }) => path)).toEqual([secret, shared.path]);
+		expect(await linked(await server.signIn())).toEqual([]);
+		const tooMany = { paths: Array(51).fill(secret).join() };
+		expect(await a.outcome('linkPhotos', { query: tooMany })).toBe('400 invalid');
+	});
+
 	test.each([
 		[
 			'made private',

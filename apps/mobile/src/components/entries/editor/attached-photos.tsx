@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import type { PhotoFile } from '@journal/core';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
@@ -10,9 +10,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 
 interface Props {
-	readonly photos: readonly Photo[];
+	readonly photos: readonly PhotoFile[];
 	readonly preparing: number;
-	readonly onChange: (photos: Photo[]) => void;
+	readonly onChange: (photos: PhotoFile[]) => void;
 }
 
 export function AttachedPhotos({ photos, preparing, onChange }: Props): ReactNode {
@@ -32,7 +32,7 @@ export function AttachedPhotos({ photos, preparing, onChange }: Props): ReactNod
 							aria-label={`Photo ${index + 1}`}
 							onPress={() => setOpened(index)}
 						>
-							<Thumbnail link={photo.thumbnailUrl} className="size-18" />
+							<Thumbnail path={photo.path} className="size-18" />
 						</Touchable>
 						<Touchable
 							aria-label={`Remove photo ${index + 1}`}

@@ -1,4 +1,4 @@
-import type { ChangeKind, Day, Photo, TimelineDay } from '@journal/core';
+import type { ChangeKind, Day, PhotoFile, TimelineDay } from '@journal/core';
 import type { z } from 'zod';
 
 import type { PhotoFiles } from '@/services/device-services';
@@ -24,7 +24,7 @@ export interface Unsent {
 	readonly title: string;
 	/** The user's words. With none, it can only be discarded. */
 	readonly text: string;
-	readonly photos?: readonly Photo[];
+	readonly photos?: readonly PhotoFile[];
 	/** Shown only behind the device lock. */
 	readonly isPrivate?: boolean;
 	/** The screen that takes the words back, and its button: "Edit", "Add as a note". */

@@ -4,6 +4,7 @@ import { api } from '@/store/api';
 import type { DiskCache } from '@/store/cache/disk-cache';
 import type { AccountContext } from '@/store/engine/account-context';
 import { isRefusal, toAppError } from '@/store/engine/app-error';
+import { dropSeenPhotos } from '@/store/photos/photo-names';
 import { createTurns } from '@/utils/in-turn';
 
 import { sessionChanged } from './session-slice';
@@ -47,7 +48,7 @@ export function createMeRefresher(context: AccountContext, cache: DiskCache): ()
 		if (hasLeft) dispatch(api.util.invalidateTags(changeKindField.options));
 		await cache.keepCircles(circleIds);
 		if (hasLeft || me.photoRemovals !== before?.photoRemovals)
-			await context.services.forgetPhotos().catch(context.reportStorageFailure);
+			await dropSeenPhotos(context.services.photoFiles).catch(context.reportStorageFailure);
 		await records.set('me', me).catch(context.reportStorageFailure);
 	}
 
