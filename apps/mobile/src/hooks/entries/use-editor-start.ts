@@ -2,16 +2,19 @@ import { dayKeyField } from '@journal/core';
 import { useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useDraftAudience } from '@/hooks/entries/use-draft-audience';
 import { useEntry } from '@/hooks/entries/use-entry';
 import { useEntryDrafts } from '@/hooks/entries/use-entry-drafts';
 import { useUnsentEntry } from '@/hooks/entries/use-unsent-entry';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
 import type { ReadState } from '@/hooks/read-state';
+import type { Audience } from '@/store/entries/audience';
 import {
 	blankDraft,
 	draftOfEntry,
 	isNewEntry,
 	isSafeToShow,
+	isShared,
 	type NamedDraft,
 } from '@/store/entries/entry-draft';
 
@@ -32,8 +35,8 @@ export interface EditorStart {
 	readonly start: NamedDraft | undefined;
 	/** Why there is no start yet. */
 	readonly read: ReadState;
-	/** Call after a draft was discarded. */
-	readonly restart: () => void;
+	/** Begins a new page, after a draft was discarded. */
+	readonly restart: (audience: Audience) => void;
 }
 
 export function useEditorStart(params: EditorParams): EditorStart {
@@ -47,9 +50,18 @@ export function useEditorStart(params: EditorParams): EditorStart {
 	const sharedIn = params.visibility === 'private' ? null : openCircleId;
 	const day = dayKeyField.safeParse(params.day).data ?? null;
 
-	function blank(name?: string): NamedDraft {
+	const resumed = drafts.find(({ name, draft }) => {
+		const named = params.unsent ?? params.id ?? params.draft;
+		if (named !== undefined) return name === named;
+		const hasAudience =
+			sharedIn === null ? !isShared(draft, openCircleId) : isSafeToShow(draft, openCircleId);
+		return isNewEntry(draft) && hasAudience && (day === null || day === draft.dayKey);
+	});
+	const resumedAudience = useDraftAudience(resumed?.draft);
+
+	function blank(audience: Audience, name?: string): NamedDraft {
 		const id = newId();
-		return { name: name ?? id, draft: blankDraft(id, sharedIn, day) };
+		return { name: name ?? id, draft: blankDraft(id, audience, day) };
 	}
 
 	function fromSaved(): NamedDraft | undefined {
@@ -63,25 +75,16 @@ export function useEditorStart(params: EditorParams): EditorStart {
 	}
 
 	function choose(): NamedDraft | undefined {
+		if (resumedAudience.isLoading) return undefined;
 		if (params.id || params.unsent) return fromSaved();
-		const resumed = drafts.find(({ name, draft }) =>
-			params.draft
-				? name === params.draft
-				: isNewEntry(draft) &&
-					isSafeToShow(draft, openCircleId) === (sharedIn !== null) &&
-					(day === null || day === draft.dayKey),
-		);
-		return blank(resumed?.name);
+		return blank(sharedIn, resumed?.name);
 	}
 
 	const chosen = start ?? choose();
 	if (chosen !== start) setStart(chosen);
 	return {
 		start: chosen,
-		read: { ...read, isLoading: read.isLoading || isLoading },
-		restart: () => {
-			if (params.id || params.unsent) return;
-			setStart(blank());
-		},
+		read: { ...read, isLoading: read.isLoading || isLoading || resumedAudience.isLoading },
+		restart: (audience) => setStart(blank(audience)),
 	};
 }

@@ -1,20 +1,16 @@
-import type { Visibility } from '@journal/core';
 import { useIsFocused } from 'expo-router';
 
-import { useCouple } from '@/hooks/circles/use-couple';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { useRuntime } from '@/hooks/use-runtime';
 import {
 	ENTRY_DRAFTS,
 	entryDraftSchema,
 	isEmptyDraft,
-	isSafeToShow,
 	type NamedDraft,
 } from '@/store/entries/entry-draft';
 
-/** Unsaved entries, latest first. The private ones belong behind the lock. */
-export function useEntryDrafts(visibility?: Visibility): NamedDraft[] {
-	const { openCircleId } = useCouple();
+/** Unsaved entries, latest first. Some are private, and belong behind the lock. */
+export function useEntryDrafts(): NamedDraft[] {
 	const runtime = useRuntime();
 	const keys = useDraftKeys(ENTRY_DRAFTS);
 	// Typing tells no listener, so the drafts are read again whenever the screen comes back.
@@ -24,8 +20,6 @@ export function useEntryDrafts(visibility?: Visibility): NamedDraft[] {
 	return keys.flatMap((key) => {
 		const draft = runtime.account().drafts.get(key, entryDraftSchema);
 		if (!draft || isEmptyDraft(draft)) return [];
-		const belongsTo = isSafeToShow(draft, openCircleId) ? 'shared' : 'private';
-		if (visibility !== undefined && visibility !== belongsTo) return [];
 		return { name: key.slice(ENTRY_DRAFTS.length), draft };
 	});
 }

@@ -1,6 +1,12 @@
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
+import {
+	type DraftAudience,
+	type Narrowing,
+	useDraftAudience,
+} from '@/hooks/entries/use-draft-audience';
 import { useEntryWrites } from '@/hooks/entries/use-entry';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useNoticePermission } from '@/hooks/notices/use-notice-permission';
@@ -12,32 +18,43 @@ import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
 import { toAppError } from '@/store/engine/app-error';
+import { type Audience, narrowestAudience, visibilityOf } from '@/store/entries/audience';
 import {
 	ENTRY_DRAFTS,
 	type EntryDraft,
 	entryDraftSchema,
 	isEmptyDraft,
-	isShared,
+	isNewEntry,
 	type NamedDraft,
+	withAudience,
 } from '@/store/entries/entry-draft';
+
+type Content = Pick<EntryDraft, 'text' | 'dayKey' | 'mood' | 'place' | 'photos'>;
 
 export interface EntryEditor {
 	readonly draft: EntryDraft;
 	readonly dayKey: string;
 	readonly isShared: boolean;
+	/** Why the page became private without a tap. */
+	readonly narrowing: Narrowing | null;
 	readonly isRestored: boolean;
 	/** There is something that only Save would put in the journal. */
 	readonly isUnsaved: boolean;
 	readonly problem: string | null;
 	readonly photos: PhotoAttachment;
-	change(fields: Partial<EntryDraft>): void;
+	change(fields: Partial<Content>): void;
+	/** The author's own tap, which alone can widen the audience. */
+	chooseAudience(audience: Audience): void;
 	save(): Promise<void>;
 	discard(): Promise<void>;
 	remove(): Promise<void>;
 	leave(): void;
 }
 
-export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): EntryEditor {
+export function useEntryEditor(
+	start: NamedDraft,
+	restart: (audience: Audience) => void,
+): EntryEditor {
 	const stored = useDraft(ENTRY_DRAFTS + start.name, entryDraftSchema, start.draft);
 	const { openCircleId } = useCouple();
 	const actions = useEntryWrites();
@@ -47,7 +64,11 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 	const [problem, setProblem] = useState<string | null>(null);
 	const isFinishing = useRef(false);
 
-	const draft = stored.value;
+	// Saving takes away an unsent write that the page was made from, which must not relabel it.
+	const [savedFor, setSavedFor] = useState<DraftAudience>();
+	const current = useDraftAudience(stored.value);
+	const { audience, narrowing } = savedFor ?? current;
+	const draft = withAudience(stored.value, audience);
 	const isUnsaved = stored.isChanged && !isEmptyDraft(draft);
 
 	// A page left without words is no draft, whatever was set on it.
@@ -61,9 +82,13 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 	);
 
 	// The first change fixes the day, so that writing past midnight stays on the evening it began.
-	function update(fields: (current: EntryDraft) => Partial<EntryDraft>): void {
+	function update(fields: (now: EntryDraft) => Partial<EntryDraft>): void {
 		if (isFinishing.current) return;
-		stored.setValue((now) => ({ ...now, dayKey: now.dayKey ?? today, ...fields(now) }));
+		stored.setValue((now) => ({
+			...(narrowing ? withAudience(now, null) : now),
+			dayKey: now.dayKey ?? today,
+			...fields(now),
+		}));
 	}
 
 	const photos = usePhotoAttachment({
@@ -74,7 +99,7 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 
 	async function enqueue(value: EntryDraft, draftKey: string): Promise<void> {
 		const { base, resolves, sharedIn, wasPrivate, dayKey, ...fields } = value;
-		const visibility = isShared(value, openCircleId) ? 'shared' : 'private';
+		const visibility = visibilityOf(narrowestAudience(openCircleId, audience, sharedIn));
 		const entry = { ...fields, dayKey: dayKey ?? today, visibility } as const;
 		await actions.save(entry, { base, draftKey, resolves });
 		if (visibility === 'private') toast('Saved to Just for me');
@@ -84,6 +109,7 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 	async function save(): Promise<void> {
 		if (isFinishing.current) return;
 		isFinishing.current = true;
+		setSavedFor(current);
 		try {
 			const isUntouched = !stored.isChanged && draft.base !== null && !draft.resolves;
 			if (!isUntouched) await stored.save(enqueue);
@@ -91,6 +117,7 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 			goBack();
 		} catch (error) {
 			isFinishing.current = false;
+			setSavedFor(undefined);
 			setProblem(toAppError(error).message);
 		}
 	}
@@ -105,14 +132,16 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 		});
 		if (!isSure) return;
 		stored.discard();
-		setProblem(null);
-		onDiscarded();
+		if (isNewEntry(draft))
+			restart(narrowestAudience(openCircleId, audience, start.draft.sharedIn));
+		else goBack();
 	}
 
 	return {
 		draft,
 		dayKey: draft.dayKey ?? today,
-		isShared: isShared(draft, openCircleId),
+		isShared: audience !== null,
+		narrowing: narrowing === 'source-gone' && !isUnsaved ? null : narrowing,
 		isRestored: stored.isRestored && isUnsaved,
 		isUnsaved,
 		problem,
@@ -126,6 +155,12 @@ export function useEntryEditor(start: NamedDraft, onDiscarded: () => void): Entr
 		change(fields) {
 			setProblem(null);
 			update(() => fields);
+		},
+		chooseAudience(sharedIn) {
+			setProblem(null);
+			update(() => ({ sharedIn }));
+			// A browser that reloads this address must not open a shared page in place of a private one.
+			if (sharedIn === null) router.setParams({ visibility: 'private' });
 		},
 		save,
 		discard,

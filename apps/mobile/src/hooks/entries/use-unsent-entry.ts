@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useOutbox, useRefusedWrite } from '@/hooks/outbox/use-outbox';
 import type { Base } from '@/store/engine/outbox/stored-write';
+import { audienceOf, narrowestAudience, visibilityOf } from '@/store/entries/audience';
 import { entryPut } from '@/store/entries/entry-put';
 import type { EntryInput } from '@/store/entries/save-entry';
 import { keptFileOf } from '@/store/photos/kept-photos';
@@ -16,6 +18,7 @@ export interface UnsentEntry {
 
 /** A refused entry, made ready to be sent again: over the current version, or else as a new one. */
 export function useUnsentEntry(writeId: string | undefined): UnsentEntry {
+	const { openCircleId } = useCouple();
 	const payload = useRefusedWrite(entryPut, writeId)?.payload;
 	const { entry: current, isLoading } = useEntry(payload?.id);
 	const [newId] = useState(useOutbox().newId);
@@ -28,12 +31,13 @@ export function useUnsentEntry(writeId: string | undefined): UnsentEntry {
 		const photos = entry.photos.filter(
 			({ path }) => keptFileOf(path) || (isSameEntry && current.photoPaths.includes(path)),
 		);
-		// Only a new choice in the editor shares what has become private since.
-		const visibility = current?.visibility === 'private' ? 'private' : entry.visibility;
+		const visibility = visibilityOf(
+			narrowestAudience(openCircleId, audienceOf(payload), audienceOf(current ?? payload)),
+		);
 		return isSameEntry
 			? { entry: { ...entry, photos, visibility }, base: current.base }
-			: { entry: { ...entry, photos, id: newId }, base: null };
-	}, [payload, current, isLoading, newId]);
+			: { entry: { ...entry, photos, visibility, id: newId }, base: null };
+	}, [payload, current, isLoading, newId, openCircleId]);
 
 	return { isLoading, unsent };
 }

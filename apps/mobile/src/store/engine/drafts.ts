@@ -31,9 +31,13 @@ export interface Drafts {
 	/** Stores every change now. A failure is reported to the user. */
 	flush(): Promise<void>;
 	discard(key: string): Promise<void>;
+	/** Discards the drafts that were begun from a write under "Couldn't send". Their keys end in its id. */
+	discardEditsOf(writeId: string): Promise<void>;
 	/** The name of the record that holds this draft, for a write that is about to save it. */
 	hold(key: string): Promise<string | undefined>;
 	removeStored(name: string): Promise<void>;
+	/** Forgets the drafts that another browser tab saves or discards. */
+	followOtherTabs(): Cancel;
 	/** Forgets everything, unstored changes included. */
 	drop(): Promise<void>;
 	subscribe(listener: () => void): Cancel;
@@ -89,6 +93,22 @@ export function createDrafts(context: AccountContext): Drafts {
 			await records.remove([name]);
 		});
 
+	async function discard(key: string): Promise<void> {
+		const draft = find(key);
+		if (!draft) return;
+		replaceAll(drafts.filter((other) => other !== draft));
+		await inTurn(async () => {
+			await leaveOthersAlone(draft);
+			await records.remove([draft.name]);
+		}).catch(context.reportStorageFailure);
+	}
+
+	async function forgetIfRemoved(name: string): Promise<void> {
+		if (!drafts.some((draft) => draft.name === name)) return;
+		if ((await records.names()).includes(name)) return;
+		replaceAll(drafts.filter((draft) => draft.name !== name || draft.isDirty));
+	}
+
 	return {
 		async load() {
 			const { found, unreadable } = await records.list(storedDraftSchema);
@@ -115,15 +135,15 @@ export function createDrafts(context: AccountContext): Drafts {
 			cancelTimer ??= services.clock.after(AUTOSAVE_MS, () => void flush());
 		},
 		flush,
-		discard: (key) => {
-			const draft = find(key);
-			if (!draft) return Promise.resolve();
-			replaceAll(drafts.filter((other) => other !== draft));
-			return inTurn(async () => {
-				await leaveOthersAlone(draft);
-				await records.remove([draft.name]);
-			}).catch(context.reportStorageFailure);
+		discard,
+		async discardEditsOf(writeId) {
+			const edits = drafts.filter(({ key }) => key.endsWith(`:${writeId}`));
+			await Promise.all(edits.map(({ key }) => discard(key)));
 		},
+		followOtherTabs: () =>
+			records.watch((name) => {
+				void inTurn(() => forgetIfRemoved(name)).catch(context.reportStorageFailure);
+			}),
 		hold,
 		removeStored,
 		drop: () => inTurn(async () => replaceAll([])),

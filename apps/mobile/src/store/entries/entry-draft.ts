@@ -3,12 +3,14 @@ import { z } from 'zod';
 
 import { baseSchema, type Base } from '@/store/engine/outbox/stored-write';
 
+import type { Audience } from './audience';
+
 export const ENTRY_DRAFTS = 'entry:';
 
 export const entryDraftSchema = z.object({
 	id: z.string(),
 	text: z.string(),
-	/** The circle that it is meant for, so that no later partner inherits it. Null is private. */
+	/** The audience that its author chose. `useDraftAudience` says whether that still holds. */
 	sharedIn: z.string().nullable(),
 	/** Null until writing starts. */
 	dayKey: z.string().nullable(),
@@ -16,7 +18,7 @@ export const entryDraftSchema = z.object({
 	place: placeField.nullable(),
 	photos: z.array(photoFileSchema),
 	base: baseSchema,
-	/** It began as private writing, and stays behind the lock until it is saved as shared. */
+	/** It has been private writing, and stays behind the lock until it is saved as shared. */
 	wasPrivate: z.boolean(),
 	/** The write under "Couldn't send" that saving it takes the place of. */
 	resolves: z.string().optional(),
@@ -30,7 +32,7 @@ export interface NamedDraft {
 	readonly draft: EntryDraft;
 }
 
-export function blankDraft(id: string, sharedIn: string | null, dayKey: string | null): EntryDraft {
+export function blankDraft(id: string, sharedIn: Audience, dayKey: string | null): EntryDraft {
 	const nothing = { text: '', mood: null, place: null, photos: [], base: null };
 	return { ...nothing, id, sharedIn, dayKey, wasPrivate: false };
 }
@@ -48,6 +50,11 @@ export function draftOfEntry(entry: Written, base: Base, circleId: string | null
 	const place = placeField.safeParse(entry.place).data ?? null;
 	const sharedIn = wasPrivate ? null : circleId;
 	return { id, text, sharedIn, dayKey, mood, place, photos, base, wasPrivate };
+}
+
+/** A draft that has lost its circle stays private, whatever becomes of that circle or entry. */
+export function withAudience(draft: EntryDraft, audience: Audience): EntryDraft {
+	return audience === draft.sharedIn ? draft : { ...draft, sharedIn: null, wasPrivate: true };
 }
 
 export function isShared({ sharedIn }: EntryDraft, openCircleId: string | null): boolean {

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SOFT_GROUND } from '@/constants/grounds';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { haptics } from '@/services/haptics';
+import type { Audience } from '@/store/entries/audience';
 
 interface ChoiceProps {
 	readonly icon: LucideIcon;
@@ -46,8 +47,7 @@ function Choice({ icon, title, detail, isChosen, isDisabled, onPress }: ChoicePr
 
 interface Props {
 	readonly isShared: boolean;
-	/** The circle to share with, or null for nobody. */
-	readonly onChange: (sharedIn: string | null) => void;
+	readonly onChange: (audience: Audience) => void;
 }
 
 /** Always says who will read the page: in the partner's colour when they will. */
@@ -58,9 +58,9 @@ export function AudienceControl({ isShared, onChange }: Props): ReactNode {
 	const role = isShared ? partner?.role : undefined;
 	const label = isShared ? `Shared with ${name}` : 'Just for me';
 
-	function choose(sharedIn: string | null): void {
+	function choose(audience: Audience): void {
 		haptics.tick();
-		onChange(sharedIn);
+		onChange(audience);
 		setIsOpen(false);
 	}
 

@@ -1,14 +1,12 @@
 import type { Visibility } from '@journal/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DraftCard } from '@/components/entries/editor/draft-card';
 import { useEntryDrafts } from '@/hooks/entries/use-entry-drafts';
 
+/** The drafts that belong on the Timeline, or those that belong behind the lock. */
 export function DraftCards({ visibility }: { readonly visibility: Visibility }): ReactNode {
-	return useEntryDrafts(visibility).map((named) => (
-		<View key={named.name} className="pb-3">
-			<DraftCard {...named} />
-		</View>
+	return useEntryDrafts().map((named) => (
+		<DraftCard key={named.name} {...named} visibility={visibility} />
 	));
 }

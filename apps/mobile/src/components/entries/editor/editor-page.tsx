@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AttachedPhotos } from '@/components/entries/editor/attached-photos';
 import { AudienceControl } from '@/components/entries/editor/audience-control';
+import { AudienceNotice } from '@/components/entries/editor/audience-notice';
 import { EditorTools } from '@/components/entries/editor/editor-tools';
 import { PageHead } from '@/components/entries/editor/page-head';
 import { WritingInput } from '@/components/layout/writing-input';
@@ -22,12 +23,7 @@ export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactN
 		<WritingPage
 			onHeight={(height) => setIsCramped(height < ROOMY_HEIGHT)}
 			onBack={editor.leave}
-			header={
-				<AudienceControl
-					isShared={editor.isShared}
-					onChange={(sharedIn) => change({ sharedIn })}
-				/>
-			}
+			header={<AudienceControl isShared={editor.isShared} onChange={editor.chooseAudience} />}
 			actions={
 				<Button
 					label="Save"
@@ -38,6 +34,7 @@ export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactN
 			}
 			footer={
 				<>
+					<AudienceNotice narrowing={editor.narrowing} />
 					<InlineError message={editor.problem} />
 					<View className={isCramped ? 'flex-row items-end' : 'gap-1'}>
 						<View className={isCramped ? 'max-w-1/2' : undefined}>

@@ -149,6 +149,7 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 
 		remove: (ids) =>
 			inTurn(async () => {
+				await Promise.all(ids.map(drafts.discardEditsOf));
 				await records.remove(ids);
 				dispatch(writesChanged({ removed: ids }));
 			}),
