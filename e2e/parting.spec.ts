@@ -82,7 +82,7 @@ test('deleting an account removes what it wrote, and the partner keeps their own
 	await expect(seen(a.page, 'Your account has been deleted')).toBeVisible();
 	await expect(a.page.getByRole('textbox', { name: 'Email' })).toHaveValue('');
 	expect(await a.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(a.id);
-	expect(await a.api.outcome('getMe')).toBe('401 signed_out');
+	expect(await a.api.outcome('getMe')).toBe('401 account_deleted');
 	await expect(b.page.getByText('Gone with me')).toHaveCount(0);
 	await expect(seen(b.page, 'Still here')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
+import { emailField } from '@journal/core';
 import { z } from 'zod';
 
 const PORT_MESSAGE = 'use a number from 0 to 65535';
@@ -10,6 +11,17 @@ function isProxyRange(range: string): boolean {
 	const isAddress = isIP(address) > 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
 	return isAddress || ['loopback', 'linklocal', 'uniquelocal'].includes(range);
 }
+
+const emailList = z.string().transform((list, context) => {
+	const given = list.split(',').flatMap((address) => address.trim() || []);
+	if (given.length === 0) context.addIssue('list email addresses, separated by commas');
+	return given.flatMap((address) => {
+		const { data } = emailField.safeParse(address);
+		if (!data)
+			context.addIssue(`"${address}" is not one email address. Separate them by commas`);
+		return data ?? [];
+	});
+});
 
 const settingsSchema = z.object({
 	PORT: z.coerce
@@ -32,8 +44,9 @@ const settingsSchema = z.object({
 		.regex(/^smtps?:\/\//, 'use an smtp:// or smtps:// URL')
 		.optional(),
 	MAIL_FROM: z.string().default('Couples Journal <journal@localhost>'),
-	BILLING: z.enum(['stores', 'local']).default('stores'),
-	REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
+	ALLOWED_EMAILS: emailList.optional(),
+	BILLING: z.enum(['stores', 'local']).optional(),
+	REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(6000),
 	TRUST_PROXY: z
 		.string()
 		.default('loopback')
@@ -45,7 +58,7 @@ const settingsSchema = z.object({
 });
 
 export type Env = Readonly<Record<string, string | undefined>>;
-export type Config = z.infer<typeof settingsSchema>;
+export type Config = z.infer<typeof settingsSchema> & { readonly BILLING: 'stores' | 'local' };
 
 /** Something that the operator has to put right, with a message that says what. */
 export class SettingError extends Error {}
@@ -63,6 +76,12 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Env): S
 	throw new SettingError(`Check these settings:\n${problems.join('\n')}`);
 }
 
+export function hasSettings(env: Env, prefix: string): boolean {
+	return Object.keys(env).some((name) => name.startsWith(prefix) && env[name]?.trim());
+}
+
 export function readConfig(env: Env): Config {
-	return readSettings(settingsSchema, env);
+	const settings = readSettings(settingsSchema, env);
+	const hasStore = hasSettings(env, 'APP_STORE_') || hasSettings(env, 'PLAY_');
+	return { ...settings, BILLING: settings.BILLING ?? (hasStore ? 'stores' : 'local') };
 }

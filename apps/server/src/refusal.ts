@@ -20,6 +20,10 @@ export function signedOut(): Refusal {
 	return new Refusal('signed_out', 'Please sign in again.');
 }
 
+export function accountDeleted(): Refusal {
+	return new Refusal('account_deleted', 'This account has been deleted.');
+}
+
 export function tooMany(what: string, waitMs: number): Refusal {
 	const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
 	const wait =

@@ -17,10 +17,27 @@ export function claimedTime(claimed: string | undefined, now: Date): string {
 	return new Date(Math.min(time, now.getTime())).toISOString();
 }
 
+/** How far the clocks of two processes may differ. */
+const SKEW_MS = MINUTE_MS;
+
+export interface Period {
+	readonly after: string;
+	readonly until: string;
+}
+
+/** The time that a limit looks back on. Anything later was timed by a clock since set back. */
+export function theLast(ms: number, now: Date): Period {
+	return { after: isoAfter(now, -ms), until: isoAfter(now, SKEW_MS) };
+}
+
+export function isWithin(instant: string, { after, until }: Period): boolean {
+	return instant > after && instant <= until;
+}
+
 /** Of a stored list of times, those within the last `windowMs`, oldest first. */
 export function timesWithin(stored: string, now: Date, windowMs: number): number[] {
 	return stored
 		.split(',')
 		.map(Number)
-		.filter((time) => time > now.getTime() - windowMs);
+		.filter((time) => isWithin(new Date(time).toISOString(), theLast(windowMs, now)));
 }

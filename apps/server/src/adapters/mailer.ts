@@ -5,6 +5,8 @@ import type { Log } from '../log';
 
 export interface Mailer {
 	sendSignInCode(email: string, code: string): Promise<void>;
+	/** Signs in to the mail server, if there is one, and sends nothing. */
+	checkConnection?(): Promise<void>;
 }
 
 // The app gives up on a call after 15 seconds, and should hear of a dead mail server before that.
@@ -26,6 +28,7 @@ function smtpMailer(url: string, from: string): Mailer {
 				text: `Your sign-in code is ${code}\n\nIt works once, for ten minutes.\nIf you did not ask for it, you can ignore this mail.\n`,
 			});
 		},
+		checkConnection: async () => void (await transport.verify()),
 	};
 }
 

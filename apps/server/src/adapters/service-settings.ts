@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { readSettings, type Env } from '../config';
+import { hasSettings, readSettings, type Env } from '../config';
 
 /** A setting that names a file, read at start-up so that a wrong one stops the server there. */
 export function fileSetting<Value>(
@@ -45,6 +45,5 @@ export function readServiceSettings<Settings>(
 	schema: z.ZodType<Settings>,
 	env: Env,
 ): Settings | undefined {
-	const isWanted = Object.keys(env).some((name) => name.startsWith(prefix) && env[name]?.trim());
-	return isWanted ? readSettings(schema, env) : undefined;
+	return hasSettings(env, prefix) ? readSettings(schema, env) : undefined;
 }

@@ -11,6 +11,7 @@ import { insights } from './migrations/0005-insights';
 import { premium } from './migrations/0006-premium';
 import { notices } from './migrations/0007-notices';
 import { devices } from './migrations/0008-devices';
+import { signIn } from './migrations/0009-sign-in';
 import { insightAuthors } from './migrations/0012-insight-authors';
 import type { Step } from './migrations/step';
 
@@ -24,6 +25,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0006-premium': premium,
 	'0007-notices': notices,
 	'0008-devices': devices,
+	'0009-sign-in': signIn,
 	'0012-insight-authors': insightAuthors,
 };
 

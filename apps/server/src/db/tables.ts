@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import type { AuthTables } from '../features/auth/tables';
 import type { EventTables } from '../features/events/tables';
 import type { InsightTables } from '../features/insights/tables';
 import type { NoticeTables } from '../features/notices/tables';
@@ -17,22 +18,6 @@ export interface UserRow {
 	/** Times of recent wrong pair codes, as comma-separated epoch milliseconds. */
 	wrong_joins: string;
 	created_at: string;
-}
-
-export interface SessionRow {
-	token_hash: string;
-	user_id: string;
-	last_used_at: string;
-}
-
-export interface SignInRow {
-	email_hash: string;
-	code_hash: string | null;
-	expires_at: string;
-	tries: number;
-	sent_times: string;
-	wrong_times: string;
-	touched_at: string;
 }
 
 export interface CircleRow {
@@ -120,11 +105,9 @@ export interface JobRow {
 }
 
 export interface Tables
-	extends RevealTables, EventTables, InsightTables, PremiumTables, NoticeTables {
+	extends AuthTables, RevealTables, EventTables, InsightTables, PremiumTables, NoticeTables {
 	secrets: { name: string; value: string };
 	users: UserRow;
-	sessions: SessionRow;
-	sign_ins: SignInRow;
 	circles: CircleRow;
 	pair_codes: PairCodeRow;
 	entries: EntryRow;

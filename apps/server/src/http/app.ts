@@ -1,18 +1,18 @@
 import { isUtf8 } from 'node:buffer';
 
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import { LIMITS, ROUTES } from '@journal/core';
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { serveLiveSocket } from '../live/socket';
-import { Refusal, tooMany } from '../refusal';
+import { Refusal } from '../refusal';
 import { MINUTE_MS } from '../time';
 
 import { drainOnClose } from './draining';
 import { errorHandler, sendRefusal } from './errors';
+import { createGate } from './gate';
 import { serveOpenApi } from './openapi';
 import { createRouter, type ResultCheck } from './router';
 import { serveWebApp } from './web-app';
@@ -63,28 +63,12 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 	});
 	acceptEmptyBodies(app);
 
-	if (ctx.config.REQUESTS_PER_MINUTE > 0) {
-		await app.register(rateLimit, {
-			global: false,
-			max: ctx.config.REQUESTS_PER_MINUTE,
-			timeWindow: MINUTE_MS,
-			allowList: (request) => request.url === ROUTES.health.path,
-			// Partners often share an address, where a count would show each other's private writes.
-			addHeadersOnExceeding: {
-				'x-ratelimit-limit': false,
-				'x-ratelimit-remaining': false,
-				'x-ratelimit-reset': false,
-			},
-			errorResponseBuilder: (_, { ttl }) => tooMany('requests', ttl),
-		});
-		// As a hook of the whole app it runs before a route's own, so before any token is looked up.
-		app.addHook('onRequest', app.rateLimit());
-	}
+	const gate = createGate(ctx);
 	await app.register(multipart);
 	await serveOpenApi(app);
-	await serveLiveSocket(app, ctx);
+	await serveLiveSocket(app, ctx, gate);
 
-	const router = createRouter(app, ctx, options.checkResult);
+	const router = createRouter(app, gate, options.checkResult);
 	router.anyone(ROUTES.health, async () => {
 		await sql`select 1`.execute(ctx.db);
 		return { status: 'ok' as const };

@@ -1,13 +1,13 @@
 import { transcode } from 'node:buffer';
 
-import type { Route } from '@journal/core';
+import { ROUTES, type Route } from '@journal/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
-import type { Context, Viewer } from '../context';
-import { authenticate } from '../features/auth/session-service';
+import type { Viewer } from '../context';
 import { Refusal, signedOut } from '../refusal';
 
+import type { Gate } from './gate';
 import { documentRoute } from './openapi';
 
 declare module 'fastify' {
@@ -37,6 +37,9 @@ export interface Router {
 /** Sees every JSON result before it is sent. Tests use it to hold results to the contract. */
 export type ResultCheck = (route: Route, result: unknown) => void;
 
+/** A photo's link carries no token, so a count by network would be shared by both partners. */
+const UNCOUNTED: readonly Route[] = [ROUTES.health, ROUTES.getPhoto];
+
 function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 	const parsed = schema.safeParse(input ?? {});
 	if (parsed.success) return parsed.data;
@@ -51,14 +54,16 @@ function toJson(result: unknown): Buffer {
 	return transcode(Buffer.from(JSON.stringify(result), 'utf16le'), 'utf16le', 'utf8');
 }
 
-export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultCheck): Router {
+export function createRouter(app: FastifyInstance, gate: Gate, check?: ResultCheck): Router {
 	app.decorateRequest('viewer', null);
 	// Handlers get their input from `parse`, typed. The schemas that Fastify holds are for OpenAPI.
 	app.setValidatorCompiler(() => () => true);
 	app.setSerializerCompiler(() => JSON.stringify);
 
-	async function identify(request: FastifyRequest): Promise<void> {
-		request.viewer = await authenticate(ctx, request.headers.authorization);
+	function admission(route: Route): ((request: FastifyRequest) => Promise<void>)[] {
+		if (UNCOUNTED.includes(route)) return [];
+		if (route.isPublic) return [async (request) => gate.admitAnyone(request)];
+		return [async (request) => void (request.viewer = await gate.admit(request))];
 	}
 
 	const bind: Bind<unknown, unknown> = (route, handler) => {
@@ -66,7 +71,7 @@ export function createRouter(app: FastifyInstance, ctx: Context, check?: ResultC
 			method: route.method,
 			url: route.path,
 			schema: documentRoute(route),
-			onRequest: route.isPublic ? [] : [identify],
+			onRequest: admission(route),
 			async handler(request, reply) {
 				const result = await handler({
 					params: parse(route.params, request.params),

@@ -10,6 +10,8 @@ export interface Listener {
 export interface LiveHub {
 	/** Returns the function that stops listening. */
 	listen(userId: string, listener: Listener): () => void;
+	/** This process's listeners of one token or, without `tokenHash`, all of the user's. */
+	count(userId: string, tokenHash?: string): number;
 	publish(userIds: readonly string[], kinds: readonly ChangeKind[]): void;
 	/** Ends the sockets of one token or, without `tokenHash`, all of the user's. */
 	signOut(userId: string, tokenHash?: string): void;
@@ -20,7 +22,12 @@ export interface LiveHub {
 
 export function createLiveHub(): LiveHub {
 	const listeners = new Map<string, Set<Listener>>();
+	const listenersOf = (userId: string, tokenHash?: string): Listener[] =>
+		[...(listeners.get(userId) ?? [])].filter(
+			(listener) => tokenHash === undefined || listener.tokenHash === tokenHash,
+		);
 	return {
+		count: (userId, tokenHash) => listenersOf(userId, tokenHash).length,
 		listen(userId, listener) {
 			const own = listeners.get(userId) ?? new Set();
 			listeners.set(userId, own.add(listener));
@@ -34,9 +41,7 @@ export function createLiveHub(): LiveHub {
 			}
 		},
 		signOut(userId, tokenHash) {
-			listeners.get(userId)?.forEach((listener) => {
-				if ((tokenHash ?? listener.tokenHash) === listener.tokenHash) listener.onSignOut();
-			});
+			for (const listener of listenersOf(userId, tokenHash)) listener.onSignOut();
 		},
 		interrupt() {
 			for (const own of listeners.values()) own.forEach((one) => one.onInterrupt?.());

@@ -1,10 +1,18 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { LIVE_PATH, LIVE_SIGNED_OUT, liveHelloSchema, type LiveMessage } from '@journal/core';
+import {
+	ERROR_STATUS,
+	LIMITS,
+	LIVE_PATH,
+	LIVE_SIGNED_OUT,
+	liveHelloSchema,
+	type LiveMessage,
+} from '@journal/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import type { Context } from '../context';
+import type { Context, Viewer } from '../context';
 import { authenticate } from '../features/auth/session-service';
-import { Refusal } from '../refusal';
+import type { Gate } from '../http/gate';
+import { Refusal, signedOut } from '../refusal';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_MS = 30_000;
@@ -18,23 +26,35 @@ function readHello(data: string): string {
 	}
 }
 
-async function follow(ctx: Context, socket: WebSocket, authorization: string): Promise<void> {
-	const send = (message: LiveMessage): void => socket.send(JSON.stringify(message));
-	try {
-		const viewer = await authenticate(ctx, authorization);
-		if (socket.readyState !== socket.OPEN) return;
-		const stop = ctx.live.listen(viewer.id, {
-			tokenHash: viewer.tokenHash,
-			onChange: (kinds) => send({ type: 'changed', kinds: [...kinds] }),
-			onSignOut: () => socket.close(LIVE_SIGNED_OUT),
-			// The app comes back at once, has its token checked again, and refetches.
-			onInterrupt: () => socket.close(TRY_AGAIN_LATER),
-		});
-		socket.on('close', stop);
-		send({ type: 'ready' });
-	} catch (error) {
-		socket.close(error instanceof Refusal ? LIVE_SIGNED_OUT : TRY_AGAIN_LATER);
+/** The reason is the error code that a request would have got. */
+function closeFor(socket: WebSocket, error: unknown): void {
+	if (!(error instanceof Refusal)) return socket.close(TRY_AGAIN_LATER);
+	socket.close(ERROR_STATUS[error.code] === 401 ? LIVE_SIGNED_OUT : TRY_AGAIN_LATER, error.code);
+}
+
+function follow(ctx: Context, socket: WebSocket, viewer: Viewer, authorization: string): void {
+	if (socket.readyState !== socket.OPEN) return;
+	if (
+		ctx.live.count(viewer.id, viewer.tokenHash) >= LIMITS.socketsPerSession ||
+		ctx.live.count(viewer.id) >= LIMITS.socketsPerAccount
+	) {
+		throw new Refusal('rate_limited', 'Too many sockets are open.');
 	}
+	const send = (message: LiveMessage): void => socket.send(JSON.stringify(message));
+	const stop = ctx.live.listen(viewer.id, {
+		tokenHash: viewer.tokenHash,
+		onChange: (kinds) => send({ type: 'changed', kinds: [...kinds] }),
+		onSignOut() {
+			stop();
+			void authenticate(ctx, authorization)
+				.then(signedOut, (error: unknown) => error)
+				.then((reason) => closeFor(socket, reason));
+		},
+		// The app comes back at once, has its token checked again, and refetches.
+		onInterrupt: () => socket.close(TRY_AGAIN_LATER),
+	});
+	socket.on('close', stop);
+	send({ type: 'ready' });
 }
 
 /** Pings keep proxies from cutting a quiet socket, and find phones that left without a word. */
@@ -49,19 +69,29 @@ function keepAlive(socket: WebSocket): void {
 	socket.on('close', () => clearInterval(pinger));
 }
 
-export async function serveLiveSocket(app: FastifyInstance, ctx: Context): Promise<void> {
+export async function serveLiveSocket(
+	app: FastifyInstance,
+	ctx: Context,
+	gate: Gate,
+): Promise<void> {
 	await app.register(websocket, { options: { maxPayload: 1024 } });
 	function wsHandler(socket: WebSocket, request: FastifyRequest): void {
+		function admit(authorization: string): void {
+			gate.admit(request, authorization)
+				.then((viewer) => follow(ctx, socket, viewer, authorization))
+				.catch((error: unknown) => closeFor(socket, error));
+		}
+
 		keepAlive(socket);
 		const { authorization } = request.headers;
-		if (authorization) return void follow(ctx, socket, authorization);
+		if (authorization) return admit(authorization);
 
 		// Browsers cannot set a header on a socket, so the token may come as the first message.
 		const timeout = setTimeout(() => socket.close(TRY_AGAIN_LATER), HELLO_TIMEOUT_MS);
 		socket.on('close', () => clearTimeout(timeout));
 		socket.once('message', (data) => {
 			clearTimeout(timeout);
-			void follow(ctx, socket, readHello(String(data)));
+			admit(readHello(String(data)));
 		});
 	}
 	app.route({

@@ -31,10 +31,14 @@ export interface Client {
 	upload(bytes: Uint8Array): Promise<LightMyRequestResponse>;
 }
 
-export function createClient(app: FastifyInstance, token?: string): Client {
+export function createClient(app: FastifyInstance, token?: string, remoteAddress?: string): Client {
 	const authorization = token ? { authorization: `Bearer ${token}` } : {};
 	const inject: Client['inject'] = (options) =>
-		app.inject({ ...options, headers: { ...authorization, ...options.headers } });
+		app.inject({
+			remoteAddress,
+			...options,
+			headers: { ...authorization, ...options.headers },
+		});
 
 	const send: Client['send'] = (name, { params, query = {}, body } = {}) => {
 		const route: Route = ROUTES[name];

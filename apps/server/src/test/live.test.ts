@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { LIVE_SIGNED_OUT } from '@journal/core';
+import { LIMITS, LIVE_SIGNED_OUT } from '@journal/core';
 import { expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -47,6 +47,36 @@ test('signing out ends that device’s socket and no other', async () => {
 	await phone.call('signOut');
 	expect((await closed)[0]).toBe(LIVE_SIGNED_OUT);
 	expect(await kept.heard()).toEqual([]);
+});
+
+async function refusalOf(token) {
+	const socket = new WebSocket(liveUrl, { headers: { authorization: `Bearer ${token}` } });
+	return (await once(socket, 'close')).join(' ');
+}
+
+test.each([
+	['session_revoked', (person, params) => person.call('deleteSession', { params })],
+	['account_deleted', (person) => person.call('deleteMe')],
+])('a socket is told %s, then and when it comes back', async (reason, end) => {
+	const phone = await server.signIn();
+	const [session] = (await phone.call('listSessions')).items;
+	const closed = once((await openLiveSocket(address, phone.token)).socket, 'close');
+	await end(await server.signIn(phone.email), session);
+	expect((await closed).join(' ')).toBe(`${LIVE_SIGNED_OUT} ${reason}`);
+	expect(await refusalOf(phone.token)).toBe(`${LIVE_SIGNED_OUT} ${reason}`);
+});
+
+test('a token, and an account, may hold only so many sockets', async () => {
+	const { email, token, id } = await server.signIn();
+	for (let open = 0; open < LIMITS.socketsPerSession; open++)
+		await openLiveSocket(address, token);
+	expect(await refusalOf(token)).toBe('1013 rate_limited');
+	const others = [];
+	for (let device = 0; device < 3; device++) others.push(await server.signIn(email));
+	for (let open = 0; server.ctx.live.count(id) < LIMITS.socketsPerAccount; open++) {
+		await openLiveSocket(address, others[open % 3].token);
+	}
+	expect(await refusalOf(others[0].token)).toBe('1013 rate_limited');
 });
 
 test('a plain request for the socket is told what to do', async () => {

@@ -1,5 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -81,8 +81,10 @@ export async function startTestServer(options: Partial<ServerOptions> = {}): Pro
 	const anonymous = createClient(server.app);
 
 	async function signIn(email = `${randomUUID()}@example.test`): Promise<Person> {
-		await anonymous.call('startSignIn', { body: { email } });
-		const { token, user } = await anonymous.call('verifySignIn', {
+		// Each device has a network of its own, as one network gets only so many codes.
+		const device = createClient(server.app, undefined, `10.${randomBytes(3).join('.')}`);
+		await device.call('startSignIn', { body: { email } });
+		const { token, user } = await device.call('verifySignIn', {
 			body: { email, code: codes.get(email) ?? '' },
 		});
 		const client = createClient(server.app, token);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { tidyCode } from '../rules/text';
 
 import { circleSchema, pairCodeSchema } from './circles';
-import { requiredText, timeZoneField } from './fields';
+import { idParams, optionalText, pageOf, requiredText, timeZoneField } from './fields';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
 
@@ -20,12 +20,33 @@ export const emailField = z
 	.refine((email) => EMAIL.test(email) && !/^\.|\.\.|\.@/.test(email), EMAIL_MESSAGE)
 	.meta({ format: 'email' });
 
-const CODE_MESSAGE = 'The code has 6 digits.';
+const CODE_MESSAGE = 'The code has 6 or 12 digits.';
 export const signInCodeField = z
 	.string(CODE_MESSAGE)
 	.max(64, CODE_MESSAGE)
 	.overwrite(tidyCode)
-	.regex(/^\d{6}$/, CODE_MESSAGE);
+	.regex(/^(\d{6}|\d{12})$/, CODE_MESSAGE);
+
+const attemptField = z.string('The attempt is text.').max(100, 'That attempt is not valid.');
+
+export const signInAttemptSchema = z.object({
+	/** Send it with the code. Only its holder can use the code, or use up its tries. */
+	attempt: z.string(),
+	/** 12 while someone may be guessing at the address. */
+	codeLength: z.literal([6, 12]),
+	/** A server with no mail set up prints its codes. */
+	sentTo: z.enum(['mail', 'terminal']),
+});
+
+export const signedInDeviceSchema = z.object({
+	id: z.string(),
+	isCurrent: z.boolean(),
+	deviceName: z.string(),
+	/** Null if it signed in before the server kept this. */
+	signedInAt: z.string().nullable(),
+	/** Up to an hour behind. */
+	lastUsedAt: z.string(),
+});
 
 export const displayNameField = z
 	.string('Your name is missing.')
@@ -57,6 +78,8 @@ export const meSchema = z.object({
 	photoRemovals: z.int().optional(),
 });
 
+export type SignInAttempt = z.infer<typeof signInAttemptSchema>;
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Me = z.infer<typeof meSchema>;
 
@@ -67,7 +90,12 @@ export const accountRoutes = {
 		path: '/auth/start',
 		summary: 'Mail a sign-in code',
 		isPublic: true,
-		body: z.object({ email: emailField }),
+		body: z.object({
+			email: emailField,
+			/** The caller's own earlier attempt, whose code then stops working. */
+			replaces: attemptField.nullish(),
+		}),
+		result: signInAttemptSchema,
 	},
 	verifySignIn: {
 		...bare,
@@ -75,10 +103,30 @@ export const accountRoutes = {
 		path: '/auth/verify',
 		summary: 'Exchange a sign-in code for a token',
 		isPublic: true,
-		body: z.object({ email: emailField, code: signInCodeField }),
+		body: z.object({
+			email: emailField,
+			code: signInCodeField,
+			/** Without it, the latest attempt from the caller's network. */
+			attempt: attemptField.nullish(),
+			deviceName: optionalText('The device’s name', LIMITS.deviceName).trim().nullish(),
+		}),
 		result: z.object({ token: z.string(), user: userSchema }),
 	},
 	signOut: { ...bare, method: 'POST', path: '/auth/sign-out', summary: 'End this token' },
+	listSessions: {
+		...bare,
+		method: 'GET',
+		path: '/me/sessions',
+		summary: 'The devices that are signed in, most recently used first',
+		result: pageOf(signedInDeviceSchema),
+	},
+	deleteSession: {
+		...bare,
+		method: 'DELETE',
+		path: '/me/sessions/:id',
+		summary: 'Sign a device out. Its token then gets `session_revoked`',
+		params: idParams,
+	},
 	getMe: {
 		...bare,
 		method: 'GET',

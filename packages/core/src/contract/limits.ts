@@ -7,6 +7,7 @@ export const LIMITS = {
 	title: 80,
 	eventNotes: 10_000,
 	displayName: 40,
+	deviceName: 80,
 	placeLabel: 80,
 	searchQuery: 200,
 	excerpt: 160,
@@ -21,6 +22,12 @@ export const LIMITS = {
 	defaultPage: 50,
 	rangeYears: 10,
 	insightEntries: 5,
+	/** Sign-in codes that one network may ask for. */
+	codesPerHour: 100,
+	/** Devices signed in to one account. */
+	sessions: 100,
+	socketsPerSession: 20,
+	socketsPerAccount: 60,
 } as const;
 
 export function photoAllowance(isPremium: boolean): number {

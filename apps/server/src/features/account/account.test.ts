@@ -103,7 +103,7 @@ describe('deleting an account', () => {
 			if (when !== 'while paired')
 				await (when === 'after leaving' ? a : b).call('leaveCircle');
 			await a.call('deleteMe');
-			expect(await a.outcome('getMe')).toBe('401 signed_out');
+			expect(await a.outcome('getMe')).toBe('401 account_deleted');
 			const { text } = await allThatIsStored();
 			expect(traces.filter((trace) => text.includes(trace))).toEqual([]);
 			server.advance(MINUTE_MS);
@@ -145,7 +145,7 @@ describe('deleting an account', () => {
 			person.upload(photo),
 		]);
 		for (const { statusCode } of answers) expect([200, 204, 401]).toContain(statusCode);
-		expect(await person.outcome('getMe')).toBe('401 signed_out');
+		expect(await person.outcome('getMe')).toBe('401 account_deleted');
 	});
 
 	test('the second of the two takes the circle with it', async () => {

@@ -3,6 +3,7 @@ import { changeKindField } from '@journal/core';
 import type { Context, Viewer } from '../../context';
 import { transact } from '../../db/transact';
 import { Refusal } from '../../refusal';
+import { endSessionsOfDeleted } from '../auth/session-queries';
 import {
 	changeCircle,
 	everyCircleOf,
@@ -27,6 +28,7 @@ export async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void>
 		if ((await lockUser(tx, viewer.id))?.circle_id) {
 			throw new Refusal('conflict', 'You joined a circle just now. Please try again.');
 		}
+		await endSessionsOfDeleted(tx, viewer.id);
 		for (const feature of ctx.features) await feature.erase?.(tx, viewer.id, circleIds);
 		await removeUser(tx.db, viewer.id);
 		for (const id of circleIds) await removeIfAbandoned(tx.db, id);

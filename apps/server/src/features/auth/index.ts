@@ -1,15 +1,24 @@
 import { ROUTES } from '@journal/core';
 
+import { networkOf } from '../../http/network';
 import type { Feature } from '../feature';
 
-import { closeSession, sweepSessionsJob } from './session-service';
-import { startSignIn, verifySignIn } from './sign-in-service';
+import { listSessions, revokeSession, signOut, sweepSessionsJob } from './session-service';
+import { startSignIn, sweepAttemptsJob, verifySignIn } from './sign-in-service';
 
 export const authFeature: Feature = {
 	routes({ anyone, signedIn }, ctx) {
-		anyone(ROUTES.startSignIn, ({ body }) => startSignIn(ctx, body.email));
-		anyone(ROUTES.verifySignIn, ({ body }) => verifySignIn(ctx, body));
-		signedIn(ROUTES.signOut, ({ viewer }) => closeSession(ctx, viewer));
+		anyone(ROUTES.startSignIn, ({ request, body }) =>
+			startSignIn(ctx, networkOf(request), body),
+		);
+		anyone(ROUTES.verifySignIn, ({ request, body }) =>
+			verifySignIn(ctx, networkOf(request), body),
+		);
+		signedIn(ROUTES.signOut, ({ viewer }) => signOut(ctx, viewer));
+		signedIn(ROUTES.listSessions, ({ viewer }) => listSessions(ctx, viewer));
+		signedIn(ROUTES.deleteSession, ({ viewer, params }) =>
+			revokeSession(ctx, viewer, params.id),
+		);
 	},
-	jobs: [sweepSessionsJob],
+	jobs: [sweepSessionsJob, sweepAttemptsJob],
 };

@@ -1,103 +1,170 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { DAY_MS, type User } from '@journal/core';
+import { DAY_MS, LIMITS, type SignInAttempt, type User } from '@journal/core';
+import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { sameSecret } from '../../db/signer';
-import type { SignInRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
+import { defineJob } from '../../jobs/job';
 import { Refusal, tooMany } from '../../refusal';
-import { HOUR_MS, isoAfter, MINUTE_MS, timesWithin } from '../../time';
+import { HOUR_MS, isWithin, MINUTE_MS, theLast } from '../../time';
 import { presentUser } from '../account/me-service';
 
-import { changeSignIn, ensureSignIn, findOrAddUser, lockSignIn } from './auth-queries';
+import {
+	addAttempt,
+	attemptsOfCaller,
+	changeAttempt,
+	findAttempt,
+	lockHash,
+	removeAttemptsOutside,
+	removeUntriedAttempt,
+	triesAgainst,
+} from './attempt-queries';
+import { findOrAddUser } from './session-queries';
 import { openSession } from './session-service';
 
 const CODE_LIFE_MS = 10 * MINUTE_MS;
 const TRIES_PER_CODE = 5;
-const CODES = { max: 10, windowMs: HOUR_MS, what: 'codes for this address' };
-const WRONG_TRIES = { max: 20, windowMs: DAY_MS, what: 'wrong codes' };
+const TRIES_BEFORE_LONG_CODES = 15;
+/** A try counts for a day, and may come at the end of its code's life. */
+const COUNTED_MS = DAY_MS + CODE_LIFE_MS;
 
-/** The stored times with this one added, unless the limit is used up. */
-function spend(stored: string, now: Date, limit: typeof CODES): string {
-	const times = timesWithin(stored, now, limit.windowMs);
-	const [oldest = 0] = times;
-	if (times.length >= limit.max)
-		throw tooMany(limit.what, oldest + limit.windowMs - now.getTime());
-	return [...times, now.getTime()].join(',');
+function isAllowed({ config }: Context, email: string): boolean {
+	return config.ALLOWED_EMAILS?.includes(email) ?? true;
 }
 
-export async function startSignIn(ctx: Context, email: string): Promise<void> {
-	const emailHash = ctx.sign('email', email);
-	const code = String(randomInt(1_000_000)).padStart(6, '0');
-	await transact(ctx, async (tx) => {
-		await ensureSignIn(tx, emailHash);
-		const row = await lockSignIn(tx, emailHash);
-		await changeSignIn(tx, emailHash, {
-			sent_times: spend(row?.sent_times ?? '', tx.now, CODES),
-			code_hash: ctx.sign('sign-in', email, code),
-			expires_at: isoAfter(tx.now, CODE_LIFE_MS),
-			tries: 0,
+/**
+ * Nobody is ever refused for someone else's wrong tries: the codes get longer instead. The tries
+ * that live codes still allow count as made, so asking for many codes first gains nothing. The
+ * last short code is issued at 14 tries and allows 5 more, which makes 19 in a million a day.
+ */
+async function codeLengthFor(tx: Tx, emailHash: string): Promise<SignInAttempt['codeLength']> {
+	const tries = await triesAgainst(tx.db, emailHash, {
+		counted: theLast(COUNTED_MS, tx.now),
+		live: theLast(CODE_LIFE_MS, tx.now),
+		triesPerCode: TRIES_PER_CODE,
+	});
+	return tries < TRIES_BEFORE_LONG_CODES ? 6 : 12;
+}
+
+async function checkCallerLimit(tx: Tx, callerHash: string): Promise<void> {
+	await lockHash(tx, 'caller', callerHash);
+	const recent = await attemptsOfCaller(tx.db, callerHash, theLast(HOUR_MS, tx.now));
+	const oldest = recent.at(-LIMITS.codesPerHour);
+	if (oldest) {
+		throw tooMany('sign-in codes', Date.parse(oldest.created_at) + HOUR_MS - tx.now.getTime());
+	}
+}
+
+export async function startSignIn(
+	ctx: Context,
+	caller: string,
+	{ email, replaces }: { email: string; replaces?: string | null },
+): Promise<SignInAttempt> {
+	const attempt = randomUUID();
+	const attemptHash = ctx.sign('attempt', email, attempt);
+	const [emailHash, callerHash] = [ctx.sign('email', email), ctx.sign('caller', caller)];
+
+	const { code, codeLength } = await transact(ctx, async (tx) => {
+		await checkCallerLimit(tx, callerHash);
+		await lockHash(tx, 'email', emailHash);
+		if (replaces) {
+			await changeAttempt(tx.db, ctx.sign('attempt', email, replaces), { code_hash: null });
+		}
+		const length = await codeLengthFor(tx, emailHash);
+		const digits = String(randomInt(10 ** length)).padStart(length, '0');
+		await addAttempt(tx.db, {
+			attempt_hash: attemptHash,
+			email_hash: emailHash,
+			caller_hash: callerHash,
+			code_hash: ctx.sign('sign-in', attemptHash, digits),
+			wrong_tries: 0,
+			created_at: tx.now.toISOString(),
 		});
+		return { code: digits, codeLength: length };
 	});
 
 	try {
-		await ctx.mailer.sendSignInCode(email, code);
+		if (isAllowed(ctx, email)) await ctx.mailer.sendSignInCode(email, code);
+		// A stranger waits for the mail server too, and hears when it is down.
+		else await ctx.mailer.checkConnection?.();
 	} catch (error) {
 		ctx.log.failure('Sending a sign-in code', error);
 		// A code that never left does not count, so that an outage locks nobody out.
 		await transact(ctx, async (tx) => {
-			const sent = (await lockSignIn(tx, emailHash))?.sent_times.split(',') ?? [];
-			await changeSignIn(tx, emailHash, { sent_times: sent.slice(0, -1).join(',') });
+			await lockHash(tx, 'email', emailHash);
+			await removeUntriedAttempt(tx.db, attemptHash);
 		});
 		throw new Refusal(
 			'unavailable',
 			'We couldn’t send the mail. Check the address, or try again soon.',
 		);
 	}
+	return { attempt, codeLength, sentTo: ctx.config.SMTP_URL ? 'mail' : 'terminal' };
 }
 
-function liveCodeHash(row: SignInRow, now: Date): string | null {
-	return row.tries < TRIES_PER_CODE && row.expires_at > now.toISOString() ? row.code_hash : null;
+interface Proof {
+	readonly email: string;
+	readonly code: string;
+	readonly attempt?: string | null;
+	readonly deviceName?: string | null;
 }
-
-const NEEDS_NEW_CODE = 'That code no longer works. Ask for a new one.';
 
 /** Returns the reason instead of throwing it, because a wrong try has to be committed. */
-async function useCode(tx: Tx, email: string, code: string): Promise<string | null> {
-	const emailHash = tx.ctx.sign('email', email);
-	const row = await lockSignIn(tx, emailHash);
-	if (!row) return NEEDS_NEW_CODE;
-	const wrongTimes = spend(row.wrong_times, tx.now, WRONG_TRIES);
-	const expected = liveCodeHash(row, tx.now);
-	if (expected && sameSecret(tx.ctx.sign('sign-in', email, code), expected)) {
-		await changeSignIn(tx, emailHash, { code_hash: null });
+async function useCode(tx: Tx, caller: string, proof: Proof): Promise<string | null> {
+	const { sign, clock } = tx.ctx;
+	const { email, code, attempt } = proof;
+	const emailHash = sign('email', email);
+	await lockHash(tx, 'email', emailHash);
+	const row = await (attempt
+		? findAttempt(tx.db, emailHash, 'attempt_hash', sign('attempt', email, attempt))
+		: findAttempt(tx.db, emailHash, 'caller_hash', sign('caller', caller)));
+	// The clock is read under the lock, so a code that was counted as expired stays expired.
+	if (!row?.code_hash || !isWithin(row.created_at, theLast(CODE_LIFE_MS, clock()))) {
+		return 'That code no longer works. Ask for a new one.';
+	}
+
+	const isRight = sameSecret(sign('sign-in', row.attempt_hash, code), row.code_hash);
+	if (isRight && isAllowed(tx.ctx, email)) {
+		await changeAttempt(tx.db, row.attempt_hash, { code_hash: null });
 		return null;
 	}
-	await changeSignIn(tx, emailHash, { tries: row.tries + 1, wrong_times: wrongTimes });
-	return expected
-		? 'That code isn’t right. Check the latest mail and try again.'
-		: NEEDS_NEW_CODE;
+	const wrongTries = row.wrong_tries + 1;
+	await changeAttempt(tx.db, row.attempt_hash, {
+		wrong_tries: wrongTries,
+		code_hash: wrongTries < TRIES_PER_CODE ? row.code_hash : null,
+	});
+	return 'That code isn’t right. Check the latest one and try again.';
 }
 
 export async function verifySignIn(
 	ctx: Context,
-	{ email, code }: { email: string; code: string },
+	caller: string,
+	proof: Proof,
 ): Promise<{ token: string; user: User }> {
 	const outcome = await transact(ctx, async (tx) => {
-		const reason = await useCode(tx, email, code);
+		const reason = await useCode(tx, caller, proof);
 		if (reason) return new Refusal('wrong_code', reason);
 		const user = await findOrAddUser(tx.db, {
 			id: randomUUID(),
-			email,
+			email: proof.email,
 			display_name: '',
 			circle_id: null,
 			time_zone: 'UTC',
 			wrong_joins: '',
 			created_at: tx.now.toISOString(),
 		});
-		return { token: await openSession(tx, user.id), user: presentUser(user, null) };
+		const token = await openSession(tx, user.id, proof.deviceName || null);
+		return { token, user: presentUser(user, null) };
 	});
 	if (outcome instanceof Refusal) throw outcome;
 	return outcome;
 }
+
+export const sweepAttemptsJob = defineJob({
+	name: 'sweep-attempts',
+	payload: z.object({}),
+	everyMs: HOUR_MS,
+	run: ({ db, clock }) => removeAttemptsOutside(db, theLast(COUNTED_MS, clock())),
+});

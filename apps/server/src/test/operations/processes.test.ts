@@ -124,10 +124,12 @@ describe.runIf(ON_POSTGRES)('several processes on one PostgreSQL', () => {
 	test('the limits on sign-in codes and on wrong pair codes are shared', async () => {
 		const servers = await twoServers();
 		const body = { email: 'alex@example.test' };
-		const starts = Array.from({ length: 14 }, (_, index) =>
+		const starts = Array.from({ length: 104 }, (_, index) =>
 			servers[index % 2].anonymous.outcome('startSignIn', { body }),
 		);
-		expect((await Promise.all(starts)).filter((outcome) => outcome === '204')).toHaveLength(10);
+		expect((await Promise.all(starts)).filter((outcome) => outcome === '200')).toHaveLength(
+			100,
+		);
 
 		const { token } = await servers[0].signIn();
 		const joins = Array.from({ length: 14 }, (_, index) =>

@@ -1,12 +1,17 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 
-import { LIMITS } from '@journal/core';
+import { DAY_MS, LIMITS } from '@journal/core';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { scratchServer } from './scratch';
+import { MINUTE_MS } from '../../time';
+import { uploadSample } from '../sample-photo';
+
+import { scratchFolder, scratchServer } from './scratch';
 
 const [HOME, CAFE] = ['203.0.113.1', '203.0.113.2'];
 
@@ -83,11 +88,45 @@ test.each([
 	call.destroy();
 });
 
-test('partners on one address cannot count each other’s private writes by the limit', async () => {
-	const server = await scratchServer({ env: { REQUESTS_PER_MINUTE: '100' } });
+test('partners on one network each have a limit of their own, which shows no count', async () => {
+	const server = await scratchServer({ env: { REQUESTS_PER_MINUTE: '20' } });
 	const { a, b } = await server.pair();
+	const { photos } = await b.write({ photoPaths: [await uploadSample(b)] });
 	const headersOfRead = async () => ({ ...(await b.send('getTimeline')).headers, date: '' });
 	const before = await headersOfRead();
-	await a.write({ visibility: 'private' });
+	for (let call = 0; call < 25; call++) {
+		await Promise.all([a.send('getMe'), server.anonymous.send('getMe')]);
+	}
+	expect(await a.outcome('getMe')).toBe('429 rate_limited');
 	expect(await headersOfRead()).toEqual(before);
+	expect((await server.anonymous.inject({ url: photos[0].url })).statusCode).toBe(200);
+	server.advance(MINUTE_MS);
+	expect(await a.outcome('getMe')).toBe('200');
+});
+
+test('the app’s files have no limit', async () => {
+	const webFolder = await scratchFolder();
+	await writeFile(join(webFolder, 'index.html'), '<p>Sample page</p>');
+	const { anonymous } = await scratchServer({ webFolder, env: { REQUESTS_PER_MINUTE: '1' } });
+	await anonymous.send('getMe');
+	expect(await anonymous.outcome('getMe')).toBe('429 rate_limited');
+	for (const url of ['/app/', '/app/timeline']) {
+		expect((await anonymous.inject({ url })).body).toBe('<p>Sample page</p>');
+	}
+});
+
+test('the default limit lets 200 queued entries through at once', async () => {
+	const server = await scratchServer({ env: { REQUESTS_PER_MINUTE: '' } });
+	const { a } = await server.pair();
+	for (let turn = 0; turn < 200; turn++) await Promise.all([a.write(), a.call('getMe')]);
+	expect(await a.outcome('getMe')).toBe('200');
+});
+
+test('a limit that was reached under a wrong clock ends when the clock is corrected', async () => {
+	const server = await scratchServer({ env: { REQUESTS_PER_MINUTE: '1' } });
+	server.advance(365 * DAY_MS);
+	await server.anonymous.send('getMe');
+	expect(await server.anonymous.outcome('getMe')).toBe('429 rate_limited');
+	server.advance(-365 * DAY_MS);
+	expect(await server.anonymous.outcome('getMe')).toBe('401 signed_out');
 });
