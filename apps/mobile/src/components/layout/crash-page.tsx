@@ -1,12 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import Bandage from 'lucide-react-native/icons/bandage';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { AppFrame } from '@/components/layout/app-frame';
 import { NothingHere } from '@/components/ui/states';
+import { log } from '@/utils/log';
 
 /** Replaces the whole app after a crash. It never shows the error, which may quote writing. */
-export function CrashPage({ retry }: Readonly<ErrorBoundaryProps>): ReactNode {
+export function CrashPage({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode {
+	useEffect(() => log.error('screen', 'Crashed', error), [error]);
 	return (
 		<AppFrame>
 			<NothingHere

@@ -1,10 +1,14 @@
 import type { ErrorCode } from '@journal/core';
 import { z } from 'zod';
 
-/** The server's codes, and the two that arise on the device. */
-export type AppErrorCode = ErrorCode | 'unreachable' | 'device_storage' | (string & {});
+import { log } from '@/utils/log';
 
-/** Every failure that the store reports. It is plain data, so it can sit in Redux. */
+type DeviceErrorCode = 'unreachable' | 'device_storage' | 'update_needed' | 'app_fault';
+
+/** The server's codes, those that arise on the device, and any that a newer server adds. */
+export type AppErrorCode = ErrorCode | DeviceErrorCode | (string & {});
+
+/** Every failure that the store reports. */
 export interface AppError {
 	readonly code: AppErrorCode;
 	/** Fit to show a person. */
@@ -12,6 +16,8 @@ export interface AppError {
 	/** 0 when the server gave no answer. */
 	readonly status: number;
 	readonly retryAfterMs?: number;
+	/** What was thrown underneath. It can quote writing or a token, so it is only for `log`. */
+	readonly cause?: unknown;
 }
 
 export const UNREACHABLE: AppError = { code: 'unreachable', message: "Can't connect", status: 0 };
@@ -22,8 +28,13 @@ export const DEVICE_STORAGE: AppError = {
 	message: 'Couldn’t save on this device. Free up some space and try again.',
 	status: 0,
 };
-const UNEXPECTED: AppError = {
-	code: 'internal',
+export const UPDATE_NEEDED: AppError = {
+	code: 'update_needed',
+	message: 'Update the app. It can’t read what your server sent.',
+	status: 0,
+};
+const APP_FAULT: AppError = {
+	code: 'app_fault',
 	message: 'Something went wrong. Try again.',
 	status: 0,
 };
@@ -33,24 +44,39 @@ const appErrorSchema = z.object({
 	message: z.string(),
 	status: z.number(),
 	retryAfterMs: z.number().optional(),
+	cause: z.unknown().optional(),
 });
 
 export function invalid(message: string): AppError {
 	return { code: 'invalid', message, status: 400 };
 }
 
-/** Whatever was thrown, as an error that a screen can show. */
+/** For a `catch`: rejects with `error`, and keeps what was caught as its cause. */
+export function failWith(error: AppError): (cause: unknown) => Promise<never> {
+	return (cause) => Promise.reject({ ...error, cause });
+}
+
+/** Whatever was thrown, as an error that a screen can show. One that nobody expected is logged. */
 export function toAppError(thrown: unknown): AppError {
-	if (thrown instanceof z.ZodError) return invalid(thrown.issues[0]?.message ?? thrown.message);
-	return appErrorSchema.safeParse(thrown).data ?? UNEXPECTED;
+	if (thrown instanceof z.ZodError)
+		return { ...invalid(thrown.issues[0]?.message ?? thrown.message), cause: thrown };
+	const known = appErrorSchema.safeParse(thrown).data;
+	if (known) return known;
+	log.error('app', 'Unexpected error', thrown);
+	return { ...APP_FAULT, cause: thrown };
 }
 
 export function toOnlineOnlyError(thrown: unknown): AppError {
 	const error = toAppError(thrown);
-	return error.code === 'unreachable' ? NEEDS_CONNECTION : error;
+	return error.code === 'unreachable' ? { ...error, ...NEEDS_CONNECTION } : error;
 }
 
 /** The server said no, and asking again would change nothing. */
 export function isRefusal({ status }: AppError): boolean {
 	return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+}
+
+/** The app failed, not the connection or the server. Waiting is unlikely to help. */
+export function isOwnFault({ code }: AppError): boolean {
+	return code === 'app_fault' || code === 'update_needed';
 }

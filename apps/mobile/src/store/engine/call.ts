@@ -1,6 +1,7 @@
 import {
 	errorBodySchema,
 	fillPath,
+	noContent,
 	type BodyOf,
 	type ParamsOf,
 	type QueryOf,
@@ -10,9 +11,11 @@ import {
 import { z } from 'zod';
 
 import type { DeviceServices, HttpReply, Upload } from '@/services/device-services';
+import { log } from '@/utils/log';
 
-import { UNREACHABLE, type AppError } from './app-error';
+import { failWith, isOwnFault, UNREACHABLE, UPDATE_NEEDED, type AppError } from './app-error';
 
+const NO_CONTENT = 204;
 const TIMEOUT_MS = 15_000;
 /** An upload gets extra time for its size, enough for 80 kbit/s. */
 const UPLOAD_BYTES_PER_MS = 10;
@@ -57,7 +60,21 @@ function errorOf(reply: HttpReply, now: number): AppError {
 	if (body.success) return { ...body.data.error, status, retryAfterMs };
 	if (status === 413) return { code: 'too_large', message: 'That is too large to send.', status };
 	// A proxy or a Wi-Fi sign-in page answered. Its 401 or 404 says nothing about the journal.
-	return { ...UNREACHABLE, retryAfterMs };
+	return { ...UNREACHABLE, retryAfterMs, cause: { status } };
+}
+
+/** A proxy or a Wi-Fi sign-in page can also say 200, with a page or with nothing. */
+function isFromJournal(route: Route, { status, body }: HttpReply): boolean {
+	if (route.result === noContent) return status === NO_CONTENT;
+	return typeof body === 'object' && body !== null;
+}
+
+function resultOf<R extends Route>(route: R, reply: HttpReply, now: number): ResultOf<R> {
+	if (reply.status < 200 || reply.status > 299) throw errorOf(reply, now);
+	if (!isFromJournal(route, reply)) throw { ...UNREACHABLE, cause: { status: reply.status } };
+	const result = z.safeParse<R['result']>(route.result, reply.body);
+	if (!result.success) throw { ...UPDATE_NEEDED, cause: result.error };
+	return result.data;
 }
 
 /** A token is bound to its server here, so no change of address can send it elsewhere. */
@@ -68,7 +85,7 @@ export function createCall(
 ): UncheckedCall {
 	return async <R extends Route>(route: R, request: RequestParts) => {
 		const { params, query, body, upload, onProgress } = request;
-		const reply = await http({
+		return http({
 			method: route.method,
 			url: server + fillPath(route.path, Object(params)),
 			token,
@@ -76,10 +93,14 @@ export function createCall(
 			body: upload?.form ?? body ?? (/^P/.test(route.method) ? {} : undefined),
 			timeoutMs: TIMEOUT_MS + Math.round((upload?.bytes ?? 0) / UPLOAD_BYTES_PER_MS),
 			onProgress,
-		}).catch(() => Promise.reject(UNREACHABLE));
-		if (reply.status < 200 || reply.status > 299) throw errorOf(reply, clock.now());
-		const result = z.safeParse<R['result']>(route.result, reply.body);
-		if (!result.success) throw UNREACHABLE;
-		return result.data;
+		})
+			.catch(failWith(UNREACHABLE))
+			.then((reply) => resultOf(route, reply, clock.now()))
+			.catch((error: AppError) => {
+				// The route's pattern, because a real address can hold an id or a search.
+				const level = isOwnFault(error) ? 'error' : 'warn';
+				log[level]('request', `${route.method} ${route.path} failed`, error);
+				throw error;
+			});
 	};
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { PickedPhoto } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
-import { DEVICE_STORAGE } from '@/store/engine/app-error';
+import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import { timedName, timeOfName } from '@/store/engine/records';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
@@ -40,7 +40,7 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 
 	async function copy({ uri, width, height }: PickedPhoto): Promise<PhotoFile> {
 		const name = timedName(services) + suffix;
-		await photoFiles.keep(name, uri).catch(() => Promise.reject(DEVICE_STORAGE));
+		await photoFiles.keep(name, uri).catch(failWith(DEVICE_STORAGE));
 		return { path: pickedPathOf(name), width, height };
 	}
 

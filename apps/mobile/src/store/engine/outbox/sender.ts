@@ -3,13 +3,23 @@ import { ROUTES, type ChangeKind } from '@journal/core';
 import type { Cancel } from '@/services/device-services';
 import { bindWrite } from '@/store/all-writes';
 import type { AccountContext } from '@/store/engine/account-context';
-import { isRefusal, toAppError, UNREACHABLE } from '@/store/engine/app-error';
+import {
+	isOwnFault,
+	isRefusal,
+	toAppError,
+	UNREACHABLE,
+	type AppError,
+} from '@/store/engine/app-error';
 import { backoffMs } from '@/store/engine/backoff';
 
 import { progressed } from './outbox-slice';
 import type { Queue } from './queue';
 import type { StoredWrite } from './stored-write';
 import type { BoundWrite } from './write-kind';
+
+/** A write that fails this often through the app's own fault moves to "Couldn't send". */
+const MOST_FAULTS = 3;
+const FAULT_MESSAGE = 'Something in the app went wrong while sending this.';
 
 export interface Sender {
 	/** Starts whatever is due. */
@@ -29,7 +39,17 @@ export function createSender(
 	const { clock, random, photoFiles } = services;
 	const sending = new Map<string, { isSlow: boolean }>();
 	const waiting = new Map<string, { failures: number; cancel?: Cancel }>();
+	const faults = new Map<string, number>();
 	let cancelPause: Cancel | undefined;
+
+	/** Why the write leaves the queue, or undefined if it is worth another try. */
+	function refusalOf(writeId: string, error: AppError): AppError | undefined {
+		if (!isOwnFault(error)) return isRefusal(error) ? error : undefined;
+		const count = (faults.get(writeId) ?? 0) + 1;
+		faults.set(writeId, count);
+		if (count < MOST_FAULTS) return undefined;
+		return error.code === 'app_fault' ? { ...error, message: FAULT_MESSAGE } : error;
+	}
 
 	/** The version that these unanswered writes led to, if any. The rest can no longer arrive. */
 	async function settle(writeIds: string[]): Promise<number | null> {
@@ -65,10 +85,11 @@ export function createSender(
 			await queue.finish(write.id, { version: version ?? null, notes });
 		} catch (thrown) {
 			const error = toAppError(thrown);
-			if (!isRefusal(error)) throw error;
+			const reason = refusalOf(write.id, error);
+			if (!reason) throw error;
 			// An earlier try may have got through, and been built on since.
 			const reached = write.wasTried ? await settle([write.id]) : null;
-			const refusal = reached === null ? error : undefined;
+			const refusal = reached === null ? reason : undefined;
 			await queue.finish(write.id, { version: reached ?? baseVersion, notes }, refusal);
 		}
 		onFinished(bound.changes);

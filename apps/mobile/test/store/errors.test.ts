@@ -1,0 +1,86 @@
+import { ROUTES } from '@journal/core';
+import { beforeEach, expect, test, vi } from 'vitest';
+
+import { entryDelete } from '@/store/entries/entry-delete';
+
+import { useServer } from '../../../server/src/test/use-server';
+import { once } from '../device/faults';
+import { deviceOf, onServer, pickPhoto, queueOf, textsOf, write } from '../device/paired-devices';
+
+const server = await useServer();
+const SECRET = 'The ring is in the blue sock';
+const MINUTES = 600_000;
+
+const printed = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+beforeEach(() => void printed.mockClear());
+
+async function couple() {
+	const { a, b } = await server.pair();
+	return { a, b, phone: await deviceOf(server, a) };
+}
+
+test.each([undefined, { ok: true }])('a proxy’s 200 with %o is not a deletion', async (body) => {
+	const { b, phone } = await couple();
+	const { id, writeId } = await write(phone);
+	await phone.settle();
+	once(phone, 'DELETE', async () => ({ status: 200, body }));
+	await phone.runtime.account().enqueue(entryDelete, { id }, { base: writeId });
+	await phone.settle(MINUTES);
+	expect(await onServer(b)).toEqual([]);
+});
+
+test('a write that fails through a bug is shown, and logged without its words', async () => {
+	const { b, phone } = await couple();
+	const upload = vi.spyOn(phone.runtime.services.photoFiles, 'uploadOf');
+	upload.mockRejectedValue(new TypeError(`Cannot read "${SECRET}"`));
+	await write(phone, { text: SECRET, photos: [await pickPhoto(phone)] });
+	await phone.settle(MINUTES);
+
+	expect(queueOf(phone)).toMatchObject([
+		{ status: 'refused', refusal: { code: 'app_fault' }, payload: { text: SECRET } },
+	]);
+	expect(upload).toHaveBeenCalledTimes(3);
+	expect(await onServer(b)).toEqual([]);
+	expect(printed.mock.calls.join()).toMatch(/TypeError\n.*errors\.test\.ts/);
+	expect(printed.mock.calls.join()).not.toContain('sock');
+});
+
+test('a fault that passes costs only a retry', async () => {
+	const { b, phone } = await couple();
+	vi.spyOn(phone.runtime.services.photoFiles, 'uploadOf').mockRejectedValueOnce(
+		new Error('Busy'),
+	);
+	await write(phone, { text: SECRET, photos: [await pickPhoto(phone)] });
+	await phone.settle(MINUTES);
+	expect(textsOf(await onServer(b))).toEqual([SECRET]);
+});
+
+test('a write that arrived is not called unsent because its reply was unreadable', async () => {
+	const { b, phone } = await couple();
+	phone.network = async (request, deliver) => {
+		const reply = await deliver();
+		return request.method === 'PUT' ? { ...reply, body: { words: SECRET } } : reply;
+	};
+	await write(phone, { text: SECRET });
+	await phone.settle(MINUTES);
+	expect(textsOf(await onServer(b))).toEqual([SECRET]);
+	expect(queueOf(phone)).toEqual([]);
+	expect(printed.mock.calls.join()).toContain('PUT /entries/:id failed: update_needed');
+	expect(printed.mock.calls.join()).not.toContain('sock');
+});
+
+test('a reply that does not match asks for an update, and a lost one carries its cause', async () => {
+	const { phone } = await couple();
+	const getMe = () => phone.runtime.account().call(ROUTES.getMe, {});
+	phone.network = async () => ({ status: 200, body: { user: 'of a later shape' } });
+	await expect(getMe()).rejects.toMatchObject({
+		message: expect.stringMatching(/^Update the app/),
+	});
+	expect(phone.runtime.store.getState().session.isOffline).toBe(false);
+
+	phone.isOnline = false;
+	await expect(getMe()).rejects.toMatchObject({
+		code: 'unreachable',
+		cause: new Error('Offline'),
+	});
+});
