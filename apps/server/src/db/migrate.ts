@@ -13,6 +13,7 @@ import { notices } from './migrations/0007-notices';
 import { devices } from './migrations/0008-devices';
 import { signIn } from './migrations/0009-sign-in';
 import { insightAuthors } from './migrations/0012-insight-authors';
+import { feed } from './migrations/0013-feed';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -27,6 +28,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0008-devices': devices,
 	'0009-sign-in': signIn,
 	'0012-insight-authors': insightAuthors,
+	'0013-feed': feed,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

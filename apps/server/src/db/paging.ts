@@ -12,6 +12,10 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
 	throw new Refusal('invalid', 'That cursor is not valid. Start again from the first page.');
 }
 
+export function writeCursor(key: readonly string[]): string {
+	return Buffer.from(key.join('|')).toString('base64url');
+}
+
 /** Makes a page from up to `limit + 1` rows: the extra row shows that another page follows. */
 export function toPage<Row, Item>(
 	rows: readonly Row[],
@@ -22,6 +26,6 @@ export function toPage<Row, Item>(
 	const last = rows.length > limit ? rows[limit - 1] : undefined;
 	return {
 		items: rows.slice(0, limit).map(present),
-		nextCursor: last ? Buffer.from(keyOf(last).join('|')).toString('base64url') : null,
+		nextCursor: last ? writeCursor(keyOf(last)) : null,
 	};
 }

@@ -93,6 +93,17 @@ export interface WriteRow {
 	created_at: string;
 }
 
+/** One record that changed for one user. Each user has a history of their own. */
+export interface ChangeRow {
+	user_id: string;
+	/** 1, 2, 3 and so on, for each user. */
+	position: number;
+	/** Random, to tell this change from another at its position after a restore. */
+	stamp: string;
+	kind: string;
+	record_id: string;
+}
+
 export interface JobRow {
 	key: string;
 	name: string;
@@ -118,6 +129,7 @@ export interface Tables
 	photo_removals: { user_id: string; total: number };
 	moods: MoodRow;
 	writes: WriteRow;
+	changes: ChangeRow;
 	jobs: JobRow;
 }
 

@@ -1,16 +1,38 @@
-import type { ChangeKind } from '@journal/core';
+import { changeKindField, LEFT_CIRCLE, type ChangeKind, type RecordKind } from '@journal/core';
 
 import type { Context } from '../context';
 
+import { appendChanges, type Change } from './change-log';
 import type { Database } from './database';
 import type { Db } from './tables';
+
+type ChangedKind = RecordKind | typeof LEFT_CIRCLE;
+
+/** What a socket calls a change to each kind of record. */
+const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
+	me: ['me'],
+	notices: ['me'],
+	billing: ['me'],
+	entry: ['entries'],
+	mood: ['moods'],
+	reveal: ['memories', 'questions'],
+	event: ['events'],
+	spin: ['events'],
+	insight: ['insights'],
+	[LEFT_CIRCLE]: changeKindField.options,
+};
 
 /** One transaction. Inside it, query only through `tx.db`: SQLite has a single connection. */
 export interface Tx {
 	readonly ctx: Context;
 	readonly db: Db;
 	readonly now: Date;
-	/** Tells these users' open sockets what changed, once the transaction has committed. */
+	/**
+	 * Says that these records were made, changed or removed. It adds them to these users' feeds, and
+	 * signals their sockets after the commit. Name exactly the users who can see the difference.
+	 */
+	changed(userIds: readonly string[], kind: ChangedKind, ids: readonly string[]): void;
+	/** Only signals the sockets. That is enough for `me`, which the feed compares by itself. */
 	signal(userIds: readonly string[], ...kinds: ChangeKind[]): void;
 	afterCommit(action: () => void): void;
 	/** Locks the selected rows until the end. SQLite runs one transaction at a time anyway. */
@@ -29,16 +51,37 @@ export async function transact<Result>(
 	work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
 	const actions: (() => void)[] = [];
-	const result = await ctx.database.transaction((db) =>
-		work({
+	const changes = new Map<string, Change>();
+	const signals = new Map<string, ChangeKind[]>();
+	const signal: Tx['signal'] = (userIds, ...kinds) => {
+		for (const id of userIds) signals.set(id, [...new Set(signals.get(id)), ...kinds]);
+	};
+	const changed: Tx['changed'] = (userIds, kind, ids) => {
+		for (const user_id of userIds)
+			for (const record_id of ids)
+				changes.set(user_id + kind + record_id, { user_id, kind, record_id });
+		if (ids.length > 0) signal(userIds, ...SIGNALS[kind]);
+	};
+
+	const result = await ctx.database.transaction(async (db) => {
+		const value = await work({
 			ctx,
 			db,
 			now: ctx.clock(),
-			signal: (userIds, ...kinds) => actions.push(() => ctx.live.publish(userIds, kinds)),
+			changed,
+			signal,
 			afterCommit: (action) => actions.push(action),
 			locking: (query) => lockingOn(ctx.database.kind, query),
-		}),
-	);
+		});
+		await appendChanges(db, [...changes.values()]);
+		return value;
+	});
+	// One message each, in a fixed order, which tells nothing of how the change came about.
+	for (const [userId, kinds] of signals)
+		ctx.live.publish(
+			[userId],
+			changeKindField.options.filter((kind) => kinds.includes(kind)),
+		);
 	for (const action of actions) action();
 	return result;
 }

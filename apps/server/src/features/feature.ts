@@ -4,6 +4,8 @@ import type { Tx } from '../db/transact';
 import type { Router } from '../http/router';
 import type { AnyJob } from '../jobs/job';
 
+import type { FeedKind } from './sync/feed-kind';
+
 /** One file pair of the export: `<name>.json` and `<name>.md`. */
 export interface ExportSection {
 	readonly name: string;
@@ -32,6 +34,8 @@ export interface Feature {
 	/** Runs before the first request. Throw a SettingError to stop the start. */
 	start?(ctx: Context): Promise<void>;
 	routes?(router: Router, ctx: Context): void;
+	/** The kinds of record that it adds to `GET /sync`. */
+	readonly feed?: readonly FeedKind[];
 	readonly jobs?: readonly AnyJob[];
 	/** What shows any of these photos, among the things that the viewer may see now. */
 	photoHolders?(

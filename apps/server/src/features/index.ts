@@ -10,6 +10,7 @@ import { noticesFeature } from './notices';
 import { photosFeature } from './photos';
 import { premiumFeature } from './premium';
 import { revealsFeature } from './reveals';
+import { syncFeature } from './sync';
 import { timelineFeature } from './timeline';
 import { writesFeature } from './writes';
 
@@ -27,4 +28,5 @@ export const FEATURES: readonly Feature[] = [
 	premiumFeature,
 	noticesFeature,
 	writesFeature,
+	syncFeature,
 ];

@@ -1,5 +1,7 @@
 import { isUtf8 } from 'node:buffer';
+import { constants as zlib } from 'node:zlib';
 
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { LIMITS, ROUTES } from '@journal/core';
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
@@ -64,6 +66,11 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 	acceptEmptyBodies(app);
 
 	const gate = createGate(ctx);
+	await app.register(compress, {
+		global: false,
+		brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } },
+		zlibOptions: { level: 3 },
+	});
 	await app.register(multipart);
 	await serveOpenApi(app);
 	await serveLiveSocket(app, ctx, gate);

@@ -71,6 +71,7 @@ export function createRouter(app: FastifyInstance, gate: Gate, check?: ResultChe
 			method: route.method,
 			url: route.path,
 			schema: documentRoute(route),
+			compress: route.isCompressed ? {} : false,
 			onRequest: admission(route),
 			async handler(request, reply) {
 				const result = await handler({

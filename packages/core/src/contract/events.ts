@@ -68,6 +68,7 @@ export const spinSchema = z.object({
 
 export const spinRecordSchema = spinSchema.extend({
 	eventId: z.string(),
+	circleId: z.string(),
 	/** Empty when its author has deleted their account. */
 	title: z.string(),
 	isPlanDeleted: z.boolean(),

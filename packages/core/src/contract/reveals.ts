@@ -49,6 +49,8 @@ const revealFields = {
 	nudges: z.record(z.string(), z.string()),
 	createdAt: z.string(),
 	revealedAt: z.string().nullable(),
+	/** Its Timeline day: that of the reveal, in the zone of the one who finished last. */
+	revealedOn: z.string().nullable(),
 };
 
 /** Only the author gets `version` and, before the reveal, `text`. */

@@ -18,6 +18,8 @@ export interface Route<
 	readonly result: Result;
 	/** Open without a token. */
 	readonly isPublic?: boolean;
+	/** The result can be large, and is compressed for a client that accepts that. */
+	readonly isCompressed?: boolean;
 	/** The media type of a request that is not JSON. */
 	readonly consumes?: string;
 	/** The media type of a result that is not JSON. */

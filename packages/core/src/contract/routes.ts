@@ -11,6 +11,7 @@ import { photoRoutes } from './photos';
 import { premiumRoutes } from './premium';
 import { revealRoutes } from './reveals';
 import { bare, type RouteTable } from './route';
+import { syncRoutes } from './sync';
 import { timelineRoutes } from './timeline';
 import { writeRoutes } from './writes';
 
@@ -36,6 +37,7 @@ export const ROUTES = {
 	...premiumRoutes,
 	...noticeRoutes,
 	...writeRoutes,
+	...syncRoutes,
 } as const satisfies RouteTable;
 
 export type RouteName = keyof typeof ROUTES;

@@ -69,6 +69,7 @@ export const syncRoutes = {
 		summary:
 			'What changed for the caller since `cursor`. Without one, everything, newest first',
 		query: z.object({ cursor: z.string().max(400, 'That cursor is not valid.').optional() }),
+		isCompressed: true,
 		result: syncPageSchema,
 	},
 } as const satisfies RouteTable;

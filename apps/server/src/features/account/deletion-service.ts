@@ -1,9 +1,8 @@
-import { changeKindField } from '@journal/core';
-
 import type { Context, Viewer } from '../../context';
 import { transact } from '../../db/transact';
 import { Refusal } from '../../refusal';
 import { endSessionsOfDeleted } from '../auth/session-queries';
+import { readersOf } from '../circles/access';
 import {
 	changeCircle,
 	everyCircleOf,
@@ -13,6 +12,7 @@ import {
 	removeUser,
 } from '../circles/circle-queries';
 import { closeCircle } from '../circles/circle-service';
+import { announceCircle } from '../sync/sync-service';
 
 export async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void> {
 	await transact(ctx, async (tx) => {
@@ -23,7 +23,8 @@ export async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void>
 			if (!circle.closed_at) await closeCircle(tx, circle, viewer.id);
 			else if (circle.keeper_id === viewer.id)
 				await changeCircle(tx.db, id, { keeper_id: null });
-			else if (circle.keeper_id) tx.signal([circle.keeper_id], ...changeKindField.options);
+			const keeperId = readersOf(circle).find((reader) => reader !== viewer.id);
+			if (keeperId) await announceCircle(tx, keeperId, id);
 		}
 		if ((await lockUser(tx, viewer.id))?.circle_id) {
 			throw new Refusal('conflict', 'You joined a circle just now. Please try again.');

@@ -7,6 +7,7 @@ import { exportAccount } from './export-service';
 import { readMe, updateMe } from './me-service';
 
 export const accountFeature: Feature = {
+	feed: [{ kind: 'me', read: readMe }],
 	routes({ signedIn }, ctx) {
 		signedIn(ROUTES.getMe, ({ viewer }) => readMe(ctx, viewer));
 		signedIn(ROUTES.updateMe, ({ viewer, body }) => updateMe(ctx, viewer, body));

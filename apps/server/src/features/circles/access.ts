@@ -24,11 +24,13 @@ export function readersOf(circle: CircleRow): string[] {
 	return ids.filter((id) => id !== null);
 }
 
+/** A caller with many rows to check gives `circleIds`, from `readableCircles`. */
 export async function mayReadCircle(
 	db: Db,
-	viewer: Pick<Viewer, 'id' | 'circleId'>,
+	viewer: Pick<Viewer, 'id' | 'circleId'> & { readonly circleIds?: readonly string[] },
 	circleId: string,
 ): Promise<boolean> {
+	if (viewer.circleIds) return viewer.circleIds.includes(circleId);
 	if (circleId === viewer.circleId) return true;
 	const circle = await findCircle(db, circleId);
 	return circle !== undefined && readersOf(circle).includes(viewer.id);

@@ -33,6 +33,19 @@ export function keptCircles(db: Db, userId: string): Promise<CircleRow[]> {
 		.execute();
 }
 
+/** The open circle and the kept ones, in one statement, so that one that is closing is among them. */
+export function readableCircles(
+	db: Db,
+	userId: string,
+): Promise<Pick<CircleRow, 'id' | 'closed_at'>[]> {
+	const circles = db.selectFrom('circles').select(['id', 'closed_at']);
+	const open = db.selectFrom('users').select('circle_id').where('users.id', '=', userId);
+	return circles
+		.where('id', '=', open)
+		.unionAll(circles.where('keeper_id', '=', userId))
+		.execute();
+}
+
 export async function everyCircleOf(db: Db, userId: string): Promise<string[]> {
 	const rows = await db
 		.selectFrom('circles')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { changeKindField, type Circle, type PairCode } from '@journal/core';
+import { changeKindField, LEFT_CIRCLE, type Circle, type PairCode } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import type { CircleRow } from '../../db/tables';
@@ -38,6 +38,7 @@ async function startCircle(tx: Tx, creatorId: string): Promise<string> {
 	});
 	await changeUser(tx.db, creatorId, { circle_id: id });
 	await carryPremium(tx, id);
+	tx.changed([creatorId], 'me', [creatorId]);
 	return id;
 }
 
@@ -71,6 +72,8 @@ export function regenerateCode(ctx: Context, viewer: Viewer): Promise<PairCode> 
 export async function closeCircle(tx: Tx, circle: CircleRow, leaverId: string): Promise<void> {
 	const members = readersOf(circle);
 	tx.signal(members, ...changeKindField.options);
+	tx.changed([leaverId], LEFT_CIRCLE, [circle.id]);
+	for (const id of members) tx.changed([id], 'me', [id]);
 	if (!circle.joiner_id) return removeCircle(tx.db, circle.id);
 
 	await changeCircle(tx.db, circle.id, {

@@ -1,4 +1,4 @@
-import type { Circle } from '@journal/core';
+import { LEFT_CIRCLE, type Circle } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import type { CircleRow, PairCodeRow, UserRow } from '../../db/tables';
@@ -96,7 +96,8 @@ async function tryJoin(tx: Tx, viewer: Viewer, request: JoinRequest): Promise<Ci
 	await markPairCodeUsed(tx.db, usable.circle_id);
 	await carryPremium(tx, usable.circle_id);
 	const circle = await currentCircle(tx, usable.circle_id);
-	tx.signal(circle.memberIds, 'me');
+	if (own) tx.changed([user.id], LEFT_CIRCLE, [own.id]);
+	for (const id of circle.memberIds) tx.changed([id], 'me', [id]);
 	return circle;
 }
 

@@ -106,6 +106,10 @@ export function findEntry(db: Db, id: string): Promise<ShownEntry | undefined> {
 	return db.selectFrom('entries').select(SHOWN).where('id', '=', id).executeTakeFirst();
 }
 
+export function findEntries(db: Db, ids: readonly string[]): Promise<ShownEntry[]> {
+	return db.selectFrom('entries').select(SHOWN).where('id', 'in', ids).execute();
+}
+
 const authorById = compiledOnce((db, arg: Arg<{ id: string }>) => {
 	const among = (table: 'entries' | 'deleted_entries') =>
 		db.selectFrom(table).select('author_id').where('id', '=', arg('id'));

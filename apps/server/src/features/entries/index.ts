@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 
 import { entrySections } from './entry-export';
 import { entriesHoldingPhotos } from './photo-holder-service';
+import { entryFeed } from './entry-feed';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
 import { deleteEntry, putEntry } from './write-service';
 
@@ -20,5 +21,6 @@ export const entriesFeature: Feature = {
 		}));
 	},
 	photoHolders: entriesHoldingPhotos,
+	feed: [entryFeed],
 	exportSections: entrySections,
 };

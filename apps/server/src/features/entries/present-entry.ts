@@ -1,4 +1,4 @@
-import type { Entry, TimelineEntry } from '@journal/core';
+import type { Entry, RecordOf, TimelineEntry } from '@journal/core';
 
 import { photoLinks, storedPhotos, type Audience } from '../photos/photo-links';
 
@@ -10,12 +10,9 @@ function placeOf(row: ShownEntry, isAuthor: boolean): Entry['place'] {
 	return isAuthor && lat !== null && lng !== null ? { lat, lng, label } : { label };
 }
 
-export function presentEntry(row: ShownEntry, audience: Audience): Entry {
-	const isAuthor = row.author_id === audience.viewerId;
-	const photos = storedPhotos(row).map((photo) => ({
-		...photo,
-		...photoLinks(audience, row, photo.path),
-	}));
+export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'> {
+	const isAuthor = row.author_id === viewerId;
+	const photos = storedPhotos(row);
 	return {
 		id: row.id,
 		circleId: row.circle_id,
@@ -32,6 +29,15 @@ export function presentEntry(row: ShownEntry, audience: Audience): Entry {
 		updatedAt: row.updated_at,
 		version: isAuthor ? row.version : undefined,
 	};
+}
+
+export function presentEntry(row: ShownEntry, audience: Audience): Entry {
+	const record = entryRecord(row, audience.viewerId);
+	const photos = record.photos.map((photo) => ({
+		...photo,
+		...photoLinks(audience, row, photo.path),
+	}));
+	return { ...record, photos };
 }
 
 export function previewEntry(row: PreviewedEntry, audience: Audience): TimelineEntry {

@@ -24,6 +24,7 @@ import {
 	requireCouple,
 } from '../circles/access';
 import { noteChange } from '../insights/change-queries';
+import { announceLostEntry } from '../insights/insight-feed';
 import { notify } from '../notices/notify';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
 import { announcePhotoRemoval } from '../photos/photo-removals';
@@ -107,15 +108,16 @@ async function announce(
 	{ id, author_id }: ShownEntry,
 	shared: { before: boolean; after: boolean },
 ): Promise<void> {
-	if (!circle || (!shared.before && !shared.after)) return tx.signal([author_id], 'entries');
+	if (!circle || (!shared.before && !shared.after)) return tx.changed([author_id], 'entry', [id]);
 	const readers = readersOf(circle);
-	tx.signal(readers, 'entries');
+	tx.changed(readers, 'entry', [id]);
 	const partners = shared.before ? [] : readers.filter((reader) => reader !== author_id);
 	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
 	await together([
 		noteChange(tx.db, id),
 		...partners.map((partnerId) => notify(tx, partnerId, notice)),
 	]);
+	if (!shared.after) await announceLostEntry(tx, circle, id);
 }
 
 /** For the partner, making an entry private counts exactly as deleting it. */

@@ -25,7 +25,7 @@ function allEvents(db: Db): Select {
 		.select(SPIN_COLUMNS);
 }
 
-function eventsOf(db: Db, circleId: string, yearly: 0 | 1): Select {
+export function eventsOf(db: Db, circleId: string, yearly: 0 | 1): Select {
 	return allEvents(db)
 		.where('events.circle_id', '=', circleId)
 		.where('is_deleted', '=', 0)
@@ -35,6 +35,30 @@ function eventsOf(db: Db, circleId: string, yearly: 0 | 1): Select {
 /** Also finds a deleted event. */
 export function findEvent(db: Db, id: string): Promise<FullEvent | undefined> {
 	return allEvents(db).where('id', '=', id).executeTakeFirst();
+}
+
+export function findEvents(db: Db, ids: readonly string[]): Promise<FullEvent[]> {
+	return allEvents(db).where('id', 'in', ids).execute();
+}
+
+/** The start, the yearly events, and then the soonest of the others. */
+export function comingEventIds(
+	db: Db,
+	circleId: string,
+	{ from, limit }: { from: string; limit: number },
+): Promise<{ id: string }[]> {
+	return db
+		.selectFrom('events')
+		.select('id')
+		.where('circle_id', '=', circleId)
+		.where('is_deleted', '=', 0)
+		.where((eb) => eb('is_start', '=', 1).or('recurs_yearly', '=', 1).or('date', '>=', from))
+		.orderBy('is_start', 'desc')
+		.orderBy('recurs_yearly', 'desc')
+		.orderBy('date')
+		.orderBy('id')
+		.limit(limit)
+		.execute();
 }
 
 /** At least those whose date comes round within the range. */
@@ -127,11 +151,14 @@ export async function changeEvent(db: Db, id: string, change: Partial<EventRow>)
 	await db.updateTable('events').set(change).where('id', '=', id).execute();
 }
 
-export async function clearStart(db: Db, circleId: string): Promise<void> {
-	await db
+/** Gives the id of the event that was the start, if one was. */
+export async function clearStart(db: Db, circleId: string): Promise<string[]> {
+	const rows = await db
 		.updateTable('events')
 		.set({ is_start: 0 })
 		.where('circle_id', '=', circleId)
 		.where('is_start', '=', 1)
+		.returning('id')
 		.execute();
+	return rows.map((row) => row.id);
 }

@@ -5,6 +5,7 @@ import type { Feature } from '../feature';
 import { calendarFile } from './calendar-file';
 import { eraseEventWords } from './erase-service';
 import { eventSections } from './event-export';
+import { eventFeed, spinFeed } from './event-feed';
 import { listEvents, listPastEvents, readAgenda, readEvent } from './read-service';
 import { listSpins, markSpinSeen, readSpin, spinEvent } from './spin-service';
 import { deleteEvent, putEvent } from './write-service';
@@ -32,6 +33,7 @@ export const eventsFeature: Feature = {
 		signedIn(ROUTES.markSpinSeen, ({ viewer, params }) => markSpinSeen(ctx, viewer, params.id));
 		signedIn(ROUTES.listSpins, ({ viewer, query }) => listSpins(ctx, viewer, query));
 	},
+	feed: [eventFeed, spinFeed],
 	exportSections: eventSections,
 	erase: eraseEventWords,
 };

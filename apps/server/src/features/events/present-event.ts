@@ -21,6 +21,7 @@ export function presentSpinRecord(row: TitledSpin, viewerId: string): SpinRecord
 	return {
 		...presentSpin(row),
 		eventId: row.event_id,
+		circleId: row.circle_id,
 		title: row.title,
 		isPlanDeleted: row.is_deleted === 1,
 		isSeen: row.unseen_by !== viewerId,

@@ -108,7 +108,13 @@ test('clearing the organiser buys no second draw', async () => {
 test('the history keeps the spin of a deleted plan', async () => {
 	const { a, b, after } = await spunPlan();
 	await a.call('deleteEvent', { params: after });
-	const record = { ...after.spin, eventId: after.id, title: 'Dinner', isPlanDeleted: true };
+	const record = {
+		...after.spin,
+		circleId: after.circleId,
+		eventId: after.id,
+		title: 'Dinner',
+		isPlanDeleted: true,
+	};
 	expect((await b.call('listSpins')).items).toMatchObject([record]);
 	expect(await b.call('getSpin', { params: after })).toMatchObject(record);
 	expect(await a.outcome('spinEvent', { params: after })).toBe('404 not_found');

@@ -19,6 +19,13 @@ export function findSpin(db: Db, eventId: string): Promise<TitledSpin | undefine
 	return newestSpins(db).where('event_id', '=', eventId).executeTakeFirst();
 }
 
+export function findSpins(
+	db: Db,
+	eventIds: readonly string[],
+): Promise<(TitledSpin & { id: string })[]> {
+	return newestSpins(db).select('id').where('event_id', 'in', eventIds).execute();
+}
+
 export function latestSpins(
 	db: Db,
 	circleId: string,

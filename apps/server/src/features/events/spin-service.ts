@@ -48,6 +48,7 @@ async function drawFor(tx: Tx, eventId: string, spunBy: string, couple: Couple):
 	});
 	await changeCircle(tx.db, circle.id, { last_organiser_id: chosenId });
 	await notify(tx, partnerId, { kind: 'roulette', subject: 'event', subjectId: eventId });
+	tx.changed(bothIds, 'spin', [eventId]);
 	tx.signal(bothIds, 'me');
 	return chosenId;
 }
@@ -74,7 +75,7 @@ export function spinEvent(
 			updated_at: tx.now.toISOString(),
 			version: old.version + 1,
 		});
-		tx.signal(couple.bothIds, 'events');
+		tx.changed(couple.bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);
 	});
 }
@@ -91,7 +92,7 @@ export function markSpinSeen(ctx: Context, viewer: Viewer, eventId: string): Pro
 	return transact(ctx, async (tx) => {
 		if ((await readSpin(tx.db, viewer, eventId)).isSeen) return;
 		await markSeen(tx.db, eventId);
-		tx.signal([viewer.id], 'events');
+		tx.changed([viewer.id], 'spin', [eventId]);
 	});
 }
 

@@ -13,6 +13,7 @@ import {
 } from '../circles/access';
 import { recordWrite } from '../writes/write-log-service';
 
+import { announceEvent } from './event-feed';
 import {
 	addEvent,
 	changeEvent,
@@ -138,7 +139,7 @@ export function putEvent(
 			throw new Refusal('invalid', 'The organiser has to be one of you two.');
 		if (old) requireCurrent(old, body, content);
 		if (content.recurs_yearly && !old?.recurs_yearly) await requireYearlyRoom(tx, circle.id);
-		if (content.is_start) await clearStart(tx.db, circle.id);
+		if (content.is_start) tx.changed(bothIds, 'event', await clearStart(tx.db, circle.id));
 
 		const now = tx.now.toISOString();
 		const version = (old?.version ?? 0) + 1;
@@ -156,7 +157,8 @@ export function putEvent(
 		else if (!(await addEvent(tx.db, { ...change, ...origin, is_deleted: 0 })))
 			throw notFound('date');
 		await recordWrite(tx, viewer, body.writeId, version);
-		tx.signal(bothIds, 'events');
+		if (old) announceEvent(tx, bothIds, old);
+		else tx.changed(bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);
 	});
 }
@@ -170,7 +172,7 @@ export function deleteEvent(ctx: Context, viewer: Viewer, id: string): Promise<v
 		const { old, couple } = await openEvent(tx, viewer, id);
 		if (!old) throw notFound('date');
 		if (old.is_deleted) return;
-		tx.signal(couple().bothIds, 'events');
+		announceEvent(tx, couple().bothIds, old);
 		await changeEvent(tx.db, id, tombstoneOf(old));
 	});
 }

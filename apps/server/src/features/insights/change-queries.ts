@@ -46,12 +46,17 @@ export function sharedAmong(
 		.execute();
 }
 
-/** Changes neither version nor time, and nothing at all if the entry was edited since. */
-export async function setTags(db: Db, entry: SharedEntry, tags: readonly string[]): Promise<void> {
-	await db
+/** Changes neither version nor time. False, with nothing changed, if the entry was edited since. */
+export async function setTags(
+	db: Db,
+	entry: SharedEntry,
+	tags: readonly string[],
+): Promise<boolean> {
+	const { numUpdatedRows } = await db
 		.updateTable('entries')
 		.set({ tags: JSON.stringify(tags) })
 		.where('id', '=', entry.id)
 		.where('version', '=', entry.version)
-		.execute();
+		.executeTakeFirstOrThrow();
+	return numUpdatedRows === 1n;
 }

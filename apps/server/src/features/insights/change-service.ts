@@ -3,8 +3,10 @@ import { periodField, periodOf } from '@journal/core';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { isPremium } from '../circles/access';
+import { findCircle } from '../circles/circle-queries';
 
 import { clearChanges, sharedAmong, waitingChanges } from './change-queries';
+import { announceNearMinimum } from './insight-feed';
 import { insightsThatRead } from './insight-queries';
 import { schedulePeriod, targetOf } from './period-service';
 import { tagEntries } from './tag-service';
@@ -41,6 +43,10 @@ export async function followChanges(ctx: Context): Promise<void> {
 	);
 	await transact(ctx, async (tx) => {
 		await schedulePeriod(tx, ...distinct.values());
+		for (const circleId of new Set(entries.map((entry) => entry.circleId))) {
+			const circle = await findCircle(tx.db, circleId);
+			if (circle) await announceNearMinimum(tx, circle);
+		}
 		await clearChanges(tx.db, changes);
 	});
 }

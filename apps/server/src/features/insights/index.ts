@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 
 import { analyseJob, watchAnalysisJob } from './analysis-jobs';
 import { insightSections } from './insight-export';
+import { insightFeed } from './insight-feed';
 import { eraseInsights, listInsights, readInsight, readProgress } from './insight-service';
 import { tagBacklogJob } from './premium-started';
 
@@ -15,6 +16,7 @@ export const insightsFeature: Feature = {
 			readProgress(ctx, viewer, query.circleId),
 		);
 	},
+	feed: [insightFeed],
 	jobs: [watchAnalysisJob, analyseJob, tagBacklogJob],
 	exportSections: insightSections,
 	erase: eraseInsights,

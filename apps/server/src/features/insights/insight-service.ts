@@ -50,7 +50,7 @@ export function presentInsight(row: InsightRow, allGone: readonly SourceRow[]): 
 }
 
 /** A circle that falls below the minimum of entries shows no insights until it is back above. */
-async function showsInsights(db: Db, circleId: string): Promise<boolean> {
+export async function showsInsights(db: Db, circleId: string): Promise<boolean> {
 	return (await entriesNeeded(db, circleId)) === 0;
 }
 

@@ -88,10 +88,11 @@ async function makeInsight(
 		if (!old && circle.closed_at) return;
 		if (old) await removeInsight(tx.db, old.id);
 		const saysSomething = themes.length > 0 || summaries.length > 0;
-		if (old || saysSomething) tx.signal(readersOf(circle), 'insights');
+		const id = old?.id ?? randomUUID();
+		if (old || saysSomething) tx.changed(readersOf(circle), 'insight', [id]);
 		if (!saysSomething) return;
 		const row = {
-			id: old?.id ?? randomUUID(),
+			id,
 			circle_id: circle.id,
 			period: target.period,
 			period_start: target.periodStart,

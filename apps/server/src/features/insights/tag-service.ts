@@ -29,9 +29,9 @@ export async function tagEntries(
 		if (!getsTags(circle, tx.now)) return false;
 		for (const entry of found) {
 			const tags = entry.topics.slice(0, LIMITS.tags).map(({ topic }) => topic);
-			await setTags(tx.db, entry, tags);
+			if (await setTags(tx.db, entry, tags))
+				tx.changed(readersOf(circle), 'entry', [entry.id]);
 		}
-		tx.signal(readersOf(circle), 'entries');
 		return true;
 	});
 }

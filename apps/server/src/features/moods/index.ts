@@ -3,6 +3,7 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { moodSections } from './mood-export';
+import { moodFeed } from './mood-feed';
 import { listMoods, logMood } from './mood-service';
 
 export const moodsFeature: Feature = {
@@ -14,5 +15,6 @@ export const moodsFeature: Feature = {
 			items: await listMoods(ctx, viewer, query),
 		}));
 	},
+	feed: [moodFeed],
 	exportSections: moodSections,
 };

@@ -15,6 +15,11 @@ export function moodsBetween(db: Db, circleId: string, { from, to }: DayRange): 
 		.execute();
 }
 
+export function moodsOnDays(db: Db, circleId: string, days: readonly string[]): Promise<MoodRow[]> {
+	const moods = db.selectFrom('moods').selectAll().where('circle_id', '=', circleId);
+	return moods.where('day_key', 'in', days).execute();
+}
+
 /** A day holds at most two moods, so twice as many rows as days cover the window. */
 export function latestMoods(
 	db: Db,

@@ -1,4 +1,4 @@
-import type { BodyOf, MoodLog, ROUTES, DayRange } from '@journal/core';
+import { moodId, type BodyOf, type DayRange, type MoodLog, type ROUTES } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import type { MoodRow } from '../../db/tables';
@@ -40,8 +40,9 @@ export function logMood(
 			updated_at: isRepeat ? old.updated_at : loggedAt,
 		};
 		await storeMood(tx.db, row);
-		if (!isRepeat) tx.signal(bothIds, 'moods');
-		return presentMood(row);
+		const mood = presentMood(row);
+		if (!isRepeat) tx.changed(bothIds, 'mood', [moodId(mood)]);
+		return mood;
 	});
 }
 

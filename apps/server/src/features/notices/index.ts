@@ -13,5 +13,6 @@ export const noticesFeature: Feature = {
 			changeToggles(ctx, viewer, body),
 		);
 	},
+	feed: [{ kind: 'notices', read: readToggles }],
 	jobs: [noticeJob, pushJob],
 };

@@ -4,7 +4,7 @@ import { storesOf } from '../../adapters/stores';
 import type { Feature } from '../feature';
 
 import { dropLocalPurchases, switchLocalPremium } from './local-service';
-import { acceptedStores, readSubscription } from './read-service';
+import { readBilling } from './read-service';
 import { acceptReceipt, recheckJob } from './store-service';
 
 export const premiumFeature: Feature = {
@@ -14,15 +14,13 @@ export const premiumFeature: Feature = {
 		await dropLocalPurchases(ctx);
 	},
 	routes({ signedIn }, ctx) {
-		signedIn(ROUTES.getSubscription, async ({ viewer }) => ({
-			subscription: await readSubscription(ctx, viewer),
-			stores: acceptedStores(ctx),
-		}));
+		signedIn(ROUTES.getSubscription, ({ viewer }) => readBilling(ctx, viewer));
 		signedIn(ROUTES.reportPurchase, async ({ viewer, body }) => ({
 			circle: await (body.store === 'local'
 				? switchLocalPremium(ctx, viewer, body.active)
 				: acceptReceipt(ctx, viewer, body.store, body.receipt)),
 		}));
 	},
+	feed: [{ kind: 'billing', read: readBilling }],
 	jobs: [recheckJob],
 };

@@ -1,4 +1,4 @@
-import { storeField, type StoreName, type Subscription } from '@journal/core';
+import { storeField, type RecordOf, type StoreName, type Subscription } from '@journal/core';
 
 import { storesOf } from '../../adapters/stores';
 import type { Context, Viewer } from '../../context';
@@ -29,4 +29,8 @@ export function acceptedStores({ env, config }: Context): StoreName[] {
 	return storeField.options.filter((name) =>
 		name === 'local' ? config.BILLING === 'local' : storesOf(env)[name],
 	);
+}
+
+export async function readBilling(ctx: Context, viewer: Viewer): Promise<RecordOf<'billing'>> {
+	return { subscription: await readSubscription(ctx, viewer), stores: acceptedStores(ctx) };
 }

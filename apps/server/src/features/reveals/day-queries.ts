@@ -1,12 +1,8 @@
 import type { Db } from '../../db/tables';
 import type { DayWindow } from '../day-source';
 
-export async function placeOnTimeline(db: Db, id: string, dayKey: string): Promise<void> {
-	await db.updateTable('reveals').set({ timeline_day: dayKey }).where('id', '=', id).execute();
-}
-
 function memoriesOf(db: Db, circleId: string) {
-	return db.selectFrom('reveals').where('circle_id', '=', circleId);
+	return db.selectFrom('reveals').where('circle_id', '=', circleId).where('kind', '=', 'memory');
 }
 
 export function memoriesInWindow(

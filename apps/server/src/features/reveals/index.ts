@@ -7,6 +7,7 @@ import { memoryRoutes } from './memory-routes';
 import { questionRoutes } from './question-routes';
 import { countWaiting } from './read-service';
 import { revealSections } from './reveal-export';
+import { revealFeed } from './reveal-feed';
 import { eraseReveals } from './write-service';
 
 export const revealsFeature: Feature = {
@@ -19,6 +20,7 @@ export const revealsFeature: Feature = {
 			today: await readTodaysQuestion(ctx, viewer),
 		}));
 	},
+	feed: [revealFeed],
 	exportSections: revealSections,
 	erase: eraseReveals,
 };

@@ -17,9 +17,7 @@ export function shelfOf(stage: Stage): number {
 	return stageField.options.indexOf(stage);
 }
 
-export type StoredReveal = Omit<RevealRow, 'timeline_day'>;
-
-export function toRevealRow(pair: Pair): StoredReveal {
+export function toRevealRow(pair: Pair): RevealRow {
 	return {
 		id: pair.id,
 		circle_id: pair.circleId,
@@ -34,6 +32,7 @@ export function toRevealRow(pair: Pair): StoredReveal {
 		frozen: Number(pair.isFrozen),
 		created_at: pair.createdAt,
 		revealed_at: pair.revealedAt,
+		timeline_day: pair.revealedOn,
 	};
 }
 
@@ -76,10 +75,7 @@ function toSide(rows: readonly StoredSide[], userId: string): Side {
 }
 
 /** Null unless the viewer is one of the item's two partners. */
-export function toPair(
-	rows: readonly (StoredReveal & StoredSide)[],
-	viewerId: string,
-): Pair | null {
+export function toPair(rows: readonly (RevealRow & StoredSide)[], viewerId: string): Pair | null {
 	const row = rows.find((candidate) => candidate.user_id === viewerId);
 	if (!row) return null;
 	return {
@@ -93,6 +89,7 @@ export function toPair(
 		isFrozen: row.frozen === 1,
 		createdAt: row.created_at,
 		revealedAt: row.revealed_at,
+		revealedOn: row.timeline_day,
 		mine: toSide(rows, viewerId),
 		theirs: toSide(rows, row.created_by === viewerId ? row.invited_id : row.created_by),
 	};

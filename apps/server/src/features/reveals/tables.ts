@@ -16,7 +16,7 @@ export interface RevealRow {
 	frozen: number;
 	created_at: string;
 	revealed_at: string | null;
-	/** Of a memory: the day of the reveal, in the zone of the one who finished last. */
+	/** The day of the reveal, in the zone of the one who finished last. */
 	timeline_day: string | null;
 }
 

@@ -21,11 +21,8 @@ import { notify } from '../notices/notify';
 import { freeAskAs } from '../prompts/prompt-queries';
 import { recordWrite } from '../writes/write-log-service';
 
-import { placeOnTimeline } from './day-queries';
 import { readablePair, type Address } from './read-service';
 import { addPair, changePair, eraseTopics } from './reveal-queries';
-
-const CHANGE_KINDS = { memory: 'memories', question: 'questions' } as const;
 
 export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
@@ -50,23 +47,24 @@ function noticeOf(before: Pair, after: Pair): NoticeKind | null {
 async function announce(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	const { id, kind, mine, theirs } = after;
 	const isNews = !isDeepStrictEqual(partnersView(before), partnersView(after));
-	tx.signal(isNews ? [mine.userId, theirs.userId] : [mine.userId], CHANGE_KINDS[kind]);
+	tx.changed(isNews ? [mine.userId, theirs.userId] : [mine.userId], 'reveal', [id]);
 	const notice = noticeOf(before, after);
 	if (notice) await notify(tx, theirs.userId, { kind: notice, subject: kind, subjectId: id });
 }
 
-async function record(tx: Tx, viewer: Viewer, before: Pair, after: Pair): Promise<void> {
+async function record(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Promise<Pair> {
+	const isReveal = moved.revealedAt !== before.revealedAt;
+	const after = isReveal ? { ...moved, revealedOn: dayKeyAt(tx.now, viewer.timeZone) } : moved;
 	await changePair(tx.db, before, after);
-	if (after.kind === 'memory' && after.revealedAt !== before.revealedAt)
-		await placeOnTimeline(tx.db, after.id, dayKeyAt(tx.now, viewer.timeZone));
 	if (after.topic.promptId !== before.topic.promptId)
 		await freeAskAs(tx.db, after.circleId, after.id);
 	await announce(tx, before, after);
+	return after;
 }
 
 async function start(tx: Tx, pair: Pair): Promise<Pair> {
 	if (!(await addPair(tx.db, pair))) throw notFound(pair.kind);
-	tx.signal([pair.mine.userId, pair.theirs.userId], CHANGE_KINDS[pair.kind]);
+	tx.changed([pair.mine.userId, pair.theirs.userId], 'reveal', [pair.id]);
 	return pair;
 }
 
@@ -86,6 +84,7 @@ function newPair(
 		isFrozen: false,
 		createdAt: by.now,
 		revealedAt: null,
+		revealedOn: null,
 		mine: emptySide(by.userId),
 		theirs: emptySide(by.partnerId),
 	};
@@ -114,8 +113,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 		requireCouple(tx, viewer, circle, target.circleId);
 		if ('refused' in after) throw new Refusal(after.refused, after.message);
 		await recordWrite(tx, viewer, target.writeId, after.mine.version);
-		await record(tx, viewer, before, after);
-		return after;
+		return record(tx, viewer, before, after);
 	});
 }
 

@@ -34,6 +34,7 @@ export interface Pair {
 	readonly isFrozen: boolean;
 	readonly createdAt: string;
 	readonly revealedAt: string | null;
+	readonly revealedOn: string | null;
 	readonly mine: Side;
 	readonly theirs: Side;
 }

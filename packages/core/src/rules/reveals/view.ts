@@ -46,6 +46,7 @@ function commonView(pair: Pair): Omit<Reveal, 'kind' | 'state'> {
 		),
 		createdAt: pair.createdAt,
 		revealedAt: pair.revealedAt,
+		revealedOn: pair.revealedOn,
 	};
 }
 

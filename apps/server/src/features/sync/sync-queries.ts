@@ -1,0 +1,63 @@
+import { sql, type AliasableExpression } from 'kysely';
+
+import type { ChangeRow, Db } from '../../db/tables';
+
+import type { Listed } from './feed-kind';
+
+export type LoggedChange = Omit<ChangeRow, 'user_id'>;
+
+function changesOf(db: Db, userId: string) {
+	return db.selectFrom('changes').where('user_id', '=', userId);
+}
+
+const LOGGED = ['position', 'stamp', 'kind', 'record_id'] as const;
+
+export function latestChange(db: Db, userId: string): Promise<LoggedChange | undefined> {
+	const latest = changesOf(db, userId).select(LOGGED).orderBy('position', 'desc').limit(1);
+	return latest.executeTakeFirst();
+}
+
+/** Starts with the change at `position` itself. */
+export function changesFrom(
+	db: Db,
+	userId: string,
+	position: number,
+	limit: number,
+): Promise<LoggedChange[]> {
+	return changesOf(db, userId)
+		.select(LOGGED)
+		.where('position', '>=', position)
+		.orderBy('position')
+		.limit(limit)
+		.execute();
+}
+
+/** Ids of a kind that the user's changes name and that no list holds any more, in order. */
+export async function unlistedIds(
+	db: Db,
+	{ userId, kind }: { userId: string; kind: string },
+	lists: readonly AliasableExpression<Listed>[],
+): Promise<string[]> {
+	const named = changesOf(db, userId).select('record_id').distinct().where('kind', '=', kind);
+	const listed = lists.map((list) => sql` except select id from ${list.as('list')}`);
+	const query = sql<{ record_id: string }>`select record_id from ${named.as('named')}
+		${sql.join(listed, sql``)} order by 1`;
+	return (await query.execute(db)).rows.map((row) => row.record_id);
+}
+
+export async function listedIds(db: Db, list: AliasableExpression<Listed>): Promise<string[]> {
+	const { rows } = await sql<Listed>`select id from ${list.as('list')}`.execute(db);
+	return rows.map((row) => row.id);
+}
+
+export async function latestListed(
+	db: Db,
+	list: AliasableExpression<Listed>,
+	before: Listed,
+	limit: number,
+): Promise<Listed[]> {
+	const query = sql<Listed>`select id, at from ${list.as('list')}
+		where at <= ${before.at} and (at < ${before.at} or id < ${before.id})
+		order by at desc, id desc limit ${limit}`;
+	return (await query.execute(db)).rows;
+}

@@ -1,0 +1,50 @@
+import { moodId, type Page, type RouteName } from '@journal/core';
+
+import type { Client } from './client';
+
+const EVER = { from: '2020-01-01', to: '2029-12-31' };
+
+type Listed = Record<string, unknown> & { id: string; eventId: string; photos: object[] };
+
+async function everyPage(client: Client, name: RouteName, query: object): Promise<Listed[]> {
+	const page: Page<Listed> = (await client.send(name, { query: { ...query } })).json();
+	if (!page.nextCursor) return page.items;
+	return [
+		...page.items,
+		...(await everyPage(client, name, { ...query, cursor: page.nextCursor })),
+	];
+}
+
+function withoutLinks(entry: Listed): unknown {
+	const isLink = (key: string): boolean => key === 'url' || key === 'thumbnailUrl';
+	return JSON.parse(JSON.stringify(entry, (key, value) => (isLink(key) ? undefined : value)));
+}
+
+/** What the feed should add up to, by kind and id, read through the other routes. */
+export async function readRecords(client: Client): Promise<Map<string, unknown>> {
+	const me = await client.call('getMe');
+	const records = new Map<string, unknown>([
+		[`me ${me.user.id}`, me],
+		[`notices ${me.user.id}`, await client.call('getNoticeToggles')],
+		[`billing ${me.user.id}`, await client.call('getSubscription')],
+	]);
+	for (const entry of await everyPage(client, 'listEntries', { visibility: 'private' }))
+		records.set(`entry ${entry.id}`, withoutLinks(entry));
+
+	for (const { id: circleId } of [...(me.circle ? [me.circle] : []), ...me.pastCircles]) {
+		const list = (name: RouteName): Promise<Listed[]> => everyPage(client, name, { circleId });
+		for (const entry of await list('listEntries'))
+			records.set(`entry ${entry.id}`, withoutLinks(entry));
+		for (const reveal of [...(await list('listMemories')), ...(await list('listQuestions'))])
+			records.set(`reveal ${reveal.id}`, reveal);
+		for (const spin of await list('listSpins')) records.set(`spin ${spin.eventId}`, spin);
+		for (const insight of await list('listInsights'))
+			records.set(`insight ${insight.id}`, insight);
+		const query = { ...EVER, circleId };
+		for (const mood of (await client.call('listMoods', { query })).items)
+			records.set(`mood ${moodId(mood)}`, mood);
+		for (const { id } of (await client.call('listEvents', { query })).items)
+			records.set(`event ${id}`, await client.call('getEvent', { params: { id } }));
+	}
+	return records;
+}
