@@ -3,8 +3,8 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { entrySections } from './entry-export';
-import { entriesHoldingPhotos } from './photo-holder-service';
 import { entryFeed } from './entry-feed';
+import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
 import { deleteEntry, putEntry } from './write-service';
 
