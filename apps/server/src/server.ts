@@ -39,13 +39,14 @@ type Foundation = Pick<Context, 'config' | 'env' | 'log' | 'database' | 'live'>;
 async function assemble(options: ServerOptions, base: Foundation): Promise<Server> {
 	const { config, env, log, database } = base;
 	await migrate(database);
+	const sign = await loadSigner(database.db);
 	const ctx: Context = {
 		...base,
 		db: database.db,
 		clock: options.clock ?? (() => new Date()),
-		sign: await loadSigner(database.db),
+		sign,
 		mailer: options.mailer ?? createMailer(config, log),
-		notifier: options.notifier ?? createNotifier(env, log),
+		notifier: options.notifier ?? createNotifier(env, log, sign),
 		photos: await openPhotoStore(config, env, log),
 		features: options.features ?? FEATURES,
 		wakeJobs: () => jobs.wake(),

@@ -14,6 +14,7 @@ import { devices } from './migrations/0008-devices';
 import { signIn } from './migrations/0009-sign-in';
 import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
+import { browsers } from './migrations/0014-browsers';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -29,6 +30,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0009-sign-in': signIn,
 	'0012-insight-authors': insightAuthors,
 	'0013-feed': feed,
+	'0014-browsers': browsers,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

@@ -13,6 +13,9 @@ export const noticeTargetSchema = z.object({
 /** A notice points at something and never carries writing. */
 export const noticeSchema = noticeTargetSchema.extend({ kind: noticeKindField });
 
+/** A notice has a kind, and a reminder has none. */
+export const tappedSchema = noticeSchema.partial({ kind: true });
+
 const toggleField = z.boolean('A toggle is true or false.');
 export const noticeTogglesSchema = z.object({
 	entries: toggleField,
@@ -21,17 +24,67 @@ export const noticeTogglesSchema = z.object({
 });
 
 const TOKEN_MESSAGE = 'That is not a device push token.';
-export const deviceSchema = z.object({
-	service: z.enum(['apns', 'fcm'], 'service is apns or fcm.'),
+const phoneSchema = z.object({
+	service: z.enum(['apns', 'fcm']),
 	token: z.string(TOKEN_MESSAGE).regex(/^[\w:-]{16,1024}$/, TOKEN_MESSAGE),
 });
+
+/** The push services of Chrome and its relatives, Safari, Firefox and Edge. */
+const PUSH_ENDPOINT =
+	/^https:\/\/(fcm\.googleapis\.com|jmt17\.google\.com|[a-z\d-]+\.push\.apple\.com|updates\.push\.services\.mozilla\.com|[a-z\d-]+\.notify\.windows\.com)\/[!-~]{1,2000}$/;
+const ENDPOINT_MESSAGE = 'That is not the address of a browser’s push service.';
+const KEY_MESSAGE = 'That is not the key of a push subscription.';
+
+/** The only addresses that the server sends a browser's notices to. */
+export function isPushEndpoint(address: string): boolean {
+	return PUSH_ENDPOINT.test(address);
+}
+
+/** The reminders that a browser wants from the server. A phone schedules its own. */
+export const reminderChoicesSchema = z.object({ dates: toggleField.default(true) });
+
+export const browserSchema = z.object({
+	service: z.literal('web'),
+	/** The endpoint of the push subscription. */
+	token: z.string(ENDPOINT_MESSAGE).regex(PUSH_ENDPOINT, ENDPOINT_MESSAGE),
+	keys: z.object({
+		p256dh: z.string(KEY_MESSAGE).regex(/^[\w-]{87}=?$/, KEY_MESSAGE),
+		auth: z.string(KEY_MESSAGE).regex(/^[\w-]{22}={0,2}$/, KEY_MESSAGE),
+	}),
+	reminders: reminderChoicesSchema.prefault({}),
+});
+
+export const deviceSchema = z.discriminatedUnion(
+	'service',
+	[phoneSchema, browserSchema],
+	'service is apns, fcm or web.',
+);
 
 export type NoticeKind = z.infer<typeof noticeKindField>;
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
 export type Notice = z.infer<typeof noticeSchema>;
 export type NoticeToggles = z.infer<typeof noticeTogglesSchema>;
-export type Device = z.infer<typeof deviceSchema>;
+export type Tapped = z.infer<typeof tappedSchema>;
+export type ReminderChoices = z.infer<typeof reminderChoicesSchema>;
+export type Browser = z.infer<typeof browserSchema>;
+export type Device = z.input<typeof deviceSchema>;
 export type PushService = Device['service'];
+
+/** What the server encrypts for a browser's service worker. */
+export interface BrowserPush {
+	readonly text: string;
+	/** A second push with this tag replaces the first. */
+	readonly tag: string;
+	readonly tapped: Tapped;
+	/** `routeOf(tapped)`, for a tap that has to start the app. */
+	readonly route: string;
+}
+
+/** The screen that a tap opens. */
+export function routeOf({ kind, subject, subjectId }: Tapped): `/${string}` {
+	const id = encodeURIComponent(subjectId);
+	return kind === 'roulette' ? `/roulette?event=${id}` : `/${subject}/${id}`;
+}
 
 /** The Android channel that the app creates and the server sends to. */
 export const PARTNER_CHANNEL = 'partner';
@@ -43,6 +96,13 @@ export const noticeRoutes = {
 		path: '/me/device',
 		summary: 'Send notices to this device for as long as its session lasts',
 		body: deviceSchema,
+	},
+	getPushKey: {
+		...bare,
+		method: 'GET',
+		path: '/push-key',
+		summary: 'The key that a browser subscribes to this server’s notices with',
+		result: z.object({ key: z.string() }),
 	},
 	getNoticeToggles: {
 		...bare,

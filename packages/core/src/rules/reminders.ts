@@ -4,10 +4,10 @@ import { DAY_MS, dayKeyAt, daysBetween, instantAt, shiftDay } from './day-keys';
 import { occurrencesOf, sameDateIn, type Schedule } from './events';
 
 export const REMINDER_HOUR = 9;
+export const REMINDER_TIME = `0${REMINDER_HOUR}:00`;
 /** iOS keeps this many scheduled notifications for an app, and drops the rest. */
 export const MAX_REMINDERS = 64;
 
-const REMINDER_TIME = `0${REMINDER_HOUR}:00`;
 /** Far enough to meet a leap year. */
 const HORIZON_DAYS = 4 * 366;
 

@@ -1,31 +1,32 @@
-import { ROUTES, type Device } from '@journal/core';
+import { routeOf, ROUTES, type Device, type Tapped } from '@journal/core';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useKnownPermission } from '@/hooks/notices/use-notice-permission';
+import { useReminderSwitch } from '@/hooks/notices/use-reminders';
 import { useAwayState } from '@/hooks/use-away-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { notifier } from '@/services/notifier';
-import type { Tapped } from '@/services/notifier/notifier';
 import { permissionStore } from '@/services/notifier/permission-store';
 
-function open({ kind, subject, subjectId }: Tapped): void {
-	const id = encodeURIComponent(subjectId);
-	router.push(kind === 'roulette' ? `/roulette?event=${id}` : `/${subject}/${id}`);
+function open(tapped: Tapped): void {
+	router.push(routeOf(tapped));
 }
 
 /** The app works without notices, and each return to it tries again. */
 function doWithout(): void {}
 
-/** Opens what a tapped notice is about, and keeps the server's copy of the push token fresh. */
+/** Opens what a tapped notice is about, and keeps what the server knows of this device fresh. */
 export function useDeviceNotices(): void {
 	const runtime = useRuntime();
 	const isInFront = useAwayState() === null;
 	const isGranted = useKnownPermission() === 'granted';
 	const isOffline = useAppSelector(({ session }) => session.isOffline);
 	const serverToken = useAppSelector(({ session }) => session.me?.user.pushToken);
+	const [dates] = useReminderSwitch();
 	const [device, setDevice] = useState<Device | null>(null);
-	const { service, token } = device ?? {};
+	const lastSent = useRef('');
+	const canSend = isGranted && isInFront && !isOffline;
 
 	useEffect(() => {
 		const listening = notifier.listen({ onTap: open, onToken: setDevice }).catch(doWithout);
@@ -37,12 +38,21 @@ export function useDeviceNotices(): void {
 	}, [isInFront]);
 
 	useEffect(() => {
-		if (isGranted && isInFront && !token) notifier.register().then(setDevice, doWithout);
-	}, [isGranted, isInFront, token]);
+		if (!canSend) return;
+		const serverKey = async (): Promise<string> =>
+			(await runtime.account().call(ROUTES.getPushKey, {})).key;
+		notifier.register(serverKey).then(setDevice, doWithout);
+	}, [runtime, canSend]);
 
 	useEffect(() => {
-		if (!isGranted || !isInFront || isOffline) return;
-		if (!service || !token || token === serverToken) return;
-		runtime.account().call(ROUTES.putDevice, { body: { service, token } }).catch(doWithout);
-	}, [runtime, isGranted, isInFront, isOffline, service, token, serverToken]);
+		if (!canSend || !device) return;
+		const body = device.service === 'web' ? { ...device, reminders: { dates } } : device;
+		const sending = JSON.stringify(body);
+		if (device.token === serverToken && sending === lastSent.current) return;
+		lastSent.current = sending;
+		runtime
+			.account()
+			.call(ROUTES.putDevice, { body })
+			.catch(() => (lastSent.current = ''));
+	}, [runtime, canSend, device, dates, serverToken]);
 }

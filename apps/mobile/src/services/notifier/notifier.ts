@@ -1,10 +1,7 @@
-import type { Device, Notice, NoticeTarget } from '@journal/core';
+import type { Device, NoticeTarget, Tapped } from '@journal/core';
 
 /** `askable`: the system would show its prompt. `refused`: only its settings can change that. */
 export type NoticePermission = 'granted' | 'askable' | 'refused' | 'unavailable';
-
-/** A pushed notice has a kind, and a reminder has none. */
-export type Tapped = NoticeTarget & Partial<Pick<Notice, 'kind'>>;
 
 export interface LocalReminder {
 	readonly key: string;
@@ -27,9 +24,9 @@ export interface NoticeListeners {
 export interface Notifier {
 	getPermission(): Promise<NoticePermission>;
 	askPermission(): Promise<NoticePermission>;
-	/** This device's own APNs or FCM token, or null where there is none. */
-	register(): Promise<Device | null>;
-	/** Replaces all the reminders on this device. */
+	/** This device's own push token, or null. Only a browser asks for the server's key. */
+	register(serverKey: () => Promise<string>): Promise<Device | null>;
+	/** Replaces all the reminders on this device. A browser gets them from the server instead. */
 	scheduleLocal(reminders: readonly LocalReminder[]): Promise<void>;
 	/** Resolves to the function that stops listening. */
 	listen(listeners: NoticeListeners): Promise<() => void>;

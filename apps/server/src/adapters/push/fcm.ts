@@ -1,12 +1,11 @@
 import { PARTNER_CHANNEL } from '@journal/core';
 import { z } from 'zod';
 
-import { HOUR_MS, MINUTE_MS } from '../../time';
 import { googleApi, serviceAccountFile } from '../google-api';
 import { ServiceError } from '../service-error';
 import { timeoutSetting, urlSetting } from '../service-settings';
 
-import { PUSH_LIFE_SECONDS, type PushSender } from './sender';
+import { PUSH_LIFE_SECONDS, waitAskedBy, type PushSender } from './sender';
 
 export const fcmSettings = z.object({
 	FCM_KEY_FILE: serviceAccountFile,
@@ -24,11 +23,6 @@ const failureSchema = z.object({
 function fcmCodeOf(body: unknown): string {
 	const details = failureSchema.safeParse(body).data?.error.details;
 	return details?.find((detail) => detail.errorCode)?.errorCode ?? '';
-}
-
-function waitAskedBy({ status, headers }: Response): number {
-	const askedMs = Number(headers.get('retry-after')) * 1000;
-	return Math.min(HOUR_MS, askedMs || (status === 429 ? MINUTE_MS : 0));
 }
 
 export function fcmSender(settings: z.infer<typeof fcmSettings>): PushSender {

@@ -9,6 +9,7 @@ import { changeUser, findCircle, findUsers, keptCircles } from '../circles/circl
 import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
+import { rescheduleReminders } from '../notices/reminder-service';
 import { photoRemovalsOf } from '../photos/photo-removals';
 
 export function presentUser(row: UserRow, pushToken: string | null): User {
@@ -53,7 +54,10 @@ export async function updateMe(
 		const circle = await lockWriter(tx, viewer);
 		await changeUser(tx.db, viewer.id, { display_name: displayName, time_zone: timeZone });
 		// Local times of events follow the zone. The partner does not learn that it changed.
-		if (timeZone && timeZone !== viewer.timeZone) tx.signal([viewer.id], 'me', 'events');
+		if (timeZone && timeZone !== viewer.timeZone) {
+			tx.signal([viewer.id], 'me', 'events');
+			await rescheduleReminders(tx, viewer.id);
+		}
 		if (displayName) tx.signal(circle ? readersOf(circle) : [viewer.id], 'me');
 	});
 	return readMe(ctx, viewer);

@@ -1,24 +1,42 @@
-import { noticeSchema, type Notice, type NoticeKind, type NoticeToggles } from '@journal/core';
+import { noticeSchema, type Notice } from '@journal/core';
 import { z } from 'zod';
 
+import type { Push } from '../../adapters/push/sender';
 import { ServiceError } from '../../adapters/service-error';
+import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 
-import { devicesOf, findDevice, isInOpenCircle, removeDevice, togglesOf } from './notice-queries';
-import { noticeText } from './wording';
+import { NOTICE_KINDS } from './notice-kinds';
+import {
+	devicesOf,
+	findDevice,
+	isInOpenCircle,
+	removeDevice,
+	togglesOf,
+	type StoredDevice,
+} from './notice-queries';
 
-const TOGGLE_OF: Record<NoticeKind, keyof NoticeToggles> = {
-	entry: 'entries',
-	your_turn: 'reveals',
-	revealed: 'reveals',
-	nudge: 'reveals',
-	roulette: 'roulette',
-};
+// With the runner's backoff, the last try is some ten hours after the first.
+export const PUSH_ATTEMPTS = 20;
 
 export async function isWanted(db: Db, userId: string, notice: Notice): Promise<boolean> {
-	return (await togglesOf(db, userId))[TOGGLE_OF[notice.kind]];
+	return (await togglesOf(db, userId))[NOTICE_KINDS[notice.kind].toggle];
+}
+
+/** Throws when trying again later may help. */
+export async function pushTo(
+	{ db, notifier, clock, log }: Context,
+	{ service, token, keys }: StoredDevice,
+	content: Pick<Push, 'notice' | 'text' | 'lifeSeconds'>,
+): Promise<void> {
+	const send = notifier.senders.get(service);
+	if (!send) return;
+	const collapseId = `${content.notice.subject}:${content.notice.subjectId}`;
+	const delivery = await send({ token, keys, collapseId, ...content }, clock());
+	if (delivery === 'dead') await removeDevice(db, token);
+	else if (delivery !== 'sent') log.failure('A push', new ServiceError(delivery.refused));
 }
 
 const addressed = z.object({ userId: z.string(), notice: noticeSchema });
@@ -27,22 +45,12 @@ const addressed = z.object({ userId: z.string(), notice: noticeSchema });
 export const pushJob = defineJob({
 	name: 'push',
 	payload: addressed.extend({ session: z.string() }),
-	// With the runner's backoff, the last try is some ten hours after the first.
-	maxAttempts: 20,
-	async run({ db, notifier, clock, log }, { userId, notice, session }) {
-		const device = await findDevice(db, session);
-		const send = device && notifier.senders.get(device.service);
-		if (!send || !(await isWanted(db, userId, notice))) return;
-		if (!(await isInOpenCircle(db, userId, notice))) return;
-
-		const { token } = device;
-		const collapseId = `${notice.subject}:${notice.subjectId}`;
-		const delivery = await send(
-			{ token, notice, collapseId, text: noticeText(notice) },
-			clock(),
-		);
-		if (delivery === 'dead') await removeDevice(db, token);
-		else if (delivery !== 'sent') log.failure('A push', new ServiceError(delivery.refused));
+	maxAttempts: PUSH_ATTEMPTS,
+	async run(ctx, { userId, notice, session }) {
+		const device = await findDevice(ctx.db, session);
+		if (!device || !(await isWanted(ctx.db, userId, notice))) return;
+		if (!(await isInOpenCircle(ctx.db, userId, notice))) return;
+		await pushTo(ctx, device, { notice, text: NOTICE_KINDS[notice.kind].text(notice.subject) });
 	},
 });
 

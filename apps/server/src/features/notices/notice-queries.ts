@@ -1,22 +1,48 @@
-import type { NoticeTarget, NoticeToggles } from '@journal/core';
+import { browserSchema, type NoticeTarget, type NoticeToggles } from '@journal/core';
+import type { z } from 'zod';
 
 import { compiledOnce, type Arg } from '../../db/compiled';
-import type { Db } from '../../db/tables';
+import type { Db, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
 import type { DeviceRow } from './tables';
 
-export function findDevice(db: Db, session: string): Promise<DeviceRow | undefined> {
-	return db.selectFrom('devices').selectAll().where('session', '=', session).executeTakeFirst();
+const storedBrowser = browserSchema.pick({ keys: true, reminders: true });
+
+export type StoredDevice = Omit<DeviceRow, 'browser'> & Partial<z.infer<typeof storedBrowser>>;
+
+function readDevice({ browser, ...device }: DeviceRow): StoredDevice {
+	return browser ? { ...device, ...storedBrowser.parse(JSON.parse(browser)) } : device;
 }
 
-export function devicesOf(db: Db, userId: string): Promise<DeviceRow[]> {
-	return db
+export async function findDevice(db: Db, session: string): Promise<StoredDevice | undefined> {
+	const query = db.selectFrom('devices').selectAll().where('session', '=', session);
+	const row = await query.executeTakeFirst();
+	return row && readDevice(row);
+}
+
+const devicesBy = compiledOnce((db, arg: Arg<{ userId: string }>) =>
+	db
 		.selectFrom('sessions')
 		.innerJoin('devices', 'devices.session', 'sessions.token_hash')
-		.selectAll('devices')
-		.where('sessions.user_id', '=', userId)
-		.execute();
+		.select(['devices.session', 'devices.service'])
+		.where('sessions.user_id', '=', arg('userId')),
+);
+
+export async function devicesOf(
+	db: Db,
+	userId: string,
+): Promise<Pick<DeviceRow, 'session' | 'service'>[]> {
+	return (await devicesBy(db, { userId })).rows;
+}
+
+export function findSessionUser(db: Db, session: string): Promise<UserRow | undefined> {
+	return db
+		.selectFrom('sessions')
+		.innerJoin('users', 'users.id', 'sessions.user_id')
+		.selectAll('users')
+		.where('token_hash', '=', session)
+		.executeTakeFirst();
 }
 
 /** False when the session has ended. */
@@ -26,7 +52,11 @@ export async function lockSession(tx: Tx, session: string): Promise<boolean> {
 }
 
 /** Replaces the session's token, and takes the token from any session that had it. */
-export async function saveDevice(db: Db, device: DeviceRow): Promise<void> {
+export async function saveDevice(
+	db: Db,
+	{ keys, reminders, ...rest }: StoredDevice,
+): Promise<void> {
+	const device = { ...rest, browser: keys ? JSON.stringify({ keys, reminders }) : null };
 	await db.deleteFrom('devices').where('session', '=', device.session).execute();
 	await db
 		.insertInto('devices')
@@ -37,6 +67,25 @@ export async function saveDevice(db: Db, device: DeviceRow): Promise<void> {
 
 export async function removeDevice(db: Db, token: string): Promise<void> {
 	await db.deleteFrom('devices').where('token', '=', token).execute();
+}
+
+/** False when it was sent before. */
+export async function markReminderSent(tx: Tx, session: string, key: string): Promise<boolean> {
+	const added = await tx.db
+		.insertInto('sent_reminders')
+		.values({ session, key, sent_at: tx.now.toISOString() })
+		.onConflict((conflict) => conflict.doNothing())
+		.returning('key')
+		.executeTakeFirst();
+	return added !== undefined;
+}
+
+export async function forgetSentReminders(db: Db, session: string, before: string): Promise<void> {
+	await db
+		.deleteFrom('sent_reminders')
+		.where('session', '=', session)
+		.where('sent_at', '<', before)
+		.execute();
 }
 
 const mutedBy = compiledOnce((db, arg: Arg<{ userId: string }>) =>

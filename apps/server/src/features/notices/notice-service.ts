@@ -1,11 +1,13 @@
-import { noticeTogglesSchema, type Device, type NoticeToggles } from '@journal/core';
+import { noticeTogglesSchema, type NoticeToggles } from '@journal/core';
 
+import { isBrowserKey } from '../../adapters/push/web-push';
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
-import { signedOut } from '../../refusal';
+import { Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
 
-import { lockSession, saveDevice, setToggle, togglesOf } from './notice-queries';
+import { lockSession, saveDevice, setToggle, togglesOf, type StoredDevice } from './notice-queries';
+import { scheduleReminders } from './reminder-service';
 
 function inSession(ctx: Context, viewer: Viewer, work: (tx: Tx) => Promise<void>): Promise<void> {
 	return transact(ctx, async (tx) => {
@@ -16,10 +18,18 @@ function inSession(ctx: Context, viewer: Viewer, work: (tx: Tx) => Promise<void>
 	});
 }
 
-export function registerDevice(ctx: Context, viewer: Viewer, device: Device): Promise<void> {
-	return inSession(ctx, viewer, (tx) =>
-		saveDevice(tx.db, { session: viewer.tokenHash, ...device }),
-	);
+export async function registerDevice(
+	ctx: Context,
+	viewer: Viewer,
+	device: Omit<StoredDevice, 'session'>,
+): Promise<void> {
+	if (device.keys && !isBrowserKey(device.keys.p256dh)) {
+		throw new Refusal('invalid', 'That is not the key of a push subscription.');
+	}
+	await inSession(ctx, viewer, async (tx) => {
+		await saveDevice(tx.db, { session: viewer.tokenHash, ...device });
+		if (device.reminders) await scheduleReminders(tx, { viewer, choices: device.reminders });
+	});
 }
 
 export function readToggles(ctx: Context, viewer: Viewer): Promise<NoticeToggles> {

@@ -18,7 +18,7 @@ const isStored = async ({ token }) =>
 		.length > 0;
 const quiet = { info() {}, failure() {} };
 
-test('without credentials, notices are recorded, and start-up says so once', async () => {
+test('without credentials or a browser, notices are recorded, and start-up says why once', async () => {
 	const { a, b } = await server.pair();
 	const entry = await a.write();
 	await a.write({ visibility: 'private' });
@@ -26,11 +26,11 @@ test('without credentials, notices are recorded, and start-up says so once', asy
 		{ userId: b.id, notice: { kind: 'entry', subject: 'entry', subjectId: entry.id } },
 	]);
 	expect(recordedFor(a)).toEqual([]);
-	expect(server.logged.filter((line) => line.includes('recorded'))).toHaveLength(1);
+	expect(server.logged.filter((line) => line.includes('only browsers'))).toHaveLength(1);
 });
 
 test('the record keeps only the latest notices', () => {
-	const notifier = createNotifier({}, quiet);
+	const notifier = createNotifier({}, quiet, server.ctx.sign);
 	for (let count = 0; count < RECORDED_LIMIT + 5; count += 1) {
 		notifier.record(String(count), { kind: 'entry', subject: 'entry', subjectId: '' });
 	}
@@ -39,12 +39,12 @@ test('the record keeps only the latest notices', () => {
 });
 
 test('half-given or unreadable credentials stop the start and name the setting', () => {
-	expect(() => createNotifier({ APNS_KEY_ID: 'KEY' }, quiet)).toThrow(
+	expect(() => createNotifier({ APNS_KEY_ID: 'KEY' }, quiet, server.ctx.sign)).toThrow(
 		/APNS_KEY_FILE[^]*APNS_TEAM_ID/,
 	);
-	expect(() => createNotifier({ FCM_KEY_FILE: import.meta.filename }, quiet)).toThrow(
-		SettingError,
-	);
+	expect(() =>
+		createNotifier({ FCM_KEY_FILE: import.meta.filename }, quiet, server.ctx.sign),
+	).toThrow(SettingError);
 });
 
 test('a write that fails tells nobody', async () => {

@@ -1,17 +1,23 @@
 import type { Notice } from '@journal/core';
 
 import type { Db } from '../../db/tables';
+import { together } from '../../db/together';
 import type { Tx } from '../../db/transact';
 
 import { isWanted, noticeJob } from './delivery-service';
-import { findDevice } from './notice-queries';
+import { devicesOf, findDevice } from './notice-queries';
 
-/** Tells a user of something, if the transaction commits. It costs the write one statement. */
+/** Tells a user of something, if the transaction commits. */
 export async function notify(tx: Tx, userId: string, notice: Notice): Promise<void> {
 	const { notifier } = tx.ctx;
-	if (notifier.senders.size > 0) return noticeJob.enqueue(tx, { userId, notice });
-	if (await isWanted(tx.db, userId, notice))
-		tx.afterCommit(() => notifier.record(userId, notice));
+	const [wantsIt, devices] = await together([
+		isWanted(tx.db, userId, notice),
+		devicesOf(tx.db, userId),
+	]);
+	if (!wantsIt) return;
+	const isReachable = devices.some(({ service }) => notifier.senders.has(service));
+	if (isReachable) await noticeJob.enqueue(tx, { userId, notice });
+	else tx.afterCommit(() => notifier.record(userId, notice));
 }
 
 /** The push token of the device that holds this session. */

@@ -5,10 +5,14 @@ export interface DeviceRow {
 	session: string;
 	service: PushService;
 	token: string;
+	/** JSON: a browser's `keys` and `reminders`. Null for a phone. */
+	browser: string | null;
 }
 
 export interface NoticeTables {
 	devices: DeviceRow;
+	/** Kept for a few days, so that a change of zone cannot bring a reminder round again. */
+	sent_reminders: { session: string; key: string; sent_at: string };
 	/** Every toggle is on until it has a row here. */
 	muted_notices: { user_id: string; toggle: keyof NoticeToggles };
 }

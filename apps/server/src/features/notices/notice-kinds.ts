@@ -1,0 +1,33 @@
+import type { NoticeKind, NoticeTarget, NoticeToggles } from '@journal/core';
+
+interface NoticeRule {
+	/** The switch in Settings that silences it. */
+	readonly toggle: keyof NoticeToggles;
+	/** A fixed sentence: a notice passes through Apple or Google, and shows on a locked screen. */
+	text(subject: NoticeTarget['subject']): string;
+}
+
+export const NOTICE_KINDS: Record<NoticeKind, NoticeRule> = {
+	entry: { toggle: 'entries', text: () => 'Your partner shared a new entry.' },
+	your_turn: {
+		toggle: 'reveals',
+		text: (subject) =>
+			subject === 'memory'
+				? 'A memory is waiting for your side.'
+				: 'A question is waiting for you.',
+	},
+	nudge: {
+		toggle: 'reveals',
+		text: (subject) =>
+			`Your partner would love to read your ${subject === 'memory' ? 'side of a memory' : 'answer'}.`,
+	},
+	revealed: {
+		toggle: 'reveals',
+		text: (subject) =>
+			subject === 'memory' ? 'Both sides of your memory are in.' : 'Both answers are in.',
+	},
+	roulette: {
+		toggle: 'roulette',
+		text: () => 'The roulette has been spun. See whose turn it is.',
+	},
+};
