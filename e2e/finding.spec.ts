@@ -7,7 +7,7 @@ import { button, openTab, shown, test, utcToday } from './support/journal';
 const LONG = `${'We walked and talked about nothing much. '.repeat(120)}At last, the lighthouse.`;
 
 const results = (page: Page) =>
-	page.getByTestId('paged-list').filter({ visible: true }).getByRole('button');
+	page.getByTestId('long-list').filter({ visible: true }).getByRole('button');
 
 test('search: any case, accent or script, with % as itself, and never a private entry', async ({
 	me,

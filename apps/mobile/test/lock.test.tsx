@@ -220,7 +220,7 @@ test('a shared draft of an entry that has since become private meets the lock', 
 	await put({ text: SECRET, visibility: 'private', baseVersion: 2 });
 	refuse();
 	const disk = device.disk;
-	for (const key of disk.records.keys()) if (key.includes('/cache/')) disk.records.delete(key);
+	for (const key of disk.records.keys()) if (key.includes('/copy/')) disk.records.delete(key);
 	await openApp({ disk, route: `/write?id=${id}` });
 	await screen.findByText('Locked');
 });

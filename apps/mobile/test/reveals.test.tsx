@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
-import { api } from '@/store/api';
-
 import { press, type } from './screens/gestures';
 import { currentPath, openApp, server } from './screens/open-app';
 
@@ -79,7 +77,6 @@ test('an over-long answer is refused with its words kept, also after a restart',
 	await screen.findByText(/Keep it to 10,000 characters/);
 	await waitFor(() => expect(stored(device)).toContain(words));
 	screen.unmount();
-	device.runtime.store.dispatch(api.util.resetApiState());
 	await openApp({ disk: device.disk, route });
 	await screen.findByDisplayValue(words);
 });

@@ -24,3 +24,4 @@ export * from './rules/reminders';
 export * from './rules/reveals';
 export * from './rules/search';
 export * from './rules/text';
+export * from './rules/timeline';

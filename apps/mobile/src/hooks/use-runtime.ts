@@ -1,3 +1,4 @@
+import type { RecordKind, RecordOf } from '@journal/core';
 import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -12,4 +13,9 @@ export function useRuntime(): Runtime {
 	const runtime = useContext(RuntimeContext);
 	if (!runtime) throw new Error('Mount StoreProvider above this screen.');
 	return runtime;
+}
+
+/** A record of which the account has one, such as its choice of notices. */
+export function useOwnRecord<Kind extends RecordKind>(kind: Kind): RecordOf<Kind> | undefined {
+	return useAppSelector(({ copy, session }) => copy.tables[kind]?.get(session.me?.user.id ?? ''));
 }

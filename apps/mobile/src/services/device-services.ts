@@ -87,6 +87,8 @@ export interface Random {
 /** All that the store needs from the world. Tests pass their own and run the same store in Node. */
 export interface DeviceServices {
 	readonly storage: KeyValueStorage;
+	/** Holds the copy of the journal. On a phone it is the same storage. */
+	readonly copyStorage: KeyValueStorage;
 	readonly cipher: Cipher;
 	readonly token: Secret;
 	readonly http: Http;

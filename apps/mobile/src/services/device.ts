@@ -3,6 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { uuidFrom } from '@/utils/uuid';
 
 import { cipher } from './cipher';
+import { copyStorage } from './copy-storage';
 import type { DeviceServices } from './device-services';
 import { defaultServer } from './host';
 import { http } from './http';
@@ -14,6 +15,7 @@ import { deviceTimeZone } from './time-zone';
 
 export const device: DeviceServices = {
 	storage,
+	copyStorage,
 	cipher,
 	token: secretNamed('journal.token'),
 	http,

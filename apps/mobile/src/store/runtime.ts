@@ -5,7 +5,6 @@ import type { DeviceServices } from '@/services/device-services';
 import { createTurns } from '@/utils/in-turn';
 import { isExposed, tidyServerAddress } from '@/utils/server-address';
 
-import { ApiGateway } from './api';
 import { createAccount, recordsOf, type Account, type Credentials } from './engine/account';
 import {
 	DEVICE_STORAGE,
@@ -65,8 +64,7 @@ export interface Runtime {
 }
 
 export function createRuntime(services: DeviceServices): Runtime {
-	const gateway = new ApiGateway();
-	const store = createStore(gateway);
+	const store = createStore();
 	const deviceRecords = openRecords(services);
 	const signOuts = createSignOuts(services);
 	const inTurn = createTurns();
@@ -98,14 +96,12 @@ export function createRuntime(services: DeviceServices): Runtime {
 	async function open(credentials: Credentials, me: Me): Promise<void> {
 		const opened = accountOf(credentials);
 		account = opened;
-		gateway.answer = opened.answer;
 		await opened.open(me);
 	}
 
 	/** An account whose token has ended keeps its unsent work. Any other is erased. */
 	async function close(closing: Account, expiredEmail: string | null): Promise<void> {
 		account = undefined;
-		gateway.answer = undefined;
 		show({ ...NO_ACCOUNT, status: 'signed-out', expiredEmail });
 		await closing.close();
 		if (expiredEmail === null) await closing.erase().catch(reportStorageFailure);

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CoupleEvent, Entry, PhotoFile, Visibility } from '@journal/core';
+import { newestEntryFirst, type CoupleEvent, type Entry, type PhotoFile, type Visibility } from '@journal/core';
 
-import { selectCouple } from '@/store/circles/couple';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
-import { entriesApi, RECENT_PRIVATE, recentShared } from '@/store/entries/entries-api';
-import { overEntries, selectLocalEntries, type EntryView } from '@/store/entries/entry-overlay';
+import { selectPrivateEntries, selectSharedEntries, type EntryView } from '@/store/entries/entry-selectors';
+import { editable } from '@/store/engine/outbox/write-kind';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 
 import { samplePicture } from '../../../server/src/test/sample-photo';
@@ -79,16 +78,8 @@ export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): 
 /** The entries that the device's lists show now. */
 export function shown(device: TestDevice, visibility: Visibility = 'shared'): EntryView[] {
 	const state = device.runtime.store.getState();
-	const request =
-		visibility === 'private'
-			? RECENT_PRIVATE
-			: recentShared(selectCouple(state).circleId ?? '');
-	const items = entriesApi.endpoints.recentEntries.select(request)(state).data?.items ?? [];
-	return overEntries(
-		items,
-		selectLocalEntries(state),
-		(entry) => entry.visibility === visibility,
-	);
+	const select = visibility === 'private' ? selectPrivateEntries : selectSharedEntries;
+	return select(state).map(editable).sort(newestEntryFirst);
 }
 
 export async function onServer(
@@ -101,6 +92,6 @@ export async function onServer(
 export const queueOf = (device: TestDevice): readonly StoredWrite[] =>
 	device.runtime.store.getState().outbox.writes;
 
-export const textsOf = (entries: readonly Entry[]): string[] => entries.map(({ text }) => text);
+export const textsOf = (entries: readonly Pick<Entry, 'text'>[]): string[] => entries.map(({ text }) => text);
 
 export const diskText = (device: TestDevice): string => JSON.stringify([...device.disk.records]);

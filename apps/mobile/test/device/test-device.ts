@@ -100,21 +100,7 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			return cancel;
 		}
 
-		return {
-			defaultServer: TEST_SERVER,
-			random: { uuid: randomUUID, fraction: () => 0.5 },
-			cipher: { seal: async (text) => text, open: async (text) => text },
-			clock: {
-				now: clock.now,
-				timeZone: clock.timeZone,
-				after: (ms, task) => clock.after(ms, () => own.isOver || task()),
-			},
-			token: {
-				read: () => act(() => disk.token),
-				write: (value) => act(() => void (disk.token = value)),
-				clear: () => act(() => void (disk.token = null)),
-			},
-			storage: {
+		const storage: DeviceServices['storage'] = {
 				keys: () => act(() => [...disk.records.keys()]),
 				get: (key) => act(() => disk.records.get(key) ?? null),
 				set: (key, value) =>
@@ -135,7 +121,24 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 					disk.watchers.add(listener);
 					return ending(() => disk.watchers.delete(listener));
 				},
+			};
+
+		return {
+			defaultServer: TEST_SERVER,
+			random: { uuid: randomUUID, fraction: () => 0.5 },
+			cipher: { seal: async (text) => text, open: async (text) => text },
+			clock: {
+				now: clock.now,
+				timeZone: clock.timeZone,
+				after: (ms, task) => clock.after(ms, () => own.isOver || task()),
 			},
+			token: {
+				read: () => act(() => disk.token),
+				write: (value) => act(() => void (disk.token = value)),
+				clear: () => act(() => void (disk.token = null)),
+			},
+			storage,
+			copyStorage: storage,
 			photoFiles: {
 				keep: (name, uri) =>
 					act(() => {

@@ -4,7 +4,6 @@ import '@/global.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { configureStore } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import axios from 'axios';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
@@ -16,11 +15,7 @@ import * as z from 'zod';
 
 import { FONTS } from '@/constants/fonts';
 
-const api = createApi({ baseQuery: fakeBaseQuery(), endpoints: () => ({}) });
-const store = configureStore({
-	reducer: { api: api.reducer },
-	middleware: (defaults) => defaults().concat(api.middleware),
-});
+const store = configureStore({ reducer: () => null });
 
 export default function RootLayout(): ReactNode {
 	const [isReady, setIsReady] = useState(false);

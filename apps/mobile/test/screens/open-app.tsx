@@ -10,7 +10,6 @@ import WebSocket from 'ws';
 
 import { device as phone } from '@/services/device';
 import { openSocket } from '@/services/socket';
-import { api } from '@/store/api';
 
 import { createTestDevice } from '../device/test-device';
 
@@ -38,8 +37,6 @@ beforeEach(() => {
 afterEach(() => {
 	cleanup();
 	routingQueue.queue = [];
-	// Stops the cache's timers, which would keep jest running.
-	device?.runtime.store.dispatch(api.util.resetApiState());
 	device?.kill();
 });
 

@@ -28,8 +28,6 @@ export interface World {
 
 /** One kind of writing: how people do it, and what must hold once the network has healed. */
 export interface Activity {
-	/** Opens its screens on a device, so that they load and stay fresh. */
-	open?(actor: Actor): void;
 	use(actor: Actor): Promise<void>;
 	onServer(): Promise<unknown>;
 	check(): Promise<void>;

@@ -2,7 +2,7 @@ import type { Entry } from '@journal/core';
 import { expect } from 'vitest';
 
 import { entryDelete } from '@/store/entries/entry-delete';
-import type { EntryView } from '@/store/entries/entry-overlay';
+import type { EntryView } from '@/store/entries/entry-selectors';
 import { entryPut } from '@/store/entries/entry-put';
 import { keepAsPrivate, selectRefused } from '@/store/review/refused';
 
@@ -94,7 +94,7 @@ export function writingEntries(world: World): Activity {
 				({ text, author }) =>
 					author !== person && !textsOf(shared).includes(text) && disk.includes(text),
 			);
-			expect(leftBehind, 'left in the cache').toEqual([]);
+			expect(leftBehind, 'left in the copy').toEqual([]);
 			const drafts = device.runtime.account().drafts.keys();
 			const returned = drafts.filter((key) => sent.includes(key));
 			expect(returned, 'a saved draft came back').toEqual([]);

@@ -2,12 +2,11 @@ import type { MoodLog } from '@journal/core';
 import { expect } from 'vitest';
 
 import { moodPut } from '@/store/moods/mood-writes';
-import { moodsApi } from '@/store/moods-api';
+import { selectCircleMoods } from '@/store/moods/mood-selectors';
 
 import { stateOf, type Activity, type World } from './activity';
 
 const DAY = '2027-03-09';
-const { yearOfMoods } = moodsApi.endpoints;
 
 export function loggingMoods(world: World): Activity {
 	const { dice, people, actors, circleId } = world;
@@ -18,7 +17,6 @@ export function loggingMoods(world: World): Activity {
 
 	return {
 		onServer,
-		open: ({ device }) => void device.runtime.store.dispatch(yearOfMoods.initiate(request)),
 		async use({ device, person }) {
 			const value = 1 + Math.floor(dice.fraction() * 10);
 			const log = { userId: person.id, value, isSaved: false };
@@ -39,7 +37,7 @@ export function loggingMoods(world: World): Activity {
 				expect(possible).toContain(stored.find(({ userId }) => userId === id)?.value);
 			}
 			for (const actor of actors)
-				expect(yearOfMoods.select(request)(stateOf(actor)).data?.items).toEqual(stored);
+				expect(new Set(selectCircleMoods(stateOf(actor)))).toEqual(new Set(stored));
 		},
 	};
 }

@@ -1,9 +1,8 @@
 import type { CoupleEvent } from '@journal/core';
 import { expect } from 'vitest';
 
-import { overEvents, type EventView } from '@/store/events/event-overlay';
+import { selectCircleEvents, type EventView } from '@/store/events/event-selectors';
 import { eventDelete, eventPut } from '@/store/events/event-writes';
-import { eventsApi } from '@/store/events/events-api';
 
 import { samplePlan } from '../device/paired-devices';
 
@@ -17,7 +16,6 @@ import {
 	type World,
 } from './activity';
 
-const { eventsInRange } = eventsApi.endpoints;
 const notesOf = (events: readonly CoupleEvent[]): string[] =>
 	events.map(({ notes }) => notes).sort();
 
@@ -29,17 +27,13 @@ export function makingPlans(world: World): Activity {
 	const maybeDeleted = new Set<string>();
 	const deleted = new Set<string>();
 
-	function shownOn(actor: Actor): EventView[] {
-		const state = stateOf(actor);
-		const stored = eventsInRange.select(request)(state).data?.items ?? [];
-		return overEvents(stored, state.outbox.writes, circleId);
-	}
+	const shownOn = (actor: Actor): EventView[] => selectCircleEvents(stateOf(actor));
 
 	async function save({ device }: Actor, from?: EventView): Promise<void> {
 		const event = { ...(from ?? samplePlan(dice.uuid(), circleId)), notes: world.newWords() };
 		const text = { text: event.notes, id: event.id, editedFrom: from?.notes, isSaved: false };
 		texts.push(text);
-		const edit = { event, before: from ?? null, viewerZone: 'UTC' };
+		const edit = { event, before: from ?? null };
 		await device.runtime.account().enqueue(eventPut, edit, { base: from?.base });
 		text.isSaved = true;
 	}
@@ -49,7 +43,6 @@ export function makingPlans(world: World): Activity {
 
 	return {
 		onServer,
-		open: ({ device }) => void device.runtime.store.dispatch(eventsInRange.initiate(request)),
 		async use(actor) {
 			const plan = dice.pick(shownOn(actor));
 			if (!plan || dice.chance(0.2)) return save(actor);

@@ -56,7 +56,6 @@ export async function runSchedule(
 
 	const step = async (): Promise<void> =>
 		isStormy ? new Promise((resume) => waiting.push(resume)) : undefined;
-	const openScreens = (actor: Actor): void => activities.forEach((each) => each.open?.(actor));
 
 	for (const person of [a, a, b]) {
 		const device = await deviceOf(server, person, { clock, step, services: { random: dice } });
@@ -72,7 +71,6 @@ export async function runSchedule(
 
 	async function use(actor: Actor): Promise<void> {
 		if (!isSignedIn(actor)) return signIn(actor);
-		openScreens(actor);
 		const { saveLater } = actor;
 		actor.saveLater = undefined;
 		return saveLater ? saveLater() : dice.pick(activities)!.use(actor);
@@ -133,7 +131,6 @@ export async function runSchedule(
 		actors.forEach(({ device }) => device.setOnline(true));
 		await settleAll();
 		for (const actor of actors.filter((each) => !isSignedIn(each))) await signIn(actor);
-		actors.forEach(openScreens);
 		await settleAll();
 	}
 
@@ -147,7 +144,6 @@ export async function runSchedule(
 	}
 
 	try {
-		actors.forEach(openScreens);
 		await settleAll();
 		isStormy = true;
 		for (let index = 0; index < STEPS; index++) await takeStep();

@@ -2,9 +2,9 @@ import { textBy, type Reveal, type RevealKind } from '@journal/core';
 import { expect } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
-import { overReveal, type RevealView } from '@/store/reveals/reveal-overlay';
+import { revealView, type RevealView } from '@/store/reveals/reveal-view';
 import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
-import { revealsApi } from '@/store/reveals/reveals-api';
+import { selectReveals } from '@/store/reveals/reveal-selectors';
 
 import type { Person } from '../../../server/src/test/test-server';
 import { diskText } from '../device/paired-devices';
@@ -18,8 +18,6 @@ import {
 	type Text,
 	type World,
 } from './activity';
-
-const { memory, question } = revealsApi.endpoints;
 
 /** Both partners write their side of one memory, or their answer to one question. */
 export async function writingSides(world: World, kind: RevealKind): Promise<Activity> {
@@ -35,8 +33,8 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 
 	function viewOn(actor: Actor): RevealView | undefined {
 		const state = stateOf(actor);
-		const { data } = isMemory ? memory.select(request)(state) : question.select(request)(state);
-		return data && overReveal(data, state.outbox.writes, selectCouple(state));
+		const data = selectReveals(state).get(id);
+		return data && revealView(data, state.outbox.writes, selectCouple(state));
 	}
 
 	async function save({ device, person }: Actor, { mine }: RevealView): Promise<void> {
@@ -86,11 +84,6 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 	return {
 		onServer,
 		check,
-		open({ device }) {
-			const { dispatch } = device.runtime.store;
-			if (isMemory) void dispatch(memory.initiate(request));
-			else void dispatch(question.initiate(request));
-		},
 		async use(actor) {
 			const view = viewOn(actor);
 			if (view && view.reveal.state !== 'revealed')

@@ -265,7 +265,7 @@ test('a shared write stays bound to its circle, so a new partner never gets it',
 	expect(await onServer(a, 'private')).toMatchObject([{ text: 'For Sam', photos: [{}] }]);
 });
 
-test('a full device gives the cache’s room to the queue, and then says that it is full', async () => {
+test('a full device gives the copy’s room to the queue, and then says that it is full', async () => {
 	const { b, phone } = await couple();
 	await b.write({ text: 'x'.repeat(9000) });
 	await phone.settle();

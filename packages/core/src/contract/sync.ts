@@ -30,7 +30,8 @@ export const RECORD_SCHEMAS = {
 } as const;
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
-export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
+type Records = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]> };
+export type RecordOf<Kind extends RecordKind> = Records[Kind];
 
 export function isRecordKind(kind: string): kind is RecordKind {
 	return Object.hasOwn(RECORD_SCHEMAS, kind);

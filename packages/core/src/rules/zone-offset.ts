@@ -20,11 +20,10 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
 }
 
 /**
- * Milliseconds that `timeZone` is ahead of UTC at an epoch time. Throws for an unknown zone.
  * It reads the zone's clock, because `tzOffset` of @date-fns/tz flips the sign of offsets such as
  * Monrovia's -00:44:30.
  */
-export function offsetAt(epochMs: number, timeZone: string): number {
+function readOffset(epochMs: number, timeZone: string): number {
 	const wholeSecond = Math.floor(epochMs / 1000) * 1000;
 	const parts = clockOf(timeZone).formatToParts(wholeSecond);
 	const read = (type: Intl.DateTimeFormatPartTypes): number =>
@@ -32,4 +31,27 @@ export function offsetAt(epochMs: number, timeZone: string): number {
 	const day = Date.UTC(read('year'), read('month') - 1, read('day'));
 	const seconds = (read('hour') * 60 + read('minute')) * 60 + read('second');
 	return day + seconds * 1000 - wholeSecond;
+}
+
+/** No zone has changed its clocks and changed them back within this long. */
+const SPAN_MS = 6 * 86_400_000;
+const MOST_REMEMBERED = 20_000;
+const spanStarts = new Map<string, number>();
+
+function offsetAtSpan(span: number, timeZone: string): number {
+	const key = `${span} ${timeZone}`;
+	const offset = spanStarts.get(key) ?? readOffset(span * SPAN_MS, timeZone);
+	if (spanStarts.size >= MOST_REMEMBERED) spanStarts.clear();
+	spanStarts.set(key, offset);
+	return offset;
+}
+
+/**
+ * Milliseconds that `timeZone` is ahead of UTC at an epoch time. Throws for an unknown zone.
+ * Reading a clock is slow, so that is done only near a change of the clocks.
+ */
+export function offsetAt(epochMs: number, timeZone: string): number {
+	const span = Math.floor(epochMs / SPAN_MS);
+	const offset = offsetAtSpan(span, timeZone);
+	return offset === offsetAtSpan(span + 1, timeZone) ? offset : readOffset(epochMs, timeZone);
 }

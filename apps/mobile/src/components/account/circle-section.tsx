@@ -1,4 +1,4 @@
-import { type Circle, dayKeyAt } from '@journal/core';
+import { type Circle, dayKeyAt, ROUTES } from '@journal/core';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -12,7 +12,7 @@ import { useSession } from '@/hooks/account/use-session';
 import { useCouple, useViewCircle } from '@/hooks/circles/use-couple';
 import { useToast } from '@/hooks/use-toast';
 import { useTimeZone } from '@/hooks/use-today';
-import { useLeaveCircleMutation } from '@/store/account-api';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { formatDay } from '@/utils/day-labels';
 
 export function CircleSection(): ReactNode {
@@ -21,7 +21,7 @@ export function CircleSection(): ReactNode {
 	const viewCircle = useViewCircle();
 	const timeZone = useTimeZone();
 	const toast = useToast();
-	const [leaveCircle] = useLeaveCircleMutation();
+	const sendNow = useSendNow();
 	const [isLeaving, setIsLeaving] = useState(false);
 
 	const partner = me?.circle?.members.find(({ id }) => id !== me.user.id)?.displayName;
@@ -38,7 +38,7 @@ export function CircleSection(): ReactNode {
 	async function leave(): Promise<void> {
 		// Their private entries are still theirs, so the journal stays open behind Pairing.
 		setWritingPrivately(true);
-		await leaveCircle({ body: { circleId: openCircleId } }).unwrap();
+		await sendNow(ROUTES.leaveCircle, { body: { circleId: openCircleId } });
 		setIsLeaving(false);
 		toast('You’ve left the circle');
 		router.replace('/pairing');

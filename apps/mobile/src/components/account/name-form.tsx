@@ -1,9 +1,9 @@
-import { displayNameField } from '@journal/core';
+import { displayNameField, ROUTES } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { OneFieldForm } from '@/components/ui/one-field-form';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useRenameMutation } from '@/store/account-api';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 
 interface Props {
 	readonly submitLabel: string;
@@ -12,10 +12,10 @@ interface Props {
 
 export function NameForm({ submitLabel, onSaved }: Props): ReactNode {
 	const { me } = useCouple();
-	const [rename] = useRenameMutation();
+	const sendNow = useSendNow();
 
 	async function save(typed: string): Promise<void> {
-		await rename({ body: { displayName: displayNameField.parse(typed) } }).unwrap();
+		await sendNow(ROUTES.updateMe, { body: { displayName: displayNameField.parse(typed) } });
 		onSaved?.();
 	}
 

@@ -1,4 +1,4 @@
-import type { PairCode } from '@journal/core';
+import { type PairCode, ROUTES } from '@journal/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -14,7 +14,7 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
 import { shareMessage } from '@/services/share-message';
-import { useRegenerateCodeMutation } from '@/store/account-api';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { countdown } from '@/utils/countdown';
 
 function useTimeLeft(until: string): string | null {
@@ -28,7 +28,7 @@ function useTimeLeft(until: string): string | null {
 
 export function CodeCard({ code, expiresAt }: Readonly<PairCode>): ReactNode {
 	const { server } = useSession();
-	const [regenerate] = useRegenerateCodeMutation();
+	const sendNow = useSendNow();
 	const renewal = useAttempt();
 	const confirm = useConfirm();
 	const toast = useToast();
@@ -49,7 +49,7 @@ export function CodeCard({ code, expiresAt }: Readonly<PairCode>): ReactNode {
 				message: `${code} will stop working.`,
 				confirmLabel: 'Replace code',
 			}));
-		if (isSure) await renewal.run(() => regenerate({}).unwrap());
+		if (isSure) await renewal.run(() => sendNow(ROUTES.regenerateCode, {}));
 	}
 
 	return (

@@ -1,3 +1,4 @@
+import { ROUTES } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +8,10 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useCreateCircleMutation } from '@/store/account-api';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 
 export function CreateCard(): ReactNode {
-	const [createCircle] = useCreateCircleMutation();
+	const sendNow = useSendNow();
 	const { run, isBusy, error } = useAttempt();
 	return (
 		<Card className="p-0">
@@ -21,7 +22,7 @@ export function CreateCard(): ReactNode {
 				<Button
 					label="Create circle"
 					isBusy={isBusy}
-					onPress={() => run(() => createCircle({}).unwrap())}
+					onPress={() => run(() => sendNow(ROUTES.createCircle, {}))}
 					className="mt-3"
 				/>
 				<InlineError message={error} />

@@ -1,20 +1,20 @@
-import { pairCodeField } from '@journal/core';
+import { pairCodeField, ROUTES } from '@journal/core';
 import { type ReactNode, useState } from 'react';
 
 import { CODE_FIELD, OneFieldForm } from '@/components/ui/one-field-form';
-import { useJoinCircleMutation } from '@/store/account-api';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { toAppError } from '@/store/engine/app-error';
 
 export function JoinForm(): ReactNode {
-	const [joinCircle] = useJoinCircleMutation();
+	const sendNow = useSendNow();
 	const [isOwnCodeInTheWay, setIsOwnCodeInTheWay] = useState(false);
 
 	async function join(typed: string): Promise<void> {
 		const body = { code: pairCodeField.parse(typed), discardOwn: isOwnCodeInTheWay };
-		const { error } = await joinCircle({ body });
-		if (!error) return;
-		if (toAppError(error).code !== 'own_code_waiting') throw error;
-		setIsOwnCodeInTheWay(true);
+		await sendNow(ROUTES.joinCircle, { body }).catch((error: unknown) => {
+			if (toAppError(error).code !== 'own_code_waiting') throw error;
+			setIsOwnCodeInTheWay(true);
+		});
 	}
 
 	return (

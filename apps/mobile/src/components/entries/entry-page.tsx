@@ -22,7 +22,7 @@ import { useAuthors } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import type { EntryView } from '@/store/entries/entry-overlay';
+import type { EntryView } from '@/store/entries/entry-selectors';
 import { fullDay, relativeDay } from '@/utils/day-labels';
 import { timeOfEntry } from '@/utils/entry-time';
 

@@ -1,4 +1,4 @@
-import { type Entry, excerptOf, LIMITS } from '@journal/core';
+import { excerptOf, LIMITS } from '@journal/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode, useMemo } from 'react';
 import { Text as Span, View } from 'react-native';
@@ -10,11 +10,12 @@ import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
+import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { dayLabel } from '@/utils/day-labels';
 import { matchingPart } from '@/utils/matching-part';
 
 interface Props {
-	readonly entry: Entry & { readonly isPending?: boolean };
+	readonly entry: ShownEntry;
 	/** A search, whose match is shown and marked in place of the text's start. */
 	readonly query?: string;
 	/** Replaces the date. */

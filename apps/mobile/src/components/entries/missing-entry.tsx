@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { InnerPage } from '@/components/layout/inner-page';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
-import type { ReadState } from '@/hooks/read-state';
+import type { ReadState } from '@/hooks/use-read-state';
 import { useGoBack } from '@/hooks/use-go-back';
 
 /** It reads the same for an entry that was deleted, made private or never written. */

@@ -9,6 +9,7 @@ import { EntrySearch } from '@/components/search/entry-search';
 import { RoundAction } from '@/components/ui/round-action';
 import { NothingHere } from '@/components/ui/states';
 import { useEntryList } from '@/hooks/entries/use-entry-list';
+import { useReadState } from '@/hooks/use-read-state';
 
 const WRITE = {
 	label: 'Write privately',
@@ -16,7 +17,8 @@ const WRITE = {
 };
 
 function PrivateEntries(): ReactNode {
-	const { entries, isLoading, error } = useEntryList('private');
+	const entries = useEntryList('private');
+	const { isLoading, error } = useReadState('list');
 	const drafts = <DraftCards visibility="private" />;
 	const empty = (
 		<NothingHere

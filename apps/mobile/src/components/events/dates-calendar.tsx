@@ -1,16 +1,15 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { OccurrenceCard } from '@/components/events/occurrence-card';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MonthCalendar } from '@/components/ui/month-calendar';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useMonthOccurrences } from '@/hooks/events/use-occurrences';
-import { useSpinsToWatch } from '@/hooks/events/use-unseen-spins';
+import { useMonthOccurrences } from '@/hooks/events/use-events';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
 import type { Tone } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { shortDay } from '@/utils/day-labels';
@@ -20,8 +19,8 @@ export function DatesCalendar({ onAdd }: { readonly onAdd: (date: string) => voi
 	const { circle, isReadOnly } = useCouple();
 	const [month, setMonth] = useState(`${today.slice(0, 8)}01`);
 	const [picked, setPicked] = useState<string | null>(null);
-	const { occurrences, isPartial } = useMonthOccurrences(month);
-	const unseen = useSpinsToWatch();
+	const occurrences = useMonthOccurrences(month);
+	const unseen = useAppSelector(selectSpinsToWatch);
 
 	const marks = useMemo(() => {
 		const byDay: Record<string, Tone[]> = {};
@@ -46,9 +45,6 @@ export function DatesCalendar({ onAdd }: { readonly onAdd: (date: string) => voi
 					}}
 				/>
 			</Card>
-			{isPartial && (
-				<Banner icon={CloudOff} message="Older plans show when you’re back online." />
-			)}
 			{occurrences
 				.filter(({ occursOn }) => occursOn === picked)
 				.map((occurrence) => (

@@ -1,5 +1,5 @@
-import { upcomingOccurrences, type EventFields } from '@journal/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { EventFields } from '@journal/core';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DatesCalendar } from '@/components/events/dates-calendar';
@@ -13,27 +13,26 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useTimeZone, useToday } from '@/hooks/use-today';
-import type { EventView } from '@/store/events/event-overlay';
+import { useUpcoming } from '@/hooks/events/use-events';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectCircleEvents } from '@/store/events/event-selectors';
 
 const SHOWN_AT_FIRST = 4;
 const SHOWN_A_STEP = 20;
 const START = { kind: 'anniversary', recursYearly: true, isStart: true } as const;
 
 interface Props {
-	readonly events: readonly EventView[];
 	readonly onAdd: (preset: Partial<EventFields>) => void;
 }
 
 /** All of Dates above the past. A closed circle counts down to nothing. */
-export function DatesOverview({ events, onAdd }: Props): ReactNode {
+export function DatesOverview({ onAdd }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
-	const [today, zone] = [useToday(), useTimeZone()];
 	const [shown, setShown] = useState(SHOWN_AT_FIRST);
-	const upcoming = useMemo(() => upcomingOccurrences(events, today, zone), [events, today, zone]);
+	const upcoming = useUpcoming();
 	const next = isReadOnly ? undefined : upcoming[0];
 	const later = upcoming.slice(next ? 1 : 0);
-	const start = events.find((event) => event.isStart);
+	const start = useAppSelector(selectCircleEvents).find((event) => event.isStart);
 
 	return (
 		<View className="gap-6 pb-6">

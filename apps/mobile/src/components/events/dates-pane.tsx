@@ -9,13 +9,13 @@ import { OccurrenceCard } from '@/components/events/occurrence-card';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { RoundAction } from '@/components/ui/round-action';
-import { LoadingState } from '@/components/ui/states';
 import { LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useAgenda } from '@/hooks/events/use-agenda';
+import { usePastOccurrences } from '@/hooks/events/use-events';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
-import { usePastOccurrences } from '@/hooks/events/use-occurrences';
-import type { OccurrenceView } from '@/store/events/event-overlay';
+import { useReadState } from '@/hooks/use-read-state';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectCircleEvents, type OccurrenceView } from '@/store/events/event-selectors';
 
 function renderPast({ item }: { readonly item: OccurrenceView }): ReactElement {
 	return (
@@ -27,8 +27,8 @@ function renderPast({ item }: { readonly item: OccurrenceView }): ReactElement {
 
 export function DatesPane(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
-	const { events, ...read } = useAgenda(circleId);
-	const { past, loadMore, isLoadingMore } = usePastOccurrences();
+	const read = useReadState(useAppSelector(selectCircleEvents).length > 0 ? null : 'list');
+	const past = usePastOccurrences();
 	const [preset, setPreset] = useState<Partial<EventFields> | null>(null);
 
 	return (
@@ -39,17 +39,15 @@ export function DatesPane(): ReactNode {
 					keyExtractor={({ id, occursOn }) => `${id}:${occursOn}`}
 					getItemType={({ kind }) => kind}
 					renderItem={renderPast}
-					onEndReached={loadMore}
 					// The header changes height, and what is on screen must not shift to follow a past row.
 					maintainVisibleContentPosition={{ disabled: true }}
 					contentContainerStyle={LIST_PADDING}
 					ListHeaderComponent={
 						<>
-							<DatesOverview events={events} onAdd={setPreset} />
+							<DatesOverview onAdd={setPreset} />
 							{past.length > 0 && <TitledGroup title="Past" />}
 						</>
 					}
-					ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
 				/>
 			</ReadFallback>
 			{!isReadOnly && <RoundAction label="New date" onPress={() => setPreset({})} />}

@@ -32,7 +32,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import type { EventView } from '@/store/events/event-overlay';
+import type { EventView } from '@/store/events/event-selectors';
 
 /** The occurrence that was tapped; after an edit has moved it, the next one or else the first. */
 function useOccurrence(event: EventView | undefined, on = ''): Occurrence | undefined {

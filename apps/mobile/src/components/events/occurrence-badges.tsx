@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { Badge, PendingMark } from '@/components/ui/badge';
 import { useMember } from '@/hooks/circles/use-member';
 import { useIsEventPending } from '@/hooks/events/use-event';
-import { useSpinsToWatch } from '@/hooks/events/use-unseen-spins';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
 import { organiserLabel, yearsLabel } from '@/utils/event-labels';
 
 export function OccurrenceBadges({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
@@ -15,7 +16,7 @@ export function OccurrenceBadges({ occurrence }: { readonly occurrence: Occurren
 	const member = useMember();
 	const isPending = useIsEventPending(id);
 	// The partner's spin is not given away before it has been watched.
-	const isUnseen = useSpinsToWatch().some(({ eventId }) => eventId === id);
+	const isUnseen = useAppSelector(selectSpinsToWatch).some(({ eventId }) => eventId === id);
 	const organiser = organiserId && !isUnseen ? member(organiserId) : null;
 	if (kind === 'date_plan' && !organiser && !isUnseen && !isPending) return null;
 

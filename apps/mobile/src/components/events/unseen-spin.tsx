@@ -7,12 +7,13 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useMember } from '@/hooks/circles/use-member';
-import { useSpinsToWatch } from '@/hooks/events/use-unseen-spins';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
 
 /** The oldest spin that waits to be watched. The others follow it in turn. */
 export function UnseenSpin(): ReactNode {
 	const member = useMember();
-	const spin = useSpinsToWatch().at(-1);
+	const spin = useAppSelector(selectSpinsToWatch).at(-1);
 	if (!spin) return null;
 
 	return (

@@ -2,7 +2,7 @@ import type { Insight } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PagedList } from '@/components/entries/paged-list';
+import { LongList } from '@/components/layout/long-list';
 import { MonthCard } from '@/components/insights/month-card';
 import { NoInsights } from '@/components/insights/no-insights';
 import { PremiumLink } from '@/components/insights/premium-link';
@@ -36,11 +36,10 @@ function InsightItem({ insight, isFirst }: ItemProps): ReactNode {
 }
 
 export function InsightsPane(): ReactNode {
-	const read = useInsights();
+	const insights = useInsights();
 	return (
-		<PagedList
-			items={read.insights}
-			read={read}
+		<LongList
+			items={insights}
 			empty={<NoInsights />}
 			keyExtractor={(insight) => insight.id}
 			getItemType={(insight) => insight.period}

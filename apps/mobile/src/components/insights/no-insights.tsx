@@ -4,25 +4,25 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { PremiumLink } from '@/components/insights/premium-link';
-import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useEntriesNeeded } from '@/hooks/insights/use-insights';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectEntriesNeeded } from '@/store/insights/insight-selectors';
 
 export function NoInsights(): ReactNode {
 	const { isPremium, isReadOnly } = useCouple();
-	const progress = useEntriesNeeded();
+	const entriesNeeded = useAppSelector(selectEntriesNeeded);
 	if (isReadOnly) {
 		return <NothingHere icon={Sparkles} title="No insights" message="This circle has none." />;
 	}
 	const when = isPremium ? 'each Monday and on the 1st' : 'on the 1st of each month';
 	return (
-		<ReadFallback read={progress}>
-			{progress.entriesNeeded > 0 ? (
+		<>
+			{entriesNeeded > 0 ? (
 				<NothingHere
 					icon={Sparkles}
 					title="Keep writing"
-					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${progress.entriesNeeded} more to go. Private entries are never analysed.`}
+					message={`At least ${LIMITS.insightEntries} shared entries are needed for insights, so ${entriesNeeded} more to go. Private entries are never analysed.`}
 					action={{ label: 'Write an entry', onPress: () => router.push('/write') }}
 				/>
 			) : (
@@ -33,6 +33,6 @@ export function NoInsights(): ReactNode {
 				/>
 			)}
 			<PremiumLink />
-		</ReadFallback>
+		</>
 	);
 }

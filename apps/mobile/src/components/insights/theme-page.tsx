@@ -3,14 +3,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { EntryRow } from '@/components/entries/entry-row';
-import { PagedList } from '@/components/entries/paged-list';
+import { LongList } from '@/components/layout/long-list';
 import { InnerPage } from '@/components/layout/inner-page';
 import { NothingHere } from '@/components/ui/states';
 import { useThemeEvidence } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';
 import { periodLabel, themeTitle } from '@/utils/insight-labels';
-
-const ONE_PAGE = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 
 interface Props {
 	readonly insightId: string;
@@ -20,7 +18,7 @@ interface Props {
 /** The entries behind a theme. */
 export function ThemePage({ insightId, label }: Props): ReactNode {
 	const today = useToday();
-	const { found, ...read } = useThemeEvidence(insightId, label);
+	const found = useThemeEvidence(insightId, label);
 	return (
 		<InnerPage
 			isScrolling={false}
@@ -30,9 +28,8 @@ export function ThemePage({ insightId, label }: Props): ReactNode {
 				`${THEME_KIND_NAMES[found.theme.kind]} · ${periodLabel(found.insight, today)}`
 			}
 		>
-			<PagedList
+			<LongList
 				items={found?.entries ?? []}
-				read={{ ...read, ...ONE_PAGE }}
 				keyExtractor={(entry) => entry.id}
 				renderItem={({ item }) => <EntryRow entry={item} />}
 				empty={

@@ -8,6 +8,7 @@ import { ReadFallback } from '@/components/ui/read-fallback';
 import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useMoods } from '@/hooks/moods/use-moods';
+import { useReadState } from '@/hooks/use-read-state';
 import { useToday } from '@/hooks/use-today';
 import { MOOD_SPANS, type MoodSpan } from '@/utils/mood-chart';
 
@@ -17,6 +18,7 @@ export function MoodPane(): ReactNode {
 	const { me, openCircleId, isReadOnly } = useCouple();
 	const today = useToday();
 	const moods = useMoods();
+	const read = useReadState(moods.series.size > 0 ? null : 'list');
 	const [span, setSpan] = useState<MoodSpan>(MOOD_SPANS[0]);
 	return (
 		<PageScroll contentContainerStyle={{ paddingBottom: 32 }}>
@@ -29,7 +31,7 @@ export function MoodPane(): ReactNode {
 			)}
 			<TitledGroup title="Over time">
 				<Segmented label="Days shown" options={SPANS} value={span} onChange={setSpan} />
-				<ReadFallback read={moods}>
+				<ReadFallback read={read}>
 					<MoodChart moods={moods} span={span} />
 				</ReadFallback>
 			</TitledGroup>

@@ -35,7 +35,7 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 
 export function NoticeSettings(): ReactNode {
 	const permission = useKnownPermission();
-	const { toggles, set, error, retry } = useNoticeToggles();
+	const { toggles, set } = useNoticeToggles();
 	const [hasReminders, setReminders] = useReminderSwitch();
 	const isHere = permission !== 'unavailable';
 
@@ -51,9 +51,6 @@ export function NoticeSettings(): ReactNode {
 							: { label: 'Open settings', onPress: () => void Linking.openSettings() }
 					}
 				/>
-			)}
-			{error && (
-				<Banner message={error.message} action={{ label: 'Try again', onPress: retry }} />
 			)}
 			<RowGroup>
 				{TOGGLES.map(({ name, ...row }) =>

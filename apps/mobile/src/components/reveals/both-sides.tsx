@@ -7,7 +7,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Person } from '@/store/circles/couple';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 import { shortName } from '@/utils/names';
 
 /** A text longer than a column can hold comfortably shows only its opening there. */

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import type { Leftover, SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useGoBack } from '@/hooks/use-go-back';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 function reasonOf({ reveal }: RevealView): string {
 	if (reveal.state === 'passed')

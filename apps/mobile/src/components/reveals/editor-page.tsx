@@ -19,7 +19,7 @@ import type { SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useSideEditor } from '@/hooks/reveals/use-side-editor';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 function promiseOf({ reveal, couple, mine, theirs }: RevealView): string {
 	const name = couple.partner?.name;

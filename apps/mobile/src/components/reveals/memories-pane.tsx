@@ -8,14 +8,15 @@ import { RevealList } from '@/components/reveals/reveal-list';
 import { RoundAction } from '@/components/ui/round-action';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useRevealList } from '@/hooks/reveals/use-reveal-list';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectRevealList } from '@/store/reveals/reveal-selectors';
 import { useToday } from '@/hooks/use-today';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
 /** With `title` and `date` in the address, it opens New memory with them filled in. */
 export function MemoriesPane(): ReactNode {
 	const { isReadOnly } = useCouple();
-	const isEmpty = useRevealList('memory').reveals?.length === 0;
+	const isEmpty = useAppSelector((state) => selectRevealList(state, 'memory').length === 0);
 	const today = useToday();
 	const { title, date } = useLocalSearchParams<{ title?: string; date?: string }>();
 	const [isAdding, setIsAdding] = useState(false);

@@ -5,7 +5,7 @@ import { DraftSheet } from '@/components/reveals/draft-sheet';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
 import { useDraft } from '@/hooks/use-draft';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 import { notePut } from '@/store/reveals/reveal-writes';
 
 const textSchema = z.string();

@@ -16,7 +16,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useRevealOptions } from '@/hooks/reveals/use-reveal-options';
 import type { SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 interface Props {
 	readonly view: RevealView;

@@ -18,7 +18,7 @@ import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
 import type { Person } from '@/store/circles/couple';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 interface NoteProps {
 	readonly author: Person;

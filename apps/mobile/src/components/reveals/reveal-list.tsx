@@ -3,16 +3,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PageScroll } from '@/components/layout/page-scroll';
 import { MemoryCard } from '@/components/reveals/memory-card';
 import { QuestionCard } from '@/components/reveals/question-card';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
 import { ReadFallback } from '@/components/ui/read-fallback';
-import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useRevealList } from '@/hooks/reveals/use-reveal-list';
+import { useReadState } from '@/hooks/use-read-state';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectRevealList } from '@/store/reveals/reveal-selectors';
 
 /** New items belong at the top, in sight, and not above a row that the list holds in place. */
 const FOLLOW_TOP = { disabled: true };
@@ -22,7 +22,7 @@ function groupOf({ stage }: Reveal): string {
 	return stage === 'their_turn' ? 'Their turn' : 'Earlier';
 }
 
-/** The server lists them group by group, so a heading goes wherever the group changes. */
+/** They come group by group, so a heading goes wherever the group changes. */
 function withHeadings(reveals: readonly Reveal[]): (Reveal | string)[] {
 	const groups = reveals.map(groupOf);
 	return reveals.flatMap((reveal, index) =>
@@ -39,18 +39,12 @@ interface Props {
 
 export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
-	const { reveals, loadMore, isLoadingMore, ...read } = useRevealList(kind);
-	const rows = useMemo<readonly (Reveal | string)[] | undefined>(
-		() => (isReadOnly ? reveals : reveals && withHeadings(reveals)),
+	const reveals = useAppSelector((state) => selectRevealList(state, kind));
+	const read = useReadState('list');
+	const rows = useMemo<readonly (Reveal | string)[]>(
+		() => (isReadOnly ? reveals : withHeadings(reveals)),
 		[reveals, isReadOnly],
 	);
-	if (!reveals) {
-		return (
-			<PageScroll>
-				<ReadFallback read={read} />
-			</PageScroll>
-		);
-	}
 
 	function renderRow(row: Reveal | string): ReactNode {
 		if (typeof row !== 'string') {
@@ -76,15 +70,14 @@ export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode 
 			renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
 			contentContainerStyle={LIST_PADDING}
 			maintainVisibleContentPosition={FOLLOW_TOP}
-			onEndReached={loadMore}
 			ListHeaderComponent={
 				<View className="gap-3 pb-1">
 					{header}
 					<StrayDrafts kind={kind} listed={reveals} />
 				</View>
 			}
-			ListEmptyComponent={empty}
-			ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
+			ListEmptyComponent={read.isLoading || read.error ? null : empty}
+			ListFooterComponent={<ReadFallback read={read} />}
 		/>
 	);
 }

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { haptics } from '@/services/haptics';
 import type { Person } from '@/store/circles/couple';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 const HEADLINE = 'You’re both in';
 

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { Badge, PendingMark } from '@/components/ui/badge';
 import type { Tone } from '@/hooks/use-theme-colours';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 interface Status {
 	readonly label: string;

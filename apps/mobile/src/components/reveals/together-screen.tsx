@@ -11,16 +11,17 @@ import { QuestionsPane } from '@/components/reveals/questions-pane';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
 import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useUnseenSpins } from '@/hooks/events/use-unseen-spins';
-import { useWaitingCounts } from '@/hooks/reveals/use-waiting-counts';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
+import { selectWaitingCounts } from '@/store/reveals/reveal-selectors';
 
 const PANES = { memories: MemoriesPane, questions: QuestionsPane, dates: DatesPane };
 const tabField = z.enum(['memories', 'questions', 'dates']).catch('memories');
 
 export function TogetherScreen(): ReactNode {
 	const tab = tabField.parse(useLocalSearchParams().tab);
-	const { memories, questions } = useWaitingCounts();
-	const spins = useUnseenSpins();
+	const { memories, questions } = useAppSelector(selectWaitingCounts);
+	const spins = useAppSelector(selectSpinsToWatch).length;
 	const isAlone = useCouple().circleId === null;
 	const Pane = PANES[tab];
 	return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 import { formatDay } from '@/utils/day-labels';
 import { shortName } from '@/utils/names';
 

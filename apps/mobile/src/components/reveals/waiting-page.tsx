@@ -18,7 +18,7 @@ import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import type { Leftover, SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
 import type { Person } from '@/store/circles/couple';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 interface Props {
 	readonly view: RevealView;

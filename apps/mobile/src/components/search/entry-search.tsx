@@ -1,12 +1,10 @@
 import { LIMITS, type Visibility } from '@journal/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/entry-row';
-import { PagedList } from '@/components/entries/paged-list';
-import { Banner } from '@/components/ui/banner';
+import { LongList } from '@/components/layout/long-list';
 import { SearchField } from '@/components/ui/search-field';
 import { NothingHere } from '@/components/ui/states';
 import { useEntryList } from '@/hooks/entries/use-entry-list';
@@ -27,14 +25,9 @@ interface Props {
 export function EntrySearch({ visibility, label, autoFocus, header, empty }: Props): ReactNode {
 	const [typed, setTyped] = useState('');
 	const query = useDebounced(typed.trim(), TYPING_PAUSE_MS);
-	const { entries, ...read } = useEntryList(visibility, query);
+	const entries = useEntryList(visibility, query);
 	const isSearching = query !== '';
 
-	const offlineNote = read.isStale ? (
-		<View className="pb-3">
-			<Banner icon={CloudOff} message="Searching only the entries kept on this device." />
-		</View>
-	) : undefined;
 	const nothingFound = (
 		<NothingHere
 			icon={SearchX}
@@ -54,11 +47,10 @@ export function EntrySearch({ visibility, label, autoFocus, header, empty }: Pro
 					autoFocus={autoFocus}
 				/>
 			</View>
-			<PagedList
+			<LongList
 				key={query}
 				items={entries}
-				read={read}
-				header={isSearching ? offlineNote : header}
+				header={isSearching ? undefined : header}
 				empty={isSearching ? nothingFound : empty}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <EntryRow entry={item} query={query} />}

@@ -1,3 +1,4 @@
+import { excerptOf, LIMITS } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,14 +8,14 @@ import { Badge } from '@/components/ui/badge';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import type { Author } from '@/hooks/circles/use-authors';
-import type { TimelineEntryView } from '@/store/entries/entry-overlay';
+import type { ShownEntry } from '@/store/entries/entry-selectors';
 
 const SHOWN = 3;
 
 interface Props {
 	readonly author: Author;
 	/** Newest first. */
-	readonly entries: readonly TimelineEntryView[];
+	readonly entries: readonly ShownEntry[];
 	readonly newIds: ReadonlySet<string>;
 }
 
@@ -45,12 +46,12 @@ export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
 						numberOfLines={entries.length > 1 ? 2 : 3}
 						className="flex-1"
 					>
-						{entry.excerpt}
+						{excerptOf(entry.text, LIMITS.excerpt)}
 					</Text>
-					{entry.photoCount > 0 && (
+					{entry.photos[0] && (
 						<Thumbnail
-							path={entry.thumbnailUrl?.replace(/^\/photos\/|\?.*/g, '')}
-							count={entry.photoCount}
+							path={entry.photos[0].path}
+							count={entry.photos.length}
 							className="size-16"
 						/>
 					)}

@@ -1,9 +1,10 @@
-import { daysBetween } from '@journal/core';
+import { daysBetween, topicOf } from '@journal/core';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Heart from 'lucide-react-native/icons/heart';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
@@ -13,7 +14,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
-import type { TimelineDayView } from '@/store/entries/entry-overlay';
+import type { ShownDay } from '@/store/timeline/timeline-selectors';
 import { formatDay, relativeDay, shortDay } from '@/utils/day-labels';
 
 /** A week back, "3 months ago" no longer tells one card from the next, so the date leads. */
@@ -25,9 +26,18 @@ function headingOf(dayKey: string, today: string): [title: string, caption: stri
 }
 
 interface Props {
-	readonly day: TimelineDayView;
+	readonly day: ShownDay;
 	readonly newIds: ReadonlySet<string>;
-	readonly onOpen: (day: TimelineDayView) => void;
+	readonly onOpen: (day: ShownDay) => void;
+}
+
+/** Any change builds every day anew, but from the same records. */
+function isSame({ day, ...props }: Props, { day: next, ...nextProps }: Props): boolean {
+	const nextParts = Object.values(next);
+	return (
+		shallowEqual(props, nextProps) &&
+		Object.values(day).every((part, index) => shallowEqual(part, nextParts[index]))
+	);
 }
 
 export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): ReactNode {
@@ -63,12 +73,12 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 			))}
 			{day.memories.length + day.events.length > 0 && (
 				<View className="flex-row flex-wrap gap-1.5">
-					{day.memories.map(({ id, title: name }) => (
+					{day.memories.map((memory) => (
 						<Badge
-							key={id}
+							key={memory.id}
 							icon={MailOpen}
 							tone="foreground"
-							label={`Memory · ${name}`}
+							label={`Memory · ${topicOf(memory)}`}
 						/>
 					))}
 					{day.events.map(({ id, title: name, kind }) => (
@@ -83,4 +93,4 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 			)}
 		</Card>
 	);
-});
+}, isSame);

@@ -12,13 +12,13 @@ import { SOFT_GROUND } from '@/constants/grounds';
 import type { Author } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useToday } from '@/hooks/use-today';
-import type { DayView } from '@/store/entries/day-overlay';
+import type { ShownDay } from '@/store/timeline/timeline-selectors';
 
 const BLANK = 'min-h-20 items-center justify-center gap-1 rounded-3xl border border-dashed p-3';
 
 interface Props {
 	readonly author: Author;
-	readonly day: DayView;
+	readonly day: ShownDay;
 }
 
 function ColumnHead({ author, day }: Props): ReactNode {
@@ -55,7 +55,7 @@ function ColumnHead({ author, day }: Props): ReactNode {
 export function DayColumn({ author, day }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const today = useToday();
-	const entries = day.entries.filter(({ authorId }) => authorId === author.id);
+	const entries = day.entries.filter(({ authorId }) => authorId === author.id).reverse();
 	const canWrite = author.isMe && !isReadOnly && day.dayKey <= today;
 	return (
 		<View role="group" aria-label={author.label} className="min-w-0 flex-1 gap-2">

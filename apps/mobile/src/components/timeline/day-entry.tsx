@@ -7,7 +7,7 @@ import { Thumbnail } from '@/components/photos/thumbnail';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/use-today';
-import type { EntryView } from '@/store/entries/entry-overlay';
+import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { timeOfEntry } from '@/utils/entry-time';
 
 /** As much as reads well in half a phone's width. The rest is on the entry's own page. */
@@ -15,7 +15,7 @@ const COLUMN_LETTERS = 280;
 const EXCERPT_LETTERS = 180;
 const COLUMN_LINES = 12;
 
-export function DayEntry({ entry }: { readonly entry: EntryView }): ReactNode {
+export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
 	const [photo] = entry.photos;
 	const text = entry.text.trim();
 	const isLong = text.length > COLUMN_LETTERS || text.split('\n').length > COLUMN_LINES;

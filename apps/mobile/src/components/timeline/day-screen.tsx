@@ -16,14 +16,16 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
 import { useAuthors } from '@/hooks/circles/use-authors';
-import { useDay } from '@/hooks/timeline/use-day';
+import { useDay } from '@/hooks/timeline/use-timeline';
+import { useReadState } from '@/hooks/use-read-state';
 import { useToday } from '@/hooks/use-today';
 import { fullDay, relativeDay } from '@/utils/day-labels';
 
 function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 	const authors = useAuthors();
-	const { day, ...read } = useDay(dayKey);
-	if (!day) return <ReadFallback read={read} />;
+	const day = useDay(dayKey);
+	const read = useReadState(day.entries.length > 0 ? null : 'list');
+	if (read.isLoading || read.error) return <ReadFallback read={read} />;
 	return (
 		<>
 			<View className="flex-row items-start gap-2">
@@ -33,9 +35,7 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 			</View>
 			{day.memories.length > 0 && (
 				<TitledGroup title="Revealed this day">
-					{day.memories.map((memory) => (
-						<MemoryCard key={memory.id} memory={memory} />
-					))}
+					{day.memories.map((memory) => memory.kind === 'memory' && <MemoryCard key={memory.id} memory={memory} />)}
 				</TitledGroup>
 			)}
 			{day.events.length > 0 && (

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/entry-row';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { useOnThisDay } from '@/hooks/timeline/use-day';
+import { useOnThisDay } from '@/hooks/timeline/use-timeline';
 import { useToday } from '@/hooks/use-today';
 
 /** Ten years bring dozens of cards. Those out of view wait until the Timeline has been painted. */
@@ -16,7 +16,7 @@ function yearsAgo(dayKey: string, today: string): string {
 
 export function OnThisDay(): ReactNode {
 	const today = useToday();
-	const entries = useOnThisDay(today);
+	const entries = useOnThisDay();
 	const drawn = Math.max(IN_VIEW, useDeferredValue(entries.length, 0));
 	if (entries.length === 0) return null;
 	const rows = entries

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorState, LoadingState, OfflineState } from '@/components/ui/states';
-import type { ReadState } from '@/hooks/read-state';
+import type { ReadState } from '@/hooks/use-read-state';
 
 interface Props {
 	readonly read: Pick<ReadState, 'isLoading' | 'error' | 'retry'>;

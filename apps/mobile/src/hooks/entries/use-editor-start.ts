@@ -7,7 +7,7 @@ import { useEntry } from '@/hooks/entries/use-entry';
 import { useEntryDrafts } from '@/hooks/entries/use-entry-drafts';
 import { useUnsentEntry } from '@/hooks/entries/use-unsent-entry';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
-import type { ReadState } from '@/hooks/read-state';
+import type { ReadState } from '@/hooks/use-read-state';
 import type { Audience } from '@/store/entries/audience';
 import {
 	blankDraft,

@@ -12,7 +12,7 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useDraft } from '@/hooks/use-draft';
 import { useToday } from '@/hooks/use-today';
 import type { Write } from '@/store/engine/outbox/write-kind';
-import type { EventView } from '@/store/events/event-overlay';
+import type { EventView } from '@/store/events/event-selectors';
 import type { EventEdit } from '@/store/events/event-writes';
 
 import { useEventActions } from './use-event';

@@ -2,48 +2,28 @@ import type { CoupleEvent, EventFields } from '@journal/core';
 import { useMemo } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useOutbox, useWrites } from '@/hooks/outbox/use-outbox';
-import { readState, type ReadState } from '@/hooks/read-state';
+import { useOutbox } from '@/hooks/outbox/use-outbox';
+import { useItemState, type ItemState } from '@/hooks/use-read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone } from '@/hooks/use-today';
-import { isRefusal, toAppError } from '@/store/engine/app-error';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { Write } from '@/store/engine/outbox/write-kind';
-import type { EventView } from '@/store/events/event-overlay';
+import { eventView, selectEvents, type EventView } from '@/store/events/event-selectors';
 import { eventDelete, eventItem, eventPut, type EventEdit } from '@/store/events/event-writes';
-import { eventsApi } from '@/store/events/events-api';
 
-import { useAgenda } from './use-agenda';
-import { usePastOccurrences } from './use-occurrences';
 
-export interface EventState extends ReadState {
+export interface EventState extends ItemState {
 	readonly event: EventView | undefined;
-	readonly isGone: boolean;
 }
 
 export function useEvent(id: string): EventState {
-	const { circleId } = useCouple();
-	const result = eventsApi.useEventQuery({ params: { id } });
-	const { past } = usePastOccurrences();
-	const known = result.currentData ?? past.find((other) => other.id === id);
-	const { events } = useAgenda(
-		circleId,
-		useMemo(() => (known ? [known] : []), [known]),
-	);
-	const shown = events.find((other) => other.id === id);
-	const isDeleted = useWrites(eventDelete).some(({ payload }) => payload.id === id);
-	// The server has not heard of an event that is still in the outbox.
-	const isLocal = typeof shown?.base === 'string';
-	const isMissing = result.isError && isRefusal(toAppError(result.error)) && !isLocal;
-	const isGone = isDeleted || (isMissing && !result.isFetching);
-	const event = isGone ? undefined : shown;
-	return { ...readState(result, event !== undefined), event, isGone };
+	const shown = useAppSelector((state) => selectEvents(state).get(id));
+	const event = useMemo(() => shown && eventView(shown), [shown]);
+	return { ...useItemState(event), event };
 }
 
 export function useIsEventPending(id: string): boolean {
-	return useAppSelector(({ outbox }) =>
-		outbox.writes.some(({ item, status }) => item === eventItem(id) && status === 'pending'),
-	);
+	return useAppSelector((state) => selectEvents(state).get(id)?.isPending ?? false);
 }
 
 /** An edit of this event that the server refused: the one named, or else the latest. */
@@ -90,7 +70,7 @@ export function useEventActions(): EventActions {
 	return {
 		async save(fields, over, how) {
 			const event = edited(fields, over);
-			const edit = { event, before: over ?? null, viewerZone };
+			const edit = { event, before: over ?? null };
 			await enqueue(eventPut, edit, { ...how, base: over?.base });
 			return event.id;
 		},

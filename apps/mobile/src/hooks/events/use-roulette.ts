@@ -1,18 +1,15 @@
-import { rouletteOdds, type Odds, type Spin, type SpinRecord } from '@journal/core';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { rouletteOdds, ROUTES, type Odds, type Spin } from '@journal/core';
 import { useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { pagedState, type PagedState } from '@/hooks/read-state';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
+import { selectSpins } from '@/store/events/event-selectors';
 import { eventItem } from '@/store/events/event-writes';
-import { eventsApi } from '@/store/events/events-api';
 
 import { useEvent } from './use-event';
-
-const SPINS_A_PAGE = 10;
 
 /** The odds of the circle's next spin. */
 export function useNextOdds(): Odds {
@@ -42,20 +39,19 @@ export interface PlanSpin {
 
 export function usePlanSpin(id: string): PlanSpin {
 	const runtime = useRuntime();
-	const { me, openCircleId } = useCouple();
+	const { openCircleId } = useCouple();
 	const { event, isGone, error: readError } = useEvent(id);
-	const record = eventsApi.useSpinRecordQuery(isGone ? { params: { id } } : skipToken);
-	const [spinEvent, { data: answered }] = eventsApi.useSpinEventMutation();
-	const [markSpinSeen] = eventsApi.useMarkSpinSeenMutation();
+	const record = useAppSelector((state) => selectSpins(state).get(id));
+	const sendNow = useSendNow();
 	const { run, isBusy, error } = useAttempt();
 	const nextOdds = useNextOdds();
 	// The circle's odds turn over as soon as the server has spun, maybe before its answer is here.
 	const [askedOdds, setAskedOdds] = useState(nextOdds);
-	const spin = event?.spin ?? answered?.spin ?? record.currentData;
+	const spin = event?.spin ?? record;
 
 	function problem(): string | null {
 		if (spin) return null;
-		if (isGone) return record.isError ? 'That plan isn’t here any more.' : null;
+		if (isGone) return 'That plan isn’t here any more.';
 		if (event?.kind === 'anniversary') return 'The roulette is for plans, not anniversaries.';
 		return readError?.code === 'unreachable'
 			? 'Needs a connection'
@@ -63,7 +59,7 @@ export function usePlanSpin(id: string): PlanSpin {
 	}
 
 	return {
-		title: event?.title ?? record.currentData?.title,
+		title: event?.title ?? record?.title,
 		problem: problem(),
 		odds: spin?.odds ?? (isBusy ? askedOdds : nextOdds),
 		spin,
@@ -74,19 +70,12 @@ export function usePlanSpin(id: string): PlanSpin {
 			void run(async () => {
 				setAskedOdds(nextOdds);
 				await whenItemSent(runtime, eventItem(id));
-				await spinEvent({ params: { id }, body: { circleId: openCircleId } }).unwrap();
+				await sendNow(ROUTES.spinEvent, { params: { id }, body: { circleId: openCircleId } });
 			}),
 		markSeen() {
-			if (spin && spin.spunBy !== me.id) void markSpinSeen({ params: { id } });
+			if (record?.isSeen !== false) return;
+			// Offline, it merely waits to be watched again.
+			sendNow(ROUTES.markSpinSeen, { params: { id } }).catch(() => undefined);
 		},
 	};
-}
-
-export function useSpinHistory(): PagedState & { readonly spins: readonly SpinRecord[] } {
-	const { circleId } = useCouple();
-	const result = eventsApi.useSpinHistoryInfiniteQuery(
-		circleId ? { query: { circleId, limit: SPINS_A_PAGE } } : skipToken,
-	);
-	const spins = result.currentData?.pages.flatMap(({ items }) => items);
-	return { ...pagedState(result, spins !== undefined), spins: spins ?? [] };
 }

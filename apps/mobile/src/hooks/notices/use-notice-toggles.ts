@@ -1,31 +1,30 @@
-import type { NoticeToggles } from '@journal/core';
+import { ROUTES, type NoticeToggles } from '@journal/core';
 import { useState } from 'react';
 
-import { readState, type ReadState } from '@/hooks/read-state';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
+import { useOwnRecord } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { toAppError } from '@/store/engine/app-error';
-import { useNoticeTogglesQuery, useUpdateNoticeTogglesMutation } from '@/store/notices-api';
 
-interface Toggles extends ReadState {
+interface Toggles {
+	/** Undefined until the first sync has begun. */
 	readonly toggles: NoticeToggles | undefined;
 	set(name: keyof NoticeToggles, isOn: boolean): Promise<void>;
 }
 
 /** A switch moves at once, and moves back with the reason if the server was not told. */
 export function useNoticeToggles(): Toggles {
-	const query = useNoticeTogglesQuery({});
-	const [update] = useUpdateNoticeTogglesMutation();
+	const stored = useOwnRecord('notices');
+	const sendNow = useSendNow();
 	const [moved, setMoved] = useState<Partial<NoticeToggles>>({});
 	const toast = useToast();
 
 	return {
-		...readState(query, query.currentData !== undefined),
-		toggles: query.currentData && { ...query.currentData, ...moved },
+		toggles: stored && { ...stored, ...moved },
 		async set(name, isOn) {
 			setMoved((before) => ({ ...before, [name]: isOn }));
 			try {
-				await update({ body: { [name]: isOn } }).unwrap();
-				await query.refetch();
+				await sendNow(ROUTES.updateNoticeToggles, { body: { [name]: isOn } });
 			} catch (error) {
 				toast(toAppError(error).message);
 			}

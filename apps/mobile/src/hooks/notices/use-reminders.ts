@@ -2,7 +2,8 @@ import { planReminders, reminderMarkSchema, type CoupleEvent, type Reminder } fr
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
-import { useLiveEvents } from '@/hooks/events/use-live-events';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectOpenCircleEvents } from '@/store/events/event-selectors';
 import { useKnownPermission, useNoticePermission } from '@/hooks/notices/use-notice-permission';
 import { usePreference } from '@/hooks/use-preference';
 import { useToast } from '@/hooks/use-toast';
@@ -30,8 +31,8 @@ function worded({ event, localTime, ...when }: Reminder<CoupleEvent>): LocalRemi
 /** Rebuilds this device's reminders whenever the events, the day or the zone change. */
 export function useReminders(): void {
 	const [isOn] = useReminderSwitch();
-	const liveEvents = useLiveEvents();
-	const events = isOn ? liveEvents : NO_EVENTS;
+	const all = useAppSelector((state) => (state.copy.isWhole ? selectOpenCircleEvents(state) : null));
+	const events = isOn ? all : NO_EVENTS;
 	const timeZone = useTimeZone();
 	const today = useToday();
 	const permission = useKnownPermission();

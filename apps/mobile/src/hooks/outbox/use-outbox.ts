@@ -21,15 +21,6 @@ export function useOutbox(): Outbox {
 	);
 }
 
-/** The writes of a kind to lay over server data, oldest first: pending, or sent a moment ago. */
-export function useWrites<Payload>(kind: WriteKind<Payload>): readonly Write<Payload>[] {
-	const writes = useAppSelector(({ outbox }) => outbox.writes);
-	return useMemo(
-		() => writes.flatMap((write) => (write.status !== 'refused' && kind.read(write)) || []),
-		[writes, kind],
-	);
-}
-
 /** A write under "Couldn't send", for the editor that takes it back. */
 export function useRefusedWrite<Payload>(
 	kind: WriteKind<Payload>,

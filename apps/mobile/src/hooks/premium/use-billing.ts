@@ -5,25 +5,23 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { Billing, Payer } from '@/services/billing/billing';
 import { createLocalBilling } from '@/services/billing/local-billing';
 import { createStoreBilling } from '@/services/billing/store-billing';
-import { useReportPurchaseMutation } from '@/store/premium-api';
 
 /** The billing that the server asks for. Null where that is the stores' and there is no store. */
 export function useBilling(): Billing | null {
 	const runtime = useRuntime();
 	const id = useAppSelector(({ session }) => session.me?.user.id);
 	const mode = useAppSelector(({ session }) => session.me?.billing);
-	const [reportPurchase] = useReportPurchaseMutation();
 
 	return useMemo(() => {
 		if (!id) return null;
 		const payer: Payer = {
 			id,
-			report: (body) => reportPurchase({ body }).unwrap(),
+			report: async (body) => runtime.account().sendNow(ROUTES.reportPurchase, { body }),
 			activeStore: async () =>
 				(await runtime.account().call(ROUTES.getSubscription, {})).subscription?.store,
 		};
 		return mode === 'local' ? createLocalBilling(payer) : createStoreBilling(payer);
-	}, [runtime, id, mode, reportPurchase]);
+	}, [runtime, id, mode]);
 }
 
 /** Hands the server any purchase that it missed: on launch, and when the connection returns. */

@@ -7,7 +7,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { haptics } from '@/services/haptics';
 import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/engine/app-error';
 import { whenWriteSent } from '@/store/engine/outbox/when-sent';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 
 import { useRevealActions } from './use-reveal-actions';
 import type { SideDraft } from './use-side-draft';
@@ -93,7 +93,8 @@ export function useCommit(
 			return true;
 		}
 		// An edit of an answer that the server holds can reveal nothing.
-		const isHeld = reveal.stage === 'their_turn' || (mine.isCommitted && !mine.isPending);
+		const stored = runtime.store.getState().copy.tables.reveal?.get(reveal.id);
+		const isHeld = stored?.stage === 'their_turn' || (mine.isCommitted && !mine.isPending);
 		const isBlind = isOffline() && !isHeld;
 		if (isBlind && !(await confirm(askToQueue(name)))) return false;
 		await editor.queue(isBlind);

@@ -1,50 +1,45 @@
 import {
 	LIMITS,
 	matchesSearch,
+	ROUTES,
 	type Prompt,
 	type PromptCategory,
 	type TodaysQuestion,
 } from '@journal/core';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useCouple } from '@/hooks/circles/use-couple';
-import { readState, type ReadState } from '@/hooks/read-state';
-import { revealsApi } from '@/store/reveals/reveals-api';
+import type { ReadState } from '@/hooks/use-read-state';
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import { toAppError, type AppError } from '@/store/engine/app-error';
 
 export interface PromptSearch extends ReadState {
 	readonly prompts: readonly Prompt[] | undefined;
 }
 
-/** Loads the whole library, a few pages, so that filter and search answer on every keystroke. */
 export function usePrompts(category: PromptCategory | null, search: string): PromptSearch {
-	const { openCircleId: circleId } = useCouple();
-	const result = revealsApi.usePromptPagesInfiniteQuery(
-		circleId ? { query: { circleId, limit: LIMITS.page } } : skipToken,
-	);
-	const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = result;
+	const runtime = useRuntime();
+	const [all, setAll] = useState<Prompt[]>();
+	const [error, setError] = useState<AppError | null>(null);
 	useEffect(() => {
-		if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-	}, [currentData, hasNextPage, isFetching, isError, fetchNextPage]);
-
-	const found = useMemo(
-		() =>
-			currentData?.pages
-				.flatMap(({ items }) => items)
-				.filter((prompt) => prompt.category === (category ?? prompt.category))
-				.filter((prompt) => matchesSearch(prompt, search)),
-		[currentData, category, search],
+		async function from(cursor?: string): Promise<Prompt[]> {
+			const query = { cursor, limit: LIMITS.page };
+			const { items, nextCursor } = await runtime.account().call(ROUTES.listPrompts, { query });
+			return nextCursor ? [...items, ...(await from(nextCursor))] : items;
+		}
+		if (!error) from().then(setAll, (thrown: unknown) => setError(toAppError(thrown)));
+	}, [runtime, error]);
+	const prompts = all?.filter(
+		(prompt) => prompt.category === (category ?? prompt.category) && matchesSearch(prompt, search),
 	);
-	// "Nothing found" is true only of the whole library.
-	const prompts = found?.length === 0 && hasNextPage ? undefined : found;
-	return { ...readState(result, prompts !== undefined), prompts };
+	return { prompts, error, isLoading: !all && !error, retry: () => setError(null) };
 }
 
 export function useTodaysQuestion(): TodaysQuestion | null {
-	const { isPaired, isReadOnly } = useCouple();
-	const { currentData } = revealsApi.useTodaysQuestionQuery(
-		isPaired && !isReadOnly ? {} : skipToken,
-		{ refetchOnMountOrArgChange: true },
-	);
-	return currentData?.today ?? null;
+	const runtime = useRuntime();
+	const reveals = useAppSelector(({ copy }) => copy.tables.reveal);
+	const [today, setToday] = useState<TodaysQuestion | null>(null);
+	useEffect(() => {
+		runtime.account().call(ROUTES.getTodaysQuestion, {}).then((reply) => setToday(reply.today), () => undefined);
+	}, [runtime, reveals]);
+	return today;
 }

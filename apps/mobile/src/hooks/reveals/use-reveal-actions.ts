@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useRuntime } from '@/hooks/use-runtime';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { createRevealActions, type RevealActions } from '@/store/reveals/reveal-actions';
 
 export function useRevealActions(): RevealActions {
-	const { store } = useRuntime();
-	return useMemo(() => createRevealActions(store), [store]);
+	const sendNow = useSendNow();
+	return useMemo(() => createRevealActions(sendNow), [sendNow]);
 }

@@ -3,7 +3,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
-import { sideWritesOf, type RevealView } from '@/store/reveals/reveal-overlay';
+import { sideWritesOf, type RevealView } from '@/store/reveals/reveal-view';
 
 import { useRevealActions } from './use-reveal-actions';
 import type { SideDraft } from './use-side-draft';

@@ -7,7 +7,7 @@ import { useDraft, type Draft } from '@/hooks/use-draft';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { baseSchema } from '@/store/engine/outbox/stored-write';
 import type { Write } from '@/store/engine/outbox/write-kind';
-import { sideWritesOf } from '@/store/reveals/reveal-overlay';
+import { sideWritesOf } from '@/store/reveals/reveal-view';
 import type { SidePayload } from '@/store/reveals/reveal-writes';
 
 const typedSchema = z.object({

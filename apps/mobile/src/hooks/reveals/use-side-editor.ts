@@ -2,7 +2,7 @@ import { isBlank, perspectiveTextField } from '@journal/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useOutbox } from '@/hooks/outbox/use-outbox';
-import type { RevealView } from '@/store/reveals/reveal-overlay';
+import type { RevealView } from '@/store/reveals/reveal-view';
 import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
 
 import { sideDraftPrefix, type SideDraft, type Typed } from './use-side-draft';

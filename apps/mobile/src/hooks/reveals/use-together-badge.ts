@@ -1,8 +1,11 @@
-import { useUnseenSpins } from '@/hooks/events/use-unseen-spins';
-import { useWaitingCounts } from '@/hooks/reveals/use-waiting-counts';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
+import { selectWaitingCounts } from '@/store/reveals/reveal-selectors';
 
 /** How many things in the Together tab wait on me. */
 export function useTogetherBadge(): number {
-	const { memories, questions } = useWaitingCounts();
-	return memories + questions + useUnseenSpins();
+	return useAppSelector((state) => {
+		const { memories, questions } = selectWaitingCounts(state);
+		return memories + questions + selectSpinsToWatch(state).length;
+	});
 }

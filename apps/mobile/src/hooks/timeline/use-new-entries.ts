@@ -1,4 +1,3 @@
-import type { TimelineDay } from '@journal/core';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
@@ -7,6 +6,7 @@ import { useCouple } from '@/hooks/circles/use-couple';
 import { useAwayState } from '@/hooks/use-away-state';
 import { usePreference } from '@/hooks/use-preference';
 import { onLeavingApp } from '@/services/app-presence';
+import type { ShownDay } from '@/store/timeline/timeline-selectors';
 
 /** Only the latest days are watched, which keeps the stored list short. */
 const WATCHED_DAYS = 30;
@@ -16,14 +16,14 @@ const seenSchema = z.object({ since: z.string(), ids: z.array(z.string()) }).nul
 
 export interface NewEntries {
 	readonly ids: ReadonlySet<string>;
-	readonly markRead: (day: TimelineDay) => void;
+	readonly markRead: (day: ShownDay) => void;
 }
 
 /**
  * The partner's entries that this device had not shown before. They stay new until their day is
  * opened or the app is left. `days` is undefined unless it holds the Timeline's latest days.
  */
-export function useNewEntries(days: readonly TimelineDay[] | undefined): NewEntries {
+export function useNewEntries(days: readonly ShownDay[] | undefined): NewEntries {
 	const { me, circleId } = useCouple();
 	const [seen, setSeen] = usePreference(`seen-entries:${circleId}`, seenSchema, null);
 	const [ids, setIds] = useState(NONE);
@@ -47,7 +47,7 @@ export function useNewEntries(days: readonly TimelineDay[] | undefined): NewEntr
 		setSeen({ since, ids: theirs });
 	}, [days, isLookedAt, me.id, seen, setSeen]);
 
-	const markRead = useCallback(({ entries }: TimelineDay) => {
+	const markRead = useCallback(({ entries }: ShownDay) => {
 		setIds((before) => new Set([...before].filter((id) => !entries.some((e) => e.id === id))));
 	}, []);
 

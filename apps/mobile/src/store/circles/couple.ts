@@ -56,3 +56,7 @@ export const selectCouple = createSelector(
 	[(state: RootState) => state.session.me, (state: RootState) => state.session.viewedCircleId],
 	coupleOf,
 );
+
+export function selectCircleId(state: RootState): string | null {
+	return selectCouple(state).circleId;
+}

@@ -1,5 +1,5 @@
 import type { DeviceServices } from '@/services/device-services';
-import type { AppDispatch, RootState } from '@/store/store';
+import type { RootState } from '@/store/store';
 
 import type { UncheckedCall } from './call';
 import type { Records } from './records';
@@ -10,9 +10,8 @@ export interface AccountContext {
 	readonly userId: string;
 	readonly records: Records;
 	readonly call: UncheckedCall;
-	/** Plain actions only. Does nothing once the account has closed. */
+	/** Does nothing once the account has closed. */
 	readonly dispatch: (action: { readonly type: string }) => void;
-	readonly dispatchThunk: AppDispatch;
 	readonly getState: () => RootState;
 	readonly isOpen: () => boolean;
 	readonly reportStorageFailure: () => void;

@@ -1,26 +1,27 @@
-import { changeKindField, type ChangeKind, type Me, type Route } from '@journal/core';
+import type { Me, Route } from '@journal/core';
 import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
-import { api, type Answer } from '@/store/api';
-import { createAnswer } from '@/store/cache/answer';
-import { createDiskCache } from '@/store/cache/disk-cache';
-import { createSync } from '@/store/cache/sync';
-import { keepRecentEntries } from '@/store/entries/keep-recent';
 import { createKeptPhotos, type KeptPhotos } from '@/store/photos/kept-photos';
 import type { AppStore } from '@/store/store';
 
 import type { AccountContext } from './account-context';
-import { SIGNED_OUT, toAppError } from './app-error';
+import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './app-error';
 import { createCall, type Call, type RequestParts, type UncheckedCall } from './call';
+import { createCopy } from './copy/copy';
+import { copyChanged, EMPTY_COPY } from './copy/copy-slice';
 import { createDrafts, type Drafts } from './drafts';
 import { createLive } from './live';
 import { outboxClosed } from './outbox/outbox-slice';
 import { createQueue, type Queue } from './outbox/queue';
 import { createSender } from './outbox/sender';
 import { openRecords, type Records } from './records';
-import { createMeRefresher } from './session/profile';
 import { preferenceSet, sessionChanged } from './session/session-slice';
+
+/** While writes are going out, or the socket is opening, a sync waits this long to share a request. */
+const GATHER_MS = 500;
+/** The socket's word of a write comes at about the same time as the write's own reply. */
+const AFTER_WRITE_MS = 20;
 
 export interface Credentials {
 	readonly server: string;
@@ -32,22 +33,25 @@ export interface Credentials {
 export interface Account {
 	readonly credentials: Credentials;
 	readonly call: Call;
-	readonly answer: Answer;
+	/** A write that is never queued. Resolves once the copy shows what it did. */
+	readonly sendNow: Call;
 	readonly drafts: Drafts;
 	readonly photos: KeptPhotos;
 	readonly keepPhoto: KeptPhotos['keep'];
 	readonly enqueue: Queue['add'];
 	/** Removes a write from "Couldn't send". */
 	discard(writeId: string): Promise<void>;
-	/** Refetches these kinds, or everything. Resolves once `me` is fresh. */
-	refresh(kinds?: readonly ChangeKind[]): Promise<void>;
+	/** Resolves once the copy has caught up with the server, or failed to. */
+	sync(): Promise<void>;
 	setPreference(name: string, value: unknown): Promise<void>;
 	/** Reads the device's records, shows the account, and begins to sync. */
 	open(me: Me): Promise<void>;
 	/** The app is in front again, or the network has changed. */
 	wake(): void;
-	/** Stops all work. The queue and the drafts stay on the device. */
+	/** Stops all work, and erases nothing. */
 	close(): Promise<void>;
+	/** After closing: removes the copy of what the server has. The queue and the drafts stay. */
+	clearCopy(): Promise<void>;
 	/** After closing: removes all that the account has on the device. */
 	erase(): Promise<void>;
 }
@@ -60,7 +64,7 @@ export function createAccount(
 	services: DeviceServices,
 	store: AppStore,
 	credentials: Credentials,
-	onExpired: () => void,
+	onEnded: (error: AppError) => void,
 ): Account {
 	const records = recordsOf(services, credentials);
 	const preferences = records.folder('preferences');
@@ -85,7 +89,7 @@ export function createAccount(
 			const error = toAppError(thrown);
 			// A photo can fail on a connection that carries everything else.
 			if (!request.upload) noteOffline(error.code === 'unreachable');
-			if (error.code === 'signed_out' && isOpen) onExpired();
+			if (error.status === 401 && isOpen) onEnded(error);
 			throw error;
 		}
 	};
@@ -96,7 +100,6 @@ export function createAccount(
 		records,
 		call,
 		dispatch,
-		dispatchThunk: store.dispatch,
 		getState: store.getState,
 		isOpen: () => isOpen,
 		reportStorageFailure: () => store.dispatch(sessionChanged({ hasStorageFailed: true })),
@@ -104,41 +107,63 @@ export function createAccount(
 	const drafts = createDrafts(context);
 	const photos = createKeptPhotos(context);
 	const queue = createQueue(context, drafts);
-	const cache = createDiskCache(context);
-	const sync = createSync(context, cache, queue, createMeRefresher(context, cache));
-	const sender = createSender(context, queue, (kinds) => void sync.changed(kinds));
-	const refresh: Account['refresh'] = (kinds = changeKindField.options) => sync.changed(kinds);
+	const copy = createCopy(context, queue);
+	const isSending = (): boolean =>
+		store.getState().outbox.writes.some(({ status }) => status === 'pending');
+	const sender = createSender(context, queue, () =>
+		copy.syncWithin(isSending() ? GATHER_MS : AFTER_WRITE_MS),
+	);
 	const live = createLive(services, credentials, {
-		onMessage(message) {
-			if (message.type === 'changed') return void refresh(message.kinds);
-			sender.retryNow();
-			void refresh();
+		onMessage({ type }) {
+			if (type === 'changed' && isSending()) return copy.syncWithin(GATHER_MS);
+			if (type === 'ready') sender.retryNow();
+			void copy.sync();
 		},
-		// Only the API's own 401 ends a session.
-		onSignedOut: () => void refresh(['me']),
+		onClose(isSignedOut) {
+			// Only the API's own 401 ends a session.
+			if (isSignedOut || store.getState().copy.isCatchingUp) void copy.sync();
+		},
 	});
 
+	/** The socket reports no change from before it opened, so the sync follows its opening. */
 	function wake(): void {
 		if (!isOpen) return;
+		dispatch(copyChanged({ isCatchingUp: true }));
+		copy.syncWithin(GATHER_MS);
 		live.connect();
 		sender.retryNow();
-		void refresh();
 	}
 
 	async function followOtherTab(writeId: string): Promise<void> {
 		// The other tab sends its own writes. This one steps in only when it is next woken.
 		const write = await queue.mirror(writeId);
-		if (write?.status === 'sent') await refresh();
+		if (write?.status === 'sent') copy.syncWithin(AFTER_WRITE_MS);
+	}
+
+	async function clearCopy(): Promise<void> {
+		const months = records.copyFolder();
+		await Promise.all([months.names().then(months.remove), photos.removeSeen()]);
 	}
 
 	return {
 		credentials,
 		call,
-		answer: createAnswer(context, cache, sync),
+		async sendNow(route, request) {
+			try {
+				const result = await call(route, request);
+				await copy.sync();
+				return result;
+			} catch (error) {
+				// A refusal means that the screen was behind, and a lost reply may hide a success.
+				void copy.sync();
+				throw toOnlineOnlyError(error);
+			}
+		},
 		drafts,
 		photos,
 		keepPhoto: photos.keep,
-		refresh,
+		sync: copy.sync,
+		clearCopy,
 		wake,
 		async enqueue(kind, payload, how) {
 			const id = await queue.add(kind, payload, how).catch((error: unknown) => {
@@ -153,9 +178,11 @@ export function createAccount(
 			await preferences.set(name, value).catch(context.reportStorageFailure);
 		},
 		async open(me) {
+			const recentMonths = copy.load();
 			const { found } = await preferences.list(z.unknown());
 			// The queue goes first: it removes the drafts that its writes have saved.
 			const unreadableCount = (await queue.load()) + (await drafts.load());
+			await recentMonths;
 			dispatch(
 				sessionChanged({
 					status: 'signed-in',
@@ -167,26 +194,26 @@ export function createAccount(
 				}),
 			);
 			wake();
-			stops.push(
-				keepRecentEntries(store),
-				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
-			);
+			if (!store.getState().copy.tables.notices) void copy.sync();
+			stops.push(records.folder('outbox').watch((writeId) => void followOtherTab(writeId)));
+			// Format 1 kept replies of the server here.
+			const cache = records.folder('cache');
+			void cache.names().then(cache.remove).catch(context.reportStorageFailure);
 			void photos.sweep().catch(context.reportStorageFailure);
 		},
 		async close() {
 			isOpen = false;
-			[...stops, live.stop, sender.stop, sync.stop].forEach((stop) => stop());
+			[...stops, live.stop, sender.stop].forEach((stop) => stop());
 			store.dispatch(outboxClosed());
-			store.dispatch(api.util.resetApiState());
+			store.dispatch(copyChanged(EMPTY_COPY));
 			await queue.drain();
 			await drafts.flush();
-			await Promise.all([cache.clear(), photos.removeSeen()]).catch(
-				context.reportStorageFailure,
-			);
+			await copy.stop();
 		},
 		async erase() {
 			await drafts.drop();
 			await photos.removeAll();
+			await clearCopy();
 			await records.remove(await records.names());
 		},
 	};

@@ -8,7 +8,7 @@ const READY_WITHIN_MS = 15_000;
 
 export interface LiveListener {
 	onMessage(message: LiveMessage): void;
-	onSignedOut(): void;
+	onClose(isSignedOut: boolean): void;
 }
 
 export interface Live {
@@ -59,7 +59,7 @@ export function createLive(
 			},
 			onClose(code) {
 				reconnectLater();
-				if (code === LIVE_SIGNED_OUT) listener.onSignedOut();
+				listener.onClose(code === LIVE_SIGNED_OUT);
 			},
 		});
 	}

@@ -5,11 +5,12 @@ import { dropSeenPhotos } from '@/store/photos/photo-names';
 
 import { DEVICE_STORAGE } from './app-error';
 
-const FORMAT = 1;
+/** Format 2 only added to format 1, so both are read alike. */
+const FORMAT = 2;
 const ROOT = 'journal/';
-const CACHE_KEY = /^journal\/[^/]+\/cache\//;
+const COPY_KEY = /^journal\/[^/]+\/copy\//;
 
-const envelopeSchema = z.object({ format: z.literal(FORMAT), value: z.unknown() });
+const envelopeSchema = z.object({ format: z.literal([1, FORMAT]), value: z.unknown() });
 
 export interface Listing<Value> {
 	readonly found: ReadonlyMap<string, Value>;
@@ -27,20 +28,28 @@ export interface Records {
 	remove(names: readonly string[]): Promise<void>;
 	watch(listener: (name: string) => void): Cancel;
 	folder(name: string): Records;
+	/** The folder for the copy of the journal, which in a browser needs a larger storage. */
+	copyFolder(): Records;
 }
 
-export function openRecords(services: DeviceServices, prefix = ROOT): Records {
-	const { storage, cipher } = services;
+export function openRecords(
+	services: DeviceServices,
+	prefix = ROOT,
+	storage = services.storage,
+): Records {
+	const { cipher, copyStorage } = services;
 
+	/** What can be fetched again gives its room to the user's words: photos, then old months. */
 	async function store(key: string, text: string): Promise<void> {
 		try {
 			await storage.set(key, text);
 		} catch (error) {
-			if (CACHE_KEY.test(key)) throw error;
-			// The cache can be fetched again, so it gives up its room to the user's own words.
+			if (COPY_KEY.test(key)) throw error;
 			await dropSeenPhotos(services.photoFiles);
-			await storage.remove((await storage.keys()).filter((other) => CACHE_KEY.test(other)));
-			await storage.set(key, text);
+			const [oldest] = (await copyStorage.keys()).filter((other) => COPY_KEY.test(other)).sort();
+			if (oldest === undefined) throw error;
+			await copyStorage.remove([oldest]);
+			await store(key, text);
 		}
 	}
 
@@ -77,6 +86,7 @@ export function openRecords(services: DeviceServices, prefix = ROOT): Records {
 		watch: (listener) =>
 			storage.watch((key) => key.startsWith(prefix) && listener(key.slice(prefix.length))),
 		folder: (name) => openRecords(services, `${prefix}${encodeURIComponent(name)}/`),
+		copyFolder: () => openRecords(services, `${prefix}copy/`, copyStorage),
 	};
 	return records;
 }

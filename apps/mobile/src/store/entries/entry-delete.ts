@@ -9,9 +9,9 @@ import { entryItem } from './entry-put';
 export const entryDelete = defineWrite({
 	name: 'entry.delete',
 	schema: z.object({ id: z.string() }),
-	changes: ['entries'],
 	item: ({ id }) => entryItem(id),
 	replaces: 'all',
 	send: (params, { call }) => ignoreMissing(call(ROUTES.deleteEntry, { params })),
+	apply: { entry: (entries, { payload }) => entries.delete(payload.id) },
 	unsent: () => ({ title: 'Deleting an entry', text: '' }),
 });

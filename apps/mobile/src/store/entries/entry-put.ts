@@ -2,7 +2,7 @@ import { entryBodySchema, idField, photoFileSchema, ROUTES } from '@journal/core
 import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
-import { defineWrite, type SendContext } from '@/store/engine/outbox/write-kind';
+import { defineWrite, isOvertaken, markOf, type SendContext } from '@/store/engine/outbox/write-kind';
 import { keptFileOf } from '@/store/photos/kept-photos';
 import { uploadPhotos } from '@/store/photos/upload-photos';
 
@@ -23,7 +23,6 @@ async function put(payload: EntryPayload, context: SendContext): Promise<number 
 export const entryPut = defineWrite<EntryPayload>({
 	name: 'entry.put',
 	schema: entryPayloadSchema,
-	changes: ['entries'],
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
 	isSlow: ({ photos }) => photos.some(({ path }) => keptFileOf(path)),
@@ -35,6 +34,27 @@ export const entryPut = defineWrite<EntryPayload>({
 			if (toAppError(error).code !== 'photo_missing') throw error;
 			return put(payload, { ...context, notes: {} });
 		}
+	},
+	apply: {
+		entry(entries, write, authorId) {
+			const { writtenAt, circleId, mood = null, place = null, ...fields } = write.payload;
+			const old = entries.get(fields.id);
+			if (isOvertaken(write, old?.version)) return;
+			const kept = old?.visibility === fields.visibility ? old : undefined;
+			entries.set(fields.id, {
+				...fields,
+				...markOf(write),
+				authorId,
+				mood,
+				place,
+				circleId: fields.visibility === 'shared' ? (circleId ?? null) : null,
+				photoPaths: fields.photos.map(({ path }) => path),
+				tags: kept?.text === fields.text ? kept.tags : [],
+				createdAt: kept?.createdAt ?? writtenAt,
+				updatedAt: writtenAt,
+				version: write.version ?? old?.version,
+			});
+		},
 	},
 	unsent: ({ id, payload: { text, photos, visibility } }) => ({
 		title: visibility === 'private' ? 'Private entry' : 'Shared entry',

@@ -4,7 +4,7 @@ import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { Runtime } from '@/store/runtime';
 
-import { selectLocalEntries } from './entry-overlay';
+import { selectEntries } from './entry-selectors';
 
 export type EntryInput = Omit<EntryPayload, 'writtenAt' | 'circleId'>;
 
@@ -19,10 +19,10 @@ export async function saveEntry(
 	const circleId = entry.visibility === 'shared' ? selectCouple(state).openCircleId : undefined;
 	if (circleId === null)
 		throw invalid('Pair with your partner to share. Keep it private for now.');
-	const pending = selectLocalEntries(state).get(entry.id);
+	const shown = selectEntries(state).get(entry.id);
 	const writtenAt =
-		pending?.visibility === entry.visibility
-			? pending.createdAt
+		shown?.visibility === entry.visibility
+			? shown.createdAt
 			: new Date(runtime.services.clock.now()).toISOString();
 	return account.enqueue(entryPut, { ...entry, circleId, writtenAt }, how);
 }

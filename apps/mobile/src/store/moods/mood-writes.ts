@@ -1,8 +1,7 @@
-import { dayKeyField, instantField, moodField, ROUTES } from '@journal/core';
+import { dayKeyField, instantField, moodField, moodId, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { defineWrite, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
-import { withDay } from '@/store/entries/timeline-days';
+import { defineWrite, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
 
 export const moodPut = defineWrite({
 	name: 'mood.put',
@@ -12,28 +11,18 @@ export const moodPut = defineWrite({
 		value: moodField,
 		loggedAt: instantField,
 	}),
-	changes: ['moods'],
 	item: ({ circleId, dayKey }) => `mood:${circleId}:${dayKey}`,
 	replaces: 'all',
 	async send({ dayKey, ...body }, { call }) {
 		await call(ROUTES.putMood, { params: { dayKey }, body });
 	},
 	unsent: ({ payload }) => ({ title: `Mood: ${payload.value} out of 10`, text: '' }),
-	overDay(day, { payload: { circleId, dayKey, value, loggedAt } }, viewer) {
-		if (circleId !== viewer.circleId || dayKey !== day.dayKey) return day;
-		const mine = { userId: viewer.userId, circleId, dayKey, value, updatedAt: loggedAt };
-		return {
-			...day,
-			moods: [...day.moods.filter(({ userId }) => userId !== mine.userId), mine],
-		};
-	},
-	overTimeline(days, { payload: { circleId, dayKey, value } }, viewer) {
-		if (circleId !== viewer.circleId) return days;
-		const mine = { userId: viewer.userId, value };
-		return withDay(days, dayKey, (day) => ({
-			...day,
-			moods: [...day.moods.filter(({ userId }) => userId !== mine.userId), mine],
-		}));
+	apply: {
+		mood(moods, write, userId) {
+			const { circleId, dayKey, value, loggedAt } = write.payload;
+			const mood = { userId, circleId, dayKey, value, updatedAt: loggedAt };
+			moods.set(moodId(mood), { ...mood, ...markOf(write) });
+		},
 	},
 });
 

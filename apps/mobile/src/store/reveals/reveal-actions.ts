@@ -1,10 +1,6 @@
-import type { MemoryBody, QuestionBody, Reveal } from '@journal/core';
+import { ROUTES, type MemoryBody, type QuestionBody, type Reveal } from '@journal/core';
 
-import type { AppStore } from '@/store/store';
-
-import { revealsApi } from './reveals-api';
-
-const { endpoints, util } = revealsApi;
+import type { Call } from '@/store/engine/call';
 
 export interface Commitment {
 	readonly text: string;
@@ -23,45 +19,29 @@ export interface RevealActions {
 	remove(reveal: Reveal): Promise<unknown>;
 }
 
-const UNTRACKED = { track: false };
-
-export function createRevealActions({ dispatch }: AppStore): RevealActions {
-	/** Puts the reply on screen at once, without waiting for the refetch. */
-	async function show(sent: { unwrap(): Promise<Reveal> }): Promise<Reveal> {
-		const reveal = await sent.unwrap();
-		const request = { params: { id: reveal.id } };
-		if (reveal.kind === 'memory')
-			dispatch(util.updateQueryData('memory', request, () => reveal));
-		else dispatch(util.updateQueryData('question', request, () => reveal));
-		return reveal;
-	}
+export function createRevealActions(sendNow: Call): RevealActions {
 	const inBody = ({ id, circleId }: Reveal) => ({ params: { id }, body: { circleId } });
 	const inQuery = ({ id, circleId }: Reveal) => ({ params: { id }, query: { circleId } });
 
 	return {
-		saveMemory: (id, body) =>
-			show(dispatch(endpoints.putMemory.initiate({ params: { id }, body }, UNTRACKED))),
-		saveQuestion: (id, body) =>
-			show(dispatch(endpoints.putQuestion.initiate({ params: { id }, body }, UNTRACKED))),
+		saveMemory: (id, body) => sendNow(ROUTES.putMemory, { params: { id }, body }),
+		saveQuestion: (id, body) => sendNow(ROUTES.putQuestion, { params: { id }, body }),
 		commit({ kind, id, circleId }, commitment) {
 			const request = { params: { id }, body: { circleId, ...commitment } };
 			return kind === 'memory'
-				? show(dispatch(endpoints.finishMemory.initiate(request, UNTRACKED)))
-				: show(dispatch(endpoints.answerNow.initiate(request, UNTRACKED)));
+				? sendNow(ROUTES.finishMemory, request)
+				: sendNow(ROUTES.putAnswer, request);
 		},
-		withdraw({ id, circleId }, baseVersion) {
-			const request = { params: { id }, query: { circleId, baseVersion } };
-			return show(dispatch(endpoints.withdrawAnswer.initiate(request, UNTRACKED)));
-		},
-		pass: (reveal) =>
-			show(dispatch(endpoints.passQuestion.initiate(inBody(reveal), UNTRACKED))),
+		withdraw: ({ id, circleId }, baseVersion) =>
+			sendNow(ROUTES.withdrawAnswer, { params: { id }, query: { circleId, baseVersion } }),
+		pass: (reveal) => sendNow(ROUTES.passQuestion, inBody(reveal)),
 		nudge: (reveal) =>
 			reveal.kind === 'memory'
-				? show(dispatch(endpoints.nudgeMemory.initiate(inBody(reveal), UNTRACKED)))
-				: show(dispatch(endpoints.nudgeQuestion.initiate(inBody(reveal), UNTRACKED))),
+				? sendNow(ROUTES.nudgeMemory, inBody(reveal))
+				: sendNow(ROUTES.nudgeQuestion, inBody(reveal)),
 		remove: (reveal) =>
 			reveal.kind === 'memory'
-				? dispatch(endpoints.removeMemory.initiate(inQuery(reveal), UNTRACKED)).unwrap()
-				: dispatch(endpoints.removeQuestion.initiate(inQuery(reveal), UNTRACKED)).unwrap(),
+				? sendNow(ROUTES.removeMemory, inQuery(reveal))
+				: sendNow(ROUTES.removeQuestion, inQuery(reveal)),
 	};
 }

@@ -1,6 +1,7 @@
 import {
 	answerTextField,
 	idField,
+	isUnderWay,
 	noteTextField,
 	perspectiveTextField,
 	ROUTES,
@@ -11,11 +12,15 @@ import { z } from 'zod';
 import { isRefusal, toAppError } from '@/store/engine/app-error';
 import {
 	defineWrite,
+	isOvertaken,
+	markOf,
 	type AnyWriteKind,
 	type SendContext,
+	type ShownTable,
 	type Unsent,
 	type Write,
 } from '@/store/engine/outbox/write-kind';
+import { timeOfName } from '@/store/engine/records';
 
 const target = z.object({ id: idField, circleId: idField });
 const eitherKind = target.extend({ kind: z.enum(['memory', 'question']) });
@@ -50,16 +55,36 @@ function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>):
 	};
 }
 
+/** Words for a side that can no longer change are left out: the server will refuse them. */
+function applySide(reveals: ShownTable<'reveal'>, write: Write<SidePayload>, userId: string): void {
+	const { id, text } = write.payload;
+	const old = reveals.get(id);
+	if (!old || !isUnderWay(old) || isOvertaken(write, old.ownVersion)) return;
+	const marks = { ...markOf(write), ownVersion: write.version ?? old.ownVersion };
+	if (old.kind === 'question') {
+		const answeredAt = old.answers[userId]?.answeredAt ?? timeOfWrite(write);
+		const answers = { ...old.answers, [userId]: { text, answeredAt } };
+		reveals.set(id, { ...old, ...marks, answers, stage: 'their_turn' });
+	} else if (!old.perspectives[userId]?.finishedAt) {
+		const perspectives = { ...old.perspectives, [userId]: { text, finishedAt: null } };
+		reveals.set(id, { ...old, ...marks, perspectives });
+	}
+}
+
+function timeOfWrite({ id }: Write<unknown>): string {
+	return new Date(timeOfName(id)).toISOString();
+}
+
 export const perspectivePut = defineWrite<SidePayload>({
 	name: 'perspective.put',
 	schema: side.extend({ text: perspectiveTextField }),
-	changes: ['memories'],
 	item: sideItem,
 	replaces: 'base',
 	async send({ id, circleId, text }, context) {
 		const body = { circleId, text, ...sideStamp(context) };
 		return (await context.call(ROUTES.putPerspective, { params: { id }, body })).ownVersion;
 	},
+	apply: { reveal: applySide },
 	unsent: (write) => unsentSide('memory', write),
 });
 
@@ -67,20 +92,19 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	name: 'answer.put',
 	// `mayReveal` is true only if its author was told that it could open both, and agreed.
 	schema: side.extend({ text: answerTextField, mayReveal: z.boolean() }),
-	changes: ['questions'],
 	item: sideItem,
 	replaces: 'base',
 	async send({ id, circleId, text, mayReveal }, context) {
 		const body = { circleId, text, mayReveal, ...sideStamp(context) };
 		return (await context.call(ROUTES.putAnswer, { params: { id }, body })).ownVersion;
 	},
+	apply: { reveal: applySide },
 	unsent: (write) => unsentSide('question', write),
 });
 
 export const notePut = defineWrite({
 	name: 'reveal.note',
 	schema: eitherKind.extend({ topic: z.string(), text: noteTextField }),
-	changes: ['memories', 'questions'],
 	item: sideItem,
 	async send({ kind, id, circleId, text }, { call }) {
 		const request = { params: { id }, body: { circleId, text } };
@@ -88,13 +112,19 @@ export const notePut = defineWrite({
 			? call(ROUTES.putMemoryNote, request)
 			: call(ROUTES.putQuestionNote, request));
 	},
+	apply: {
+		reveal(reveals, write, userId) {
+			const old = reveals.get(write.payload.id);
+			const note = { text: write.payload.text, notedAt: timeOfWrite(write) };
+			if (old) reveals.set(old.id, { ...old, notes: { [userId]: note, ...old.notes } });
+		},
+	},
 	unsent: ({ payload: { topic, text } }) => ({ title: `Your note on “${topic}”`, text }),
 });
 
 export const envelopeOpen = defineWrite({
 	name: 'reveal.open',
 	schema: eitherKind,
-	changes: ['memories', 'questions'],
 	item: sideItem,
 	async send({ kind, id, circleId }, { call }) {
 		const request = { params: { id }, body: { circleId } };
@@ -106,6 +136,12 @@ export const envelopeOpen = defineWrite({
 			// It holds no words, so a circle that has closed meanwhile is nothing to report.
 			if (!isRefusal(toAppError(error))) throw error;
 		}
+	},
+	apply: {
+		reveal(reveals, { payload }) {
+			const old = reveals.get(payload.id);
+			if (old?.state === 'revealed') reveals.set(old.id, { ...old, stage: 'done' });
+		},
 	},
 	unsent: () => ({ title: 'An opened envelope', text: '' }),
 });

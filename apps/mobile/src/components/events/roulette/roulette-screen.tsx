@@ -1,6 +1,6 @@
-import { excerptOf, upcomingOccurrences } from '@journal/core';
+import { excerptOf } from '@journal/core';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EventSheet } from '@/components/events/event-sheet';
@@ -15,10 +15,10 @@ import { Chip } from '@/components/ui/chip';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useAgenda } from '@/hooks/events/use-agenda';
+import { useUpcoming } from '@/hooks/events/use-events';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
 import { useNextOdds } from '@/hooks/events/use-roulette';
-import { useTimeZone, useToday } from '@/hooks/use-today';
+import { useReadState } from '@/hooks/use-read-state';
 
 const CHIP_LETTERS = 24;
 
@@ -45,19 +45,12 @@ function EmptyStage({ onPlan }: { readonly onPlan: () => void }): ReactNode {
 
 export function RouletteScreen({ eventId }: { readonly eventId?: string }): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
-	const [today, zone] = [useToday(), useTimeZone()];
-	const { events, isLoading } = useAgenda(circleId);
+	const { isLoading } = useReadState('list');
 	const [chosenId, setChosenId] = useState(eventId);
 	const [revealedId, setRevealedId] = useState<string>();
 	const [isPlanning, setIsPlanning] = useState(false);
-	const plans = useMemo(
-		() =>
-			upcomingOccurrences(events, today, zone).filter(
-				({ id, kind, organiserId, spin }) =>
-					id === chosenId || (kind === 'date_plan' && !organiserId && !spin),
-			),
-		[events, today, zone, chosenId],
-	);
+	const plans = useUpcoming().filter(
+({ id, kind, organiserId, spin }) => id === chosenId || (kind === 'date_plan' && !organiserId && !spin));
 	const canChoose = !isReadOnly && eventId === undefined;
 	// The soonest plan is chosen once, and stays on the wheel after it has its organiser.
 	if (canChoose && chosenId === undefined && plans[0]) setChosenId(plans[0].id);

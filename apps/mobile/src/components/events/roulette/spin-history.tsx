@@ -1,6 +1,6 @@
 import { dayKeyAt, type SpinRecord } from '@journal/core';
 import Dices from 'lucide-react-native/icons/dices';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openRoulette } from '@/components/events/event-links';
@@ -12,10 +12,13 @@ import { RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useMember } from '@/hooks/circles/use-member';
-import { useSpinHistory } from '@/hooks/events/use-roulette';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectSpinHistory } from '@/store/events/event-selectors';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { dayLabel } from '@/utils/day-labels';
 import { dotted } from '@/utils/event-labels';
+
+const SHOWN_A_STEP = 10;
 
 function SpinRow({ spin }: { readonly spin: SpinRecord }): ReactNode {
 	const [today, zone] = [useToday(), useTimeZone()];
@@ -51,9 +54,9 @@ function SpinRow({ spin }: { readonly spin: SpinRecord }): ReactNode {
 
 /** `hiddenId` is the plan on the wheel, whose result must not show before the wheel stops. */
 export function SpinHistory({ hiddenId }: { readonly hiddenId?: string }): ReactNode {
-	const { spins, isLoading, error, hasMore, isLoadingMore, loadMore } = useSpinHistory();
-	const shown = spins.filter(({ eventId }) => eventId !== hiddenId);
-	if (isLoading) return null;
+	const [count, setCount] = useState(SHOWN_A_STEP);
+	const spins = useAppSelector(selectSpinHistory).filter(({ eventId }) => eventId !== hiddenId);
+	const shown = spins.slice(0, count);
 
 	return (
 		<TitledGroup title="Whose turn it has been">
@@ -65,18 +68,15 @@ export function SpinHistory({ hiddenId }: { readonly hiddenId?: string }): React
 				</RowGroup>
 			) : (
 				<Text variant="caption" className="px-1">
-					{error
-						? 'The history couldn’t be loaded just now.'
-						: 'Every spin is kept here.'}
+					Every spin is kept here.
 				</Text>
 			)}
-			{hasMore && (
+			{spins.length > count && (
 				<Button
 					variant="ghost"
 					size="sm"
 					label="Show earlier spins"
-					isBusy={isLoadingMore}
-					onPress={loadMore}
+					onPress={() => setCount(count + SHOWN_A_STEP)}
 				/>
 			)}
 		</TitledGroup>

@@ -1,4 +1,4 @@
-import { ROUTES, type ChangeKind } from '@journal/core';
+import { ROUTES } from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
 import { bindWrite } from '@/store/all-writes';
@@ -33,7 +33,7 @@ export interface Sender {
 export function createSender(
 	context: AccountContext,
 	queue: Queue,
-	onFinished: (kinds: readonly ChangeKind[]) => void,
+	onFinished: () => void,
 ): Sender {
 	const { services, dispatch, getState } = context;
 	const { clock, random, photoFiles } = services;
@@ -92,7 +92,7 @@ export function createSender(
 			const refusal = reached === null ? reason : undefined;
 			await queue.finish(write.id, { version: reached ?? baseVersion, notes }, refusal);
 		}
-		onFinished(bound.changes);
+		onFinished();
 	}
 
 	function wait(id: string, thrown: unknown): void {

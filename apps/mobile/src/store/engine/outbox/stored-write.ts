@@ -18,7 +18,7 @@ export const storedWriteSchema = z.object({
 	item: z.string(),
 	payload: z.unknown(),
 	base: baseSchema,
-	/** A sent write stays until the cache has caught up with it. */
+	/** A sent write stays until the copy has caught up with it. */
 	status: z.enum(['pending', 'sent', 'refused']),
 	refusal: z.object({ code: z.string(), message: z.string() }).optional(),
 	/** The version that the server gave it. */

@@ -1,4 +1,4 @@
-import type { ChangeKind, Day, PhotoFile, TimelineDay } from '@journal/core';
+import type { PhotoFile, RecordKind, RecordOf } from '@journal/core';
 import type { z } from 'zod';
 
 import type { PhotoFiles } from '@/services/device-services';
@@ -31,16 +31,28 @@ export interface Unsent {
 	readonly edit?: { readonly label: string; readonly href: string };
 }
 
-export interface Viewer {
-	readonly userId: string;
-	readonly circleId: string | null;
-}
+/** A record as screens see it. These two fields are set where a write has been applied to it. */
+export type Shown<Kind extends RecordKind> = RecordOf<Kind> & {
+	readonly isPending?: boolean;
+	/** The write that the next edit builds on. */
+	readonly base?: Base;
+};
+
+export type ShownTable<Kind extends RecordKind> = Map<string, Shown<Kind>>;
+
+/** For each table that a write changes: makes the change, unless the table holds it already. */
+type Changes<Payload> = {
+	readonly [Kind in RecordKind]?: (
+		table: ShownTable<Kind>,
+		write: Write<Payload>,
+		userId: string,
+	) => void;
+};
 
 export interface WriteSpec<Payload> {
 	/** Stored with each write, so it never changes. */
 	readonly name: string;
 	readonly schema: z.ZodType<Payload>;
-	readonly changes: readonly ChangeKind[];
 	/** Writes to one item are sent in order. */
 	readonly item: (payload: Payload) => string;
 	/** Which pending writes to the item it cancels: all, or the one that it was edited from. */
@@ -50,23 +62,17 @@ export interface WriteSpec<Payload> {
 	/** Resolves to the item's new version, if it has versions. Must be safe to repeat. */
 	readonly send: (payload: Payload, context: SendContext) => Promise<number | void>;
 	readonly unsent: (write: Write<Payload>) => Unsent;
-	/** Lay the write over what the server said, which may already include it. */
-	readonly overDay?: (day: Day, write: Write<Payload>, viewer: Viewer) => Day;
-	readonly overTimeline?: (
-		days: readonly TimelineDay[],
-		write: Write<Payload>,
-		viewer: Viewer,
-	) => readonly TimelineDay[];
+	/** What screens show until the server's own record arrives. */
+	readonly apply: Changes<Payload>;
 }
 
 /** A stored write together with what its kind can do with it. */
 export interface BoundWrite {
-	readonly changes: readonly ChangeKind[];
 	readonly isSlow: boolean;
 	send(context: SendContext): Promise<number | void>;
 	unsent(): Unsent;
-	overDay(day: Day, viewer: Viewer): Day;
-	overTimeline(days: readonly TimelineDay[], viewer: Viewer): readonly TimelineDay[];
+	changes(kind: RecordKind): boolean;
+	apply<Kind extends RecordKind>(kind: Kind, table: ShownTable<Kind>, userId: string): void;
 }
 
 export interface AnyWriteKind {
@@ -94,19 +100,32 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 		const write = read(stored);
 		if (!write) return undefined;
 		return {
-			changes: spec.changes,
 			isSlow: spec.isSlow?.(write.payload) ?? false,
 			send: (context) => spec.send(write.payload, context),
 			unsent: () => spec.unsent(write),
-			overDay: (day, viewer) => spec.overDay?.(day, write, viewer) ?? day,
-			overTimeline: (days, viewer) => spec.overTimeline?.(days, write, viewer) ?? days,
+			changes: (kind) => kind in spec.apply,
+			apply: (kind, table, userId) => spec.apply[kind]?.(table, write, userId),
 		};
 	}
 
 	return { ...spec, read, bind };
 }
 
-/** The base for an edit of what is on screen: the last write laid over it, else its version. */
-export function baseOf(last: { readonly id: string } | undefined, version?: number | null): Base {
-	return last?.id ?? version ?? null;
+/** The server's record, at this version, already holds what the write did, or something newer. */
+export function isOvertaken(write: Pick<StoredWrite, 'version'>, version: number | undefined): boolean {
+	return (version ?? 0) >= (write.version ?? Infinity);
+}
+
+/** What applying a write adds to a record. */
+export function markOf({ id, status }: StoredWrite): { isPending: boolean; base: Base } {
+	return { isPending: status === 'pending', base: id };
+}
+
+export type Editable<Item> = Item & { readonly isPending: boolean; readonly base: Base };
+
+/** With the base for an edit of it: the last write applied to it, or else its version. */
+export function editable<Item extends { isPending?: boolean; base?: Base; version?: number }>(
+	item: Item,
+): Editable<Item> {
+	return { ...item, isPending: item.isPending ?? false, base: item.base ?? item.version ?? null };
 }

@@ -1,17 +1,16 @@
-import { isUnderWay, textBy, topicOf, type Reveal, type Stage } from '@journal/core';
+import { textBy, topicOf, type Reveal, type Stage } from '@journal/core';
 
 import type { Couple } from '@/store/circles/couple';
 import type { Base, StoredWrite } from '@/store/engine/outbox/stored-write';
-import { baseOf, type Write } from '@/store/engine/outbox/write-kind';
+import { type Shown, type Write } from '@/store/engine/outbox/write-kind';
 import {
 	answerPut,
-	envelopeOpen,
 	notePut,
 	perspectivePut,
 	type SidePayload,
 } from '@/store/reveals/reveal-writes';
 
-/** A memory or a question as its screens need it: the server's view under this device's writes. */
+/** A memory or a question as its screens need it. */
 export interface RevealView {
 	readonly reveal: Reveal;
 	/** The two of its own circle, which may be a closed one. */
@@ -45,40 +44,30 @@ export function sideWritesOf(writes: readonly StoredWrite[], id: string): Write<
 		.filter(({ payload }) => payload.id === id);
 }
 
-export function overReveal(
-	reveal: Reveal,
+export function revealView(
+	reveal: Shown<'reveal'>,
 	writes: readonly StoredWrite[],
 	couple: Couple,
 ): RevealView {
 	const { me, partner } = couple;
-	const live = writes.filter(({ status }) => status !== 'refused');
-	const isMine = (write?: Write<{ id: string }>): boolean => write?.payload.id === reveal.id;
-	const own = textBy(reveal, me.id);
-	const isWritable = isUnderWay(reveal) && !(reveal.kind === 'memory' && own?.committedAt);
-	// A sent write yields as soon as the server's view holds it, or something newer.
-	const latest = sideWritesOf(isWritable ? live : [], reveal.id)
-		.filter(({ version }) => (version ?? Infinity) > reveal.ownVersion)
-		.at(-1);
-	const note = live.map(notePut.read).find(isMine);
-	const isOpened = live.map(envelopeOpen.read).some(isMine);
-
-	const isAnswering = latest !== undefined && reveal.kind === 'question';
 	const partnerId = partner?.id ?? '';
+	const own = textBy(reveal, me.id);
 	const other = textBy(reveal, partnerId);
-	const unopened = isAnswering ? 'their_turn' : reveal.stage;
 	return {
 		reveal,
 		couple,
 		topic: topicOf(reveal),
-		stage: isOpened || couple.isReadOnly ? 'done' : unopened,
+		stage: couple.isReadOnly ? 'done' : reveal.stage,
 		mine: {
-			text: latest?.payload.text ?? own?.text ?? '',
-			isCommitted: isAnswering || Boolean(own?.committedAt),
-			isPending: latest?.status === 'pending',
-			base: baseOf(latest, reveal.ownVersion),
-			version: latest?.version ?? reveal.ownVersion,
-			note: reveal.notes[me.id]?.text ?? note?.payload.text ?? null,
-			isNotePending: note?.status === 'pending',
+			text: own?.text ?? '',
+			isCommitted: Boolean(own?.committedAt),
+			isPending: reveal.isPending ?? false,
+			base: reveal.base ?? reveal.ownVersion,
+			version: reveal.ownVersion,
+			note: reveal.notes[me.id]?.text ?? null,
+			isNotePending: writes.some(
+				(write) => write.status === 'pending' && notePut.read(write)?.payload.id === reveal.id,
+			),
 			hasNudged: me.id in reveal.nudges,
 		},
 		theirs: {

@@ -1,0 +1,126 @@
+import { dayKeyAt, shiftDay, syncItemSchema, type SyncItem } from '@journal/core';
+import { z } from 'zod';
+
+import type { AccountContext } from '@/store/engine/account-context';
+
+import { UNSHOWN, type Months } from './months';
+
+const INDEX = 'index';
+/** In UTF-16 units of JSON. Sealed, that stays under the 2 MB that Android allows one value. */
+const LARGEST_PART = 400_000;
+/** The first screen shows this many days back without waiting for the rest. */
+const RECENT_DAYS = 21;
+
+const positionSchema = z.object({
+	cursor: z.string().optional(),
+	/** The first sync has come to its end. */
+	isWhole: z.boolean(),
+	/** Something was lost or damaged, so everything is fetched once more. */
+	isDamaged: z.boolean(),
+});
+/** Written last, with the stamp of every part, so that a save that was cut short is noticed. */
+const indexSchema = positionSchema.extend({ stamps: z.record(z.string(), z.string()) });
+const partSchema = z.object({ stamp: z.string(), items: z.array(syncItemSchema) });
+
+/** How far the device has followed the feed. */
+export type Position = z.infer<typeof positionSchema>;
+
+export const START: Position = { isWhole: false, isDamaged: false };
+
+/** The months on the device: a record for each, or several parts for a large one. */
+export interface StoredCopy {
+	loadRecent(): Promise<void>;
+	hasOlder(): boolean;
+	loadOlder(): Promise<Position>;
+	/** Stores the months that have changed, and then the position. */
+	save(position: Position): Promise<void>;
+}
+
+function split(items: readonly SyncItem[]): (readonly SyncItem[])[] {
+	if (items.length < 2 || JSON.stringify(items).length <= LARGEST_PART) return [items];
+	const half = Math.ceil(items.length / 2);
+	return [...split(items.slice(0, half)), ...split(items.slice(half))];
+}
+
+function monthOfPart(name: string): string {
+	return name.replace(/\.\d+$/, '');
+}
+
+export function createStoredCopy(context: AccountContext, months: Months): StoredCopy {
+	const { clock } = context.services;
+	const records = context.records.copyFolder();
+	const stamps = new Map<string, string>();
+	const unsaved = new Set<string>();
+	let index: z.infer<typeof indexSchema> | undefined;
+	let older: string[] = [];
+	let isDamaged = false;
+
+	async function loadPart(name: string): Promise<void> {
+		const month = monthOfPart(name);
+		const part = await records.get(name, partSchema).catch(() => undefined);
+		const filed = new Set(part?.items.map(months.put));
+		stamps.set(name, part?.stamp ?? '');
+		const isSound = part?.stamp === index?.stamps[name] && !(month !== UNSHOWN && filed.has(UNSHOWN));
+		if (!part || !isSound) isDamaged = true;
+		// After an update, a record may be understood at last, and then belongs to another month.
+		const touched = months.takeChanged();
+		if (!isSound || touched.some((other) => other !== month))
+			[month, ...touched].forEach((other) => unsaved.add(other));
+	}
+
+	async function saveMonth(month: string, stamp: string): Promise<void> {
+		const items = months.itemsOf(month);
+		const parts = new Map(
+			(items.length > 0 ? split(items) : []).map((part, at) => [`${month}.${at}`, part]),
+		);
+		const spare = [...stamps.keys()].filter(
+			(name) => monthOfPart(name) === month && !parts.has(name),
+		);
+		try {
+			for (const [name, part] of parts) {
+				stamps.set(name, stamp);
+				await records.set(name, { stamp, items: part });
+			}
+		} catch (error) {
+			// On a full device the older parts must go too: they may hold something since deleted.
+			await records.remove([...parts.keys(), ...spare]);
+			throw error;
+		}
+		await records.remove(spare);
+		spare.forEach((name) => stamps.delete(name));
+	}
+
+	return {
+		async loadRecent() {
+			const [stored, names] = await Promise.all([
+				records.get(INDEX, indexSchema).catch(() => undefined),
+				records.names(),
+			]);
+			index = stored;
+			const parts = names.filter((name) => name !== INDEX).sort();
+			isDamaged = Object.keys(index?.stamps ?? {}).some((name) => !parts.includes(name));
+			const today = dayKeyAt(new Date(clock.now()), clock.timeZone());
+			const from = shiftDay(today, -RECENT_DAYS).slice(0, 7);
+			older = parts.filter((name) => name < from || monthOfPart(name) === UNSHOWN);
+			await Promise.all(parts.filter((name) => !older.includes(name)).map(loadPart));
+		},
+		hasOlder: () => older.some((name) => monthOfPart(name) !== UNSHOWN),
+		async loadOlder() {
+			await Promise.all(older.map(loadPart));
+			const { cursor, isWhole } = index ?? START;
+			return { cursor, isWhole, isDamaged: isDamaged || (index?.isDamaged ?? false) };
+		},
+		async save(position) {
+			const names = [...new Set([...unsaved, ...months.takeChanged()])];
+			names.forEach((month) => unsaved.add(month));
+			// Two browser tabs that follow the same feed give a month the same stamp.
+			const saving = names.map(async (month) => {
+				await saveMonth(month, position.cursor ?? '');
+				unsaved.delete(month);
+			});
+			await Promise.allSettled(saving);
+			await Promise.all(saving);
+			await records.set(INDEX, { ...position, stamps: Object.fromEntries(stamps) });
+		},
+	};
+}

@@ -1,0 +1,34 @@
+import type { RecordKind, RecordOf } from '@journal/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import { bindWrite } from '@/store/all-writes';
+import type { Shown, ShownTable } from '@/store/engine/outbox/write-kind';
+import type { RootState } from '@/store/store';
+
+type Selector<Result> = (state: RootState) => Result;
+
+const NONE: ReadonlyMap<string, never> = new Map<string, never>();
+
+/** One table as screens see it: what the server said, with this device's writes applied. */
+export function tableSelector<Kind extends RecordKind>(
+	kind: Kind,
+): Selector<ReadonlyMap<string, Shown<Kind>>> {
+	const selectWrites = createSelector(
+		[(state: RootState) => state.outbox.writes],
+		(writes) =>
+			writes.filter((write) => write.status !== 'refused' && bindWrite(write)?.changes(kind)),
+		{ memoizeOptions: { resultEqualityCheck: shallowEqual } },
+	);
+	const selectStored: Selector<ReadonlyMap<string, RecordOf<Kind>>> = (state) =>
+		state.copy.tables[kind] ?? NONE;
+	return createSelector(
+		[selectStored, selectWrites, (state: RootState) => state.session.me?.user.id ?? ''],
+		(stored, writes, userId): ReadonlyMap<string, Shown<Kind>> => {
+			if (writes.length === 0) return stored;
+			const table: ShownTable<Kind> = new Map(stored);
+			for (const write of writes) bindWrite(write)?.apply(kind, table, userId);
+			return table;
+		},
+	);
+}
