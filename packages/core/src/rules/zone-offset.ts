@@ -33,8 +33,8 @@ function readOffset(epochMs: number, timeZone: string): number {
 	return day + seconds * 1000 - wholeSecond;
 }
 
-/** No zone has changed its clocks and changed them back within this long. */
-const SPAN_MS = 6 * 86_400_000;
+/** No zone has changed its clocks twice within this long. The closest is Freetown, with 4 days. */
+const SPAN_MS = 3 * 86_400_000;
 const MOST_REMEMBERED = 20_000;
 const spanStarts = new Map<string, number>();
 
