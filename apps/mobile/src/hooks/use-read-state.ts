@@ -17,7 +17,8 @@ export interface ReadState {
 export function useReadState(missing: 'list' | 'item' | null): ReadState {
 	const runtime = useRuntime();
 	const isUnknown = useAppSelector(
-		({ copy }) => missing !== null && (!copy.isWhole || (missing === 'item' && copy.isCatchingUp)),
+		({ copy }) =>
+			missing !== null && (!copy.isWhole || (missing === 'item' && copy.isCatchingUp)),
 	);
 	const error = useAppSelector(({ copy }) => (isUnknown && !copy.isWhole ? copy.error : null));
 	return { isLoading: isUnknown && !error, error, retry: () => void runtime.account().sync() };

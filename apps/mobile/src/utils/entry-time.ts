@@ -2,7 +2,10 @@ import { dayKeyAt, type Entry } from '@journal/core';
 import { format } from 'date-fns/format';
 
 /** The time of writing, unless on this clock it fell on another day than the entry's own. */
-export function timeOfEntry({ createdAt, dayKey }: Pick<Entry, 'createdAt' | 'dayKey'>, timeZone: string): string | null {
+export function timeOfEntry(
+	{ createdAt, dayKey }: Pick<Entry, 'createdAt' | 'dayKey'>,
+	timeZone: string,
+): string | null {
 	const written = new Date(createdAt);
 	return dayKeyAt(written, timeZone) === dayKey ? format(written, 'HH:mm') : null;
 }

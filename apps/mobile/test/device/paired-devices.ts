@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { newestEntryFirst, type CoupleEvent, type Entry, type PhotoFile, type Visibility } from '@journal/core';
+import {
+	newestEntryFirst,
+	type CoupleEvent,
+	type Entry,
+	type PhotoFile,
+	type Visibility,
+} from '@journal/core';
 
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
-import { selectPrivateEntries, selectSharedEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { editable } from '@/store/engine/outbox/write-kind';
+import {
+	selectPrivateEntries,
+	selectSharedEntries,
+	type EntryView,
+} from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 
 import { samplePicture } from '../../../server/src/test/sample-photo';
@@ -92,6 +102,7 @@ export async function onServer(
 export const queueOf = (device: TestDevice): readonly StoredWrite[] =>
 	device.runtime.store.getState().outbox.writes;
 
-export const textsOf = (entries: readonly Pick<Entry, 'text'>[]): string[] => entries.map(({ text }) => text);
+export const textsOf = (entries: readonly Pick<Entry, 'text'>[]): string[] =>
+	entries.map(({ text }) => text);
 
 export const diskText = (device: TestDevice): string => JSON.stringify([...device.disk.records]);

@@ -101,27 +101,25 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 		}
 
 		const storage: DeviceServices['storage'] = {
-				keys: () => act(() => [...disk.records.keys()]),
-				get: (key) => act(() => disk.records.get(key) ?? null),
-				set: (key, value) =>
-					act(() => {
-						const others = [...disk.records].filter(([other]) => other !== key);
-						const used = others.reduce((sum, [, text]) => sum + text.length, 0);
-						if (used + value.length > device.capacity)
-							throw new Error('Storage is full');
-						disk.records.set(key, value);
-						tellTabs(key);
-					}),
-				remove: async (keys) => {
-					for (const key of keys)
-						await act(() => disk.records.delete(key) && tellTabs(key));
-				},
-				watch(listener) {
-					ownWatcher = listener;
-					disk.watchers.add(listener);
-					return ending(() => disk.watchers.delete(listener));
-				},
-			};
+			keys: () => act(() => [...disk.records.keys()]),
+			get: (key) => act(() => disk.records.get(key) ?? null),
+			set: (key, value) =>
+				act(() => {
+					const others = [...disk.records].filter(([other]) => other !== key);
+					const used = others.reduce((sum, [, text]) => sum + text.length, 0);
+					if (used + value.length > device.capacity) throw new Error('Storage is full');
+					disk.records.set(key, value);
+					tellTabs(key);
+				}),
+			remove: async (keys) => {
+				for (const key of keys) await act(() => disk.records.delete(key) && tellTabs(key));
+			},
+			watch(listener) {
+				ownWatcher = listener;
+				disk.watchers.add(listener);
+				return ending(() => disk.watchers.delete(listener));
+			},
+		};
 
 		return {
 			defaultServer: TEST_SERVER,

@@ -2,8 +2,8 @@ import type { Entry } from '@journal/core';
 import { expect } from 'vitest';
 
 import { entryDelete } from '@/store/entries/entry-delete';
-import type { EntryView } from '@/store/entries/entry-selectors';
 import { entryPut } from '@/store/entries/entry-put';
+import type { EntryView } from '@/store/entries/entry-selectors';
 import { keepAsPrivate, selectRefused } from '@/store/review/refused';
 
 import type { Person } from '../../../server/src/test/test-server';

@@ -1,8 +1,8 @@
 import type { MoodLog } from '@journal/core';
 import { expect } from 'vitest';
 
-import { moodPut } from '@/store/moods/mood-writes';
 import { selectCircleMoods } from '@/store/moods/mood-selectors';
+import { moodPut } from '@/store/moods/mood-writes';
 
 import { stateOf, type Activity, type World } from './activity';
 

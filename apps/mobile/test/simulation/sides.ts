@@ -2,9 +2,9 @@ import { textBy, type Reveal, type RevealKind } from '@journal/core';
 import { expect } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
+import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView, type RevealView } from '@/store/reveals/reveal-view';
 import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
-import { selectReveals } from '@/store/reveals/reveal-selectors';
 
 import type { Person } from '../../../server/src/test/test-server';
 import { diskText } from '../device/paired-devices';

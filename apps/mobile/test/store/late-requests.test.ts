@@ -93,7 +93,10 @@ test('a withdrawal that arrives after a newer answer leaves that answer alone', 
 	await a.call('putQuestion', { params, body: { text: 'Sample question' } });
 	const seen = await a.call('putAnswer', { params, body: { text: 'First' } });
 	const arrive = holdBack(phone, 'DELETE');
-	const withdrawing = createRevealActions(phone.runtime.store).withdraw(seen, seen.ownVersion);
+	const withdrawing = createRevealActions(phone.runtime.account().sendNow).withdraw(
+		seen,
+		seen.ownVersion,
+	);
 	await expect(withdrawing).rejects.toMatchObject({ code: 'unreachable' });
 	await a.call('putAnswer', { params, body: { text: 'Second' } });
 	await arrive();

@@ -10,9 +10,9 @@ import { TitledGroup } from '@/components/layout/titled-group';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { useSession } from '@/hooks/account/use-session';
 import { useCouple, useViewCircle } from '@/hooks/circles/use-couple';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { useToast } from '@/hooks/use-toast';
 import { useTimeZone } from '@/hooks/use-today';
-import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { formatDay } from '@/utils/day-labels';
 
 export function CircleSection(): ReactNode {

@@ -10,11 +10,11 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useSession } from '@/hooks/account/use-session';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
 import { shareMessage } from '@/services/share-message';
-import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { countdown } from '@/utils/countdown';
 
 function useTimeLeft(until: string): string | null {

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/card';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useSendNow } from '@/hooks/outbox/use-send-now';
+import { useAttempt } from '@/hooks/use-attempt';
 
 export function CreateCard(): ReactNode {
 	const sendNow = useSendNow();

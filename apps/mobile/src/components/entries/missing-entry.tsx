@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { InnerPage } from '@/components/layout/inner-page';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
-import type { ReadState } from '@/hooks/use-read-state';
 import { useGoBack } from '@/hooks/use-go-back';
+import type { ReadState } from '@/hooks/use-read-state';
 
 /** It reads the same for an entry that was deleted, made private or never written. */
 export function MissingEntry({ read }: { readonly read: ReadState }): ReactNode {

@@ -9,9 +9,9 @@ import { MonthCalendar } from '@/components/ui/month-calendar';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useMonthOccurrences } from '@/hooks/events/use-events';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { selectSpinsToWatch } from '@/store/events/event-selectors';
 import type { Tone } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
+import { selectSpinsToWatch } from '@/store/events/event-selectors';
 import { shortDay } from '@/utils/day-labels';
 
 export function DatesCalendar({ onAdd }: { readonly onAdd: (date: string) => void }): ReactNode {

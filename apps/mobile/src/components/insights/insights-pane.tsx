@@ -2,11 +2,11 @@ import type { Insight } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LongList } from '@/components/layout/long-list';
 import { MonthCard } from '@/components/insights/month-card';
 import { NoInsights } from '@/components/insights/no-insights';
 import { PremiumLink } from '@/components/insights/premium-link';
 import { WeekCard } from '@/components/insights/week-card';
+import { LongList } from '@/components/layout/long-list';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { useInsights } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';

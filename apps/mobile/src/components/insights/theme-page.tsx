@@ -3,8 +3,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { EntryRow } from '@/components/entries/entry-row';
-import { LongList } from '@/components/layout/long-list';
 import { InnerPage } from '@/components/layout/inner-page';
+import { LongList } from '@/components/layout/long-list';
 import { NothingHere } from '@/components/ui/states';
 import { useThemeEvidence } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';

@@ -9,8 +9,8 @@ import { RoundAction } from '@/components/ui/round-action';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { selectRevealList } from '@/store/reveals/reveal-selectors';
 import { useToday } from '@/hooks/use-today';
+import { selectRevealList } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
 /** With `title` and `date` in the address, it opens New memory with them filled in. */

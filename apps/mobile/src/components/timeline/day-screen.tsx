@@ -35,7 +35,12 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 			</View>
 			{day.memories.length > 0 && (
 				<TitledGroup title="Revealed this day">
-					{day.memories.map((memory) => memory.kind === 'memory' && <MemoryCard key={memory.id} memory={memory} />)}
+					{day.memories.map(
+						(memory) =>
+							memory.kind === 'memory' && (
+								<MemoryCard key={memory.id} memory={memory} />
+							),
+					)}
 				</TitledGroup>
 			)}
 			{day.events.length > 0 && (

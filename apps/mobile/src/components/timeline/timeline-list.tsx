@@ -57,9 +57,7 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 			header={until || isReadOnly ? undefined : header}
 			empty={<NoDays until={until} />}
 			keyExtractor={({ dayKey }) => dayKey}
-			renderItem={({ item }) =>
-									<DayCard day={item} newIds={ids} onOpen={open} />
-			}
+			renderItem={({ item }) => <DayCard day={item} newIds={ids} onOpen={open} />}
 		/>
 	);
 }

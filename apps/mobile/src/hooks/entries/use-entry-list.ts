@@ -10,7 +10,9 @@ import {
 
 /** Private or shared entries, newest first, optionally searched. */
 export function useEntryList(visibility: Visibility, search = ''): readonly ShownEntry[] {
-	const all = useAppSelector(visibility === 'private' ? selectPrivateEntries : selectSharedEntries);
+	const all = useAppSelector(
+		visibility === 'private' ? selectPrivateEntries : selectSharedEntries,
+	);
 	return useMemo(
 		() => all.filter((entry) => !search || matchesSearch(entry, search)).sort(newestEntryFirst),
 		[all, search],

@@ -7,8 +7,8 @@ import type { PickedPhoto } from '@/services/device-services';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import { editable } from '@/store/engine/outbox/write-kind';
 import { entryDelete } from '@/store/entries/entry-delete';
-import { selectEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { entryItem } from '@/store/entries/entry-put';
+import { selectEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 
 export interface OneEntry extends ItemState {

@@ -11,7 +11,6 @@ import type { Write } from '@/store/engine/outbox/write-kind';
 import { eventView, selectEvents, type EventView } from '@/store/events/event-selectors';
 import { eventDelete, eventItem, eventPut, type EventEdit } from '@/store/events/event-writes';
 
-
 export interface EventState extends ItemState {
 	readonly event: EventView | undefined;
 }

@@ -20,7 +20,10 @@ export function useUpcoming(): readonly OccurrenceView[] {
 export function usePastOccurrences(): readonly OccurrenceView[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const soFar = useAppSelector((state) => selectOccurrencesSoFar(state, today, zone));
-	return useMemo(() => soFar.filter(({ occursOn }) => occursOn < today).reverse(), [soFar, today]);
+	return useMemo(
+		() => soFar.filter(({ occursOn }) => occursOn < today).reverse(),
+		[soFar, today],
+	);
 }
 
 /** From one day to another, earliest first. */

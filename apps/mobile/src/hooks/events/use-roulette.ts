@@ -2,10 +2,10 @@ import { rouletteOdds, ROUTES, type Odds, type Spin } from '@journal/core';
 import { useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
-import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { selectSpins } from '@/store/events/event-selectors';
 import { eventItem } from '@/store/events/event-writes';
 
@@ -70,7 +70,10 @@ export function usePlanSpin(id: string): PlanSpin {
 			void run(async () => {
 				setAskedOdds(nextOdds);
 				await whenItemSent(runtime, eventItem(id));
-				await sendNow(ROUTES.spinEvent, { params: { id }, body: { circleId: openCircleId } });
+				await sendNow(ROUTES.spinEvent, {
+					params: { id },
+					body: { circleId: openCircleId },
+				});
 			}),
 		markSeen() {
 			if (record?.isSeen !== false) return;

@@ -12,7 +12,9 @@ export function useInsights(): readonly Insight[] {
 	const insights = useAppSelector(selectInsights);
 	return useMemo(() => {
 		// A week may hold nothing but the summary of my own, which is for my partner to read.
-		const all = insights.filter((one) => one.themes.length > 0 || one.partnerSummaries[partnerId]);
+		const all = insights.filter(
+			(one) => one.themes.length > 0 || one.partnerSummaries[partnerId],
+		);
 		const month = all.find((one) => one.period === 'month');
 		return month ? [month, ...all.filter((one) => one !== month)] : all;
 	}, [insights, partnerId]);
@@ -27,5 +29,9 @@ export function useThemeEvidence(
 	const entries = useAppSelector(selectEntries);
 	const theme = insight?.themes.find((one) => one.label === label);
 	if (!insight || !theme) return undefined;
-	return { insight, theme, entries: theme.entryIds.flatMap((entryId) => entries.get(entryId) ?? []) };
+	return {
+		insight,
+		theme,
+		entries: theme.entryIds.flatMap((entryId) => entries.get(entryId) ?? []),
+	};
 }

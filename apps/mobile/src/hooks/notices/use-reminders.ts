@@ -2,14 +2,14 @@ import { planReminders, reminderMarkSchema, type CoupleEvent, type Reminder } fr
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
-import { useAppSelector } from '@/hooks/use-runtime';
-import { selectOpenCircleEvents } from '@/store/events/event-selectors';
 import { useKnownPermission, useNoticePermission } from '@/hooks/notices/use-notice-permission';
 import { usePreference } from '@/hooks/use-preference';
+import { useAppSelector } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { notifier } from '@/services/notifier';
 import type { LocalReminder } from '@/services/notifier/notifier';
+import { selectOpenCircleEvents } from '@/store/events/event-selectors';
 
 const flag = z.boolean();
 const marksSchema = z.array(reminderMarkSchema);
@@ -31,7 +31,9 @@ function worded({ event, localTime, ...when }: Reminder<CoupleEvent>): LocalRemi
 /** Rebuilds this device's reminders whenever the events, the day or the zone change. */
 export function useReminders(): void {
 	const [isOn] = useReminderSwitch();
-	const all = useAppSelector((state) => (state.copy.isWhole ? selectOpenCircleEvents(state) : null));
+	const all = useAppSelector((state) =>
+		state.copy.isWhole ? selectOpenCircleEvents(state) : null,
+	);
 	const events = isOn ? all : NO_EVENTS;
 	const timeZone = useTimeZone();
 	const today = useToday();

@@ -23,13 +23,16 @@ export function usePrompts(category: PromptCategory | null, search: string): Pro
 	useEffect(() => {
 		async function from(cursor?: string): Promise<Prompt[]> {
 			const query = { cursor, limit: LIMITS.page };
-			const { items, nextCursor } = await runtime.account().call(ROUTES.listPrompts, { query });
+			const { items, nextCursor } = await runtime
+				.account()
+				.call(ROUTES.listPrompts, { query });
 			return nextCursor ? [...items, ...(await from(nextCursor))] : items;
 		}
 		if (!error) from().then(setAll, (thrown: unknown) => setError(toAppError(thrown)));
 	}, [runtime, error]);
 	const prompts = all?.filter(
-		(prompt) => prompt.category === (category ?? prompt.category) && matchesSearch(prompt, search),
+		(prompt) =>
+			prompt.category === (category ?? prompt.category) && matchesSearch(prompt, search),
 	);
 	return { prompts, error, isLoading: !all && !error, retry: () => setError(null) };
 }
@@ -39,7 +42,13 @@ export function useTodaysQuestion(): TodaysQuestion | null {
 	const reveals = useAppSelector(({ copy }) => copy.tables.reveal);
 	const [today, setToday] = useState<TodaysQuestion | null>(null);
 	useEffect(() => {
-		runtime.account().call(ROUTES.getTodaysQuestion, {}).then((reply) => setToday(reply.today), () => undefined);
+		runtime
+			.account()
+			.call(ROUTES.getTodaysQuestion, {})
+			.then(
+				(reply) => setToday(reply.today),
+				() => undefined,
+			);
 	}, [runtime, reveals]);
 	return today;
 }

@@ -11,7 +11,10 @@ import { selectDays, selectOnThisDay, type ShownDay } from '@/store/timeline/tim
 export function useTimeline(until?: string): readonly ShownDay[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const days = useAppSelector((state) => selectDays(state, today, zone));
-	return useMemo(() => (until ? days.filter(({ dayKey }) => dayKey <= until) : days), [days, until]);
+	return useMemo(
+		() => (until ? days.filter(({ dayKey }) => dayKey <= until) : days),
+		[days, until],
+	);
 }
 
 /** Unlike the Timeline, a day also shows plans that are still to come. */

@@ -14,5 +14,5 @@ export interface AccountContext {
 	readonly dispatch: (action: { readonly type: string }) => void;
 	readonly getState: () => RootState;
 	readonly isOpen: () => boolean;
-	readonly reportStorageFailure: () => void;
+	readonly reportStorageFailure: (cause?: unknown) => void;
 }

@@ -3,7 +3,9 @@ import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { createKeptPhotos, type KeptPhotos } from '@/store/photos/kept-photos';
+import { sweepWithCopy } from '@/store/photos/sweep-photos';
 import type { AppStore } from '@/store/store';
+import { log } from '@/utils/log';
 
 import type { AccountContext } from './account-context';
 import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './app-error';
@@ -102,7 +104,10 @@ export function createAccount(
 		dispatch,
 		getState: store.getState,
 		isOpen: () => isOpen,
-		reportStorageFailure: () => store.dispatch(sessionChanged({ hasStorageFailed: true })),
+		reportStorageFailure(cause) {
+			log.error('storage', 'Could not store', cause);
+			store.dispatch(sessionChanged({ hasStorageFailed: true }));
+		},
 	};
 	const drafts = createDrafts(context);
 	const photos = createKeptPhotos(context);
@@ -195,7 +200,13 @@ export function createAccount(
 			);
 			wake();
 			if (!store.getState().copy.tables.notices) void copy.sync();
-			stops.push(records.folder('outbox').watch((writeId) => void followOtherTab(writeId)));
+			stops.push(
+				sweepWithCopy(
+					store,
+					(paths) => void photos.sweep(paths).catch(context.reportStorageFailure),
+				),
+				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
+			);
 			// Format 1 kept replies of the server here.
 			const cache = records.folder('cache');
 			void cache.names().then(cache.remove).catch(context.reportStorageFailure);

@@ -46,7 +46,9 @@ export function openRecords(
 		} catch (error) {
 			if (COPY_KEY.test(key)) throw error;
 			await dropSeenPhotos(services.photoFiles);
-			const [oldest] = (await copyStorage.keys()).filter((other) => COPY_KEY.test(other)).sort();
+			const [oldest] = (await copyStorage.keys())
+				.filter((other) => COPY_KEY.test(other))
+				.sort();
 			if (oldest === undefined) throw error;
 			await copyStorage.remove([oldest]);
 			await store(key, text);

@@ -2,7 +2,12 @@ import { entryBodySchema, idField, photoFileSchema, ROUTES } from '@journal/core
 import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
-import { defineWrite, isOvertaken, markOf, type SendContext } from '@/store/engine/outbox/write-kind';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type SendContext,
+} from '@/store/engine/outbox/write-kind';
 import { keptFileOf } from '@/store/photos/kept-photos';
 import { uploadPhotos } from '@/store/photos/upload-photos';
 

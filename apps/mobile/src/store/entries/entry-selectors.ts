@@ -14,9 +14,13 @@ export const selectEntries = tableSelector('entry');
 export const selectSharedEntries = createSelector(
 	[selectEntries, selectCircleId],
 	(entries, circleId) =>
-		circleId === null ? [] : [...entries.values()].filter((entry) => entry.circleId === circleId),
+		circleId === null
+			? []
+			: [...entries.values()].filter((entry) => entry.circleId === circleId),
 );
 
 export const selectPrivateEntries = createSelector([selectEntries], (entries) =>
-	[...entries.values()].filter(({ visibility }) => visibility === 'private').sort(newestEntryFirst),
+	[...entries.values()]
+		.filter(({ visibility }) => visibility === 'private')
+		.sort(newestEntryFirst),
 );

@@ -43,11 +43,15 @@ const givenToday = (_state: RootState, today: string): string => today;
 const givenZone = (_state: RootState, _today: string, zone: string): string => zone;
 
 /** The next occurrence of each event, soonest first. */
-export const selectUpcoming = createSelector([selectCircleEvents, givenToday, givenZone], upcomingOccurrences<EventView>);
+export const selectUpcoming = createSelector(
+	[selectCircleEvents, givenToday, givenZone],
+	upcomingOccurrences<EventView>,
+);
 
 /** Every occurrence up to the end of today, earliest first. */
-export const selectOccurrencesSoFar = createSelector([selectCircleEvents, givenToday, givenZone], (events, today, zone) =>
-	occurrencesBetween(events, { from: BEFORE_ALL, to: today }, zone),
+export const selectOccurrencesSoFar = createSelector(
+	[selectCircleEvents, givenToday, givenZone],
+	(events, today, zone) => occurrencesBetween(events, { from: BEFORE_ALL, to: today }, zone),
 );
 
 /** Newest first. */

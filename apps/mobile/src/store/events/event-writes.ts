@@ -2,7 +2,12 @@ import { eventFieldsSchema, eventSchema, fieldsOf, ROUTES, type CoupleEvent } fr
 import { z } from 'zod';
 
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type AnyWriteKind,
+} from '@/store/engine/outbox/write-kind';
 
 /** After these refusals the circle is gone, and its plans must not move into the next one. */
 const CIRCLE_GONE = ['circle_changed', 'not_paired', 'not_found'];

@@ -66,7 +66,8 @@ export function revealView(
 			version: reveal.ownVersion,
 			note: reveal.notes[me.id]?.text ?? null,
 			isNotePending: writes.some(
-				(write) => write.status === 'pending' && notePut.read(write)?.payload.id === reveal.id,
+				(write) =>
+					write.status === 'pending' && notePut.read(write)?.payload.id === reveal.id,
 			),
 			hasNudged: me.id in reveal.nudges,
 		},

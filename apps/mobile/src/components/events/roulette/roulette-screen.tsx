@@ -15,8 +15,8 @@ import { Chip } from '@/components/ui/chip';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useUpcoming } from '@/hooks/events/use-events';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
+import { useUpcoming } from '@/hooks/events/use-events';
 import { useNextOdds } from '@/hooks/events/use-roulette';
 import { useReadState } from '@/hooks/use-read-state';
 
@@ -50,7 +50,9 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 	const [revealedId, setRevealedId] = useState<string>();
 	const [isPlanning, setIsPlanning] = useState(false);
 	const plans = useUpcoming().filter(
-({ id, kind, organiserId, spin }) => id === chosenId || (kind === 'date_plan' && !organiserId && !spin));
+		({ id, kind, organiserId, spin }) =>
+			id === chosenId || (kind === 'date_plan' && !organiserId && !spin),
+	);
 	const canChoose = !isReadOnly && eventId === undefined;
 	// The soonest plan is chosen once, and stays on the wheel after it has its organiser.
 	if (canChoose && chosenId === undefined && plans[0]) setChosenId(plans[0].id);

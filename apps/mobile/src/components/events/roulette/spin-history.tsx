@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useMember } from '@/hooks/circles/use-member';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { selectSpinHistory } from '@/store/events/event-selectors';
 import { useTimeZone, useToday } from '@/hooks/use-today';
+import { selectSpinHistory } from '@/store/events/event-selectors';
 import { dayLabel } from '@/utils/day-labels';
 import { dotted } from '@/utils/event-labels';
 

@@ -65,13 +65,13 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 		try {
 			await profile.save();
 			await stored.save(reached);
-		} catch {
-			context.reportStorageFailure();
+		} catch (error) {
+			context.reportStorageFailure(error);
 		}
 	}
 
 	async function followFeed(): Promise<void> {
-		for (let hasMore = true; hasMore && context.isOpen(); ) {
+		for (let hasMore = true; hasMore && context.isOpen();) {
 			const page = await call(ROUTES.sync, { query: { cursor: position.cursor } });
 			await takeIn(page);
 			hasMore = page.hasMore;
@@ -107,7 +107,8 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 				await catchUp();
 				failures = 0;
 				const { error, isCatchingUp } = getState().copy;
-				if (error || isCatchingUp) dispatch(copyChanged({ error: null, isCatchingUp: false }));
+				if (error || isCatchingUp)
+					dispatch(copyChanged({ error: null, isCatchingUp: false }));
 			} catch (thrown) {
 				const error = toAppError(thrown);
 				dispatch(copyChanged({ error, isCatchingUp: false }));
@@ -129,7 +130,8 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 		load() {
 			const recent = inTurn(() => stored.loadRecent().then(show));
 			void inTurn(async () => {
-				if (stored.hasOlder()) await new Promise<void>((go) => clock.after(OLDER_AFTER_MS, go));
+				if (stored.hasOlder())
+					await new Promise<void>((go) => clock.after(OLDER_AFTER_MS, go));
 				position = await stored.loadOlder();
 				show();
 			});

@@ -1,4 +1,10 @@
-import { isRecordKind, RECORD_SCHEMAS, type RecordKind, type RecordOf, type SyncItem } from '@journal/core';
+import {
+	isRecordKind,
+	RECORD_SCHEMAS,
+	type RecordKind,
+	type RecordOf,
+	type SyncItem,
+} from '@journal/core';
 
 import { FILING_DAYS } from '@/store/filing-days';
 

@@ -60,7 +60,8 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 		const part = await records.get(name, partSchema).catch(() => undefined);
 		const filed = new Set(part?.items.map(months.put));
 		stamps.set(name, part?.stamp ?? '');
-		const isSound = part?.stamp === index?.stamps[name] && !(month !== UNSHOWN && filed.has(UNSHOWN));
+		const isSound =
+			part?.stamp === index?.stamps[name] && !(month !== UNSHOWN && filed.has(UNSHOWN));
 		if (!part || !isSound) isDamaged = true;
 		// After an update, a record may be understood at last, and then belongs to another month.
 		const touched = months.takeChanged();

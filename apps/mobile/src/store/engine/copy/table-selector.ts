@@ -1,14 +1,20 @@
-import type { RecordKind, RecordOf } from '@journal/core';
+import type { RecordKind } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { bindWrite } from '@/store/all-writes';
-import type { Shown, ShownTable } from '@/store/engine/outbox/write-kind';
+import type { Marks, Shown, ShownTable } from '@/store/engine/outbox/write-kind';
 import type { RootState } from '@/store/store';
 
 type Selector<Result> = (state: RootState) => Result;
 
 const NONE: ReadonlyMap<string, never> = new Map<string, never>();
+
+function unmarked<Item extends object>(
+	table: ReadonlyMap<string, Item>,
+): ReadonlyMap<string, Item & Marks> {
+	return table;
+}
 
 /** One table as screens see it: what the server said, with this device's writes applied. */
 export function tableSelector<Kind extends RecordKind>(
@@ -20,8 +26,8 @@ export function tableSelector<Kind extends RecordKind>(
 			writes.filter((write) => write.status !== 'refused' && bindWrite(write)?.changes(kind)),
 		{ memoizeOptions: { resultEqualityCheck: shallowEqual } },
 	);
-	const selectStored: Selector<ReadonlyMap<string, RecordOf<Kind>>> = (state) =>
-		state.copy.tables[kind] ?? NONE;
+	const selectStored: Selector<ReadonlyMap<string, Shown<Kind>>> = (state) =>
+		unmarked(state.copy.tables[kind] ?? NONE);
 	return createSelector(
 		[selectStored, selectWrites, (state: RootState) => state.session.me?.user.id ?? ''],
 		(stored, writes, userId): ReadonlyMap<string, Shown<Kind>> => {

@@ -31,12 +31,15 @@ export interface Unsent {
 	readonly edit?: { readonly label: string; readonly href: string };
 }
 
-/** A record as screens see it. These two fields are set where a write has been applied to it. */
-export type Shown<Kind extends RecordKind> = RecordOf<Kind> & {
+/** Set on a record to which a write has been applied. */
+export interface Marks {
 	readonly isPending?: boolean;
 	/** The write that the next edit builds on. */
 	readonly base?: Base;
-};
+}
+
+/** A record as screens see it. */
+export type Shown<Kind extends RecordKind> = RecordOf<Kind> & Marks;
 
 export type ShownTable<Kind extends RecordKind> = Map<string, Shown<Kind>>;
 
@@ -112,20 +115,21 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 }
 
 /** The server's record, at this version, already holds what the write did, or something newer. */
-export function isOvertaken(write: Pick<StoredWrite, 'version'>, version: number | undefined): boolean {
+export function isOvertaken(
+	write: Pick<StoredWrite, 'version'>,
+	version: number | undefined,
+): boolean {
 	return (version ?? 0) >= (write.version ?? Infinity);
 }
 
 /** What applying a write adds to a record. */
-export function markOf({ id, status }: StoredWrite): { isPending: boolean; base: Base } {
+export function markOf({ id, status }: StoredWrite): Required<Marks> {
 	return { isPending: status === 'pending', base: id };
 }
 
-export type Editable<Item> = Item & { readonly isPending: boolean; readonly base: Base };
+export type Editable<Item> = Item & Required<Marks>;
 
 /** With the base for an edit of it: the last write applied to it, or else its version. */
-export function editable<Item extends { isPending?: boolean; base?: Base; version?: number }>(
-	item: Item,
-): Editable<Item> {
+export function editable<Item extends Marks & { version?: number }>(item: Item): Editable<Item> {
 	return { ...item, isPending: item.isPending ?? false, base: item.base ?? item.version ?? null };
 }
