@@ -12,6 +12,9 @@ function isProxyRange(range: string): boolean {
 	return isAddress || ['loopback', 'linklocal', 'uniquelocal'].includes(range);
 }
 
+const MEGABYTES_MESSAGE = 'use a number of megabytes above 0';
+const megabytes = z.coerce.number(MEGABYTES_MESSAGE).positive(MEGABYTES_MESSAGE);
+
 const emailList = z.string().transform((list, context) => {
 	const given = list.split(',').flatMap((address) => address.trim() || []);
 	if (given.length === 0) context.addIssue('list email addresses, separated by commas');
@@ -47,6 +50,8 @@ const settingsSchema = z.object({
 	ALLOWED_EMAILS: emailList.optional(),
 	BILLING: z.enum(['stores', 'local']).optional(),
 	REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(6000),
+	TEXT_MB_PER_ACCOUNT: megabytes.default(250),
+	PHOTO_MB_PER_ACCOUNT: megabytes.default(20_000),
 	TRUST_PROXY: z
 		.string()
 		.default('loopback')

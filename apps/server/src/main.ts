@@ -17,6 +17,9 @@ Settings are environment variables:
 
 The rest are in docs/self-hosting.md.`;
 
+// Whatever any command writes is its owner's alone.
+process.umask(0o077);
+
 // A log that cannot be written, as on a full disk, is no reason to stop serving.
 process.stdout.on('error', () => undefined);
 const log = createLog((line) => process.stdout.write(`${line}\n`));

@@ -24,6 +24,10 @@ export function accountDeleted(): Refusal {
 	return new Refusal('account_deleted', 'This account has been deleted.');
 }
 
+export function storageFull(): Refusal {
+	return new Refusal('storage_full', 'The server’s storage is full, so this was not saved.');
+}
+
 export function tooMany(what: string, waitMs: number): Refusal {
 	const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
 	const wait =

@@ -18,6 +18,7 @@ export * from './contract/sync';
 export * from './contract/timeline';
 export * from './rules/events';
 export * from './rules/day-keys';
+export * from './rules/zone-offset';
 export * from './rules/insights';
 export * from './rules/photo-check';
 export * from './rules/reminders';

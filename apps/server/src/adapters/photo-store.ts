@@ -4,6 +4,8 @@ import { dirname, join } from 'node:path';
 import type { Config, Env } from '../config';
 import { errorCodeOf, type Log } from '../log';
 
+import { keepToOwner } from './owner-only';
+
 export const PHOTO_FOLDER = 'photos';
 
 export interface PhotoStore {
@@ -50,9 +52,15 @@ export function folderPhotoStore(root: string): PhotoStore {
 	};
 }
 
+export function usesBucket(env: Env): boolean {
+	return Boolean(env.S3_BUCKET || env.S3_ENDPOINT);
+}
+
 export async function openPhotoStore(config: Config, env: Env, log: Log): Promise<PhotoStore> {
-	if (!env.S3_BUCKET && !env.S3_ENDPOINT) {
-		return folderPhotoStore(join(config.DATA_DIR, PHOTO_FOLDER));
+	if (!usesBucket(env)) {
+		const root = join(config.DATA_DIR, PHOTO_FOLDER);
+		await keepToOwner(root, 0o700, log);
+		return folderPhotoStore(root);
 	}
 	const { s3PhotoStore } = await import('./s3-photo-store');
 	return s3PhotoStore(env, log);

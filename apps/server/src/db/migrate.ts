@@ -12,6 +12,7 @@ import { premium } from './migrations/0006-premium';
 import { notices } from './migrations/0007-notices';
 import { devices } from './migrations/0008-devices';
 import { signIn } from './migrations/0009-sign-in';
+import { limits } from './migrations/0010-limits';
 import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
@@ -28,6 +29,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0007-notices': notices,
 	'0008-devices': devices,
 	'0009-sign-in': signIn,
+	'0010-limits': limits,
 	'0012-insight-authors': insightAuthors,
 	'0013-feed': feed,
 	'0014-browsers': browsers,

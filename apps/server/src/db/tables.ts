@@ -18,6 +18,8 @@ export interface UserRow {
 	/** Times of recent wrong pair codes, as comma-separated epoch milliseconds. */
 	wrong_joins: string;
 	created_at: string;
+	/** Set while a deleted account's writing is being removed. */
+	deleted_at: string | null;
 }
 
 export interface CircleRow {
@@ -70,6 +72,8 @@ export interface PhotoRow {
 	owner_id: string;
 	width: number;
 	height: number;
+	/** With its thumbnail. */
+	bytes: number;
 	/** When it was uploaded or last taken off an entry. Null once the sweep has found it in use. */
 	loose_since: string | null;
 }
@@ -110,6 +114,8 @@ export interface JobRow {
 	payload: string;
 	/** When it is due or, while it runs, when its lease ends. */
 	run_at: string;
+	/** What the clock said when `run_at` was set. */
+	timed_at: string | null;
 	attempts: number;
 	/** Identifies the run that holds the lease. */
 	claim: string | null;

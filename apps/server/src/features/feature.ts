@@ -20,6 +20,8 @@ export interface ExportScope {
 	readonly circleIds: readonly string[];
 	/** The viewer's own name, their partner's, or "Former partner". */
 	nameOf(userId: string): string;
+	/** The date of an instant in the viewer's own zone. */
+	dayOf(instant: string): string;
 }
 
 /** Something that shows a photo, such as an entry. */

@@ -16,6 +16,7 @@ import { drainOnClose } from './draining';
 import { errorHandler, sendRefusal } from './errors';
 import { createGate } from './gate';
 import { serveOpenApi } from './openapi';
+import { createRoom } from './room';
 import { createRouter, type ResultCheck } from './router';
 import { serveWebApp } from './web-app';
 
@@ -45,7 +46,8 @@ function acceptEmptyBodies(app: FastifyInstance): void {
 }
 
 export async function createApp(ctx: Context, options: AppOptions): Promise<FastifyInstance> {
-	const onError = errorHandler(ctx.log);
+	const room = createRoom(ctx);
+	const onError = errorHandler(ctx.log, room);
 	const app = Fastify({
 		bodyLimit: LIMITS.bodyBytes,
 		trustProxy: ctx.config.TRUST_PROXY,
@@ -75,9 +77,10 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 	await serveOpenApi(app);
 	await serveLiveSocket(app, ctx, gate);
 
-	const router = createRouter(app, gate, options.checkResult);
+	const router = createRouter(app, gate, room, options.checkResult);
 	router.anyone(ROUTES.health, async () => {
 		await sql`select 1`.execute(ctx.db);
+		if (room.isFull()) throw new Refusal('storage_full', 'The server’s storage is full.');
 		return { status: 'ok' as const };
 	});
 	for (const feature of ctx.features) feature.routes?.(router, ctx);

@@ -2,7 +2,9 @@ import { ERROR_STATUS, LIMITS, type ErrorBody } from '@journal/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { errorCodeOf, type Log } from '../log';
-import { Refusal } from '../refusal';
+import { Refusal, storageFull } from '../refusal';
+
+import type { Room } from './room';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 // Socket errors, a busy SQLite, and PostgreSQL's connection, shutdown and deadlock states.
@@ -30,9 +32,7 @@ function requestFault(error: unknown): Refusal | null {
 
 function serverFault(error: unknown): Refusal {
 	const code = errorCodeOf(error);
-	if (DISK_FULL.test(code)) {
-		return new Refusal('storage_full', 'The server’s storage is full, so this was not saved.');
-	}
+	if (DISK_FULL.test(code)) return storageFull();
 	if (
 		OUT_OF_REACH.test(code) ||
 		(error instanceof Error && CONNECTION_LOST.test(error.message))
@@ -50,11 +50,12 @@ export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply
 
 type ErrorHandler = (error: unknown, request: FastifyRequest, reply: FastifyReply) => void;
 
-export function errorHandler(log: Log): ErrorHandler {
+export function errorHandler(log: Log, room: Room): ErrorHandler {
 	return (error, request, reply) => {
 		const refusal = error instanceof Refusal ? error : requestFault(error);
 		// The route's pattern, not the URL: a URL can hold a search or a signature.
 		if (!refusal) log.failure(`${request.method} ${request.routeOptions.url}`, error);
+		if (DISK_FULL.test(errorCodeOf(error))) room.noteFull();
 		sendRefusal(reply, refusal ?? serverFault(error));
 	};
 }

@@ -9,6 +9,7 @@ import { Refusal, signedOut } from '../refusal';
 
 import type { Gate } from './gate';
 import { documentRoute } from './openapi';
+import type { Room } from './room';
 
 declare module 'fastify' {
 	interface FastifyRequest {
@@ -54,7 +55,12 @@ function toJson(result: unknown): Buffer {
 	return transcode(Buffer.from(JSON.stringify(result), 'utf16le'), 'utf16le', 'utf8');
 }
 
-export function createRouter(app: FastifyInstance, gate: Gate, check?: ResultCheck): Router {
+export function createRouter(
+	app: FastifyInstance,
+	gate: Gate,
+	room: Room,
+	check?: ResultCheck,
+): Router {
 	app.decorateRequest('viewer', null);
 	// Handlers get their input from `parse`, typed. The schemas that Fastify holds are for OpenAPI.
 	app.setValidatorCompiler(() => () => true);
@@ -92,9 +98,11 @@ export function createRouter(app: FastifyInstance, gate: Gate, check?: ResultChe
 	return {
 		anyone: bind,
 		signedIn: (route, handler) =>
-			bind(route, (call) => {
-				if (!call.request.viewer) throw signedOut();
-				return handler(Object.assign(call, { viewer: call.request.viewer }));
+			bind(route, async (call) => {
+				const { viewer } = call.request;
+				if (!viewer) throw signedOut();
+				await room.check(route, call.request, viewer);
+				return handler(Object.assign(call, { viewer }));
 			}),
 	};
 }

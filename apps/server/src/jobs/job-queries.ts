@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import type { Db, JobRow } from '../db/tables';
-import { isoAfter, MINUTE_MS } from '../time';
+import { isoAfter, MINUTE_MS, theLast } from '../time';
 
 export const LEASE_MS = MINUTE_MS;
 
@@ -26,6 +26,21 @@ export async function ensureRecurring(
 		.execute();
 }
 
+export function dueIn(now: Date, ms: number): Pick<JobRow, 'run_at' | 'timed_at'> {
+	return { run_at: isoAfter(now, ms), timed_at: now.toISOString() };
+}
+
+/** A job that was timed by a clock that has since been set back would wait far too long. */
+export async function releaseMistimed({ db, clock }: Context): Promise<void> {
+	const now = clock();
+	await db
+		.updateTable('jobs')
+		.set(dueIn(now, 0))
+		.where('run_at', '>', now.toISOString())
+		.where('timed_at', '>', theLast(0, now).until)
+		.execute();
+}
+
 /** Takes due jobs by moving them a lease into the future, so a dead process's jobs come back. */
 export async function claimDue(
 	{ db, clock, database }: Context,
@@ -45,7 +60,7 @@ export async function claimDue(
 		.updateTable('jobs')
 		.set((row) => ({
 			claim: randomUUID(),
-			run_at: isoAfter(now, LEASE_MS),
+			...dueIn(now, LEASE_MS),
 			attempts: row('attempts', '+', 1),
 		}))
 		.where('key', 'in', database.kind === 'postgres' ? due.forUpdate().skipLocked() : due)

@@ -13,7 +13,10 @@ interface JobSpec<Payload> {
 	readonly everyMs?: number;
 	/** How often to try before giving up. Without it, the job is retried for ever. */
 	readonly maxAttempts?: number;
-	/** May run twice if a process dies, so a second run has to be harmless. Throw to retry. */
+	/**
+	 * May run twice if a process dies, and early if the clock is set back, so both have to be
+	 * harmless. Throw to retry.
+	 */
 	run(ctx: Context, payload: Payload): Promise<void>;
 }
 
@@ -39,6 +42,7 @@ export function defineJob<Payload>(spec: JobSpec<Payload>): Job<Payload> {
 			const due = {
 				payload: JSON.stringify(payload),
 				run_at: runAt.toISOString(),
+				timed_at: tx.now.toISOString(),
 				attempts: 0,
 				claim: null,
 			};

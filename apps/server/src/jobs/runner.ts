@@ -2,10 +2,18 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { Context } from '../context';
 import type { JobRow } from '../db/tables';
-import { HOUR_MS, isoAfter, SHUTDOWN_GRACE_MS } from '../time';
+import { HOUR_MS, SHUTDOWN_GRACE_MS } from '../time';
 
 import type { AnyJob } from './job';
-import { changeClaimed, claimDue, ensureRecurring, LEASE_MS, removeClaimed } from './job-queries';
+import {
+	changeClaimed,
+	claimDue,
+	dueIn,
+	ensureRecurring,
+	LEASE_MS,
+	releaseMistimed,
+	removeClaimed,
+} from './job-queries';
 
 const POLL_MS = 1000;
 const BATCH = 4;
@@ -22,7 +30,7 @@ export interface JobRunner {
 
 async function attempt(ctx: Context, job: AnyJob | undefined, row: JobRow): Promise<boolean> {
 	const renewal = setInterval(() => {
-		changeClaimed(ctx.db, row, { run_at: isoAfter(ctx.clock(), LEASE_MS) }).catch((error) =>
+		changeClaimed(ctx.db, row, dueIn(ctx.clock(), LEASE_MS)).catch((error) =>
 			ctx.log.failure(`Renewing the lease of job ${row.name}`, error),
 		);
 	}, LEASE_MS / 3).unref();
@@ -41,7 +49,7 @@ async function attempt(ctx: Context, job: AnyJob | undefined, row: JobRow): Prom
 async function runClaimed(ctx: Context, job: AnyJob | undefined, row: JobRow): Promise<void> {
 	const succeeded = await attempt(ctx, job, row);
 	const runIn = (ms: number, attempts: number): Promise<void> =>
-		changeClaimed(ctx.db, row, { run_at: isoAfter(ctx.clock(), ms), attempts, claim: null });
+		changeClaimed(ctx.db, row, { ...dueIn(ctx.clock(), ms), attempts, claim: null });
 
 	if (!succeeded && row.attempts < (job?.maxAttempts ?? Infinity)) {
 		return runIn(Math.min(HOUR_MS, FIRST_RETRY_MS * 2 ** (row.attempts - 1)), row.attempts);
@@ -59,11 +67,12 @@ export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 	const all = ctx.features.flatMap((feature) => feature.jobs ?? []);
 	const jobs = new Map(all.map((job) => [job.name, job]));
 
-	async function scheduleRecurring(): Promise<void> {
+	async function followClock(): Promise<void> {
+		await releaseMistimed(ctx);
 		for (const { name, everyMs } of all) if (everyMs) await ensureRecurring(ctx, name, everyMs);
 	}
 
-	await scheduleRecurring();
+	await followClock();
 	let lastLook = ctx.clock().getTime();
 
 	const running = new Map<JobRow, Promise<void>>();
@@ -88,7 +97,7 @@ export async function createJobRunner(ctx: Context): Promise<JobRunner> {
 
 	async function launchDue(): Promise<void> {
 		const now = ctx.clock().getTime();
-		if (now < lastLook) await scheduleRecurring();
+		if (now < lastLook) await followClock();
 		lastLook = now;
 		for (;;) {
 			// SQLite answers without leaving the event loop's turn, so let requests in.

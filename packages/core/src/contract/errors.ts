@@ -25,6 +25,7 @@ export const ERROR_STATUS = {
 	rewound: 409,
 	code_expired: 410,
 	too_large: 413,
+	account_full: 413,
 	rate_limited: 429,
 	internal: 500,
 	unavailable: 503,

@@ -21,6 +21,8 @@ export const LIMITS = {
 	page: 100,
 	defaultPage: 50,
 	rangeYears: 10,
+	/** About how large an answer of `GET /events` may be. */
+	rangeBytes: 8_000_000,
 	insightEntries: 5,
 	/** Sign-in codes that one network may ask for. */
 	codesPerHour: 100,

@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { describe, expect, test, vi } from 'vitest';
 
+import { plan } from '../../test/events';
 import { everyRead, unzipped } from '../../test/every-read';
 import { furnishCircle, markOf } from '../../test/furnished-circle';
-import { samplePicture } from '../../test/sample-photo';
+import { samplePicture, uploadSample } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
 import { markdownText } from '../markdown';
@@ -58,6 +60,50 @@ describe('export', () => {
 		expect(
 			JSON.parse((await exportOf(person))['just-for-me.json']).map((entry) => entry.text),
 		).toEqual(texts);
+	});
+
+	test('dates a question and a spin in the person’s own zone', async () => {
+		const { a } = await server.pair();
+		server.setTime('2028-01-06T06:00:00Z');
+		const author = await server.signIn(a.email);
+		await author.call('updateMe', { body: { timeZone: 'Pacific/Honolulu' } });
+		await author.call('putQuestion', {
+			params: { id: randomUUID() },
+			body: { text: 'Sample?' },
+		});
+		await author.call('spinEvent', { params: await plan(author, { date: '2028-02-01' }) });
+		const files = await exportOf(author);
+		for (const name of ['questions.md', 'roulette.md'])
+			expect(files[name]).toContain('2028-01-05');
+	});
+
+	test.each([
+		['the account is deleted', ({ a }) => a.call('deleteMe')],
+		['the partner’s account is deleted', ({ b }) => b.call('deleteMe')],
+		['the person leaves', ({ a }) => a.call('leaveCircle')],
+	])('fails if %s under it', async (_, end) => {
+		const couple = await server.pair();
+		for (const person of [couple.a, couple.b]) {
+			await person.write({ photoPaths: [await uploadSample(person)] });
+		}
+		const { get } = server.ctx.photos;
+		const slow = vi.spyOn(server.ctx.photos, 'get').mockImplementationOnce(async (name) => {
+			await end(couple);
+			await server.jobs.drain();
+			return get(name);
+		});
+		await expect(couple.a.send('exportMe')).rejects.toThrow();
+		slow.mockRestore();
+	});
+
+	test('names a photo whose file is lost, and holds the rest', async () => {
+		const { a } = await server.pair();
+		const [lost, kept] = [await uploadSample(a), await uploadSample(a)];
+		for (const path of [lost, kept]) await a.write({ photoPaths: [path] });
+		await server.ctx.photos.remove(lost);
+		const files = await exportOf(a);
+		expect(photosIn(files)).toEqual([`photos/${kept}`]);
+		expect(files['missing-photos.txt']).toContain(lost);
 	});
 
 	test('Markdown keeps a person’s text as text', () => {

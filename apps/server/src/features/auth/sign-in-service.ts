@@ -153,6 +153,7 @@ export async function verifySignIn(
 			circle_id: null,
 			time_zone: 'UTC',
 			wrong_joins: '',
+			deleted_at: null,
 			created_at: tx.now.toISOString(),
 		});
 		const token = await openSession(tx, user.id, proof.deviceName || null);

@@ -17,7 +17,7 @@ import {
 	removeCircle,
 	removePairCode,
 } from './circle-queries';
-import { issuePairCode, unusedPairCode } from './pair-code-service';
+import { isLive, issuePairCode, unusedPairCode } from './pair-code-service';
 import { currentCircle } from './present-circle';
 
 export function alreadyPaired(): Refusal {
@@ -51,8 +51,8 @@ export function createCircle(ctx: Context, viewer: Viewer): Promise<PairCode & {
 		if ((await findCircle(tx.db, id))?.joiner_id) throw alreadyPaired();
 
 		const waiting = await unusedPairCode(tx.db, ctx.sign, id);
-		const isLive = waiting !== null && waiting.expiresAt > tx.now.toISOString();
-		const code = isLive ? waiting : await issuePairCode(tx, id);
+		const code =
+			waiting && isLive(waiting.expiresAt, tx.now) ? waiting : await issuePairCode(tx, id);
 		tx.signal([viewer.id], 'me');
 		return { ...code, circle: await currentCircle(tx, id) };
 	});

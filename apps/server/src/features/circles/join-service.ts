@@ -18,7 +18,7 @@ import {
 	removeCircle,
 } from './circle-queries';
 import { alreadyPaired } from './circle-service';
-import { hashPairCode } from './pair-code-service';
+import { hashPairCode, isLive } from './pair-code-service';
 import { currentCircle } from './present-circle';
 
 const WRONG_CODES = 10;
@@ -31,9 +31,9 @@ interface JoinRequest {
 
 /** The wrong tries that count towards the next wait. Serving a wait starts the count again. */
 function recentWrongTries(user: UserRow, now: Date): number[] {
-	const all = user.wrong_joins.split(',');
+	const all = timesWithin(user.wrong_joins, now, HOUR_MS + WAIT_MS);
 	if (all.length < WRONG_CODES) return timesWithin(user.wrong_joins, now, HOUR_MS);
-	const waitMs = Number(all.at(-1)) + WAIT_MS - now.getTime();
+	const waitMs = Math.max(...all) + WAIT_MS - now.getTime();
 	if (waitMs > 0) throw tooMany('wrong codes', waitMs);
 	return [];
 }
@@ -42,7 +42,7 @@ function usableCode(code: PairCodeRow | undefined, now: Date): PairCodeRow | Ref
 	if (!code)
 		return new Refusal('not_found', 'We don’t know that code. Check it with your partner.');
 	if (code.used) return new Refusal('conflict', 'That circle already has two people.');
-	if (code.expires_at <= now.toISOString()) return new Refusal('code_expired', 'Code expired');
+	if (!isLive(code.expires_at, now)) return new Refusal('code_expired', 'Code expired');
 	return code;
 }
 

@@ -5,7 +5,7 @@ import { DAY_MS, PAIR_CODE_ALPHABET, PAIR_CODE_LENGTH, type PairCode } from '@jo
 import type { Signer } from '../../db/signer';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
-import { isoAfter } from '../../time';
+import { isoAfter, isWithin, theLast } from '../../time';
 
 import { addPairCode, findPairCode, removePairCode } from './circle-queries';
 
@@ -19,6 +19,11 @@ function codeFrom(sign: Signer, seed: string): string {
 
 export function hashPairCode(sign: Signer, code: string): string {
 	return sign('pair-code', code);
+}
+
+/** A code lives for the day after it was made, whatever a wrong clock said at the time. */
+export function isLive(expiresAt: string, now: Date): boolean {
+	return isWithin(isoAfter(new Date(expiresAt), -DAY_MS), theLast(DAY_MS, now));
 }
 
 export async function issuePairCode(tx: Tx, circleId: string): Promise<PairCode> {

@@ -1,6 +1,6 @@
 import type { EventBody } from '@journal/core';
 import ICAL from 'ical.js';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { between, plan, YEARLY } from '../../test/events';
 import { useServer } from '../../test/use-server';
@@ -58,11 +58,29 @@ test.each([
 	['2024-11-04', 'US/Pacific'],
 	['2024-01-01', 'Asia/Calcutta'],
 	['2024-01-01', 'UTC'],
+	['1999-03-20', 'America/New_York'],
+	['2005-07-01', 'Europe/Moscow'],
+	['2015-01-10', 'America/Sao_Paulo'],
+	['2019-05-20', 'Africa/Casablanca'],
+	['1990-10-01', 'Europe/Dublin'],
+	['2010-10-28', 'Africa/Cairo'],
 ])('a yearly time on %s in %s matches the app for years', async (date, timeZone) => {
 	const { id, event } = await readBack({ ...YEARLY, date, time: '19:30', timeZone });
-	const ours = (await between(a, '2023-06-01', '2032-12-31')).filter((item) => item.id === id);
+	const ours = [];
+	for (let year = 1990; year < 2040; year += 10) {
+		const found = await between(a, `${year}-01-01`, `${year + 9}-12-31`);
+		ours.push(...found.filter((item) => item.id === id));
+	}
 	expect(ours.length).toBeGreaterThan(8);
 	expect(firstStarts(event, ours.length).map((start) => start.toJSDate().toISOString())).toEqual(
 		ours.map(({ startsAt }) => startsAt),
 	);
+});
+
+test('a yearly time that the server’s own zone skips is kept', async () => {
+	vi.stubEnv('TZ', 'Europe/Berlin');
+	onTestFinished(() => void vi.unstubAllEnvs());
+	const when = { date: '2024-03-31', time: '02:30', timeZone: 'Asia/Tokyo' };
+	const { event } = await readBack({ ...YEARLY, ...when });
+	expect(event.startDate.toJSDate().toISOString()).toBe('2024-03-30T17:30:00.000Z');
 });

@@ -1,43 +1,46 @@
 import { instantAt, shiftDay, type CoupleEvent } from '@journal/core';
 import ical, { type ICalEventData } from 'ical-generator';
-import { tzlib_get_ical_block } from 'timezones-ical-library';
 
 import { HOUR_MS } from '../../time';
+
+import { calendarZone } from './calendar-zone';
 
 /** iCalendar text may hold no control character but a tab or a line break. */
 const CONTROLS = /(?![\t\r\n])\p{Cc}/gu;
 
-/** The zone's name and definition as calendars know them, whichever alias or case was given. */
-function calendarZone(timeZone: string): { name: string; block: string } | undefined {
-	const canonical = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-	const [block, tzid] = tzlib_get_ical_block(canonical);
-	return block && tzid ? { block, name: tzid.replace('TZID=', '') } : undefined;
-}
+/** Some zones' changes fit no yearly rule, so they are listed this far ahead. */
+const LISTED_YEARS = 30;
 
 function yearlyRule(date: string): string {
 	// A plain yearly rule skips the years that have no 29 February.
 	return date.endsWith('-02-29') ? 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1' : 'FREQ=YEARLY';
 }
 
-function timingOf({ date, time, timeZone }: CoupleEvent, zoneName?: string): ICalEventData {
+function timingOf({ date, time, timeZone, recursYearly }: CoupleEvent): ICalEventData {
 	if (time === null || timeZone === null)
 		return { allDay: true, start: `${date}T00:00Z`, end: `${shiftDay(date, 1)}T00:00Z` };
-	if (zoneName) {
-		// Given a zone, the library writes the start's local fields as they stand.
-		const start = new Date(`${date}T${time}`);
-		return { timezone: zoneName, start, end: new Date(start.getTime() + HOUR_MS) };
-	}
-	const start = instantAt(date, time, timeZone);
-	return { start, end: new Date(start.getTime() + HOUR_MS) };
+	const start = instantAt(date, time, recursYearly ? 'UTC' : timeZone);
+	return { floating: recursYearly, start, end: new Date(start.getTime() + HOUR_MS) };
+}
+
+/**
+ * Puts a floating time into its zone. Given the zone, the library would read the time through the
+ * server's own, in which it may not exist.
+ */
+function inZone(file: string, event: CoupleEvent, timeZone: string): string {
+	const firstYear = Number(event.date.slice(0, 4));
+	const lastYear = Math.max(firstYear, Number(event.updatedAt.slice(0, 4))) + LISTED_YEARS;
+	const { name, block } = calendarZone(timeZone, { firstYear, lastYear });
+	return file
+		.replace(/\r\n(DTSTART|DTEND):/g, `\r\n$1;TZID=${name}:`)
+		.replace('BEGIN:VEVENT', `${block}\r\nBEGIN:VEVENT`);
 }
 
 /** A single timed event is an instant. A yearly one keeps its wall time, so it carries its zone. */
 export function calendarFile(event: CoupleEvent): string {
-	const zone = event.recursYearly && event.timeZone ? calendarZone(event.timeZone) : undefined;
 	const calendar = ical({ prodId: { company: 'Couples Journal', product: 'Dates' } });
-	if (zone) calendar.timezone({ name: null, generator: () => zone.block });
 	calendar.createEvent({
-		...timingOf(event, zone?.name),
+		...timingOf(event),
 		id: event.id,
 		sequence: event.version,
 		stamp: new Date(event.updatedAt),
@@ -45,5 +48,6 @@ export function calendarFile(event: CoupleEvent): string {
 		description: event.notes.replace(CONTROLS, '') || null,
 		repeating: event.recursYearly ? yearlyRule(event.date) : null,
 	});
-	return `${calendar.toString()}\r\n`;
+	const file = `${calendar.toString()}\r\n`;
+	return event.recursYearly && event.timeZone ? inZone(file, event, event.timeZone) : file;
 }

@@ -50,7 +50,7 @@ async function* spinItems(ctx: Context, scope: ExportScope): Items {
 			const rows = await latestSpins(ctx.db, circleId, { limit: PAGE, beforeTurn });
 			for (const row of rows) {
 				const spin = presentSpinRecord(row, scope.viewer.id);
-				const line = [spin.spunAt.slice(0, 10), spin.title, scope.nameOf(spin.organiserId)];
+				const line = [scope.dayOf(spin.spunAt), spin.title, scope.nameOf(spin.organiserId)];
 				yield {
 					json: spin,
 					markdown: `- ${markdownLine(line.filter(Boolean).join(' · '))}`,

@@ -1,5 +1,7 @@
 import {
 	dayKeyAt,
+	daysBetween,
+	LIMITS,
 	occurrencesBetween,
 	shiftDay,
 	ZONE_SPREAD_DAYS,
@@ -15,7 +17,7 @@ import { z } from 'zod';
 import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
-import { notFound } from '../../refusal';
+import { notFound, Refusal } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
 import type { DayScope, DayWindow } from '../day-source';
 
@@ -32,6 +34,7 @@ import { unseenSpins } from './spin-queries';
 
 const FIRST_DAY = '1899-12-01';
 const LAST_DAY = '2199-12-31';
+const OCCURRENCE_BYTES = 600;
 const dayCursor = z.tuple([z.iso.date().refine((day) => day > FIRST_DAY && day <= LAST_DAY)]);
 
 interface InCircle {
@@ -103,13 +106,24 @@ async function occurrencesBack(
 	return { found: found.flat(), isWhole: !oldest || seen.size >= days };
 }
 
+/** About how much of an answer an event takes, since a yearly one is repeated whole. */
+function bytesWithin(row: FullEvent, { from, to }: DayRange): number {
+	const days = daysBetween(row.date > from ? row.date : from, to);
+	const times = row.recurs_yearly ? Math.max(1, Math.ceil(days / 365.25)) : 1;
+	return times * (OCCURRENCE_BYTES + Buffer.byteLength(row.title + row.notes));
+}
+
 export async function listEvents(
 	ctx: Context,
 	viewer: Viewer,
 	query: DayRange & InCircle,
 ): Promise<{ items: Occurrence[] }> {
 	const circleId = await circleToRead(ctx.db, viewer, query.circleId);
-	return { items: circleId ? await occurrencesIn({ ctx, viewer, circleId }, query) : [] };
+	const rows = circleId ? await eventsAround(ctx.db, circleId, query) : [];
+	if (rows.reduce((bytes, row) => bytes + bytesWithin(row, query), 0) > LIMITS.rangeBytes) {
+		throw new Refusal('too_large', 'That range holds too many dates. Ask for a shorter one.');
+	}
+	return { items: occurrencesBetween(rows.map(presentEvent), query, viewer.timeZone) };
 }
 
 export async function listPastEvents(

@@ -32,7 +32,8 @@ export async function uploadPhoto(
 	await transact(ctx, async (tx) => {
 		await lockViewer(tx, viewer);
 		const loose_since = tx.now.toISOString();
-		await addPhoto(tx.db, { path, owner_id: viewer.id, width, height, loose_since });
+		const bytes = full.length + thumbnail.length;
+		await addPhoto(tx.db, { path, owner_id: viewer.id, width, height, bytes, loose_since });
 	});
 	await Promise.all([ctx.photos.put(path, full), ctx.photos.put(thumbnailName(path), thumbnail)]);
 	if (await hasPhoto(ctx.db, path)) return path;

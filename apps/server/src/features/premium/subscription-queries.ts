@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import type { StoreName } from '@journal/core';
 
 import type { Db } from '../../db/tables';
+import { HOUR_MS, isoAfter } from '../../time';
 
 import type { SubscriptionRow } from './tables';
 
@@ -35,7 +36,13 @@ export async function saveSubscription(db: Db, row: SubscriptionRow): Promise<vo
 				.column('id')
 				.doUpdateSet(row)
 				.where('subscriptions.payer_id', '=', row.payer_id)
-				.where('subscriptions.as_of', '<=', row.as_of),
+				.where((where) =>
+					where.or([
+						where('subscriptions.as_of', '<=', row.as_of),
+						// No answer is that much newer, unless the clock has been set back.
+						where('subscriptions.as_of', '>', isoAfter(new Date(row.as_of), HOUR_MS)),
+					]),
+				),
 		)
 		.execute();
 }

@@ -45,7 +45,7 @@ function toMarkdown(reveal: Reveal, userIds: readonly string[], scope: ExportSco
 		text ? [`### ${markdownLine(heading)}`, markdownText(text)] : [];
 	return [
 		`## ${markdownLine(topicOf(reveal))}`,
-		reveal.kind === 'memory' ? reveal.date : reveal.createdAt.slice(0, 10),
+		reveal.kind === 'memory' ? reveal.date : scope.dayOf(reveal.createdAt),
 		...userIds.flatMap((id) => part(`${scope.nameOf(id)}${aside}`, textBy(reveal, id)?.text)),
 		...userIds.flatMap((id) => part(`Note by ${scope.nameOf(id)}`, reveal.notes[id]?.text)),
 	].join('\n\n');

@@ -47,6 +47,7 @@ test.runIf(hasSmallDisk && !ON_POSTGRES)(
 			expect(await client.write()).toEqual({ status: 507, body: full }),
 		);
 		expect(await client.upload()).toEqual({ status: 507, body: full });
+		expect((await client.send('GET', '/health')).status).toBe(507);
 		await expectAllKept(client, ledger);
 		expect((await client.send('GET', '/me/export')).status).toBe(200);
 		expect(readdirSync(disk, { recursive: true }).join()).not.toContain('.part');
@@ -55,6 +56,29 @@ test.runIf(hasSmallDisk && !ON_POSTGRES)(
 		const { body: photo } = await client.upload();
 		expect((await client.write({ photoPaths: [photo.path] })).status).toBe(200);
 		await expectAllKept(client, ledger);
+	},
+);
+
+test.runIf(hasSmallDisk && !ON_POSTGRES)(
+	'writing without end stops while there is still room to take things back',
+	async () => {
+		const DATA_DIR = scratchFolder();
+		const server = await startProcess({ DATA_DIR }, onSmallDisk(DATA_DIR));
+		const [a, b] = [await signInTo(server), await signInTo(server)];
+		await b.send('POST', '/circles/join', (await a.send('POST', '/circles')).body);
+		const long = { text: 'Sample ✍ '.repeat(1000), visibility: 'shared' };
+		const ids = [];
+		for (let answer; (answer = await a.write(long)).status === 200;) ids.push(answer.body.id);
+		expect((await b.write()).status).toBe(507);
+		expect((await b.send('GET', '/health')).status).toBe(507);
+
+		for (const id of ids.slice(0, 5)) {
+			const hidden = await a.write({ ...long, visibility: 'private', baseVersion: 1 }, id);
+			expect(hidden.status).toBe(200);
+		}
+		expect((await a.send('DELETE', `/entries/${ids[5]}`)).status).toBe(204);
+		expect((await a.send('DELETE', '/me')).status).toBe(204);
+		expect((await b.write()).status).toBe(200);
 	},
 );
 
