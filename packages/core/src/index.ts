@@ -26,3 +26,4 @@ export * from './rules/reveals';
 export * from './rules/search';
 export * from './rules/text';
 export * from './rules/timeline';
+export * from './rules/typed-day';

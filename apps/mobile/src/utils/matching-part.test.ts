@@ -15,6 +15,7 @@ test.each([
 	['Die Straße war leer', 'strasse leer', 'Die [Straße] war [leer]'],
 	['今日は公園に行った', '公園', '今日は[公園]に行った'],
 	['it’s\n\nfine 👨‍👩‍👧', "it's", '[it’s] fine 👨‍👩‍👧'],
+	['Well, that was that', '“well that”', '[Well, that] was that'],
 	['Found by its place', 'lisbon', 'Found by its place'],
 ])('%s, searched for %s', (text, query, expected) => {
 	expect(shown(text, query)).toBe(expected);

@@ -14,17 +14,21 @@ function matchedLetters(letters: readonly string[], query: string): Set<number> 
 	const folds = new Map<string, string>();
 	const origins: number[] = [];
 	let folded = '';
+	let isAfterSpace = false;
 	letters.forEach((letter, index) => {
 		const fold = folds.get(letter) ?? foldForSearch(letter);
 		folds.set(letter, fold);
-		folded += fold;
+		// Punctuation folds to a space, and spaces in a row are one.
+		if (fold !== ' ' || !isAfterSpace) folded += fold;
+		if (fold !== '') isAfterSpace = fold.endsWith(' ');
 		while (origins.length < folded.length) origins.push(index);
 	});
 
 	const matched = new Set<number>();
 	for (const term of searchTerms(query)) {
 		for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-			origins.slice(at, at + term.length).forEach((index) => matched.add(index));
+			const [first = 0, last = 0] = [origins[at], origins[at + term.length - 1]];
+			for (let index = first; index <= last; index++) matched.add(index);
 		}
 	}
 	return matched;

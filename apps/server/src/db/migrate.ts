@@ -16,6 +16,7 @@ import { limits } from './migrations/0010-limits';
 import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
+import { promptsAndSearch } from './migrations/0015-prompts-and-search';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -33,6 +34,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0012-insight-authors': insightAuthors,
 	'0013-feed': feed,
 	'0014-browsers': browsers,
+	'0015-prompts-and-search': promptsAndSearch,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

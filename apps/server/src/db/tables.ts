@@ -31,6 +31,7 @@ export interface CircleRow {
 	keeper_id: string | null;
 	premium_until: string | null;
 	last_organiser_id: string | null;
+	time_zone: string;
 	created_at: string;
 }
 

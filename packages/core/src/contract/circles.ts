@@ -22,6 +22,8 @@ export const circleSchema = z.object({
 	/** Creator first. A closed circle still lists the former partner, without their name. */
 	members: z.array(memberSchema),
 	creatorId: z.string(),
+	/** Where the two were when they last shared a zone. Today’s question turns over in it. */
+	timeZone: z.string().default('UTC'),
 	premium: z.boolean(),
 	premiumUntil: z.string().nullable(),
 	roulette: z.object({ lastOrganiserId: z.string().nullable() }),

@@ -25,11 +25,13 @@ export const promptSchema = z.object({
 	text: z.string(),
 	/** A question in which the circle has asked it, or null. */
 	questionId: z.string().nullable(),
+	/** The id to ask it under next. It makes one question, even when both partners ask at once. */
+	askAs: z.string(),
 });
 
 export const todaysQuestionSchema = z.object({
 	prompt: promptSchema,
-	/** Asking it under this id makes one question, even when both partners ask at once. */
+	/** Today's question under this id is one question, whether or not it has been asked yet. */
 	askAs: z.string(),
 });
 
@@ -76,6 +78,8 @@ export const questionSchema = z.object({
 	state: z.enum(['pending', 'revealed', 'passed']),
 	answers: z.record(z.string(), sealedText.extend({ answeredAt: z.string() })),
 });
+
+export const FUTURE_MEMORY = 'That day hasn’t come yet. A memory tells of one that has.';
 
 export const memoryBodySchema = circleScope.extend({
 	title: requiredText('The title', LIMITS.title),

@@ -6,6 +6,7 @@ import { transact } from '../../db/transact';
 import { signedOut } from '../../refusal';
 import { lockWriter, readersOf } from '../circles/access';
 import { changeUser, findCircle, findUsers, keptCircles } from '../circles/circle-queries';
+import { followSharedZone } from '../circles/circle-zone-service';
 import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
@@ -58,6 +59,7 @@ export async function updateMe(
 			tx.signal([viewer.id], 'me', 'events');
 			await rescheduleReminders(tx, viewer.id);
 		}
+		if (timeZone && circle) await followSharedZone(tx, circle);
 		if (displayName) tx.signal(circle ? readersOf(circle) : [viewer.id], 'me');
 	});
 	return readMe(ctx, viewer);

@@ -4,6 +4,7 @@ import { changeKindField, LEFT_CIRCLE, type Circle, type PairCode } from '@journ
 
 import type { Context, Viewer } from '../../context';
 import type { CircleRow } from '../../db/tables';
+import type { UserRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { Refusal } from '../../refusal';
 import { carryPremium } from '../premium/carry-premium';
@@ -24,7 +25,7 @@ export function alreadyPaired(): Refusal {
 	return new Refusal('already_paired', 'You’re already in a circle.');
 }
 
-async function startCircle(tx: Tx, creatorId: string): Promise<string> {
+async function startCircle(tx: Tx, { id: creatorId, time_zone }: UserRow): Promise<string> {
 	const id = randomUUID();
 	await addCircle(tx.db, {
 		id,
@@ -34,6 +35,7 @@ async function startCircle(tx: Tx, creatorId: string): Promise<string> {
 		keeper_id: null,
 		premium_until: null,
 		last_organiser_id: null,
+		time_zone,
 		created_at: tx.now.toISOString(),
 	});
 	await changeUser(tx.db, creatorId, { circle_id: id });
@@ -47,7 +49,7 @@ export function createCircle(ctx: Context, viewer: Viewer): Promise<PairCode & {
 	return transact(ctx, async (tx) => {
 		await lockWriter(tx, viewer);
 		const user = await lockViewer(tx, viewer);
-		const id = user.circle_id ?? (await startCircle(tx, user.id));
+		const id = user.circle_id ?? (await startCircle(tx, user));
 		if ((await findCircle(tx.db, id))?.joiner_id) throw alreadyPaired();
 
 		const waiting = await unusedPairCode(tx.db, ctx.sign, id);

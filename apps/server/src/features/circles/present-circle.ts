@@ -22,6 +22,7 @@ export async function presentCircle(db: Db, row: CircleRow, now: Date): Promise<
 			...(row.joiner_id ? [member(row.joiner_id, 'joiner')] : []),
 		],
 		creatorId: row.creator_id,
+		timeZone: row.time_zone,
 		premium: isPremium(row, now),
 		premiumUntil: row.premium_until,
 		roulette: { lastOrganiserId: row.last_organiser_id },

@@ -172,12 +172,14 @@ describe('finding', () => {
 				'100%': 'Sure, 100% sure',
 				a_b: 'named a_b',
 				"it's": 'It’s late',
-				'wow!': 'wow! \\o/',
+				'wow!': 'wow \\o/',
+				'“our song”': 'That was our song',
+				らーめん: 'ラーメン',
 				京都: '今日は京都へ行った',
 				ΟΔΟΣ: 'η οδός',
 				'rain  WALK': 'A walk in the\nrain',
 			};
-			for (const text of [...Object.values(found), '1000 axb, its rain, wow'])
+			for (const text of [...Object.values(found), '1000 axb, rain, our new song'])
 				await a.write({ text, visibility });
 			for (const [q, text] of Object.entries(found))
 				expect(await texts(a, { visibility, q })).toEqual([text]);

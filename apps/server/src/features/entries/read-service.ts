@@ -63,7 +63,9 @@ export async function listEntries(
 	const after = readCursor(query.cursor, entryKey);
 	const isPrivate = query.visibility === 'private';
 	const circleId = isPrivate ? null : await circleToRead(ctx.db, viewer, query.circleId);
-	if (!isPrivate && !circleId) return { items: [], nextCursor: null };
+	const terms = searchTerms(query.q ?? '');
+	const isOnlyPunctuation = terms.length === 0 && Boolean(query.q?.trim());
+	if (isOnlyPunctuation || (!isPrivate && !circleId)) return { items: [], nextCursor: null };
 
 	const rows = await listShelf(
 		ctx.db,
@@ -71,7 +73,7 @@ export async function listEntries(
 		{
 			limit: query.limit + 1,
 			after,
-			terms: searchTerms(query.q ?? ''),
+			terms,
 		},
 	);
 	const audience = audienceOf(ctx, viewer);

@@ -38,17 +38,7 @@ export interface SideRow {
 	text: string;
 }
 
-/** A circle's current suggestion. It lasts until `day_key` ends in `time_zone`. */
-export interface DailyPromptRow {
-	circle_id: string;
-	prompt_id: string;
-	ask_as: string;
-	day_key: string;
-	time_zone: string;
-}
-
 export interface RevealTables {
 	reveals: RevealRow;
 	reveal_sides: SideRow;
-	daily_prompts: DailyPromptRow;
 }

@@ -4,6 +4,8 @@ import {
 	applyMove,
 	dayKeyAt,
 	emptySide,
+	FUTURE_MEMORY,
+	isIdOfPrompt,
 	isShown,
 	turnRound,
 	viewReveal,
@@ -18,11 +20,13 @@ import { transact, type Tx } from '../../db/transact';
 import { notFound, Refusal } from '../../refusal';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
 import { notify } from '../notices/notify';
-import { freeAskAs } from '../prompts/prompt-queries';
 import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
 import { addPair, changePair, eraseTopics } from './reveal-queries';
+
+/** Where each day begins first. */
+const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
@@ -56,8 +60,6 @@ async function record(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Promis
 	const isReveal = moved.revealedAt !== before.revealedAt;
 	const after = isReveal ? { ...moved, revealedOn: dayKeyAt(tx.now, viewer.timeZone) } : moved;
 	await changePair(tx.db, before, after);
-	if (after.topic.promptId !== before.topic.promptId)
-		await freeAskAs(tx.db, after.circleId, after.id);
 	await announce(tx, before, after);
 	return after;
 }
@@ -90,6 +92,23 @@ function newPair(
 	};
 }
 
+/** A prompt is asked under an id that both devices work out, and neither may know of a removal. */
+function asksAgain(before: Pair, move: Move): move is Extract<Move, { type: 'reword' }> {
+	const { id, circleId, state } = before;
+	return (
+		state === 'removed' &&
+		move.type === 'reword' &&
+		isIdOfPrompt(id, circleId, move.topic.promptId)
+	);
+}
+
+/** A writer's own zone may not have reached the server yet, so any zone's today passes. */
+function refuseFutureDate(move: Move, before: Pair | null | undefined, now: Date): void {
+	const date = move.type === 'reword' ? move.topic.date : null;
+	if (date && date !== before?.topic.date && date > dayKeyAt(now, EARLIEST_ZONE))
+		throw new Refusal('invalid', FUTURE_MEMORY);
+}
+
 /** Every write to a memory or a question, under the circle's lock. Wording an unknown id creates it. */
 export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Move): Promise<Pair> {
 	return transact(ctx, async (tx) => {
@@ -98,6 +117,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 		const writer = { ...viewer, circleId: circle?.id ?? null };
 		const before = await readablePair(tx.db, writer, target);
 		const now = tx.now.toISOString();
+		refuseFutureDate(move, before, tx.now);
 
 		if (!before) {
 			if (isForAnother(circle, target.circleId)) throw circleChanged();
@@ -107,7 +127,15 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 			return start(tx, newPair(target, move.topic, by));
 		}
 
-		const after = applyMove(before, move, now);
+		const { circleId, mine, theirs } = before;
+		const after = asksAgain(before, move)
+			? newPair(target, move.topic, {
+					circleId,
+					userId: mine.userId,
+					partnerId: theirs.userId,
+					now,
+				})
+			: applyMove(before, move, now);
 		if (after === before) return before;
 		if (before.circleId !== circle?.id) throw circleChanged();
 		requireCouple(tx, viewer, circle, target.circleId);

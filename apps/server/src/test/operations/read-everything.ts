@@ -4,8 +4,8 @@ import { fillPath, ROUTES, shiftDay, type Route } from '@journal/core';
 
 import type { Client } from '../client';
 
-/** The same for every journal, and free to change between versions. */
-const NOT_STORED: readonly Route[] = [ROUTES.listPrompts];
+/** Suggestions, which are free to change between versions. */
+const NOT_STORED: readonly Route[] = [ROUTES.listPrompts, ROUTES.getTodaysQuestion];
 const ITEMS_OPENED = 3;
 // Links and cursors are made afresh for each answer, so only where they lead is compared.
 const LINKS = ['url', 'thumbnailUrl'];

@@ -25,9 +25,17 @@ test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 
 		for (const { sampleToken, reads } of people) {
 			const client = createClient(server.app, sampleToken);
-			// Later versions may add routes and fields, and make the insights again.
-			const kept = Object.entries(reads).filter(([path]) => !path.startsWith('/insights'));
+			// Later versions may add routes and fields, and make insights and suggestions again.
+			const kept = Object.entries(reads).filter(
+				([path]) => !/^\/(insights|prompts)/.test(path),
+			);
 			expect(await readEverything(client, today)).toMatchObject(Object.fromEntries(kept));
+			for (const { id, text } of reads['/entries']?.items ?? []) {
+				const { items } = await client.call('listEntries', {
+					query: { q: `"${text.slice(0, 90)}` },
+				});
+				expect(items).toContainEqual(expect.objectContaining({ id }));
+			}
 			expect(await client.outcome('exportMe')).toBe('200');
 		}
 

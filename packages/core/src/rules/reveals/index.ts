@@ -1,4 +1,4 @@
 export * from './moves';
-export * from './next-prompt';
 export * from './pair';
+export * from './prompt-ids';
 export * from './view';

@@ -1,11 +1,11 @@
-import { promptCategoryField, type Prompt, type PromptCategory } from '@journal/core';
+import { promptCategoryField, type Prompt, type PromptCategory } from '../../contract/reveals';
 
 import { DREAM_PROMPTS } from './dreams';
 import { GRATITUDE_PROMPTS } from './gratitude';
 import { MEMORY_PROMPTS } from './memories';
 import { UNASKED_PROMPTS } from './unasked';
 
-export type LibraryPrompt = Omit<Prompt, 'questionId'>;
+export type LibraryPrompt = Omit<Prompt, 'questionId' | 'askAs'>;
 
 const TEXTS: Readonly<Record<PromptCategory, Readonly<Record<string, string>>>> = {
 	memories: MEMORY_PROMPTS,
