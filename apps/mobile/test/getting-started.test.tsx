@@ -9,7 +9,7 @@ test('a new person signs in, gives a name, shares a code, and moves on when the 
 	await openApp();
 	await type('Email', 'ana@example.test');
 	await press('Send me a code');
-	await screen.findByText('Check your mail');
+	await screen.findByText(/sends no mail, so it printed six digits/);
 	await type('Sign-in code', await server.codeFor('ana@example.test'));
 	await type('Your name', 'Ana');
 	await press('Continue');
@@ -45,6 +45,20 @@ test('a session that has ended asks for the same account again', async () => {
 
 	await screen.findByText('Welcome back');
 	expect(screen.getByLabelText('Email')).toHaveDisplayValue(a.email);
+});
+
+test('another device of a deleted account says so, and clears itself when asked', async () => {
+	const { a } = await server.pair();
+	const device = await openApp({ as: a, route: '/write?visibility=private' });
+	await type('Your entry', 'Never sent');
+	await a.call('deleteMe');
+
+	await screen.findByText('Account deleted');
+	await press('Clear from this device');
+	await screen.findByText(/One draft or change has not reached your server/);
+	await press('Erase and clear');
+	await screen.findByText('Couples Journal');
+	expect(JSON.stringify([...device.disk.records])).not.toContain('Never sent');
 });
 
 const paths = routes

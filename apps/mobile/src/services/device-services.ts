@@ -97,4 +97,6 @@ export interface DeviceServices {
 	readonly clock: Clock;
 	readonly random: Random;
 	readonly defaultServer: string;
+	/** What the account's list of devices calls this one. */
+	readonly deviceName: string;
 }

@@ -4,6 +4,7 @@ import { uuidFrom } from '@/utils/uuid';
 
 import { cipher } from './cipher';
 import { copyStorage } from './copy-storage';
+import { deviceName } from './device-name';
 import type { DeviceServices } from './device-services';
 import { defaultServer } from './host';
 import { http } from './http';
@@ -22,6 +23,7 @@ export const device: DeviceServices = {
 	openSocket,
 	photoFiles,
 	defaultServer,
+	deviceName,
 	clock: {
 		now: () => Date.now(),
 		after(ms, task) {

@@ -3,39 +3,38 @@ import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { createTurns } from '@/utils/in-turn';
-import { isExposed, tidyServerAddress } from '@/utils/server-address';
+import { log } from '@/utils/log';
 
-import { createAccount, recordsOf, type Account, type Credentials } from './engine/account';
+import {
+	createAccount,
+	recordsOf,
+	type Account,
+	type AccountId,
+	type Credentials,
+} from './engine/account';
 import {
 	DEVICE_STORAGE,
+	failWith,
 	invalid,
 	SIGNED_OUT,
 	toAppError,
 	toOnlineOnlyError,
 } from './engine/app-error';
 import { createCall } from './engine/call';
-import { openRecords } from './engine/records';
+import { createEndedSessions } from './engine/session/ended-sessions';
 import {
-	appearanceSchema,
 	NO_ACCOUNT,
 	sessionChanged,
 	type Appearance,
 	type SessionState,
 } from './engine/session/session-slice';
+import { createSettings, NO_SERVER, serverOf } from './engine/session/settings';
+import { createSignIn } from './engine/session/sign-in';
 import { createSignOuts } from './engine/session/sign-outs';
+import { countUnsent } from './engine/session/unsent-count';
 import { createStore, type AppStore } from './store';
 
-const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');
-const EXPOSED_SERVER = invalid('Use https:// for a server outside your home network.');
-
-const settingsSchema = z
-	.object({
-		server: z.string(),
-		appearance: appearanceSchema,
-		expiredEmail: z.string().nullable(),
-	})
-	.partial();
-type Settings = z.infer<typeof settingsSchema>;
+const SIGNED_IN_AGAIN = invalid('That account is signed in again, in another tab.');
 
 const credentialsSchema = z.object({ server: z.string(), userId: z.string(), token: z.string() });
 
@@ -45,6 +44,12 @@ export interface SessionActions {
 	setAppearance(appearance: Appearance): Promise<void>;
 	requestCode(email: string): Promise<void>;
 	signIn(email: string, code: string): Promise<void>;
+	/** Goes back from the code to the address. */
+	cancelSignIn(): Promise<void>;
+	/** How many drafts and changes of an account are only on this device, in any browser tab. */
+	countUnsent(account: AccountId): Promise<number>;
+	/** Clears an account whose session has ended from this device, unsent work included. */
+	clearEnded(account: AccountId): Promise<void>;
 	/** Clears the account from this device, unsent work included. Works offline. */
 	signOut(): Promise<void>;
 	/** Deletes the account on the server, then clears it from this device. */
@@ -63,24 +68,24 @@ export interface Runtime {
 	sleep(): Promise<void>;
 }
 
+const isSameAccount = (a: AccountId, b: AccountId | undefined): boolean =>
+	a.server === b?.server && a.userId === b.userId;
+
 export function createRuntime(services: DeviceServices): Runtime {
 	const store = createStore();
-	const deviceRecords = openRecords(services);
 	const signOuts = createSignOuts(services);
 	const inTurn = createTurns();
-	let settings: Settings = {};
 	let account: Account | undefined;
-	/** A code works once, so its token is held on to if the steps after it fail. */
-	let verified: { attempt: string; credentials: Credentials } | undefined;
 
 	const show = (change: Partial<SessionState>): void =>
 		void store.dispatch(sessionChanged(change));
-	const reportStorageFailure = (): void => show({ hasStorageFailed: true });
+	const settings = createSettings(services, show);
+	const signingIn = createSignIn(services, (awaitedCode) => show({ awaitedCode }));
+	const ended = createEndedSessions(services, (endedSessions) => show({ endedSessions }));
 
-	async function saveSettings(change: Settings): Promise<void> {
-		settings = { ...settings, ...change };
-		show(change);
-		await deviceRecords.set('settings', settings).catch(reportStorageFailure);
+	function reportStorageFailure(error: unknown): void {
+		log.error('storage', 'Could not keep the session', error);
+		show({ hasStorageFailed: true });
 	}
 
 	async function storedCredentials(): Promise<Credentials | undefined> {
@@ -89,7 +94,12 @@ export function createRuntime(services: DeviceServices): Runtime {
 	}
 
 	function accountOf(credentials: Credentials): Account {
-		const made = createAccount(services, store, credentials, () => void expire(made));
+		const made = createAccount(
+			services,
+			store,
+			credentials,
+			({ code }) => void end(made, code),
+		);
 		return made;
 	}
 
@@ -97,35 +107,73 @@ export function createRuntime(services: DeviceServices): Runtime {
 		const opened = accountOf(credentials);
 		account = opened;
 		await opened.open(me);
+		await ended.remove(credentials).catch(reportStorageFailure);
 	}
 
-	/** An account whose token has ended keeps its unsent work. Any other is erased. */
-	async function close(closing: Account, expiredEmail: string | null): Promise<void> {
+	function close(closing: Account): Promise<void> {
 		account = undefined;
-		show({ ...NO_ACCOUNT, status: 'signed-out', expiredEmail });
-		await closing.close();
-		if (expiredEmail === null) await closing.erase().catch(reportStorageFailure);
-		// Another browser tab may have signed in since.
-		if ((await storedCredentials())?.token !== closing.credentials.token) return;
-		await saveSettings({ expiredEmail });
-		await services.token.clear();
+		show({ ...NO_ACCOUNT, status: 'signed-out' });
+		return closing.close();
 	}
 
-	function expire(expired: Account): Promise<void> {
+	/** Only for a tap on this device. */
+	async function erase(erasing: Account): Promise<void> {
+		await erasing.erase();
+		await ended.remove(erasing.credentials);
+	}
+
+	async function closeAndErase(leaving: Account): Promise<void> {
+		await close(leaving);
+		await erase(leaving).catch(reportStorageFailure);
+		// Another browser tab may have signed in since.
+		if ((await storedCredentials())?.token === leaving.credentials.token)
+			await services.token.clear();
+	}
+
+	/** The session ended elsewhere. Unsent work always stays, and so does the copy unless revoked. */
+	function end(ending: Account, reason: string): Promise<void> {
+		const { server, userId, token } = ending.credentials;
 		const email = store.getState().session.me?.user.email ?? '';
 		return inTurn(async () => {
-			if (account === expired) await close(expired, email);
+			if (account !== ending) return;
+			await close(ending);
+			const stored = await storedCredentials();
+			const isOwnToken = stored?.token === token;
+			const session = { server, userId, email, reason, endedAt: services.clock.now() };
+			await (isOwnToken ? ended.add(session) : ended.load()).catch(reportStorageFailure);
+			// Another browser tab may have signed in to this account since, and be using the copy.
+			const isInUse = !isOwnToken && isSameAccount(session, stored);
+			if (reason === 'session_revoked' && !isInUse) await ending.clearCopy();
+			if (isOwnToken) await services.token.clear();
 		}).catch(reportStorageFailure);
 	}
 
+	/** The tab that signed out does the erasing. This one stops, and takes back what it stored since. */
+	function followSignOut(token: string): void {
+		inTurn(async () => {
+			const leaving = account;
+			if (leaving?.credentials.token === token) await close(leaving).then(leaving.clearCopy);
+		}).catch(reportStorageFailure);
+	}
+
+	async function clearEnded({ server, userId }: AccountId): Promise<void> {
+		if (isSameAccount({ server, userId }, await storedCredentials())) throw SIGNED_IN_AGAIN;
+		await erase(accountOf({ server, userId, token: '' }));
+	}
+
 	async function restore(): Promise<void> {
-		settings = (await deviceRecords.get('settings', settingsSchema).catch(() => ({}))) ?? {};
-		const server = tidyServerAddress(services.defaultServer) ?? '';
-		show({ server, timeZone: services.clock.timeZone(), ...settings });
-		const [credentials] = await Promise.all([storedCredentials(), signOuts.load()]);
+		show({ timeZone: services.clock.timeZone() });
+		const [credentials] = await Promise.all([
+			storedCredentials(),
+			settings.load(),
+			signOuts.load(),
+			signingIn.load(),
+			ended.load(),
+		]);
+		signOuts.watch(followSignOut);
 		// The app was ended in the middle of signing out.
 		if (credentials && signOuts.has(credentials.token))
-			return close(accountOf(credentials), null);
+			return closeAndErase(accountOf(credentials));
 		// iOS keeps the keychain when an app is removed. A token without its records is from then.
 		const me =
 			credentials &&
@@ -145,30 +193,19 @@ export function createRuntime(services: DeviceServices): Runtime {
 	async function signIn(email: string, code: string): Promise<void> {
 		if (account) return;
 		const server = chosenServer();
-		const body = ROUTES.verifySignIn.body.parse({ email, code });
-		const attempt = JSON.stringify([server, body]);
-		if (verified?.attempt !== attempt) {
-			const { token, user } = await createCall(services, server)(ROUTES.verifySignIn, {
-				body,
-			});
-			verified = { attempt, credentials: { server, userId: user.id, token } };
-		}
-		const { credentials } = verified;
+		const credentials = await signingIn.verify(server, email, code);
 		const me = await createCall(services, server, credentials.token)(ROUTES.getMe, {});
 		await recordsOf(services, credentials).set('me', me);
-		await services.token
-			.write(JSON.stringify(credentials))
-			.catch(() => Promise.reject(DEVICE_STORAGE));
-		verified = undefined;
+		await services.token.write(JSON.stringify(credentials)).catch(failWith(DEVICE_STORAGE));
 		await open(credentials, me);
-		await saveSettings({ expiredEmail: null });
+		await signingIn.end();
 	}
 
 	async function signOut(): Promise<void> {
 		const leaving = account;
 		if (!leaving) return;
 		await signOuts.add(leaving.credentials).catch(reportStorageFailure);
-		await close(leaving, null).finally(signOuts.send);
+		await closeAndErase(leaving).finally(signOuts.send);
 	}
 
 	async function deleteAccount(): Promise<void> {
@@ -176,7 +213,7 @@ export function createRuntime(services: DeviceServices): Runtime {
 		await leaving.call(ROUTES.deleteMe, {}).catch((error: unknown) => {
 			throw toOnlineOnlyError(error);
 		});
-		await close(leaving, null);
+		await closeAndErase(leaving);
 	}
 
 	function current(): Account {
@@ -184,7 +221,13 @@ export function createRuntime(services: DeviceServices): Runtime {
 		return account;
 	}
 
-	const action = (task: () => Promise<void>): Promise<void> =>
+	async function countUnsentOf(id: AccountId): Promise<number> {
+		const drafts = isSameAccount(id, account?.credentials) ? account?.drafts : undefined;
+		await drafts?.flush();
+		return countUnsent(recordsOf(services, id), drafts?.keys().length);
+	}
+
+	const action = <Result>(task: () => Promise<Result>): Promise<Result> =>
 		inTurn(task).catch((error: unknown) => Promise.reject(toAppError(error)));
 
 	return {
@@ -193,20 +236,17 @@ export function createRuntime(services: DeviceServices): Runtime {
 		session: {
 			setServer: (typed) =>
 				action(async () => {
-					const server = tidyServerAddress(typed.trim() || services.defaultServer);
-					if (!server) throw NO_SERVER;
-					const isDefault = server === tidyServerAddress(services.defaultServer);
-					if (!isDefault && isExposed(server)) throw EXPOSED_SERVER;
+					const server = serverOf(typed, services.defaultServer);
 					if (account) throw invalid('Sign out before you change the server.');
-					await saveSettings({ server });
+					await settings.save({ server }).catch(reportStorageFailure);
 				}),
-			setAppearance: (appearance) => saveSettings({ appearance }),
-			requestCode: (email) =>
-				action(async () => {
-					const body = ROUTES.startSignIn.body.parse({ email });
-					await createCall(services, chosenServer())(ROUTES.startSignIn, { body });
-				}),
+			setAppearance: (appearance) =>
+				settings.save({ appearance }).catch(reportStorageFailure),
+			requestCode: (email) => action(() => signingIn.requestCode(chosenServer(), email)),
 			signIn: (email, code) => action(() => signIn(email, code)),
+			cancelSignIn: () => action(signingIn.end),
+			countUnsent: (id) => action(() => countUnsentOf(id)),
+			clearEnded: (id) => action(() => clearEnded(id)),
 			signOut: () => action(signOut),
 			deleteAccount: () => action(deleteAccount),
 		},
@@ -214,9 +254,10 @@ export function createRuntime(services: DeviceServices): Runtime {
 		start: () =>
 			inTurn(restore)
 				.then(signOuts.send)
-				.catch(() => {
+				.catch((error: unknown) => {
 					account = undefined;
-					show({ status: 'signed-out', hasStorageFailed: true });
+					show({ status: 'signed-out' });
+					reportStorageFailure(error);
 				}),
 		wake() {
 			show({ timeZone: services.clock.timeZone() });

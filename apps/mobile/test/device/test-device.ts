@@ -123,6 +123,7 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 
 		return {
 			defaultServer: TEST_SERVER,
+			deviceName: 'Test phone',
 			random: { uuid: randomUUID, fraction: () => 0.5 },
 			cipher: { seal: async (text) => text, open: async (text) => text },
 			clock: {

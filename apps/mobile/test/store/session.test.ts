@@ -76,7 +76,10 @@ test('sign-in names a wrong code and an unreachable server, and survives a lost 
 test('an expired token pauses the queue until the same account is back', async () => {
 	const { a, b, phone } = await expiredWithWork();
 	await phone.launch();
-	expect(sessionOf(phone)).toMatchObject({ status: 'signed-out', expiredEmail: a.email });
+	expect(sessionOf(phone)).toMatchObject({
+		status: 'signed-out',
+		endedSessions: [{ email: a.email }],
+	});
 	expect(await onServer(b)).toEqual([]);
 
 	await phone.signIn(a.email);
@@ -136,11 +139,12 @@ test.each(['signOut', 'deleteAccount'] as const)(
 		phone.runtime.account().drafts.set('entry', 'Drafted words');
 		await phone.runtime.session[how]();
 		await phone.settle();
-		expect([...phone.disk.records.keys()]).toEqual(['journal/settings']);
+		expect([...phone.disk.records.keys()]).toEqual([]);
 		expect(diskText(phone)).not.toContain(a.email);
 		expect([phone.disk.token, phone.disk.files.size]).toEqual([null, 0]);
-		expect(sessionOf(phone)).toMatchObject({ status: 'signed-out', expiredEmail: null });
-		expect(await client.outcome('getMe')).toBe('401 signed_out');
+		expect(sessionOf(phone)).toMatchObject({ status: 'signed-out', endedSessions: [] });
+		const code = how === 'signOut' ? 'signed_out' : 'account_deleted';
+		expect(await client.outcome('getMe')).toBe(`401 ${code}`);
 	},
 );
 

@@ -1,5 +1,5 @@
 import { signInCodeField } from '@journal/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Doorstep } from '@/components/auth/doorstep';
@@ -9,37 +9,52 @@ import { CODE_FIELD, OneFieldForm } from '@/components/ui/one-field-form';
 import { useSession } from '@/hooks/account/use-session';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useToast } from '@/hooks/use-toast';
+import type { AwaitedCode } from '@/store/engine/session/session-slice';
+
+/** Twelve digits fit a small phone only at this size. */
+const LONG_CODE = 'min-h-16 text-center font-medium text-[22px] tracking-[2px]';
 
 interface Props {
-	readonly email: string;
+	readonly awaited: AwaitedCode;
 	readonly onBack: () => void;
 }
 
-export function CodeStep({ email, onBack }: Props): ReactNode {
+function wordingOf({ email, codeLength, sentTo }: AwaitedCode): { title: string; message: string } {
+	const digits = `${codeLength === 6 ? 'six' : 'twelve'} digits`;
+	if (sentTo === 'mail') {
+		return {
+			title: 'Check your mail',
+			message: `We sent ${digits} to ${email}. They work for ten minutes.`,
+		};
+	}
+	return {
+		title: 'Find your code',
+		message: `Your server sends no mail, so it printed ${digits} for ${email} in its terminal. They work for ten minutes.`,
+	};
+}
+
+export function CodeStep({ awaited, onBack }: Props): ReactNode {
+	const { email, attempt, codeLength } = awaited;
 	const { signIn, requestCode } = useSession();
 	const toast = useToast();
 	const resending = useAttempt();
-	const [codesSent, setCodesSent] = useState(1);
 
 	async function resend(): Promise<void> {
 		await requestCode(email);
-		setCodesSent(codesSent + 1);
 		toast('A new code is on its way');
 	}
 
 	return (
-		<Doorstep
-			title="Check your mail"
-			message={`We sent six digits to ${email}. They work for ten minutes.`}
-		>
+		<Doorstep {...wordingOf(awaited)}>
 			<OneFieldForm
-				key={codesSent}
+				key={attempt}
 				{...CODE_FIELD}
+				className={codeLength === 6 ? CODE_FIELD.className : LONG_CODE}
 				label="Sign-in code"
 				inputMode="numeric"
 				autoComplete="one-time-code"
 				submitLabel="Sign in"
-				isComplete={(typed) => signInCodeField.safeParse(typed).success}
+				isComplete={(typed) => signInCodeField.safeParse(typed).data?.length === codeLength}
 				onSubmit={(code) => signIn(email, code)}
 			/>
 			<InlineError message={resending.error} />

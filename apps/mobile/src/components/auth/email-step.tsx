@@ -2,12 +2,15 @@ import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
 
 import { Doorstep } from '@/components/auth/doorstep';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { OneFieldForm } from '@/components/ui/one-field-form';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useClearing } from '@/hooks/account/use-clearing';
 import { useSession } from '@/hooks/account/use-session';
+import type { EndedSession } from '@/store/engine/session/session-slice';
 
 const SERVER_HINT =
 	process.env.EXPO_OS === 'web'
@@ -16,28 +19,43 @@ const SERVER_HINT =
 
 interface Props {
 	readonly email: string;
-	readonly onSent: (email: string) => void;
+	readonly ended: EndedSession | undefined;
 }
 
-export function EmailStep({ email, onSent }: Props): ReactNode {
-	const { server, setServer, requestCode, expiredEmail } = useSession();
+function greetingOf(ended: EndedSession | undefined): { title: string; message: string } {
+	if (!ended) {
+		const message = 'One quiet notebook for the two of you. No feed, no followers, no likes.';
+		return { title: 'Couples Journal', message };
+	}
+	if (ended.reason === 'account_deleted') {
+		const message = `The account of ${ended.email} is gone. What this device holds of it stays until you clear it.`;
+		return { title: 'Account deleted', message };
+	}
+	const how = ended.reason === 'session_revoked' ? ' from another device' : '';
+	const message = `You were signed out${how}. Sign in with the same address, and anything unsent will be on its way.`;
+	return { title: 'Welcome back', message };
+}
+
+export function EmailStep({ email, ended }: Props): ReactNode {
+	const { server, setServer, requestCode } = useSession();
+	const { clearEnded } = useClearing();
 	const [isChoosingServer, setIsChoosingServer] = useState(false);
 
 	async function send(typed: string): Promise<void> {
 		if (!server) return setIsChoosingServer(true);
 		await requestCode(typed);
-		onSent(typed.trim());
 	}
 
 	return (
-		<Doorstep
-			title={expiredEmail ? 'Welcome back' : 'Couples Journal'}
-			message={
-				expiredEmail
-					? 'You were signed out. Sign in with the same address, and anything unsent will be on its way.'
-					: 'One quiet notebook for the two of you. No feed, no followers, no likes.'
-			}
-		>
+		<Doorstep {...greetingOf(ended)}>
+			{ended && (
+				<Button
+					variant="secondary"
+					size="sm"
+					label="Clear from this device"
+					onPress={() => clearEnded(ended)}
+				/>
+			)}
 			<OneFieldForm
 				label="Email"
 				placeholder="name@example.com"

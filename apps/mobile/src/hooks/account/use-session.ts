@@ -6,7 +6,10 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { SessionState } from '@/store/engine/session/session-slice';
 import type { SessionActions } from '@/store/runtime';
 
-type Facts = Pick<SessionState, 'status' | 'server' | 'me' | 'expiredEmail' | 'appearance'>;
+type Facts = Pick<
+	SessionState,
+	'status' | 'server' | 'me' | 'awaitedCode' | 'endedSessions' | 'appearance'
+>;
 
 export interface Session extends Facts, SessionActions {
 	/** The user chose "Write privately for now". */
@@ -19,8 +22,8 @@ const flag = z.boolean();
 export function useSession(): Session {
 	const { session } = useRuntime();
 	const facts = useAppSelector(
-		({ session: { status, server, me, expiredEmail, appearance } }) => {
-			return { status, server, me, expiredEmail, appearance };
+		({ session: { status, server, me, awaitedCode, endedSessions, appearance } }) => {
+			return { status, server, me, awaitedCode, endedSessions, appearance };
 		},
 		shallowEqual,
 	);

@@ -25,9 +25,12 @@ const GATHER_MS = 500;
 /** The socket's word of a write comes at about the same time as the write's own reply. */
 const AFTER_WRITE_MS = 20;
 
-export interface Credentials {
+export interface AccountId {
 	readonly server: string;
 	readonly userId: string;
+}
+
+export interface Credentials extends AccountId {
 	readonly token: string;
 }
 
@@ -58,7 +61,7 @@ export interface Account {
 	erase(): Promise<void>;
 }
 
-export function recordsOf(services: DeviceServices, { server, userId }: Credentials): Records {
+export function recordsOf(services: DeviceServices, { server, userId }: AccountId): Records {
 	return openRecords(services).folder(`${userId}@${server}`);
 }
 
@@ -193,7 +196,6 @@ export function createAccount(
 					status: 'signed-in',
 					server: credentials.server,
 					me,
-					expiredEmail: null,
 					preferences: Object.fromEntries(found),
 					unreadableCount,
 				}),
@@ -205,6 +207,7 @@ export function createAccount(
 					store,
 					(paths) => void photos.sweep(paths).catch(context.reportStorageFailure),
 				),
+				drafts.followOtherTabs(),
 				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
 			// Format 1 kept replies of the server here.

@@ -1,17 +1,37 @@
-import type { Me } from '@journal/core';
+import { signInAttemptSchema, type Me } from '@journal/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 export const appearanceSchema = z.enum(['system', 'light', 'dark']);
 export type Appearance = z.infer<typeof appearanceSchema>;
 
+/** A sign-in code that was asked for, and has yet to be entered. */
+export const awaitedCodeSchema = signInAttemptSchema.extend({
+	server: z.string(),
+	email: z.string(),
+	sentAt: z.number(),
+});
+export type AwaitedCode = z.infer<typeof awaitedCodeSchema>;
+
+/** A session that ended without a tap on this device. */
+export const endedSessionSchema = z.object({
+	server: z.string(),
+	userId: z.string(),
+	email: z.string(),
+	/** The code of the 401 that ended it. */
+	reason: z.string(),
+	endedAt: z.number(),
+});
+export type EndedSession = z.infer<typeof endedSessionSchema>;
+
 export interface SessionState {
 	readonly status: 'loading' | 'signed-out' | 'signed-in';
 	readonly server: string;
 	readonly appearance: Appearance;
 	readonly me: Me | null;
-	/** The account whose token ended. Its unsent work waits on the device. */
-	readonly expiredEmail: string | null;
+	readonly awaitedCode: AwaitedCode | null;
+	/** Latest first. The unsent work of each waits on the device. */
+	readonly endedSessions: readonly EndedSession[];
 	/** A past circle that was chosen in Settings. */
 	readonly viewedCircleId: string | null;
 	readonly preferences: Readonly<Record<string, unknown>>;
@@ -23,7 +43,6 @@ export interface SessionState {
 
 export const NO_ACCOUNT = {
 	me: null,
-	expiredEmail: null,
 	viewedCircleId: null,
 	preferences: {},
 	isOffline: false,
@@ -34,6 +53,8 @@ const initialState: SessionState = {
 	...NO_ACCOUNT,
 	status: 'loading',
 	server: '',
+	awaitedCode: null,
+	endedSessions: [],
 	appearance: 'system',
 	timeZone: 'UTC',
 	hasStorageFailed: false,

@@ -16,6 +16,8 @@ export interface SignOuts {
 	has(token: string): boolean;
 	/** If this rejects, the sign-out is still sent, but only by this run of the app. */
 	add(signOut: SignOut): Promise<void>;
+	/** Calls back when another browser tab signs out. */
+	watch(listener: (token: string) => void): Cancel;
 	/** Tells the servers now, and keeps trying. */
 	send(): void;
 }
@@ -33,7 +35,7 @@ export function createSignOuts(services: DeviceServices): SignOuts {
 			token,
 		)(ROUTES.signOut, {}).catch((thrown: unknown) => {
 			const error = toAppError(thrown);
-			if (error.code !== 'signed_out' && !isRefusal(error)) throw error;
+			if (error.status !== 401 && !isRefusal(error)) throw error;
 		});
 		await records.remove([name]);
 		waiting.delete(name);
@@ -52,6 +54,11 @@ export function createSignOuts(services: DeviceServices): SignOuts {
 		async load() {
 			waiting = new Map((await records.list(signOutSchema)).found);
 		},
+		watch: (listener) =>
+			records.watch(async (name) => {
+				const added = await records.get(name, signOutSchema).catch(() => undefined);
+				if (added) listener(added.token);
+			}),
 		has: (token) => [...waiting.values()].some((signOut) => signOut.token === token),
 		add({ server, token }) {
 			const name = timedName(services);

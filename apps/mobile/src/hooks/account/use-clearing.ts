@@ -1,0 +1,80 @@
+import { type Confirmation, useConfirm } from '@/hooks/use-confirm';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useToast } from '@/hooks/use-toast';
+import type { AccountId } from '@/store/engine/account';
+import { toAppError } from '@/store/engine/app-error';
+import type { EndedSession } from '@/store/engine/session/session-slice';
+
+/** The two taps that erase an account from this device. Each asks first. */
+export interface Clearing {
+	signOut(): Promise<void>;
+	clearEnded(ended: EndedSession): Promise<void>;
+}
+
+function warning(unsent: number, confirmLabel: string, cancelLabel: string): Confirmation {
+	const what = unsent === 1 ? 'One draft or change has' : `${unsent} drafts or changes have`;
+	return {
+		title: 'Some writing is only on this device',
+		message: `${what} not reached your server, and will be erased.`,
+		confirmLabel,
+		cancelLabel,
+		isDestructive: true,
+	};
+}
+
+function signOutQuestion(unsent: number): Confirmation {
+	if (unsent > 0) return warning(unsent, 'Erase and sign out', 'Stay signed in');
+	return {
+		title: 'Sign out?',
+		message: 'Your journal stays on your server, and is cleared from this device.',
+		confirmLabel: 'Sign out',
+	};
+}
+
+function clearQuestion({ email, reason }: EndedSession, unsent: number): Confirmation {
+	if (unsent > 0) return warning(unsent, 'Erase and clear', 'Keep it');
+	const isDeleted = reason === 'account_deleted';
+	return {
+		title: 'Clear this device?',
+		message: `All that it holds of ${email} is erased. ${isDeleted ? 'This can’t be undone.' : 'Your server is not changed.'}`,
+		confirmLabel: 'Clear',
+		isDestructive: true,
+	};
+}
+
+export function useClearing(): Clearing {
+	const runtime = useRuntime();
+	const confirm = useConfirm();
+	const toast = useToast();
+
+	async function askThenErase(
+		account: AccountId,
+		question: (unsent: number) => Confirmation,
+		erase: () => Promise<void>,
+	): Promise<void> {
+		try {
+			let warnedOf = -1;
+			let unsent = await runtime.session.countUnsent(account);
+			// Another browser tab can write while the question is open.
+			while (unsent > warnedOf) {
+				if (!(await confirm(question(unsent)))) return;
+				warnedOf = unsent;
+				unsent = await runtime.session.countUnsent(account);
+			}
+			await erase();
+		} catch (error) {
+			toast(toAppError(error).message);
+		}
+	}
+
+	return {
+		signOut: () =>
+			askThenErase(runtime.account().credentials, signOutQuestion, runtime.session.signOut),
+		clearEnded: (ended) =>
+			askThenErase(
+				ended,
+				(unsent) => clearQuestion(ended, unsent),
+				() => runtime.session.clearEnded(ended),
+			),
+	};
+}

@@ -1,0 +1,14 @@
+import { storedWriteSchema } from '@/store/engine/outbox/stored-write';
+import type { Records } from '@/store/engine/records';
+
+/**
+ * How many drafts and changes of an account exist only on this device. It reads the device's
+ * storage, so that it counts what another browser tab wrote and what this app cannot read.
+ * `openDrafts` covers those that a full device could not store.
+ */
+export async function countUnsent(account: Records, openDrafts = 0): Promise<number> {
+	const drafts = await account.folder('drafts').names();
+	const { found, unreadable } = await account.folder('outbox').list(storedWriteSchema);
+	const writes = [...found.values()].filter(({ status }) => status !== 'sent');
+	return Math.max(drafts.length, openDrafts) + writes.length + unreadable.length;
+}
