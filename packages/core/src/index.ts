@@ -20,6 +20,7 @@ export * from './rules/events';
 export * from './rules/day-keys';
 export * from './rules/zone-offset';
 export * from './rules/insights';
+export * from './rules/merge';
 export * from './rules/photo-check';
 export * from './rules/reminders';
 export * from './rules/reveals';

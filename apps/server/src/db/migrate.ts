@@ -13,6 +13,7 @@ import { notices } from './migrations/0007-notices';
 import { devices } from './migrations/0008-devices';
 import { signIn } from './migrations/0009-sign-in';
 import { limits } from './migrations/0010-limits';
+import { planLines } from './migrations/0011-plan-lines';
 import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
@@ -31,6 +32,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0008-devices': devices,
 	'0009-sign-in': signIn,
 	'0010-limits': limits,
+	'0011-plan-lines': planLines,
 	'0012-insight-authors': insightAuthors,
 	'0013-feed': feed,
 	'0014-browsers': browsers,

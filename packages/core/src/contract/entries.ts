@@ -13,6 +13,7 @@ import {
 	pageQuery,
 	requiredText,
 	versionField,
+	versionQuery,
 } from './fields';
 import { LIMITS } from './limits';
 import { photoPathField, photoSchema } from './photos';
@@ -81,7 +82,15 @@ export const entryRoutes = {
 		result: entrySchema,
 	},
 	getEntry: { ...oneEntry, method: 'GET', summary: 'One entry', result: entrySchema },
-	deleteEntry: { ...oneEntry, method: 'DELETE', summary: 'Delete an entry' },
+	deleteEntry: { ...oneEntry, method: 'DELETE', summary: 'Delete an entry', query: versionQuery },
+	makeEntryPrivate: {
+		...oneEntry,
+		method: 'POST',
+		path: '/entries/:id/private',
+		summary: 'Make an entry private as it now stands. It is never stale',
+		body: z.object({ writeId: writeIdField.optional() }),
+		result: entrySchema,
+	},
 	listEntries: {
 		...bare,
 		method: 'GET',

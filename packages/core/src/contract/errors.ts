@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
 	not_found: 404,
 	conflict: 409,
 	stale: 409,
+	reworded: 409,
 	deleted: 409,
 	locked: 409,
 	would_reveal: 409,

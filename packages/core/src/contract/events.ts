@@ -13,6 +13,7 @@ import {
 	requiredText,
 	timeZoneField,
 	versionField,
+	versionQuery,
 } from './fields';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
@@ -152,7 +153,7 @@ export const eventRoutes = {
 		result: eventSchema,
 	},
 	getEvent: { ...oneEvent, method: 'GET', summary: 'One event', result: eventSchema },
-	deleteEvent: { ...oneEvent, method: 'DELETE', summary: 'Delete an event' },
+	deleteEvent: { ...oneEvent, method: 'DELETE', summary: 'Delete an event', query: versionQuery },
 	listEvents: {
 		...bare,
 		method: 'GET',

@@ -45,6 +45,14 @@ export const moodField = z.int(MOOD_MESSAGE).min(1, MOOD_MESSAGE).max(10, MOOD_M
 
 export const versionField = z.int32('baseVersion is a whole number.').min(0);
 
+/** In a deletion: the version that its author saw. It is checked when given. */
+export const versionQuery = z.object({
+	baseVersion: z.coerce
+		.number<number>('baseVersion is a whole number.')
+		.pipe(versionField)
+		.optional(),
+});
+
 export const idParams = z.object({ id: idField });
 export const dayParams = z.object({ dayKey: dayKeyField });
 

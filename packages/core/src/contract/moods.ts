@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { circleScope, dayParams, instantField, itemsOf, moodField, rangeQuery } from './fields';
 import { bare, type RouteTable } from './route';
+import { writeIdField } from './writes';
 
 export const moodLogSchema = z.object({
 	userId: z.string(),
@@ -20,7 +21,11 @@ export const moodRoutes = {
 		path: '/moods/:dayKey',
 		summary: 'Log the mood of a day. The value logged last wins',
 		params: dayParams,
-		body: circleScope.extend({ value: moodField, loggedAt: instantField.optional() }),
+		body: circleScope.extend({
+			value: moodField,
+			loggedAt: instantField.optional(),
+			writeId: writeIdField.optional(),
+		}),
 		result: moodLogSchema,
 	},
 	listMoods: {

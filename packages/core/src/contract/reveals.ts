@@ -9,6 +9,7 @@ import {
 	pageQuery,
 	requiredText,
 	versionField,
+	versionQuery,
 } from './fields';
 import { LIMITS } from './limits';
 import { bare, type RouteTable } from './route';
@@ -81,9 +82,15 @@ export const questionSchema = z.object({
 
 export const FUTURE_MEMORY = 'That day hasn’t come yet. A memory tells of one that has.';
 
+/** A title or a question as the caller saw it. */
+const seenWording = optionalText('The wording', LIMITS.questionText);
+
 export const memoryBodySchema = circleScope.extend({
 	title: requiredText('The title', LIMITS.title),
 	date: dayKeyField,
+	/** What a change was made from, checked when given. With null, it only ever creates. */
+	before: z.object({ title: seenWording, date: dayKeyField }).nullish(),
+	writeId: writeIdField.optional(),
 });
 
 export const questionTextField = requiredText('A question', LIMITS.questionText);
@@ -95,6 +102,9 @@ export const questionBodySchema = circleScope
 	.extend({
 		promptId: z.string('promptId is the id of a prompt.').max(64).nullish(),
 		text: questionTextField.nullish(),
+		/** What a change was made from, checked when given. With null, it only ever creates. */
+		before: z.object({ text: seenWording }).nullish(),
+		writeId: writeIdField.optional(),
 	})
 	.refine(
 		({ promptId, text }) => Boolean(promptId) !== Boolean(text),
@@ -108,6 +118,8 @@ const versioned = circleScope.extend({
 const committing = versioned.extend({
 	/** With false, a write that would cause the reveal is refused, so that the app can ask first. */
 	mayReveal: z.boolean().optional(),
+	/** The question or the memory's title as its author saw it. It is checked when given. */
+	wording: seenWording.nullish(),
 });
 
 export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
@@ -214,12 +226,7 @@ export const revealRoutes = {
 		method: 'DELETE',
 		path: '/questions/:id/answer',
 		summary: 'Take back the caller’s answer before the reveal',
-		query: circleScope.extend({
-			baseVersion: z.coerce
-				.number<number>('baseVersion is a whole number.')
-				.pipe(versionField)
-				.optional(),
-		}),
+		query: circleScope.extend(versionQuery.shape),
 	},
 	passQuestion: {
 		...question,

@@ -2,7 +2,8 @@ import {
 	eventBodySchema,
 	eventFieldsSchema,
 	fieldsOf,
-	mergeEdits,
+	isSame,
+	mergeEvent,
 	type EventFields,
 } from '@journal/core';
 import { useState } from 'react';
@@ -55,7 +56,7 @@ function startingValue({ event, refused, preset }: FormSource, today: string): F
 	if (refused) {
 		const mine = fieldsOf(refused.payload.event);
 		const origin = refused.payload.before ?? mine;
-		const fields = before ? mergeEdits(origin, mine, before).fields : mine;
+		const fields = before ? mergeEvent(origin, mine, before) : mine;
 		return { fields, before, theirs: before };
 	}
 	const blank: EventFields = {
@@ -88,8 +89,10 @@ export function useEventForm(source: FormSource): EventForm {
 	function save(onSaved: (id: string) => void): void {
 		setWasTried(true);
 		const current = event && fieldsOf(event);
-		const merged = mergeEdits(before ?? fields, fields, current ?? before ?? fields);
-		if (current && merged.clashes.length > 0) {
+		const merged = {
+			fields: current ? mergeEvent(before ?? undefined, fields, current) : fields,
+		};
+		if (current && !isSame(before, current)) {
 			// The other phone changed the same thing while this form was open: show both first.
 			return draft.setValue({ fields: merged.fields, before: current, theirs: current });
 		}

@@ -135,7 +135,7 @@ export async function addEntry(db: Db, row: EntryRow): Promise<boolean> {
 }
 
 /** False when the entry is no longer at the version before this one. */
-export async function replaceEntry(db: Db, { id, ...row }: EntryRow): Promise<boolean> {
+export async function replaceEntry(db: Db, { id, ...row }: ShownEntry): Promise<boolean> {
 	const result = await db
 		.updateTable('entries')
 		.set(row)

@@ -6,14 +6,19 @@ import { entrySections } from './entry-export';
 import { entryFeed } from './entry-feed';
 import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
-import { deleteEntry, putEntry } from './write-service';
+import { deleteEntry, makeEntryPrivate, putEntry } from './write-service';
 
 export const entriesFeature: Feature = {
 	routes({ signedIn }, ctx) {
 		signedIn(ROUTES.putEntry, ({ viewer, params, body }) =>
 			putEntry(ctx, viewer, params.id, body),
 		);
-		signedIn(ROUTES.deleteEntry, ({ viewer, params }) => deleteEntry(ctx, viewer, params.id));
+		signedIn(ROUTES.deleteEntry, ({ viewer, params, query }) =>
+			deleteEntry(ctx, viewer, params.id, query.baseVersion),
+		);
+		signedIn(ROUTES.makeEntryPrivate, ({ viewer, params, body }) =>
+			makeEntryPrivate(ctx, viewer, params.id, body.writeId),
+		);
 		signedIn(ROUTES.getEntry, ({ viewer, params }) => readEntry(ctx, viewer, params.id));
 		signedIn(ROUTES.listEntries, ({ viewer, query }) => listEntries(ctx, viewer, query));
 		signedIn(ROUTES.onThisDay, async ({ viewer, params, query }) => ({

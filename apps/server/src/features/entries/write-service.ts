@@ -197,13 +197,53 @@ export async function putEntry(
 	return presentEntry(saved, audienceOf(ctx, viewer));
 }
 
-export function deleteEntry(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+/** Changes only the audience of the current version, so it can never be stale. */
+export async function makeEntryPrivate(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	writeId?: string,
+): Promise<Entry> {
+	const saved = await transact(ctx, async (tx) => {
+		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
+		const old = await ownEntry(tx, viewer, id, authorId);
+		if (!old || old === 'deleted') throw notFound('entry');
+		if (old.circle_id === null) return old;
+		requireOpen(old, circle);
+
+		const row = {
+			...old,
+			circle_id: null,
+			updated_at: tx.now.toISOString(),
+			version: old.version + 1,
+			link_key: randomUUID(),
+			tags: '[]',
+		};
+		const [isSaved] = await together([
+			replaceEntry(tx.db, row),
+			recordWrite(tx, viewer, writeId, row.version),
+			announce(tx, circle, row, { before: true, after: false }),
+		]);
+		if (!isSaved) throw stale();
+		await announceLostPhotos(tx, circle, old, row);
+		return row;
+	});
+	return presentEntry(saved, audienceOf(ctx, viewer));
+}
+
+export function deleteEntry(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	baseVersion?: number,
+): Promise<void> {
 	return transact(ctx, async (tx) => {
 		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
 		const old = await ownEntry(tx, viewer, id, authorId);
 		if (old === 'deleted') return;
 		if (!old) throw notFound('entry');
 		requireOpen(old, circle);
+		if (baseVersion !== undefined && baseVersion !== old.version) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: [] });
 		await removeEntry(tx.db, old);
 		await announceLostPhotos(tx, circle, old);

@@ -1,43 +1,60 @@
-import { rewritten, UNWRITTEN, wordsBy, type Authored } from './authorship';
+import { isBlank, lineOrigins, linesOf } from '@journal/core';
+import { z } from 'zod';
+
 import type { EventRow } from './tables';
 
-export type Words = Pick<EventRow, 'title' | 'title_authors' | 'notes' | 'notes_authors'>;
+/**
+ * Both partners edit one title and one note, yet deleting an account removes only that person's
+ * words. So the title, and each line of the note, belong to whoever last changed it.
+ */
+export type Words = Pick<EventRow, 'title' | 'title_by' | 'notes' | 'notes_by'>;
 
-function toColumns(title: Authored, notes: Authored): Words {
-	return {
-		title: title.text,
-		title_authors: title.authors,
-		notes: notes.text,
-		notes_authors: notes.authors,
-	};
+export const NO_WORDS: Words = { title: '', title_by: null, notes: '', notes_by: '[]' };
+
+const ownersSchema = z.array(z.string());
+
+function ownersOf({ notes_by }: Words): string[] {
+	return ownersSchema.parse(JSON.parse(notes_by));
 }
-
-function titleOf(row: Words): Authored {
-	return { text: row.title, authors: row.title_authors };
-}
-
-function notesOf(row: Words): Authored {
-	return { text: row.notes, authors: row.notes_authors };
-}
-
-export const NO_WORDS = toColumns(UNWRITTEN, UNWRITTEN);
 
 export function editedWords(
 	old: Words,
 	{ title, notes }: Pick<Words, 'title' | 'notes'>,
 	editorId: string,
 ): Words {
-	return toColumns(
-		rewritten(titleOf(old), title, editorId),
-		rewritten(notesOf(old), notes, editorId),
+	const oldOwners = ownersOf(old);
+	const owners = lineOrigins(old.notes, notes).map((at) =>
+		at === undefined ? editorId : oldOwners[at],
 	);
+	return {
+		title,
+		title_by: title === old.title ? old.title_by : editorId,
+		notes,
+		notes_by: JSON.stringify(owners),
+	};
 }
 
+/** The title and the lines whose owner passes `isKept`. */
 export function keptWords(row: Words, isKept: (userId: string) => boolean): Words {
-	return toColumns(wordsBy(titleOf(row), isKept), wordsBy(notesOf(row), isKept));
+	const owners = ownersOf(row);
+	const all = linesOf(row.notes).map((text, at) => ({ text, by: owners[at] ?? '' }));
+	const kept = all.filter(({ by }) => isKept(by));
+	const hasWords = kept.map(({ text }) => !isBlank(text));
+	// Blank lines at either end only set these lines apart from the ones that went.
+	const lines =
+		kept.length === all.length
+			? all
+			: kept.slice(hasWords.indexOf(true), hasWords.lastIndexOf(true) + 1);
+	const { title, title_by } = row.title_by !== null && isKept(row.title_by) ? row : NO_WORDS;
+	return {
+		title,
+		title_by,
+		notes: lines.map(({ text }) => text).join('\n'),
+		notes_by: JSON.stringify(lines.map(({ by }) => by)),
+	};
 }
 
 /** A deleted plan keeps its title only for its line in the roulette's history. */
-export function deletedWords(row: Words, isInHistory: boolean): Words {
-	return toColumns(isInHistory ? titleOf(row) : UNWRITTEN, UNWRITTEN);
+export function deletedWords({ title, title_by }: Words, isInHistory: boolean): Words {
+	return isInHistory ? { ...NO_WORDS, title, title_by } : NO_WORDS;
 }

@@ -16,7 +16,9 @@ export const eventsFeature: Feature = {
 			putEvent(ctx, viewer, params.id, body),
 		);
 		signedIn(ROUTES.getEvent, ({ viewer, params }) => readEvent(ctx.db, viewer, params.id));
-		signedIn(ROUTES.deleteEvent, ({ viewer, params }) => deleteEvent(ctx, viewer, params.id));
+		signedIn(ROUTES.deleteEvent, ({ viewer, params, query }) =>
+			deleteEvent(ctx, viewer, params.id, query.baseVersion),
+		);
 		signedIn(ROUTES.listEvents, ({ viewer, query }) => listEvents(ctx, viewer, query));
 		signedIn(ROUTES.getEventCalendar, async ({ viewer, params, reply }) => {
 			const event = await readEvent(ctx.db, viewer, params.id);

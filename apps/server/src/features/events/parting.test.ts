@@ -18,7 +18,7 @@ async function sharedPlans() {
 	const joint = await plan(a, { date: '2027-04-01', title: 'alder1', notes: 'alder2' });
 	await edit(b, joint, { notes: 'alder2\nbirch1' });
 	const hers = await plan(b, { date: '2027-04-02', title: 'birch2', notes: 'birch3' });
-	await edit(a, hers, { title: 'birch2 alder3', notes: 'alder4 birch3' });
+	await edit(a, hers, { title: 'alder3', notes: 'alder4\n\nbirch3' });
 	await spin(b, await plan(a, { date: '2027-04-03', title: 'alder5' }));
 	const dropped = await spin(a, await plan(a, { title: 'alder6', notes: 'alder7' }));
 	await b.call('deleteEvent', { params: dropped });
@@ -33,7 +33,7 @@ test('deleting an account removes that person’s words and keeps the partner’
 	const query = { circleId, from: '2027-01-01', to: '2027-12-31' };
 	expect((await b.call('listEvents', { query })).items).toMatchObject([
 		{ title: 'A date', notes: 'birch1' },
-		{ title: 'birch2', notes: 'birch3' },
+		{ title: 'A date', notes: 'birch3' },
 		{ title: 'birch4', notes: '' },
 	]);
 	expect((await b.call('listSpins', { query: { circleId } })).items).toMatchObject([
@@ -59,4 +59,23 @@ test('the one who left can export only their own words', async () => {
 	const json = await exported(a, 'events.json');
 	expect(json.match(/alder\d/g)).toEqual(['alder1', 'alder2', 'alder3', 'alder4', 'alder5']);
 	expect(json + (await exported(a, 'roulette.json'))).not.toContain('birch');
+});
+
+test('lines go whole, to whoever last changed them, and a moved line stays its writer’s', async () => {
+	const { a, b, circleId } = await server.pair();
+	const [wine, sober] = [
+		'Do not forget the wine.',
+		'I am not drinking this month, so no wine for me.',
+	];
+	const first = await plan(a, { notes: `${wine}\nDinner\nTable at 7\nTaxi` });
+	await edit(b, first, { notes: `Taxi\n${wine}\n${sober}\nDinner\nTable at 8\nDinner` });
+	await a.call('leaveCircle');
+	expect(JSON.parse(await exported(a, 'events.json'))).toMatchObject([
+		{ notes: `Taxi\n${wine}\nDinner` },
+	]);
+	await a.call('deleteMe');
+	const query = { circleId, from: '2027-01-01', to: '2027-12-31' };
+	expect((await b.call('listEvents', { query })).items).toMatchObject([
+		{ notes: `${sober}\nTable at 8\nDinner` },
+	]);
 });

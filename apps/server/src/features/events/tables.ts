@@ -20,10 +20,11 @@ export interface EventRow {
 	/** The version that the last edit made. Only the roulette has raised `version` since. */
 	edited_version: number;
 	title: string;
-	/** JSON: who wrote each stretch of the text. See authorship.ts. */
-	title_authors: string;
+	/** Who last changed the title. Null when it is nobody's. */
+	title_by: string | null;
 	notes: string;
-	notes_authors: string;
+	/** JSON: who last changed each line. */
+	notes_by: string;
 }
 
 export interface SpinRow {

@@ -108,11 +108,14 @@ function alreadySays(old: EventRow, content: Content): boolean {
 	return Object.entries(content).every(([column, value]) => stored.get(column) === value);
 }
 
+function stale(): Refusal {
+	return new Refusal('stale', 'This date was changed on another device in the meantime.');
+}
+
 function requireCurrent(old: EventRow, body: EventBody, content: Content): void {
 	if (body.baseVersion === old.version) return;
 	const hasLatestEdit = (body.baseVersion ?? 0) >= old.edited_version;
-	if (!hasLatestEdit || !missedSpin(old, body))
-		throw new Refusal('stale', 'This date was changed on another phone in the meantime.');
+	if (!hasLatestEdit || !missedSpin(old, body)) throw stale();
 	if (content.organiser_id !== old.organiser_id)
 		throw new Refusal('stale', 'The roulette chose an organiser in the meantime.');
 }
@@ -167,12 +170,18 @@ export function tombstoneOf(row: FullEvent): Partial<EventRow> {
 	return { ...deletedWords(row, wasSpun(row)), is_deleted: 1, is_start: 0 };
 }
 
-export function deleteEvent(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+export function deleteEvent(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	baseVersion?: number,
+): Promise<void> {
 	return transact(ctx, async (tx) => {
 		const { old, couple } = await openEvent(tx, viewer, id);
 		if (!old) throw notFound('date');
 		if (old.is_deleted) return;
 		announceEvent(tx, couple().bothIds, old);
+		if (baseVersion !== undefined && baseVersion !== old.version) throw stale();
 		await changeEvent(tx.db, id, tombstoneOf(old));
 	});
 }

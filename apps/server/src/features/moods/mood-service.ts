@@ -4,6 +4,7 @@ import type { Context, Viewer } from '../../context';
 import type { MoodRow } from '../../db/tables';
 import { claimedTime } from '../../time';
 import { circleToRead, writeToCircle } from '../circles/access';
+import { recordWrite } from '../writes/write-log-service';
 
 import { moodsBetween, storeMood } from './mood-queries';
 
@@ -28,9 +29,11 @@ export function logMood(
 		const ofDay = await moodsBetween(tx.db, circle.id, { from: dayKey, to: dayKey });
 		const old = ofDay.find((mood) => mood.user_id === viewer.id);
 		const loggedAt = claimedTime(body.loggedAt, tx.now);
-		if (old && old.logged_at > loggedAt) return presentMood(old);
+		if (old && claimedTime(old.logged_at, tx.now) > loggedAt) return presentMood(old);
 
-		const isRepeat = old?.value === body.value;
+		// The same value logged anew moves `updatedAt`, so that a device can log after it.
+		const isRepeat =
+			old?.value === body.value && (!body.loggedAt || loggedAt === old.updated_at);
 		const row = {
 			circle_id: circle.id,
 			day_key: dayKey,
@@ -39,6 +42,8 @@ export function logMood(
 			logged_at: loggedAt,
 			updated_at: isRepeat ? old.updated_at : loggedAt,
 		};
+		// A replay from a clock that runs ahead would otherwise count as logged just now.
+		await recordWrite(tx, viewer, body.writeId, 0);
 		await storeMood(tx.db, row);
 		const mood = presentMood(row);
 		if (!isRepeat) tx.changed(bothIds, 'mood', [moodId(mood)]);

@@ -19,8 +19,12 @@ export function memoryRoutes({ signedIn }: Router, ctx: Context): void {
 		readPair(ctx, viewer, { ...params, kind }).then(viewMemory),
 	);
 	signedIn(ROUTES.putMemory, (call) => {
-		const { title, date } = call.body;
-		return move(call, { type: 'reword', topic: { text: title, date, promptId: null } });
+		const { title, date, before } = call.body;
+		return move(call, {
+			type: 'reword',
+			topic: { text: title, date, promptId: null },
+			before: before && { text: before.title, date: before.date },
+		});
 	});
 	signedIn(ROUTES.putPerspective, (call) => move(call, { type: 'draft', ...call.body }));
 	signedIn(ROUTES.finishMemory, (call) => move(call, { type: 'commit', ...call.body }));

@@ -20,7 +20,11 @@ export function questionRoutes({ signedIn }: Router, ctx: Context): void {
 		readPair(ctx, viewer, { ...params, kind }).then(viewQuestion),
 	);
 	signedIn(ROUTES.putQuestion, (call) =>
-		move(call, { type: 'reword', topic: topicOfQuestion(call.body) }),
+		move(call, {
+			type: 'reword',
+			topic: topicOfQuestion(call.body),
+			before: call.body.before && { ...call.body.before, date: null },
+		}),
 	);
 	signedIn(ROUTES.putAnswer, (call) => move(call, { type: 'commit', ...call.body }));
 	signedIn(ROUTES.withdrawAnswer, (call) => move(call, { type: 'withdraw', ...call.query }));

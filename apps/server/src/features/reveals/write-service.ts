@@ -124,6 +124,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 			if (move.type !== 'reword') throw notFound(target.kind);
 			const couple = requireCouple(tx, viewer, circle);
 			const by = { ...couple, circleId: couple.circle.id, userId: viewer.id, now };
+			await recordWrite(tx, viewer, target.writeId, 0);
 			return start(tx, newPair(target, move.topic, by));
 		}
 

@@ -2,15 +2,29 @@ import type { ErrorCode } from '../../contract/errors';
 import { isBlank } from '../text';
 
 import type { Pair, Side, Topic } from './pair';
+import { shownTopic } from './view';
 
 interface Writing {
 	readonly baseVersion?: number | null;
 }
 
+interface Rewording {
+	readonly topic: Topic;
+	/** The topic that its author saw. Null when they meant to start the item. */
+	readonly before?: Pick<Topic, 'text' | 'date'> | null;
+}
+
+interface Committing extends Writing {
+	readonly text?: string;
+	readonly mayReveal?: boolean;
+	/** The topic's text as its author saw it. */
+	readonly wording?: string | null;
+}
+
 export type Move =
-	| { readonly type: 'reword'; readonly topic: Topic }
+	| ({ readonly type: 'reword' } & Rewording)
 	| ({ readonly type: 'draft'; readonly text: string } & Writing)
-	| ({ readonly type: 'commit'; readonly text?: string; readonly mayReveal?: boolean } & Writing)
+	| ({ readonly type: 'commit' } & Committing)
 	| { readonly type: 'note'; readonly text: string }
 	| ({ readonly type: 'withdraw' } & Writing)
 	| { readonly type: 'pass' | 'remove' | 'nudge' | 'open' };
@@ -54,16 +68,27 @@ function refuseWriting(pair: Pair, { baseVersion }: Writing): RefusedMove | null
 		: refuse('stale', 'You changed this on another device.');
 }
 
-function reword(pair: Pair, { topic }: MoveOf<'reword'>): Outcome {
+function refuseReworded({ kind }: Pair): RefusedMove {
+	const what = kind === 'memory' ? 'This memory’s title or date' : 'This question';
+	return refuse('reworded', `${what} was changed in the meantime.`);
+}
+
+function isWorded({ kind, topic }: Pair, text: string): boolean {
+	return text === shownTopic(kind, topic.text);
+}
+
+function reword(pair: Pair, { topic, before }: MoveOf<'reword'>): Outcome {
 	const old = pair.topic;
 	const isSame = topic.promptId
 		? topic.promptId === old.promptId
 		: !old.promptId && topic.text === old.text && topic.date === old.date;
-	if (isSame) return pair;
+	if (isSame || (before === null && pair.createdBy === pair.mine.userId)) return pair;
 	if (pair.isFrozen)
 		return refuse('locked', 'One of you has written to this, so it stays as it is.');
 	if (pair.kind === 'question' && pair.createdBy !== pair.mine.userId)
 		return refuse('forbidden', 'Only the one who asked can reword a question.');
+	if (before === null || (before && !(isWorded(pair, before.text) && before.date === old.date)))
+		return refuseReworded(pair);
 	const wordedBy = topic.text === old.text ? pair.wordedBy : pair.mine.userId;
 	return refuseClosed(pair) ?? { ...pair, topic, wordedBy };
 }
@@ -82,6 +107,8 @@ function commit(pair: Pair, move: MoveOf<'commit'>, now: string): Outcome {
 	if (refusal) return refusal;
 	const text = move.text ?? mine.text;
 	if (isBlank(text)) return refuse('invalid', 'Write something before you finish.');
+	if (typeof move.wording === 'string' && !isWorded(pair, move.wording))
+		return refuseReworded(pair);
 	if (theirs.committedAt && move.mayReveal === false)
 		return refuse('would_reveal', 'Your partner got there first, so this will open both.');
 
