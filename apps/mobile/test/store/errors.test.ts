@@ -76,7 +76,9 @@ test('a reply that does not match asks for an update, and a lost one carries its
 	await expect(getMe()).rejects.toMatchObject({
 		message: expect.stringMatching(/^Update the app/),
 	});
-	expect(phone.runtime.store.getState().session.isOffline).toBe(false);
+	await phone.runtime.account().sync();
+	const { session, copy } = phone.runtime.store.getState();
+	expect([session.isOffline, copy.error?.code]).toEqual([false, 'update_needed']);
 
 	phone.isOnline = false;
 	await expect(getMe()).rejects.toMatchObject({

@@ -9,6 +9,8 @@ import { Banner } from '@/components/ui/banner';
 import { useStorageNotices } from '@/hooks/outbox/use-storage-notices';
 import { useSyncStatus } from '@/hooks/outbox/use-sync-status';
 import { useLasting } from '@/hooks/use-lasting';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { isOwnFault } from '@/store/engine/app-error';
 
 /** A write that is sent sooner than this gets no banner, so that saving does not shake the page. */
 const SLOW_MS = 3000;
@@ -29,7 +31,8 @@ export function SyncBanner(): ReactNode {
 	const { isOffline, pendingCount, refusedCount } = useSyncStatus();
 	const isSlow = useLasting(pendingCount > 0, SLOW_MS);
 	const storageNotices = useStorageNotices();
-	if (!isOffline && !isSlow && refusedCount === 0 && storageNotices.length === 0) return null;
+	const fault = useAppSelector(({ copy: { error } }) => (error && isOwnFault(error) ? error : null));
+	if (!isOffline && !isSlow && !fault && refusedCount === 0 && storageNotices.length === 0) return null;
 
 	return (
 		<View role="status" aria-live="polite" className="gap-2 px-4 pb-3">
@@ -42,6 +45,7 @@ export function SyncBanner(): ReactNode {
 					action={{ label: 'OK', onPress: dismiss }}
 				/>
 			))}
+			{fault && <Banner icon={CircleAlert} tone="danger" message={fault.message} />}
 			{refusedCount > 0 && (
 				<Banner
 					icon={CircleAlert}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Cancel, DeviceServices } from '@/services/device-services';
 import { dropSeenPhotos } from '@/store/photos/photo-names';
 
-import { DEVICE_STORAGE } from './app-error';
+import { DEVICE_STORAGE, failWith } from './app-error';
 
 /** Format 2 only added to format 1, so both are read alike. */
 const FORMAT = 2;
@@ -80,11 +80,11 @@ export function openRecords(
 			cipher
 				.seal(JSON.stringify({ format: FORMAT, value }))
 				.then((text) => store(prefix + name, text))
-				.catch(() => Promise.reject(DEVICE_STORAGE)),
+				.catch(failWith(DEVICE_STORAGE)),
 		remove: (names) =>
 			storage
 				.remove(names.map((name) => prefix + name))
-				.catch(() => Promise.reject(DEVICE_STORAGE)),
+				.catch(failWith(DEVICE_STORAGE)),
 		watch: (listener) =>
 			storage.watch((key) => key.startsWith(prefix) && listener(key.slice(prefix.length))),
 		folder: (name) => openRecords(services, `${prefix}${encodeURIComponent(name)}/`),
