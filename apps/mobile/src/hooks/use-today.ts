@@ -48,6 +48,11 @@ export function useToday(): string {
 	return useSyncExternalStore(subscribe, () => (watched ?? readClock()).today);
 }
 
+/** Today's day key in another zone. It follows that zone's midnight. */
+export function useTodayIn(timeZone: string): string {
+	return useSyncExternalStore(subscribe, () => dayKeyAt(new Date(), timeZone));
+}
+
 export function useTimeZone(): string {
 	return useSyncExternalStore(subscribe, () => (watched ?? readClock()).timeZone);
 }

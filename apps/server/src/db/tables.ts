@@ -133,7 +133,6 @@ export interface Tables
 	deleted_entries: { id: string; author_id: string };
 	photos: PhotoRow;
 	entry_photos: { entry_id: string; path: string };
-	photo_removals: { user_id: string; total: number };
 	moods: MoodRow;
 	writes: WriteRow;
 	changes: ChangeRow;

@@ -74,8 +74,6 @@ export const meSchema = z.object({
 	/** The code of a creator who is waiting. It may have expired. */
 	pairCode: pairCodeSchema.nullable(),
 	billing: z.enum(['stores', 'local']),
-	/** Rises when a photo that the user could see is taken back. Devices then drop their copies. */
-	photoRemovals: z.int().optional(),
 });
 
 export type SignInAttempt = z.infer<typeof signInAttemptSchema>;

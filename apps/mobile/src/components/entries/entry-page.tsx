@@ -113,7 +113,14 @@ export function EntryPage({ entry }: Props): ReactNode {
 				<TitledGroup title="Tags">
 					<View className="flex-row flex-wrap gap-1.5">
 						{entry.tags.map((tag) => (
-							<Chip key={tag} label={tag} />
+							<Chip
+								key={tag}
+								label={tag}
+								accessibilityLabel={`Search for ${tag}`}
+								onPress={() =>
+									router.push({ pathname: '/search', params: { tag } })
+								}
+							/>
 						))}
 					</View>
 				</TitledGroup>

@@ -1,10 +1,11 @@
-import { excerptOf, LIMITS } from '@journal/core';
+import { matchesSearch } from '@journal/core';
 import { router } from 'expo-router';
-import { memo, type ReactNode, useMemo } from 'react';
-import { Text as Span, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
 import { Thumbnail } from '@/components/photos/thumbnail';
+import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
@@ -12,7 +13,6 @@ import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { dayLabel } from '@/utils/day-labels';
-import { matchingPart } from '@/utils/matching-part';
 
 interface Props {
 	readonly entry: ShownEntry;
@@ -21,24 +21,6 @@ interface Props {
 	/** Replaces the date. */
 	readonly when?: string;
 	readonly className?: string;
-}
-
-function Excerpt({ text, query }: { readonly text: string; readonly query: string }): ReactNode {
-	const stretches = useMemo(() => query.trim() && matchingPart(text, query), [text, query]);
-	if (!stretches) return excerptOf(text, LIMITS.excerpt);
-	return stretches.map((stretch, index) =>
-		stretch.isMatch ? (
-			<Span
-				key={index}
-				testID="match"
-				className="bg-border font-writing text-foreground underline"
-			>
-				{stretch.text}
-			</Span>
-		) : (
-			stretch.text
-		),
-	);
 }
 
 /** An entry in a list. It opens the entry's page. */
@@ -53,6 +35,7 @@ export const EntryRow = memo(function EntryRow({
 	const [photo] = entry.photos;
 	const facts = [
 		when ?? dayLabel(entry.dayKey, today),
+		...entry.tags.filter((text) => query !== '' && matchesSearch({ text }, query)),
 		entry.mood && `Mood ${entry.mood}`,
 		entry.place?.label,
 	];
@@ -63,7 +46,7 @@ export const EntryRow = memo(function EntryRow({
 		>
 			<View className="grow flex-row gap-3">
 				<Text variant="excerpt" numberOfLines={3} className="flex-1">
-					<Excerpt text={entry.text} query={query} />
+					<MarkedText text={entry.text} query={query} />
 				</Text>
 				{photo && (
 					<Thumbnail path={photo.path} count={entry.photos.length} className="size-16" />

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { DraftCards } from '@/components/entries/editor/draft-cards';
 import { TabPage } from '@/components/layout/tab-page';
 import { LockGate } from '@/components/lock/lock-gate';
-import { EntrySearch } from '@/components/search/entry-search';
+import { SearchList } from '@/components/search/search-list';
 import { RoundAction } from '@/components/ui/round-action';
 import { NothingHere } from '@/components/ui/states';
-import { useEntryList } from '@/hooks/entries/use-entry-list';
 import { useReadState } from '@/hooks/use-read-state';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectPrivateEntries } from '@/store/entries/entry-selectors';
 
 const WRITE = {
 	label: 'Write privately',
@@ -17,7 +18,7 @@ const WRITE = {
 };
 
 function PrivateEntries(): ReactNode {
-	const entries = useEntryList('private');
+	const entries = useAppSelector(selectPrivateEntries);
 	const { isLoading, error } = useReadState('list');
 	const drafts = <DraftCards visibility="private" />;
 	const empty = (
@@ -30,7 +31,7 @@ function PrivateEntries(): ReactNode {
 	);
 	return (
 		<>
-			<EntrySearch
+			<SearchList
 				visibility="private"
 				label="Search your private entries"
 				header={drafts}

@@ -14,7 +14,6 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
-import { ReadFallback } from '@/components/ui/read-fallback';
 import { SearchField } from '@/components/ui/search-field';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -53,7 +52,7 @@ export function AskScreen(): ReactNode {
 	const [category, setCategory] = useState<PromptCategory | null>(null);
 	const [search, setSearch] = useState('');
 	const [chosen, setChosen] = useState<Prompt | 'own' | null>(null);
-	const { prompts, ...read } = usePrompts(category, search);
+	const prompts = usePrompts(category, search);
 	if (!isPaired) return <Redirect href="/together" />;
 
 	const close = (): void => setChosen(null);
@@ -105,16 +104,12 @@ export function AskScreen(): ReactNode {
 					<PromptRow prompt={item} onPress={() => setChosen(item)} />
 				)}
 				ListEmptyComponent={
-					prompts ? (
-						<NothingHere
-							icon={SearchX}
-							title="No question like that"
-							message="Try another word, or ask it your way."
-							action={{ ...writeOwn, label: 'Ask your own' }}
-						/>
-					) : (
-						<ReadFallback read={read} />
-					)
+					<NothingHere
+						icon={SearchX}
+						title="No question like that"
+						message="Try another word, or ask it your way."
+						action={{ ...writeOwn, label: 'Ask your own' }}
+					/>
 				}
 			/>
 			{chosen === 'own' && <OwnQuestionSheet onClose={close} onSaved={open} />}

@@ -1,54 +1,57 @@
 import {
-	LIMITS,
-	matchesSearch,
-	ROUTES,
+	foldForSearch,
+	holdsTerms,
+	isTimeZone,
+	searchTerms,
 	type Prompt,
 	type PromptCategory,
 	type TodaysQuestion,
 } from '@journal/core';
-import { useEffect, useState } from 'react';
+import { promptsFor, todaysQuestion } from '@journal/core/prompts';
+import { createSelector } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 
-import type { ReadState } from '@/hooks/use-read-state';
-import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import { toAppError, type AppError } from '@/store/engine/app-error';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { useTodayIn } from '@/hooks/use-today';
+import { selectReveals } from '@/store/reveals/reveal-selectors';
+import type { RootState } from '@/store/store';
 
-export interface PromptSearch extends ReadState {
-	readonly prompts: readonly Prompt[] | undefined;
+const selectOpenCircle = ({ session }: RootState) => session.me?.circle;
+
+const selectAsked = createSelector([selectReveals, selectOpenCircle], (reveals, circle) =>
+	[...reveals.values()].flatMap((reveal) =>
+		reveal.kind === 'question' && reveal.circleId === circle?.id ? reveal : [],
+	),
+);
+
+const selectPrompts = createSelector([selectOpenCircle, selectAsked], (circle, asked) =>
+	circle ? promptsFor(circle.id, asked) : [],
+);
+
+/** The library, marked where the two have asked a prompt. */
+export function usePrompts(category: PromptCategory | null, search: string): readonly Prompt[] {
+	const prompts = useAppSelector(selectPrompts);
+	return useMemo(() => {
+		const terms = searchTerms(search);
+		return prompts
+			.filter((prompt) => prompt.category === (category ?? prompt.category))
+			.filter(({ text }) => holdsTerms(foldForSearch(text), terms));
+	}, [prompts, category, search]);
 }
 
-export function usePrompts(category: PromptCategory | null, search: string): PromptSearch {
-	const runtime = useRuntime();
-	const [all, setAll] = useState<Prompt[]>();
-	const [error, setError] = useState<AppError | null>(null);
-	useEffect(() => {
-		async function from(cursor?: string): Promise<Prompt[]> {
-			const query = { cursor, limit: LIMITS.page };
-			const { items, nextCursor } = await runtime
-				.account()
-				.call(ROUTES.listPrompts, { query });
-			return nextCursor ? [...items, ...(await from(nextCursor))] : items;
-		}
-		if (!error) from().then(setAll, (thrown: unknown) => setError(toAppError(thrown)));
-	}, [runtime, error]);
-	const prompts = all?.filter(
-		(prompt) =>
-			prompt.category === (category ?? prompt.category) && matchesSearch(prompt, search),
-	);
-	return { prompts, error, isLoading: !all && !error, retry: () => setError(null) };
-}
-
+/** Null until the device has every question, or it could offer one that was asked long ago. */
 export function useTodaysQuestion(): TodaysQuestion | null {
-	const runtime = useRuntime();
-	const reveals = useAppSelector(({ copy }) => copy.tables.reveal);
-	const [today, setToday] = useState<TodaysQuestion | null>(null);
-	useEffect(() => {
-		runtime
-			.account()
-			.call(ROUTES.getTodaysQuestion, {})
-			.then(
-				(reply) => setToday(reply.today),
-				() => undefined,
-			);
-	}, [runtime, reveals]);
-	return today;
+	const { isPaired, isReadOnly } = useCouple();
+	const circle = useAppSelector(selectOpenCircle);
+	const isKnown = useAppSelector(({ copy }) => copy.isWhole) && isPaired && !isReadOnly;
+	const asked = useAppSelector(selectAsked);
+	const id = circle?.id;
+	// A zone newer than this device's data must not break the screen.
+	const timeZone = circle && isTimeZone(circle.timeZone) ? circle.timeZone : 'UTC';
+	const today = useTodayIn(timeZone);
+	return useMemo(
+		() => (id && isKnown ? todaysQuestion({ id, timeZone }, today, asked) : null),
+		[id, isKnown, timeZone, today, asked],
+	);
 }

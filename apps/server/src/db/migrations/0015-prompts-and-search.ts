@@ -28,6 +28,7 @@ async function foldEntriesAgain(db: Kysely<unknown>): Promise<void> {
 
 export const promptsAndSearch: Step = async (db) => {
 	await db.schema.dropTable('daily_prompts').execute();
+	await db.schema.dropTable('photo_removals').execute();
 	await db.schema
 		.alterTable('circles')
 		.addColumn('time_zone', 'text', (column) => column.notNull().defaultTo('UTC'))

@@ -11,7 +11,6 @@ import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
 import { rescheduleReminders } from '../notices/reminder-service';
-import { photoRemovalsOf } from '../photos/photo-removals';
 
 export function presentUser(row: UserRow, pushToken: string | null): User {
 	return {
@@ -26,11 +25,10 @@ export function presentUser(row: UserRow, pushToken: string | null): User {
 }
 
 export async function readMe({ db, clock, sign, config }: Context, viewer: Viewer): Promise<Me> {
-	const [[user], kept, pushToken, photoRemovals] = await Promise.all([
+	const [[user], kept, pushToken] = await Promise.all([
 		findUsers(db, [viewer.id]),
 		keptCircles(db, viewer.id),
 		pushTokenOf(db, viewer.tokenHash),
-		photoRemovalsOf(db, viewer.id),
 	]);
 	if (!user) throw signedOut();
 	const found = user.circle_id ? await findCircle(db, user.circle_id) : undefined;
@@ -41,7 +39,6 @@ export async function readMe({ db, clock, sign, config }: Context, viewer: Viewe
 		pastCircles: await Promise.all(kept.map((circle) => presentCircle(db, circle, clock()))),
 		pairCode: open && !open.joiner_id ? await unusedPairCode(db, sign, open.id) : null,
 		billing: config.BILLING,
-		photoRemovals,
 	};
 }
 

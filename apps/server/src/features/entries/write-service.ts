@@ -27,7 +27,6 @@ import { noteChange } from '../insights/change-queries';
 import { announceLostEntry } from '../insights/insight-feed';
 import { notify } from '../notices/notify';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
-import { announcePhotoRemoval } from '../photos/photo-removals';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
 import { recordWrite } from '../writes/write-log-service';
 
@@ -120,21 +119,6 @@ async function announce(
 	if (!shared.after) await announceLostEntry(tx, circle, id);
 }
 
-/** For the partner, making an entry private counts exactly as deleting it. */
-async function announceLostPhotos(
-	tx: Tx,
-	circle: CircleRow | null,
-	before: ShownEntry,
-	after?: ShownEntry,
-): Promise<void> {
-	const readers = circle && before.circle_id ? readersOf(circle) : [before.author_id];
-	const losers = readers.filter((id) => {
-		const kept = id === before.author_id || after?.circle_id ? pathsOf(after) : [];
-		return pathsOf(before).some((path) => !kept.includes(path));
-	});
-	await announcePhotoRemoval(tx, losers);
-}
-
 type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;
 
 function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntry): EntryRow {
@@ -191,7 +175,6 @@ export async function putEntry(
 		]);
 		if (!isSaved) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
-		if (old) await announceLostPhotos(tx, circle, old, row);
 		return row;
 	});
 	return presentEntry(saved, audienceOf(ctx, viewer));
@@ -246,7 +229,6 @@ export function deleteEntry(
 		if (baseVersion !== undefined && baseVersion !== old.version) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: [] });
 		await removeEntry(tx.db, old);
-		await announceLostPhotos(tx, circle, old);
 		await announce(tx, circle, old, { before: old.circle_id !== null, after: false });
 	});
 }

@@ -3,11 +3,8 @@ import { z } from 'zod';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { HOUR_MS, isoAfter } from '../../time';
-import { readersOf } from '../circles/access';
-import { findCircle } from '../circles/circle-queries';
 
 import { lockLoosePhotos, pathsOwnedBy, removeUnattached, setLooseSince } from './photo-queries';
-import { announcePhotoRemoval } from './photo-removals';
 import { removeFiles } from './photo-service';
 
 // With the hourly sweep, a photo that no entry holds is gone within a day.
@@ -40,15 +37,6 @@ export const sweepPhotosJob = defineJob({
 	},
 });
 
-export async function erasePhotos(
-	tx: Tx,
-	userId: string,
-	circleIds: readonly string[],
-): Promise<void> {
+export async function erasePhotos(tx: Tx, userId: string): Promise<void> {
 	await removePhotoFilesJob.enqueue(tx, { paths: await pathsOwnedBy(tx.db, userId) });
-	// Also when there were none, or it would tell whether they kept private photos.
-	for (const id of circleIds) {
-		const circle = await findCircle(tx.db, id);
-		if (circle) await announcePhotoRemoval(tx, readersOf(circle));
-	}
 }

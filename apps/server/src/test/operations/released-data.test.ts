@@ -25,6 +25,8 @@ test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 
 		for (const { sampleToken, reads } of people) {
 			const client = createClient(server.app, sampleToken);
+			// The feed has taken its place.
+			delete reads['/me'].photoRemovals;
 			// Later versions may add routes and fields, and make insights and suggestions again.
 			const kept = Object.entries(reads).filter(
 				([path]) => !/^\/(insights|prompts)/.test(path),

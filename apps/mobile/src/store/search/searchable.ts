@@ -1,0 +1,53 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { ShownEntry } from '@/store/entries/entry-selectors';
+import type { RootState } from '@/store/store';
+
+/** Each kind that can be found, with the names of one and of its filter. */
+export const SEARCH_KINDS = [
+	{ kind: 'entry', one: 'Entry', many: 'Entries' },
+	{ kind: 'memory', one: 'Memory', many: 'Memories' },
+	{ kind: 'question', one: 'Question', many: 'Questions' },
+	{ kind: 'event', one: 'Date', many: 'Dates' },
+] as const;
+
+export type SearchKind = (typeof SEARCH_KINDS)[number]['kind'];
+
+/** What one person wrote in a searchable thing. */
+export interface Writing {
+	readonly authorId: string;
+	readonly text: string;
+	/** Searched with the text, like a place or tags. */
+	readonly labels?: readonly string[];
+}
+
+/** One thing that a search can find. It holds only what its reader may be shown in a list. */
+export interface Searchable {
+	readonly kind: SearchKind;
+	readonly id: string;
+	readonly href: string;
+	readonly dayKey: string;
+	/** Orders the things of one day. */
+	readonly createdAt: string;
+	/** Belongs to both, so it is searched whoever is filtered for. */
+	readonly title?: string;
+	readonly writings: readonly Writing[];
+	/** An entry has a row of its own. */
+	readonly entry?: ShownEntry;
+}
+
+export type SearchSource = (state: RootState) => readonly Searchable[];
+
+/** A feature's searchable things. Each record is described once, and so is folded only once. */
+export function searchSource<Item extends object>(
+	selectItems: (state: RootState) => readonly Item[],
+	describe: (item: Item) => Searchable | null,
+): SearchSource {
+	const described = new WeakMap<Item, Searchable | null>();
+	return createSelector([selectItems], (items) =>
+		items.flatMap((item) => {
+			if (!described.has(item)) described.set(item, describe(item));
+			return described.get(item) ?? [];
+		}),
+	);
+}
