@@ -208,7 +208,6 @@ export async function makeEntryPrivate(
 			announce(tx, circle, row, { before: true, after: false }),
 		]);
 		if (!isSaved) throw stale();
-		await announceLostPhotos(tx, circle, old, row);
 		return row;
 	});
 	return presentEntry(saved, audienceOf(ctx, viewer));
