@@ -20,6 +20,8 @@ export interface Context {
 	readonly clock: Clock;
 	readonly log: Log;
 	readonly sign: Signer;
+	/** For `nextVersion`. */
+	readonly versionFloor: number;
 	readonly live: LiveHub;
 	readonly mailer: Mailer;
 	readonly notifier: Notifier;

@@ -3,8 +3,9 @@ import { Command } from 'commander';
 
 import { version } from '../../../package.json';
 
-import { backUp, restore } from './cli/backup';
+import { backUp } from './cli/backup';
 import { explainFailure } from './cli/explain-failure';
+import { afterRestore, restore } from './cli/restore';
 import { serve } from './cli/serve';
 import { createLog } from './log';
 
@@ -43,9 +44,14 @@ program
 
 program
 	.command('restore')
-	.description('copy a backup into a new or empty DATA_DIR')
+	.description('copy a backup into a new or empty DATA_DIR, or an empty PostgreSQL')
 	.argument('<folder>', 'a folder that "backup" made')
 	.action((folder: string) => restore(process.env, folder, log));
+
+program
+	.command('after-restore')
+	.description('do what "restore" does to a database that was restored by other means')
+	.action(() => afterRestore(process.env, log));
 
 await program.parseAsync().catch((error: unknown) => {
 	process.stderr.write(`${explainFailure(error)}\n`);

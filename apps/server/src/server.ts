@@ -5,9 +5,11 @@ import { createNotifier } from './adapters/notifier';
 import { openPhotoStore } from './adapters/photo-store';
 import { readConfig, type Env } from './config';
 import type { Context } from './context';
+import { refuseIgnoredJournal } from './db/ignored-journal';
 import { migrate } from './db/migrate';
 import { openDatabase } from './db/open-database';
 import { loadSigner } from './db/signer';
+import { readVersionFloor } from './db/versions';
 import { FEATURES } from './features';
 import { createApp, type AppOptions } from './http/app';
 import { createJobRunner, type JobRunner } from './jobs/runner';
@@ -39,12 +41,14 @@ type Foundation = Pick<Context, 'config' | 'env' | 'log' | 'database' | 'live'>;
 async function assemble(options: ServerOptions, base: Foundation): Promise<Server> {
 	const { config, env, log, database } = base;
 	await migrate(database);
+	await refuseIgnoredJournal(database.db, config);
 	const sign = await loadSigner(database.db);
 	const ctx: Context = {
 		...base,
 		db: database.db,
 		clock: options.clock ?? (() => new Date()),
 		sign,
+		versionFloor: await readVersionFloor(database.db),
 		mailer: options.mailer ?? createMailer(config, log),
 		notifier: options.notifier ?? createNotifier(env, log, sign),
 		photos: await openPhotoStore(config, env, log),

@@ -9,7 +9,7 @@ import {
 	syncPath,
 	type PhotoStore,
 } from '../adapters/photo-store';
-import { readConfig, SettingError, type Config, type Env } from '../config';
+import { readConfig, SettingError, type Env } from '../config';
 import { SQLITE_FILE } from '../db/sqlite';
 import { isInUse, takeSnapshot } from '../db/sqlite-snapshot';
 import { thumbnailName } from '../features/photos/photo-service';
@@ -18,28 +18,29 @@ import type { Log } from '../log';
 const MAX_SNAPSHOTS = 5;
 
 /** A data directory, or a backup, which has the same layout. */
-interface Journal {
+export interface Journal {
 	readonly folder: string;
 	readonly photos: PhotoStore;
 }
 
-function backupIn(folder: string): Journal {
+export function backupIn(folder: string): Journal {
 	return { folder: resolve(folder), photos: folderPhotoStore(resolve(folder, PHOTO_FOLDER)) };
 }
 
-function embeddedConfig(env: Env): Config {
-	const config = readConfig(env);
-	if (!config.DATABASE_URL) return config;
-	throw new SettingError(
-		'This command is for the embedded database. With DATABASE_URL, use pg_dump and copy the photos.',
-	);
+export function requireJournal({ folder }: Pick<Journal, 'folder'>): void {
+	if (!existsSync(join(folder, SQLITE_FILE)))
+		throw new SettingError(`There is no journal in ${folder}.`);
 }
 
-async function requireRoom({ folder }: Journal): Promise<void> {
+export function requireStopped({ folder }: Pick<Journal, 'folder'>): void {
 	const database = join(folder, SQLITE_FILE);
 	if (existsSync(database) && isInUse(database)) {
 		throw new SettingError(`A server is running on ${folder}. Nothing was changed.`);
 	}
+}
+
+async function requireRoom({ folder }: Journal): Promise<void> {
+	requireStopped({ folder });
 	await mkdir(folder, { recursive: true, mode: 0o700 });
 	if ((await readdir(folder)).some((name) => name !== 'lost+found')) {
 		throw new SettingError(
@@ -60,7 +61,7 @@ async function copyPhoto(from: PhotoStore, to: PhotoStore, path: string): Promis
  * Photos never change, so a snapshot and the photos that it names are consistent, unless one is
  * deleted before it is copied. A newer snapshot then no longer names it.
  */
-async function copyInto(draft: string, from: Journal, to: Journal): Promise<string[]> {
+export async function copyInto(draft: string, from: Journal, to: Journal, log: Log): Promise<void> {
 	const copied = new Set<string>();
 	for (let round = 1; ; round++) {
 		await rm(draft, { force: true });
@@ -76,38 +77,44 @@ async function copyInto(draft: string, from: Journal, to: Journal): Promise<stri
 		for (const path of copied) {
 			await Promise.all([to.photos.remove(path), to.photos.remove(thumbnailName(path))]);
 		}
-		return missing;
+		for (const path of missing)
+			log.info(`Photo ${path} was already missing from ${from.folder}.`);
+		return;
 	}
 }
 
-export async function copyJournal(from: Journal, to: Journal, log: Log): Promise<void> {
-	if (!existsSync(join(from.folder, SQLITE_FILE))) {
-		throw new SettingError(`There is no journal in ${from.folder}.`);
-	}
+/** `prepare` may change the copied database before it gets its name. */
+export async function copyJournal(
+	from: Journal,
+	to: Journal,
+	log: Log,
+	prepare?: (file: string) => Promise<void>,
+): Promise<void> {
+	requireJournal(from);
 	await requireRoom(to);
 	// The database gets its name last, so that an interrupted copy is never taken for a journal.
 	const draft = join(to.folder, `${SQLITE_FILE}.part`);
-	const missing = await copyInto(draft, from, to).catch(async (error: unknown) => {
+	try {
+		await copyInto(draft, from, to, log);
+		await prepare?.(draft);
+	} catch (error) {
 		await rm(draft, { force: true });
 		await rm(join(to.folder, PHOTO_FOLDER), { recursive: true, force: true });
 		throw error;
-	});
+	}
 	await syncPath(draft);
 	await rename(draft, join(to.folder, SQLITE_FILE));
 	await syncPath(to.folder);
-	for (const path of missing) log.info(`Photo ${path} was already missing from ${from.folder}.`);
 }
 
 export async function backUp(env: Env, folder: string, log: Log): Promise<void> {
-	const config = embeddedConfig(env);
+	const config = readConfig(env);
+	if (config.DATABASE_URL) {
+		throw new SettingError(
+			'This command is for the embedded database. With DATABASE_URL, use pg_dump and copy the photos.',
+		);
+	}
 	const live = { folder: config.DATA_DIR, photos: await openPhotoStore(config, env, log) };
 	await copyJournal(live, backupIn(folder), log);
 	log.info(`Backed up to ${resolve(folder)}. It holds private writing, so keep it safe.`);
-}
-
-export async function restore(env: Env, folder: string, log: Log): Promise<void> {
-	const config = embeddedConfig(env);
-	const live = { folder: config.DATA_DIR, photos: await openPhotoStore(config, env, log) };
-	await copyJournal(backupIn(folder), live, log);
-	log.info(`Restored to ${config.DATA_DIR}. You can start the server now.`);
 }

@@ -51,3 +51,11 @@ export function isInUse(file: string): boolean {
 		return errorCodeOf(error) === 'SQLITE_BUSY';
 	}
 }
+
+export function holdsAccounts(file: string): boolean {
+	return withDatabase(file, {}, (sqlite) => {
+		const has = (rows: string): boolean =>
+			sqlite.prepare(`select 1 from ${rows}`).get() !== undefined;
+		return has("sqlite_schema where name = 'users'") && has('users');
+	});
+}

@@ -103,10 +103,16 @@ export interface ChangeRow {
 	user_id: string;
 	/** 1, 2, 3 and so on, for each user. */
 	position: number;
-	/** Random, to tell this change from another at its position after a restore. */
+	/** Its time and a random part, to tell it from another at its position after a restore. */
 	stamp: string;
 	kind: string;
 	record_id: string;
+}
+
+/** A sealed text from a restored backup, whose author has not synced since. */
+export interface HeldTextRow {
+	user_id: string;
+	item_id: string;
 }
 
 export interface JobRow {
@@ -136,6 +142,7 @@ export interface Tables
 	moods: MoodRow;
 	writes: WriteRow;
 	changes: ChangeRow;
+	held_texts: HeldTextRow;
 	jobs: JobRow;
 }
 

@@ -73,7 +73,7 @@ export async function transact<Result>(
 			afterCommit: (action) => actions.push(action),
 			locking: (query) => lockingOn(ctx.database.kind, query),
 		});
-		await appendChanges(db, [...changes.values()]);
+		await appendChanges(db, [...changes.values()], ctx.clock());
 		return value;
 	});
 	// One message each, in a fixed order, which tells nothing of how the change came about.

@@ -1,5 +1,5 @@
 import type { Context, Viewer } from '../context';
-import type { Db } from '../db/tables';
+import type { Db, HeldTextRow } from '../db/tables';
 import type { Tx } from '../db/transact';
 import type { Router } from '../http/router';
 import type { AnyJob } from '../jobs/job';
@@ -38,6 +38,12 @@ export interface Feature {
 	routes?(router: Router, ctx: Context): void;
 	/** The kinds of record that it adds to `GET /sync`. */
 	readonly feed?: readonly FeedKind[];
+	/** For texts that open later. A restore holds them, and `isHeld` says so, until their author syncs. */
+	readonly sealedTexts?: {
+		list(db: Db): Promise<HeldTextRow[]>;
+		/** Opens those that would have opened. The author's circle is locked, and open. */
+		release(tx: Tx, author: Viewer, itemIds: readonly string[]): Promise<void>;
+	};
 	readonly jobs?: readonly AnyJob[];
 	/** What shows any of these photos, among the things that the viewer may see now. */
 	photoHolders?(

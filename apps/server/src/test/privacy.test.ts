@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../time';
 
 import { everyRead } from './every-read';
+import { followFeed } from './follow-feed';
 import { furnishCircle, FURNISHED_AT, markOf } from './furnished-circle';
 import { openLiveSocket } from './live-socket';
 import { uploadSample } from './sample-photo';
@@ -60,6 +61,8 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 		async (writes) => {
 			// B even knows the ids in advance, and first sees them as ids that never existed.
 			const slots = Array.from({ length: 4 }, () => randomUUID());
+			const follower = followFeed(b);
+			await follower.pull();
 			async function observe() {
 				const now = server.ctx.clock();
 				server.setTime(FURNISHED_AT);
@@ -67,9 +70,11 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 				const deletes = await Promise.all(
 					slots.map(async (id) => (await b.send('deleteEntry', { params: { id } })).body),
 				);
+				const feed = (await b.send('sync', { query: { cursor: follower.cursor } })).body;
 				server.setTime(now);
 				return {
 					reads,
+					feed,
 					deletes,
 					notices: server.ctx.notifier.recorded.filter(({ userId }) => userId === b.id),
 				};
@@ -110,8 +115,11 @@ test('an entry made private answers the partner exactly as a deleted one', async
 	const { a, b } = await server.pair();
 	const [hidden, deleted] = [await a.write(), await a.write()];
 	async function answers(entry, change) {
+		const follower = followFeed(b);
+		await follower.pull();
 		b.signals.length = 0;
 		await change();
+		expect(await follower.pull()).toEqual([{ kind: 'entry', id: entry.id, record: null }]);
 		const body = { text: 'Mine now', visibility: 'private', dayKey: '2027-03-10' };
 		const tries = [
 			b.send('getEntry', { params: entry }),
@@ -126,6 +134,20 @@ test('an entry made private answers the partner exactly as a deleted one', async
 	expect(
 		await answers(hidden, () => a.write({ visibility: 'private', baseVersion: 1 }, hidden.id)),
 	).toEqual(await answers(deleted, () => a.call('deleteEntry', { params: deleted })));
+});
+
+test('opening an envelope and watching a spin leave the partner’s feed as it was', async () => {
+	const { a, b, ids } = await furnishCircle(server);
+	const [own, partners] = [followFeed(a), followFeed(b)];
+	await Promise.all([own.pull(), partners.pull()]);
+	const { cursor } = partners;
+	for (const id of ids)
+		for (const name of ['openMemory', 'openQuestion', 'markSpinSeen'] as const)
+			await a.send(name, { params: { id } });
+	expect(new Set((await own.pull()).map(({ kind }) => kind))).toEqual(
+		new Set(['reveal', 'spin']),
+	);
+	expect([await partners.pull(), partners.cursor]).toEqual([[], cursor]);
 });
 
 test.each(['stayer', 'leaver'])(

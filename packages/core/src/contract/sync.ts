@@ -52,15 +52,28 @@ export const syncItemSchema = z.object({
 	record: z.unknown(),
 });
 
+/** What a server that went back in time has lost of the caller's changes, as two instants. */
+export const lostSpanSchema = z.object({
+	/** The last change that it still has. */
+	after: z.string(),
+	/** The last change that the device had seen. */
+	until: z.string(),
+});
+
 export const syncPageSchema = z.object({
 	items: z.array(syncItemSchema),
 	/** Send it with the next request, whether or not there is more now. */
 	nextCursor: z.string(),
 	hasMore: z.boolean(),
+	/** The answer to `lostCursor`. */
+	lost: lostSpanSchema.optional(),
 });
 
+export type LostSpan = z.infer<typeof lostSpanSchema>;
 export type SyncItem = z.infer<typeof syncItemSchema>;
 export type SyncPage = z.infer<typeof syncPageSchema>;
+
+const cursorField = z.string().max(400, 'That cursor is not valid.').optional();
 
 export const syncRoutes = {
 	sync: {
@@ -69,7 +82,13 @@ export const syncRoutes = {
 		path: '/sync',
 		summary:
 			'What changed for the caller since `cursor`. Without one, everything, newest first',
-		query: z.object({ cursor: z.string().max(400, 'That cursor is not valid.').optional() }),
+		query: z.object({
+			cursor: cursorField,
+			/** A cursor that was refused as `rewound`. */
+			lostCursor: cursorField,
+			/** The device has writes to send first, so texts that a restore holds stay held. */
+			keepSealed: z.literal('true', 'keepSealed is true, or left out.').optional(),
+		}),
 		isCompressed: true,
 		result: syncPageSchema,
 	},

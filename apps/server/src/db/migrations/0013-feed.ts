@@ -10,14 +10,21 @@ export const feed: Step = async (db, { key }) => {
 		.createTable('changes')
 		.addColumn('user_id', key, ownedBy('users.id'))
 		.addColumn('position', 'integer', required)
-		.addColumn('stamp', 'text', required)
+		.addColumn('stamp', key, required)
 		.addColumn('kind', key, required)
 		.addColumn('record_id', key, required)
 		.addPrimaryKeyConstraint('changes_key', ['user_id', 'position'])
 		.execute();
 	// With this first change, a device notices if an even older backup is restored later.
-	const stamp = randomBytes(6).toString('base64url');
+	const stamp = `0.${randomBytes(6).toString('base64url')}`;
 	await sql`insert into changes select id, 1, ${stamp}, 'me', id from users`.execute(db);
+
+	await db.schema
+		.createTable('held_texts')
+		.addColumn('user_id', key, ownedBy('users.id'))
+		.addColumn('item_id', key, required)
+		.addPrimaryKeyConstraint('held_texts_key', ['user_id', 'item_id'])
+		.execute();
 
 	await db.schema
 		.createIndex('reveal_sides_latest')

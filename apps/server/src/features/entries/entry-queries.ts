@@ -134,13 +134,17 @@ export async function addEntry(db: Db, row: EntryRow): Promise<boolean> {
 	return (await insertEntry(db, row)).numAffectedRows === 1n;
 }
 
-/** False when the entry is no longer at the version before this one. */
-export async function replaceEntry(db: Db, { id, ...row }: ShownEntry): Promise<boolean> {
+/** False when the entry is no longer at `baseVersion`. */
+export async function replaceEntry(
+	db: Db,
+	{ id, ...row }: ShownEntry,
+	baseVersion: number,
+): Promise<boolean> {
 	const result = await db
 		.updateTable('entries')
 		.set(row)
 		.where('id', '=', id)
-		.where('version', '=', row.version - 1)
+		.where('version', '=', baseVersion)
 		.executeTakeFirstOrThrow();
 	return result.numUpdatedRows === 1n;
 }

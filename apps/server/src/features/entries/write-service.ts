@@ -13,6 +13,7 @@ import type { Context, Viewer } from '../../context';
 import type { CircleRow, EntryRow } from '../../db/tables';
 import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
+import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime } from '../../time';
 import {
@@ -121,7 +122,12 @@ async function announce(
 
 type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;
 
-function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntry): EntryRow {
+function nextRow(
+	{ ctx, now }: Tx,
+	identity: Identity,
+	body: EntryBody,
+	old?: ShownEntry,
+): EntryRow {
 	const stays = old?.circle_id === identity.circle_id;
 	// An entry that becomes shared starts afresh, so it tells nothing of its private life.
 	const becomesShared = old && !stays && identity.circle_id !== null;
@@ -131,7 +137,7 @@ function nextRow(now: Date, identity: Identity, body: EntryBody, old?: ShownEntr
 			? now.toISOString()
 			: (old?.created_at ?? claimedTime(body.writtenAt, now)),
 		updated_at: now.toISOString(),
-		version: (old?.version ?? 0) + 1,
+		version: nextVersion(ctx, old?.version),
 		mood: body.mood ?? null,
 		link_key: old && stays ? old.link_key : randomUUID(),
 		tags: old && stays && old.text === body.text ? old.tags : '[]',
@@ -167,9 +173,9 @@ export async function putEntry(
 
 		const photos = JSON.stringify(await ownPhotos(tx, viewer.id, paths));
 		const identity = { id, author_id: viewer.id, circle_id: couple?.circle.id ?? null, photos };
-		const row = nextRow(tx.now, identity, body, old);
+		const row = nextRow(tx, identity, body, old);
 		const [isSaved] = await together([
-			old ? replaceEntry(tx.db, row) : addEntry(tx.db, row),
+			old ? replaceEntry(tx.db, row, old.version) : addEntry(tx.db, row),
 			recordWrite(tx, viewer, body.writeId, row.version),
 			announce(tx, circle, row, { before: Boolean(old?.circle_id), after: couple !== null }),
 		]);
@@ -198,12 +204,12 @@ export async function makeEntryPrivate(
 			...old,
 			circle_id: null,
 			updated_at: tx.now.toISOString(),
-			version: old.version + 1,
+			version: nextVersion(ctx, old.version),
 			link_key: randomUUID(),
 			tags: '[]',
 		};
 		const [isSaved] = await together([
-			replaceEntry(tx.db, row),
+			replaceEntry(tx.db, row, old.version),
 			recordWrite(tx, viewer, writeId, row.version),
 			announce(tx, circle, row, { before: true, after: false }),
 		]);

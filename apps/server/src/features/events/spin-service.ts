@@ -14,6 +14,7 @@ import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
+import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { circleToRead, mayReadCircle, type Couple } from '../circles/access';
 import { changeCircle } from '../circles/circle-queries';
@@ -73,7 +74,7 @@ export function spinEvent(
 			organiser_id: old.chosen_id ?? (await drawFor(tx, id, viewer.id, couple)),
 			organiser_changed_by: null,
 			updated_at: tx.now.toISOString(),
-			version: old.version + 1,
+			version: nextVersion(ctx, old.version),
 		});
 		tx.changed(couple.bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);

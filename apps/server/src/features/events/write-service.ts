@@ -2,6 +2,7 @@ import { MAX_YEARLY_EVENTS, type CoupleEvent, type EventBody } from '@journal/co
 
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
+import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import {
 	circleChanged,
@@ -145,7 +146,7 @@ export function putEvent(
 		if (content.is_start) tx.changed(bothIds, 'event', await clearStart(tx.db, circle.id));
 
 		const now = tx.now.toISOString();
-		const version = (old?.version ?? 0) + 1;
+		const version = nextVersion(ctx, old?.version);
 		const keepsOrganiser = content.organiser_id === (old?.organiser_id ?? null);
 		const change = {
 			...content,

@@ -8,7 +8,7 @@ import { questionRoutes } from './question-routes';
 import { countWaiting } from './read-service';
 import { revealSections } from './reveal-export';
 import { revealFeed } from './reveal-feed';
-import { eraseReveals } from './write-service';
+import { eraseReveals, sealedReveals } from './write-service';
 
 export const revealsFeature: Feature = {
 	routes(router, ctx) {
@@ -21,6 +21,7 @@ export const revealsFeature: Feature = {
 		}));
 	},
 	feed: [revealFeed],
+	sealedTexts: sealedReveals,
 	exportSections: revealSections,
 	erase: eraseReveals,
 };

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { turnRound, type Pair, type RevealKind } from '@journal/core';
 
-import type { Db } from '../../db/tables';
+import type { Db, HeldTextRow } from '../../db/tables';
 
 import { toPair, toRevealRow, toSideRow } from './pair-rows';
 
@@ -154,5 +154,16 @@ export async function eraseTopics(db: Db, userId: string, circleId: string): Pro
 		.where('circle_id', '=', circleId)
 		.where('worded_by', '=', userId)
 		.where('prompt_id', 'is', null)
+		.execute();
+}
+
+/** Every text that is committed and has yet to be revealed. */
+export function committedTexts(db: Db): Promise<HeldTextRow[]> {
+	return db
+		.selectFrom('reveal_sides')
+		.innerJoin('reveals', 'reveals.id', 'reveal_sides.reveal_id')
+		.select(['user_id', 'reveal_id as item_id'])
+		.where('state', '=', 'open')
+		.where('committed_at', 'is not', null)
 		.execute();
 }

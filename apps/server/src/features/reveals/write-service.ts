@@ -17,13 +17,15 @@ import {
 
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
+import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
 import { notify } from '../notices/notify';
+import { isHeld } from '../restores/held-queries';
 import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
-import { addPair, changePair, eraseTopics } from './reveal-queries';
+import { addPair, changePair, committedTexts, eraseTopics, findPairs } from './reveal-queries';
 
 /** Where each day begins first. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -56,12 +58,21 @@ async function announce(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	if (notice) await notify(tx, theirs.userId, { kind: notice, subject: kind, subjectId: id });
 }
 
-async function record(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Promise<Pair> {
-	const isReveal = moved.revealedAt !== before.revealedAt;
-	const after = isReveal ? { ...moved, revealedOn: dayKeyAt(tx.now, viewer.timeZone) } : moved;
+/** Adds what the rule cannot know: the version's number, the day, and whether a restore holds it. */
+async function complete(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Promise<Pair> {
+	const { id, mine, theirs } = moved;
+	const isRewritten = mine.version !== before.mine.version;
+	const version = isRewritten ? nextVersion(tx.ctx, before.mine.version) : mine.version;
+	const after = { ...moved, mine: { ...mine, version } };
+	if (after.revealedAt === before.revealedAt) return after;
+	return (await isHeld(tx.db, theirs.userId, id))
+		? { ...after, state: 'open', revealedAt: null }
+		: { ...after, revealedOn: dayKeyAt(tx.now, viewer.timeZone) };
+}
+
+async function record(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	await changePair(tx.db, before, after);
 	await announce(tx, before, after);
-	return after;
 }
 
 async function start(tx: Tx, pair: Pair): Promise<Pair> {
@@ -129,7 +140,7 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 		}
 
 		const { circleId, mine, theirs } = before;
-		const after = asksAgain(before, move)
+		const moved = asksAgain(before, move)
 			? newPair(target, move.topic, {
 					circleId,
 					userId: mine.userId,
@@ -137,14 +148,28 @@ export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Mov
 					now,
 				})
 			: applyMove(before, move, now);
-		if (after === before) return before;
+		if (moved === before) return before;
 		if (before.circleId !== circle?.id) throw circleChanged();
 		requireCouple(tx, viewer, circle, target.circleId);
-		if ('refused' in after) throw new Refusal(after.refused, after.message);
+		if ('refused' in moved) throw new Refusal(moved.refused, moved.message);
+		const after = await complete(tx, viewer, before, moved);
 		await recordWrite(tx, viewer, target.writeId, after.mine.version);
-		return record(tx, viewer, before, after);
+		await record(tx, before, after);
+		return after;
 	});
 }
+
+/** Reveals what both had committed while a restore held the author's text. */
+async function revealHeld(tx: Tx, author: Viewer, ids: readonly string[]): Promise<void> {
+	for (const pair of await findPairs(tx.db, author.id, ids)) {
+		const isDue = pair.state === 'open' && pair.mine.committedAt && pair.theirs.committedAt;
+		if (!isDue || pair.circleId !== author.circleId) continue;
+		const revealed: Pair = { ...pair, state: 'revealed', revealedAt: tx.now.toISOString() };
+		await record(tx, pair, await complete(tx, author, pair, revealed));
+	}
+}
+
+export const sealedReveals = { list: committedTexts, release: revealHeld };
 
 export async function eraseReveals(
 	tx: Tx,

@@ -20,7 +20,8 @@ export interface Cursor {
 }
 
 const word = z.string().regex(/^[\w:.~-]*$/);
-const head = [z.string().regex(/^\d{1,9}$/), word, word] as const;
+const stamp = z.string().regex(/^\d{1,15}\.[\w-]+$/);
+const head = [z.string().regex(/^\d{1,9}$/), stamp, word] as const;
 const partsSchema = z.union([z.tuple(head), z.tuple([...head, word, word, word])]);
 
 export function parseCursor(text: string | undefined): Cursor | null {

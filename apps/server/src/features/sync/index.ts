@@ -6,6 +6,6 @@ import { readFeed } from './sync-service';
 
 export const syncFeature: Feature = {
 	routes({ signedIn }, ctx) {
-		signedIn(ROUTES.sync, ({ viewer, query }) => readFeed(ctx, viewer, query.cursor));
+		signedIn(ROUTES.sync, ({ viewer, query }) => readFeed(ctx, viewer, query));
 	},
 };

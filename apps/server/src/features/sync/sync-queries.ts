@@ -12,9 +12,18 @@ function changesOf(db: Db, userId: string) {
 
 const LOGGED = ['position', 'stamp', 'kind', 'record_id'] as const;
 
-export function latestChange(db: Db, userId: string): Promise<LoggedChange | undefined> {
+export function latestChange(
+	db: Db,
+	userId: string,
+	upTo?: { position: number; time: number },
+): Promise<LoggedChange | undefined> {
 	const latest = changesOf(db, userId).select(LOGGED).orderBy('position', 'desc').limit(1);
-	return latest.executeTakeFirst();
+	if (!upTo) return latest.executeTakeFirst();
+	// A stamp begins with its time, so stamps sort by time.
+	return latest
+		.where('position', '<=', upTo.position)
+		.where('stamp', '<', `${upTo.time + 1}`)
+		.executeTakeFirst();
 }
 
 /** Starts with the change at `position` itself. */

@@ -1,9 +1,11 @@
-import type { SyncItem, SyncPage } from '@journal/core';
+import type { LostSpan, QueryOf, ROUTES, SyncItem, SyncPage } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
+import { timeOfStamp } from '../../db/change-log';
 import type { Tx } from '../../db/transact';
 import { Refusal } from '../../refusal';
 import { readableCircles } from '../circles/circle-queries';
+import { releaseHeldTexts } from '../restores/restore-service';
 
 import { formatCursor, parseCursor, type Cursor } from './cursor';
 import type { Reader } from './feed-kind';
@@ -20,7 +22,7 @@ function shortHash(ctx: Context, text: string): string {
 
 /** Where a user's feed stands before their first change. */
 function origin(ctx: Context, viewer: Viewer): Pick<Cursor, 'position' | 'stamp'> {
-	return { position: 0, stamp: shortHash(ctx, viewer.id) };
+	return { position: 0, stamp: `0.${shortHash(ctx, viewer.id)}` };
 }
 
 async function firstCursor(ctx: Context, viewer: Viewer): Promise<Cursor> {
@@ -37,6 +39,14 @@ async function changesAfter(ctx: Context, viewer: Viewer, from: Cursor): Promise
 		'rewound',
 		'The server has gone back to an earlier time. Sync from the start.',
 	);
+}
+
+/** Whatever was written after the restore is later than the cursor, whichever position it has. */
+async function lostSpan({ db }: Context, viewer: Viewer, lost: Cursor): Promise<LostSpan> {
+	const until = timeOfStamp(lost.stamp);
+	const kept = await latestChange(db, viewer.id, { position: lost.position, time: until });
+	const after = kept ? timeOfStamp(kept.stamp) : 0;
+	return { after: new Date(after).toISOString(), until: new Date(until).toISOString() };
 }
 
 async function readerOf({ db }: Context, { id }: Viewer): Promise<Reader> {
@@ -60,10 +70,17 @@ function readSingles(ctx: Context, viewer: Viewer): Promise<SyncItem[]> {
  * The order of the reads matters: first the changes, then the circles, then the records. Whatever
  * is written in between is then among the next page's changes, so nothing is missed.
  */
-export async function readFeed(ctx: Context, viewer: Viewer, text?: string): Promise<SyncPage> {
-	const given = parseCursor(text);
+export async function readFeed(
+	ctx: Context,
+	viewer: Viewer,
+	query: QueryOf<typeof ROUTES.sync>,
+): Promise<SyncPage> {
+	const [given, lostCursor] = [parseCursor(query.cursor), parseCursor(query.lostCursor)];
+	const lost = lostCursor ? await lostSpan(ctx, viewer, lostCursor) : undefined;
 	const from = given ?? (await firstCursor(ctx, viewer));
-	const changes = await changesAfter(ctx, viewer, from);
+	let changes = await changesAfter(ctx, viewer, from);
+	if (!query.keepSealed && (await releaseHeldTexts(ctx, viewer)))
+		changes = await changesAfter(ctx, viewer, from);
 	const reader = await readerOf(ctx, viewer);
 	const singles = await readSingles(ctx, { ...viewer, circleId: reader.circleId });
 	const digest = shortHash(ctx, JSON.stringify(singles));
@@ -74,6 +91,7 @@ export async function readFeed(ctx: Context, viewer: Viewer, text?: string): Pro
 			items: digest === from.digest ? page.items : [...singles, ...page.items],
 			nextCursor: formatCursor({ ...from, ...reached, digest }),
 			hasMore,
+			lost,
 		};
 	}
 

@@ -6,6 +6,8 @@ import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 
 import { createClient } from '../client';
+import { followFeed } from '../follow-feed';
+import { readRecords } from '../read-records';
 
 import { readEverything } from './read-everything';
 import { ON_POSTGRES, scratchFolder, scratchServer } from './scratch';
@@ -38,6 +40,11 @@ test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 				});
 				expect(items).toContainEqual(expect.objectContaining({ id }));
 			}
+			const follower = followFeed(client);
+			await follower.pull();
+			expect(follower.records).toEqual(await readRecords(client));
+			for (const { revealedAt, revealedOn } of follower.records.values())
+				expect(Boolean(revealedOn)).toBe(Boolean(revealedAt));
 			expect(await client.outcome('exportMe')).toBe('200');
 		}
 
