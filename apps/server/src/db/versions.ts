@@ -4,7 +4,6 @@ import type { Db } from './tables';
 
 const NAME = 'version-floor';
 const COUNTED_FROM = Date.parse('2026-01-01T00:00:00Z');
-const LEAST_RISE = 1_000_000;
 
 export async function readVersionFloor(db: Db): Promise<number> {
 	const stored = db.selectFrom('secrets').select('value').where('name', '=', NAME);
@@ -17,7 +16,7 @@ export async function readVersionFloor(db: Db): Promise<number> {
  */
 export async function raiseVersionFloor(db: Db, now: Date): Promise<void> {
 	const seconds = Math.floor((now.getTime() - COUNTED_FROM) / 1000);
-	const value = String(Math.max(seconds, (await readVersionFloor(db)) + LEAST_RISE));
+	const value = String(Math.max(seconds, await readVersionFloor(db)));
 	await db
 		.insertInto('secrets')
 		.values({ name: NAME, value })

@@ -93,6 +93,8 @@ export const eventSchema = z.object({
 	isStart: z.boolean(),
 	spin: spinSchema.nullable(),
 	createdBy: z.string(),
+	/** Who saved it last. After a restore, it is their device that puts it back. */
+	editedBy: z.string().optional(),
 	createdAt: z.string(),
 	updatedAt: z.string(),
 	version: z.int(),

@@ -32,6 +32,8 @@ export const feed: Step = async (db, { key }) => {
 		.columns(['user_id', 'shelved_at'])
 		.execute();
 
+	await db.schema.alterTable('events').addColumn('edited_by', key).execute();
+
 	// Until now only memories kept the day of their reveal.
 	const questions = await sql<{ id: string; revealed_at: string; time_zone: string | null }>`
 		select id, revealed_at, (

@@ -44,6 +44,7 @@ export function presentEvent(row: FullEvent): CoupleEvent {
 		isStart: row.is_start === 1,
 		spin: wasSpun(row) ? presentSpin(row) : null,
 		createdBy: row.created_by,
+		editedBy: row.edited_by ?? row.created_by,
 		createdAt: row.created_at,
 		updatedAt: row.updated_at,
 		version: row.version,

@@ -19,6 +19,8 @@ export interface EventRow {
 	version: number;
 	/** The version that the last edit made. Only the roulette has raised `version` since. */
 	edited_version: number;
+	/** Who made that edit. Null for one from before this was kept. */
+	edited_by: string | null;
 	title: string;
 	/** Who last changed the title. Null when it is nobody's. */
 	title_by: string | null;

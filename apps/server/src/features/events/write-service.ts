@@ -155,6 +155,7 @@ export function putEvent(
 			updated_at: now,
 			version,
 			edited_version: version,
+			edited_by: viewer.id,
 		};
 		const origin = { id, circle_id: circle.id, created_by: viewer.id, created_at: now };
 		if (old) await changeEvent(tx.db, id, change);
