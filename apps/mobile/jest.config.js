@@ -9,7 +9,7 @@ function project(platform) {
 		testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
 		transform: { ...preset.transform, '\\.mjs$': babel },
 		transformIgnorePatterns: [
-			'/node_modules/(?!(@?react-native|@?expo|standard-navigation|@noble|@scure|@gorhom|@shopify|@formatjs|@reduxjs|react-redux|immer|heroui-native|lucide-react-native))',
+			'/node_modules/(?!(@?react-native|@?expo|standard-navigation|@noble|@scure|@gorhom|@shopify|@formatjs|@reduxjs|react-redux|immer|node-diff3|heroui-native|lucide-react-native))',
 			'/node_modules/react-native-reanimated/plugin/',
 		],
 		moduleNameMapper: {
