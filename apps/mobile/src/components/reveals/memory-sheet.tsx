@@ -11,8 +11,10 @@ import { TextField } from '@/components/ui/text-field';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useDraft } from '@/hooks/use-draft';
+import { useToday } from '@/hooks/use-today';
 
 const formSchema = z.object({ title: z.string(), date: z.string() });
 
@@ -31,13 +33,17 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 	const draft = useDraft(`memory-form:${id ?? start.title}`, formSchema, formSchema.parse(start));
 
 	const actions = useRevealActions();
+	const { startMemory } = useRevealStart();
+	const today = useToday();
 	const { run, isBusy, error, clearError } = useAttempt();
 	const { title, date } = draft.value;
 
 	const save = (): Promise<void> =>
 		run(async () => {
-			await draft.save((form) =>
-				actions.saveMemory(memoryId, memoryBodySchema.parse({ ...form, circleId })),
+			await draft.save((form, draftKey) =>
+				id
+					? actions.saveMemory(id, memoryBodySchema.parse({ ...form, circleId }))
+					: startMemory(memoryId, form, draftKey),
 			);
 			onSaved(memoryId);
 		});
@@ -66,6 +72,7 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 				<DateChip
 					question="When was it?"
 					value={date}
+					max={today}
 					onChange={(picked) => draft.setValue({ title, date: picked })}
 				/>
 			</View>

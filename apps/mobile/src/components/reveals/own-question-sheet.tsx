@@ -6,6 +6,7 @@ import { DraftSheet } from '@/components/reveals/draft-sheet';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useDraft } from '@/hooks/use-draft';
 
 const textSchema = z.string();
@@ -23,11 +24,14 @@ export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNo
 	const [id] = useState(question?.id ?? newId);
 	const draft = useDraft(`question-form:${question?.id ?? ''}`, textSchema, question?.text ?? '');
 	const actions = useRevealActions();
+	const { askOwn } = useRevealStart();
 
 	async function save(): Promise<void> {
 		if (question && !draft.isChanged) return onClose();
-		await draft.save((typed) =>
-			actions.saveQuestion(id, { circleId, text: questionTextField.parse(typed) }),
+		await draft.save((typed, draftKey) =>
+			question
+				? actions.saveQuestion(id, { circleId, text: questionTextField.parse(typed) })
+				: askOwn(id, typed, draftKey),
 		);
 		onSaved(id);
 	}

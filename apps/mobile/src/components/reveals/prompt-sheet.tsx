@@ -1,13 +1,11 @@
 import type { Prompt, PromptCategory } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useCouple } from '@/hooks/circles/use-couple';
-import { useOutbox } from '@/hooks/outbox/use-outbox';
-import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useAttempt } from '@/hooks/use-attempt';
 
 export const CATEGORY_NAMES: Readonly<Record<PromptCategory, string>> = {
@@ -24,15 +22,13 @@ interface Props {
 }
 
 export function PromptSheet({ prompt, onClose, onOpen }: Props): ReactNode {
-	const { openCircleId: circleId } = useCouple();
-	const [id] = useState(useOutbox().newId);
-	const actions = useRevealActions();
+	const { askPrompt } = useRevealStart();
 	const { run, isBusy, error } = useAttempt();
-	const { questionId } = prompt;
+	const { questionId, askAs } = prompt;
 
 	async function ask(): Promise<void> {
-		await actions.saveQuestion(id, { circleId, promptId: prompt.id });
-		onOpen(id);
+		await askPrompt(askAs, prompt);
+		onOpen(askAs);
 	}
 
 	return (

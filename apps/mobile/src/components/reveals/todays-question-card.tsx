@@ -7,18 +7,16 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
-import { useCouple } from '@/hooks/circles/use-couple';
-import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
+import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useAttempt } from '@/hooks/use-attempt';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
 export function TodaysQuestionCard({ prompt, askAs }: Readonly<TodaysQuestion>): ReactNode {
-	const { openCircleId: circleId } = useCouple();
-	const actions = useRevealActions();
+	const { askPrompt } = useRevealStart();
 	const { run, isBusy, error } = useAttempt();
 
 	async function ask(): Promise<void> {
-		await actions.saveQuestion(askAs, { circleId, promptId: prompt.id });
+		await askPrompt(askAs, prompt);
 		router.push(revealPath('question', askAs));
 	}
 

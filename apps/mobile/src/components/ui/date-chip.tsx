@@ -9,6 +9,8 @@ interface Props {
 	/** Heads the calendar. */
 	readonly question: string;
 	readonly value: string;
+	/** The last day that can be picked. */
+	readonly max?: string;
 	readonly onChange: (dayKey: string) => void;
 }
 

@@ -3,6 +3,8 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
+import { whenItemSent } from '@/store/engine/outbox/when-sent';
+import { revealItem } from '@/store/reveals/reveal-start';
 import { sideWritesOf, type RevealView } from '@/store/reveals/reveal-view';
 
 import { useRevealActions } from './use-reveal-actions';
@@ -15,11 +17,14 @@ export function useRevealOptions(
 	draft: SideDraft,
 ): RevealOptions {
 	const actions = useRevealActions();
-	const { store } = useRuntime();
+	const runtime = useRuntime();
 	const outbox = useOutbox();
 	const confirm = useConfirm();
 	const toast = useToast();
 	const goBack = useGoBack();
+
+	// The server may not have heard of the item yet.
+	const whenKnown = (): Promise<void> => whenItemSent(runtime, revealItem(reveal));
 
 	return {
 		async withdraw() {
@@ -37,7 +42,7 @@ export function useRevealOptions(
 				message: 'It closes for both of you, unopened. Whatever you wrote stays yours.',
 				confirmLabel: 'Set aside',
 			});
-			if (isSure) await actions.pass(reveal);
+			if (isSure) await whenKnown().then(() => actions.pass(reveal));
 		},
 		async remove() {
 			const isSure = await confirm({
@@ -47,9 +52,10 @@ export function useRevealOptions(
 				isDestructive: true,
 			});
 			if (!isSure) return;
+			await whenKnown();
 			await actions.remove(reveal);
 			draft.setValue(null);
-			for (const { id } of sideWritesOf(store.getState().outbox.writes, reveal.id))
+			for (const { id } of sideWritesOf(runtime.store.getState().outbox.writes, reveal.id))
 				await outbox.discard(id);
 			goBack();
 		},

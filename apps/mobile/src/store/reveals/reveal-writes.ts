@@ -22,6 +22,8 @@ import {
 } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
 
+import { revealItem, revealStart } from './reveal-start';
+
 const target = z.object({ id: idField, circleId: idField });
 const eitherKind = target.extend({ kind: z.enum(['memory', 'question']) });
 /** `topic` names the item under "Couldn't send", where the item itself may be gone. */
@@ -32,8 +34,6 @@ export type SidePayload = z.infer<typeof side> & { readonly text: string };
 export function revealPath(kind: RevealKind, id: string): string {
 	return `/${kind}/${id}`;
 }
-
-const sideItem = ({ id }: { id: string }): string => `reveal:${id}`;
 
 /** The server checks a side's version only when it is given, and an unwritten side has version 0. */
 function sideStamp({ stamp }: SendContext): SendContext['stamp'] {
@@ -78,7 +78,7 @@ function timeOfWrite({ id }: Write<unknown>): string {
 export const perspectivePut = defineWrite<SidePayload>({
 	name: 'perspective.put',
 	schema: side.extend({ text: perspectiveTextField }),
-	item: sideItem,
+	item: revealItem,
 	replaces: 'base',
 	async send({ id, circleId, text }, context) {
 		const body = { circleId, text, ...sideStamp(context) };
@@ -92,7 +92,7 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	name: 'answer.put',
 	// `mayReveal` is true only if its author was told that it could open both, and agreed.
 	schema: side.extend({ text: answerTextField, mayReveal: z.boolean() }),
-	item: sideItem,
+	item: revealItem,
 	replaces: 'base',
 	async send({ id, circleId, text, mayReveal }, context) {
 		const body = { circleId, text, mayReveal, ...sideStamp(context) };
@@ -105,7 +105,7 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 export const notePut = defineWrite({
 	name: 'reveal.note',
 	schema: eitherKind.extend({ topic: z.string(), text: noteTextField }),
-	item: sideItem,
+	item: revealItem,
 	async send({ kind, id, circleId, text }, { call }) {
 		const request = { params: { id }, body: { circleId, text } };
 		await (kind === 'memory'
@@ -125,7 +125,7 @@ export const notePut = defineWrite({
 export const envelopeOpen = defineWrite({
 	name: 'reveal.open',
 	schema: eitherKind,
-	item: sideItem,
+	item: revealItem,
 	async send({ kind, id, circleId }, { call }) {
 		const request = { params: { id }, body: { circleId } };
 		try {
@@ -147,6 +147,7 @@ export const envelopeOpen = defineWrite({
 });
 
 export const revealWrites: readonly AnyWriteKind[] = [
+	revealStart,
 	perspectivePut,
 	answerPut,
 	notePut,

@@ -3,16 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import {
 	applyMove,
 	dayKeyAt,
-	emptySide,
 	FUTURE_MEMORY,
 	isIdOfPrompt,
 	isShown,
+	newPair,
 	turnRound,
 	viewReveal,
 	type Move,
 	type NoticeKind,
 	type Pair,
-	type Topic,
 } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
@@ -79,28 +78,6 @@ async function start(tx: Tx, pair: Pair): Promise<Pair> {
 	if (!(await addPair(tx.db, pair))) throw notFound(pair.kind);
 	tx.changed([pair.mine.userId, pair.theirs.userId], 'reveal', [pair.id]);
 	return pair;
-}
-
-function newPair(
-	{ id, kind }: Address,
-	topic: Topic,
-	by: { circleId: string; userId: string; partnerId: string; now: string },
-): Pair {
-	return {
-		id,
-		kind,
-		topic,
-		circleId: by.circleId,
-		state: 'open',
-		createdBy: by.userId,
-		wordedBy: by.userId,
-		isFrozen: false,
-		createdAt: by.now,
-		revealedAt: null,
-		revealedOn: null,
-		mine: emptySide(by.userId),
-		theirs: emptySide(by.partnerId),
-	};
 }
 
 /** A prompt is asked under an id that both devices work out, and neither may know of a removal. */

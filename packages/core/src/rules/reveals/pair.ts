@@ -52,6 +52,28 @@ export function emptySide(userId: string): Side {
 	};
 }
 
+export function newPair(
+	{ id, kind }: Pick<Pair, 'id' | 'kind'>,
+	topic: Topic,
+	by: { circleId: string; userId: string; partnerId: string; now: string },
+): Pair {
+	return {
+		id,
+		kind,
+		topic,
+		circleId: by.circleId,
+		state: 'open',
+		createdBy: by.userId,
+		wordedBy: by.userId,
+		isFrozen: false,
+		createdAt: by.now,
+		revealedAt: null,
+		revealedOn: null,
+		mine: emptySide(by.userId),
+		theirs: emptySide(by.partnerId),
+	};
+}
+
 /** The same pair, from where the other partner stands. */
 export function turnRound(pair: Pair): Pair {
 	return { ...pair, mine: pair.theirs, theirs: pair.mine };

@@ -1,0 +1,64 @@
+import {
+	dayKeyField,
+	idField,
+	memoryBodySchema,
+	newPair,
+	questionTextField,
+	ROUTES,
+	viewReveal,
+} from '@journal/core';
+import { z } from 'zod';
+
+import { defineWrite } from '@/store/engine/outbox/write-kind';
+import { timeOfName } from '@/store/engine/records';
+
+const target = z.object({ id: idField, circleId: idField });
+const startSchema = z.discriminatedUnion('kind', [
+	target.extend({
+		kind: z.literal('memory'),
+		text: memoryBodySchema.shape.title,
+		date: dayKeyField,
+	}),
+	target.extend({
+		kind: z.literal('question'),
+		text: questionTextField,
+		promptId: z.string().nullable(),
+	}),
+]);
+
+export type StartPayload = z.infer<typeof startSchema>;
+
+/** Writes to one memory or question are sent in order, so none overtakes its start. */
+export const revealItem = ({ id }: { id: string }): string => `reveal:${id}`;
+
+/** Starts a memory or asks a question. If the partner has just asked the same prompt, it joins theirs. */
+export const revealStart = defineWrite<StartPayload>({
+	name: 'reveal.start',
+	schema: startSchema,
+	item: revealItem,
+	async send(start, { call, stamp }) {
+		const params = { id: start.id };
+		const base = { circleId: start.circleId, writeId: stamp.writeId, before: null };
+		if (start.kind === 'memory') {
+			const body = { ...base, title: start.text, date: start.date };
+			await call(ROUTES.putMemory, { params, body });
+		} else {
+			const { promptId, text } = start;
+			const body = promptId === null ? { ...base, text } : { ...base, promptId };
+			await call(ROUTES.putQuestion, { params, body });
+		}
+	},
+	apply: {
+		reveal(reveals, { id, status, payload }, userId) {
+			if (reveals.has(payload.id)) return;
+			const topic = { date: null, promptId: null, ...payload };
+			const now = new Date(timeOfName(id)).toISOString();
+			const pair = newPair(payload, topic, { ...payload, userId, partnerId: '', now });
+			reveals.set(payload.id, { ...viewReveal(pair), isPending: status === 'pending' });
+		},
+	},
+	unsent: ({ payload: { kind, text } }) => ({
+		title: kind === 'memory' ? 'New memory' : 'New question',
+		text,
+	}),
+});
