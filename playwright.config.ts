@@ -14,6 +14,8 @@ export default defineConfig({
 	use: {
 		...PHONE,
 		timezoneId: 'UTC',
+		// Each context would download the whole app again. The tests of the worker allow it.
+		serviceWorkers: 'block',
 		launchOptions: launchOptions(),
 		actionTimeout: 30_000,
 		screenshot: 'only-on-failure',

@@ -1,3 +1,4 @@
+import type { ServerOptions } from '@journal/server/server';
 import { startMailbox, type Mailbox } from '@journal/server/test/mailbox';
 import { startTestServer, type TestServer } from '@journal/server/test/test-server';
 
@@ -9,7 +10,10 @@ export interface AppServer extends TestServer {
 }
 
 /** The real server with the browser build and real mail. Its clock runs, and can be moved. */
-export async function startAppServer(env: Record<string, string>): Promise<AppServer> {
+export async function startAppServer(
+	env: Record<string, string>,
+	options?: Partial<ServerOptions>,
+): Promise<AppServer> {
 	let offset = 0;
 	const mailbox = await startMailbox({ onCode: (email, code) => server.codes.set(email, code) });
 	const server = await startTestServer({
@@ -17,6 +21,7 @@ export async function startAppServer(env: Record<string, string>): Promise<AppSe
 		mailer: undefined,
 		clock: () => new Date(Date.now() + offset),
 		webFolder: WEB_FOLDER,
+		...options,
 	});
 	return {
 		...server,

@@ -8,7 +8,13 @@ import { EXPO_ENV, giveUp, MOBILE, ROOT, say, succeeds, tool } from './run.js';
 export const WEB_FOLDER = join(ROOT, 'dist/web');
 
 const STAMP = '.sources';
-const SOURCES = ['package-lock.json', 'packages/core', 'apps/mobile', 'scripts/lib/web-build.js'];
+const SOURCES = [
+	'package-lock.json',
+	'packages/core',
+	'apps/mobile',
+	'scripts/lib/web-build.js',
+	'scripts/lib/worker-build.js',
+];
 const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|test|.*\.test\.tsx?|.*\.d\.ts)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 // The highest level saves another tenth, and takes twenty times as long.
@@ -49,7 +55,9 @@ function addCompressedTwins(folder) {
 export function exportWeb(folder, settings) {
 	const command = [...tool('expo'), 'export', '--platform', 'web', '--output-dir', folder];
 	const env = { ...EXPO_ENV, NODE_ENV: 'production', ...settings };
-	if (!succeeds(command, { cwd: MOBILE, env, stdio: ['ignore', 2, 2] })) {
+	const addWorker = [process.execPath, join(ROOT, 'scripts/build-worker.js'), folder];
+	const steps = [command, addWorker];
+	if (!steps.every((step) => succeeds(step, { cwd: MOBILE, env, stdio: ['ignore', 2, 2] }))) {
 		fs.rmSync(folder, { recursive: true, force: true });
 		giveUp('The browser build failed. The reason is above.');
 	}

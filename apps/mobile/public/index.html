@@ -9,6 +9,8 @@
 		<meta name="theme-color" media="(prefers-color-scheme: light)" content="#f5f5f5" />
 		<meta name="theme-color" media="(prefers-color-scheme: dark)" content="#060607" />
 		<meta name="robots" content="noindex" />
+		<link rel="manifest" href="/app/manifest.webmanifest" />
+		<link rel="apple-touch-icon" href="/app/icons/apple-touch-icon.png" />
 		<title>%WEB_TITLE%</title>
 		<style>
 			html {
@@ -24,6 +26,8 @@
 			body,
 			#root {
 				height: 100%;
+				/* Pulling down would reload the app. */
+				overscroll-behavior: none;
 			}
 			body {
 				overflow: hidden;

@@ -11,6 +11,8 @@ const recolour = (creator, joiner) =>
 const dark = recolour('#ee9273', '#a5a4f6');
 const white = recolour('#ffffff', '#ffffff');
 
+const WEB = '../public/icons';
+
 // `share` is the mark's part of the width. Android crops an adaptive icon to its middle 61%.
 const ICONS = [
 	{ name: 'icon', svg: mark, size: 1024, share: 0.68, ground: '#f5f5f5' },
@@ -21,6 +23,11 @@ const ICONS = [
 	{ name: 'splash', svg: mark, size: 512, share: 1 },
 	{ name: 'splash-dark', svg: dark, size: 512, share: 1 },
 	{ name: 'favicon', svg: mark, size: 48, share: 1 },
+	{ name: `${WEB}/icon-192`, svg: mark, size: 192, share: 0.68, ground: '#f5f5f5' },
+	{ name: `${WEB}/icon-512`, svg: mark, size: 512, share: 0.68, ground: '#f5f5f5' },
+	{ name: `${WEB}/maskable`, svg: mark, size: 512, share: 0.56, ground: '#f5f5f5' },
+	{ name: `${WEB}/apple-touch-icon`, svg: mark, size: 180, share: 0.68, ground: '#f5f5f5' },
+	{ name: `${WEB}/badge`, svg: white, size: 96, share: 0.92 },
 ];
 
 for (const { name, svg, size, share, ground } of ICONS) {

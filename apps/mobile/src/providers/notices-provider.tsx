@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
+import { useStorageKeeping } from '@/hooks/installation/use-storage-keeping';
 import { useDeviceNotices } from '@/hooks/notices/use-device-notices';
 import { useReminders } from '@/hooks/notices/use-reminders';
 import { useUnfinishedPurchases } from '@/hooks/premium/use-billing';
@@ -19,6 +20,7 @@ export function NoticesProvider({ children }: { readonly children?: ReactNode })
 		session.status === 'signed-in' ? session.me?.user.id : undefined,
 	);
 	const lastUserId = useRef(userId);
+	useStorageKeeping();
 
 	useEffect(() => {
 		// Giving up the token fails offline, by which time the reminders are gone all the same.

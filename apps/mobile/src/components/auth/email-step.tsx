@@ -2,6 +2,7 @@ import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
 
 import { Doorstep } from '@/components/auth/doorstep';
+import { WelcomeNotices } from '@/components/installation/welcome-notices';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { OneFieldForm } from '@/components/ui/one-field-form';
@@ -56,6 +57,7 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 					onPress={() => clearEnded(ended)}
 				/>
 			)}
+			<WelcomeNotices />
 			<OneFieldForm
 				label="Email"
 				placeholder="name@example.com"

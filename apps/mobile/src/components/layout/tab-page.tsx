@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { UpdateBanner } from '@/components/installation/update-banner';
 import { PageFrame } from '@/components/layout/page-frame';
 import { SettingsButton } from '@/components/layout/settings-button';
 import { SyncBanner } from '@/components/outbox/sync-banner';
@@ -33,6 +34,7 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
 				<SettingsButton />
 			</View>
 			<SyncBanner />
+			<UpdateBanner />
 			<View className="flex-1">{children}</View>
 		</PageFrame>
 	);

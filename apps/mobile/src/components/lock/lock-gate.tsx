@@ -3,6 +3,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
+import { LockHelp } from '@/components/lock/lock-help';
 import { NothingHere } from '@/components/ui/states';
 import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { useAwayState } from '@/hooks/use-away-state';
@@ -34,12 +35,15 @@ function Locked(): ReactNode {
 
 	if (!wasRefused) return null;
 	return (
-		<NothingHere
-			icon={LockKeyhole}
-			title="Locked"
-			message="Use your face, fingerprint or passcode to see your private writing."
-			action={{ label: 'Unlock', onPress: ask }}
-		/>
+		<>
+			<NothingHere
+				icon={LockKeyhole}
+				title="Locked"
+				message="Use your face, fingerprint or passcode to see your private writing."
+				action={{ label: 'Unlock', onPress: ask }}
+			/>
+			<LockHelp onRetry={ask} />
+		</>
 	);
 }
 

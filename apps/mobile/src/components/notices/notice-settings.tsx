@@ -1,21 +1,19 @@
 import type { NoticeToggles } from '@journal/core';
 import type { LucideIcon } from 'lucide-react-native';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Dices from 'lucide-react-native/icons/dices';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
+import { InstallHint } from '@/components/installation/install-hint';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { Banner } from '@/components/ui/banner';
+import { NoticeTrouble } from '@/components/notices/notice-trouble';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useKnownPermission } from '@/hooks/notices/use-notice-permission';
 import { useNoticeToggles } from '@/hooks/notices/use-notice-toggles';
 import { useReminderSwitch } from '@/hooks/notices/use-reminders';
-import { permissionStore } from '@/services/notifier/permission-store';
 
 const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; detail: string }[] = [
 	{
@@ -41,17 +39,8 @@ export function NoticeSettings(): ReactNode {
 
 	return (
 		<TitledGroup title="Notifications">
-			{(permission === 'askable' || permission === 'refused') && (
-				<Banner
-					icon={BellOff}
-					message="Notifications are off on this phone."
-					action={
-						permission === 'askable'
-							? { label: 'Turn on', onPress: permissionStore.ask }
-							: { label: 'Open settings', onPress: () => void Linking.openSettings() }
-					}
-				/>
-			)}
+			<InstallHint isSignedIn />
+			<NoticeTrouble />
 			<RowGroup>
 				{TOGGLES.map(({ name, ...row }) =>
 					toggles ? (
@@ -76,7 +65,6 @@ export function NoticeSettings(): ReactNode {
 				)}
 			</RowGroup>
 			<Text variant="caption" className="px-1">
-				{isHere ? '' : 'These go to the phone app, which also reminds you of dates. '}
 				They never show an entry, a question or an answer.
 			</Text>
 		</TitledGroup>

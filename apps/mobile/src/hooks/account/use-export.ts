@@ -5,12 +5,14 @@ import { type Attempt, useAttempt } from '@/hooks/use-attempt';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
 import { shareFile } from '@/services/share-file';
-import { type AppError, UNREACHABLE } from '@/store/engine/app-error';
+import { type AppError, invalid, UNREACHABLE } from '@/store/engine/app-error';
 
 const FAILED: AppError = {
 	...UNREACHABLE,
 	message: 'The export didn’t arrive. Check your connection and try again.',
 };
+
+const LOCKED = invalid('Nothing was exported, because the lock wasn’t opened.');
 
 /** The export holds private entries, so the device's lock comes first. */
 export function useExport(): Pick<Attempt, 'isBusy' | 'error'> & { readonly start: () => void } {
@@ -20,7 +22,7 @@ export function useExport(): Pick<Attempt, 'isBusy' | 'error'> & { readonly star
 	const today = useToday();
 
 	async function exportJournal(): Promise<void> {
-		if (!(await unlock('Export your journal'))) return;
+		if (!(await unlock('Export your journal'))) throw LOCKED;
 		const { server, token } = runtime.account().credentials;
 		await shareFile({
 			name: `couples-journal-${today}.zip`,

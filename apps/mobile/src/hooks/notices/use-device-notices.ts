@@ -8,13 +8,16 @@ import { useAwayState } from '@/hooks/use-away-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { notifier } from '@/services/notifier';
 import { permissionStore } from '@/services/notifier/permission-store';
+import { log } from '@/utils/log';
 
 function open(tapped: Tapped): void {
 	router.push(routeOf(tapped));
 }
 
 /** The app works without notices, and each return to it tries again. */
-function doWithout(): void {}
+function doWithout(error: unknown): void {
+	log.warn('notices', 'This device could not be set up', error);
+}
 
 /** Opens what a tapped notice is about, and keeps what the server knows of this device fresh. */
 export function useDeviceNotices(): void {
@@ -53,6 +56,9 @@ export function useDeviceNotices(): void {
 		runtime
 			.account()
 			.call(ROUTES.putDevice, { body })
-			.catch(() => (lastSent.current = ''));
+			.catch((error: unknown) => {
+				lastSent.current = '';
+				doWithout(error);
+			});
 	}, [runtime, canSend, device, dates, serverToken]);
 }

@@ -4,7 +4,7 @@ export interface RecordingNotifier extends Notifier {
 	readonly recorded: { registrations: number; reminders: readonly LocalReminder[] };
 }
 
-/** For a browser, and wherever else nothing can ring: it remembers what it was asked to do. */
+/** For wherever nothing can ring: it remembers what it was asked to do. */
 export function createRecordingNotifier(): RecordingNotifier {
 	const recorded: RecordingNotifier['recorded'] = { registrations: 0, reminders: [] };
 	return {

@@ -1,0 +1,3 @@
+import { buildWorker } from './lib/worker-build.js';
+
+await buildWorker(process.argv[2] ?? '');
