@@ -51,9 +51,9 @@ function ratio(part: number, whole: number): number {
 
 function evaluate(samples: readonly Sample[]): void {
 	const results = samples.map((sample) => {
-		const { topics, feeling } = analyse({ text: sample.text, mood: null });
+		const { topics, isHeavy } = analyse(sample.text);
 		const best = topics[0]?.topic;
-		return { sample, topic: best && (LEMOTIF_TOPICS[best] ?? best), isBad: feeling === 'bad' };
+		return { sample, topic: best && (LEMOTIF_TOPICS[best] ?? best), isBad: isHeavy };
 	});
 	type Result = (typeof results)[number];
 	const count = (test: (result: Result) => boolean): number => results.filter(test).length;

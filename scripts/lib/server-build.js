@@ -12,7 +12,10 @@ export async function buildServer() {
 	const { build } = await import('esbuild');
 	const { outputFiles } = await build({
 		absWorkingDir: ROOT,
-		entryPoints: ['apps/server/src/main.ts'],
+		entryPoints: {
+			main: 'apps/server/src/main.ts',
+			'analysis-worker': 'apps/server/src/features/insights/analysis/analyse-texts.ts',
+		},
 		outdir: SERVER_FOLDER,
 		alias: { '@journal/core': './packages/core/src/index.ts' },
 		packages: 'external',

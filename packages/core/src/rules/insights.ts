@@ -13,6 +13,23 @@ export const THEME_KIND_NAMES: Record<Theme['kind'], string> = {
 	recurring: 'Keeps coming back',
 };
 
+const THEME_VERBS: Record<Theme['kind'], string> = {
+	lifts: 'Lifts',
+	// A drain is a guess about someone's life, so it is worded as one.
+	drains: 'May be draining',
+	recurring: 'Keeps coming back for',
+};
+
+/** Says whose theme it is: "Lifts you", "May be draining Ana", "Keeps coming back for you both". */
+export function themeVerdict(
+	{ kind, authorIds }: Theme,
+	readerId: string,
+	nameOf: (userId: string) => string,
+): string {
+	const names = authorIds.map((id) => (id === readerId ? 'you' : nameOf(id)));
+	return `${THEME_VERBS[kind]} ${names.length > 1 ? 'you both' : names.join()}`;
+}
+
 export type Period = Pick<Insight, 'period' | 'periodStart'>;
 
 /** The calendar month, or the week from Monday, that holds a day. */

@@ -5,7 +5,7 @@ import type { Db, EntryRow } from '../../db/tables';
 
 import type { ChangeRow } from './tables';
 
-export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'mood' | 'tags'>;
+export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'tags'>;
 
 const upsertChange = compiledOnce((db, arg: Arg<ChangeRow>) =>
 	db
@@ -40,7 +40,7 @@ export function sharedAmong(
 	return db
 		.selectFrom('entries')
 		.innerJoin('circles', 'circles.id', 'entries.circle_id')
-		.select(['entries.id', 'version', 'day_key', 'text', 'mood', 'tags'])
+		.select(['entries.id', 'version', 'day_key', 'text', 'tags'])
 		.select(['circles.id as circleId', 'premium_until'])
 		.where('entries.id', 'in', ids)
 		.execute();

@@ -1,4 +1,4 @@
-import { LIMITS, THEME_KIND_NAMES, type Insight } from '@journal/core';
+import { LIMITS, themeVerdict, type Insight } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { ExportScope, ExportSection } from '../feature';
@@ -8,8 +8,8 @@ import { listInsights } from './insight-service';
 
 function toMarkdown(insight: Insight, scope: ExportScope): string {
 	const themes = insight.themes.map(
-		({ kind, label, evidenceCount }) =>
-			`- ${THEME_KIND_NAMES[kind]}: ${label} (${evidenceCount} entries)`,
+		(theme) =>
+			`- ${markdownLine(themeVerdict(theme, scope.viewer.id, scope.nameOf))}: ${theme.label} (${theme.evidenceCount} entries)`,
 	);
 	return [
 		`## The ${insight.period} from ${insight.periodStart}`,

@@ -8,7 +8,7 @@ import type { InsightRow, SourceRow } from './tables';
 
 /** Bounds the work for one insight: over a dozen entries on every day of a month. */
 const PERIOD_ENTRIES = 400;
-const READ = ['id', 'author_id', 'version', 'updated_at', 'mood', 'text'] as const;
+const READ = ['id', 'author_id', 'version', 'updated_at', 'day_key', 'mood', 'text'] as const;
 
 export type PeriodEntry = Pick<EntryRow, (typeof READ)[number]>;
 export type InsightKey = readonly [periodStart: string, period: string];

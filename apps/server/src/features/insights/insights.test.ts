@@ -114,8 +114,38 @@ describe('when insights are made', () => {
 		const [week] = await insights(a);
 		expect(week).toMatchObject({ period: 'week', periodStart: '2027-03-08' });
 		expect(themes(week)).toEqual(['exercise lifts 2', 'work drains 3', 'money recurring 2']);
-		expect(week.partnerSummaries[a.id]).toContain('They wrote about work.');
-		expect(week.partnerSummaries[b.id]).toContain('joy in exercise');
+		expect(week.partnerSummaries[a.id]).toBe(
+			'They shared 3 entries on 1 day. They mentioned work.',
+		);
+		expect(week.partnerSummaries[b.id]).toContain('4 entries');
+		expect(week.themes.map((theme) => theme.authorIds)).toEqual([[b.id], [a.id], [b.id]]);
+		expect(await exported(a, 'insights.md')).toMatch(/Lifts (?!you).*: exercise/);
+	});
+
+	test('the partner’s week counts moods, also late ones, and opens all its entries', async () => {
+		const { a, b } = await premiumPair();
+		const logMood = (dayKey, value) =>
+			a.call('putMood', { params: { dayKey }, body: { value } });
+		await logMood('2027-03-01', 4);
+		await logMood('2027-03-08', 1);
+		const entries = await writeAll(a, '2027-03-03', [...WEEK, 'Tuesday.']);
+		await settle();
+		expect((await insights(b))[0].partnerSummaries[a.id]).toContain('on 1 day, at 4 out of 10');
+		await logMood('2027-03-07', 8);
+		await settle();
+		const week = await b.call('getInsight', { params: (await insights(b))[0] });
+		expect(week.partnerSummaries[a.id]).toContain('on 2 days, from 4 to 8 out of 10');
+		expect(week.entryIdsByAuthor[a.id].sort()).toEqual(entries.map(({ id }) => id).sort());
+		expect(week.entries).toHaveLength(entries.length);
+	});
+
+	test('a week with a loss gives facts alone', async () => {
+		const { a, b } = await premiumPair();
+		await writeAll(a, '2027-02-10', [...WEEK, 'Dad died. I love you for holding me.']);
+		await settle();
+		expect(await insights(b)).toMatchObject([
+			{ themes: [], partnerSummaries: { [a.id]: 'They shared 8 entries on 1 day.' } },
+		]);
 	});
 
 	test('fewer than 5 shared entries give nothing, and private ones do not count', async () => {
@@ -188,7 +218,11 @@ describe('when insights are made', () => {
 		await a.write({ dayKey: '1900-01-01' });
 		await a.write({ dayKey: '2199-12-31' });
 		await settle();
-		expect(await periods(a)).toEqual(['week 2027-02-08', 'month 2027-02-01']);
+		expect(await periods(a)).toEqual([
+			'week 2027-02-08',
+			'month 2027-02-01',
+			'week 1900-01-01',
+		]);
 	});
 
 	test('a circle whose insight fails holds up no other, and is tried again', async () => {
@@ -324,7 +358,7 @@ describe('parting', () => {
 		await settle('2027-04-02T00:00:00Z');
 
 		expect(await periods(a, { circleId })).toEqual(['month 2027-02-01']);
-		expect(await exported(a, 'insights.md')).toContain('May be draining: work (3 entries)');
+		expect(await exported(a, 'insights.md')).toContain('May be draining you: work (3 entries)');
 		const [{ id }] = await insights(a, { circleId });
 		for (const outsider of [b, c]) {
 			expect(await insights(outsider)).toEqual([]);

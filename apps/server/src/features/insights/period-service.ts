@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { dayAfterPeriod, instantAt, type Period } from '@journal/core';
+import {
+	dayAfterPeriod,
+	instantAt,
+	periodField,
+	periodOf,
+	shiftDay,
+	type Period,
+} from '@journal/core';
 
 import type { Context } from '../../context';
-import type { CircleRow, Db } from '../../db/tables';
+import type { CircleRow, Db, MoodRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { MINUTE_MS } from '../../time';
 import { isPremium, readersOf } from '../circles/access';
 import { findCircle, findUsers, lockCircle } from '../circles/circle-queries';
+import { moodsBetween } from '../moods/mood-queries';
 
 import { analyseEach } from './analysis/reading';
-import { summaryOf } from './analysis/summary';
+import { summariesOf } from './analysis/summary';
 import { themesFor } from './analysis/themes';
 import {
 	addInsight,
@@ -60,17 +68,32 @@ function isPaidFor(circle: CircleRow, end: Date, entries: readonly PeriodEntry[]
 	return isPremium(circle, new Date(Math.max(end.getTime(), ...written)));
 }
 
-async function makeInsight(
-	ctx: Context,
-	target: CirclePeriod,
-	entries: readonly PeriodEntry[],
-): Promise<void> {
+/** A mood that arrives after its week or month got an insight may change that insight. */
+export async function noteMood(tx: Tx, circleId: string, dayKey: string): Promise<void> {
+	for (const kind of periodField.options) {
+		const target = { circleId, ...periodOf(kind, dayKey) };
+		if (await insightOfPeriod(tx.db, circleId, target)) await schedulePeriod(tx, target);
+	}
+}
+
+interface Material {
+	readonly entries: readonly PeriodEntry[];
+	readonly moods: readonly MoodRow[];
+}
+
+async function materialOf(db: Db, target: CirclePeriod): Promise<Material> {
+	const days = { from: target.periodStart, to: shiftDay(dayAfterPeriod(target), -1) };
+	return {
+		entries: await entriesOfPeriod(db, target.circleId, target),
+		moods: await moodsBetween(db, target.circleId, days),
+	};
+}
+
+async function makeInsight(ctx: Context, target: CirclePeriod, material: Material): Promise<void> {
+	const { entries, moods } = material;
 	const analysed = await analyseEach(entries, ctx.log);
-	const themes = themesFor(target.period, analysed);
-	const authorIds = target.period === 'week' ? new Set(entries.map((e) => e.author_id)) : [];
-	const summaries = [...authorIds]
-		.map((id) => [id, summaryOf(analysed.filter((entry) => entry.author_id === id))])
-		.filter(([, summary]) => summary !== '');
+	const themes = themesFor(target.period, analysed, moods);
+	const summaries = target.period === 'week' ? summariesOf(analysed, moods) : {};
 	const behind = entries.filter(
 		({ id }) => target.period === 'week' || themes.some((one) => one.entryIds.includes(id)),
 	);
@@ -81,13 +104,13 @@ async function makeInsight(
 		const circle = await lockCircle(tx, target.circleId);
 		if (!circle) return;
 		// Another process may have finished this period already, from newer entries.
-		const current = await entriesOfPeriod(tx.db, circle.id, target);
-		if (!isDeepStrictEqual(current, entries)) return schedulePeriod(tx, target);
+		const current = await materialOf(tx.db, target);
+		if (!isDeepStrictEqual(current, material)) return schedulePeriod(tx, target);
 
 		const old = await insightOfPeriod(tx.db, circle.id, target);
 		if (!old && circle.closed_at) return;
 		if (old) await removeInsight(tx.db, old.id);
-		const saysSomething = themes.length > 0 || summaries.length > 0;
+		const saysSomething = themes.length > 0 || Object.keys(summaries).length > 0;
 		const id = old?.id ?? randomUUID();
 		if (old || saysSomething) tx.changed(readersOf(circle), 'insight', [id]);
 		if (!saysSomething) return;
@@ -97,7 +120,7 @@ async function makeInsight(
 			period: target.period,
 			period_start: target.periodStart,
 			themes: JSON.stringify(themes),
-			summaries: JSON.stringify(Object.fromEntries(summaries)),
+			summaries: JSON.stringify(summaries),
 			entry_ids: JSON.stringify(entryIdsByAuthor),
 			created_at: old?.created_at ?? tx.now.toISOString(),
 		};
@@ -116,9 +139,9 @@ async function runPeriod(ctx: Context, target: CirclePeriod): Promise<Date | nul
 	const end = endOf(target, await creatorZone(db, circle));
 	if (isNew && ctx.clock() < end) return end;
 	if (isNew && (await entriesNeeded(db, circle.id)) > 0) return null;
-	const entries = await entriesOfPeriod(db, circle.id, target);
-	if (isNew && target.period === 'week' && !isPaidFor(circle, end, entries)) return null;
-	await makeInsight(ctx, target, entries);
+	const material = await materialOf(db, target);
+	if (isNew && target.period === 'week' && !isPaidFor(circle, end, material.entries)) return null;
+	await makeInsight(ctx, target, material);
 	return null;
 }
 

@@ -4,10 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { analyse } from './analyse';
 import { analyseEach } from './reading';
 
-const read = (text: string, mood: number | null = null) => analyse({ text, mood });
-const topicsOf = (text: string) => read(text).topics.map(({ topic }) => topic);
-const feelingsOf = (text: string, mood: number | null = null) =>
-	Object.fromEntries(read(text, mood).topics.map(({ topic, feeling }) => [topic, feeling]));
+const topicsOf = (text: string) => analyse(text).topics.map(({ topic }) => topic);
+const feelingsOf = (text: string) =>
+	Object.fromEntries(analyse(text).topics.map(({ topic, feeling }) => [topic, feeling]));
 
 describe('topics', () => {
 	test.each([
@@ -39,20 +38,10 @@ describe('feelings', () => {
 		},
 	);
 
-	test('an entry’s own mood number outranks its words', () => {
-		expect(feelingsOf('Work was wonderful.', 2)).toEqual({ work: 'bad' });
-		expect(feelingsOf('Work was awful.', 9)).toEqual({ work: 'good' });
-		expect(feelingsOf('Work was awful.', 5)).toEqual({ work: 'neutral' });
-	});
-
 	test('one topic does not take on the feeling about another', () => {
 		const text = 'Work was awful, but dinner was lovely.';
 		expect(feelingsOf(text)).toEqual({ work: 'bad', food: 'good' });
-		expect(feelingsOf(text, 8)).toEqual({ work: 'neutral', food: 'good' });
-		expect(feelingsOf('Work was awful. Had pasta.', 3)).toEqual({
-			work: 'bad',
-			food: 'neutral',
-		});
+		expect(feelingsOf('Work was awful. Had pasta.')).toEqual({ work: 'bad', food: 'neutral' });
 		expect(feelingsOf('We had a horrible argument at dinner.')).toEqual({});
 	});
 
@@ -74,7 +63,7 @@ describe('odd entries', () => {
 		'Сегодня был ужасный deadline',
 		'今日は gym に行きました',
 	])('text in another language gives nothing: %s', (text) => {
-		expect(read(text)).toEqual({ feeling: 'neutral', topics: [] });
+		expect(analyse(text)).toEqual({ topics: [], isHeavy: false, hardship: null });
 	});
 
 	test.each(['a'.repeat(10_000), '😀'.repeat(10_000), '.'.repeat(10_000), "'".repeat(10_000)])(
@@ -87,7 +76,7 @@ describe('odd entries', () => {
 	test('no text makes the analyser throw', () => {
 		fc.assert(
 			fc.property(fc.string({ unit: 'binary', maxLength: 60 }), (noise) => {
-				expect(read(`We went to the gym ${noise}`).topics).toBeInstanceOf(Array);
+				expect(analyse(`We went to the gym ${noise}`).topics).toBeInstanceOf(Array);
 			}),
 			{ seed: 6, numRuns: 200 },
 		);
@@ -95,7 +84,7 @@ describe('odd entries', () => {
 
 	test('an entry that throws is logged and passed over', async () => {
 		const failures: string[] = [];
-		const entries = [null, 'A long day at the office'].map((text) => ({ text, mood: null }));
+		const entries = [null, 'A long day at the office'].map((text) => ({ text }));
 		const results = await analyseEach(entries, { failure: (what) => failures.push(what) });
 		expect(results.map(({ topics }) => topics.length)).toEqual([0, 1]);
 		expect(failures).toHaveLength(1);

@@ -8,6 +8,8 @@ export interface Word {
 	readonly root: string;
 	/** The part of speech, in lower case: "noun", "verb". */
 	readonly pos: string;
+	/** A comma, colon, dash or bracket comes before it. */
+	readonly followsPause: boolean;
 }
 
 /** A stretch of text that can have a feeling of its own. */
@@ -17,6 +19,7 @@ const nlp = winkNLP(model, ['pos']);
 const vocabulary = nlp.readDoc('');
 
 const CLAUSE_END = /[.!?;\n…]+|\b(?=but\b)/;
+const PAUSE = /[,:()–—]|\s-+\s/;
 const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)?/gu;
 const LONGEST_WORD = 30;
 
@@ -47,7 +50,9 @@ function plain(text: string): string {
 		.replace(/\b(?:can'?t|cannot)\b/g, 'can not')
 		.replace(/\bwon't\b/g, 'will not')
 		.replace(/\b(do|does|did|is|are|was|were|has|have|had|could|would|should)n'?t\b/g, '$1 not')
-		.replace(/(?<!god|night|valentine)'(?:s|m|re|ve|ll|d)\b/g, '');
+		.replace(/'ll\b/g, ' will')
+		.replace(/'d(?= (?:love|like|be|have|rather)\b)/g, ' would')
+		.replace(/(?<!god|night|valentine)'(?:s|m|re|ve|d)\b/g, '');
 }
 
 function isEnglish(words: readonly string[]): boolean {
@@ -61,7 +66,9 @@ function isEnglish(words: readonly string[]): boolean {
  * wink remembers every new word for as long as the process lives, and is slow on a huge one, so
  * it is shown only words that it knows. The others stand for themselves.
  */
-function tag(words: readonly string[]): Clause {
+function tag(stretches: readonly (readonly string[])[]): Clause {
+	const words = stretches.flat();
+	const pauses = stretches.flatMap((stretch) => stretch.map((_, at) => at === 0));
 	const shown = words.map((word) => (isKnown(word) && /^[a-z]+$/.test(word) ? word : 'thing'));
 	const tokens = nlp.readDoc(shown.join(' ')).tokens();
 	const [values, lemmas, stems, parts] = [
@@ -82,7 +89,13 @@ function tag(words: readonly string[]): Clause {
 		const isTagged = values[at] === text;
 		const lemma = isTagged ? String(lemmas[at]) : text;
 		const root = isTagged && /(?:ing|ed)$/.test(text) ? String(stems[at]) : lemma;
-		return { text, lemma, root, pos: String(parts[at]).toLowerCase() };
+		return {
+			text,
+			lemma,
+			root,
+			pos: String(parts[at]).toLowerCase(),
+			followsPause: position > 0 && pauses[position] === true,
+		};
 	});
 }
 
@@ -90,7 +103,7 @@ function tag(words: readonly string[]): Clause {
 export function readClauses(text: string): Clause[] {
 	const clauses = plain(text)
 		.split(CLAUSE_END)
-		.map((clause) => clause.match(WORD) ?? [])
-		.filter((words) => words.length > 0);
-	return isEnglish(clauses.flat()) ? clauses.map(tag) : [];
+		.map((clause) => clause.split(PAUSE).map((stretch) => stretch.match(WORD) ?? []))
+		.filter((stretches) => stretches.flat().length > 0);
+	return isEnglish(clauses.flat(2)) ? clauses.map(tag) : [];
 }

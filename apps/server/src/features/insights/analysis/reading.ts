@@ -1,40 +1,32 @@
-import { setImmediate } from 'node:timers/promises';
+import { Piscina } from 'piscina';
 
 import type { Log } from '../../../log';
+import { MINUTE_MS } from '../../../time';
 
-import type { Topic } from './topic-lexicon';
+import type { Analysis } from './analyse';
 
-export type Feeling = 'good' | 'bad' | 'neutral';
+const NOTHING: Analysis = { topics: [], isHeavy: false, hardship: null };
 
-export interface Writing {
-	readonly text: string;
-	readonly mood: number | null;
-}
+/** One thread holds the language model. It starts on first use, and ends when it has been idle. */
+const thread = new Piscina<readonly string[], (Analysis | Error)[]>({
+	filename: new URL('./analysis-worker.js', import.meta.url).href,
+	name: 'analyseTexts',
+	minThreads: 0,
+	maxThreads: 1,
+	idleTimeout: MINUTE_MS,
+});
 
-export interface Analysis {
-	readonly feeling: Feeling;
-	/** The strongest first. */
-	readonly topics: readonly { readonly topic: Topic; readonly feeling: Feeling }[];
-}
-
-const NOTHING: Analysis = { feeling: 'neutral', topics: [] };
-
-/** Loads the language model on first use, and lets requests in between any two entries. */
-export async function analyseEach<Entry extends Writing>(
+/** Analyses entries away from the thread that answers requests. One that fails is passed over. */
+export async function analyseEach<Entry extends { readonly text: string }>(
 	entries: readonly Entry[],
 	log: Pick<Log, 'failure'>,
 ): Promise<(Entry & Analysis)[]> {
 	if (entries.length === 0) return [];
-	const { analyse } = await import('./analyse');
-	const analysed: (Entry & Analysis)[] = [];
-	for (const entry of entries) {
-		await setImmediate();
-		try {
-			analysed.push({ ...entry, ...analyse(entry) });
-		} catch (error) {
-			log.failure('Analysing an entry', error);
-			analysed.push({ ...entry, ...NOTHING });
-		}
-	}
-	return analysed;
+	const results = await thread.run(entries.map(({ text }) => text));
+	return entries.map((entry, index) => {
+		const result = results[index];
+		if (result && !(result instanceof Error)) return { ...entry, ...result };
+		log.failure('Analysing an entry', result);
+		return { ...entry, ...NOTHING };
+	});
 }

@@ -3,6 +3,9 @@ import vader from 'vader-sentiment';
 import type { Clause } from './language';
 import { phraseFinder } from './phrases';
 
+const HEAVY = -0.25;
+/** People soften bad days with kind words far more than the reverse. */
+const NEGATIVE_WEIGHT = 1.25;
 const FILLER = 'it';
 const NEGATIONS = new Set(['not', 'never', 'without']);
 
@@ -62,11 +65,17 @@ function score(words: readonly string[]): number {
 }
 
 /** Below zero is negative. One plain word of praise or complaint is worth about a half. */
-export function sentimentOf(clause: Clause): number {
+function sentimentOf(clause: Clause): number {
 	const words = clause.map((word) => word.text);
 	for (const { start, length, meanings } of findRewordings(clause).reverse()) {
 		words.splice(start, length, ...meanings);
 	}
 	const isTelling = (word: string): boolean => NAMED_FEELINGS.has(word) || NEGATIONS.has(word);
 	return score(words) + score(words.map((word) => (isTelling(word) ? word : FILLER)));
+}
+
+/** Whether the text as a whole reads as a bad day. */
+export function isHeavy(clauses: readonly Clause[]): boolean {
+	const weighted = clauses.map(sentimentOf).map((one) => (one < 0 ? one * NEGATIVE_WEIGHT : one));
+	return weighted.reduce((sum, one) => sum + one, 0) <= HEAVY;
 }

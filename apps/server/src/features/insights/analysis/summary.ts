@@ -1,50 +1,59 @@
-import type { Feeling } from './reading';
-import { allThemes, PARTNER_TOPIC, prevailingFeeling, type AnalysedEntry } from './themes';
-import type { Topic } from './topic-lexicon';
+import { hardWeeksIn, mentionsIn, type AnalysedEntry, type Mood } from './themes';
+import { PARTNER_TOPIC, type Topic } from './topic-lexicon';
 
 const NAMED_TOPICS = 3;
 const list = new Intl.ListFormat('en-GB');
 
-const OPENINGS: Record<Feeling, string> = {
-	good: 'It reads like a good week.',
-	bad: 'It may have been a heavier week.',
-	neutral: '',
-};
-
-function nameOf(topic: Topic): string {
-	return topic === 'outdoors' ? 'the outdoors' : topic;
+function days(count: number): string {
+	return count === 1 ? '1 day' : `${count} days`;
 }
 
-/** The most written about first. The partner is left out wherever the entry was a hard one. */
-function subjectsOf(entries: readonly AnalysedEntry[]): Topic[] {
+function writingFact(entries: readonly AnalysedEntry[]): string {
+	const written = entries.length === 1 ? '1 entry' : `${entries.length} entries`;
+	return `They shared ${written} on ${days(new Set(entries.map((one) => one.day_key)).size)}.`;
+}
+
+function moodFact(values: readonly number[]): string {
+	if (values.length === 0) return '';
+	const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+	const range = lowest === highest ? `at ${lowest}` : `from ${lowest} to ${highest}`;
+	return `They logged a mood on ${days(values.length)}, ${range} out of 10.`;
+}
+
+/** The most written about first. The partner is named only for kind words in an easy week. */
+function topicFact(entries: readonly AnalysedEntry[], isHardWeek: boolean): string {
 	const counts = new Map<Topic, number>();
-	for (const { topic, feeling } of entries.flatMap((entry) => entry.topics)) {
-		if (topic === PARTNER_TOPIC && feeling !== 'good') continue;
+	for (const { topic, feeling } of mentionsIn(entries)) {
+		if (topic === PARTNER_TOPIC && (isHardWeek || feeling !== 'good')) continue;
 		counts.set(topic, (counts.get(topic) ?? 0) + 1);
 	}
-	return [...counts]
+	const names = [...counts]
 		.sort(([, a], [, b]) => b - a)
 		.slice(0, NAMED_TOPICS)
-		.map(([topic]) => topic);
+		.map(([topic]) => (topic === 'outdoors' ? 'the outdoors' : topic));
+	return names.length > 0 ? `They mentioned ${list.format(names)}.` : '';
 }
 
 /**
- * One person's week, for their partner to read, or '' when there is nothing sure to say. It is
- * made of fixed sentences and topic names alone: no quotation, name or diagnosis can get in.
+ * The week of each person who wrote in it, for their partner to read. It holds counts and topic
+ * names alone, so no verdict, quotation, name or diagnosis can get in. A week with a loss names no
+ * topics, since a list of the small things would pass over the one that matters.
  */
-export function summaryOf(entries: readonly AnalysedEntry[]): string {
-	const feeling = prevailingFeeling(entries.map((entry) => entry.feeling));
-	const subjects = subjectsOf(entries);
-	const themes = allThemes(entries);
-	const lift = themes.find((theme) => theme.kind === 'lifts');
-	const drain = themes.find((theme) => theme.kind === 'drains');
-	return [
-		OPENINGS[feeling],
-		subjects.length > 0 && `They wrote about ${list.format(subjects.map(nameOf))}.`,
-		lift && `There seemed to be joy in ${nameOf(lift.label)}.`,
-		drain && `Things around ${nameOf(drain.label)} may have taken some energy.`,
-		(drain || feeling === 'bad') && 'It might be kind to ask how they are.',
-	]
-		.filter(Boolean)
-		.join(' ');
+export function summariesOf(
+	entries: readonly AnalysedEntry[],
+	moods: readonly Mood[],
+): Record<string, string> {
+	const hasLoss = entries.some(({ hardship }) => hardship === 'loss');
+	function summaryOf(authorId: string): string {
+		const own = entries.filter((entry) => entry.author_id === authorId);
+		return [
+			writingFact(own),
+			moodFact(moods.filter((mood) => mood.user_id === authorId).map(({ value }) => value)),
+			hasLoss ? '' : topicFact(own, hardWeeksIn(entries, moods).size > 0),
+		]
+			.filter(Boolean)
+			.join(' ');
+	}
+	const authorIds = new Set(entries.map((entry) => entry.author_id));
+	return Object.fromEntries([...authorIds].map((id) => [id, summaryOf(id)]));
 }

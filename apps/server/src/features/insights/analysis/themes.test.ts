@@ -1,69 +1,75 @@
+import { shiftDay } from '@journal/core';
 import { describe, expect, test } from 'vitest';
 
+import { SAMPLE_WEEKS } from '../../../test/sample-weeks';
+
 import { analyse } from './analyse';
-import { summaryOf } from './summary';
+import { summariesOf } from './summary';
 import { themesFor } from './themes';
 
-const read = (...texts: string[]) =>
-	texts.map((text, index) => ({ id: String(index), ...analyse({ text, mood: null }) }));
-const named = (period, entries) =>
-	themesFor(period, entries).map((one) => `${one.label} ${one.kind} ${one.evidenceCount}`);
+function read(lines: readonly string[], monday = '2027-03-08') {
+	return lines.map((line, index) => {
+		const [, author_id, mood, text] = /^([AB])(\d*): (.*)/.exec(line);
+		const day_key = shiftDay(monday, index);
+		return { id: day_key, author_id, day_key, mood: Number(mood) || null, ...analyse(text) };
+	});
+}
 
-const QUARRELS = [
-	'My husband was awful today and I am so angry.',
-	'Another horrible fight with my husband.',
-	'I feel lonely and sad in this relationship.',
-];
+const named = (themes) => themes.map((t) => `${t.label} ${t.kind} ${t.authorIds.join('')}`);
+
+describe('model-labelled sample weeks', () => {
+	test.each(SAMPLE_WEEKS)('$name', ({ entries, felt, unnamed = [] }) => {
+		const themes = themesFor('week', read(entries), []);
+		expect(named(themes.filter(({ kind }) => kind !== 'recurring'))).toEqual(felt);
+		const said = [...named(themes), ...Object.values(summariesOf(read(entries), []))].join();
+		for (const topic of unnamed) expect(said).not.toContain(topic);
+	});
+});
 
 describe('themes', () => {
-	test('one entry is not a theme', () => {
-		expect(named('week', read('Work was awful.', 'A lovely dinner.'))).toEqual([]);
-	});
+	const SWIMS = ['A: A wonderful swim.', 'A: Loved the gym.'];
 
-	test('mixed feelings make a recurring theme, not a lift or a drain', () => {
-		const entries = read(
-			'Work was awful.',
-			'I hate my job.',
-			'Work was great.',
-			'Love my job!',
-		);
-		expect(named('week', entries)).toEqual(['work recurring 4']);
+	test('mixed feelings make a recurring theme', () => {
+		const entries = read(['A: Work was awful.', 'A: Work was great.', 'A: At the office.']);
+		expect(named(themesFor('week', entries, []))).toEqual(['work recurring A']);
 	});
 
 	test('only the entries that share a theme’s feeling are its evidence', () => {
-		const entries = read('Work was awful.', 'At the office.', 'I hate my job.');
-		expect(themesFor('month', entries)).toMatchObject([
-			{ kind: 'drains', entryIds: ['0', '2'] },
+		const entries = read(['A: Work was awful.', 'B: At the office.', 'A: I hate my job.']);
+		expect(themesFor('month', entries, [])).toMatchObject([
+			{ kind: 'drains', entryIds: ['2027-03-08', '2027-03-10'], authorIds: ['A'] },
 		]);
 	});
 
-	test('the partner can lift, but is never what drains or what keeps coming back', () => {
-		expect(named('week', read(...QUARRELS))).toEqual([]);
-		expect(named('week', read(QUARRELS[0], 'My wife is wonderful.'))).toEqual([]);
-		expect(named('week', read('My wife is wonderful.', 'A happy date night.'))).toEqual([
-			'love lifts 2',
+	test('a low mood that either logs keeps lifts out of its week, and makes no drain', () => {
+		const after = (value) =>
+			named(themesFor('week', read(SWIMS), [{ user_id: 'B', day_key: '2027-03-14', value }]));
+		expect(after(4)).toEqual(['exercise lifts A']);
+		expect(after(3)).toEqual(['exercise recurring A']);
+	});
+
+	test('a fight silences its own week of a month, and a loss the whole month', () => {
+		const month = (later) =>
+			themesFor('month', [...read(SWIMS), ...read(later, '2027-03-15')], []);
+		expect(month(['B: We argued.', ...SWIMS])).toMatchObject([
+			{ kind: 'lifts', evidenceCount: 2 },
 		]);
+		expect(month(['B: Mum died.'])).toEqual([]);
 	});
 });
 
 describe('the summary of a week', () => {
-	test('names subjects, and words a drain tentatively', () => {
-		const entries = read('Work was awful.', 'I hate my job.', 'Made pasta.');
-		expect(summaryOf(entries)).toBe(
-			'It may have been a heavier week. They wrote about work and food. ' +
-				'Things around work may have taken some energy. It might be kind to ask how they are.',
-		);
-	});
-
-	test('neither blames the partner nor repeats a diagnosis', () => {
-		expect(summaryOf(read(...QUARRELS, 'I think I have depression. I feel terrible.'))).toBe(
-			'It may have been a heavier week. It might be kind to ask how they are.',
-		);
-	});
-
-	test('does not judge a week by one entry, and may say nothing', () => {
-		expect(summaryOf(read('Work was awful.'))).toBe('They wrote about work.');
-		expect(summaryOf(read('We sat in the park.'))).toBe('They wrote about the outdoors.');
-		expect(summaryOf(read('Tuesday.', 'Heute war ein schöner Tag.'))).toBe('');
+	test('gives each writer’s days, moods and topics, and no verdict', () => {
+		const entries = read([
+			'A: Work was awful.',
+			'A: I hate my job.',
+			'A: Made pasta.',
+			'B: Tuesday.',
+		]);
+		const moods = [3, 7, 5].map((value) => ({ user_id: 'A', day_key: '2027-03-08', value }));
+		expect(summariesOf(entries, moods)).toEqual({
+			A: 'They shared 3 entries on 3 days. They logged a mood on 3 days, from 3 to 7 out of 10. They mentioned work and food.',
+			B: 'They shared 1 entry on 1 day.',
+		});
 	});
 });

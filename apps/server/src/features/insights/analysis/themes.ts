@@ -1,58 +1,110 @@
-import { THEME_EVIDENCE, type PeriodKind, type Theme } from '@journal/core';
+import { periodOf, THEME_EVIDENCE, type PeriodKind, type Theme } from '@journal/core';
 
-import type { Analysis, Feeling } from './reading';
-import type { Topic } from './topic-lexicon';
+import type { EntryRow, MoodRow } from '../../../db/tables';
 
-export type AnalysedEntry = Analysis & { readonly id: string; readonly author_id: string };
-export type TopicTheme = Theme & { readonly label: Topic };
+import type { Analysis } from './analyse';
+import type { Feeling } from './topic-feelings';
+import { PARTNER_TOPIC, type Topic } from './topic-lexicon';
 
-/** The topic of entries about the partner. */
-export const PARTNER_TOPIC: Topic = 'love';
+export type AnalysedEntry = Analysis & Pick<EntryRow, 'id' | 'author_id' | 'day_key' | 'mood'>;
 
+export type Mood = Pick<MoodRow, 'user_id' | 'day_key' | 'value'>;
+
+interface Mention {
+	readonly entry: AnalysedEntry;
+	readonly topic: Topic;
+	readonly feeling: Feeling;
+}
+
+const LOW_MOOD = 3;
 const WEEKLY_THEMES_OF_A_KIND = 2;
 /** Of equally strong themes, a kind word comes first. */
 const KIND_ORDER: readonly Theme['kind'][] = ['lifts', 'drains', 'recurring'];
+/** Heavy words about anything else are worry for someone, or a bad review, more often than a drain. */
+const MAY_DRAIN: ReadonlySet<Topic> = new Set([
+	'work',
+	'school',
+	'money',
+	'chores',
+	'home',
+	'commuting',
+	'travel',
+	'sleep',
+	'exercise',
+]);
+/** Praise for these is irony more often than not. */
+const NEVER_LIFTS: ReadonlySet<Topic> = new Set(['chores', 'commuting', 'money']);
 
-/** The feeling of at least two, and of at least half, that the opposite one does not rival. */
-export function prevailingFeeling(feelings: readonly Feeling[]): Feeling {
-	const count = (feeling: Feeling): number => feelings.filter((one) => one === feeling).length;
-	const prevails = (feeling: Feeling, opposite: Feeling): boolean =>
-		count(feeling) >= Math.max(THEME_EVIDENCE, feelings.length / 2, 3 * count(opposite));
-	if (prevails('good', 'bad')) return 'good';
-	return prevails('bad', 'good') ? 'bad' : 'neutral';
+function weekOf({ day_key }: { readonly day_key: string }): string {
+	return periodOf('week', day_key).periodStart;
 }
 
-function themeOf(label: Topic, entries: readonly AnalysedEntry[]): TopicTheme[] {
-	const mentions = entries.flatMap(({ id, author_id, topics }) =>
-		topics
-			.filter(({ topic }) => topic === label)
-			.map(({ feeling }) => ({ id, author_id, feeling })),
+function isHard({ hardship, mood, isHeavy, topics }: AnalysedEntry): boolean {
+	// Heavy words that are no complaint about a topic may be a hardship that no list knows.
+	const isExplained = topics.some((one) => one.feeling === 'bad' && MAY_DRAIN.has(one.topic));
+	return hardship !== null || (isHeavy && !isExplained) || (mood !== null && mood <= LOW_MOOD);
+}
+
+/** The Mondays of weeks that get nothing cheerful: either partner had a hardship or a low mood. */
+export function hardWeeksIn(
+	entries: readonly AnalysedEntry[],
+	moods: readonly Mood[],
+): Set<string> {
+	const lows = moods.filter(({ value }) => value <= LOW_MOOD);
+	return new Set([...entries.filter(isHard), ...lows].map(weekOf));
+}
+
+/** Leaves out what did not happen, and entries about a loss, an illness or a fight. */
+export function mentionsIn(entries: readonly AnalysedEntry[]): Mention[] {
+	return entries
+		.filter(({ hardship }) => hardship === null || hardship === 'low')
+		.flatMap((entry) => entry.topics.map((one) => ({ entry, ...one })))
+		.filter(({ feeling }) => feeling !== 'absent');
+}
+
+/** The mentions with this feeling, by those who have it in half of theirs and seldom the opposite. */
+function prevailing(mentions: readonly Mention[], feeling: Feeling, opposite: Feeling): Mention[] {
+	const authorIds = [...new Set(mentions.map(({ entry }) => entry.author_id))].filter((id) => {
+		const own = mentions.filter(({ entry }) => entry.author_id === id);
+		const count = (which: Feeling): number => own.filter((one) => one.feeling === which).length;
+		return count(feeling) >= Math.max(own.length / 2, 3 * count(opposite));
+	});
+	return mentions.filter(
+		(one) => one.feeling === feeling && authorIds.includes(one.entry.author_id),
 	);
-	const feeling = prevailingFeeling(mentions.map((mention) => mention.feeling));
-	const behind = mentions.filter((one) => feeling === 'neutral' || one.feeling === feeling);
-	// Hard days with the partner are never made into a theme, under any name.
-	const blamesPartner = label === PARTNER_TOPIC && behind.some((one) => one.feeling === 'bad');
-	if (behind.length < THEME_EVIDENCE || blamesPartner) return [];
-	const kind = ({ good: 'lifts', bad: 'drains', neutral: 'recurring' } as const)[feeling];
-	return [
-		{
-			label,
-			kind,
-			evidenceCount: behind.length,
-			entryIds: behind.map(({ id }) => id),
-			authorIds: [...new Set(behind.map((one) => one.author_id))],
-		},
-	];
 }
 
-/** Every theme with enough behind it, the strongest first. */
-export function allThemes(entries: readonly AnalysedEntry[]): TopicTheme[] {
-	const topics = new Set(entries.flatMap((entry) => entry.topics.map(({ topic }) => topic)));
-	const leads = ({ label }: TopicTheme): number =>
+function themeFrom(label: Topic, kind: Theme['kind'], behind: readonly Mention[]): Theme[] {
+	if (behind.length < THEME_EVIDENCE) return [];
+	const entryIds = behind.map(({ entry }) => entry.id);
+	const authorIds = [...new Set(behind.map(({ entry }) => entry.author_id))];
+	return [{ label, kind, evidenceCount: entryIds.length, entryIds, authorIds }];
+}
+
+/** Every theme with enough behind it, the strongest first. A period with a loss in it has none. */
+function allThemes(entries: readonly AnalysedEntry[], moods: readonly Mood[]): Theme[] {
+	if (entries.some(({ hardship }) => hardship === 'loss')) return [];
+	const hardWeeks = hardWeeksIn(entries, moods);
+	const mayCheer = ({ entry }: Mention): boolean =>
+		!entry.isHeavy && !hardWeeks.has(weekOf(entry));
+	const all = mentionsIn(entries);
+
+	function themesOf(topic: Topic): Theme[] {
+		const mentions = all.filter((one) => one.topic === topic);
+		const glad = NEVER_LIFTS.has(topic) ? [] : prevailing(mentions, 'good', 'bad');
+		const lifts = themeFrom(topic, 'lifts', glad.filter(mayCheer));
+		// The partner can lift, but is never what drains or what keeps coming back.
+		if (topic === PARTNER_TOPIC) return lifts;
+		const heavy = MAY_DRAIN.has(topic) ? prevailing(mentions, 'bad', 'good') : [];
+		const felt = [...lifts, ...themeFrom(topic, 'drains', heavy)];
+		return felt.length > 0 ? felt : themeFrom(topic, 'recurring', mentions);
+	}
+
+	const leads = ({ label }: Theme): number =>
 		entries.filter((entry) => entry.topics[0]?.topic === label).length;
-	return [...topics]
+	return [...new Set(all.map(({ topic }) => topic))]
 		.sort()
-		.flatMap((topic) => themeOf(topic, entries))
+		.flatMap(themesOf)
 		.sort(
 			(a, b) =>
 				b.evidenceCount - a.evidenceCount ||
@@ -61,8 +113,12 @@ export function allThemes(entries: readonly AnalysedEntry[]): TopicTheme[] {
 		);
 }
 
-export function themesFor(period: PeriodKind, entries: readonly AnalysedEntry[]): Theme[] {
-	const themes = allThemes(entries);
+export function themesFor(
+	period: PeriodKind,
+	entries: readonly AnalysedEntry[],
+	moods: readonly Mood[],
+): Theme[] {
+	const themes = allThemes(entries, moods);
 	if (period === 'month') return themes.slice(0, 1);
 	return KIND_ORDER.flatMap((kind) =>
 		themes.filter((theme) => theme.kind === kind).slice(0, WEEKLY_THEMES_OF_A_KIND),

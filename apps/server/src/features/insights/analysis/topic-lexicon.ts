@@ -222,3 +222,18 @@ export const FALSE_CUES = `thank god, oh god, my god, god knows, god awful, for 
 	a cold drink, a cold beer, a cold shower, the rest of, third party, would love, relationship with,
 	mother nature, i ran out, i ran into, i ran late, i ran errands, i ran some, i ran to,
 	i walked in, i walked into, we walked in, we walked into, neck of the woods, doctor office`;
+
+/** The topic of entries about the partner. */
+export const PARTNER_TOPIC: Topic = 'love';
+
+/** Topics that are someone, and so have feelings and bad days of their own. */
+export const LIVING_TOPICS: ReadonlySet<Topic> = new Set([
+	PARTNER_TOPIC,
+	'family',
+	'children',
+	'friends',
+	'pets',
+]);
+
+/** Being tired by one of these is no complaint. */
+export const ACTIVE_TOPICS: ReadonlySet<Topic> = new Set(['exercise', 'outdoors', 'sport']);
