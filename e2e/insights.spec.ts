@@ -42,17 +42,22 @@ test('a theme opens the entries behind it, and goes when they do', async ({
 	server.advance(60_000);
 
 	await a.open('/insights');
-	const month = a.page.getByRole('button', { name: /Lifts you.*Exercise.*3 entries/ });
+	const month = a.page.getByRole('button', { name: /Lifts Sam.*Exercise.*3 entries/ });
 	await expect(month).toBeVisible();
 	await expect(a.page.getByText('Sam’s week')).toHaveCount(0);
 	await shots(a.page, 'insights-free');
 
 	await b.api.call('reportPurchase', { body: { store: 'local', active: true } });
 	await expect(a.page.getByText('Sam’s week')).toBeVisible();
-	await expect(a.page.getByRole('button', { name: /Work.*May be draining/ })).toBeVisible();
+	await expect(a.page.getByRole('button', { name: /Work.*May be draining Sam/ })).toBeVisible();
 	await expect(a.page.getByText('See Premium')).toHaveCount(0);
 	await shots(a.page, 'insights-premium');
 	await expectAccessible(a.page);
+
+	await a.page.getByRole('button', { name: /Sam’s week.*They shared/ }).click();
+	await expect(a.page.getByRole('button', { name: /office|deadline/ })).toHaveCount(2);
+	await shots(a.page, 'insights-partner-week');
+	await a.page.goBack();
 
 	await month.click();
 	const behind = a.page.getByRole('button', { name: /swim|gym/i });
@@ -60,6 +65,6 @@ test('a theme opens the entries behind it, and goes when they do', async ({
 	await shots(a.page, 'insights-theme');
 	await expectAccessible(a.page);
 	for (const { id } of swims.slice(1)) await b.api.call('deleteEntry', { params: { id } });
-	await expect(a.page.getByText('This theme has gone')).toBeVisible();
+	await expect(a.page.getByText('This insight has gone')).toBeVisible();
 	await expect(behind).toHaveCount(0);
 });

@@ -24,6 +24,9 @@ test('the empty state counts down to 5 shared entries, then says that no theme h
 
 	await write(b, 'Thursday', 'Friday');
 	expect(await screen.findByText('No theme yet')).toBeOnTheScreen();
+	expect(
+		screen.getByText(/theme comes on 1 \w+, if .* two shared entries from/),
+	).toBeOnTheScreen();
 });
 
 test('premium shows the month, the week and the partner’s week, and a theme opens', async () => {
@@ -32,11 +35,23 @@ test('premium shows the month, the week and the partner’s week, and a theme op
 	await write(a, 'Loved the gym.', 'A wonderful swim.', 'Yoga was great.');
 	await write(b, 'Work was awful.', 'I hate my job.');
 	await openApp({ as: a, route: '/insights' });
-	await screen.findByText('It came up in 3 entries that read as good days.');
+	await screen.findByText('3 entries speak warmly of it.');
 	expect(screen.getByText('Ben’s week')).toBeOnTheScreen();
-	expect(screen.getByText(/They wrote about/)).toHaveTextContent(/about work\./);
+	expect(screen.getByText(/They shared 2 entries/)).toHaveTextContent(/mentioned work\./);
 
-	fireEvent.press(screen.getByText('May be draining · 2 entries'));
+	fireEvent.press(screen.getByText('May be draining Ben · 2 entries'));
 	expect(await screen.findByText('I hate my job.')).toBeOnTheScreen();
 	expect(screen.queryByText('Loved the gym.')).toBeNull();
+});
+
+test('the partner’s week opens all that they shared in it', async () => {
+	const { a, b } = await server.pair();
+	await a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await write(a, 'Mine on Monday.', 'Mine on Tuesday.', 'Mine on Friday.');
+	await write(b, 'Rain all day.', 'A quiet one.');
+	await openApp({ as: a, route: '/insights' });
+	fireEvent.press(await screen.findByText('Ben’s week'));
+	expect(await screen.findByText('Rain all day.')).toBeOnTheScreen();
+	expect(screen.getByText('A quiet one.')).toBeOnTheScreen();
+	expect(screen.queryByText('Mine on Monday.')).toBeNull();
 });

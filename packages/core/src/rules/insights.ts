@@ -6,13 +6,6 @@ import { shiftDay, weekdayOf } from './day-keys';
 /** A theme needs this many entries of its period behind it. */
 export const THEME_EVIDENCE = 2;
 
-/** A drain is a guess about someone's life, so it is worded as one. */
-export const THEME_KIND_NAMES: Record<Theme['kind'], string> = {
-	lifts: 'Lifts you',
-	drains: 'May be draining',
-	recurring: 'Keeps coming back',
-};
-
 const THEME_VERBS: Record<Theme['kind'], string> = {
 	lifts: 'Lifts',
 	// A drain is a guess about someone's life, so it is worded as one.

@@ -1,9 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ThemePage } from '@/components/insights/theme-page';
+import { EvidencePage } from '@/components/insights/evidence-page';
 
-export default function ThemeScreen(): ReactNode {
-	const { id, theme } = useLocalSearchParams<{ id: string; theme?: string }>();
-	return <ThemePage insightId={id} label={theme} />;
+export default function EvidenceScreen(): ReactNode {
+	const { id, theme, kind } = useLocalSearchParams<{
+		id: string;
+		theme?: string;
+		kind?: string;
+	}>();
+	return <EvidencePage id={id} theme={theme} kind={kind} />;
 }

@@ -1,22 +1,24 @@
-import { THEME_KIND_NAMES, type Insight } from '@journal/core';
+import type { Insight } from '@journal/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openTheme, THEME_ICONS } from '@/components/insights/theme-kinds';
+import { openEvidence, THEME_ICONS } from '@/components/insights/theme-kinds';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { themeSentence, themeTitle } from '@/utils/insight-labels';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { themeSentence, themeTitle, verdictLabel } from '@/utils/insight-labels';
 
 export function MonthCard({ insight }: { readonly insight: Insight }): ReactNode {
+	const couple = useCouple();
 	const [theme] = insight.themes;
 	if (!theme) return null;
 	return (
-		<Card onPress={() => openTheme(insight, theme)} className="flex-row items-center gap-3">
+		<Card onPress={() => openEvidence(insight, theme)} className="flex-row items-center gap-3">
 			<View className="flex-1 gap-1">
-				<Badge icon={THEME_ICONS[theme.kind]} label={THEME_KIND_NAMES[theme.kind]} />
+				<Badge icon={THEME_ICONS[theme.kind]} label={verdictLabel(theme, couple)} />
 				<Text variant="title" className="pt-2">
 					{themeTitle(theme)}
 				</Text>

@@ -7,15 +7,17 @@ import { PremiumLink } from '@/components/insights/premium-link';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
+import { useToday } from '@/hooks/use-today';
 import { selectEntriesNeeded } from '@/store/insights/insight-selectors';
+import { nextThemeSentence } from '@/utils/insight-labels';
 
 export function NoInsights(): ReactNode {
 	const { isPremium, isReadOnly } = useCouple();
 	const entriesNeeded = useAppSelector(selectEntriesNeeded);
+	const today = useToday();
 	if (isReadOnly) {
 		return <NothingHere icon={Sparkles} title="No insights" message="This circle has none." />;
 	}
-	const when = isPremium ? 'each Monday and on the 1st' : 'on the 1st of each month';
 	return (
 		<>
 			{entriesNeeded > 0 ? (
@@ -29,7 +31,7 @@ export function NoInsights(): ReactNode {
 				<NothingHere
 					icon={Sparkles}
 					title="No theme yet"
-					message={`You have written enough. Themes arrive ${when}, when a subject has come up more than once. Only entries in English are read.`}
+					message={`${nextThemeSentence(today, isPremium)} Only entries in English are read.`}
 				/>
 			)}
 			<PremiumLink />

@@ -10,7 +10,7 @@ export function PremiumLink(): ReactNode {
 	return (
 		<Banner
 			tone="muted"
-			message="Weekly themes, and a gentle note on your partner’s week."
+			message="Weekly themes, and a look back at your partner’s week."
 			action={{ label: 'See Premium', onPress: () => router.push('/premium') }}
 		/>
 	);

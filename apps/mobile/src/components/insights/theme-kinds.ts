@@ -11,6 +11,8 @@ export const THEME_ICONS: Record<Theme['kind'], LucideIcon> = {
 	recurring: Repeat,
 };
 
-export function openTheme({ id }: Insight, { label }: Theme): void {
-	router.push({ pathname: '/insight/[id]', params: { id, theme: label } });
+/** Opens the entries behind a theme or, without one, behind the partner's week. */
+export function openEvidence({ id }: Insight, theme?: Theme): void {
+	const ofTheme = theme && { theme: theme.label, kind: theme.kind };
+	router.push({ pathname: '/insight/[id]', params: { id, ...ofTheme } });
 }

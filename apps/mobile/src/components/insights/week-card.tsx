@@ -1,34 +1,43 @@
-import { THEME_KIND_NAMES, type Insight } from '@journal/core';
+import type { Insight } from '@journal/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openTheme, THEME_ICONS } from '@/components/insights/theme-kinds';
+import { openEvidence, THEME_ICONS } from '@/components/insights/theme-kinds';
+import { Icon } from '@/components/ui/icon';
 import { NameTag } from '@/components/ui/person';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { themeTitle } from '@/utils/insight-labels';
-import { shortName } from '@/utils/names';
+import { partnerWeekTitle, themeTitle, verdictLabel } from '@/utils/insight-labels';
 
 export function WeekCard({ insight }: { readonly insight: Insight }): ReactNode {
-	const { partner } = useCouple();
+	const couple = useCouple();
+	const { partner } = couple;
 	const summary = partner && insight.partnerSummaries[partner.id];
 	return (
 		<RowGroup>
 			{insight.themes.map((theme) => (
 				<Row
-					key={theme.label}
+					key={`${theme.label} ${theme.kind}`}
 					icon={THEME_ICONS[theme.kind]}
 					title={themeTitle(theme)}
-					detail={`${THEME_KIND_NAMES[theme.kind]} · ${theme.evidenceCount} entries`}
-					onPress={() => openTheme(insight, theme)}
+					detail={`${verdictLabel(theme, couple)} · ${theme.evidenceCount} entries`}
+					onPress={() => openEvidence(insight, theme)}
 				/>
 			))}
 			{summary ? (
-				<View className="gap-1.5 p-4">
-					<NameTag person={partner} label={`${shortName(partner.name)}’s week`} />
-					<Text className="text-[15px]">{summary}</Text>
-				</View>
+				<Touchable
+					onPress={() => openEvidence(insight)}
+					className="flex-row items-center gap-3 p-4"
+				>
+					<View className="flex-1 gap-1.5">
+						<NameTag person={partner} label={partnerWeekTitle(partner.name)} />
+						<Text className="text-[15px]">{summary}</Text>
+					</View>
+					<Icon icon={ChevronRight} size={18} tone="muted" />
+				</Touchable>
 			) : null}
 		</RowGroup>
 	);

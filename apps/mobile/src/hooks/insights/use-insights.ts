@@ -20,18 +20,26 @@ export function useInsights(): readonly Insight[] {
 	}, [insights, partnerId]);
 }
 
-/** Undefined when the insight, or this theme of it, is no more. */
-export function useThemeEvidence(
-	id: string,
-	label: string | undefined,
-): { insight: Insight; theme: Theme; entries: readonly ShownEntry[] } | undefined {
+/** A theme of an insight, by its label and kind. Without them, the partner's week. */
+export interface EvidenceKey {
+	readonly id: string;
+	readonly theme?: string;
+	readonly kind?: string;
+}
+
+interface Evidence {
+	readonly insight: Insight;
+	readonly theme: Theme | undefined;
+	readonly entries: readonly ShownEntry[];
+}
+
+/** Undefined when the insight, or this part of it, is no more. */
+export function useEvidence({ id, theme: label, kind }: EvidenceKey): Evidence | undefined {
+	const partnerId = useCouple().partner?.id ?? '';
 	const insight = useAppSelector(selectInsights).find((one) => one.id === id);
 	const entries = useAppSelector(selectEntries);
-	const theme = insight?.themes.find((one) => one.label === label);
-	if (!insight || !theme) return undefined;
-	return {
-		insight,
-		theme,
-		entries: theme.entryIds.flatMap((entryId) => entries.get(entryId) ?? []),
-	};
+	const theme = insight?.themes.find((one) => one.label === label && one.kind === kind);
+	const entryIds = label === undefined ? insight?.entryIdsByAuthor[partnerId] : theme?.entryIds;
+	if (!insight || !entryIds) return undefined;
+	return { insight, theme, entries: entryIds.flatMap((entryId) => entries.get(entryId) ?? []) };
 }

@@ -1,4 +1,3 @@
-import { THEME_KIND_NAMES } from '@journal/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
@@ -6,27 +5,25 @@ import { EntryRow } from '@/components/entries/entry-row';
 import { InnerPage } from '@/components/layout/inner-page';
 import { LongList } from '@/components/layout/long-list';
 import { NothingHere } from '@/components/ui/states';
-import { useThemeEvidence } from '@/hooks/insights/use-insights';
+import { useCouple } from '@/hooks/circles/use-couple';
+import { useEvidence, type EvidenceKey } from '@/hooks/insights/use-insights';
 import { useToday } from '@/hooks/use-today';
-import { periodLabel, themeTitle } from '@/utils/insight-labels';
+import { partnerWeekTitle, periodLabel, themeTitle, verdictLabel } from '@/utils/insight-labels';
 
-interface Props {
-	readonly insightId: string;
-	readonly label: string | undefined;
-}
-
-/** The entries behind a theme. */
-export function ThemePage({ insightId, label }: Props): ReactNode {
+/** The entries behind a theme, or behind the partner's week. */
+export function EvidencePage(key: EvidenceKey): ReactNode {
 	const today = useToday();
-	const found = useThemeEvidence(insightId, label);
+	const couple = useCouple();
+	const found = useEvidence(key);
+	const theme = found?.theme;
+	const period = found && periodLabel(found.insight, today);
 	return (
 		<InnerPage
 			isScrolling={false}
-			title={found && themeTitle(found.theme)}
-			subtitle={
-				found &&
-				`${THEME_KIND_NAMES[found.theme.kind]} · ${periodLabel(found.insight, today)}`
+			title={
+				found && (theme ? themeTitle(theme) : partnerWeekTitle(couple.partner?.name ?? ''))
 			}
+			subtitle={theme ? `${verdictLabel(theme, couple)} · ${period}` : period}
 		>
 			<LongList
 				items={found?.entries ?? []}
@@ -35,7 +32,7 @@ export function ThemePage({ insightId, label }: Props): ReactNode {
 				empty={
 					<NothingHere
 						icon={Sparkles}
-						title="This theme has gone"
+						title="This insight has gone"
 						message="The entries behind it have changed."
 					/>
 				}
