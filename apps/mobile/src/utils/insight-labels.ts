@@ -7,7 +7,6 @@ import {
 	type Theme,
 } from '@journal/core';
 
-import type { Couple } from '@/store/circles/couple';
 import { formatDay, shortDay } from '@/utils/day-labels';
 import { shortName } from '@/utils/names';
 
@@ -22,7 +21,12 @@ export function themeTitle({ label }: Theme): string {
 	return label.charAt(0).toUpperCase() + label.slice(1);
 }
 
-export function verdictLabel(theme: Theme, { me, partner }: Couple): string {
+interface Readers {
+	readonly me: { readonly id: string };
+	readonly partner: { readonly name: string } | null;
+}
+
+export function verdictLabel(theme: Theme, { me, partner }: Readers): string {
 	return themeVerdict(theme, me.id, () => shortName(partner?.name ?? ''));
 }
 
