@@ -17,7 +17,7 @@ export async function buildServer() {
 			'analysis-worker': 'apps/server/src/features/insights/analysis/analyse-texts.ts',
 		},
 		outdir: SERVER_FOLDER,
-		alias: { '@journal/core': './packages/core/src/index.ts' },
+		alias: { '@journal/core': './packages/core/src' },
 		packages: 'external',
 		platform: 'node',
 		format: 'esm',
