@@ -16,8 +16,8 @@ export interface DayWindow {
 }
 
 /** What a feature adds to the Timeline and to Day Detail. */
-export interface DaySource<Mark, Detail> {
-	/** Every mark of each day in the window, in a stable order. Older ones do no harm. */
-	marks(scope: DayScope, window: DayWindow): Promise<{ dayKey: string; mark: Mark }[]>;
+export interface DaySource<Brief, Detail> {
+	/** What `daysOf` needs of everything in the window. Older things do no harm. */
+	inWindow(scope: DayScope, window: DayWindow): Promise<Brief[]>;
 	onDay(scope: DayScope, dayKey: string): Promise<Detail[]>;
 }

@@ -3,9 +3,9 @@ import type { OccurrenceTime } from '../contract/events';
 import type { MoodLog } from '../contract/moods';
 import type { Reveal } from '../contract/reveals';
 
-type DatedEntry = Pick<Entry, 'id' | 'dayKey' | 'createdAt'>;
+export type DatedEntry = Pick<Entry, 'id' | 'dayKey' | 'createdAt'>;
 type DatedMood = Pick<MoodLog, 'userId' | 'dayKey'>;
-type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedAt'>;
+export type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedAt'>;
 type DatedEvent = Pick<OccurrenceTime, 'occursOn'>;
 
 /** All that one day of a circle holds. The app keeps whole records in it, the server less. */

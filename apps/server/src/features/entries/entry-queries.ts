@@ -22,7 +22,16 @@ const SHOWN = [
 	'text',
 ] as const;
 const STORED = [...SHOWN, 'excerpt', 'search_text'] as const;
-const PREVIEWED = ['id', 'author_id', 'day_key', 'mood', 'link_key', 'photos', 'excerpt'] as const;
+const PREVIEWED = [
+	'id',
+	'author_id',
+	'day_key',
+	'created_at',
+	'mood',
+	'link_key',
+	'photos',
+	'excerpt',
+] as const;
 
 export type ShownEntry = Pick<EntryRow, (typeof SHOWN)[number]>;
 export type PreviewedEntry = Pick<EntryRow, (typeof PREVIEWED)[number]>;
@@ -84,13 +93,7 @@ export function previewDays(
 	const firstDay = db
 		.selectFrom(latestDays.as('latest'))
 		.select(({ fn }) => fn.min('day_key').as('day'));
-	return shared
-		.select(PREVIEWED)
-		.where('day_key', '>=', firstDay)
-		.orderBy('day_key', 'desc')
-		.orderBy('created_at', 'desc')
-		.orderBy('id', 'desc')
-		.execute();
+	return shared.select(PREVIEWED).where('day_key', '>=', firstDay).execute();
 }
 
 export async function firstSharedDay(db: Db, circleId: string): Promise<string | undefined> {

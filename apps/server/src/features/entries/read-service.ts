@@ -4,6 +4,7 @@ import {
 	instantField,
 	sameDayInEarlierYears,
 	searchTerms,
+	type DatedEntry,
 	type Entry,
 	type Page,
 	type PageQuery,
@@ -95,11 +96,16 @@ export async function entriesOnThisDay(
 	return rows.map((row) => presentEntry(row, audience));
 }
 
-export const entryDays: DaySource<TimelineEntry, Entry> = {
-	async marks({ ctx, viewer, circleId }, window) {
+export const entryDays: DaySource<DatedEntry & { preview: TimelineEntry }, Entry> = {
+	async inWindow({ ctx, viewer, circleId }, window) {
 		const audience = audienceOf(ctx, viewer);
 		const rows = await previewDays(ctx.db, circleId, window);
-		return rows.map((row) => ({ dayKey: row.day_key, mark: previewEntry(row, audience) }));
+		return rows.map((row) => ({
+			id: row.id,
+			dayKey: row.day_key,
+			createdAt: row.created_at,
+			preview: previewEntry(row, audience),
+		}));
 	},
 	async onDay({ ctx, viewer, circleId }, dayKey) {
 		const options = { days: [dayKey], oldestFirst: true, limit: WHOLE_DAY };

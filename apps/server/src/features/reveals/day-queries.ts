@@ -9,7 +9,9 @@ export function memoriesInWindow(
 	db: Db,
 	circleId: string,
 	{ until, days }: DayWindow,
-): Promise<{ id: string; topic: string; timeline_day: string }[]> {
+): Promise<
+	{ id: string; topic: string; timeline_day: string | null; revealed_at: string | null }[]
+> {
 	const latestDays = memoriesOf(db, circleId)
 		.select('timeline_day')
 		.distinct()
@@ -20,12 +22,9 @@ export function memoriesInWindow(
 		.selectFrom(latestDays.as('latest'))
 		.select(({ fn }) => fn.min('timeline_day').as('day'));
 	return memoriesOf(db, circleId)
-		.select(['id', 'topic', 'timeline_day'])
+		.select(['id', 'topic', 'timeline_day', 'revealed_at'])
 		.where('timeline_day', '>=', firstDay)
 		.where('timeline_day', '<=', until)
-		.orderBy('revealed_at')
-		.orderBy('id')
-		.$narrowType<{ timeline_day: string }>()
 		.execute();
 }
 

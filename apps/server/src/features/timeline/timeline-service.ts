@@ -1,5 +1,6 @@
 import {
 	dayKeyField,
+	daysOf,
 	shiftDay,
 	type Day,
 	type Page,
@@ -23,6 +24,12 @@ interface TimelineQuery extends PageQuery {
 	readonly until?: string;
 }
 
+function countByAuthor(entries: readonly { authorId: string }[]): Record<string, number> {
+	const counts: Record<string, number> = {};
+	for (const { authorId } of entries) counts[authorId] = (counts[authorId] ?? 0) + 1;
+	return counts;
+}
+
 export async function readTimeline(
 	ctx: Context,
 	viewer: Viewer,
@@ -38,38 +45,32 @@ export async function readTimeline(
 		until: after ? shiftDay(after[0], -1) : (query.until ?? LAST_DAY),
 		days: query.limit + 1,
 	};
-	const [entries, moods, memories] = await Promise.all([
-		entryDays.marks(scope, window),
-		moodDays.marks(scope, window),
-		memoryDays.marks(scope, window),
+	const [entries, moods, reveals] = await Promise.all([
+		entryDays.inWindow(scope, window),
+		moodDays.inWindow(scope, window),
+		memoryDays.inWindow(scope, window),
 	]);
 
-	const days = new Map<string, TimelineDay>();
-	function dayOf(dayKey: string): TimelineDay {
-		const day = days.get(dayKey) ?? {
-			dayKey,
-			entryCounts: {},
-			entries: [],
-			moods: [],
-			memories: [],
-			events: [],
-		};
-		days.set(dayKey, day);
-		return day;
-	}
-	for (const { dayKey, mark } of entries) {
-		const day = dayOf(dayKey);
-		day.entries.push(mark);
-		day.entryCounts[mark.authorId] = (day.entryCounts[mark.authorId] ?? 0) + 1;
-	}
-	for (const { dayKey, mark } of moods) dayOf(dayKey).moods.push(mark);
-	for (const { dayKey, mark } of memories) dayOf(dayKey).memories.push(mark);
-
 	// Events cost the most to work out, so they are read only as far back as the page can reach.
-	const newestFirst = (): string[] => [...days.keys()].sort().reverse();
-	const events = await eventDays.marks(scope, { ...window, from: newestFirst()[query.limit] });
-	for (const { dayKey, mark } of events) dayOf(dayKey).events.push(mark);
-	return toPage(newestFirst(), query.limit, (dayKey) => [dayKey], dayOf);
+	const from = daysOf({ entries, moods, reveals, events: [] })[query.limit]?.dayKey;
+	const events = await eventDays.inWindow(scope, { ...window, from });
+	const days = daysOf({ entries, moods, reveals, events });
+	return toPage(
+		days,
+		query.limit,
+		({ dayKey }) => [dayKey],
+		(day) => {
+			const previews = day.entries.map(({ preview }) => preview);
+			return {
+				dayKey: day.dayKey,
+				entryCounts: countByAuthor(previews),
+				entries: previews,
+				moods: day.moods.map(({ userId, value }) => ({ userId, value })),
+				memories: day.memories.map(({ id, title }) => ({ id, title })),
+				events: day.events.map(({ id, title, kind }) => ({ id, title, kind })),
+			};
+		},
+	);
 }
 
 export async function readDay(
