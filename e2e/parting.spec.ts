@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { expect, expectAccessible, shots, test } from './support';
+import { expect, expectAccessible, shots, stored, test } from './support';
 import { button } from './support/journal';
 
 const dayKey = '2026-12-24';
@@ -81,7 +81,7 @@ test('deleting an account removes what it wrote, and the partner keeps their own
 
 	await expect(seen(a.page, 'Your account has been deleted')).toBeVisible();
 	await expect(a.page.getByRole('textbox', { name: 'Email' })).toHaveValue('');
-	expect(await a.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(a.id);
+	expect(await stored(a.page)).not.toContain(a.id);
 	expect(await a.api.outcome('getMe')).toBe('401 account_deleted');
 	await expect(b.page.getByText('Gone with me')).toHaveCount(0);
 	await expect(seen(b.page, 'Still here')).toBeVisible();
@@ -119,5 +119,5 @@ test('settings: the appearance is kept, export explains a failure, and sign-out 
 	await button(page, /^Sign out/).click();
 	await inDialog(page, 'Erase and sign out').click();
 	await expect(button(page, 'Send me a code')).toBeVisible();
-	await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(a.id);
+	await expect.poll(() => stored(page)).not.toContain(a.id);
 });

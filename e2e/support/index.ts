@@ -3,3 +3,4 @@ export { expect } from '@playwright/test';
 export type { AppServer } from './app-server';
 export { test, type Couple, type Phone, type User } from './fixtures';
 export { expectAccessible, review, shots } from './inspect';
+export { stored } from './stored';

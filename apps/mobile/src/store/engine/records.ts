@@ -44,7 +44,8 @@ export function openRecords(
 		try {
 			await storage.set(key, text);
 		} catch (error) {
-			if (COPY_KEY.test(key)) throw error;
+			// A browser's `localStorage` has a limit of its own, which nothing else can raise.
+			if (COPY_KEY.test(key) || storage !== copyStorage) throw error;
 			await dropSeenPhotos(services.photoFiles);
 			const [oldest] = (await copyStorage.keys())
 				.filter((other) => COPY_KEY.test(other))
@@ -82,9 +83,7 @@ export function openRecords(
 				.then((text) => store(prefix + name, text))
 				.catch(failWith(DEVICE_STORAGE)),
 		remove: (names) =>
-			storage
-				.remove(names.map((name) => prefix + name))
-				.catch(failWith(DEVICE_STORAGE)),
+			storage.remove(names.map((name) => prefix + name)).catch(failWith(DEVICE_STORAGE)),
 		watch: (listener) =>
 			storage.watch((key) => key.startsWith(prefix) && listener(key.slice(prefix.length))),
 		folder: (name) => openRecords(services, `${prefix}${encodeURIComponent(name)}/`),
