@@ -13,6 +13,7 @@ const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
 	me: ['me'],
 	notices: ['me'],
 	billing: ['me'],
+	sessions: ['me'],
 	entry: ['entries'],
 	mood: ['moods'],
 	reveal: ['memories', 'questions'],

@@ -32,6 +32,21 @@ export interface PhotoHolder {
 	readonly link_key: string;
 }
 
+/** A closed circle of a deleted account. Each batch is a transaction that holds the circle's lock. */
+export interface Erasure {
+	readonly userId: string;
+	readonly circleId: string;
+	/** Whoever still reads the circle. Each batch tells their feed what it changed. */
+	readonly keeperIds: readonly string[];
+	/** Repeats `remove`, which gives what it removed, until that is nothing. */
+	untilNone(remove: (tx: Tx) => Promise<readonly unknown[]>): Promise<void>;
+	/** Goes through the ids of all of the circle's rows in a table, whoever wrote them. */
+	inBatches(
+		table: 'entries' | 'reveals' | 'events' | 'insights',
+		work: (tx: Tx, ids: readonly string[]) => Promise<void>,
+	): Promise<void>;
+}
+
 export interface Feature {
 	/** Runs before the first request. Throw a SettingError to stop the start. */
 	start?(ctx: Context): Promise<void>;
@@ -53,8 +68,8 @@ export interface Feature {
 	): Promise<PhotoHolder[]>;
 	exportSections?(ctx: Context, scope: ExportScope): ExportSection[];
 	/**
-	 * Removes what a user wrote, just before their row goes and takes its `ownedBy` rows with it.
-	 * `circleIds` are all the circles that they were ever in, locked and closed by now.
+	 * Removes what a deleted account wrote in one circle. It may run again after a kill. The user's
+	 * row goes afterwards, and takes any `ownedBy` rows that are left.
 	 */
-	erase?(tx: Tx, userId: string, circleIds: readonly string[]): Promise<void>;
+	erase?(erasure: Erasure): Promise<void>;
 }

@@ -23,7 +23,11 @@ function withoutLinks(entry: Listed): unknown {
 /** What the feed should add up to, by kind and id, read through the other routes. */
 export async function readRecords(client: Client): Promise<Map<string, unknown>> {
 	const me = await client.call('getMe');
+	const sessions = (await client.call('listSessions')).items
+		.map(({ lastUsedAt: _, ...session }) => session)
+		.sort((left, right) => left.id.localeCompare(right.id));
 	const records = new Map<string, unknown>([
+		[`sessions ${me.user.id}`, { items: sessions }],
 		[`me ${me.user.id}`, me],
 		[`notices ${me.user.id}`, await client.call('getNoticeToggles')],
 		[`billing ${me.user.id}`, await client.call('getSubscription')],

@@ -48,6 +48,11 @@ export const signedInDeviceSchema = z.object({
 	lastUsedAt: z.string(),
 });
 
+/** Without last use, so that using the app changes nothing in the feed. */
+export const sessionsRecordSchema = z.object({
+	items: z.array(signedInDeviceSchema.omit({ lastUsedAt: true })),
+});
+
 export const displayNameField = z
 	.string('Your name is missing.')
 	.trim()

@@ -2,11 +2,18 @@ import { z } from 'zod';
 
 import { bare, type RouteTable } from './route';
 
-export const noticeKindField = z.enum(['entry', 'your_turn', 'revealed', 'nudge', 'roulette']);
+export const noticeKindField = z.enum([
+	'entry',
+	'your_turn',
+	'revealed',
+	'nudge',
+	'roulette',
+	'sign_in',
+]);
 
 /** What a tap on a notice or a reminder opens. */
 export const noticeTargetSchema = z.object({
-	subject: z.enum(['entry', 'memory', 'question', 'event']),
+	subject: z.enum(['entry', 'memory', 'question', 'event', 'session']),
 	subjectId: z.string(),
 });
 
@@ -82,6 +89,7 @@ export interface BrowserPush {
 
 /** The screen that a tap opens. */
 export function routeOf({ kind, subject, subjectId }: Tapped): `/${string}` {
+	if (subject === 'session') return '/settings';
 	const id = encodeURIComponent(subjectId);
 	return kind === 'roulette' ? `/roulette?event=${id}` : `/${subject}/${id}`;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { meSchema } from './accounts';
+import { meSchema, sessionsRecordSchema } from './accounts';
 import { entrySchema } from './entries';
 import { eventSchema, spinRecordSchema } from './events';
 import { insightSchema } from './insights';
@@ -16,10 +16,11 @@ import { bare, type RouteTable } from './route';
  * after a release must be optional or have a default.
  */
 export const RECORD_SCHEMAS = {
-	/** This and the next two are the caller's own, under the caller's id. */
+	/** This and the next three are the caller's own, under the caller's id. */
 	me: meSchema,
 	notices: noticeTogglesSchema,
 	billing: billingSchema,
+	sessions: sessionsRecordSchema,
 	/** Links expire, so a record names its photos without them. */
 	entry: entrySchema.extend({ photos: z.array(photoFileSchema) }),
 	mood: moodLogSchema,

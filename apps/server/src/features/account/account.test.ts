@@ -4,9 +4,12 @@ import { join } from 'node:path';
 
 import { describe, expect, test, vi } from 'vitest';
 
+import { BATCH_ROWS } from '../../db/delete-some';
 import { plan } from '../../test/events';
 import { everyRead, unzipped } from '../../test/every-read';
+import { followFeed } from '../../test/follow-feed';
 import { furnishCircle, markOf } from '../../test/furnished-circle';
+import { readRecords } from '../../test/read-records';
 import { samplePicture, uploadSample } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
@@ -164,6 +167,42 @@ describe('deleting an account', () => {
 			expect((await server.signIn(a.email)).id).not.toBe(a.id);
 		},
 	);
+
+	test('a large one goes in batches that let others in, and is finished after a crash', async () => {
+		const { a, b } = await furnishCircle(server);
+		for (let made = 0; made < 2 * BATCH_ROWS; made++)
+			await a.write({ text: markOf(a, 'seen') });
+		const feed = followFeed(b);
+		await feed.pull();
+		const entriesLeft = () =>
+			server.ctx.db
+				.selectFrom('entries')
+				.select('id')
+				.where('author_id', '=', a.id)
+				.execute();
+
+		// The third transaction fails, as if the process had died after one batch.
+		const { transaction } = server.ctx.database;
+		const crash = vi.spyOn(server.ctx.database, 'transaction');
+		crash.mockImplementationOnce(transaction).mockImplementationOnce(transaction);
+		crash.mockRejectedValueOnce(new Error('Sample crash'));
+		expect(await a.outcome('deleteMe')).toBe('500 internal');
+		crash.mockRestore();
+		expect((await entriesLeft()).length).toBeGreaterThan(BATCH_ROWS);
+		expect(await a.outcome('getMe')).toBe('401 account_deleted');
+		expect((await b.call('getMe')).circle).toBeNull();
+		const again = await server.signIn(a.email);
+		await again.write({ visibility: 'private' });
+		await feed.pull();
+
+		server.advance(MINUTE_MS);
+		await server.jobs.drain();
+		await feed.pull();
+		expect(feed.records).toEqual(await readRecords(b));
+		expect((await allThatIsStored()).text).not.toContain(markOf(a, 'seen'));
+		const own = await again.call('listEntries', { query: { visibility: 'private' } });
+		expect(own.items).toHaveLength(1);
+	});
 
 	test('an upload that it overtakes is refused, and leaves no file', async () => {
 		const person = await server.signIn();

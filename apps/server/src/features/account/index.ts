@@ -2,7 +2,7 @@ import { ROUTES } from '@journal/core';
 
 import type { Feature } from '../feature';
 
-import { deleteAccount } from './deletion-service';
+import { deleteAccount, eraseAccountJob } from './deletion-service';
 import { exportAccount } from './export-service';
 import { readMe, updateMe } from './me-service';
 
@@ -18,4 +18,5 @@ export const accountFeature: Feature = {
 			return zip;
 		});
 	},
+	jobs: [eraseAccountJob],
 };

@@ -5,6 +5,7 @@ import { expect, test, vi } from 'vitest';
 
 import { readConfig } from '../../config';
 import { createClient } from '../../test/client';
+import { followFeed } from '../../test/follow-feed';
 import { scratchServer } from '../../test/operations/scratch';
 import { useServer } from '../../test/use-server';
 import { HOUR_MS, MINUTE_MS } from '../../time';
@@ -245,6 +246,24 @@ test('a device lists the account’s others, and can sign one out', async () => 
 	expect(await phone.outcome('deleteSession', input)).toBe('204');
 	expect(await tablet.outcome('getMe')).toBe('401 session_revoked');
 	expect((await phone.call('listSessions')).items).toEqual([items[1]]);
+});
+
+test('a new sign-in reaches the other devices by notice and feed, and mere use does not', async () => {
+	const phone = await server.signIn();
+	const notices = () => server.ctx.notifier.recorded.filter(({ userId }) => userId === phone.id);
+	const feed = followFeed(phone);
+	await feed.pull();
+	expect(notices()).toEqual([]);
+
+	const tablet = await server.signIn(phone.email);
+	await feed.pull();
+	const { items } = feed.records.get(`sessions ${phone.id}`);
+	const subjectId = items.find(({ isCurrent }) => !isCurrent).id;
+	expect(notices()).toMatchObject([{ notice: { kind: 'sign_in', subjectId } }]);
+	expect(phone.signals).toEqual([['me']]);
+	server.advance(2 * DAY_MS);
+	await tablet.call('getMe');
+	expect(await feed.pull()).toEqual([]);
 });
 
 test('the tokens of a deleted account say so, even once its address has a new account', async () => {

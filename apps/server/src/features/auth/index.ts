@@ -3,7 +3,13 @@ import { ROUTES } from '@journal/core';
 import { networkOf } from '../../http/network';
 import type { Feature } from '../feature';
 
-import { listSessions, revokeSession, signOut, sweepSessionsJob } from './session-service';
+import {
+	listSessions,
+	readSessionsRecord,
+	revokeSession,
+	signOut,
+	sweepSessionsJob,
+} from './session-service';
 import { startSignIn, sweepAttemptsJob, verifySignIn } from './sign-in-service';
 
 export const authFeature: Feature = {
@@ -20,5 +26,6 @@ export const authFeature: Feature = {
 			revokeSession(ctx, viewer, params.id),
 		);
 	},
+	feed: [{ kind: 'sessions', read: readSessionsRecord }],
 	jobs: [sweepSessionsJob, sweepAttemptsJob],
 };

@@ -90,6 +90,14 @@ export async function endSessionsOfDeleted({ db, now }: Tx, userId: string): Pro
 		.execute();
 }
 
+export async function stopNoticesToUnused(db: Db, before: string): Promise<void> {
+	const unused = db
+		.selectFrom('sessions')
+		.select('token_hash')
+		.where('last_used_at', '<', before);
+	await db.deleteFrom('devices').where('session', 'in', unused).execute();
+}
+
 export async function removeOldSessions(db: Db, before: string): Promise<void> {
 	await db.deleteFrom('sessions').where('last_used_at', '<', before).execute();
 	await db.deleteFrom('ended_sessions').where('ended_at', '<', before).execute();

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { DAY_MS, LIMITS, type Page, type SignedInDevice } from '@journal/core';
+import { DAY_MS, LIMITS, type Page, type RecordOf, type SignedInDevice } from '@journal/core';
 import { z } from 'zod';
 
 import type { Context, Viewer } from '../../context';
@@ -9,7 +9,9 @@ import { defineJob } from '../../jobs/job';
 import { accountDeleted, notFound, Refusal, signedOut } from '../../refusal';
 import { HOUR_MS, isoAfter } from '../../time';
 import { lockViewer } from '../circles/access';
+import { notify } from '../notices/notify';
 
+import { sessionId } from './session-id';
 import {
 	addEndedSession,
 	addSession,
@@ -19,10 +21,11 @@ import {
 	removeOldSessions,
 	removeSession,
 	sessionsOf,
+	stopNoticesToUnused,
 	touchSession,
 } from './session-queries';
 
-export const UNUSED_LIFE_MS = 180 * DAY_MS;
+const UNUSED_LIFE_MS = 180 * DAY_MS;
 /** Rows outlast their tokens, so that a clock that was wrong for a while signs nobody out. */
 const KEPT_MS = 5 * 365 * DAY_MS;
 
@@ -30,17 +33,10 @@ function hashToken(token: string): string {
 	return hash('sha256', token, 'base64url');
 }
 
-/** Derived from the token's hash, in the form of a UUID. */
-function sessionId(tokenHash: string): string {
-	return hash('sha256', tokenHash).replace(
-		/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-		'$1-$2-4$3-8$4-$5',
-	);
-}
-
 async function endSession(tx: Tx, userId: string, tokenHash: string): Promise<void> {
 	await removeSession(tx.db, tokenHash);
 	tx.afterCommit(() => tx.ctx.live.signOut(userId, tokenHash));
+	tx.afterCommit(() => tx.ctx.live.publish([userId], ['me']));
 }
 
 /** The user's row has to be locked. Past the limit, the device unused for longest is signed out. */
@@ -62,6 +58,11 @@ export async function openSession(
 		device_name: deviceName,
 		created_at: now,
 	});
+	tx.signal([userId], 'me');
+	if (others.length > 0) {
+		const subjectId = sessionId(hashToken(token));
+		await notify(tx, userId, { kind: 'sign_in', subject: 'session', subjectId });
+	}
 	return token;
 }
 
@@ -110,6 +111,15 @@ export async function listSessions(ctx: Context, viewer: Viewer): Promise<Page<S
 	return { items, nextCursor: null };
 }
 
+export async function readSessionsRecord(
+	ctx: Context,
+	viewer: Viewer,
+): Promise<RecordOf<'sessions'>> {
+	const { items } = await listSessions(ctx, viewer);
+	const byId = items.sort((left, right) => left.id.localeCompare(right.id));
+	return { items: byId.map(({ lastUsedAt: _, ...session }) => session) };
+}
+
 export function revokeSession(ctx: Context, viewer: Viewer, id: string): Promise<void> {
 	const hasId = (row: { token_hash: string }): boolean => sessionId(row.token_hash) === id;
 	return transact(ctx, async (tx) => {
@@ -132,5 +142,8 @@ export const sweepSessionsJob = defineJob({
 	name: 'sweep-sessions',
 	payload: z.object({}),
 	everyMs: DAY_MS,
-	run: ({ db, clock }) => removeOldSessions(db, isoAfter(clock(), -KEPT_MS)),
+	async run({ db, clock }) {
+		await stopNoticesToUnused(db, isoAfter(clock(), -UNUSED_LIFE_MS));
+		await removeOldSessions(db, isoAfter(clock(), -KEPT_MS));
+	},
 });

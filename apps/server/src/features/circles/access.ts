@@ -2,7 +2,7 @@ import type { Context, Viewer } from '../../context';
 import type { CircleRow, Db, UserRow } from '../../db/tables';
 import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
-import { notFound, Refusal, signedOut } from '../../refusal';
+import { accountDeleted, notFound, Refusal } from '../../refusal';
 
 import { findCircle, lockCircle, lockUser } from './circle-queries';
 
@@ -50,7 +50,7 @@ export async function circleToRead(
 /** Keeps the viewer's account from being deleted until the transaction ends. */
 export async function lockViewer(tx: Tx, viewer: Pick<Viewer, 'id'>): Promise<UserRow> {
 	const user = await lockUser(tx, viewer.id);
-	if (!user) throw signedOut();
+	if (!user || user.deleted_at) throw accountDeleted();
 	return user;
 }
 

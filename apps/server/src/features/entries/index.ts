@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 
 import { entrySections } from './entry-export';
 import { entryFeed } from './entry-feed';
+import { eraseEntries } from './erase-service';
 import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
 import { deleteEntry, makeEntryPrivate, putEntry } from './write-service';
@@ -28,4 +29,5 @@ export const entriesFeature: Feature = {
 	photoHolders: entriesHoldingPhotos,
 	feed: [entryFeed],
 	exportSections: entrySections,
+	erase: eraseEntries,
 };

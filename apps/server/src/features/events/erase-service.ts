@@ -1,19 +1,16 @@
-import type { Tx } from '../../db/transact';
+import type { Erasure } from '../feature';
 
-import { changeEvent, everyEvent } from './event-queries';
+import { announceEvent } from './event-feed';
+import { changeEvent, findEvents } from './event-queries';
 import { keptWords } from './event-words';
 import { tombstoneOf } from './write-service';
 
 const PLAIN_TITLES = { date_plan: 'A date', anniversary: 'An anniversary' } as const;
 
 /** Takes one person's words out of every event. One that was all theirs is deleted. */
-export async function eraseEventWords(
-	tx: Tx,
-	userId: string,
-	circleIds: readonly string[],
-): Promise<void> {
-	for (const circleId of circleIds) {
-		for await (const row of everyEvent(tx.db, circleId)) {
+export function eraseEventWords({ userId, keeperIds, inBatches }: Erasure): Promise<void> {
+	return inBatches('events', async (tx, ids) => {
+		for (const row of await findEvents(tx.db, ids)) {
 			const words = keptWords(row, (authorId) => authorId !== userId);
 			if (words.title === row.title && words.notes === row.notes) continue;
 			const wasAllTheirs = row.created_by === userId && !words.title && !words.notes;
@@ -24,6 +21,7 @@ export async function eraseEventWords(
 					? tombstoneOf({ ...row, ...words })
 					: { ...words, title: words.title || PLAIN_TITLES[row.kind] },
 			);
+			announceEvent(tx, keeperIds, row);
 		}
-	}
+	});
 }

@@ -101,7 +101,11 @@ export async function addInsight(
 		.execute();
 }
 
-export async function removeDrawnFrom(db: Db, authorId: string, circleId: string): Promise<void> {
+export async function removeDrawnFrom(
+	db: Db,
+	authorId: string,
+	ids: readonly string[],
+): Promise<void> {
 	const theirs = db
 		.selectFrom('insight_sources')
 		.select('entry_id')
@@ -109,7 +113,7 @@ export async function removeDrawnFrom(db: Db, authorId: string, circleId: string
 		.where(sql<boolean>`insight_id = insights.id`);
 	await db
 		.deleteFrom('insights')
-		.where('circle_id', '=', circleId)
+		.where('id', 'in', ids)
 		.where(({ exists }) => exists(theirs))
 		.execute();
 }

@@ -13,11 +13,11 @@ import { z } from 'zod';
 import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
-import type { Tx } from '../../db/transact';
 import { notFound } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { presentEntry } from '../entries/present-entry';
+import type { Erasure } from '../feature';
 import { audienceOf } from '../photos/photo-links';
 
 import {
@@ -104,10 +104,10 @@ export async function readProgress(
 	return { entriesNeeded: circleId ? await entriesNeeded(db, circleId) : LIMITS.insightEntries };
 }
 
-export async function eraseInsights(
-	tx: Tx,
-	userId: string,
-	circleIds: readonly string[],
-): Promise<void> {
-	for (const circleId of circleIds) await removeDrawnFrom(tx.db, userId, circleId);
+export function eraseInsights({ userId, keeperIds, inBatches }: Erasure): Promise<void> {
+	return inBatches('insights', async (tx, ids) => {
+		await removeDrawnFrom(tx.db, userId, ids);
+		// The others are hidden if too few entries are left.
+		tx.changed(keeperIds, 'insight', ids);
+	});
 }

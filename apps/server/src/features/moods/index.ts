@@ -2,6 +2,7 @@ import { ROUTES } from '@journal/core';
 
 import type { Feature } from '../feature';
 
+import { eraseMoods } from './erase-service';
 import { moodSections } from './mood-export';
 import { moodFeed } from './mood-feed';
 import { listMoods, logMood } from './mood-service';
@@ -17,4 +18,5 @@ export const moodsFeature: Feature = {
 	},
 	feed: [moodFeed],
 	exportSections: moodSections,
+	erase: eraseMoods,
 };

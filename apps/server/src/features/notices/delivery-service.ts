@@ -7,12 +7,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
+import { sessionId } from '../auth/session-id';
 
 import { NOTICE_KINDS } from './notice-kinds';
 import {
 	devicesOf,
 	findDevice,
-	isInOpenCircle,
+	isStillNews,
 	removeDevice,
 	togglesOf,
 	type StoredDevice,
@@ -22,7 +23,8 @@ import {
 export const PUSH_ATTEMPTS = 20;
 
 export async function isWanted(db: Db, userId: string, notice: Notice): Promise<boolean> {
-	return (await togglesOf(db, userId))[NOTICE_KINDS[notice.kind].toggle];
+	const { toggle } = NOTICE_KINDS[notice.kind];
+	return !toggle || (await togglesOf(db, userId))[toggle];
 }
 
 /** Throws when trying again later may help. */
@@ -47,9 +49,10 @@ export const pushJob = defineJob({
 	payload: addressed.extend({ session: z.string() }),
 	maxAttempts: PUSH_ATTEMPTS,
 	async run(ctx, { userId, notice, session }) {
-		const device = await findDevice(ctx.db, session);
+		const isOfItsOwnSignIn = notice.subjectId === sessionId(session);
+		const device = !isOfItsOwnSignIn && (await findDevice(ctx.db, session));
 		if (!device || !(await isWanted(ctx.db, userId, notice))) return;
-		if (!(await isInOpenCircle(ctx.db, userId, notice))) return;
+		if (!(await isStillNews(ctx.db, userId, notice))) return;
 		await pushTo(ctx, device, { notice, text: NOTICE_KINDS[notice.kind].text(notice.subject) });
 	},
 });

@@ -1,8 +1,8 @@
 import type { NoticeKind, NoticeTarget, NoticeToggles } from '@journal/core';
 
 interface NoticeRule {
-	/** The switch in Settings that silences it. */
-	readonly toggle: keyof NoticeToggles;
+	/** The switch in Settings that silences it, if any does. */
+	readonly toggle?: keyof NoticeToggles;
 	/** A fixed sentence: a notice passes through Apple or Google, and shows on a locked screen. */
 	text(subject: NoticeTarget['subject']): string;
 }
@@ -30,4 +30,5 @@ export const NOTICE_KINDS: Record<NoticeKind, NoticeRule> = {
 		toggle: 'roulette',
 		text: () => 'The roulette has been spun. See whose turn it is.',
 	},
+	sign_in: { text: () => 'A new device signed in to your account. Was it you?' },
 };

@@ -121,12 +121,13 @@ const SUBJECT_TABLES = {
 	event: 'events',
 } as const;
 
-/** Whether the subject is still there, in the user's open circle. A private entry is in none. */
-export async function isInOpenCircle(
+/** A sign-in always is. Anything else has to be in the user's open circle, as no private entry is. */
+export async function isStillNews(
 	db: Db,
 	userId: string,
 	{ subject, subjectId }: NoticeTarget,
 ): Promise<boolean> {
+	if (subject === 'session') return true;
 	const circleId = db
 		.selectFrom(SUBJECT_TABLES[subject])
 		.select('circle_id')

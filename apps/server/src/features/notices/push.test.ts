@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { signInQuietly } from '../../test/sign-in-quietly';
 import { useServer } from '../../test/use-server';
 import { fetchLoopbackOnly } from '../../test/vendors/loopback-only';
 import { mockApns } from '../../test/vendors/mock-apns';
@@ -48,7 +49,7 @@ beforeEach(() => after(2 * HOUR_MS));
 
 test('each device gets one push, shaped for expo-notifications and without the writing', async () => {
 	const { a, b, phone } = await coupleWith('apns');
-	const tablet = await addDevice(await server.signIn(b.email), 'fcm');
+	const tablet = await addDevice(await signInQuietly(server, b.email), 'fcm');
 	const own = await addDevice(a, 'apns');
 	const { id } = await a.write({ text: 'Sample secret' });
 	await after(0);
@@ -66,6 +67,14 @@ test('each device gets one push, shaped for expo-notifications and without the w
 	expect(own.got()).toEqual([]);
 	expect(server.ctx.notifier.recorded).toEqual([]);
 	expect(await waitingJobs()).toEqual([]);
+});
+
+test('a new sign-in is told to the account’s other devices only', async () => {
+	const { b, phone } = await coupleWith('apns');
+	const tablet = await addDevice(await server.signIn(b.email), 'apns');
+	await after(0);
+	expect(phone.got()).toMatchObject([{ payload: { body: { kind: 'sign_in' } } }]);
+	expect(tablet.got()).toEqual([]);
 });
 
 test('a question and a spin reach the partner', async () => {
@@ -150,7 +159,7 @@ test.each([
 ])('%s: an outage is retried, for that device alone (%#)', async (service, fault) => {
 	const { a, b, phone } = await coupleWith(service);
 	const tablet = await addDevice(
-		await server.signIn(b.email),
+		await signInQuietly(server, b.email),
 		service === 'fcm' ? 'apns' : 'fcm',
 	);
 	phone.fail(fault);

@@ -4,6 +4,7 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createJobRunner } from '../../jobs/runner';
 import { startTestServer } from '../../test/test-server';
+import { signInQuietly } from '../../test/sign-in-quietly';
 import { useServer } from '../../test/use-server';
 import { startMockPushService } from '../../test/vendors/mock-web-push';
 import { HOUR_MS, MINUTE_MS } from '../../time';
@@ -132,7 +133,7 @@ describe('notices', () => {
 		'an outage is retried, and holds up no other service (%#)',
 		async (fault) => {
 			const { a, b, browser } = await coupleWithBrowser();
-			const other = await addBrowser(await server.signIn(b.email), 'fcm.googleapis.com');
+			const other = await addBrowser(await signInQuietly(server, b.email), 'fcm.googleapis.com');
 			browser.fault = fault;
 			await a.write();
 			await after(0);
@@ -234,7 +235,7 @@ describe('reminders', () => {
 
 	test('the switch is each browser’s own, and can be turned on again', async () => {
 		const { a, b, browser } = await coupleWithBrowser();
-		const other = await addBrowser(await server.signIn(b.email));
+		const other = await addBrowser(await signInQuietly(server, b.email));
 		const choose = (dates: boolean) =>
 			b.call('putDevice', { body: { ...browser.device, reminders: { dates } } });
 		await addPlan(a);

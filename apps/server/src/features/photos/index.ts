@@ -5,7 +5,7 @@ import { errorCodeOf } from '../../log';
 import { Refusal } from '../../refusal';
 import type { Feature } from '../feature';
 
-import { erasePhotos, removePhotoFilesJob, sweepPhotosJob } from './photo-jobs';
+import { removePhotoFilesJob, sweepPhotosJob } from './photo-jobs';
 import { linksToPhotos, readPhoto, uploadPhoto } from './photo-service';
 
 const MULTIPART_OVERHEAD = 64 * 1024;
@@ -48,5 +48,4 @@ export const photosFeature: Feature = {
 		});
 	},
 	jobs: [sweepPhotosJob, removePhotoFilesJob],
-	erase: erasePhotos,
 };

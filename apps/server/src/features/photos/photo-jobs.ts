@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { deleteSome } from '../../db/delete-some';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { HOUR_MS, isoAfter } from '../../time';
 
-import { lockLoosePhotos, pathsOwnedBy, removeUnattached, setLooseSince } from './photo-queries';
+import { lockLoosePhotos, removeUnattached, setLooseSince } from './photo-queries';
 import { removeFiles } from './photo-service';
 
 // With the hourly sweep, a photo that no entry holds is gone within a day.
@@ -37,6 +38,10 @@ export const sweepPhotosJob = defineJob({
 	},
 });
 
-export async function erasePhotos(tx: Tx, userId: string): Promise<void> {
-	await removePhotoFilesJob.enqueue(tx, { paths: await pathsOwnedBy(tx.db, userId) });
+/** Removes a batch of a deleted account's photos, and gives their paths. */
+export async function eraseSomePhotos(tx: Tx, userId: string): Promise<string[]> {
+	const erased = await deleteSome(tx.db, 'photos', ['path'], { owner_id: userId });
+	const paths = erased.map((row) => row.path);
+	if (paths.length > 0) await removePhotoFilesJob.enqueue(tx, { paths });
+	return paths;
 }

@@ -66,12 +66,3 @@ export async function removeUnattached(db: Db, paths: readonly string[]): Promis
 		.execute();
 	return rows.map((row) => row.path);
 }
-
-export async function pathsOwnedBy(db: Db, ownerId: string): Promise<string[]> {
-	const rows = await db
-		.selectFrom('photos')
-		.select('path')
-		.where('owner_id', '=', ownerId)
-		.execute();
-	return rows.map((row) => row.path);
-}

@@ -130,11 +130,11 @@ export function listOldestFirst(
 		.execute();
 }
 
-/** Takes a user's own topics. Their texts and notes go with their rows in `reveal_sides`. */
-export async function eraseTopics(db: Db, userId: string, circleId: string): Promise<void> {
+/** Takes a user's topics, texts and notes out of these reveals. */
+export async function eraseOwnWords(db: Db, userId: string, ids: readonly string[]): Promise<void> {
 	await db
 		.deleteFrom('reveals')
-		.where('circle_id', '=', circleId)
+		.where('id', 'in', ids)
 		.where('worded_by', '=', userId)
 		.where(({ not, exists, selectFrom }) =>
 			not(
@@ -151,9 +151,14 @@ export async function eraseTopics(db: Db, userId: string, circleId: string): Pro
 	await db
 		.updateTable('reveals')
 		.set({ topic: '' })
-		.where('circle_id', '=', circleId)
+		.where('id', 'in', ids)
 		.where('worded_by', '=', userId)
 		.where('prompt_id', 'is', null)
+		.execute();
+	await db
+		.deleteFrom('reveal_sides')
+		.where('reveal_id', 'in', ids)
+		.where('user_id', '=', userId)
 		.execute();
 }
 

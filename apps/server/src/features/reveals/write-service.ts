@@ -19,12 +19,13 @@ import { transact, type Tx } from '../../db/transact';
 import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
+import type { Erasure } from '../feature';
 import { notify } from '../notices/notify';
 import { isHeld } from '../restores/held-queries';
 import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
-import { addPair, changePair, committedTexts, eraseTopics, findPairs } from './reveal-queries';
+import { addPair, changePair, committedTexts, eraseOwnWords, findPairs } from './reveal-queries';
 
 /** Where each day begins first. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -148,10 +149,10 @@ async function revealHeld(tx: Tx, author: Viewer, ids: readonly string[]): Promi
 
 export const sealedReveals = { list: committedTexts, release: revealHeld };
 
-export async function eraseReveals(
-	tx: Tx,
-	userId: string,
-	circleIds: readonly string[],
-): Promise<void> {
-	for (const circleId of circleIds) await eraseTopics(tx.db, userId, circleId);
+export function eraseReveals({ userId, keeperIds, inBatches }: Erasure): Promise<void> {
+	return inBatches('reveals', async (tx, ids) => {
+		await eraseOwnWords(tx.db, userId, ids);
+		// All of them, so that it does not show which held a draft.
+		tx.changed(keeperIds, 'reveal', ids);
+	});
 }

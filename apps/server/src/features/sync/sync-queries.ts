@@ -54,11 +54,6 @@ export async function unlistedIds(
 	return (await query.execute(db)).rows.map((row) => row.record_id);
 }
 
-export async function listedIds(db: Db, list: AliasableExpression<Listed>): Promise<string[]> {
-	const { rows } = await sql<Listed>`select id from ${list.as('list')}`.execute(db);
-	return rows.map((row) => row.id);
-}
-
 export async function latestListed(
 	db: Db,
 	list: AliasableExpression<Listed>,

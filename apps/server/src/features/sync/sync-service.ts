@@ -2,16 +2,15 @@ import type { LostSpan, QueryOf, ROUTES, SyncItem, SyncPage } from '@journal/cor
 
 import type { Context, Viewer } from '../../context';
 import { timeOfStamp } from '../../db/change-log';
-import type { Tx } from '../../db/transact';
 import { Refusal } from '../../refusal';
 import { readableCircles } from '../circles/circle-queries';
 import { releaseHeldTexts } from '../restores/restore-service';
 
 import { formatCursor, parseCursor, type Cursor } from './cursor';
 import type { Reader } from './feed-kind';
-import { collectionsOf, placesBelow, START, urgentKeys } from './first-sync';
+import { placesBelow, START, urgentKeys } from './first-sync';
 import { startPage } from './page';
-import { changesFrom, latestChange, listedIds, type LoggedChange } from './sync-queries';
+import { changesFrom, latestChange, type LoggedChange } from './sync-queries';
 
 const FIRST_PAGE = 300;
 const PAGE = 2000;
@@ -108,12 +107,4 @@ export async function readFeed(
 	const sent = await page.add(changes.map((change) => ({ ...change, id: change.record_id })));
 	const { position, stamp } = sent.at(-1) ?? from;
 	return finish({ position, stamp }, sent.length < changes.length || changes.length >= PAGE);
-}
-
-/** Records a change to all that a user sees. Call it before removing any of that, in bulk. */
-export async function announceCircle(tx: Tx, userId: string, circleId: string): Promise<void> {
-	const reader = { id: userId, circleId: null, circleIds: [circleId] };
-	for (const { kind, list } of collectionsOf(tx.ctx))
-		for (const one of list(tx.db, reader))
-			tx.changed([userId], kind, await listedIds(tx.db, one));
 }
