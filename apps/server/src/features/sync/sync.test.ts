@@ -54,11 +54,11 @@ describe('a first sync', () => {
 		const { items: first } = await follower.pullPage();
 		expect(
 			first
-				.slice(0, 3)
+				.slice(0, 4)
 				.map(({ kind }) => kind)
 				.sort(),
-		).toEqual(['billing', 'me', 'notices']);
-		expect(first.slice(3, 5)).toMatchObject([question, anniversary]);
+		).toEqual(['billing', 'me', 'notices', 'sessions']);
+		expect(first.slice(4, 6)).toMatchObject([question, anniversary]);
 		expect(first.length).toBeLessThan(320);
 		expect(first.filter(({ kind }) => kind === 'mood')).toHaveLength(1);
 		const days = [...first, ...(await follower.pull())].flatMap(
