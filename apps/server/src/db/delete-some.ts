@@ -6,7 +6,10 @@ import type { Db, Tables } from './tables';
 export const BATCH_ROWS = 100;
 
 /** Deletes a batch of the rows that match, and gives their keys. `key` is the primary key. */
-export async function deleteSome<Table extends keyof Tables, Key extends keyof Tables[Table] & string>(
+export async function deleteSome<
+	Table extends keyof Tables,
+	Key extends keyof Tables[Table] & string,
+>(
 	db: Db,
 	table: Table,
 	key: readonly Key[],

@@ -104,7 +104,9 @@ async function eraseAccount(ctx: Context, userId: string): Promise<void> {
 	await untilNone((tx) => eraseSomePhotos(tx, userId));
 	await untilNone(({ db }) => deleteSome(db, 'deleted_entries', ['id'], { author_id: userId }));
 	await untilNone(({ db }) => deleteSome(db, 'writes', ['user_id', 'id'], { user_id: userId }));
-	await untilNone(({ db }) => deleteSome(db, 'changes', ['user_id', 'position'], { user_id: userId }));
+	await untilNone(({ db }) =>
+		deleteSome(db, 'changes', ['user_id', 'position'], { user_id: userId }),
+	);
 
 	await transact(ctx, async (tx) => {
 		for (const id of circleIds) await lockCircle(tx, id);

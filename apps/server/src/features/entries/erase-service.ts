@@ -4,7 +4,9 @@ export function eraseEntries({ userId, keeperIds, inBatches }: Erasure): Promise
 	return inBatches('entries', async (tx, ids) => {
 		// Given the author as well, SQLite would read all their entries for each batch.
 		const rows = tx.db.selectFrom('entries').select(['id', 'author_id']).where('id', 'in', ids);
-		const own = (await rows.execute()).flatMap((row) => (row.author_id === userId ? row.id : []));
+		const own = (await rows.execute()).flatMap((row) =>
+			row.author_id === userId ? row.id : [],
+		);
 		if (own.length > 0) await tx.db.deleteFrom('entries').where('id', 'in', own).execute();
 		tx.changed(keeperIds, 'entry', own);
 	});

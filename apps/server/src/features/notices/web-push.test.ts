@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createJobRunner } from '../../jobs/runner';
-import { startTestServer } from '../../test/test-server';
 import { signInQuietly } from '../../test/sign-in-quietly';
+import { startTestServer } from '../../test/test-server';
 import { useServer } from '../../test/use-server';
 import { startMockPushService } from '../../test/vendors/mock-web-push';
 import { HOUR_MS, MINUTE_MS } from '../../time';
@@ -133,7 +133,10 @@ describe('notices', () => {
 		'an outage is retried, and holds up no other service (%#)',
 		async (fault) => {
 			const { a, b, browser } = await coupleWithBrowser();
-			const other = await addBrowser(await signInQuietly(server, b.email), 'fcm.googleapis.com');
+			const other = await addBrowser(
+				await signInQuietly(server, b.email),
+				'fcm.googleapis.com',
+			);
 			browser.fault = fault;
 			await a.write();
 			await after(0);
