@@ -1,15 +1,19 @@
 const ADDRESS =
 	/^(?:(https?):?\/{1,2})?([\p{L}\p{M}\p{N}_.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^?#\s]*)?(?:[?#].*)?$/iu;
-// Single labels, local names, and the loopback, private, link-local and carrier-grade NAT ranges.
+/** iOS allows plain HTTP to these only because app.json names them too. */
+export const HOME_DOMAINS = ['local', 'localhost', 'lan', 'internal', 'home.arpa'];
+// Single labels, and the loopback, private, link-local and carrier-grade NAT ranges.
 const HOME_NETWORK = [
-	/^[^.[]+$|\.(?:local|localhost|lan|internal|home\.arpa)$/,
+	/^[^.[]+$/,
 	/^(?:127|10)(?:\.\d+){3}$/,
 	/^(?:192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01]))(?:\.\d+){2}$/,
 	/^100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7])(?:\.\d+){2}$/,
 	/^\[(?:::1\]|f[cd][\da-f]{2}:|fe80:)/,
 ];
 
-const isAtHome = (host: string): boolean => HOME_NETWORK.some((pattern) => pattern.test(host));
+const isAtHome = (host: string): boolean =>
+	HOME_DOMAINS.some((domain) => host.endsWith(`.${domain}`)) ||
+	HOME_NETWORK.some((pattern) => pattern.test(host));
 
 /**
  * A server's address as people type or paste it, in one spelling; null if it is none. Without a
