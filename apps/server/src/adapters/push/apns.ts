@@ -1,3 +1,5 @@
+import type { OutgoingHttpHeaders } from 'node:http2';
+
 import { z } from 'zod';
 
 import { MINUTE_MS } from '../../time';
@@ -6,13 +8,20 @@ import { ServiceError } from '../service-error';
 import { appIdSetting, appleKeyFile, timeoutSetting, urlSetting } from '../service-settings';
 
 import { http2Poster } from './http2-post';
-import { PUSH_LIFE_SECONDS, type PushSender } from './sender';
+import { PUSH_LIFE_SECONDS, type Push, type PushSender } from './sender';
+
+const PRODUCTION = 'https://api.push.apple.com';
+const SANDBOX = 'https://api.sandbox.push.apple.com';
 
 export const apnsSettings = z.object({
 	APNS_KEY_FILE: appleKeyFile,
 	APNS_KEY_ID: z.string('give the id of the key'),
 	APNS_TEAM_ID: z.string('give the id of your Apple team'),
-	APNS_URL: urlSetting('https://api.push.apple.com'),
+	APNS_URL: z
+		.string()
+		.default(`${PRODUCTION},${SANDBOX}`)
+		.transform((list): unknown[] => list.split(','))
+		.pipe(z.array(urlSetting(PRODUCTION))),
 	APP_ID: appIdSetting,
 	VENDOR_TIMEOUT_MS: timeoutSetting,
 });
@@ -22,8 +31,12 @@ const TOKEN_LIFE_MS = 40 * MINUTE_MS;
 
 const answerSchema = z.object({ reason: z.string().regex(/^\w{1,60}$/) });
 
+/**
+ * A build from the App Store or TestFlight has a production token, and one that Xcode signed has a
+ * sandbox token, even as Release. A token doesn't show which it is, so each host is asked in turn.
+ */
 export function apnsSender(settings: z.infer<typeof apnsSettings>): PushSender {
-	const post = http2Poster(settings.APNS_URL, settings.VENDOR_TIMEOUT_MS);
+	const hosts = settings.APNS_URL.map((url) => http2Poster(url, settings.VENDOR_TIMEOUT_MS));
 	let provider: { token: Promise<string>; madeAt: number } | undefined;
 
 	function providerToken(now: Date): Promise<string> {
@@ -35,8 +48,11 @@ export function apnsSender(settings: z.infer<typeof apnsSettings>): PushSender {
 		return provider.token;
 	}
 
-	return async ({ token, text, notice, collapseId }, now) => {
-		const { status, body } = await post(
+	async function requestOf(
+		{ token, text, notice, collapseId }: Push,
+		now: Date,
+	): Promise<[headers: OutgoingHttpHeaders, body: string]> {
+		return [
 			{
 				':path': `/3/device/${token}`,
 				authorization: `bearer ${await providerToken(now)}`,
@@ -47,15 +63,31 @@ export function apnsSender(settings: z.infer<typeof apnsSettings>): PushSender {
 			},
 			// On iOS, expo-notifications hands the app what a push holds under `body`, and no more.
 			JSON.stringify({ aps: { alert: { body: text }, sound: 'default' }, body: notice }),
-		);
-		if (status === 200) return 'sent';
-		if (status >= 500) throw new ServiceError(`APNs ${status}`);
+		];
+	}
 
-		const { reason } = answerSchema.parse(JSON.parse(body));
-		if (status === 410 || reason === 'BadDeviceToken') return 'dead';
-		if (reason === 'ExpiredProviderToken') provider = undefined;
-		const mayPassLater = status === 403 || status === 429 || reason === 'IdleTimeout';
-		if (mayPassLater) throw new ServiceError(`APNs ${status} ${reason}`);
-		return { refused: `APNs ${status} ${reason}` };
+	return async (push, now) => {
+		const request = await requestOf(push, now);
+		let wrongKey: string | undefined;
+		for (const post of hosts) {
+			const { status, body } = await post(...request);
+			if (status === 200) return 'sent';
+			if (status >= 500) throw new ServiceError(`APNs ${status}`);
+			if (status === 410) return 'dead';
+
+			const { reason } = answerSchema.parse(JSON.parse(body));
+			const refused = `APNs ${status} ${reason}`;
+			if (reason === 'BadDeviceToken') continue;
+			// A key can be limited to one environment, and the token may still belong to the other.
+			if (reason.startsWith('BadEnvironmentKey')) {
+				wrongKey = refused;
+				continue;
+			}
+			if (reason === 'ExpiredProviderToken') provider = undefined;
+			const mayPassLater = status === 403 || status === 429 || reason === 'IdleTimeout';
+			if (mayPassLater) throw new ServiceError(refused);
+			return { refused };
+		}
+		return wrongKey ? { refused: wrongKey } : 'dead';
 	};
 }

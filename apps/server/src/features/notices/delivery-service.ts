@@ -37,8 +37,10 @@ export async function pushTo(
 	if (!send) return;
 	const collapseId = `${content.notice.subject}:${content.notice.subjectId}`;
 	const delivery = await send({ token, keys, collapseId, ...content }, clock());
-	if (delivery === 'dead') await removeDevice(db, token);
-	else if (delivery !== 'sent') log.failure('A push', new ServiceError(delivery.refused));
+	if (delivery === 'dead') {
+		await removeDevice(db, token);
+		log.info(`A device is no longer known to ${service}, so its push token was deleted.`);
+	} else if (delivery !== 'sent') log.failure('A push', new ServiceError(delivery.refused));
 }
 
 const addressed = z.object({ userId: z.string(), notice: noticeSchema });

@@ -1,8 +1,10 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
+import { DAY_MS } from '@journal/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { signInQuietly } from '../../test/sign-in-quietly';
+import { answer, ask, finish, newItem, startMemory } from '../../test/reveal-steps';
 import { useServer } from '../../test/use-server';
 import { fetchLoopbackOnly } from '../../test/vendors/loopback-only';
 import { mockApns } from '../../test/vendors/mock-apns';
@@ -77,20 +79,47 @@ test('a new sign-in is told to the account’s other devices only', async () => 
 	expect(tablet.got()).toEqual([]);
 });
 
-test('a question and a spin reach the partner', async () => {
-	const { a, phone } = await coupleWith('apns');
-	const [question, plan] = [{ id: randomUUID() }, { id: randomUUID() }];
-	await a.call('putQuestion', { params: question, body: { text: 'Sample secret?' } });
-	await a.call('putAnswer', { params: question, body: { text: 'Sample secret' } });
-	await a.call('putEvent', {
-		params: plan,
-		body: { kind: 'date_plan', title: 'Sample secret', date: '2027-06-01' },
-	});
-	await a.call('spinEvent', { params: plan });
+test.each(['apns', 'fcm'])(
+	'%s: each step of a reveal, and a spin, reaches the partner',
+	async (service) => {
+		const { a, b, phone } = await coupleWith(service);
+		async function hear() {
+			await after(0);
+			const { payload, data } = phone.got().at(-1);
+			return payload?.body ?? JSON.parse(data.body);
+		}
+		const about = (kind, subject, { params }) => ({ kind, subject, subjectId: params.id });
+
+		const memory = await startMemory(a, 'Sample secret');
+		await finish(a, memory, 'Sample secret');
+		expect(await hear()).toEqual(about('your_turn', 'memory', memory));
+		await after(7 * DAY_MS);
+		await a.call('nudgeMemory', memory);
+		expect(await hear()).toEqual(about('nudge', 'memory', memory));
+
+		const question = await ask(b, 'Sample secret?');
+		await answer(b, question, 'Sample secret');
+		await answer(a, question, 'Sample secret');
+		expect(await hear()).toEqual(about('revealed', 'question', question));
+
+		const plan = newItem();
+		const body = { kind: 'date_plan', title: 'Sample secret', date: '2027-06-01' };
+		await a.call('putEvent', { ...plan, body });
+		await a.call('spinEvent', plan);
+		expect(await hear()).toEqual(about('roulette', 'event', plan));
+		expect(JSON.stringify(phone.got())).not.toContain('secret');
+	},
+);
+
+test.each([
+	['both', undefined],
+	['the sandbox alone', [403, 'BadEnvironmentKeyInToken']],
+])('a build that Xcode signed gets its push, with a key for %s', async (_, refusal) => {
+	const { a, b, phone } = await coupleWith('apns');
+	apns.sandboxTokens.set(phone.token, refusal);
+	await a.write();
 	await after(0);
-	const subjects = new Set(phone.got().map(({ payload }) => payload.body.subjectId));
-	expect(subjects).toEqual(new Set([question.id, plan.id]));
-	expect(JSON.stringify(phone.got())).not.toContain('secret');
+	expect([phone.got().length, await tokenOf(b)]).toEqual([1, phone.token]);
 });
 
 test('APNs gets one signing token for 20 minutes, and a new one within the hour', async () => {
@@ -126,10 +155,12 @@ test.each([
 	await a.write();
 	await after(0);
 	expect(await tokenOf(b)).toBeNull();
+	expect(server.logged.at(-1)).toContain(`no longer known to ${service}`);
 	expect(await waitingJobs()).toEqual([]);
 });
 
 test.each([
+	['apns', [403, 'BadEnvironmentKeyInToken'], 'BadEnvironmentKeyInToken'],
 	['apns', [400, 'DeviceTokenNotForTopic'], 'DeviceTokenNotForTopic'],
 	['fcm', fcmError(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT'), 'INVALID_ARGUMENT'],
 	['fcm', fcmError(403, 'PERMISSION_DENIED', 'SENDER_ID_MISMATCH'), 'SENDER_ID_MISMATCH'],
