@@ -48,6 +48,11 @@ const settingsSchema = z.object({
 		.optional(),
 	MAIL_FROM: z.string().default('Couples Journal <journal@localhost>'),
 	ALLOWED_EMAILS: emailList.optional(),
+	PRIVACY_CONTACT: emailField.optional(),
+	REVIEW_CODE: z
+		.string()
+		.regex(/^\d{12}$/, 'use 12 random digits')
+		.optional(),
 	BILLING: z.enum(['stores', 'local']).optional(),
 	REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(6000),
 	TEXT_MB_PER_ACCOUNT: megabytes.default(250),

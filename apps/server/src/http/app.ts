@@ -16,6 +16,7 @@ import { drainOnClose } from './draining';
 import { errorHandler, sendRefusal } from './errors';
 import { createGate } from './gate';
 import { serveOpenApi } from './openapi';
+import { servePrivacyPage } from './privacy-page';
 import { createRoom } from './room';
 import { createRouter, type ResultCheck } from './router';
 import { serveWebApp } from './web-app';
@@ -86,6 +87,7 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 	for (const feature of ctx.features) feature.routes?.(router, ctx);
 
 	app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app'));
+	servePrivacyPage(app, ctx.config.PRIVACY_CONTACT);
 	if (options.webFolder) await serveWebApp(app, options.webFolder);
 	await app.ready();
 	return app;

@@ -1,6 +1,8 @@
 import Server from 'lucide-react-native/icons/server';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
+import { PrivacyLink } from '@/components/account/privacy-link';
 import { Doorstep } from '@/components/auth/doorstep';
 import { WelcomeNotices } from '@/components/installation/welcome-notices';
 import { Button } from '@/components/ui/button';
@@ -69,15 +71,20 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 				submitLabel="Send me a code"
 				onSubmit={send}
 			/>
-			<Touchable
-				onPress={() => setIsChoosingServer(true)}
-				className="-my-2 min-h-11 flex-row items-center justify-center gap-1.5"
-			>
-				<Icon icon={Server} size={14} tone="muted" />
-				<Text variant="caption" numberOfLines={1} className="shrink underline">
-					{server ? `Server: ${server.replace(/^https:\/\//, '')}` : 'Choose your server'}
-				</Text>
-			</Touchable>
+			<View className="-my-2 flex-row items-center justify-center gap-2">
+				<Touchable
+					onPress={() => setIsChoosingServer(true)}
+					className="min-h-11 shrink flex-row items-center justify-center gap-1.5"
+				>
+					<Icon icon={Server} size={14} tone="muted" />
+					<Text variant="caption" numberOfLines={1} className="shrink underline">
+						{server
+							? `Server: ${server.replace(/^https:\/\//, '')}`
+							: 'Choose your server'}
+					</Text>
+				</Touchable>
+				<PrivacyLink />
+			</View>
 			<Sheet
 				isOpen={isChoosingServer}
 				onClose={() => setIsChoosingServer(false)}

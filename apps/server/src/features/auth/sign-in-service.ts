@@ -21,6 +21,7 @@ import {
 	removeUntriedAttempt,
 	triesAgainst,
 } from './attempt-queries';
+import { reviewCodeFor } from './review-accounts';
 import { findOrAddUser } from './session-queries';
 import { openSession } from './session-service';
 
@@ -31,6 +32,7 @@ const TRIES_BEFORE_LONG_CODES = 15;
 const COUNTED_MS = DAY_MS + CODE_LIFE_MS;
 
 function isAllowed({ config }: Context, email: string): boolean {
+	if (reviewCodeFor(config, email)) return true;
 	return config.ALLOWED_EMAILS?.includes(email) ?? true;
 }
 
@@ -66,14 +68,16 @@ export async function startSignIn(
 	const attemptHash = ctx.sign('attempt', email, attempt);
 	const [emailHash, callerHash] = [ctx.sign('email', email), ctx.sign('caller', caller)];
 
+	const reviewCode = reviewCodeFor(ctx.config, email);
+
 	const { code, codeLength } = await transact(ctx, async (tx) => {
 		await checkCallerLimit(tx, callerHash);
 		await lockHash(tx, 'email', emailHash);
 		if (replaces) {
 			await changeAttempt(tx.db, ctx.sign('attempt', email, replaces), { code_hash: null });
 		}
-		const length = await codeLengthFor(tx, emailHash);
-		const digits = String(randomInt(10 ** length)).padStart(length, '0');
+		const length = reviewCode ? 12 : await codeLengthFor(tx, emailHash);
+		const digits = reviewCode ?? String(randomInt(10 ** length)).padStart(length, '0');
 		await addAttempt(tx.db, {
 			attempt_hash: attemptHash,
 			email_hash: emailHash,
@@ -84,6 +88,8 @@ export async function startSignIn(
 		});
 		return { code: digits, codeLength: length };
 	});
+
+	if (reviewCode) return { attempt, codeLength, sentTo: 'mail' };
 
 	try {
 		if (isAllowed(ctx, email)) await ctx.mailer.sendSignInCode(email, code);
