@@ -2,10 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import { Linking } from 'react-native';
 
 import { press, type } from './screens/gestures';
-import { openApp, server } from './screens/open-app';
+import { openApp, server, setAppState } from './screens/open-app';
 
 /** The system's cache folder. */
 const mockFiles = new Map();
@@ -53,7 +52,9 @@ function offer(bytes, facts = {}) {
 	const uri = 'file:///cache/IMG_0001';
 	mockFiles.set(uri, bytes);
 	const asset = { uri, width: 4032, height: 3024, fileSize: bytes.length, ...facts };
-	jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+	const picked = { canceled: false, assets: [asset] };
+	jest.mocked(launchImageLibraryAsync).mockResolvedValue(picked);
+	return picked;
 }
 
 /** The phone's decoder, which has already turned the photo upright. */
@@ -84,7 +85,6 @@ beforeEach(() => {
 
 test('an iPhone’s HEIC becomes a JPEG of 2048 px, and is saved and shown', async () => {
 	const { b, device } = await openEditor();
-	expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 	offer(HEIC);
 	const saved = decodeAs({ width: 3024, height: 4032 }, device);
 	await press('Add photo');
@@ -115,15 +115,36 @@ test('a pick that Android hands over uncopied is never deleted', async () => {
 	expect(mockFiles.has(uri)).toBe(true);
 });
 
-test('with photos denied it offers the settings, and the text still saves', async () => {
-	jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue(DENIED);
-	const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+test('the picker needs no permission, and the text outlasts a cancel and a failure', async () => {
+	const picker = jest.mocked(launchImageLibraryAsync);
 	const { b } = await openEditor();
 	await press('Add photo');
-	await press('Open settings');
-	await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
-	expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+	await waitFor(() => expect(picker).toHaveBeenCalledTimes(1));
+	expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+	expect(screen.queryByRole('alert')).toBeNull();
+
+	picker.mockRejectedValue(new Error('Cannot load representation of type public.jpeg'));
+	await press('Add photo');
+	await screen.findByText(/couldn’t be fetched from your library/);
 	expect((await saveAndRead(b)).photos).toEqual([]);
+});
+
+test('a photo picked for a private page is there after the lock that the picker set off', async () => {
+	const device = await openApp({
+		as: (await server.pair()).a,
+		route: '/write?visibility=private',
+	});
+	await type('Your entry', 'Ducks on the canal');
+	const picked = offer(HEIC);
+	decodeAs({ width: 3024, height: 4032 }, device);
+	let choose;
+	jest.mocked(launchImageLibraryAsync).mockReturnValue(new Promise((to) => (choose = to)));
+	await press('Add photo');
+	setAppState('background');
+	expect(screen.queryByLabelText('Your entry')).toBeNull();
+	choose(picked);
+	setAppState('active');
+	await screen.findByRole('button', { name: 'Remove photo 1' });
 });
 
 test('a bad file is refused before it is decoded, and one that cannot be decoded after', async () => {

@@ -1,10 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { TimePickerSheet } from '@/components/events/time-picker-sheet';
 import { AppFrame } from '@/components/layout/app-frame';
 import { WritingInput } from '@/components/layout/writing-input';
 import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
 import { MoodSlider } from '@/components/ui/mood-slider';
+import { TextField } from '@/components/ui/text-field';
 
 import { press } from './screens/gestures';
 
@@ -57,4 +59,19 @@ test('the writing field counts code points, and keeps a text that is too long', 
 	screen.rerender(field('😀'.repeat(10_002)));
 	expect(screen.getByRole('alert')).toHaveTextContent('2 characters too many');
 	expect(screen.getByLabelText('Entry').props.maxLength).toBeUndefined();
+});
+
+// No styles are drawn here, so these read the classes that reach the native views.
+test('a field keeps its border on Android, and six hours fit in a row', () => {
+	show(
+		<>
+			<TextField label="Name" />
+			<TimePickerSheet value={null} onChange={() => {}} onClose={() => {}} />
+		</>,
+	);
+	const classes = screen.getByLabelText('Name', { includeHiddenElements: true }).props.className;
+	expect(classes).toContain('android:border-border');
+	expect(classes).not.toContain('android:border-transparent');
+	const [, percent] = /w-\[([\d.]+)%\]/.exec(screen.getByLabelText('Hour 05').props.className);
+	expect(6 * percent).toBeLessThan(99.9);
 });

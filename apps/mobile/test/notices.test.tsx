@@ -90,6 +90,19 @@ test('the token is sent and follows a rotation, and signing out leaves nothing b
 	expect(phone.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a failed registration is tried again on returning, and reminders never wait for it', async () => {
+	phone.getDevicePushTokenAsync.mockRejectedValue(new Error('No aps-environment'));
+	const { a, b } = await server.pair();
+	await putEvent(b, { title: 'Picnic', date: inDays(10) });
+	const device = await openApp({ as: a, route: '/settings' });
+	await waitFor(() => expect(titles()).toEqual(['Picnic']));
+	await screen.findByText(/aren’t set up on this phone/);
+	phone.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: token });
+	setAppState('background');
+	setAppState('active');
+	await waitFor(() => expect(tokenOn(device)).toBe(token));
+});
+
 test('permission is asked once, when there is first something to be reminded of', async () => {
 	const no = { granted: false, canAskAgain: true };
 	phone.getPermissionsAsync.mockResolvedValue(no);

@@ -92,7 +92,14 @@ describe.each([
 			activeStore: async () => (await a.call('getSubscription')).subscription?.store,
 		});
 		const isPremium = async () => (await b.call('getMe')).circle.premium;
-		return { a, billing, sales, isPremium, listenerCount: () => updates.size + errors.size };
+		return {
+			a,
+			billing,
+			sales,
+			owned,
+			isPremium,
+			listenerCount: () => updates.size + errors.size,
+		};
 	}
 
 	test('a purchase at the regular price names its payer, and covers the partner', async () => {
@@ -111,9 +118,45 @@ describe.each([
 	test.each([
 		['user-cancelled', 'cancelled'],
 		['deferred-payment', 'pending'],
+		['pending', 'pending'],
+		['already-owned', 'nothing'],
 	])('%s changes nothing', async (code, outcome) => {
 		const { billing, isPremium } = await phoneWith({ code });
 		expect([await billing.purchase(), await isPremium()]).toEqual([outcome, false]);
+	});
+
+	test('a failure of the store is passed on, and leaves no listener', async () => {
+		const { billing, isPremium, listenerCount } = await phoneWith({ code: 'network-error' });
+		await expect(billing.purchase()).rejects.toEqual({ code: 'network-error' });
+		expect([await isPremium(), listenerCount()]).toEqual([false, 0]);
+	});
+
+	test('a cancelled restore changes nothing', async () => {
+		const { billing } = await phoneWith();
+		iap.restorePurchases = () => Promise.reject({ code: 'user-cancelled' });
+		expect(await billing.restore()).toBe('cancelled');
+	});
+
+	test('buying what is already owned restores it', async () => {
+		const sheet = { fault: { status: 503 } };
+		const { billing, sales, isPremium } = await phoneWith(sheet);
+		await expect(billing.purchase()).rejects.toThrow('unavailable');
+		sales[0].purchase.fault = undefined;
+		sheet.code = 'already-owned';
+		expect([await billing.purchase(), await isPremium()]).toEqual(['active', true]);
+	});
+
+	test('an expired subscription ends for both, is not restored, and can be bought again', async () => {
+		const { billing, isPremium, owned } = await phoneWith();
+		await billing.purchase();
+		server.advance(40 * DAY_MS);
+		await server.jobs.drain();
+		expect(await isPremium()).toBe(false);
+		// The phone may still list it, until it next hears from its store.
+		await expect(billing.restore()).rejects.toThrow();
+		owned.length = 0;
+		expect([await billing.restore(), await isPremium()]).toEqual(['nothing', false]);
+		expect([await billing.purchase(), await isPremium()]).toEqual(['active', true]);
 	});
 
 	test.each(['restore', 'watch'])(

@@ -18,7 +18,8 @@ export function LockProvider({ children }: { readonly children: ReactNode }): Re
 		() =>
 			onLeavingApp(() => {
 				setIsOpen(false);
-				setDepartures((count) => count + 1);
+				// Android's own prompt can send the app to the background. Counting that would ask for ever.
+				if (!asking.current) setDepartures((count) => count + 1);
 			}),
 		[],
 	);

@@ -1,38 +1,40 @@
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
-const LONGEST_DIALOG_MS = 120_000;
-
+const dialogListeners = new Set<(isOpen: boolean) => void>();
 let openDialogs = 0;
-
-/** Marks the time that the system's own prompt or picker is up, at the app's request. */
-export async function duringSystemDialog<Result>(show: () => Promise<Result>): Promise<Result> {
-	openDialogs += 1;
-	try {
-		return await show();
-	} finally {
-		openDialogs -= 1;
-	}
-}
 
 export function isSystemDialogOpen(): boolean {
 	return openDialogs > 0;
 }
 
+function countDialogs(change: 1 | -1): void {
+	openDialogs += change;
+	dialogListeners.forEach((listener) => listener(isSystemDialogOpen()));
+}
+
+/** Marks the time that the system's own prompt or picker is up, at the app's request. */
+export async function duringSystemDialog<Result>(show: () => Promise<Result>): Promise<Result> {
+	countDialogs(1);
+	try {
+		return await show();
+	} finally {
+		countDialogs(-1);
+	}
+}
+
+/** Calls back whenever one opens or closes. */
+export function onSystemDialog(listener: (isOpen: boolean) => void): () => void {
+	dialogListeners.add(listener);
+	return () => void dialogListeners.delete(listener);
+}
+
 /**
- * Calls back when the person has left the app. On iOS a system dialog only makes the app
- * inactive. Android runs it as another activity and reports "background", as it does for the home
- * button, so there a dialog counts as leaving only when it took too long to be just that.
+ * Calls back when the app goes to the background. On Android that includes opening the photo
+ * picker: the app is told nothing more if Home is pressed there, so the picker counts as leaving.
  */
 export function onLeavingApp(listener: () => void): () => void {
-	let behindDialogSince: number | null = null;
 	const subscription = AppState.addEventListener('change', (state) => {
-		if (state === 'background') {
-			if (Platform.OS !== 'ios' && isSystemDialogOpen()) behindDialogSince = Date.now();
-			else listener();
-		} else if (behindDialogSince !== null) {
-			if (Date.now() - behindDialogSince > LONGEST_DIALOG_MS) listener();
-			behindDialogSince = null;
-		}
+		if (state === 'background') listener();
 	});
 	return () => subscription.remove();
 }

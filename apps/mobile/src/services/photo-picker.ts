@@ -2,7 +2,6 @@ import { fileKind, LIMITS, type PhotoFault, photoFault } from '@journal/core';
 import {
 	type ImagePickerAsset,
 	launchImageLibraryAsync,
-	requestMediaLibraryPermissionsAsync,
 	UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -13,10 +12,9 @@ import { dropPicked, readPicked, toJpeg } from '@/services/photo-decoder';
 
 const JPEG_QUALITY = 0.85;
 
-/** Asks for permission if it must, then lets the person choose. Cancelling chooses nothing. */
-export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | 'denied' | PhotoFault> {
+/** The system's picker hands over only what is chosen, so it needs no permission. Cancelling chooses nothing. */
+export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | PhotoFault> {
 	return duringSystemDialog(async () => {
-		if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
 		try {
 			const { assets } = await launchImageLibraryAsync({
 				mediaTypes: ['images'],
@@ -30,7 +28,8 @@ export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | 'denie
 			});
 			return assets ?? [];
 		} catch {
-			return 'foreign';
+			// A browser's picker fails on a file of another kind, and a phone's on a photo in the cloud.
+			return Platform.OS === 'web' ? 'foreign' : 'unfetched';
 		}
 	});
 }

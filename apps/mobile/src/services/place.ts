@@ -2,9 +2,11 @@ import type { Place } from '@journal/core';
 import {
 	Accuracy,
 	getCurrentPositionAsync,
+	getForegroundPermissionsAsync,
 	getLastKnownPositionAsync,
 	requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { duringSystemDialog } from '@/services/app-presence';
 
@@ -22,12 +24,17 @@ async function readPosition(): Promise<Position> {
 	return { lat: coords.latitude, lng: coords.longitude };
 }
 
+/** On Android even a request that shows nothing can pause the app, which locks Just for me. */
+async function isAllowed(): Promise<boolean> {
+	if (Platform.OS === 'android' && (await getForegroundPermissionsAsync()).granted) return true;
+	return (await duringSystemDialog(requestForegroundPermissionsAsync)).granted;
+}
+
 /** Asks for permission if it must. A phone without a fix may never answer, hence the time limit. */
 export async function findPosition(): Promise<Position | 'denied' | 'unavailable'> {
 	let timer: ReturnType<typeof setTimeout> | undefined;
 	try {
-		const { status } = await duringSystemDialog(requestForegroundPermissionsAsync);
-		if (status !== 'granted') return 'denied';
+		if (!(await isAllowed())) return 'denied';
 		const tooLate = new Promise<'unavailable'>((resolve) => {
 			timer = setTimeout(resolve, PATIENCE_MS, 'unavailable');
 		});

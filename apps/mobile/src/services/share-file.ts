@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { duringSystemDialog } from '@/services/app-presence';
+import { NoShareSheet } from '@/services/no-share-sheet';
 
 export interface SharedFile {
 	readonly name: string;
@@ -31,5 +32,7 @@ export async function shareFile({ name, mimeType, uti, content }: SharedFile): P
 		await File.downloadFileAsync(content.url, file, {
 			headers: { Authorization: `Bearer ${content.token}` },
 		});
-	await duringSystemDialog(() => shareAsync(file.uri, { mimeType, UTI: uti }));
+	await duringSystemDialog(() => shareAsync(file.uri, { mimeType, UTI: uti })).catch(
+		(cause: unknown) => Promise.reject(new NoShareSheet('No share sheet', { cause })),
+	);
 }

@@ -27,6 +27,9 @@ beforeEach(() => {
 });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-safe-area-context', () => ({
 	...require('react-native-safe-area-context/jest/mock').default,
 	SafeAreaListener: ({ children }) => children,
@@ -80,6 +83,11 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: mockSteerable() }));
 jest.mock('expo-sharing', () => ({ shareAsync: mockSteerable() }));
+jest.mock('expo-calendar/legacy', () => ({
+	Frequency: { YEARLY: 'yearly' },
+	requestCalendarPermissionsAsync: mockGranted(),
+	createEventInCalendarAsync: mockAnswer({ action: 'done', id: null }),
+}));
 jest.mock('expo-haptics', () => ({
 	...jest.requireActual('expo-haptics'),
 	selectionAsync: mockSteerable(),
@@ -97,11 +105,12 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
 	...jest.requireActual('expo-image-picker'),
-	requestMediaLibraryPermissionsAsync: mockGranted(),
+	requestMediaLibraryPermissionsAsync: mockAnswer({ granted: false }),
 	launchImageLibraryAsync: mockAnswer({ canceled: true, assets: null }),
 }));
 jest.mock('expo-location', () => ({
 	...jest.requireActual('expo-location'),
+	getForegroundPermissionsAsync: mockAnswer({ granted: false }),
 	requestForegroundPermissionsAsync: mockGranted(),
 	getLastKnownPositionAsync: mockAnswer(null),
 	getCurrentPositionAsync: mockAnswer({ coords: { latitude: 52.52, longitude: 13.405 } }),

@@ -9,6 +9,8 @@ export const PHOTO_FAULTS = {
 	drawing: `That is an SVG drawing, not a photo. ${FORMATS}`,
 	foreign: `That file isn’t a photo we can read. ${FORMATS}`,
 	damaged: 'That photo is damaged or cut short. Try another copy of it.',
+	unfetched:
+		'That photo couldn’t be fetched from your library. If it is in the cloud, check your connection.',
 	heic: `This browser can’t read HEIC photos. ${FORMATS}`,
 	heicUpload: `The server can’t read HEIC. ${FORMATS}`,
 } as const;

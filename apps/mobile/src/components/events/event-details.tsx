@@ -14,7 +14,7 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
-import { useCalendarFile } from '@/hooks/events/use-calendar-file';
+import { useAddToCalendar } from '@/hooks/events/use-add-to-calendar';
 import { useToday } from '@/hooks/use-today';
 import { formatDay, fullDay, relativeDay } from '@/utils/day-labels';
 import { countdownTo, dotted, zoneLabel } from '@/utils/event-labels';
@@ -22,7 +22,7 @@ import { countdownTo, dotted, zoneLabel } from '@/utils/event-labels';
 export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { id, kind, title, notes, date, time, timeZone, occursOn, localTime } = occurrence;
 	const today = useToday();
-	const file = useCalendarFile(occurrence);
+	const calendar = useAddToCalendar(occurrence);
 	const ownDate = sameDateIn(Number(date.slice(0, 4)) + occurrence.years, date);
 	const isElsewhere = timeZone !== null && (time !== localTime || ownDate !== occursOn);
 
@@ -81,11 +81,11 @@ export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }
 					<Row
 						icon={CalendarPlus}
 						title="Add to calendar"
-						isDisabled={file.isBusy}
-						onPress={file.share}
+						isDisabled={calendar.isBusy}
+						onPress={calendar.add}
 					/>
 				</RowGroup>
-				<InlineError message={file.error} />
+				<InlineError message={calendar.error} />
 			</View>
 		</>
 	);

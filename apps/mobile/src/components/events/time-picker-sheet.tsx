@@ -35,7 +35,8 @@ function NumberGrid({ title, options, value, onChange }: GridProps): ReactNode {
 							haptics.tick();
 							onChange(option);
 						}}
-						className={`h-11 w-1/6 items-center justify-center rounded-full ${option === value ? 'bg-accent' : ''}`}
+						// Six exact sixths round up to more than a row on a phone, and wrap.
+						className={`h-11 w-[16.6%] items-center justify-center rounded-full ${option === value ? 'bg-accent' : ''}`}
 					>
 						<Text
 							maxFontSizeMultiplier={1.3}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmHost } from '@/components/ui/confirm-host';
+import { KeyboardHost } from '@/components/ui/keyboard';
 import { SheetExitHost } from '@/components/ui/sheet-exit';
 import { ToastHost } from '@/components/ui/toast-host';
 import { COLUMN_WIDTH } from '@/constants/layout';
@@ -15,22 +16,24 @@ const HERO_CONFIG = { devInfo: { stylingPrinciples: false } };
 export function AppFrame({ children }: { readonly children: ReactNode }): ReactNode {
 	return (
 		<GestureHandlerRootView style={{ flex: 1 }}>
-			<HeroUINativeProviderRaw config={HERO_CONFIG}>
-				<ThemeProvider>
-					<View className="flex-1 bg-background">
-						<SheetExitHost>
-							<View
-								className="w-full flex-1 self-center web:outline web:outline-border"
-								style={{ maxWidth: COLUMN_WIDTH }}
-							>
-								<ToastHost>
-									<ConfirmHost>{children}</ConfirmHost>
-								</ToastHost>
-							</View>
-						</SheetExitHost>
-					</View>
-				</ThemeProvider>
-			</HeroUINativeProviderRaw>
+			<KeyboardHost>
+				<HeroUINativeProviderRaw config={HERO_CONFIG}>
+					<ThemeProvider>
+						<View className="flex-1 bg-background">
+							<SheetExitHost>
+								<View
+									className="w-full flex-1 self-center web:outline web:outline-border"
+									style={{ maxWidth: COLUMN_WIDTH }}
+								>
+									<ToastHost>
+										<ConfirmHost>{children}</ConfirmHost>
+									</ToastHost>
+								</View>
+							</SheetExitHost>
+						</View>
+					</ThemeProvider>
+				</HeroUINativeProviderRaw>
+			</KeyboardHost>
 		</GestureHandlerRootView>
 	);
 }

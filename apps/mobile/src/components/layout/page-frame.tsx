@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
+import { useThemeColours } from '@/hooks/use-theme-colours';
 
 interface Props {
 	readonly children: ReactNode;
@@ -14,12 +17,13 @@ interface Props {
  */
 export function PageFrame({ children, isTab = false }: Props): ReactNode {
 	const insets = useSafeAreaInsets();
+	const { background } = useThemeColours();
 	const bottom = isTab ? 0 : insets.bottom;
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
 			keyboardVerticalOffset={-bottom}
-			className="flex-1 bg-background"
+			style={{ flex: 1, backgroundColor: background }}
 		>
 			<View
 				role="main"

@@ -25,14 +25,16 @@ export function NoticeTrouble(): ReactNode {
 	const isBrowser = process.env.EXPO_OS === 'web';
 	const hasToken = useAppSelector(({ session }) => Boolean(session.me?.user.pushToken));
 	const cannotSubscribe = useLasting(
-		isBrowser && permission === 'granted' && !hasToken,
+		permission === 'granted' && !hasToken,
 		SUBSCRIBING_MS,
 	);
 
 	if (permission === 'unavailable') return <Banner icon={BellOff} message={whyUnavailable()} />;
 	if (cannotSubscribe) {
-		const message =
-			'This browser couldn’t set up notifications. It tries again each time you open the journal.';
+		// A phone's build may have no push at all, and schedules its reminders by itself.
+		const message = isBrowser
+			? 'This browser couldn’t set up notifications. It tries again each time you open the journal.'
+			: 'Notices from your partner aren’t set up on this phone. Date reminders still ring.';
 		return <Banner icon={BellOff} message={message} />;
 	}
 	if (permission === 'refused' && isBrowser) {

@@ -94,7 +94,7 @@ export function MonthCalendar({
 									show(first);
 									setView(isYears ? 'months' : 'days');
 								}}
-								className={`items-center justify-center rounded-full ${isYears ? 'h-12 w-1/4' : 'h-15 w-1/3'} ${month - (month % cell) === first ? 'bg-default' : ''}`}
+								className={`items-center justify-center rounded-full ${isYears ? 'h-12 w-1/4' : 'h-15 w-[33.3%]'} ${month - (month % cell) === first ? 'bg-default' : ''}`}
 							>
 								<Text maxFontSizeMultiplier={1.3}>
 									{formatDay(firstDayOf(first), isYears ? 'yyyy' : 'MMMM')}

@@ -1,16 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
 import { IconButton } from '@/components/ui/icon-button';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Overlay } from '@/components/ui/overlay';
 import { SheetExitHost, useSheetExit } from '@/components/ui/sheet-exit';
 import { Text } from '@/components/ui/text';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { useThemeColours } from '@/hooks/use-theme-colours';
+import { onSystemDialog } from '@/services/app-presence';
 
 interface Props {
 	readonly isOpen: boolean;
@@ -26,6 +28,9 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 	const sheet = useRef<BottomSheet>(null);
 	const exit = useSheetExit();
 	const [dismissals, setDismissals] = useState(0);
+	const [isUnderDialog, setIsUnderDialog] = useState(false);
+
+	useEffect(() => onSystemDialog(setIsUnderDialog), []);
 
 	// The page's keyboard would cover the sheet. A browser moves the focus by itself.
 	useLayoutEffect(() => {
@@ -38,14 +43,13 @@ function OpenSheet({ onClose, title, children }: Omit<Props, 'isOpen'>): ReactNo
 	}, [dismissals]);
 
 	return (
-		<Overlay label={title} onDismiss={onClose}>
+		<Overlay label={title} onDismiss={onClose} isUnderDialog={isUnderDialog}>
 			<SheetExitHost>
 				<Backdrop onPress={onClose} />
 				<KeyboardAvoidingView
 					behavior="padding"
 					pointerEvents="box-none"
-					className="w-full flex-1 self-center"
-					style={{ maxWidth: COLUMN_WIDTH }}
+					style={{ flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}
 				>
 					<View pointerEvents="box-none" className="sheet-stage flex-1">
 						<BottomSheet

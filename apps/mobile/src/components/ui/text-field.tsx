@@ -26,7 +26,11 @@ export function TextField({ label, error, hint, className, ...rest }: Props): Re
 				textAlignVertical={rest.multiline ? 'top' : 'center'}
 				className={twMerge(
 					'min-h-13 rounded-xl border bg-surface px-4 py-3 text-[16px] shadow-none outline-0 web:resize-none',
-					error ? 'border-danger' : 'border-border focus:border-foreground',
+					// heroui styles each phone apart, and those classes outrank the plain ones.
+					'ios:shadow-none ios:outline-0 android:border android:shadow-none',
+					error
+						? 'border-danger'
+						: 'border-border focus:border-foreground android:border-border android:focus:border-foreground',
 					rest.multiline && 'max-h-48 min-h-28',
 					className,
 				)}

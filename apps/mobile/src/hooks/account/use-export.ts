@@ -5,12 +5,8 @@ import { type Attempt, useAttempt } from '@/hooks/use-attempt';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
 import { shareFile } from '@/services/share-file';
-import { type AppError, invalid, UNREACHABLE } from '@/store/engine/app-error';
-
-const FAILED: AppError = {
-	...UNREACHABLE,
-	message: 'The export didn’t arrive. Check your connection and try again.',
-};
+import { invalid } from '@/store/engine/app-error';
+import { explainShareFailure } from '@/store/engine/share-failure';
 
 const LOCKED = invalid('Nothing was exported, because the lock wasn’t opened.');
 
@@ -29,7 +25,7 @@ export function useExport(): Pick<Attempt, 'isBusy' | 'error'> & { readonly star
 			mimeType: ROUTES.exportMe.produces,
 			uti: 'public.zip-archive',
 			content: { url: server + ROUTES.exportMe.path, token },
-		}).catch(() => Promise.reject(FAILED));
+		}).catch(explainShareFailure);
 	}
 
 	return { isBusy, error, start: () => void run(exportJournal) };

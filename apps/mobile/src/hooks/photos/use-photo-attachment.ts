@@ -1,7 +1,6 @@
 import { LIMITS, type PhotoFile, PHOTO_FAULTS, photoAllowance } from '@journal/core';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEntryWrites } from '@/hooks/entries/use-entry';
@@ -41,19 +40,8 @@ export function usePhotoAttachment({ count, onAdd, onProblem }: Options): PhotoA
 		if (isCurious) router.push('/premium');
 	}
 
-	async function offerSettings(): Promise<void> {
-		const isWilling = await confirm({
-			title: 'Photos are turned off',
-			message: 'Allow photos in your settings to add one. You can still save your words.',
-			confirmLabel: 'Open settings',
-			cancelLabel: 'Not now',
-		});
-		if (isWilling) await Linking.openSettings();
-	}
-
 	async function pick(): Promise<void> {
 		const chosen = await choosePhotos(room);
-		if (chosen === 'denied') return offerSettings();
 		if (typeof chosen === 'string') return onProblem(PHOTO_FAULTS[chosen]);
 		// A browser's picker knows no limit.
 		const fitting = chosen.slice(0, room);

@@ -1,0 +1,29 @@
+import { fillPath, type Occurrence, ROUTES } from '@journal/core';
+
+import { useAttempt } from '@/hooks/use-attempt';
+import { useRuntime } from '@/hooks/use-runtime';
+import { shareFile } from '@/services/share-file';
+import { whenItemSent } from '@/store/engine/outbox/when-sent';
+import { explainShareFailure } from '@/store/engine/share-failure';
+import { eventItem } from '@/store/events/event-writes';
+
+import type { AddToCalendar } from './use-add-to-calendar';
+
+/** Downloads the event's .ics file, which the server writes. */
+export function useAddToCalendar({ id, date }: Occurrence): AddToCalendar {
+	const runtime = useRuntime();
+	const { run, isBusy, error } = useAttempt();
+
+	async function add(): Promise<void> {
+		await whenItemSent(runtime, eventItem(id));
+		const { server, token } = runtime.account().credentials;
+		await shareFile({
+			name: `date-${date}.ics`,
+			mimeType: ROUTES.getEventCalendar.produces,
+			uti: 'com.apple.ical.ics',
+			content: { url: server + fillPath(ROUTES.getEventCalendar.path, { id }), token },
+		}).catch(explainShareFailure);
+	}
+
+	return { isBusy, error, add: () => void run(add) };
+}
