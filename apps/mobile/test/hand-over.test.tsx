@@ -97,8 +97,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
 		await openCalendarEditor(yearly('2019-05-10', '2027-05-10'));
 		const [{ startDate, ...rest }] = editor.mock.lastCall;
 		expect(rest).toMatchObject({ allDay: true, recurrenceRule: { frequency: 'yearly' } });
-		for (const zone of [timeZone, 'UTC'])
-			expect(dayKeyAt(startDate, zone)).toBe('2027-05-10');
+		for (const zone of [timeZone, 'UTC']) expect(dayKeyAt(startDate, zone)).toBe('2027-05-10');
 	},
 );
 

@@ -24,10 +24,7 @@ export function NoticeTrouble(): ReactNode {
 	const permission = useKnownPermission();
 	const isBrowser = process.env.EXPO_OS === 'web';
 	const hasToken = useAppSelector(({ session }) => Boolean(session.me?.user.pushToken));
-	const cannotSubscribe = useLasting(
-		permission === 'granted' && !hasToken,
-		SUBSCRIBING_MS,
-	);
+	const cannotSubscribe = useLasting(permission === 'granted' && !hasToken, SUBSCRIBING_MS);
 
 	if (permission === 'unavailable') return <Banner icon={BellOff} message={whyUnavailable()} />;
 	if (cannotSubscribe) {

@@ -3,8 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@journal/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { signInQuietly } from '../../test/sign-in-quietly';
 import { answer, ask, finish, newItem, startMemory } from '../../test/reveal-steps';
+import { signInQuietly } from '../../test/sign-in-quietly';
 import { useServer } from '../../test/use-server';
 import { fetchLoopbackOnly } from '../../test/vendors/loopback-only';
 import { mockApns } from '../../test/vendors/mock-apns';
