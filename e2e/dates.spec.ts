@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { sameDateIn } from '@journal/core';
+import { fieldsOf, sameDateIn } from '@journal/core';
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, shots } from './support';
@@ -139,10 +139,30 @@ test('an offline edit shows as pending, and two edits at once lose neither’s w
 	await expect(button(page, 'Review')).toBeVisible();
 	await shots(page, 'event-refused');
 	await button(page, 'Review').click();
+	await expect(button(page, 'Save both')).toBeVisible();
+	await shots(page, 'review-plan');
+	await button(page, 'Edit').click();
 	await expect(field(page, 'Title')).toHaveValue('Picnic on the hill / Lunch outside');
 	await expect(field(page, 'Notes')).toHaveValue('Blanket\nThe kite\nStrawberries');
 	await shots(page, 'form-merged');
 	await button(page, 'Save').click();
 	await expect(b.page.getByText('Blanket The kite Strawberries')).toBeVisible();
 	await expect(button(page, 'Review')).toBeHidden();
+});
+
+test('on a small phone, a change that the partner makes to an open form is told beside Save', async ({
+	couple: { a, b },
+}) => {
+	const { page } = a;
+	const plan = await addEvent(b.api, { title: 'Picnic', notes: 'Blanket' });
+	await page.setViewportSize({ width: 375, height: 667 });
+	await a.open(`/event/${plan.id}`);
+	await button(page, 'Edit').click();
+	await field(page, 'Notes').fill('Blanket\nStrawberries');
+	const body = { ...fieldsOf(plan), notes: 'Blanket\nThe kite', baseVersion: plan.version };
+	await b.api.call('putEvent', { params: plan, body });
+	await expect(field(page, 'Notes')).toHaveValue('Blanket\nThe kite\nStrawberries');
+	await button(page, 'Save').scrollIntoViewIfNeeded();
+	await expect(page.getByText(/Both changes are here/)).toBeInViewport();
+	await shots(page, 'form-changed');
 });

@@ -100,12 +100,14 @@ test('an edit that another device overtook is kept, and can be sent again', asyn
 	const { id, version } = await me.api.write({ text: 'First try', dayKey: utcToday() });
 	await me.open(`/write?id=${id}`);
 	await entryField(page).fill('From the phone');
-	await me.api.write({ text: 'From the tablet', dayKey: utcToday(), baseVersion: version }, id);
+	await me.context.setOffline(true);
 	await saveEntry(page);
+	await me.api.write({ text: 'From the tablet', dayKey: utcToday(), baseVersion: version }, id);
+	await me.context.setOffline(false);
 
 	await button(page, 'Review').click();
 	await button(page, /^Edit/).click();
-	await expect(entryField(page)).toHaveValue('From the phone');
+	await expect(entryField(page)).toHaveValue('From the tablet\nFrom the phone');
 	await entryField(page).fill('From both');
 	await saveEntry(page);
 	await expect.poll(() => sharedEntries(me)).toMatchObject([{ id, text: 'From both' }]);

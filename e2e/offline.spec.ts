@@ -96,25 +96,46 @@ test('a stale edit from a second device keeps its words', async ({ me }) => {
 	const { id } = await me.api.write({ text: 'We walked.', dayKey: utcToday() });
 	await me.open(`/write?id=${id}`);
 	await entryField(page).fill(mine);
-	await me.api.write({ text: 'We walked for hours.', dayKey: utcToday(), baseVersion: 1 }, id);
+	await me.context.setOffline(true);
 	await button(page, 'Save').click();
+	await me.api.write(
+		{ text: 'We walked for hours.', dayKey: utcToday(), mood: 8, baseVersion: 1 },
+		id,
+	);
+	await me.context.setOffline(false);
 
 	await expect(shown(page, "Couldn't send 1 change.")).toBeVisible();
 	await shots(page, 'unsent-banner');
 	await button(page, 'Review').click();
 	await expect(shown(page, 'This entry was changed on another device.')).toBeVisible();
 	await page.reload();
-	await expect(shown(page, mine)).toBeVisible();
-	await expect(shown(page, 'We walked for hours.')).toBeVisible();
+	await expect(shown(page, `We walked for hours. ${mine}`)).toBeVisible();
 	await expectAccessible(page);
 	await shots(page, 'unsent');
 
-	await button(page, 'Edit').click();
-	await expect(entryField(page)).toHaveValue(mine);
-	await button(page, 'Save').click();
+	await button(page, 'Save both').click();
 	await expect(shown(page, 'Nothing is stuck')).toBeVisible();
 	await shots(page, 'unsent-empty');
-	await expect.poll(() => sharedTexts(me.partner)).toEqual([mine]);
+	await expect.poll(() => sharedTexts(me.partner)).toEqual([`We walked for hours.\n${mine}`]);
+});
+
+test('a deletion made offline asks again once the entry has grown', async ({ me }) => {
+	const { page } = me;
+	const { id } = await me.api.write({ text: 'We walked.', dayKey: utcToday() });
+	await me.open(`/entry/${id}`);
+	await button(page, 'Delete entry').click();
+	await me.context.setOffline(true);
+	await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+	const text = 'We walked.\nThen we talked until two.';
+	await me.api.write({ text, dayKey: utcToday(), baseVersion: 1 }, id);
+	await me.context.setOffline(false);
+
+	await button(page, 'Review').click();
+	await expect(button(page, 'Delete anyway')).toBeVisible();
+	await shots(page, 'unsent-deletion');
+	await button(page, 'Keep it').click();
+	await expect(shown(page, 'Nothing is stuck')).toBeVisible();
+	expect(await sharedTexts(me.partner)).toEqual([text]);
 });
 
 test('a refused entry is kept as private, or discarded', async ({ me }) => {

@@ -79,9 +79,7 @@ test('a note that the partner changes while the form is open is shown before it 
 	await press('Edit');
 	await type('Notes', 'Strawberries');
 	await save(b, { notes: 'The kite', baseVersion: 1 }, plan.id);
-	await screen.findByText('The kite');
-	await press('Save');
-
+	await screen.findByText(/Both changes are here/);
 	expect(screen.getByLabelText('Notes').props.value).toBe('The kite\nStrawberries');
 	await press('Save');
 	await waitFor(async () =>
@@ -103,7 +101,9 @@ test('words written for a plan that the partner deleted are saved as a new one',
 	device.setOnline(true);
 	await screen.findByText('This date isn’t here any more');
 	await press('Review');
-	await press('Save');
+	await press('Edit');
+	await screen.findByText(/This date was deleted in the meantime/);
+	await press('Save as a new date');
 	await waitFor(async () => expect(await agendaOf(b)).toMatchObject([{ notes: 'Strawberries' }]));
 	await waitFor(() => expect(currentPath()).not.toContain(plan.id));
 });

@@ -2,6 +2,7 @@ import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { AnyWriteKind, BoundWrite } from '@/store/engine/outbox/write-kind';
 
 import { entryDelete } from './entries/entry-delete';
+import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
 import { eventWrites } from './events/event-writes';
 import { moodWrites } from './moods/mood-writes';
@@ -9,6 +10,7 @@ import { revealWrites } from './reveals/reveal-writes';
 
 const KINDS: readonly AnyWriteKind[] = [
 	entryPut,
+	entryPrivate,
 	entryDelete,
 	...moodWrites,
 	...revealWrites,

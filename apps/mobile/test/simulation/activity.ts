@@ -1,9 +1,10 @@
 import { expect } from 'vitest';
 
-import { selectRefused, type Refused } from '@/store/review/refused';
+import { discardRefused, keepAsPrivate, selectRefused, type Refused } from '@/store/review/refused';
 import type { RootState } from '@/store/store';
 
 import type { Person } from '../../../server/src/test/test-server';
+import { onServer } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
 
 import type { Dice } from './dice';
@@ -23,6 +24,10 @@ export interface World {
 	readonly actors: readonly Actor[];
 	/** Words that no other text in the schedule has. */
 	newWords(): string;
+	/** The server has said yes to a write with this line or id, whether or not the device heard it. */
+	readonly accepted: Set<string>;
+	/** The lines that their author let the partner read, in an entry. */
+	readonly shareable: Set<string>;
 	count(name: string): void;
 }
 
@@ -31,14 +36,6 @@ export interface Activity {
 	use(actor: Actor): Promise<void>;
 	onServer(): Promise<unknown>;
 	check(): Promise<void>;
-}
-
-export interface Text {
-	readonly text: string;
-	/** The text that was on screen when this edit began. */
-	readonly editedFrom?: string;
-	/** The app said that it was saved. False if it was killed first. */
-	isSaved: boolean;
 }
 
 export const stateOf = ({ device }: Actor): RootState => device.runtime.store.getState();
@@ -57,22 +54,83 @@ export function saveNowOrLater(
 	return Promise.resolve();
 }
 
-export function expectNoneLost<Each extends Text>(
-	world: World,
-	kind: string,
-	texts: readonly Each[],
-	ends: { readonly stored: readonly string[]; isDeleted?(text: Each): boolean },
-): void {
-	const refused = refusedIn(world);
-	function fateOf(each: Each): string | undefined {
-		if (ends.stored.includes(each.text)) return 'on the server';
-		if (refused.some(({ text }) => text.includes(each.text))) return 'refused';
-		if (texts.some((later) => later.editedFrom === each.text && fateOf(later)))
-			return 'replaced';
-		return ends.isDeleted?.(each) ? 'deleted' : undefined;
-	}
-	for (const each of texts.filter(({ isSaved }) => isSaved)) {
-		expect(fateOf(each), `${each.text} is lost`).toBeDefined();
-		world.count(`${kind} ${fateOf(each)}`);
-	}
+export const linesIn = (value: unknown): string[] =>
+	JSON.stringify(value ?? '').match(/<\d+>/g) ?? [];
+
+export interface Edit {
+	readonly text: string;
+	readonly added: string;
+	readonly removed: readonly string[];
+}
+
+/** What became of each line of one kind of writing. Every line is unique in its schedule. */
+export interface Ledger {
+	/** Adds a line to what is on screen, and sometimes takes one out. */
+	edit(text: string): Edit;
+	save(edit: Edit, task: () => Promise<unknown>): Promise<void>;
+	/** Its author saw these lines, and removed them or deleted their item. */
+	giveUp(text: string): void;
+	/** Decides on a write under "Couldn't send", as the review's buttons do. */
+	review(actor: Actor, refused: Refused): Promise<void>;
+	check(kind: string, stored: readonly string[]): Promise<void>;
+}
+
+export function createLedger(world: World): Ledger {
+	const { dice, people, accepted } = world;
+	const [saved, givenUp, discarded] = [new Set<string>(), new Set<string>(), new Set<string>()];
+	const giveUp = (text: string): void => linesIn(text).forEach((line) => givenUp.add(line));
+
+	return {
+		giveUp,
+		edit(text) {
+			const lines: string[] = linesIn(text);
+			const place = (): number => Math.floor(dice.fraction() * (lines.length + 1));
+			const removed = dice.chance(0.3) ? lines.splice(place(), 1) : [];
+			const added = world.newWords();
+			lines.splice(place(), 0, added);
+			return { text: lines.join('\n'), added, removed };
+		},
+		async save({ added, removed }, task) {
+			removed.forEach(giveUp);
+			await task();
+			saved.add(added);
+		},
+		async review({ device: { runtime } }, refused) {
+			const { resend, result, canKeepPrivate } = refused;
+			if (resend && dice.chance(0.7)) {
+				world.count(resend.label);
+				if (resend.isDeletion) giveUp(result?.text ?? '');
+				await resend.run(runtime);
+			} else if (canKeepPrivate && dice.chance(0.5)) {
+				world.count('Keep as private');
+				await keepAsPrivate(runtime, refused);
+			} else {
+				world.count('Discard');
+				linesIn(refused.text).forEach((line) => discarded.add(line));
+				await discardRefused(runtime, refused);
+			}
+		},
+		async check(kind, stored) {
+			const privates = await Promise.all(people.map((person) => onServer(person, 'private')));
+			const fates = {
+				'on the server': new Set(linesIn([stored, privates])),
+				refused: new Set(linesIn(refusedIn(world).map(({ text }) => text))),
+				'removed by one who saw them': givenUp,
+				discarded: new Set([...discarded].filter((line) => !accepted.has(line))),
+			};
+			for (const line of saved) {
+				const [fate] = Object.entries(fates).find(([, lines]) => lines.has(line)) ?? [];
+				expect(fate, `${line} is lost`).toBeDefined();
+				world.count(`lines of ${kind} ${fate}`);
+			}
+			for (const lines of stored.map(linesIn))
+				expect(lines, 'a line is there twice').toEqual([...new Set(lines)]);
+		},
+	};
+}
+
+/** Now and then, one of the device's refused writes to items of this kind. */
+export function pickRefused({ dice }: World, actor: Actor, kind: string): Refused | undefined {
+	const all = selectRefused(stateOf(actor)).filter(({ write }) => write.item.startsWith(kind));
+	return dice.chance(0.6) ? dice.pick(all) : undefined;
 }

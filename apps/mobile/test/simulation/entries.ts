@@ -1,68 +1,105 @@
 import type { Entry } from '@journal/core';
 import { expect } from 'vitest';
 
-import { entryDelete } from '@/store/entries/entry-delete';
-import { entryPut } from '@/store/entries/entry-put';
-import type { EntryView } from '@/store/entries/entry-selectors';
-import { keepAsPrivate, selectRefused } from '@/store/review/refused';
+import { editable } from '@/store/engine/outbox/write-kind';
+import { audienceOf, narrowestAudience, visibilityOf } from '@/store/entries/audience';
+import {
+	blankDraft,
+	draftOfEntry,
+	followEntry,
+	type EntryDraft,
+} from '@/store/entries/entry-draft';
+import { entryItem, entryPut } from '@/store/entries/entry-put';
+import { selectEntries } from '@/store/entries/entry-selectors';
+import { deleteEntry, saveEntry } from '@/store/entries/save-entry';
+import { draftOfUnsent } from '@/store/review/entry-review';
 
 import type { Person } from '../../../server/src/test/test-server';
-import { diskText, onServer, pickPhoto, shown, textsOf, write } from '../device/paired-devices';
+import { diskText, onServer, pickPhoto, shown, textsOf } from '../device/paired-devices';
 
 import {
-	expectNoneLost,
+	createLedger,
+	linesIn,
+	pickRefused,
 	refusedIn,
 	saveNowOrLater,
 	stateOf,
 	type Activity,
 	type Actor,
-	type Text,
+	type Edit,
 	type World,
 } from './activity';
 
-interface EntryText extends Text {
-	readonly id: string;
-	readonly author: Person;
-	readonly visibility: Entry['visibility'];
-	readonly photoCount: number;
-}
+const DAY = '2027-03-10';
 
 export function writingEntries(world: World): Activity {
-	const { dice, people, actors } = world;
-	const texts: EntryText[] = [];
-	/** Ids and texts, since a text that was kept as private has a new id. */
-	const maybeDeleted = new Set<string>();
-	const deleted = new Set<string>();
+	const { dice, people, actors, circleId, shareable } = world;
+	const ledger = createLedger(world);
+	const authors = new Map<string, Person>();
+	/** Lines that were typed in a draft which was then discarded. */
+	const discarded: string[] = [];
+	/** Lines that were saved together with their entry's only photo. */
+	const withPhoto = new Set<string>();
+	// Each holds the items of entries.
+	const [deleted, reviewed] = [new Set<string>(), new Set<string>()];
+	const [hidden, tappedShared] = [new Set<string>(), new Set<string>()];
 
-	async function save({ device, person }: Actor, from?: EntryView): Promise<void> {
-		const photos = dice.chance(0.15) ? [await pickPhoto(device)] : (from?.photos ?? []);
-		const fields = {
-			id: from?.id ?? dice.uuid(),
-			text: world.newWords(),
-			visibility: dice.chance(0.3) ? 'private' : 'shared',
-		} as const;
-		const about = { author: person, photoCount: photos.length, editedFrom: from?.text };
-		const text = { ...fields, ...about, isSaved: false };
-		texts.push(text);
+	/** What Save does in the editor. */
+	async function save(actor: Actor, typed: EntryDraft, edit: Edit): Promise<void> {
+		const entry = selectEntries(stateOf(actor)).get(typed.id);
+		const { base, before, resolves, sharedIn, ...draft } = followEntry(
+			typed,
+			entry && editable(entry),
+		);
+		const sources = base === null || draft.wasPrivate ? [] : [audienceOf(entry)];
+		const visibility = visibilityOf(narrowestAudience(circleId, sharedIn, ...sources));
+		const how = { base, before, resolves, draftKey: edit.added };
+		if (visibility === 'shared') shareable.add(edit.added);
+		await ledger.save(edit, () =>
+			saveEntry(actor.device.runtime, { ...draft, dayKey: DAY, visibility }, how),
+		);
+		if (visibility === 'private') hidden.add(entryItem(draft.id));
+	}
+
+	async function type(actor: Actor, begun: EntryDraft): Promise<void> {
+		const { device, person } = actor;
+		const edit = ledger.edit(begun.text);
+		const draft = { ...begun, text: edit.text };
+		authors.set(edit.added, person);
+		if (draft.base === null && draft.photos.length === 0 && dice.chance(0.3)) {
+			draft.photos = [await pickPhoto(device)];
+			withPhoto.add(edit.added);
+		}
+		if (dice.chance(0.3)) draft.sharedIn = draft.sharedIn ? null : circleId;
+		if (draft.sharedIn && !begun.sharedIn) {
+			tappedShared.add(entryItem(draft.id));
+			linesIn(draft.text).forEach((line) => shareable.add(line));
+		}
 		const { drafts } = device.runtime.account();
-		drafts.set(text.text, text.text);
+		drafts.set(edit.added, draft);
 		if (dice.chance(0.7)) await drafts.flush();
-		await write(device, { ...fields, photos }, { base: from?.base, draftKey: text.text });
-		text.isSaved = true;
+		if (dice.chance(0.9)) return saveNowOrLater(world, actor, () => save(actor, draft, edit));
+		await drafts.discard(edit.added);
+		discarded.push(edit.added);
+		world.count('drafts discarded');
 	}
 
 	async function use(actor: Actor): Promise<void> {
 		const { device, person } = actor;
+		const refused = pickRefused(world, actor, 'entry');
+		const unsent = refused && entryPut.read(refused.write);
+		if (refused?.resend?.isDeletion) reviewed.add(refused.write.item);
+		if (unsent && dice.chance(0.3)) return type(actor, draftOfUnsent(device.runtime, unsent));
+		if (refused) return ledger.review(actor, refused);
+
 		const all = [...shown(device), ...shown(device, 'private')];
+		// Few entries, so that two devices often meet in one.
 		const own = dice.pick(all.filter(({ authorId }) => authorId === person.id));
-		const refused = dice.pick(selectRefused(stateOf(actor)));
-		if (refused?.canKeepPrivate && entryPut.read(refused.write) && dice.chance(0.2))
-			return keepAsPrivate(device.runtime, refused);
-		if (!own || dice.chance(0.25)) return save(actor);
-		if (dice.chance(0.85)) return saveNowOrLater(world, actor, () => save(actor, own));
-		maybeDeleted.add(own.id).add(own.text);
-		await device.runtime.account().enqueue(entryDelete, { id: own.id });
-		deleted.add(own.id);
+		if (!own || dice.chance(0.1)) return type(actor, blankDraft(dice.uuid(), circleId, DAY));
+		if (dice.chance(0.85)) return type(actor, draftOfEntry(own, own.base, circleId));
+		ledger.giveUp(own.text);
+		await deleteEntry(device.runtime, own);
+		deleted.add(entryItem(own.id));
 	}
 
 	const shelves = (): Promise<Entry[][]> =>
@@ -71,33 +108,38 @@ export function writingEntries(world: World): Activity {
 	async function check(): Promise<void> {
 		const [shared = [], ...privates] = await shelves();
 		const stored = [...shared, ...privates.flat()];
-		expectNoneLost(world, 'entries', texts, {
-			stored: textsOf(stored),
-			isDeleted: ({ id, text }) => maybeDeleted.has(id) || maybeDeleted.has(text),
-		});
-		expect(new Set(textsOf(stored)).size, 'a text is there twice').toBe(stored.length);
-		for (const entry of stored) {
-			expect(deleted.has(entry.id), `${entry.text} was deleted`).toBe(false);
-			const text = texts.find((each) => each.text === entry.text && each.id === entry.id);
-			if (text) expect(entry.photos, `photos of ${text.text}`).toHaveLength(text.photoCount);
-			if (text) expect(entry.visibility).toBe(text.visibility);
+		await ledger.check('entries', textsOf(stored));
+		for (const { write } of refusedIn(world)) reviewed.add(write.item);
+		for (const { id, text, photos, visibility } of stored) {
+			const item = entryItem(id);
+			expect(deleted.has(item) && !reviewed.has(item), `${text} was deleted`).toBe(false);
+			if (hidden.has(item) && !tappedShared.has(item))
+				expect(visibility, text).toBe('private');
+			if (visibility === 'shared' && linesIn(text).some((line) => withPhoto.has(line)))
+				expect(photos, `photos of ${text}`).toHaveLength(1);
 		}
 
-		const sent = [...textsOf(stored), ...refusedIn(world).map(({ text }) => text)];
+		const sharedLines = linesIn(textsOf(shared));
+		const sent = linesIn([textsOf(stored), refusedIn(world).map(({ text }) => text)]);
 		for (const { person, device } of actors) {
 			const own = privates[people.indexOf(person)]!;
 			expect(textsOf(shown(device)).sort()).toEqual(textsOf(shared).sort());
 			expect(textsOf(shown(device, 'private')).sort()).toEqual(textsOf(own).sort());
 
-			const disk = diskText(device);
-			const leftBehind = texts.filter(
-				({ text, author }) =>
-					author !== person && !textsOf(shared).includes(text) && disk.includes(text),
+			const onDisk = linesIn(diskText(device));
+			const leftBehind = onDisk.filter(
+				(line) => (authors.get(line) ?? person) !== person && !sharedLines.includes(line),
 			);
-			expect(leftBehind, 'left in the copy').toEqual([]);
+			expect(leftBehind, 'left in the partner’s copy').toEqual([]);
+			expect(
+				onDisk.filter((line) => discarded.includes(line)),
+				'discarded',
+			).toEqual([]);
 			const drafts = device.runtime.account().drafts.keys();
-			const returned = drafts.filter((key) => sent.includes(key));
-			expect(returned, 'a saved draft came back').toEqual([]);
+			expect(
+				drafts.filter((key) => sent.includes(key)),
+				'a saved draft came back',
+			).toEqual([]);
 		}
 	}
 

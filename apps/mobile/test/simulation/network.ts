@@ -1,6 +1,8 @@
+import { z } from 'zod';
+
 import type { TestDevice } from '../device/test-device';
 
-import type { World } from './activity';
+import { linesIn, type World } from './activity';
 
 const FAULTS = ['lost request', 'lost reply', '5xx before', '5xx after', 'late request'] as const;
 const FAILURE = { status: 500, body: { error: { code: 'internal', message: 'Sample failure' } } };
@@ -9,25 +11,28 @@ export interface FaultyNetwork {
 	readonly carry: TestDevice['network'];
 	/** Lets a request arrive that its device has given up on. False if there is none. */
 	deliverOneLate(): Promise<boolean>;
-	/** The server has said yes to these words, whether or not the device heard it. */
-	hasAccepted(payload: unknown): boolean;
+	/** Every line that was in a shared entry on the server, if only for a moment. */
+	readonly everShared: ReadonlySet<string>;
 }
 
-const wordsIn = (value: unknown): string | undefined => JSON.stringify(value).match(/<\d+>/)?.[0];
+const bodySchema = z.object({ writeId: z.string(), visibility: z.string().optional() });
 
 export function createFaultyNetwork(world: World, isStormy: () => boolean): FaultyNetwork {
 	const { dice } = world;
 	const late: (() => Promise<unknown>)[] = [];
-	const accepted = new Set<string | undefined>();
+	const everShared = new Set<string>();
 
 	return {
-		async carry({ method, body }, deliver) {
+		async carry({ method, url, body }, deliver) {
 			async function arrive(): ReturnType<typeof deliver> {
 				const reply = await deliver();
-				if (method === 'PUT' && reply.status === 200) accepted.add(wordsIn(body));
+				if (method !== 'PUT' || reply.status !== 200) return reply;
+				const { writeId, visibility } = bodySchema.parse(body);
+				for (const each of [writeId, ...linesIn(body)]) world.accepted.add(each);
+				if (visibility === 'shared') linesIn(body).forEach((line) => everShared.add(line));
 				return reply;
 			}
-			const isWrite = method === 'PUT' || method === 'DELETE';
+			const isWrite = method === 'PUT' || method === 'DELETE' || url.endsWith('/private');
 			const fault =
 				isStormy() &&
 				dice.chance(isWrite ? 0.5 : 0.2) &&
@@ -44,6 +49,6 @@ export function createFaultyNetwork(world: World, isStormy: () => boolean): Faul
 			await arrive?.();
 			return arrive !== undefined;
 		},
-		hasAccepted: (payload) => accepted.has(wordsIn(payload) ?? ''),
+		everShared,
 	};
 }

@@ -1,18 +1,19 @@
-import type { CoupleEvent } from '@journal/core';
+import { fieldsOf, type CoupleEvent } from '@journal/core';
 import { expect } from 'vitest';
 
 import { selectCircleEvents, type EventView } from '@/store/events/event-selectors';
-import { eventDelete, eventPut } from '@/store/events/event-writes';
+import { deleteEvent, saveEvent } from '@/store/events/save-event';
 
 import { samplePlan } from '../device/paired-devices';
 
 import {
-	expectNoneLost,
+	createLedger,
+	pickRefused,
+	refusedIn,
 	saveNowOrLater,
 	stateOf,
 	type Activity,
 	type Actor,
-	type Text,
 	type World,
 } from './activity';
 
@@ -23,19 +24,16 @@ const notesOf = (events: readonly CoupleEvent[]): string[] =>
 export function makingPlans(world: World): Activity {
 	const { dice, people, actors, circleId } = world;
 	const request = { query: { from: '2027-01-01', to: '2027-12-31' } };
-	const texts: (Text & { readonly id: string })[] = [];
-	const maybeDeleted = new Set<string>();
+	const ledger = createLedger(world);
 	const deleted = new Set<string>();
+	const reviewed = new Set<string>();
 
 	const shownOn = (actor: Actor): EventView[] => selectCircleEvents(stateOf(actor));
 
-	async function save({ device }: Actor, from?: EventView): Promise<void> {
-		const event = { ...(from ?? samplePlan(dice.uuid(), circleId)), notes: world.newWords() };
-		const text = { text: event.notes, id: event.id, editedFrom: from?.notes, isSaved: false };
-		texts.push(text);
-		const edit = { event, before: from ?? null };
-		await device.runtime.account().enqueue(eventPut, edit, { base: from?.base });
-		text.isSaved = true;
+	function save({ device }: Actor, from?: EventView): Promise<void> {
+		const edit = ledger.edit(from?.notes ?? '');
+		const fields = { ...fieldsOf(from ?? samplePlan('', circleId)), notes: edit.text };
+		return ledger.save(edit, () => saveEvent(device.runtime, fields, from));
 	}
 
 	const onServer = async (): Promise<CoupleEvent[]> =>
@@ -44,20 +42,23 @@ export function makingPlans(world: World): Activity {
 	return {
 		onServer,
 		async use(actor) {
-			const plan = dice.pick(shownOn(actor));
-			if (!plan || dice.chance(0.2)) return save(actor);
+			const [plan, refused] = [dice.pick(shownOn(actor)), pickRefused(world, actor, 'event')];
+			if (refused?.resend?.isDeletion) reviewed.add(refused.write.item);
+			if (refused) return ledger.review(actor, refused);
+			if (!plan || dice.chance(0.15)) return save(actor);
 			if (dice.chance(0.8)) return saveNowOrLater(world, actor, () => save(actor, plan));
-			maybeDeleted.add(plan.id);
-			await actor.device.runtime.account().enqueue(eventDelete, { id: plan.id });
-			deleted.add(plan.id);
+			ledger.giveUp(plan.notes);
+			await deleteEvent(actor.device.runtime, plan);
+			deleted.add(`event:${plan.id}`);
 		},
 		async check() {
 			const stored = await onServer();
-			expectNoneLost(world, 'plans', texts, {
-				stored: notesOf(stored),
-				isDeleted: ({ id }) => maybeDeleted.has(id),
-			});
-			expect(notesOf(stored.filter(({ id }) => deleted.has(id))), 'deleted').toEqual([]);
+			await ledger.check('plans', notesOf(stored));
+			for (const { write } of refusedIn(world)) reviewed.add(write.item);
+			const back = stored.filter(
+				({ id }) => deleted.has(`event:${id}`) && !reviewed.has(`event:${id}`),
+			);
+			expect(notesOf(back), 'deleted, and not held').toEqual([]);
 			for (const actor of actors) expect(notesOf(shownOn(actor))).toEqual(notesOf(stored));
 		},
 	};

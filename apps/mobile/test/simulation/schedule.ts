@@ -4,7 +4,6 @@ import { expect } from 'vitest';
 import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
-import { eventPut } from '@/store/events/event-writes';
 
 import { createClient } from '../../../server/src/test/client';
 import type { TestServer } from '../../../server/src/test/test-server';
@@ -42,7 +41,16 @@ export async function runSchedule(
 	let isStormy = false;
 
 	const newWords = (): string => `<${written++}>`;
-	const world: World = { dice, circleId, people: [a, b], actors, newWords, count };
+	const world: World = {
+		dice,
+		circleId,
+		people: [a, b],
+		actors,
+		newWords,
+		count,
+		accepted: new Set(),
+		shareable: new Set(),
+	};
 	const network = createFaultyNetwork(world, () => isStormy);
 	const entries = writingEntries(world);
 	const others = [
@@ -137,8 +145,8 @@ export async function runSchedule(
 	function checkQueue({ person, device }: Actor): void {
 		for (const write of queueOf(device)) {
 			expect(write.status).toBe('refused');
-			expect(network.hasAccepted(write.payload), 'sent, yet “Couldn’t send”').toBe(false);
-			if (person === b && !eventPut.read(write))
+			expect(world.accepted.has(write.id), 'sent, yet “Couldn’t send”').toBe(false);
+			if (person === b && !write.item.startsWith('event'))
 				expect(write.refusal?.code, 'stale without a second device').not.toBe('stale');
 		}
 	}
@@ -157,6 +165,8 @@ export async function runSchedule(
 		while (await network.deliverOneLate());
 		expect(await onServer(), 'a late request took effect').toEqual(settled);
 
+		const leaked = [...network.everShared].filter((line) => !world.shareable.has(line));
+		expect(leaked, 'private words were shared').toEqual([]);
 		actors.forEach(checkQueue);
 		for (const activity of activities) await activity.check();
 	} finally {

@@ -4,27 +4,29 @@ import { expect } from 'vitest';
 import { selectCouple } from '@/store/circles/couple';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView, type RevealView } from '@/store/reveals/reveal-view';
-import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
+import { draftOfSide, followSide, saveSide, type Typed } from '@/store/reveals/side-draft';
 
 import type { Person } from '../../../server/src/test/test-server';
 import { diskText } from '../device/paired-devices';
 
 import {
-	expectNoneLost,
+	createLedger,
+	linesIn,
+	pickRefused,
 	saveNowOrLater,
 	stateOf,
 	type Activity,
 	type Actor,
-	type Text,
 	type World,
 } from './activity';
 
 /** Both partners write their side of one memory, or their answer to one question. */
 export async function writingSides(world: World, kind: RevealKind): Promise<Activity> {
-	const { dice, people, actors, circleId } = world;
+	const { dice, people, actors } = world;
 	const id = dice.uuid();
 	const request = { params: { id } };
-	const texts: (Text & { readonly author: Person; readonly mayReveal: boolean })[] = [];
+	const ledger = createLedger(world);
+	const lines: { line: string; author: Person; mayReveal: boolean }[] = [];
 	const topic = 'Sample topic';
 	const isMemory = kind === 'memory';
 	await (isMemory
@@ -37,17 +39,18 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		return data && revealView(data, state.outbox.writes, selectCouple(state));
 	}
 
-	async function save({ device, person }: Actor, { mine }: RevealView): Promise<void> {
-		const [words, mayReveal] = [world.newWords(), dice.chance(0.2)];
-		const text = { text: words, author: person, editedFrom: mine.text, mayReveal };
-		const record = { ...text, isSaved: false };
-		texts.push(record);
-		const payload = { id, circleId, topic, text: words, userId: person.id };
-		const { enqueue } = device.runtime.account();
-		await (isMemory
-			? enqueue(perspectivePut, payload, { base: mine.base })
-			: enqueue(answerPut, { ...payload, mayReveal }, { base: mine.base }));
-		record.isSaved = true;
+	function type(actor: Actor, begun: Typed): Promise<void> {
+		const edit = ledger.edit(begun.text);
+		const mayReveal = dice.chance(0.1);
+		lines.push({ line: edit.added, author: actor.person, mayReveal });
+		return saveNowOrLater(world, actor, async () => {
+			const view = viewOn(actor);
+			if (!view) return;
+			const draft = followSide({ ...begun, text: edit.text }, view);
+			await ledger.save(edit, () =>
+				saveSide(actor.device.runtime, view, draft, { mayReveal }),
+			);
+		});
 	}
 
 	const onServer = (): Promise<Reveal[]> =>
@@ -58,24 +61,23 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 	async function check(): Promise<void> {
 		const views = await onServer();
 		const stored = people.map((person, index) => textBy(views[index]!, person.id)?.text ?? '');
-		expectNoneLost(world, isMemory ? 'perspectives' : 'answers', texts, { stored });
+		await ledger.check(isMemory ? 'perspectives' : 'answers', stored);
+		const isStored = (line: string): boolean => linesIn(stored).includes(line);
 
 		const isRevealed = views[0]!.state === 'revealed';
 		if (isRevealed) {
 			world.count('reveals');
-			const isAgreed = texts.some(
-				({ text, mayReveal }) => mayReveal && stored.includes(text),
-			);
+			const isAgreed = lines.some(({ line, mayReveal }) => mayReveal && isStored(line));
 			expect(isAgreed, 'revealed without asking').toBe(true);
 		}
 		for (const actor of actors) {
 			expect(viewOn(actor)?.mine.text).toBe(stored[people.indexOf(actor.person)]);
 			const disk = diskText(actor.device);
-			const readEarly = texts.filter(
-				({ text, author }) =>
+			const readEarly = lines.filter(
+				({ line, author }) =>
 					author !== actor.person &&
-					!(isRevealed && stored.includes(text)) &&
-					disk.includes(text),
+					!(isRevealed && isStored(line)) &&
+					disk.includes(line),
 			);
 			expect(readEarly, 'on the partner’s device unrevealed').toEqual([]);
 		}
@@ -85,9 +87,9 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		onServer,
 		check,
 		async use(actor) {
-			const view = viewOn(actor);
-			if (view && view.reveal.state !== 'revealed')
-				await saveNowOrLater(world, actor, () => save(actor, view));
+			const [view, refused] = [viewOn(actor), pickRefused(world, actor, 'reveal')];
+			if (refused) return ledger.review(actor, refused);
+			if (view && view.reveal.state !== 'revealed') await type(actor, draftOfSide(view));
 		},
 	};
 }

@@ -22,9 +22,9 @@ async function couple() {
 test('a new entry that arrives after its own deletion never reaches the partner', async () => {
 	const { b, phone } = await couple();
 	const arrive = holdBack(phone, 'PUT');
-	const { id } = await write(phone);
+	const { id, writeId } = await write(phone);
 	await phone.settle(0);
-	await phone.runtime.account().enqueue(entryDelete, { id });
+	await phone.runtime.account().enqueue(entryDelete, { id }, { base: writeId });
 	await phone.settle();
 	await arrive();
 	expect(await onServer(b)).toEqual([]);
@@ -49,9 +49,9 @@ test('a new plan that arrives after its own deletion stays deleted', async () =>
 	const { enqueue } = phone.runtime.account();
 	const event = samplePlan(randomUUID(), circleId);
 	const arrive = holdBack(phone, 'PUT');
-	await enqueue(eventPut, { event, before: null, viewerZone: 'UTC' });
+	const base = await enqueue(eventPut, { event });
 	await phone.settle(0);
-	await enqueue(eventDelete, { id: event.id });
+	await enqueue(eventDelete, { id: event.id }, { base });
 	await phone.settle();
 	await arrive();
 	expect(await b.outcome('getEvent', { params: { id: event.id } })).toBe('404 not_found');

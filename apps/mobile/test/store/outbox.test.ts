@@ -104,7 +104,8 @@ test.each(['made private', 'deleted'])(
 		phone.setOnline(false);
 		const { id, writeId } = await write(phone);
 		await phone.settle();
-		if (how === 'deleted') await phone.runtime.account().enqueue(entryDelete, { id });
+		if (how === 'deleted')
+			await phone.runtime.account().enqueue(entryDelete, { id }, { base: writeId });
 		else await write(phone, { id, visibility: 'private' }, { base: writeId });
 		phone.setOnline(true);
 		await phone.settle(MINUTES);
@@ -242,11 +243,15 @@ test('the later of two devices’ edits is refused, and can be kept as private',
 	phone.setOnline(true);
 	await phone.settle();
 	expect(textsOf(shown(phone))).toEqual(['From the tablet']);
-	expect(refusedOf(phone)).toMatchObject([{ text: 'From the phone', rivalEntryId: id }]);
+	expect(refusedOf(phone)).toMatchObject([
+		{ text: 'From the phone', changes: { text: 'From the tablet' } },
+	]);
 
 	await keepAsPrivate(phone.runtime, refusedOf(phone)[0]!);
 	await phone.settle();
-	expect(await onServer(a, 'private')).toMatchObject([{ text: 'From the phone', mood: 7 }]);
+	expect(await onServer(a, 'private')).toMatchObject([
+		{ id, text: 'From the tablet\nFrom the phone', mood: 7 },
+	]);
 	expect(queueOf(phone)).toEqual([]);
 });
 

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { PendingBadge } from '@/components/entries/pending-badge';
 import { InnerPage } from '@/components/layout/inner-page';
 import { TitledGroup } from '@/components/layout/titled-group';
+import { HeldNotice } from '@/components/outbox/held-notice';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { Badge } from '@/components/ui/badge';
 import { Chip } from '@/components/ui/chip';
@@ -22,6 +23,7 @@ import { useAuthors } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useTimeZone, useToday } from '@/hooks/use-today';
+import { entryItem } from '@/store/entries/entry-put';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { fullDay, relativeDay } from '@/utils/day-labels';
 import { timeOfEntry } from '@/utils/entry-time';
@@ -96,6 +98,7 @@ export function EntryPage({ entry }: Props): ReactNode {
 		>
 			<View className="-mt-2 gap-4">
 				<Byline entry={entry} />
+				<HeldNotice item={entryItem(entry.id)} />
 				<Text selectable variant="writing" className="px-1 text-[17px] leading-[30px]">
 					{entry.text}
 				</Text>

@@ -7,7 +7,6 @@ import {
 } from '@journal/core';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Dices from 'lucide-react-native/icons/dices';
 import Feather from 'lucide-react-native/icons/feather';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -18,21 +17,25 @@ import { EventDetails } from '@/components/events/event-details';
 import { openRoulette, startMemory } from '@/components/events/event-links';
 import { EventSheet } from '@/components/events/event-sheet';
 import { InnerPage } from '@/components/layout/inner-page';
-import { Banner } from '@/components/ui/banner';
+import { HeldNotice } from '@/components/outbox/held-notice';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineError } from '@/components/ui/inline-error';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useEvent, useEventActions, useRefusedEdit } from '@/hooks/events/use-event';
+import { useEvent } from '@/hooks/events/use-event';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
+import { useRefusedWrite } from '@/hooks/outbox/use-outbox';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import type { EventView } from '@/store/events/event-selectors';
+import { eventItem, eventPut } from '@/store/events/event-writes';
+import { deleteEvent } from '@/store/events/save-event';
 
 /** The occurrence that was tapped; after an edit has moved it, the next one or else the first. */
 function useOccurrence(event: EventView | undefined, on = ''): Occurrence | undefined {
@@ -73,11 +76,11 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 	const { openCircleId, isReadOnly } = useCouple();
 	const { event, isGone, ...read } = useEvent(id);
 	const occurrence = useOccurrence(event, on);
-	const refused = useRefusedEdit(id, unsent);
+	const refused = useRefusedWrite(eventPut, unsent);
 	const draftKey = eventDraftKey(id);
 	const hasDraft = useDraftKeys(draftKey).includes(draftKey);
-	const [form, setForm] = useState<'edit' | 'refused' | null>(unsent ? 'refused' : null);
-	const { remove } = useEventActions();
+	const [isEditing, setIsEditing] = useState(false);
+	const runtime = useRuntime();
 	const deleting = useAttempt();
 	const confirm = useConfirm();
 	const goBack = useGoBack();
@@ -91,29 +94,29 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 			confirmLabel: 'Delete',
 			isDestructive: true,
 		});
-		if (isSure) await deleting.run(() => remove(id, { draftKey }).then(goBack));
+		if (isSure && event)
+			await deleting.run(() => deleteEvent(runtime, event, { draftKey }).then(goBack));
 	}
 
 	const actions = (
 		<>
 			<IconButton icon={Trash} label="Delete" onPress={() => void askToDelete()} />
-			<IconButton icon={Pencil} label="Edit" onPress={() => setForm('edit')} />
+			<IconButton icon={Pencil} label="Edit" onPress={() => setIsEditing(true)} />
 		</>
 	);
-	const isFormOpen = form === 'edit' || (form === 'refused' && refused !== undefined);
+	const isFormOpen = isEditing || refused !== undefined;
+
+	function closeForm(): void {
+		setIsEditing(false);
+		router.setParams({ unsent: undefined });
+	}
 
 	return (
 		<InnerPage
 			actions={canEdit && actions}
 			footer={canEdit && occurrence && <NextStep occurrence={occurrence} />}
 		>
-			{refused && canWrite && (
-				<Banner
-					icon={CircleAlert}
-					message={`Your changes weren’t saved. ${refused.refusal?.message ?? ''}`}
-					action={{ label: 'Review', onPress: () => setForm('refused') }}
-				/>
-			)}
+			<HeldNotice item={eventItem(id)} />
 			<InlineError message={deleting.error} />
 			{occurrence && <EventDetails occurrence={occurrence} />}
 			{isGone && (
@@ -122,7 +125,7 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 					title="This date isn’t here any more"
 					action={
 						hasDraft && canWrite
-							? { label: 'Open my draft', onPress: () => setForm('edit') }
+							? { label: 'Open my draft', onPress: () => setIsEditing(true) }
 							: undefined
 					}
 				/>
@@ -130,11 +133,11 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 			{!isGone && <ReadFallback read={read} />}
 			{isFormOpen && canWrite && (event || isGone) && (
 				<EventSheet
-					draftKey={form === 'refused' ? eventDraftKey(`${id}:${refused?.id}`) : draftKey}
+					draftKey={refused ? eventDraftKey(`${id}:${refused.id}`) : draftKey}
 					event={event}
-					refused={form === 'refused' ? refused : undefined}
-					onClose={() => setForm(null)}
-					onSaved={(savedId) => router.setParams({ id: savedId, unsent: undefined })}
+					refused={refused}
+					onClose={closeForm}
+					onSaved={(savedId) => router.setParams({ id: savedId })}
 				/>
 			)}
 		</InnerPage>

@@ -1,10 +1,10 @@
 import type { EventKind } from '@journal/core';
 import History from 'lucide-react-native/icons/history';
-import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 
 import { KindFields } from '@/components/events/kind-fields';
 import { WhenFields } from '@/components/events/when-fields';
+import { MergeNotice } from '@/components/outbox/merge-notice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
@@ -12,10 +12,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useEventForm, type EventForm, type FormSource } from '@/hooks/events/use-event-form';
-import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
-import { shortDay } from '@/utils/day-labels';
-import { dotted } from '@/utils/event-labels';
 
 const KINDS = [
 	{ value: 'date_plan', label: 'Plan' },
@@ -23,15 +20,8 @@ const KINDS = [
 ] as const;
 
 function DraftNote({ form }: { readonly form: EventForm }): ReactNode {
-	const { theirs, isRestored, discard } = form;
-	const today = useToday();
-	if (theirs) {
-		const saved = dotted(`“${theirs.title}”`, shortDay(theirs.date, today), theirs.time);
-		const message = `Meanwhile it was saved as ${saved}. Both of your changes are below: check them, then save.`;
-		return <Banner icon={Merge} message={message} />;
-	}
-	if (!isRestored) return null;
-	const action = { label: 'Discard', onPress: discard };
+	if (!form.isRestored) return null;
+	const action = { label: 'Discard', onPress: form.discard };
 	return <Banner icon={History} message="Your draft, as you left it." action={action} />;
 }
 
@@ -52,6 +42,11 @@ export function EventSheet({ isForRoulette, onSaved, onClose, ...source }: Props
 		const recursYearly =
 			source.event?.kind === kind ? source.event.recursYearly : !isAnniversary;
 		if (kind !== fields.kind) change({ kind, recursYearly });
+	}
+
+	function discardAndClose(): void {
+		form.discard();
+		onClose();
 	}
 
 	function finish(id: string): void {
@@ -96,8 +91,20 @@ export function EventSheet({ isForRoulette, onSaved, onClose, ...source }: Props
 				onChangeText={(notes) => change({ notes })}
 				className="font-writing"
 			/>
+			{form.wasDeleted ? (
+				<MergeNotice
+					message="This date was deleted in the meantime. Your changes are still here."
+					action={{ label: 'Discard', onPress: discardAndClose }}
+				/>
+			) : (
+				form.wasMerged && <MergeNotice />
+			)}
 			<InlineError message={form.saveError} />
-			<Button label="Save" isBusy={form.isSaving} onPress={() => form.save(finish)} />
+			<Button
+				label={form.wasDeleted ? 'Save as a new date' : 'Save'}
+				isBusy={form.isSaving}
+				onPress={() => form.save(finish)}
+			/>
 		</Sheet>
 	);
 }

@@ -1,63 +1,75 @@
-import { useRouter } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { useOutbox } from '@/hooks/outbox/use-outbox';
-import { useKeepAsPrivate } from '@/hooks/outbox/use-refused';
+import { InlineError } from '@/components/ui/inline-error';
+import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
-import { toAppError } from '@/store/engine/app-error';
-import type { Refused } from '@/store/review/refused';
+import { discardRefused, keepAsPrivate, type Refused } from '@/store/review/refused';
 
-interface Props {
-	readonly refused: Refused;
-}
+export function UnsentActions({ refused }: { readonly refused: Refused }): ReactNode {
+	const [router, runtime, confirm, toast] = [useRouter(), useRuntime(), useConfirm(), useToast()];
+	const { item } = useLocalSearchParams<{ item?: string }>();
+	const { run, error } = useAttempt();
+	const { edit, text, resend, canKeepPrivate } = refused;
 
-export function UnsentActions({ refused }: Props): ReactNode {
-	const router = useRouter();
-	const confirm = useConfirm();
-	const toast = useToast();
-	const { discard } = useOutbox();
-	const keepAsPrivate = useKeepAsPrivate();
-	const isBusy = useRef(false);
-	const { edit, text, write, canKeepPrivate } = refused;
-
-	function once(task: () => Promise<void>): () => Promise<void> {
-		return async () => {
-			if (isBusy.current) return;
-			isBusy.current = true;
-			await task().catch((error: unknown) => toast(toAppError(error).message));
-			isBusy.current = false;
-		};
+	async function sendAgain(): Promise<void> {
+		await resend?.run(runtime);
+		if (resend) toast(resend.doneMessage);
 	}
 
 	async function keep(): Promise<void> {
-		await keepAsPrivate(refused);
+		await keepAsPrivate(runtime, refused);
 		toast('Kept in Just for me');
 	}
 
-	async function remove(): Promise<void> {
+	async function discard(): Promise<void> {
 		const isSure =
 			text === '' ||
 			(await confirm({
 				title: 'Discard these words?',
-				message: 'They are only on this device, so this can’t be undone.',
+				message:
+					'What you wrote here is only on this device, so this can’t be undone. What is already saved stays.',
 				confirmLabel: 'Discard',
 				isDestructive: true,
 			}));
-		if (isSure) await discard(write.id);
+		if (isSure) await discardRefused(runtime, refused);
 	}
 
+	if (resend?.isDeletion) {
+		return (
+			<View className="gap-2">
+				<InlineError message={error} />
+				<Button label="Keep it" size="sm" onPress={() => void run(discard)} />
+				<Button
+					label={resend.label}
+					variant="secondary"
+					size="sm"
+					onPress={() => void run(sendAgain)}
+				/>
+			</View>
+		);
+	}
 	return (
 		<View className="gap-2">
+			<InlineError message={error} />
+			{resend && (
+				<Button label={resend.label} size="sm" onPress={() => void run(sendAgain)} />
+			)}
 			<View className="flex-row flex-wrap gap-2">
 				{edit && (
 					<Button
 						label={edit.label}
+						variant={resend ? 'secondary' : 'primary'}
 						size="sm"
 						className="grow"
-						onPress={() => router.push(edit.href)}
+						// The item's own page is open beneath, and one draft must not have two editors.
+						onPress={() =>
+							item ? router.dismissTo(edit.href) : router.push(edit.href)
+						}
 					/>
 				)}
 				{canKeepPrivate && (
@@ -66,11 +78,11 @@ export function UnsentActions({ refused }: Props): ReactNode {
 						variant="secondary"
 						size="sm"
 						className="grow"
-						onPress={once(keep)}
+						onPress={() => void run(keep)}
 					/>
 				)}
 			</View>
-			<Button label="Discard" variant="ghost" size="sm" onPress={once(remove)} />
+			<Button label="Discard" variant="ghost" size="sm" onPress={() => void run(discard)} />
 		</View>
 	);
 }

@@ -1,5 +1,6 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InnerPage } from '@/components/layout/inner-page';
@@ -13,13 +14,19 @@ import { UnsentCard } from './unsent-card';
 
 const TITLE = "Couldn't send";
 
+/** The one review of whatever the server refused. With `?item=`, of one item only. */
 export function UnsentScreen(): ReactNode {
-	const refused = useRefused();
+	const { item } = useLocalSearchParams<{ item?: string }>();
+	const refused = useRefused().filter(({ write }) => !item || write.item === item);
 	const goBack = useGoBack();
 	const { isOpen, unlock } = useDeviceLock();
 	const privateCount = refused.filter(({ isPrivate }) => isPrivate).length;
 	useLockHold(privateCount > 0);
 
+	const isDone = Boolean(item) && refused.length === 0;
+	useFocusEffect(useCallback(() => (isDone ? goBack() : undefined), [isDone, goBack]));
+
+	if (isDone) return <InnerPage />;
 	if (refused.length === 0) {
 		return (
 			<InnerPage title={TITLE}>
@@ -33,15 +40,15 @@ export function UnsentScreen(): ReactNode {
 		);
 	}
 	return (
-		<InnerPage title={TITLE} subtitle="Your words are safe on this device until you decide.">
+		<InnerPage title={TITLE} subtitle="Nothing is lost. Decide whenever you like.">
 			<View className="gap-3">
 				{!isOpen && privateCount > 0 && (
 					<LockedCard count={privateCount} onUnlock={() => void unlock()} />
 				)}
 				{refused
 					.filter(({ isPrivate }) => isOpen || !isPrivate)
-					.map((item) => (
-						<UnsentCard key={item.write.id} refused={item} />
+					.map((each) => (
+						<UnsentCard key={each.write.id} refused={each} />
 					))}
 			</View>
 		</InnerPage>

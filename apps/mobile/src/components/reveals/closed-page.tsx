@@ -1,3 +1,4 @@
+import { mergeSide } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -33,9 +34,13 @@ export function ClosedPage({ view, draft, leftover }: Props): ReactNode {
 	const goBack = useGoBack();
 	const mayLetGo = reveal.state === 'removed' && !couple.isReadOnly;
 
+	// Words that had yet to be saved belong to the same draft.
+	const text = leftover ? mergeSide(draft.value?.before, leftover.text, mine.text) : mine.text;
+
 	async function letGo(): Promise<void> {
 		await actions.remove(reveal);
-		if (!leftover) goBack();
+		await leftover?.clear();
+		goBack();
 	}
 
 	return (
@@ -48,13 +53,15 @@ export function ClosedPage({ view, draft, leftover }: Props): ReactNode {
 				</Text>
 			</View>
 			{mayLetGo ? (
-				<LeftoverCard leftover={{ text: mine.text, clear: letGo }} title="Your draft" />
+				<LeftoverCard leftover={{ text, clear: letGo }} title="Your draft" />
 			) : (
 				mine.text !== '' && (
 					<SideCard author={couple.me} label="Only you" text={mine.text} />
 				)
 			)}
-			{leftover && <LeftoverCard leftover={leftover} title="Your unsent words" />}
+			{leftover && !mayLetGo && (
+				<LeftoverCard leftover={leftover} title="Your unsent words" />
+			)}
 		</InnerPage>
 	);
 }

@@ -1,11 +1,12 @@
 import { LIMITS } from '@journal/core';
-import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { WritingInput } from '@/components/layout/writing-input';
 import { WritingPage } from '@/components/layout/writing-page';
+import { HeldNotice } from '@/components/outbox/held-notice';
+import { MergeNotice } from '@/components/outbox/merge-notice';
 import { OptionsButton } from '@/components/reveals/options-button';
 import { StatusBadges } from '@/components/reveals/status-badges';
 import { TopicHeading } from '@/components/reveals/topic-heading';
@@ -19,6 +20,7 @@ import type { SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useSideEditor } from '@/hooks/reveals/use-side-editor';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
+import { revealItem } from '@/store/reveals/reveal-start';
 import type { RevealView } from '@/store/reveals/reveal-view';
 
 function promiseOf({ reveal, couple, mine, theirs }: RevealView): string {
@@ -49,7 +51,11 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 	const { run, isBusy, error, clearError } = useAttempt();
 	const isMemory = view.reveal.kind === 'memory';
 	const isRevising = view.mine.isCommitted;
-	const setback = isMemory ? undefined : draft.takenBack?.refusal;
+	const isReworded = !isMemory && editor.topic !== view.topic;
+	const setback = isMemory || isReworded ? undefined : draft.takenBack?.refusal;
+	// A side is saved as it is typed, and the notice has to outlast that draft.
+	const [wasMerged, setWasMerged] = useState(false);
+	if (editor.wasMerged && !wasMerged) setWasMerged(true);
 
 	async function stopRevising(): Promise<void> {
 		const mayDrop =
@@ -106,11 +112,11 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 				<TopicHeading view={view} isCompact />
 				{!isRevising && <StatusBadges view={view} />}
 			</ScrollView>
-			{draft.refused && (
-				<Banner
-					icon={History}
-					message={`Some words from this device weren’t saved. ${draft.refused.refusal?.message}`}
-					action={{ label: 'Add them here', onPress: editor.takeBack }}
+			<HeldNotice item={revealItem(view.reveal)} exceptId={draft.takenBack?.id} />
+			{wasMerged && <MergeNotice />}
+			{isReworded && (
+				<MergeNotice
+					message={`The question was reworded after you began. It was “${editor.topic}”`}
 				/>
 			)}
 			{setback && (

@@ -5,13 +5,13 @@ import { Button, type Action } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
-import { useEntryWrites } from '@/hooks/entries/use-entry';
-import { useOutbox } from '@/hooks/outbox/use-outbox';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
+import { savePrivately } from '@/store/review/refused';
 
 interface Props {
 	readonly leftover: Leftover;
@@ -21,8 +21,7 @@ interface Props {
 
 /** Words that missed their place, with ways to keep them. */
 export function LeftoverCard({ leftover, title, offer }: Props): ReactNode {
-	const entries = useEntryWrites();
-	const { newId } = useOutbox();
+	const runtime = useRuntime();
 	const dayKey = useToday();
 	const confirm = useConfirm();
 	const toast = useToast();
@@ -32,8 +31,7 @@ export function LeftoverCard({ leftover, title, offer }: Props): ReactNode {
 	async function keep(): Promise<void> {
 		const { text } = leftover;
 		// Clearing may need a connection, and trying that again must not make a second entry.
-		if (keptText.current !== text)
-			await entries.save({ id: newId(), text, dayKey, visibility: 'private', photos: [] });
+		if (keptText.current !== text) await savePrivately(runtime, { text, dayKey, photos: [] });
 		keptText.current = text;
 		toast('Kept in Just for me');
 		await leftover.clear();

@@ -1,55 +1,50 @@
-import { memoryBodySchema } from '@journal/core';
+import { memoryBodySchema, type Memory } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 
+import { MergeNotice } from '@/components/outbox/merge-notice';
 import { Button } from '@/components/ui/button';
 import { DateChip } from '@/components/ui/date-chip';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useCouple } from '@/hooks/circles/use-couple';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
-import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
+import { useWordingForm } from '@/hooks/reveals/use-wording-form';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useDraft } from '@/hooks/use-draft';
 import { useToday } from '@/hooks/use-today';
-
-const formSchema = z.object({ title: z.string(), date: z.string() });
+import { wordingSchema, type Wording } from '@/store/reveals/reveal-reword';
 
 interface Props {
-	/** Of the memory to change. Without it, a new one is made. */
-	readonly id?: string;
-	readonly start: z.infer<typeof formSchema>;
+	/** The memory to change. Without it, a new one is made. */
+	readonly memory?: Memory;
+	readonly start: Wording;
 	readonly onClose: () => void;
 	readonly onSaved: (id: string) => void;
 }
 
-export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
-	const { openCircleId: circleId } = useCouple();
+export function MemorySheet({ memory, start, onClose, onSaved }: Props): ReactNode {
 	const { newId } = useOutbox();
-	const [memoryId] = useState(id ?? newId);
-	const draft = useDraft(`memory-form:${id ?? start.title}`, formSchema, formSchema.parse(start));
-
-	const actions = useRevealActions();
+	const [id] = useState(memory?.id ?? newId);
+	const form = useWordingForm(
+		`memory-form:${memory?.id ?? start.title}`,
+		memory,
+		wordingSchema.parse(start),
+	);
 	const { startMemory } = useRevealStart();
 	const today = useToday();
 	const { run, isBusy, error, clearError } = useAttempt();
-	const { title, date } = draft.value;
+	const { title, date } = form;
 
 	const save = (): Promise<void> =>
 		run(async () => {
-			await draft.save((form, draftKey) =>
-				id
-					? actions.saveMemory(id, memoryBodySchema.parse({ ...form, circleId }))
-					: startMemory(memoryId, form, draftKey),
-			);
-			onSaved(memoryId);
+			memoryBodySchema.parse({ title, date });
+			await form.save((wording, draftKey) => startMemory(id, wording, draftKey));
+			onSaved(id);
 		});
 
 	return (
-		<Sheet isOpen onClose={onClose} title={id ? 'Title and date' : 'New memory'}>
+		<Sheet isOpen onClose={onClose} title={memory ? 'Title and date' : 'New memory'}>
 			<TextField
 				autoFocus
 				label="Title"
@@ -61,7 +56,7 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 				error={error}
 				onSubmitEditing={() => void save()}
 				onChangeText={(typed) => {
-					draft.setValue({ date, title: typed });
+					form.change({ title: typed });
 					clearError();
 				}}
 			/>
@@ -73,11 +68,12 @@ export function MemorySheet({ id, start, onClose, onSaved }: Props): ReactNode {
 					question="When was it?"
 					value={date}
 					max={today}
-					onChange={(picked) => draft.setValue({ title, date: picked })}
+					onChange={(picked) => form.change({ date: picked })}
 				/>
 			</View>
+			{form.wasMerged && <MergeNotice />}
 			<Button
-				label={id ? 'Save' : 'Start writing'}
+				label={memory ? 'Save' : 'Start writing'}
 				isBusy={isBusy}
 				onPress={() => void save()}
 			/>

@@ -87,7 +87,7 @@ export function OptionsButton({ view, draft }: Props): ReactNode {
 			</Sheet>
 			{sheet === 'reword' &&
 				(reveal.kind === 'memory' ? (
-					<MemorySheet id={reveal.id} start={reveal} onClose={close} onSaved={close} />
+					<MemorySheet memory={reveal} start={reveal} onClose={close} onSaved={close} />
 				) : (
 					<OwnQuestionSheet question={reveal} onClose={close} onSaved={close} />
 				))}

@@ -1,15 +1,10 @@
 import { countCodePoints, LIMITS, questionTextField, type Question } from '@journal/core';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
 
 import { DraftSheet } from '@/components/reveals/draft-sheet';
-import { useCouple } from '@/hooks/circles/use-couple';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
-import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
-import { useDraft } from '@/hooks/use-draft';
-
-const textSchema = z.string();
+import { useWordingForm } from '@/hooks/reveals/use-wording-form';
 
 interface Props {
 	/** The question to reword. Without it, a new one is asked. */
@@ -19,20 +14,17 @@ interface Props {
 }
 
 export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNode {
-	const { openCircleId: circleId } = useCouple();
 	const { newId } = useOutbox();
 	const [id] = useState(question?.id ?? newId);
-	const draft = useDraft(`question-form:${question?.id ?? ''}`, textSchema, question?.text ?? '');
-	const actions = useRevealActions();
+	const form = useWordingForm(`question-form:${question?.id ?? ''}`, question, {
+		title: '',
+		date: '',
+	});
 	const { askOwn } = useRevealStart();
 
 	async function save(): Promise<void> {
-		if (question && !draft.isChanged) return onClose();
-		await draft.save((typed, draftKey) =>
-			question
-				? actions.saveQuestion(id, { circleId, text: questionTextField.parse(typed) })
-				: askOwn(id, typed, draftKey),
-		);
+		questionTextField.parse(form.title);
+		await form.save(({ title }, draftKey) => askOwn(id, title, draftKey));
 		onSaved(id);
 	}
 
@@ -40,8 +32,8 @@ export function OwnQuestionSheet({ question, onClose, onSaved }: Props): ReactNo
 		<DraftSheet
 			title="Your own question"
 			label="Question"
-			hint={`${countCodePoints(draft.value)} of ${LIMITS.questionText} characters. You both answer it.`}
-			draft={draft}
+			hint={`${countCodePoints(form.title)} of ${LIMITS.questionText} characters. ${form.wasMerged ? 'It was reworded on another device too.' : 'You both answer it.'}`}
+			draft={{ value: form.title, setValue: (title) => form.change({ title }) }}
 			saveLabel={question ? 'Save' : 'Ask this'}
 			onSave={save}
 			onClose={onClose}

@@ -1,6 +1,7 @@
-import { isUnderWay, type Reveal, type RevealKind } from '@journal/core';
+import { isBlank, isUnderWay, type Reveal, type RevealKind } from '@journal/core';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import MailX from 'lucide-react-native/icons/mail-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { ClosedPage } from '@/components/reveals/closed-page';
@@ -20,6 +21,7 @@ import {
 	type SideDraft,
 } from '@/hooks/reveals/use-side-draft';
 import { envelopeOpen } from '@/store/reveals/reveal-writes';
+import { draftOfSide, followSide, withRefused } from '@/store/reveals/side-draft';
 
 interface LoadedProps {
 	readonly reveal: Reveal;
@@ -43,6 +45,20 @@ function Loaded({ reveal, draft }: LoadedProps): ReactNode {
 	useEffect(() => {
 		if (isSpent) setValue(null);
 	}, [isSpent, setValue]);
+
+	// Refused words come back into the editor from the review, and by themselves into an empty one.
+	const router = useRouter();
+	const { unsent } = useLocalSearchParams<{ unsent?: string }>();
+	const takeBack = useEffectEvent(() => {
+		const isEmpty = !draft.value && isBlank(mine.text);
+		const write = unsent
+			? draft.held.find(({ id }) => id === unsent)
+			: isEmpty && draft.held.at(-1);
+		if (unsent) router.setParams({ unsent: undefined });
+		if (!write || isLocked) return;
+		setValue((now) => withRefused(now ? followSide(now, view) : draftOfSide(view), write));
+	});
+	useEffect(() => takeBack(), [unsent, draft.held.length]);
 
 	function markOpened(): void {
 		const { kind, id, circleId } = reveal;

@@ -4,9 +4,10 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactNode } from 'react';
 
 import { Row, RowGroup } from '@/components/ui/rows';
-import { sideDraftPrefix, useSideDraft } from '@/hooks/reveals/use-side-draft';
+import { useSideDraft } from '@/hooks/reveals/use-side-draft';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { revealPath } from '@/store/reveals/reveal-writes';
+import { sideDraftPrefix } from '@/store/reveals/side-draft';
 
 function StrayDraft({ kind, id }: { readonly kind: RevealKind; readonly id: string }): ReactNode {
 	return (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InnerPage } from '@/components/layout/inner-page';
+import { HeldNotice } from '@/components/outbox/held-notice';
 import { Envelope } from '@/components/reveals/envelope';
 import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { OptionsButton } from '@/components/reveals/options-button';
@@ -18,7 +19,9 @@ import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import type { Leftover, SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useAttempt } from '@/hooks/use-attempt';
 import type { Person } from '@/store/circles/couple';
+import { revealItem } from '@/store/reveals/reveal-start';
 import type { RevealView } from '@/store/reveals/reveal-view';
+import { draftOfSide } from '@/store/reveals/side-draft';
 
 interface Props {
 	readonly view: RevealView;
@@ -28,7 +31,7 @@ interface Props {
 }
 
 export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNode {
-	const { reveal, couple, topic, mine } = view;
+	const { reveal, couple, mine } = view;
 	const actions = useRevealActions();
 	const { run, isBusy, error } = useAttempt();
 	const isMemory = reveal.kind === 'memory';
@@ -38,6 +41,7 @@ export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNod
 			<View className="gap-3">
 				<TopicHeading view={view} />
 				<StatusBadges view={view} />
+				<HeldNotice item={revealItem(reveal)} />
 			</View>
 			<View className="items-center gap-3">
 				<Envelope state="waiting" seed={reveal.id} me={couple.me} partner={partner} />
@@ -67,11 +71,13 @@ export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNod
 						icon={Pencil}
 						label="Edit answer"
 						className="-mb-2 -ml-4 self-start"
-						onPress={() => draft.setValue({ text: mine.text, base: mine.base, topic })}
+						onPress={() => draft.setValue(draftOfSide(view))}
 					/>
 				)}
 			</SideCard>
-			{leftover && <LeftoverCard leftover={leftover} title="This edit wasn’t saved" />}
+			{leftover && draft.value && (
+				<LeftoverCard leftover={leftover} title="This edit wasn’t saved" />
+			)}
 		</InnerPage>
 	);
 }

@@ -65,10 +65,7 @@ export function useEditorStart(params: EditorParams): EditorStart {
 	}
 
 	function fromSaved(): NamedDraft | undefined {
-		if (params.unsent && unsent) {
-			const draft = draftOfEntry(unsent.entry, unsent.base, openCircleId);
-			return { name: params.unsent, draft: { ...draft, resolves: params.unsent } };
-		}
+		if (params.unsent && unsent) return { name: params.unsent, draft: unsent };
 		if (entry?.authorId !== me.id || (entry.circleId && entry.circleId !== openCircleId))
 			return undefined;
 		return { name: entry.id, draft: draftOfEntry(entry, entry.base, openCircleId) };

@@ -7,7 +7,7 @@ import {
 	type Narrowing,
 	useDraftAudience,
 } from '@/hooks/entries/use-draft-audience';
-import { useEntryWrites } from '@/hooks/entries/use-entry';
+import { useEntry, useEntryWrites } from '@/hooks/entries/use-entry';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useNoticePermission } from '@/hooks/notices/use-notice-permission';
 import { type PhotoAttachment, usePhotoAttachment } from '@/hooks/photos/use-photo-attachment';
@@ -23,6 +23,7 @@ import {
 	ENTRY_DRAFTS,
 	type EntryDraft,
 	entryDraftSchema,
+	followEntry,
 	isEmptyDraft,
 	isNewEntry,
 	type NamedDraft,
@@ -66,9 +67,11 @@ export function useEntryEditor(
 
 	// Saving takes away an unsent write that the page was made from, which must not relabel it.
 	const [savedFor, setSavedFor] = useState<DraftAudience>();
-	const current = useDraftAudience(stored.value);
+	const { entry: saved } = useEntry(stored.value.base === null ? undefined : stored.value.id);
+	const followed = followEntry(stored.value, saved);
+	const current = useDraftAudience(followed);
 	const { audience, narrowing } = savedFor ?? current;
-	const draft = withAudience(stored.value, audience);
+	const draft = withAudience(followed, audience);
 	const isUnsaved = stored.isChanged && !isEmptyDraft(draft);
 
 	// A page left without words is no draft, whatever was set on it.
@@ -84,11 +87,11 @@ export function useEntryEditor(
 	// The first change fixes the day, so that writing past midnight stays on the evening it began.
 	function update(fields: (now: EntryDraft) => Partial<EntryDraft>): void {
 		if (isFinishing.current) return;
-		stored.setValue((now) => ({
-			...(narrowing ? withAudience(now, null) : now),
-			dayKey: now.dayKey ?? today,
-			...fields(now),
-		}));
+		stored.setValue((value) => {
+			const now = followEntry(value, saved);
+			const dayKey = now.dayKey ?? today;
+			return { ...(narrowing ? withAudience(now, null) : now), dayKey, ...fields(now) };
+		});
 	}
 
 	const photos = usePhotoAttachment({
@@ -98,10 +101,10 @@ export function useEntryEditor(
 	});
 
 	async function enqueue(value: EntryDraft, draftKey: string): Promise<void> {
-		const { base, resolves, sharedIn, wasPrivate, dayKey, ...fields } = value;
+		const { base, before, resolves, sharedIn, dayKey, ...fields } = followEntry(value, saved);
 		const visibility = visibilityOf(narrowestAudience(openCircleId, audience, sharedIn));
 		const entry = { ...fields, dayKey: dayKey ?? today, visibility } as const;
-		await actions.save(entry, { base, draftKey, resolves });
+		await actions.save(entry, { base, before, draftKey, resolves });
 		if (visibility === 'private') toast('Saved to Just for me');
 		else askForNotices();
 	}

@@ -1,15 +1,19 @@
-import { useEntryWrites } from '@/hooks/entries/use-entry';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { toAppError } from '@/store/engine/app-error';
+import { editable } from '@/store/engine/outbox/write-kind';
 import { ENTRY_DRAFTS } from '@/store/entries/entry-draft';
+import { selectEntries } from '@/store/entries/entry-selectors';
+import { deleteEntry } from '@/store/entries/save-entry';
 
 /** Asks, deletes the entry with any draft of it, and answers whether it did. */
 export function useEntryRemoval(): (id: string, isShared: boolean) => Promise<boolean> {
-	const { remove } = useEntryWrites();
+	const runtime = useRuntime();
 	const confirm = useConfirm();
 	const toast = useToast();
 	return async (id, isShared) => {
+		const seen = selectEntries(runtime.store.getState()).get(id);
 		const isSure = await confirm({
 			title: 'Delete this entry?',
 			message: isShared
@@ -20,7 +24,10 @@ export function useEntryRemoval(): (id: string, isShared: boolean) => Promise<bo
 		});
 		if (!isSure) return false;
 		try {
-			await remove(id, { draftKey: ENTRY_DRAFTS + id });
+			const draftKey = ENTRY_DRAFTS + id;
+			await (seen
+				? deleteEntry(runtime, editable(seen), { draftKey })
+				: runtime.account().drafts.discard(draftKey));
 			toast('Entry deleted');
 			return true;
 		} catch (error) {

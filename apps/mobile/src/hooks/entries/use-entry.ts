@@ -6,7 +6,6 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { PickedPhoto } from '@/services/device-services';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import { editable } from '@/store/engine/outbox/write-kind';
-import { entryDelete } from '@/store/entries/entry-delete';
 import { entryItem } from '@/store/entries/entry-put';
 import { selectEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
@@ -24,7 +23,6 @@ export function useEntry(id: string | undefined): OneEntry {
 /** Each resolves once the change is safe on the device, and rejects with an AppError. */
 export interface EntryWrites {
 	save(entry: EntryInput, how?: EnqueueOptions): Promise<string>;
-	remove(id: string, how?: EnqueueOptions): Promise<string>;
 	/** Call when a photo is picked, and put the result in the draft. */
 	keepPhoto(picked: PickedPhoto): Promise<PhotoFile>;
 }
@@ -34,7 +32,6 @@ export function useEntryWrites(): EntryWrites {
 	return useMemo(
 		() => ({
 			save: (entry, how) => saveEntry(runtime, entry, how),
-			remove: async (id, how) => runtime.account().enqueue(entryDelete, { id }, how),
 			keepPhoto: async (picked) => runtime.account().keepPhoto(picked),
 		}),
 		[runtime],

@@ -11,19 +11,20 @@ import { z } from 'zod';
 
 import { useAttempt } from '@/hooks/use-attempt';
 import { useDraft } from '@/hooks/use-draft';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
 import type { Write } from '@/store/engine/outbox/write-kind';
 import type { EventView } from '@/store/events/event-selectors';
 import type { EventEdit } from '@/store/events/event-writes';
-
-import { useEventActions } from './use-event';
+import { saveEvent } from '@/store/events/save-event';
+import { unsentFields } from '@/store/review/event-review';
 
 const formSchema = z.object({
 	fields: eventFieldsSchema,
-	/** The event as it was when this edit began. */
+	/** The event that these fields are a change of. */
 	before: eventFieldsSchema.nullable(),
-	/** What another phone saved meanwhile, once it has been merged in. */
-	theirs: eventFieldsSchema.nullable(),
+	/** Changes from another device have been merged in. */
+	wasMerged: z.boolean().optional(),
 });
 
 type FormValue = z.infer<typeof formSchema>;
@@ -37,7 +38,9 @@ export interface FormSource {
 	readonly preset?: Partial<EventFields>;
 }
 
-export interface EventForm extends Pick<FormValue, 'fields' | 'theirs'> {
+export interface EventForm extends Pick<FormValue, 'fields' | 'wasMerged'> {
+	/** The event was deleted during this edit, so saving makes a new one. */
+	readonly wasDeleted: boolean;
 	readonly errors: Readonly<Partial<Record<keyof EventFields, string>>>;
 	readonly saveError: string | null;
 	readonly isRestored: boolean;
@@ -53,12 +56,7 @@ export function eventDraftKey(name: string): string {
 
 function startingValue({ event, refused, preset }: FormSource, today: string): FormValue {
 	const before = event ? fieldsOf(event) : null;
-	if (refused) {
-		const mine = fieldsOf(refused.payload.event);
-		const origin = refused.payload.before ?? mine;
-		const fields = before ? mergeEvent(origin, mine, before) : mine;
-		return { fields, before, theirs: before };
-	}
+	if (refused) return { fields: unsentFields(refused, event), before };
 	const blank: EventFields = {
 		kind: 'date_plan',
 		title: '',
@@ -70,7 +68,7 @@ function startingValue({ event, refused, preset }: FormSource, today: string): F
 		notes: '',
 		isStart: false,
 	};
-	return { fields: before ?? { ...blank, ...preset }, before, theirs: null };
+	return { fields: before ?? { ...blank, ...preset }, before };
 }
 
 function errorsOf(fields: EventFields): EventForm['errors'] {
@@ -78,45 +76,50 @@ function errorsOf(fields: EventFields): EventForm['errors'] {
 	return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
+/** The form, with whatever has been saved to the event since it was opened. */
+function followEvent(value: FormValue, event: EventView | undefined): FormValue {
+	const theirs = event && fieldsOf(event);
+	if (!theirs || isSame(theirs, value.before)) return value;
+	const fields = mergeEvent(value.before ?? undefined, value.fields, theirs);
+	return { fields, before: theirs, wasMerged: value.wasMerged || !isSame(fields, value.fields) };
+}
+
 export function useEventForm(source: FormSource): EventForm {
 	const { draftKey, event, refused } = source;
+	const runtime = useRuntime();
 	const draft = useDraft(draftKey, formSchema, startingValue(source, useToday()));
-	const actions = useEventActions();
 	const { run, isBusy, error } = useAttempt();
 	const [wasTried, setWasTried] = useState(false);
-	const { fields, before, theirs } = draft.value;
+	const { fields, before, wasMerged } = followEvent(draft.value, event);
 
 	function save(onSaved: (id: string) => void): void {
 		setWasTried(true);
-		const current = event && fieldsOf(event);
-		const merged = {
-			fields: current ? mergeEvent(before ?? undefined, fields, current) : fields,
-		};
-		if (current && !isSame(before, current)) {
-			// The other phone changed the same thing while this form was open: show both first.
-			return draft.setValue({ fields: merged.fields, before: current, theirs: current });
-		}
-		const isStart = merged.fields.isStart && merged.fields.kind === 'anniversary';
-		const saved = { ...merged.fields, isStart };
+		const saved = { ...fields, isStart: fields.isStart && fields.kind === 'anniversary' };
 		if (Object.keys(errorsOf(saved)).length > 0) return;
 		void run(async () => {
 			let id = '';
 			await draft.save(async () => {
-				id = await actions.save(saved, event, { draftKey, resolves: refused?.id });
+				id = await saveEvent(runtime, saved, event, { draftKey, resolves: refused?.id });
 			});
 			onSaved(id);
 		});
 	}
 
+	const errors = wasTried ? errorsOf(fields) : {};
 	return {
 		fields,
-		theirs,
-		errors: wasTried ? errorsOf(fields) : {},
-		saveError: error,
+		wasMerged,
+		wasDeleted: !event && (before !== null || refused?.refusal?.code === 'deleted'),
+		errors,
+		// The title can be scrolled out of view, where its error would make Save seem dead.
+		saveError: error ?? (errors.title ? 'Check the title above.' : null),
 		isRestored: draft.isRestored,
 		isSaving: isBusy,
 		change: (next) =>
-			draft.setValue((value) => ({ ...value, fields: { ...value.fields, ...next } })),
+			draft.setValue((value) => {
+				const now = followEvent(value, event);
+				return { ...now, fields: { ...now.fields, ...next } };
+			}),
 		discard: draft.discard,
 		save,
 	};

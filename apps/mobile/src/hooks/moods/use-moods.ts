@@ -1,11 +1,10 @@
 import { dayKeyAt, moodId, shiftDay } from '@journal/core';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useOutbox } from '@/hooks/outbox/use-outbox';
-import { useAppSelector } from '@/hooks/use-runtime';
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
+import { logMood } from '@/store/moods/log-mood';
 import { selectMoods, selectMoodSeries } from '@/store/moods/mood-selectors';
-import { moodPut } from '@/store/moods/mood-writes';
 import type { MoodSeries } from '@/utils/mood-chart';
 
 /** A mood logged in another zone can be up to two dates ahead of this device's. */
@@ -37,7 +36,6 @@ export function useIsMoodPending(dayKey: string): boolean {
 }
 
 export function useLogMood(circleId: string): (dayKey: string, value: number) => Promise<unknown> {
-	const { enqueue } = useOutbox();
-	return (dayKey, value) =>
-		enqueue(moodPut, { circleId, dayKey, value, loggedAt: new Date().toISOString() });
+	const runtime = useRuntime();
+	return (dayKey, value) => logMood(runtime, { circleId, dayKey, value });
 }

@@ -52,7 +52,7 @@ export function useCommit(
 	draft: SideDraft,
 	editor: SideEditor,
 ): () => Promise<void> {
-	const { reveal, mine, theirs } = view;
+	const { reveal, mine, theirs, topic: wording } = view;
 	const runtime = useRuntime();
 	const outbox = useOutbox();
 	const actions = useRevealActions();
@@ -69,7 +69,7 @@ export function useCommit(
 		const saved = await editor.queue();
 		const baseVersion = await whenWriteSent(runtime, saved);
 		const send = (isAgreed: boolean): Promise<unknown> =>
-			actions.commit(reveal, { text, baseVersion, mayReveal: isAgreed });
+			actions.commit(reveal, { text, baseVersion, wording, mayReveal: isAgreed });
 
 		if (!theirs.isCommitted) {
 			if (!(await confirm(askToFinish(name)))) return false;
@@ -87,7 +87,12 @@ export function useCommit(
 		if (theirs.isCommitted && !mine.isCommitted) {
 			if (isOffline()) throw NEEDS_CONNECTION;
 			if (!(await mayReveal())) return false;
-			await actions.commit(reveal, { text, baseVersion: reveal.ownVersion, mayReveal: true });
+			await actions.commit(reveal, {
+				text,
+				baseVersion: reveal.ownVersion,
+				wording,
+				mayReveal: true,
+			});
 			if (draft.value?.resolves) await outbox.discard(draft.value.resolves);
 			draft.setValue(null);
 			return true;

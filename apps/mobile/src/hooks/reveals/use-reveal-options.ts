@@ -33,7 +33,7 @@ export function useRevealOptions(
 			const typed = draft.value && !draft.value.isSpare ? draft.value : spare;
 			draft.setValue(typed);
 			const { ownVersion } = await actions.withdraw(reveal, mine.version);
-			draft.setValue((now) => ({ ...(now ?? typed), base: ownVersion }));
+			draft.setValue((now) => ({ ...(now ?? typed), base: ownVersion, before: '' }));
 			toast('Withdrawn. It’s a draft again.');
 		},
 		async pass() {

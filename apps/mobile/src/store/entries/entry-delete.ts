@@ -2,7 +2,7 @@ import { ROUTES } from '@journal/core';
 import { z } from 'zod';
 
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import { defineWrite } from '@/store/engine/outbox/write-kind';
+import { defineWrite, deletionQuery } from '@/store/engine/outbox/write-kind';
 
 import { entryItem } from './entry-put';
 
@@ -10,8 +10,9 @@ export const entryDelete = defineWrite({
 	name: 'entry.delete',
 	schema: z.object({ id: z.string() }),
 	item: ({ id }) => entryItem(id),
-	replaces: 'all',
-	send: (params, { call }) => ignoreMissing(call(ROUTES.deleteEntry, { params })),
+	replaces: 'base',
+	send: (params, { call, stamp }) =>
+		ignoreMissing(call(ROUTES.deleteEntry, { params, query: deletionQuery(stamp) })),
 	apply: { entry: (entries, { payload }) => entries.delete(payload.id) },
 	unsent: () => ({ title: 'Deleting an entry', text: '' }),
 });

@@ -1,9 +1,11 @@
-import { isBlank, photoFileSchema, placeField } from '@journal/core';
+import { isBlank, mergeEntry, photoFileSchema, placeField } from '@journal/core';
 import { z } from 'zod';
 
-import { baseSchema, type Base } from '@/store/engine/outbox/stored-write';
+import { baseSchema, hasMovedOn, type Base } from '@/store/engine/outbox/stored-write';
 
 import type { Audience } from './audience';
+import { contentOf, entryContentSchema, saysTheSame, type Written } from './entry-content';
+import type { EntryView } from './entry-selectors';
 
 export const ENTRY_DRAFTS = 'entry:';
 
@@ -18,6 +20,10 @@ export const entryDraftSchema = z.object({
 	place: placeField.nullable(),
 	photos: z.array(photoFileSchema),
 	base: baseSchema,
+	/** What the entry said at `base`. */
+	before: entryContentSchema.optional(),
+	/** Changes from another device have been merged in. */
+	wasMerged: z.boolean().optional(),
 	/** It has been private writing, and stays behind the lock until it is saved as shared. */
 	wasPrivate: z.boolean(),
 	/** The write under "Couldn't send" that saving it takes the place of. */
@@ -37,19 +43,45 @@ export function blankDraft(id: string, sharedIn: Audience, dayKey: string | null
 	return { ...nothing, id, sharedIn, dayKey, wasPrivate: false };
 }
 
-interface Written extends Pick<EntryDraft, 'id' | 'text' | 'photos'> {
-	readonly visibility: 'shared' | 'private';
-	readonly dayKey: string;
-	readonly mood?: number | null;
-	readonly place?: unknown;
+export function draftOfEntry(
+	entry: Written & { readonly id: string },
+	base: Base,
+	circleId: string | null,
+): EntryDraft {
+	const before = contentOf(entry);
+	const { visibility, ...fields } = before;
+	const wasPrivate = visibility === 'private';
+	return {
+		...fields,
+		id: entry.id,
+		sharedIn: wasPrivate ? null : circleId,
+		base,
+		before,
+		wasPrivate,
+	};
 }
 
-export function draftOfEntry(entry: Written, base: Base, circleId: string | null): EntryDraft {
-	const { id, text, dayKey, photos, mood = null } = entry;
-	const wasPrivate = entry.visibility === 'private';
-	const place = placeField.safeParse(entry.place).data ?? null;
-	const sharedIn = wasPrivate ? null : circleId;
-	return { id, text, sharedIn, dayKey, mood, place, photos, base, wasPrivate };
+/** The draft, with whatever another device has saved since it was begun. */
+export function followEntry(draft: EntryDraft, entry: EntryView | undefined): EntryDraft {
+	if (!entry || !hasMovedOn(draft.base, entry.base)) return draft;
+	const theirs = contentOf(entry);
+	const mine = contentOf({
+		...draft,
+		visibility: theirs.visibility,
+		dayKey: draft.dayKey ?? theirs.dayKey,
+	});
+	const merged = mergeEntry(draft.before, mine, theirs);
+	const { visibility, ...fields } = merged;
+	// A tap on "Shared" was for the words on screen, not for private ones that have joined them.
+	const isTapUndone = draft.wasPrivate && draft.sharedIn !== null && visibility === 'private';
+	return {
+		...draft,
+		...fields,
+		base: entry.base,
+		before: theirs,
+		sharedIn: isTapUndone ? null : draft.sharedIn,
+		wasMerged: draft.wasMerged || isTapUndone || !saysTheSame(mine, merged),
+	};
 }
 
 /** A draft that has lost its circle stays private, whatever becomes of that circle or entry. */

@@ -11,6 +11,8 @@ import {
 import { keptFileOf } from '@/store/photos/kept-photos';
 import { uploadPhotos } from '@/store/photos/upload-photos';
 
+import { asUploaded, beforeOf, saysTheSame } from './entry-content';
+
 const entryPayloadSchema = entryBodySchema
 	.pick({ circleId: true, text: true, visibility: true, dayKey: true, mood: true, place: true })
 	.extend({ id: idField, photos: z.array(photoFileSchema), writtenAt: z.string() });
@@ -25,6 +27,13 @@ async function put(payload: EntryPayload, context: SendContext): Promise<number 
 	return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
 }
 
+/** The save only made the entry private, which a write of its own has seen to. */
+function isOnlyHiding(payload: EntryPayload, context: SendContext): boolean {
+	const before = beforeOf(context);
+	const isHiding = before?.visibility === 'shared' && payload.visibility === 'private';
+	return isHiding && saysTheSame(before, asUploaded(payload, context.notes));
+}
+
 export const entryPut = defineWrite<EntryPayload>({
 	name: 'entry.put',
 	schema: entryPayloadSchema,
@@ -32,6 +41,7 @@ export const entryPut = defineWrite<EntryPayload>({
 	replaces: 'base',
 	isSlow: ({ photos }) => photos.some(({ path }) => keptFileOf(path)),
 	async send(payload, context) {
+		if (isOnlyHiding(payload, context)) return context.stamp.baseVersion ?? undefined;
 		try {
 			return await put(payload, context);
 		} catch (error) {

@@ -1,10 +1,14 @@
 import { selectCouple } from '@/store/circles/couple';
 import { invalid } from '@/store/engine/app-error';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
+import { editable } from '@/store/engine/outbox/write-kind';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { Runtime } from '@/store/runtime';
 
-import { selectEntries } from './entry-selectors';
+import { contentOf } from './entry-content';
+import { entryDelete } from './entry-delete';
+import { entryPrivate } from './entry-private';
+import { selectEntries, type EntryView } from './entry-selectors';
 
 export type EntryInput = Omit<EntryPayload, 'writtenAt' | 'circleId'>;
 
@@ -24,5 +28,22 @@ export async function saveEntry(
 		shown?.visibility === entry.visibility
 			? shown.createdAt
 			: new Date(runtime.services.clock.now()).toISOString();
-	return account.enqueue(entryPut, { ...entry, circleId, writtenAt }, how);
+	const first =
+		entry.visibility === 'private' && shown?.visibility === 'shared'
+			? { kind: entryPrivate.name, payload: { id: entry.id } }
+			: undefined;
+	// A draft of 0.1.0 did not keep what it was made from.
+	const isFromShown = shown && editable(shown).base === how?.base;
+	const before = how?.before ?? (isFromShown ? contentOf(shown) : undefined);
+	return account.enqueue(entryPut, { ...entry, circleId, writtenAt }, { ...how, before, first });
+}
+
+/** It is held if something has been written in the entry since it was `seen`. */
+export async function deleteEntry(
+	runtime: Runtime,
+	seen: EntryView,
+	how?: Pick<EnqueueOptions, 'draftKey' | 'resolves'>,
+): Promise<string> {
+	const options = { ...how, base: seen.base, before: contentOf(seen) };
+	return runtime.account().enqueue(entryDelete, { id: seen.id }, options);
 }

@@ -1,9 +1,17 @@
-import { eventFieldsSchema, eventSchema, fieldsOf, ROUTES, type CoupleEvent } from '@journal/core';
+import {
+	eventFieldsSchema,
+	eventSchema,
+	fieldsOf,
+	ROUTES,
+	type CoupleEvent,
+	type EventFields,
+} from '@journal/core';
 import { z } from 'zod';
 
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import {
 	defineWrite,
+	deletionQuery,
 	isOvertaken,
 	markOf,
 	type AnyWriteKind,
@@ -15,8 +23,8 @@ const CIRCLE_GONE = ['circle_changed', 'not_paired', 'not_found'];
 const eventEditSchema = z.object({
 	/** The event as it shows until the server has it. */
 	event: eventSchema,
-	/** What the edit started from. Null for a new event. */
-	before: eventFieldsSchema.nullable(),
+	/** Where 0.1.0 kept the write's `before`. */
+	before: eventFieldsSchema.nullish(),
 });
 
 export type EventEdit = z.infer<typeof eventEditSchema>;
@@ -25,8 +33,20 @@ export function eventItem(id: string): string {
 	return `event:${id}`;
 }
 
+/** What the write was made from. Undefined for a new event. */
+export function beforeOf(
+	payload: Pick<EventEdit, 'before'>,
+	write: { readonly before?: unknown },
+): EventFields | undefined {
+	return eventFieldsSchema.safeParse(write.before ?? payload.before).data;
+}
+
+export function wordsOf({ title, notes }: EventFields): string {
+	return [title, notes].filter(Boolean).join('\n\n');
+}
+
 /** The server's copy with an edit laid over. A spin or a start that it did not touch stays. */
-function withEdit({ event, before }: EventEdit, shown?: CoupleEvent): CoupleEvent {
+function withEdit(event: CoupleEvent, before?: EventFields, shown?: CoupleEvent): CoupleEvent {
 	if (!shown) return event;
 	const organised = event.organiserId === (before?.organiserId ?? null) ? shown : event;
 	return {
@@ -42,7 +62,10 @@ export const eventPut = defineWrite({
 	name: 'event.put',
 	schema: eventEditSchema,
 	item: ({ event }) => eventItem(event.id),
-	async send({ event, before }, { call, stamp }) {
+	replaces: 'base',
+	async send(payload, context) {
+		const [{ event }, { call, stamp }] = [payload, context];
+		const before = beforeOf(payload, context);
 		// What the edit did not touch is left out, so that it cannot undo a spin or move the start.
 		const body = {
 			...fieldsOf(event),
@@ -55,7 +78,7 @@ export const eventPut = defineWrite({
 	},
 	unsent: ({ id, payload: { event }, refusal }) => ({
 		title: `${event.kind === 'anniversary' ? 'Anniversary' : 'Plan'}: ${event.title}`,
-		text: [event.title, event.notes].filter(Boolean).join('\n\n'),
+		text: wordsOf(event),
 		edit: CIRCLE_GONE.includes(refusal?.code ?? '')
 			? undefined
 			: { label: 'Edit', href: `/event/${event.id}?unsent=${id}` },
@@ -64,7 +87,7 @@ export const eventPut = defineWrite({
 		event(events, write) {
 			const old = events.get(write.payload.event.id);
 			if (isOvertaken(write, old?.version)) return;
-			const edited = withEdit(write.payload, old);
+			const edited = withEdit(write.payload.event, beforeOf(write.payload, write), old);
 			for (const other of edited.isStart ? events.values() : []) {
 				if (other.isStart && other.circleId === edited.circleId)
 					events.set(other.id, { ...other, isStart: false });
@@ -78,8 +101,9 @@ export const eventDelete = defineWrite({
 	name: 'event.delete',
 	schema: z.object({ id: z.string() }),
 	item: ({ id }) => eventItem(id),
-	replaces: 'all',
-	send: (params, { call }) => ignoreMissing(call(ROUTES.deleteEvent, { params })),
+	replaces: 'base',
+	send: (params, { call, stamp }) =>
+		ignoreMissing(call(ROUTES.deleteEvent, { params, query: deletionQuery(stamp) })),
 	unsent: () => ({ title: 'Deleting a date', text: '' }),
 	apply: { event: (events, { payload }) => events.delete(payload.id) },
 });

@@ -13,8 +13,8 @@ export const moodPut = defineWrite({
 	}),
 	item: ({ circleId, dayKey }) => `mood:${circleId}:${dayKey}`,
 	replaces: 'all',
-	async send({ dayKey, ...body }, { call }) {
-		await call(ROUTES.putMood, { params: { dayKey }, body });
+	async send({ dayKey, ...body }, { call, stamp: { writeId } }) {
+		await call(ROUTES.putMood, { params: { dayKey }, body: { ...body, writeId } });
 	},
 	unsent: ({ payload }) => ({ title: `Mood: ${payload.value} out of 10`, text: '' }),
 	apply: {

@@ -1,4 +1,4 @@
-import { ROUTES, type MemoryBody, type QuestionBody, type Reveal } from '@journal/core';
+import { ROUTES, type Reveal } from '@journal/core';
 
 import type { Call } from '@/store/engine/call';
 
@@ -6,12 +6,11 @@ export interface Commitment {
 	readonly text: string;
 	readonly baseVersion: number;
 	readonly mayReveal: boolean;
+	readonly wording: string;
 }
 
 /** What needs a connection. Each rejects with an AppError. */
 export interface RevealActions {
-	saveMemory(id: string, body: MemoryBody): Promise<Reveal>;
-	saveQuestion(id: string, body: QuestionBody): Promise<Reveal>;
 	commit(reveal: Reveal, commitment: Commitment): Promise<Reveal>;
 	withdraw(reveal: Reveal, baseVersion: number): Promise<Reveal>;
 	pass(reveal: Reveal): Promise<Reveal>;
@@ -24,8 +23,6 @@ export function createRevealActions(sendNow: Call): RevealActions {
 	const inQuery = ({ id, circleId }: Reveal) => ({ params: { id }, query: { circleId } });
 
 	return {
-		saveMemory: (id, body) => sendNow(ROUTES.putMemory, { params: { id }, body }),
-		saveQuestion: (id, body) => sendNow(ROUTES.putQuestion, { params: { id }, body }),
 		commit({ kind, id, circleId }, commitment) {
 			const request = { params: { id }, body: { circleId, ...commitment } };
 			return kind === 'memory'

@@ -22,11 +22,12 @@ import {
 } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
 
+import { revealReword } from './reveal-reword';
 import { revealItem, revealStart } from './reveal-start';
 
 const target = z.object({ id: idField, circleId: idField });
 const eitherKind = target.extend({ kind: z.enum(['memory', 'question']) });
-/** `topic` names the item under "Couldn't send", where the item itself may be gone. */
+/** `topic` is the wording that its author saw. It also names an item that has gone. */
 const side = target.extend({ userId: z.string(), topic: z.string() });
 
 export type SidePayload = z.infer<typeof side> & { readonly text: string };
@@ -40,11 +41,13 @@ function sideStamp({ stamp }: SendContext): SendContext['stamp'] {
 	return { ...stamp, baseVersion: stamp.baseVersion ?? 0 };
 }
 
-function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>): Unsent {
+function unsentSide(kind: RevealKind, { id, payload, refusal }: Write<SidePayload>): Unsent {
 	const href = revealPath(kind, payload.id);
+	const editor = `${href}?unsent=${id}`;
 	const ways: Record<string, Unsent['edit']> = {
-		stale: { label: 'Edit', href },
-		would_reveal: { label: 'Review and send', href },
+		stale: { label: 'Edit', href: editor },
+		reworded: { label: 'Edit', href: editor },
+		would_reveal: { label: 'Review and send', href: editor },
 		conflict: { label: 'Open', href },
 		locked: { label: kind === 'question' ? 'Add as a note' : 'Open', href },
 	};
@@ -59,7 +62,8 @@ function unsentSide(kind: RevealKind, { payload, refusal }: Write<SidePayload>):
 function applySide(reveals: ShownTable<'reveal'>, write: Write<SidePayload>, userId: string): void {
 	const { id, text } = write.payload;
 	const old = reveals.get(id);
-	if (!old || !isUnderWay(old) || isOvertaken(write, old.ownVersion)) return;
+	if (!old || isOvertaken(write, old.ownVersion)) return;
+	if (!isUnderWay(old) && old.state !== 'removed') return;
 	const marks = { ...markOf(write), ownVersion: write.version ?? old.ownVersion };
 	if (old.kind === 'question') {
 		const answeredAt = old.answers[userId]?.answeredAt ?? timeOfWrite(write);
@@ -94,8 +98,8 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	schema: side.extend({ text: answerTextField, mayReveal: z.boolean() }),
 	item: revealItem,
 	replaces: 'base',
-	async send({ id, circleId, text, mayReveal }, context) {
-		const body = { circleId, text, mayReveal, ...sideStamp(context) };
+	async send({ id, circleId, text, topic, mayReveal }, context) {
+		const body = { circleId, text, wording: topic, mayReveal, ...sideStamp(context) };
 		return (await context.call(ROUTES.putAnswer, { params: { id }, body })).ownVersion;
 	},
 	apply: { reveal: applySide },
@@ -148,6 +152,7 @@ export const envelopeOpen = defineWrite({
 
 export const revealWrites: readonly AnyWriteKind[] = [
 	revealStart,
+	revealReword,
 	perspectivePut,
 	answerPut,
 	notePut,

@@ -1,77 +1,111 @@
 import { dayKeyAt, isBlank, LIMITS, photoAllowance } from '@journal/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
 import { bindWrite } from '@/store/all-writes';
 import { selectCouple } from '@/store/circles/couple';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Unsent } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
+import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
-import { saveEntry } from '@/store/entries/save-entry';
-import { keptFileOf } from '@/store/photos/kept-photos';
+import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
+import { keptFileOf } from '@/store/photos/photo-names';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
+import { entryCrossing, saveOver, unsentEntry } from './entry-review';
+import { eventCrossing } from './event-review';
+import type { Crossing } from './outline';
+import { revealCrossing } from './reveal-review';
+
 /** A write under "Couldn't send". */
-export interface Refused extends Unsent {
+export interface Refused extends Unsent, Crossing {
 	readonly write: StoredWrite;
 	readonly reason: string;
 	/** The day it was written on, in the device's zone. */
 	readonly dayKey: string;
-	/** The entry that it would have changed, had another device not changed it first. */
-	readonly rivalEntryId: string | undefined;
 	readonly canKeepPrivate: boolean;
 }
 
-export const selectRefused = createSelector(
-	[
-		(state: RootState) => state.outbox.writes,
-		(state: RootState) => state.session.timeZone,
-		(state: RootState) => selectCouple(state).isPremium,
-	],
-	(writes, timeZone, isPremium): Refused[] =>
-		writes.flatMap((write) => {
-			const unsent = write.status === 'refused' && bindWrite(write)?.unsent();
-			if (!unsent || !write.refusal) return [];
-			const { code, message } = write.refusal;
-			const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
-			// A private copy with the same photos would only be refused again.
-			const arePhotosRefused =
-				ownPhotos.length > photoAllowance(isPremium) ||
-				['bad_photo', 'too_large'].includes(code);
-			return {
-				...unsent,
-				write,
-				reason: message,
-				dayKey: dayKeyAt(new Date(timeOfName(write.id)), timeZone),
-				rivalEntryId: code === 'stale' ? entryPut.read(write)?.payload.id : undefined,
-				canKeepPrivate: !isBlank(unsent.text) && !arePhotosRefused,
-			};
-		}),
+function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
+	const unsent = write.status === 'refused' && bindWrite(write)?.unsent();
+	if (!unsent || !write.refusal) return undefined;
+	const { code, message } = write.refusal;
+	const crossing =
+		entryCrossing(state, write) ?? eventCrossing(state, write) ?? revealCrossing(state, write);
+	const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
+	// A private copy with the same photos would only be refused again.
+	const arePhotosRefused =
+		ownPhotos.length > photoAllowance(selectCouple(state).isPremium) ||
+		['bad_photo', 'too_large'].includes(code);
+	return {
+		...unsent,
+		...crossing,
+		write,
+		isPrivate: unsent.isPrivate || crossing?.isPrivate,
+		reason: message,
+		dayKey: dayKeyAt(new Date(timeOfName(write.id)), state.session.timeZone),
+		canKeepPrivate: !isBlank(unsent.text) && !arePhotosRefused,
+	};
+}
+
+/** Oldest first. */
+export const selectRefused = lruMemoize((state: RootState): Refused[] =>
+	state.outbox.writes.flatMap((write) => reviewOf(state, write) ?? []),
 );
 
-/** Saves refused words under Just for me. Photos that the server has stay with their entry. */
-export async function keepAsPrivate(runtime: Runtime, refused: Refused): Promise<void> {
-	const { write, text, photos = [], dayKey } = refused;
-	const entry = entryPut.read(write)?.payload;
+/** Saves words under Just for me, in as many entries as their length needs. */
+export async function savePrivately(
+	runtime: Runtime,
+	{ text, photos, ...fields }: Omit<EntryInput, 'id' | 'visibility'>,
+	resolves?: string,
+): Promise<void> {
 	const points = Array.from(text);
-	// A plan's title and notes together can be longer than one entry.
 	for (let start = 0; start < points.length; start += LIMITS.entryText) {
 		const part = points.slice(start, start + LIMITS.entryText).join('');
 		const isLast = isBlank(points.slice(start + LIMITS.entryText).join(''));
 		if (isBlank(part)) continue;
+		const entry = { ...fields, id: runtime.services.random.uuid(), text: part, photos };
 		await saveEntry(
 			runtime,
-			{
-				id: runtime.services.random.uuid(),
-				visibility: 'private',
-				text: part,
-				dayKey: entry?.dayKey ?? dayKey,
-				mood: entry?.mood,
-				place: entry?.place,
-				photos: photos.filter(({ path }) => keptFileOf(path)),
-			},
-			{ resolves: isLast ? write.id : undefined },
+			{ ...entry, visibility: 'private' },
+			{ resolves: isLast ? resolves : undefined },
 		);
 	}
+}
+
+/**
+ * An entry that is still there becomes private itself, with both changes. Any other words become a
+ * new private entry, as do an entry's when the two changes together would pass a limit.
+ */
+export async function keepAsPrivate(runtime: Runtime, refused: Refused): Promise<void> {
+	const { write, text, photos = [] } = refused;
+	const edit = entryPut.read(write);
+	const unsent = edit && unsentEntry(runtime.store.getState(), edit);
+	if (unsent?.current && unsent.fits) {
+		await saveOver(
+			runtime,
+			unsent.current,
+			{ ...unsent.content, visibility: 'private' },
+			write.id,
+		);
+		return;
+	}
+	if (unsent?.current?.visibility === 'shared')
+		await runtime.account().enqueue(entryPrivate, { id: unsent.current.id });
+	const { dayKey = refused.dayKey, mood, place } = edit?.payload ?? {};
+	const ownPhotos = photos.filter(({ path }) => keptFileOf(path));
+	await savePrivately(runtime, { text, dayKey, mood, place, photos: ownPhotos }, write.id);
+}
+
+/** Discards a refused write, and any draft that its words were taken back into. */
+export async function discardRefused(runtime: Runtime, { write }: Refused): Promise<void> {
+	const { drafts, discard } = runtime.account();
+	const takenBack = z.object({ resolves: z.literal(write.id) });
+	const keys = drafts
+		.keys()
+		.filter((key) => takenBack.safeParse(drafts.get(key, z.unknown())).success);
+	await Promise.all(keys.map(drafts.discard));
+	await discard(write.id);
 }

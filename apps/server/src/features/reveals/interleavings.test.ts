@@ -43,9 +43,10 @@ function play(model, { who, action, text, baseVersion }) {
 		return wasThere ? SEEN : QUIET;
 	}
 	if (action === 'write' && text === mine.text) return QUIET;
-	if (model.state === 'removed') return NO;
+	const isForKeptDraft = model.state === 'removed' && action === 'write' && text && mine.text;
+	if (model.state === 'removed' && !isForKeptDraft) return NO;
 	if (action === 'write') {
-		const isLocked = !isOpen || (model.kind === 'memory' && mine.isIn);
+		const isLocked = !(isOpen || isForKeptDraft) || (model.kind === 'memory' && mine.isIn);
 		if (isLocked || baseVersion !== mine.version) return NO;
 		Object.assign(mine, { text, version: mine.version + 1 });
 		return model.kind === 'question' && !mine.isIn ? commit() : QUIET;

@@ -98,7 +98,12 @@ export const mergeEvent: Merge<EventFields> = (before, mine, theirs) => {
 	};
 };
 
-export const mergeMemory: Merge<{ title: string; date: string }> = (before, mine, theirs) => ({
+/** A side that was withdrawn or emptied takes no line out of my edit. */
+export const mergeSide: Merge<string> = (before, mine, theirs) =>
+	theirs === '' ? mine : mergeText(before, mine, theirs);
+
+/** A memory's title and date, or a question's text. */
+export const mergeWording: Merge<{ title: string; date: string }> = (before, mine, theirs) => ({
 	title: mergeTitle(before?.title, mine.title, theirs.title),
 	date: mergeField(before?.date, mine.date, theirs.date),
 });

@@ -60,7 +60,7 @@ function refuseClosed({ state, kind }: Pair): RefusedMove | null {
 }
 
 function refuseWriting(pair: Pair, { baseVersion }: Writing): RefusedMove | null {
-	if (pair.state !== 'open') return refuseClosed(pair);
+	if (pair.state === 'revealed' || pair.state === 'passed') return refuseClosed(pair);
 	if (pair.kind === 'memory' && pair.mine.committedAt)
 		return refuse('locked', 'You’ve finished your side, so it can’t change any more.');
 	return (baseVersion ?? pair.mine.version) === pair.mine.version
@@ -164,9 +164,9 @@ function open(pair: Pair, now: string): Outcome {
  */
 export function applyMove(pair: Pair, move: Move, now: string): Outcome {
 	if (pair.state === 'removed' && move.type !== 'remove') {
-		const isReplay =
-			move.type === 'draft' && !isBlank(move.text) && move.text === pair.mine.text;
-		return isReplay ? pair : refuse('deleted', `This ${pair.kind} was removed.`);
+		// The partner's draft outlives a removed memory, and so do the words that were on their way to it.
+		const isForDraft = move.type === 'draft' && !isBlank(move.text) && !isBlank(pair.mine.text);
+		return isForDraft ? draft(pair, move) : refuse('deleted', `This ${pair.kind} was removed.`);
 	}
 	switch (move.type) {
 		case 'reword':

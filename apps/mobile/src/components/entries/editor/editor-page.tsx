@@ -9,6 +9,7 @@ import { EditorTools } from '@/components/entries/editor/editor-tools';
 import { PageHead } from '@/components/entries/editor/page-head';
 import { WritingInput } from '@/components/layout/writing-input';
 import { WritingPage } from '@/components/layout/writing-page';
+import { MergeNotice } from '@/components/outbox/merge-notice';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import type { EntryEditor } from '@/hooks/entries/use-entry-editor';
@@ -35,6 +36,7 @@ export function EditorPage({ editor }: { readonly editor: EntryEditor }): ReactN
 			footer={
 				<>
 					<AudienceNotice narrowing={editor.narrowing} />
+					{draft.wasMerged && <MergeNotice />}
 					<InlineError message={editor.problem} />
 					<View className={isCramped ? 'flex-row items-end' : 'gap-1'}>
 						<View className={isCramped ? 'max-w-1/2' : undefined}>

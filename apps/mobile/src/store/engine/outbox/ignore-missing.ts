@@ -1,10 +1,11 @@
 import { toAppError } from '@/store/engine/app-error';
 
-/** For a delete: what is already gone needs no deleting. */
-export async function ignoreMissing(request: Promise<unknown>): Promise<void> {
+/** For taking something back: what is already gone needs no taking back. */
+export async function ignoreMissing<Result>(request: Promise<Result>): Promise<Result | undefined> {
 	try {
-		await request;
+		return await request;
 	} catch (error) {
 		if (toAppError(error).status !== 404) throw error;
+		return undefined;
 	}
 }

@@ -19,6 +19,10 @@ const MOST_RECEIPTS = 300;
 
 export interface EnqueueOptions {
 	readonly base?: Base;
+	/** What the item said at `base`. */
+	readonly before?: unknown;
+	/** A write to the same item that goes ahead and becomes this one's base. Nothing replaces it. */
+	readonly first?: Pick<StoredWrite, 'kind' | 'payload'>;
 	/** The key of the draft that this write saves. It is cleared with it. */
 	readonly draftKey?: string;
 	/** The id of a write under "Couldn't send" that this one takes the place of. */
@@ -81,36 +85,49 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 			return unreadable.length + current.length - known.length;
 		},
 
-		add: (kind, input, { base = null, draftKey, resolves } = {}) =>
+		add: (kind, input, { base = null, before, first, draftKey, resolves } = {}) =>
 			inTurn(async () => {
 				// A closed account no longer sees its queue. The words stay in their draft.
 				if (!context.isOpen()) throw SIGNED_OUT;
 				const payload = kind.schema.parse(input);
 				const item = kind.item(payload);
 				const { writes } = getState().outbox;
+				// Several unsent saves are one change, also if the earlier was refused meanwhile.
 				const cancelled = writes.filter(
-					(write) =>
+					({ id, status, ...write }) =>
 						write.item === item &&
-						write.status === 'pending' &&
-						(kind.replaces === 'all' ||
-							(kind.replaces === 'base' && write.id === base)),
+						((kind.replaces === 'all' && status === 'pending') ||
+							(kind.replaces === 'base' && status !== 'sent' && id === base)),
 				);
 				const origin = cancelled.find(({ id }) => id === base);
-				const write: StoredWrite = {
+				const position = (writes.at(-1)?.position ?? 0) + 1;
+				const unsent: StoredWrite = {
 					id: timedName(services),
-					position: (writes.at(-1)?.position ?? 0) + 1,
+					position,
 					kind: kind.name,
 					item,
 					payload,
 					base: origin ? origin.base : base,
+					before: origin ? origin.before : before,
+					beforeIfConfirmed: origin?.wasTried ? before : origin?.beforeIfConfirmed,
 					status: 'pending',
 					wasTried: false,
 					notes: origin?.notes ?? {},
-					replaces: [...cancelled.map(({ id }) => id), ...(resolves ? [resolves] : [])],
-					draft: draftKey === undefined ? undefined : await drafts.hold(draftKey),
+					replaces: [],
 					unconfirmed: cancelled.flatMap(({ id, wasTried, unconfirmed }) =>
 						wasTried ? [id] : unconfirmed,
 					),
+				};
+				if (first) await put({ ...unsent, ...first });
+				const write: StoredWrite = {
+					...unsent,
+					...(first && {
+						id: timedName(services),
+						position: position + 1,
+						base: unsent.id,
+					}),
+					replaces: [...cancelled.map(({ id }) => id), ...(resolves ? [resolves] : [])],
+					draft: draftKey === undefined ? undefined : await drafts.hold(draftKey),
 				};
 				await put(write, write.replaces);
 				await removeReplaced(write).catch(context.reportStorageFailure);

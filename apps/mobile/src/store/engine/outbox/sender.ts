@@ -60,15 +60,21 @@ export function createSender(
 		const base = await queue.receiptFor(write.base);
 		let notes = { ...base.notes, ...write.notes };
 		let baseVersion = base.version;
+		let { before } = write;
 		if (!write.wasTried) {
 			const reached = write.unconfirmed.length > 0 ? await settle(write.unconfirmed) : null;
-			baseVersion = reached ?? baseVersion;
-			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, notes };
+			if (reached !== null) {
+				// A write that went first may have built on it already.
+				baseVersion = Math.max(reached, baseVersion ?? 0);
+				before = write.beforeIfConfirmed;
+			}
+			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, before, notes };
 			if (!(await queue.amend(write.id, begun))) return;
 		}
 		try {
 			const version = await bound.send({
 				stamp: { baseVersion, writeId: write.id },
+				before,
 				notes,
 				photoFiles,
 				call(route, request) {

@@ -7,6 +7,11 @@ import { z } from 'zod';
 export const baseSchema = z.union([z.number(), z.string(), z.null()]);
 export type Base = z.infer<typeof baseSchema>;
 
+/** The server has a later version of the item than the one that a draft was made from. */
+export function hasMovedOn(draftBase: Base, itemBase: Base): boolean {
+	return typeof draftBase === 'number' && typeof itemBase === 'number' && itemBase > draftBase;
+}
+
 const notesSchema = z.record(z.string(), z.string());
 export type Notes = z.infer<typeof notesSchema>;
 
@@ -18,6 +23,10 @@ export const storedWriteSchema = z.object({
 	item: z.string(),
 	payload: z.unknown(),
 	base: baseSchema,
+	/** What the item said at `base`, for a three-way merge. Writes of 0.1.0 lack it. */
+	before: z.unknown().optional(),
+	/** What the item says if the write in `unconfirmed` took effect. */
+	beforeIfConfirmed: z.unknown().optional(),
 	/** A sent write stays until the copy has caught up with it. */
 	status: z.enum(['pending', 'sent', 'refused']),
 	refusal: z.object({ code: z.string(), message: z.string() }).optional(),

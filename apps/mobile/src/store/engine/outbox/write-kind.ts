@@ -12,6 +12,8 @@ export interface SendContext {
 	readonly call: Call;
 	/** Goes into the body of a write to something that has versions. */
 	readonly stamp: { readonly baseVersion: number | null; readonly writeId: string };
+	/** What the item said at that version, if it is known. */
+	readonly before: unknown;
 	readonly notes: Notes;
 	readonly photoFiles: PhotoFiles;
 	saveNotes(notes: Notes): Promise<void>;
@@ -58,7 +60,7 @@ export interface WriteSpec<Payload> {
 	readonly schema: z.ZodType<Payload>;
 	/** Writes to one item are sent in order. */
 	readonly item: (payload: Payload) => string;
-	/** Which pending writes to the item it cancels: all, or the one that it was edited from. */
+	/** Which unsent writes to the item it cancels: all that are pending, or the one that it was edited from. */
 	readonly replaces?: 'all' | 'base';
 	/** Slow writes have a lane of their own. */
 	readonly isSlow?: (payload: Payload) => boolean;
@@ -112,6 +114,11 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 	}
 
 	return { ...spec, read, bind };
+}
+
+/** Nothing has version 0, so a deletion that knows of no version is held, and takes nothing unseen. */
+export function deletionQuery({ baseVersion }: SendContext['stamp']): { baseVersion: number } {
+	return { baseVersion: baseVersion ?? 0 };
 }
 
 /** The server's record, at this version, already holds what the write did, or something newer. */

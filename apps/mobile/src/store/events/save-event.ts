@@ -1,0 +1,55 @@
+import { fieldsOf, type CoupleEvent, type EventFields } from '@journal/core';
+
+import { selectCouple } from '@/store/circles/couple';
+import type { EnqueueOptions } from '@/store/engine/outbox/queue';
+import type { Runtime } from '@/store/runtime';
+
+import type { EventView } from './event-selectors';
+import { eventDelete, eventPut } from './event-writes';
+
+type How = Pick<EnqueueOptions, 'draftKey' | 'resolves'>;
+
+function edited(
+	{ store, services }: Runtime,
+	fields: EventFields,
+	over?: CoupleEvent,
+): CoupleEvent {
+	const state = store.getState();
+	const { me, circleId } = selectCouple(state);
+	const now = new Date(services.clock.now()).toISOString();
+	const keepsOrganiser = fields.organiserId === (over?.organiserId ?? null);
+	const origin = over ?? {
+		id: services.random.uuid(),
+		circleId: circleId ?? '',
+		spin: null,
+		createdBy: me.id,
+		createdAt: now,
+		version: 0,
+	};
+	return {
+		...origin,
+		...fields,
+		timeZone: fields.time && (fields.timeZone ?? state.session.timeZone),
+		organiserChangedBy: keepsOrganiser ? (over?.organiserChangedBy ?? null) : me.id,
+		updatedAt: now,
+	};
+}
+
+/** Queues `fields` over an event as it was seen, or as a new one. Resolves to its id. */
+export async function saveEvent(
+	runtime: Runtime,
+	fields: EventFields,
+	over?: EventView,
+	how?: How,
+): Promise<string> {
+	const event = edited(runtime, fields, over);
+	const before = over && fieldsOf(over);
+	await runtime.account().enqueue(eventPut, { event }, { ...how, base: over?.base, before });
+	return event.id;
+}
+
+/** It is held if the event has changed since it was `seen`. */
+export async function deleteEvent(runtime: Runtime, seen: EventView, how?: How): Promise<string> {
+	const options = { ...how, base: seen.base, before: fieldsOf(seen) };
+	return runtime.account().enqueue(eventDelete, { id: seen.id }, options);
+}
