@@ -90,7 +90,7 @@ test('an unsent entry for a former partner opens private after pairing anew', as
 	await next.call('joinCircle', { body: { code: (await a.call('createCircle')).code } });
 	await act(async () => {
 		device.setOnline(true);
-		await device.runtime.account().refresh();
+		await device.runtime.account().sync();
 	});
 
 	await press('Review');
