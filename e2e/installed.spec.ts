@@ -132,6 +132,10 @@ test('evicted storage: the app says so, and signing in brings the journal back',
 	await signIn(a.email);
 	await expect(page.locator('body')).toHaveAttribute('data-persist', 'asked');
 
+	// Safari keeps only a cookie that came from the server.
+	const renewed = await page.request.get('/app');
+	expect(renewed.headers()['set-cookie']).toMatch(/^journal-held-\d+=1; Path=\/app; Max-Age=/);
+
 	await page.goto('/health');
 	const browser = await context.newCDPSession(page);
 	const storageTypes = 'indexeddb,local_storage,cache_storage,service_workers';
@@ -143,7 +147,7 @@ test('evicted storage: the app says so, and signing in brings the journal back',
 	await expect(shown(page, 'Our first snow')).toBeVisible();
 
 	await button(page, 'Settings').click();
-	await button(page, 'Sign out').click();
+	await button(page, /^Sign out/).click();
 	await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 	await expect(button(page, 'Send me a code')).toBeVisible();
 	await page.reload();

@@ -108,6 +108,9 @@ test('where no passkey works, a mailed code lifts the lock for a while', async (
 	const code = server.mailbox.codeFor(email);
 	await field.fill(code === '000000' ? '000001' : '000000');
 	await expect(page.getByRole('alert')).toBeVisible();
+	await expect(page.getByRole('dialog').getByRole('button', { name: 'Unlock' })).toBeInViewport({
+		ratio: 1,
+	});
 	await review(page, 'lock-code');
 	await expect(page.getByText(SECRET)).toHaveCount(0);
 

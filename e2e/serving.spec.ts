@@ -17,7 +17,7 @@ test('the root leads to the app, whose code comes compressed and cacheable', asy
 test('a deep link gets the app, and a missing file does not', async ({ server, request }) => {
 	const page = await request.get(`${server.url}/app/day/2027-03-10`);
 	expect(await page.text()).toContain('id="root"');
-	expect(page.headers()['cache-control']).toBe('no-cache');
+	expect(page.headers()['cache-control']).toBe('no-store');
 	expect((await request.get(`${server.url}/app/missing.js`)).status()).toBe(404);
 });
 

@@ -58,7 +58,7 @@ test('in WebKit: sign-in, pairing, writing, a reveal, and a start with no server
 		await sam.call('putMemory', { params, body: { title: 'The ferry', date: '2026-08-01' } });
 		await sam.call('putPerspective', { params, body: { text: 'Chips at midnight' } });
 		await sam.call('finishMemory', { params });
-		await webkit.open(`${home.url}/app/memory/${params.id}`);
+		await webkit.reloadAt(`/app/memory/${params.id}`);
 		await webkit.type('Your side', 'Rain on the deck');
 		expect(await webkit.run(() => document.body.innerHTML)).not.toContain('Chips');
 		await webkit.press('Finish');
@@ -73,7 +73,7 @@ test('in WebKit: sign-in, pairing, writing, a reveal, and a start with no server
 	await test.step('a start with no server', async () => {
 		await webkit.run(() => navigator.serviceWorker.ready.then(() => null));
 		await home.stop();
-		await webkit.open(`${home.url}/app`);
+		await webkit.reloadAt('/app');
 		await webkit.expectText('Written in WebKit');
 	});
 });

@@ -13,6 +13,8 @@ const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 
 export interface WebKit {
 	open(url: string): Promise<void>;
+	/** Starts the app afresh at this path. */
+	reloadAt(path: string): Promise<void>;
 	/** The button with this name, in the dialog if one is open. */
 	press(name: string): Promise<void>;
 	type(field: string, text: string): Promise<void>;
@@ -90,6 +92,10 @@ export async function startWebKit(driverPath: string): Promise<WebKit> {
 		run,
 		close,
 		open: (url) => send(`${session}/url`, { url }),
+		async reloadAt(path) {
+			await run((to: string) => history.replaceState(null, '', to), path);
+			await send(`${session}/refresh`, {});
+		},
 		press: (name) => act('button, [role=button]', name, 'click', {}),
 		type: (field, text) => act('input, textarea', field, 'value', { text }),
 		expectText: (text) =>

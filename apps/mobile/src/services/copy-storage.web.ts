@@ -1,8 +1,16 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set, type UseStore } from 'idb-keyval';
 
 import type { KeyValueStorage } from './device-services';
 
-const database = createStore('journal-copy', 'records');
+const store = createStore('journal-copy', 'records');
+
+// Safari freezes a page that is left, and a transaction that waits for it blocks the next page.
+const database: UseStore = (mode, act) =>
+	store(mode, (records) => {
+		const result = act(records);
+		records.transaction.commit();
+		return result;
+	});
 
 /**
  * `localStorage` holds only about 5 MB. It keeps the queue and the drafts, because it is written

@@ -9,7 +9,11 @@ const YEAR_SECONDS = 31_536_000;
 
 const listeners = new Set<() => void>();
 let hasUpdate = false;
-let heldJournal = document.cookie.split('; ').includes(`${HELD_COOKIE}=1`);
+let heldJournal = hasCookie();
+
+function hasCookie(): boolean {
+	return document.cookie.split('; ').includes(`${HELD_COOKIE}=1`);
+}
 
 function phoneOfBrowser(): Installation['addableOn'] {
 	if (matchMedia('(display-mode: standalone)').matches) return null;
@@ -60,7 +64,9 @@ export const installation: Installation = {
 	},
 	heldJournal: () => heldJournal,
 	setHoldsJournal(holds) {
-		document.cookie = `${HELD_COOKIE}=1; Path=/app; Max-Age=${holds ? YEAR_SECONDS : 0}; SameSite=Lax`;
+		// Setting it again would undo the server's renewal, which is what Safari keeps.
+		if (holds !== hasCookie())
+			document.cookie = `${HELD_COOKIE}=1; Path=/app; Max-Age=${holds ? YEAR_SECONDS : 0}; SameSite=Lax`;
 		if (!holds) return;
 		heldJournal = false;
 		if ('storage' in navigator) navigator.storage.persist().catch(doWithout);

@@ -23,6 +23,8 @@ async function transact<Result>(
 		const request = act(transaction.objectStore(STORE));
 		transaction.oncomplete = () => resolve(request.result);
 		transaction.onabort = () => reject(transaction.error);
+		// Otherwise a page that Safari freezes now would block the next one.
+		transaction.commit();
 	}).finally(() => database.close());
 }
 

@@ -31,7 +31,12 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
 			});
 			scope.addHook('onSend', async (request, reply) => {
 				const isForEver = reply.statusCode < 400 && HASHED_FILE.test(request.url);
-				reply.header('cache-control', isForEver ? FOR_EVER : 'no-cache');
+				// Over https, no-store stops Safari freezing a page that is left, with its database in use.
+				const isPage = String(reply.getHeader('content-type')).startsWith('text/html');
+				reply.header(
+					'cache-control',
+					isForEver ? FOR_EVER : isPage ? 'no-store' : 'no-cache',
+				);
 				if (isForEver) return;
 				// The worker's folder is /app/, but it also has to open "/app" and "/".
 				reply.header('service-worker-allowed', '/');

@@ -1,4 +1,4 @@
-import { noticeSchema, PARTNER_CHANNEL, REMINDER_HOUR, type Device } from '@journal/core';
+import { PARTNER_CHANNEL, REMINDER_HOUR, tappedSchema, type Device } from '@journal/core';
 import type * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -14,7 +14,6 @@ import { createTurns } from '@/utils/in-turn';
 type Library = typeof Expo;
 
 const REMINDER_CHANNEL = 'reminders';
-const tappedSchema = noticeSchema.partial({ kind: true });
 
 async function loadLibrary(): Promise<Library> {
 	// eslint-disable-next-line @typescript-eslint/no-require-imports -- on demand, also under jest
