@@ -1,11 +1,13 @@
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { AnyWriteKind, BoundWrite } from '@/store/engine/outbox/write-kind';
 
+import { circleLeave } from './circles/circle-leave';
 import { entryDelete } from './entries/entry-delete';
 import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
 import { eventWrites } from './events/event-writes';
 import { moodWrites } from './moods/mood-writes';
+import { revealRepeats } from './reveals/reveal-repeats';
 import { revealWrites } from './reveals/reveal-writes';
 
 const KINDS: readonly AnyWriteKind[] = [
@@ -14,6 +16,8 @@ const KINDS: readonly AnyWriteKind[] = [
 	entryDelete,
 	...moodWrites,
 	...revealWrites,
+	...revealRepeats,
+	circleLeave,
 	...eventWrites,
 ];
 

@@ -21,6 +21,7 @@ import {
 	toOnlineOnlyError,
 } from './engine/app-error';
 import { createCall } from './engine/call';
+import { adoptIfForgotten } from './engine/healing/adopt-account';
 import { createEndedSessions } from './engine/session/ended-sessions';
 import {
 	NO_ACCOUNT,
@@ -195,6 +196,8 @@ export function createRuntime(services: DeviceServices): Runtime {
 		const server = chosenServer();
 		const credentials = await signingIn.verify(server, email, code);
 		const me = await createCall(services, server, credentials.token)(ROUTES.getMe, {});
+		for (const old of store.getState().session.endedSessions)
+			if (await adoptIfForgotten(services, old, server, me)) await ended.remove(old);
 		await recordsOf(services, credentials).set('me', me);
 		await services.token.write(JSON.stringify(credentials)).catch(failWith(DEVICE_STORAGE));
 		await open(credentials, me);

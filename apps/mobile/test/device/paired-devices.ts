@@ -106,3 +106,13 @@ export const textsOf = (entries: readonly Pick<Entry, 'text'>[]): string[] =>
 	entries.map(({ text }) => text);
 
 export const diskText = (device: TestDevice): string => JSON.stringify([...device.disk.records]);
+
+/** The device's tables, in the form of the server tests' `readRecords`. */
+export function copyOf(device: TestDevice): Map<string, unknown> {
+	const { tables } = device.runtime.store.getState().copy;
+	return new Map(
+		Object.entries(tables).flatMap(([kind, table]) =>
+			[...table].map(([id, record]) => [`${kind} ${id}`, record] as const),
+		),
+	);
+}

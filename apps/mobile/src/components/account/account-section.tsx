@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import LogOut from 'lucide-react-native/icons/log-out';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
@@ -11,7 +13,9 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { useClearing } from '@/hooks/account/use-clearing';
 import { useExport } from '@/hooks/account/use-export';
 import { useSession } from '@/hooks/account/use-session';
+import { useAppSelector } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
+import { selectOnlyHere } from '@/store/engine/healing/only-here';
 
 const DELETING = [
 	'Everything you wrote is removed, shared or private, with your photos and moods.',
@@ -23,6 +27,7 @@ export function AccountSection(): ReactNode {
 	const { me, endedSessions, deleteAccount } = useSession();
 	const { signOut, clearEnded } = useClearing();
 	const exporting = useExport();
+	const onlyHere = useAppSelector(selectOnlyHere).length;
 	const toast = useToast();
 	const [isDeleting, setIsDeleting] = useState(false);
 
@@ -45,6 +50,14 @@ export function AccountSection(): ReactNode {
 					isDisabled={exporting.isBusy}
 					onPress={exporting.start}
 				/>
+				{onlyHere > 0 && (
+					<Row
+						icon={RotateCcw}
+						title="Only on this device"
+						detail="Words that the server lost, and the export lacks"
+						onPress={() => router.push('/put-back')}
+					/>
+				)}
 				<Row icon={LogOut} title="Sign out" detail={me?.user.email} onPress={signOut} />
 				{endedSessions
 					.filter(({ reason }) => reason === 'account_deleted')

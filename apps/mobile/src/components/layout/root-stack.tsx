@@ -66,6 +66,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="pairing" />
 				<Stack.Screen name="settings" />
 				<Stack.Screen name="premium" />
+				<Stack.Screen name="put-back" />
 			</Stack.Protected>
 		</Stack>
 	);

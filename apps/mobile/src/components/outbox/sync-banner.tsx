@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { useSyncStatus } from '@/hooks/outbox/use-sync-status';
 import { useLasting } from '@/hooks/use-lasting';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { isOwnFault } from '@/store/engine/app-error';
+import type { Report } from '@/store/engine/healing/differences';
 
 /** A write that is sent sooner than this gets no banner, so that saving does not shake the page. */
 const SLOW_MS = 3000;
@@ -25,14 +27,32 @@ function connectionNotice(isOffline: boolean, pendingCount: number): string {
 	return `Offline. ${changes(pendingCount)} will be sent when you’re back.`;
 }
 
+function noticeOfRestore(report: Report | null): string | null {
+	if (!report || report.isSeen) return null;
+	const count = Object.values(report.counts).reduce((sum, each) => sum + each, 0);
+	const putBack = count > 0 ? ` This device put back ${changes(count)}.` : '';
+	return `Your server went back to an earlier time.${putBack}`;
+}
+
 /** What stands between the user's words and the server. Draws nothing while all is well. */
 export function SyncBanner(): ReactNode {
 	const router = useRouter();
 	const { isOffline, pendingCount, refusedCount } = useSyncStatus();
 	const isSlow = useLasting(pendingCount > 0, SLOW_MS);
+	const restoreNotice = useAppSelector(({ copy }) => noticeOfRestore(copy.report));
 	const storageNotices = useStorageNotices();
-	const fault = useAppSelector(({ copy: { error } }) => (error && isOwnFault(error) ? error : null));
-	if (!isOffline && !isSlow && !fault && refusedCount === 0 && storageNotices.length === 0) return null;
+	const fault = useAppSelector(({ copy: { error } }) =>
+		error && isOwnFault(error) ? error : null,
+	);
+	if (
+		!isOffline &&
+		!isSlow &&
+		!restoreNotice &&
+		!fault &&
+		refusedCount === 0 &&
+		storageNotices.length === 0
+	)
+		return null;
 
 	return (
 		<View role="status" aria-live="polite" className="gap-2 px-4 pb-3">
@@ -46,6 +66,13 @@ export function SyncBanner(): ReactNode {
 				/>
 			))}
 			{fault && <Banner icon={CircleAlert} tone="danger" message={fault.message} />}
+			{restoreNotice && (
+				<Banner
+					icon={RotateCcw}
+					message={restoreNotice}
+					action={{ label: 'See', onPress: () => router.push('/put-back') }}
+				/>
+			)}
 			{refusedCount > 0 && (
 				<Banner
 					icon={CircleAlert}

@@ -1,4 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -12,11 +13,13 @@ import { NoteSheet } from '@/components/reveals/note-sheet';
 import { StatusBadges } from '@/components/reveals/status-badges';
 import { TopicHeading } from '@/components/reveals/topic-heading';
 import { PendingMark } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import type { Leftover } from '@/hooks/reveals/use-side-draft';
+import { useAppSelector } from '@/hooks/use-runtime';
 import type { Person } from '@/store/circles/couple';
 import type { RevealView } from '@/store/reveals/reveal-view';
 
@@ -51,12 +54,21 @@ export function ReadingPage({ view, partner, leftover, isJustOpened }: Props): R
 	const { couple, mine, theirs } = view;
 	const [noting, setNoting] = useState<{ from?: Leftover } | null>(null);
 	const scroll = useRef<ScrollView>(null);
+	const isChanged = useAppSelector(({ copy }) =>
+		copy.differences.some((one) => one.id === view.reveal.id && one.isChanged),
+	);
 	const mayNote = mine.note === null && !couple.isReadOnly;
 
 	return (
 		<InnerPage isScrolling={false} actions={<StatusBadges view={view} />}>
 			<PageScroll ref={scroll} contentContainerStyle={{ paddingBottom: 32 }}>
 				<TopicHeading view={view} />
+				{isChanged && (
+					<Banner
+						icon={RotateCcw}
+						message="This is how you first saw it. Since your server was restored, it says something else there."
+					/>
+				)}
 				<Animated.View entering={isJustOpened ? FadeInDown : undefined}>
 					<BothSides
 						view={view}

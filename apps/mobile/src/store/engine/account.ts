@@ -13,10 +13,11 @@ import { createCall, type Call, type RequestParts, type UncheckedCall } from './
 import { createCopy } from './copy/copy';
 import { copyChanged, EMPTY_COPY } from './copy/copy-slice';
 import { createDrafts, type Drafts } from './drafts';
+import { differencesOf } from './healing/differences';
 import { createLive } from './live';
 import { outboxClosed } from './outbox/outbox-slice';
 import { createQueue, type Queue } from './outbox/queue';
-import { createSender } from './outbox/sender';
+import { createSender, type Sender } from './outbox/sender';
 import { openRecords, type Records } from './records';
 import { preferenceSet, sessionChanged } from './session/session-slice';
 
@@ -48,6 +49,8 @@ export interface Account {
 	discard(writeId: string): Promise<void>;
 	/** Resolves once the copy has caught up with the server, or failed to. */
 	sync(): Promise<void>;
+	/** The person has seen what was put back after a restore. */
+	markReportSeen(): Promise<void>;
 	setPreference(name: string, value: unknown): Promise<void>;
 	/** Reads the device's records, shows the account, and begins to sync. */
 	open(me: Me): Promise<void>;
@@ -115,10 +118,10 @@ export function createAccount(
 	const drafts = createDrafts(context);
 	const photos = createKeptPhotos(context);
 	const queue = createQueue(context, drafts);
-	const copy = createCopy(context, queue);
+	const copy = createCopy(context, queue, () => sender.pump());
 	const isSending = (): boolean =>
 		store.getState().outbox.writes.some(({ status }) => status === 'pending');
-	const sender = createSender(context, queue, () =>
+	const sender: Sender = createSender(context, queue, copy, () =>
 		copy.syncWithin(isSending() ? GATHER_MS : AFTER_WRITE_MS),
 	);
 	const live = createLive(services, credentials, {
@@ -128,6 +131,7 @@ export function createAccount(
 			void copy.sync();
 		},
 		onClose(isSignedOut) {
+			copy.fallBehind();
 			// Only the API's own 401 ends a session.
 			if (isSignedOut || store.getState().copy.isCatchingUp) void copy.sync();
 		},
@@ -137,6 +141,7 @@ export function createAccount(
 	function wake(): void {
 		if (!isOpen) return;
 		dispatch(copyChanged({ isCatchingUp: true }));
+		copy.fallBehind();
 		copy.syncWithin(GATHER_MS);
 		live.connect();
 		sender.retryNow();
@@ -171,6 +176,7 @@ export function createAccount(
 		photos,
 		keepPhoto: photos.keep,
 		sync: copy.sync,
+		markReportSeen: copy.markReportSeen,
 		clearCopy,
 		wake,
 		async enqueue(kind, payload, how) {
@@ -191,6 +197,8 @@ export function createAccount(
 			// The queue goes first: it removes the drafts that its writes have saved.
 			const unreadableCount = (await queue.load()) + (await drafts.load());
 			await recentMonths;
+			for (const write of store.getState().outbox.writes)
+				if (write.wasTried) copy.expect(write);
 			dispatch(
 				sessionChanged({
 					status: 'signed-in',
@@ -228,6 +236,8 @@ export function createAccount(
 			await drafts.drop();
 			await photos.removeAll();
 			await clearCopy();
+			const differences = differencesOf(records);
+			await differences.remove(await differences.names());
 			await records.remove(await records.names());
 		},
 	};

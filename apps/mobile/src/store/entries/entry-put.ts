@@ -9,7 +9,7 @@ import {
 	type SendContext,
 } from '@/store/engine/outbox/write-kind';
 import { keptFileOf } from '@/store/photos/kept-photos';
-import { uploadPhotos } from '@/store/photos/upload-photos';
+import { replaceLostPhotos, uploadPhotos } from '@/store/photos/upload-photos';
 
 import { asUploaded, beforeOf, saysTheSame } from './entry-content';
 
@@ -45,9 +45,10 @@ export const entryPut = defineWrite<EntryPayload>({
 		try {
 			return await put(payload, context);
 		} catch (error) {
-			// The server removes an upload that no entry has claimed for a while.
+			// The server removes an upload that no entry has claimed for a while, and a restore loses some.
 			if (toAppError(error).code !== 'photo_missing') throw error;
-			return put(payload, { ...context, notes: {} });
+			const photos = await replaceLostPhotos(payload.photos, context);
+			return put({ ...payload, photos }, { ...context, notes: {} });
 		}
 	},
 	apply: {

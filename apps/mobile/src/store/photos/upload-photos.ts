@@ -3,7 +3,7 @@ import { ROUTES, type PhotoFile } from '@journal/core';
 import { invalid } from '@/store/engine/app-error';
 import type { SendContext } from '@/store/engine/outbox/write-kind';
 
-import { keptFileOf, uploadedFileOf } from './photo-names';
+import { keptFileOf, serverFileOf, uploadedFileOf } from './photo-names';
 
 const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add it again.');
 
@@ -28,4 +28,34 @@ export async function uploadPhotos(
 		if (uri) await photoFiles.keep(uploadedFileOf(file, onServer), uri).catch(() => undefined);
 	}
 	return photos.map(({ path }) => uploaded[path] ?? path);
+}
+
+/**
+ * After a restore the server may lack photos that it once had. Those that this device holds are
+ * uploaded again. Resolves to the photos that there still are, each under its path on the server.
+ */
+export async function replaceLostPhotos(
+	photos: readonly PhotoFile[],
+	{ call, photoFiles }: SendContext,
+): Promise<PhotoFile[]> {
+	const paths = photos.map(({ path }) => path).filter((path) => !keptFileOf(path));
+	if (paths.length === 0) return [...photos];
+	const { items: present } = await call(ROUTES.linkPhotos, { query: { paths: paths.join() } });
+	const names = await photoFiles.names();
+
+	async function replace(photo: PhotoFile): Promise<PhotoFile[]> {
+		if (!paths.includes(photo.path) || present.some(({ path }) => path === photo.path))
+			return [photo];
+		const stem = serverFileOf(photo.path, 'full', '');
+		const file = names.find((name) => name.startsWith(stem));
+		const [upload, uri] = file
+			? [await photoFiles.uploadOf(file), await photoFiles.uriOf(file)]
+			: [];
+		if (!file || !upload || !uri) return [];
+		const { path } = await call(ROUTES.uploadPhoto, { upload });
+		const name = serverFileOf(path, 'full', file.slice(stem.length));
+		await photoFiles.keep(name, uri).catch(() => undefined);
+		return [{ ...photo, path }];
+	}
+	return (await Promise.all(photos.map(replace))).flat();
 }

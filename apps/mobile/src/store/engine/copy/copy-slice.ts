@@ -2,6 +2,7 @@ import type { RecordKind, RecordOf } from '@journal/core';
 import { createAction, type Action } from '@reduxjs/toolkit';
 
 import type { AppError } from '@/store/engine/app-error';
+import type { Difference, Report } from '@/store/engine/healing/differences';
 
 export type Tables = { readonly [Kind in RecordKind]?: ReadonlyMap<string, RecordOf<Kind>> };
 
@@ -12,6 +13,9 @@ export interface CopyState {
 	readonly isWhole: boolean;
 	/** The app has just come to the front, and has yet to hear what changed while it was away. */
 	readonly isCatchingUp: boolean;
+	/** Where `tables` holds what this device knew, in place of what a restored server says. */
+	readonly differences: readonly Difference[];
+	readonly report: Report | null;
 	/** Why the last sync failed. */
 	readonly error: AppError | null;
 }
@@ -20,6 +24,8 @@ export const EMPTY_COPY: CopyState = {
 	tables: {},
 	isWhole: false,
 	isCatchingUp: true,
+	differences: [],
+	report: null,
 	error: null,
 };
 

@@ -1,15 +1,18 @@
-import { LEFT_CIRCLE, ROUTES, type SyncPage } from '@journal/core';
+import { isRecordKind, LEFT_CIRCLE, ROUTES, type SyncItem, type SyncPage } from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
-import { toAppError } from '@/store/engine/app-error';
+import { isOwnFault, toAppError, UPDATE_NEEDED } from '@/store/engine/app-error';
 import { backoffMs } from '@/store/engine/backoff';
+import { createHealing } from '@/store/engine/healing/healing';
 import type { Queue } from '@/store/engine/outbox/queue';
+import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
 import { createTurns } from '@/utils/in-turn';
 
 import { copyChanged } from './copy-slice';
-import { createMonths } from './months';
+import { circleOf, createMonths, keyOf, recordOf } from './months';
+import { createSentWrites } from './sent-writes';
 import { createStoredCopy, START, type Position } from './stored-copy';
 
 /** Older months are read this long after the recent ones, so that the first screen comes first. */
@@ -23,26 +26,68 @@ export interface Copy {
 	sync(): Promise<void>;
 	/** Syncs after `ms` at the latest, so that several reasons to sync cost one request. */
 	syncWithin(ms: number): void;
+	/** The server was out of reach, and may have been restored meanwhile. */
+	fallBehind(): void;
+	/** False while the device has to pull before it pushes. It then syncs, and calls `onMaySend`. */
+	maySend(): boolean;
+	/** The write is about to be sent for the first time. */
+	expect(write: StoredWrite): void;
+	/** The person has seen what was put back. */
+	markReportSeen(): Promise<void>;
 	/** Resolves once nothing more will be stored. */
 	stop(): Promise<void>;
 }
 
-export function createCopy(context: AccountContext, queue: Queue): Copy {
+export function createCopy(context: AccountContext, queue: Queue, onMaySend: () => void): Copy {
 	const { call, dispatch, getState } = context;
 	const { clock, random } = context.services;
 	const months = createMonths();
 	const stored = createStoredCopy(context, months);
 	const profile = createProfile(context);
+	const healing = createHealing(context, queue, months);
+	const sentWrites = createSentWrites(context, queue);
 	const inTurn = createTurns();
 	let position = START;
 	let saving = Promise.resolve();
 	let waiting: Promise<void> | undefined;
 	let timer: { at: number; cancel: Cancel } | undefined;
 	let failures = 0;
+	let isBehind = true;
+	/** A restore holds this person's sealed texts until a sync says that nothing is left to send. */
+	let mayHoldTexts = true;
+	let isReviewed = false;
+
+	const writes = (): readonly StoredWrite[] => getState().outbox.writes;
+	const hasWork = (): boolean =>
+		writes().some(({ status }) => status !== 'refused') ||
+		(healing.hasDifferences() && !isReviewed);
+
+	function endWait(): void {
+		if (!isBehind) return;
+		isBehind = false;
+		onMaySend();
+	}
 
 	function show(): void {
 		const isWhole = position.isWhole && !position.isDamaged;
-		dispatch(copyChanged({ tables: months.tables(), isWhole }));
+		dispatch(copyChanged({ tables: healing.tables(), isWhole }));
+	}
+
+	function showMe(): void {
+		const me = healing.me();
+		if (me) profile.show(me);
+	}
+
+	function file(item: SyncItem): void {
+		if (item.kind === 'me' && !recordOf('me', item.record)) throw UPDATE_NEEDED;
+		if (item.kind === LEFT_CIRCLE) months.dropCircle(item.id);
+		if (item.record !== null) return void months.put(item);
+		const old = months.get(item);
+		const me = old?.record
+			? recordOf('me', months.get({ kind: 'me', id: context.userId })?.record)
+			: null;
+		const wasSeen = me ? ['', me.circle?.id].includes(circleOf(old?.record)) : old?.wasSeen;
+		months.put({ ...item, wasSeen });
 	}
 
 	/** The next page is asked for while this one is stored, and taken in only after that. */
@@ -51,11 +96,8 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 		if (!context.isOpen()) return;
 		const isWhole = position.isWhole || !page.hasMore;
 		if (page.nextCursor === position.cursor && isWhole === position.isWhole) return;
-		for (const item of page.items) {
-			if (item.kind === LEFT_CIRCLE) months.dropCircle(item.id);
-			if (item.kind === 'me') profile.show(item.record);
-			else months.put(item);
-		}
+		page.items.forEach(file);
+		if (page.items.some(({ kind }) => kind === 'me')) showMe();
 		position = { ...position, cursor: page.nextCursor, isWhole };
 		show();
 		saving = save(position);
@@ -72,29 +114,74 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 
 	async function followFeed(): Promise<void> {
 		for (let hasMore = true; hasMore && context.isOpen();) {
-			const page = await call(ROUTES.sync, { query: { cursor: position.cursor } });
+			const keepSealed = mayHoldTexts && hasWork() ? 'true' : undefined;
+			const page = await call(ROUTES.sync, {
+				query: { cursor: position.cursor, keepSealed },
+			});
+			mayHoldTexts &&= keepSealed !== undefined;
 			await takeIn(page);
+			for (const item of page.items) sentWrites.hear(keyOf(item));
 			hasMore = page.hasMore;
+			// A long first sync holds back no write.
+			if (hasMore && !healing.hasDifferences()) endWait();
 		}
 		await saving;
 	}
 
+	/** The copy and its old cursor stay until the differences are stored, so this can be cut short. */
+	async function followRewoundFeed(): Promise<void> {
+		[isBehind, mayHoldTexts, isReviewed] = [true, true, false];
+		const keepSealed = 'true';
+		let page = await call(ROUTES.sync, { query: { lostCursor: position.cursor, keepSealed } });
+		const { lost } = page;
+		if (!lost) throw UPDATE_NEEDED;
+		const items = [...page.items];
+		while (page.hasMore) {
+			page = await call(ROUTES.sync, { query: { cursor: page.nextCursor, keepSealed } });
+			items.push(...page.items);
+		}
+		await saving;
+		if (!context.isOpen()) return;
+		const served = new Map(items.map((item) => [keyOf(item), item]));
+		await healing.noteDifferences(served, lost);
+		for (const item of months.items())
+			if (!served.has(keyOf(item)) && (isRecordKind(item.kind) || item.kind === LEFT_CIRCLE))
+				months.forget(item);
+		position = START;
+		await takeIn({ ...page, items });
+		await saving;
+	}
+
 	async function catchUp(): Promise<void> {
-		const sent = getState().outbox.writes.filter(({ status }) => status === 'sent');
-		const isCursorLost = await followFeed().then(
-			() => false,
-			(error: unknown) => {
-				if (['rewound', 'invalid'].includes(toAppError(error).code)) return true;
-				throw error;
-			},
-		);
-		// What the device holds stays meanwhile: a record goes only when the server says so.
-		if (isCursorLost || position.isDamaged) {
+		const sent = writes().filter(({ status }) => status === 'sent');
+		try {
+			await followFeed();
+		} catch (error) {
+			const { code } = toAppError(error);
+			if (code === 'rewound') await followRewoundFeed();
+			else if (code === 'invalid') position = { ...position, isDamaged: true };
+			else throw error;
+		}
+		if (position.isDamaged) {
 			position = START;
 			await followFeed();
 		}
-		// The copy now holds what these writes did.
-		if (sent.length > 0 && context.isOpen()) await queue.remove(sent.map(({ id }) => id));
+		if (!context.isOpen()) return;
+
+		const last = writes();
+		await healing.follow(sent);
+		await sentWrites.settle(sent);
+		if (healing.hasDifferences()) {
+			await healing.review();
+			show();
+			showMe();
+			await profile.save();
+		}
+		isReviewed = true;
+		if (writes().some((write) => write.status === 'pending' && !last.includes(write)))
+			onMaySend();
+		endWait();
+		if (mayHoldTexts && !hasWork()) syncWithin(0);
 		await profile.tellZone();
 	}
 
@@ -112,6 +199,8 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 			} catch (thrown) {
 				const error = toAppError(thrown);
 				dispatch(copyChanged({ error, isCatchingUp: false }));
+				// Waiting for the feed is no use if it is the app that cannot follow it.
+				if (isOwnFault(error)) endWait();
 				syncWithin(error.retryAfterMs ?? backoffMs(++failures, random));
 			}
 		}));
@@ -127,8 +216,17 @@ export function createCopy(context: AccountContext, queue: Queue): Copy {
 	return {
 		sync,
 		syncWithin,
+		expect: sentWrites.expect,
+		markReportSeen: healing.markSeen,
+		fallBehind: () => void (isBehind = true),
+		maySend() {
+			if (isBehind) void sync();
+			return !isBehind;
+		},
 		load() {
-			const recent = inTurn(() => stored.loadRecent().then(show));
+			const recent = inTurn(() =>
+				Promise.all([stored.loadRecent(), healing.load()]).then(show),
+			);
 			void inTurn(async () => {
 				if (stored.hasOlder())
 					await new Promise<void>((go) => clock.after(OLDER_AFTER_MS, go));

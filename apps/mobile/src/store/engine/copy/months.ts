@@ -3,8 +3,9 @@ import {
 	RECORD_SCHEMAS,
 	type RecordKind,
 	type RecordOf,
-	type SyncItem,
+	syncItemSchema,
 } from '@journal/core';
+import { z } from 'zod';
 
 import { FILING_DAYS } from '@/store/filing-days';
 
@@ -15,15 +16,26 @@ export const CURRENT = 'current';
 /** Deletions, and records that this version of the app does not understand. */
 export const UNSHOWN = 'unshown';
 
+export const filedItemSchema = syncItemSchema.extend({
+	/** Of a deletion: this device saw the record go while it could still read the circle. */
+	wasSeen: z.boolean().optional(),
+});
+
+export type FiledItem = z.infer<typeof filedItemSchema>;
+type Key = Pick<FiledItem, 'kind' | 'id'>;
 type OpenTables = { [Kind in RecordKind]?: Map<string, RecordOf<Kind>> };
 
 /** The feed's items by month, as they are stored, and by kind, as screens read them. */
 export interface Months {
 	/** Files an item in place of what had its id, and returns its month. */
-	put(item: SyncItem): string;
+	put(item: FiledItem): string;
+	get(key: Key): FiledItem | undefined;
+	items(): FiledItem[];
+	/** Leaves no sign that it was there, unlike a deletion. */
+	forget(key: Key): void;
 	/** Forgets every record of a circle. */
 	dropCircle(circleId: string): void;
-	itemsOf(month: string): SyncItem[];
+	itemsOf(month: string): FiledItem[];
 	names(): string[];
 	/** The months that have changed since this was last asked. */
 	takeChanged(): string[];
@@ -36,12 +48,27 @@ function isRecord<Kind extends RecordKind>(kind: Kind, value: unknown): value is
 	return value !== null && RECORD_SCHEMAS[kind].safeParse(value).success;
 }
 
-function keyOf({ kind, id }: SyncItem): string {
-	return `${kind}/${id}`;
+/** Null for a deletion, and undefined for nothing or for what this version does not understand. */
+export function recordOf<Kind extends RecordKind>(
+	kind: Kind,
+	value: unknown,
+): RecordOf<Kind> | null | undefined {
+	if (value === null) return null;
+	return isRecord(kind, value) ? value : undefined;
+}
+
+/** Empty for what belongs to no circle. */
+export function circleOf(record: unknown): string {
+	return Object(record).circleId ?? '';
+}
+
+/** The same as the `item` of a write to that record. */
+export function keyOf({ kind, id }: Key): string {
+	return `${kind}:${id}`;
 }
 
 export function createMonths(): Months {
-	const months = new Map<string, Map<string, SyncItem>>();
+	const months = new Map<string, Map<string, FiledItem>>();
 	const monthByKey = new Map<string, string>();
 	const changed = new Set<string>();
 	let shown: Tables = {};
@@ -52,7 +79,7 @@ export function createMonths(): Months {
 		return (tables[kind] ??= new Map<string, RecordOf<Kind>>(shown[kind]));
 	}
 
-	function show<Kind extends RecordKind>(kind: Kind, { id, record }: SyncItem): string {
+	function show<Kind extends RecordKind>(kind: Kind, { id, record }: FiledItem): string {
 		if (!isRecord(kind, record)) {
 			if ((open[kind] ?? shown[kind])?.has(id)) openTable(kind).delete(id);
 			return UNSHOWN;
@@ -69,7 +96,19 @@ export function createMonths(): Months {
 		changed.add(month);
 	}
 
+	function items(): FiledItem[] {
+		return [...months.values()].flatMap((month) => [...month.values()]);
+	}
+
+	function forget(item: Key): void {
+		if (isRecordKind(item.kind)) openTable(item.kind).delete(item.id);
+		unfile(keyOf(item));
+	}
+
 	return {
+		items,
+		forget,
+		get: (item) => months.get(monthByKey.get(keyOf(item)) ?? '')?.get(keyOf(item)),
 		put(item) {
 			const key = keyOf(item);
 			const month = isRecordKind(item.kind) ? show(item.kind, item) : UNSHOWN;
@@ -79,13 +118,10 @@ export function createMonths(): Months {
 			changed.add(month);
 			return month;
 		},
-		dropCircle(circleId) {
-			for (const item of [...months.values()].flatMap((items) => [...items.values()])) {
-				if (Object(item.record).circleId !== circleId) continue;
-				if (isRecordKind(item.kind)) openTable(item.kind).delete(item.id);
-				unfile(keyOf(item));
-			}
-		},
+		dropCircle: (circleId) =>
+			items()
+				.filter(({ record }) => circleOf(record) === circleId)
+				.forEach(forget),
 		itemsOf: (month) => [...(months.get(month)?.values() ?? [])],
 		names: () => [...months.keys()],
 		takeChanged() {

@@ -1,9 +1,9 @@
-import { dayKeyAt, shiftDay, syncItemSchema, type SyncItem } from '@journal/core';
+import { dayKeyAt, shiftDay } from '@journal/core';
 import { z } from 'zod';
 
 import type { AccountContext } from '@/store/engine/account-context';
 
-import { UNSHOWN, type Months } from './months';
+import { filedItemSchema, UNSHOWN, type FiledItem, type Months } from './months';
 
 const INDEX = 'index';
 /** In UTF-16 units of JSON. Sealed, that stays under the 2 MB that Android allows one value. */
@@ -20,7 +20,7 @@ const positionSchema = z.object({
 });
 /** Written last, with the stamp of every part, so that a save that was cut short is noticed. */
 const indexSchema = positionSchema.extend({ stamps: z.record(z.string(), z.string()) });
-const partSchema = z.object({ stamp: z.string(), items: z.array(syncItemSchema) });
+const partSchema = z.object({ stamp: z.string(), items: z.array(filedItemSchema) });
 
 /** How far the device has followed the feed. */
 export type Position = z.infer<typeof positionSchema>;
@@ -36,7 +36,7 @@ export interface StoredCopy {
 	save(position: Position): Promise<void>;
 }
 
-function split(items: readonly SyncItem[]): (readonly SyncItem[])[] {
+function split(items: readonly FiledItem[]): (readonly FiledItem[])[] {
 	if (items.length < 2 || JSON.stringify(items).length <= LARGEST_PART) return [items];
 	const half = Math.ceil(items.length / 2);
 	return [...split(items.slice(0, half)), ...split(items.slice(half))];

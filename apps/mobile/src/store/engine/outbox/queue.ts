@@ -35,6 +35,13 @@ export interface Queue {
 	load(): Promise<number>;
 	/** Resolves to the write's id, which is the base for the next edit of that item. */
 	add<Payload>(kind: WriteKind<Payload>, payload: Payload, how?: EnqueueOptions): Promise<string>;
+	/** Queues a write as it is given, ahead of another or last. It cancels nothing. */
+	insert(
+		write: Pick<StoredWrite, 'kind' | 'item' | 'payload' | 'base' | 'before'>,
+		aheadOf?: string,
+	): Promise<string>;
+	/** Makes a sent write pending again, as if its reply had been lost. */
+	resend(id: string): Promise<void>;
 	/** Changes a write that is still pending. False if it has been replaced or finished. */
 	amend(id: string, change: Partial<StoredWrite>): Promise<boolean>;
 	finish(id: string, receipt: Receipt, refusal?: AppError): Promise<void>;
@@ -132,6 +139,35 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 				await put(write, write.replaces);
 				await removeReplaced(write).catch(context.reportStorageFailure);
 				return write.id;
+			}),
+
+		insert: ({ kind, item, payload, base, before }, aheadOf) =>
+			inTurn(async () => {
+				const { writes } = getState().outbox;
+				const at = writes.findIndex(({ id }) => id === aheadOf);
+				const next = writes[at]?.position ?? (writes.at(-1)?.position ?? 0) + 2;
+				const position = (next + (writes[at - 1]?.position ?? next - 2)) / 2;
+				const id = timedName(services);
+				const fresh = { wasTried: false, notes: {}, replaces: [], unconfirmed: [] };
+				await put({
+					id,
+					position,
+					kind,
+					item,
+					payload,
+					base,
+					before,
+					status: 'pending',
+					...fresh,
+				});
+				return id;
+			}),
+
+		resend: (id) =>
+			inTurn(async () => {
+				const write = await records.get(id, storedWriteSchema);
+				if (write?.status === 'sent') await put({ ...write, status: 'pending' });
+				else dispatch(writesChanged({ put: write && [write], removed: [id] }));
 			}),
 
 		amend: (id, change) =>

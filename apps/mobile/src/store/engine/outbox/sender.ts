@@ -11,6 +11,7 @@ import {
 	type AppError,
 } from '@/store/engine/app-error';
 import { backoffMs } from '@/store/engine/backoff';
+import type { Copy } from '@/store/engine/copy/copy';
 
 import { progressed } from './outbox-slice';
 import type { Queue } from './queue';
@@ -33,6 +34,7 @@ export interface Sender {
 export function createSender(
 	context: AccountContext,
 	queue: Queue,
+	copy: Pick<Copy, 'maySend' | 'expect' | 'fallBehind'>,
 	onFinished: () => void,
 ): Sender {
 	const { services, dispatch, getState } = context;
@@ -70,6 +72,7 @@ export function createSender(
 			}
 			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, before, notes };
 			if (!(await queue.amend(write.id, begun))) return;
+			copy.expect(write);
 		}
 		try {
 			const version = await bound.send({
@@ -104,6 +107,7 @@ export function createSender(
 	function wait(id: string, thrown: unknown): void {
 		const { code, retryAfterMs } = toAppError(thrown);
 		if (code === 'device_storage') context.reportStorageFailure();
+		else if (retryAfterMs === undefined) copy.fallBehind();
 		const failures = (waiting.get(id)?.failures ?? 0) + 1;
 		const cancel = clock.after(backoffMs(failures, random), () => {
 			waiting.set(id, { failures });
@@ -140,7 +144,7 @@ export function createSender(
 			const bound = bindWrite(write);
 			if (!bound || waiting.get(write.id)?.cancel) continue;
 			const isLaneBusy = [...sending.values()].some(({ isSlow }) => isSlow === bound.isSlow);
-			if (!isLaneBusy) void send(write, bound);
+			if (!isLaneBusy && copy.maySend()) void send(write, bound);
 		}
 	}
 

@@ -1,4 +1,4 @@
-import { meSchema, ROUTES } from '@journal/core';
+import { isSame, meSchema, ROUTES, type Me } from '@journal/core';
 
 import type { AccountContext } from '@/store/engine/account-context';
 import { isRefusal, toAppError } from '@/store/engine/app-error';
@@ -7,7 +7,7 @@ import { sessionChanged } from './session-slice';
 
 /** The feed's `me`. It has a record of its own, since the app opens from it. */
 export interface Profile {
-	show(record: unknown): void;
+	show(record: Me): void;
 	save(): Promise<void>;
 	/** Tells the server the device's zone. */
 	tellZone(): Promise<void>;
@@ -21,6 +21,7 @@ export function createProfile({ call, dispatch, getState, records }: AccountCont
 	return {
 		show(record) {
 			const me = meSchema.parse(record);
+			if (isSame(me, getState().session.me)) return;
 			const hasPaired = me.circle?.id !== getState().session.me?.circle?.id;
 			dispatch(sessionChanged(hasPaired ? { me, viewedCircleId: null } : { me }));
 			isSaved = false;

@@ -1,3 +1,4 @@
+import { differenceSchema, differencesOf } from '@/store/engine/healing/differences';
 import { storedWriteSchema } from '@/store/engine/outbox/stored-write';
 import type { Records } from '@/store/engine/records';
 
@@ -10,5 +11,7 @@ export async function countUnsent(account: Records, openDrafts = 0): Promise<num
 	const drafts = await account.folder('drafts').names();
 	const { found, unreadable } = await account.folder('outbox').list(storedWriteSchema);
 	const writes = [...found.values()].filter(({ status }) => status !== 'sent');
-	return Math.max(drafts.length, openDrafts) + writes.length + unreadable.length;
+	const { found: differences } = await differencesOf(account).list(differenceSchema);
+	const held = [...differences.values()].filter(({ kind, held }) => held && kind !== 'me');
+	return Math.max(drafts.length, openDrafts) + writes.length + unreadable.length + held.length;
 }

@@ -1,0 +1,1 @@
+export { PutBackScreen as default } from '@/components/healing/put-back-screen';

@@ -1,0 +1,88 @@
+import Download from 'lucide-react-native/icons/download';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { InnerPage } from '@/components/layout/inner-page';
+import { TitledGroup } from '@/components/layout/titled-group';
+import { InlineError } from '@/components/ui/inline-error';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import { useToday } from '@/hooks/use-today';
+import { shareFile } from '@/services/share-file';
+import { onlyHereAsText, selectOnlyHere } from '@/store/engine/healing/only-here';
+
+function OnlyHere({ count }: { readonly count: number }): ReactNode {
+	const { store } = useRuntime();
+	const { run, isBusy, error } = useAttempt();
+	const today = useToday();
+	const save = (): Promise<void> =>
+		shareFile({
+			name: `only-on-this-device-${today}.txt`,
+			mimeType: 'text/plain',
+			uti: 'public.plain-text',
+			content: onlyHereAsText(store.getState()),
+		});
+
+	return (
+		<TitledGroup title="Only on this device">
+			<RowGroup>
+				<Row
+					title={
+						count === 1
+							? '1 thing the server lacks'
+							: `${count} things the server lacks`
+					}
+					detail="You can still read them in your journal. Your partner’s go back when their device syncs. A circle that the server no longer knows stays here, as a past circle."
+				/>
+				<Row
+					icon={Download}
+					title="Export these words"
+					isDisabled={isBusy}
+					onPress={() => void run(save)}
+				/>
+			</RowGroup>
+			<InlineError message={error} />
+		</TitledGroup>
+	);
+}
+
+/** What this device did after the server went back in time. */
+export function PutBackScreen(): ReactNode {
+	const runtime = useRuntime();
+	const report = useAppSelector(({ copy }) => copy.report);
+	const onlyHere = useAppSelector(selectOnlyHere).length;
+	const counts = Object.entries(report?.counts ?? {});
+	const isNew = report?.isSeen === false;
+	useEffect(() => {
+		if (isNew) void runtime.account().markReportSeen();
+	}, [isNew, runtime]);
+
+	return (
+		<InnerPage
+			title="Put back"
+			subtitle="Your server went back to an earlier time, as it does when a backup is restored."
+		>
+			<View className="gap-6">
+				<TitledGroup title="Sent again from this device">
+					<RowGroup>
+						{counts.length === 0 && <Row title="Nothing of yours needed sending" />}
+						{counts.map(([label, count]) => (
+							<Row
+								key={label}
+								title={label}
+								trailing={<Text variant="label">{count}</Text>}
+							/>
+						))}
+					</RowGroup>
+				</TitledGroup>
+				{onlyHere > 0 && <OnlyHere count={onlyHere} />}
+				<Text variant="caption" className="px-1">
+					Have a look at Settings too. Your name, Premium and who you’re paired with are
+					as they were back then.
+				</Text>
+			</View>
+		</InnerPage>
+	);
+}

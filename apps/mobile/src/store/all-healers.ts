@@ -1,0 +1,20 @@
+import { meHealer } from './circles/circle-healing';
+import type { Healers } from './engine/healing/healer';
+import { entryHealer } from './entries/entry-healing';
+import { eventHealer } from './events/event-healing';
+import { moodHealer } from './moods/mood-healing';
+import { revealHealer } from './reveals/reveal-healing';
+
+/** A new kind of record has to say here how it is put back after a restore. */
+export const HEALERS: Healers = {
+	me: meHealer,
+	entry: entryHealer,
+	mood: moodHealer,
+	reveal: revealHealer,
+	event: eventHealer,
+	notices: null,
+	billing: null,
+	sessions: null,
+	spin: null,
+	insight: null,
+};

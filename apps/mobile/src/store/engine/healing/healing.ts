@@ -1,0 +1,223 @@
+import {
+	isRecordKind,
+	isSame,
+	LEFT_CIRCLE,
+	type LostSpan,
+	type Me,
+	type RecordKind,
+	type SyncItem,
+} from '@journal/core';
+
+import { HEALERS } from '@/store/all-healers';
+import { bindWrite } from '@/store/all-writes';
+import { isOpenForBoth, meAsKnown } from '@/store/circles/circle-healing';
+import type { AccountContext } from '@/store/engine/account-context';
+import { copyChanged, type Tables } from '@/store/engine/copy/copy-slice';
+import { circleOf, keyOf, recordOf, type Months } from '@/store/engine/copy/months';
+import type { Queue } from '@/store/engine/outbox/queue';
+import type { StoredWrite } from '@/store/engine/outbox/stored-write';
+import type { Marks, ShownTable } from '@/store/engine/outbox/write-kind';
+
+import {
+	differenceSchema,
+	differencesOf,
+	reportSchema,
+	type Difference,
+	type Report,
+} from './differences';
+import type { Scene } from './healer';
+import { createOverlay } from './overlay';
+import { putBack } from './put-back';
+
+const REPORT = 'put-back';
+const NO_MARKS: Marks = {};
+
+/** What this device knows beyond a server that has gone back in time, and the putting back of it. */
+export interface Healing {
+	load(): Promise<void>;
+	/** Stores whatever the copy holds that the server's whole feed does not. */
+	noteDifferences(served: ReadonlyMap<string, SyncItem>, lost: LostSpan): Promise<void>;
+	/** Queues what can be put back now, and forgets the differences that are settled. */
+	review(): Promise<void>;
+	/** Writes that the server took without a record to show for it change the held one. */
+	follow(sent: readonly StoredWrite[]): Promise<void>;
+	hasDifferences(): boolean;
+	tables(): Tables;
+	me(): Me | undefined;
+	markSeen(): Promise<void>;
+}
+
+export function createHealing(context: AccountContext, queue: Queue, months: Months): Healing {
+	const { userId, dispatch, getState } = context;
+	const records = differencesOf(context.records);
+	const overlay = createOverlay();
+	const differences = new Map<string, Difference>();
+	let listed: readonly Difference[] = [];
+	let report: Report | null = null;
+
+	const served = (kind: string, id: string): unknown => months.get({ kind, id })?.record;
+	const servedMe = (): Me | undefined => recordOf('me', served('me', userId)) ?? undefined;
+	const heldMe = (): Me | undefined =>
+		recordOf('me', differences.get(keyOf({ kind: 'me', id: userId }))?.held) ?? undefined;
+	const leftIds = (): Set<string> =>
+		new Set(listed.flatMap(({ kind, id }) => (kind === LEFT_CIRCLE ? id : [])));
+
+	function publish(): void {
+		listed = [...differences.values()];
+		dispatch(copyChanged({ differences: listed, report }));
+	}
+
+	async function save(difference: Difference): Promise<void> {
+		await records.set(keyOf(difference), difference);
+		differences.set(keyOf(difference), difference);
+	}
+
+	async function forget(difference: Difference): Promise<void> {
+		await records.remove([keyOf(difference)]);
+		differences.delete(keyOf(difference));
+	}
+
+	async function saveReport(next: Report): Promise<void> {
+		report = next;
+		await context.records.set(REPORT, next).catch(context.reportStorageFailure);
+	}
+
+	function me(): Me | undefined {
+		const now = servedMe();
+		const until = differences.get(keyOf({ kind: 'me', id: userId }))?.lost.until ?? '';
+		return now && meAsKnown(now, heldMe(), leftIds(), until);
+	}
+
+	/** Leaving a circle also makes its records look deleted, which is no reason to delete them. */
+	function isMoot({ kind, id, held, wasSeen }: Difference, scene: Scene): boolean {
+		if (kind === LEFT_CIRCLE) return served(kind, id) === null;
+		if (held === null) return !wasSeen && scene.leftIds.has(circleOf(served(kind, id)));
+		return served(LEFT_CIRCLE, circleOf(held)) === null;
+	}
+
+	async function heal<Kind extends RecordKind>(
+		kind: Kind,
+		difference: Difference,
+		scene: Scene,
+	): Promise<void> {
+		const held = recordOf(kind, difference.held);
+		const now = recordOf(kind, served(kind, difference.id));
+		const healer = HEALERS[kind];
+		// What this version of the app cannot read is left for a later one.
+		if (held === undefined || !healer) return;
+		const { keep, steps = [], isChanged } = healer.cure(held, now, scene);
+		const due = steps.filter((step) => !difference.queued.includes(step.kind));
+		const isAsItWas =
+			isChanged === difference.isChanged && (keep === held || isSame(keep, held));
+		if (due.length === 0 && difference.isRebased && isAsItWas) return;
+
+		await putBack(context, queue, { difference, steps: due, healer, held, served: now });
+		const queued = [...difference.queued, ...due.map((step) => step.kind)];
+		if (keep === undefined) await forget(difference);
+		else await save({ ...difference, held: keep, isChanged, queued, isRebased: true });
+		const counts = { ...report?.counts };
+		const labels = new Set(due.flatMap(({ label }) => label ?? []));
+		for (const label of labels) counts[label] = (counts[label] ?? 0) + 1;
+		if (labels.size > 0) await saveReport({ counts, isSeen: false });
+	}
+
+	async function followOne<Kind extends RecordKind>(
+		kind: Kind,
+		difference: Difference,
+		write: StoredWrite,
+	): Promise<void> {
+		const held = recordOf(kind, difference.held);
+		if (!held) return;
+		const shown = Object.assign(held, NO_MARKS);
+		const table: ShownTable<Kind> = new Map([[difference.id, shown]]);
+		bindWrite(write)?.apply(kind, table, userId);
+		const next = table.get(difference.id) ?? null;
+		if (next !== held && write.version === undefined) await save({ ...difference, held: next });
+	}
+
+	return {
+		me,
+		hasDifferences: () => differences.size > 0,
+		tables: () => overlay(months.tables(), listed),
+		async load() {
+			const [{ found }, stored] = await Promise.all([
+				records.list(differenceSchema),
+				context.records.get(REPORT, reportSchema).catch(() => undefined),
+			]);
+			found.forEach((difference, key) => differences.set(key, difference));
+			report = stored ?? null;
+			if (found.size > 0 || report) publish();
+		},
+		async noteDifferences(feed, lost) {
+			const fresh = { queued: [], isRebased: false };
+			const knownMe = me();
+			for (const old of listed) {
+				const span = {
+					after: [old.lost.after, lost.after].sort()[0] ?? '',
+					until: lost.until,
+				};
+				const held = old.kind === 'me' ? knownMe : old.held;
+				await save({ ...old, ...fresh, held, lost: span });
+			}
+			for (const { kind, id, record: held, wasSeen } of months.items()) {
+				const key = keyOf({ kind, id });
+				const isHealed = kind === LEFT_CIRCLE || (isRecordKind(kind) && HEALERS[kind]);
+				if (!isHealed || differences.has(key) || isSame(held, feed.get(key)?.record))
+					continue;
+				await save({ kind, id, held, wasSeen, lost, ...fresh });
+			}
+			await saveReport({
+				counts: report?.isSeen ? {} : { ...report?.counts },
+				isSeen: false,
+			});
+			publish();
+		},
+		async review() {
+			const now = servedMe();
+			if (differences.size === 0 || !now) return;
+			const [before, left] = [heldMe(), leftIds()];
+			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
+			// The account goes last: a circle can be left only once nothing more is to be sent to it.
+			const inOrder = [...listed].sort(
+				(a, b) => Number(a.kind === 'me') - Number(b.kind === 'me'),
+			);
+			try {
+				for (const difference of inOrder) {
+					if (!context.isOpen()) return;
+					const isSending = getState().outbox.writes.some(
+						({ status }) => status === 'pending',
+					);
+					const { lost, queued } = difference;
+					const scene = {
+						userId,
+						me: now,
+						leftIds: left,
+						isOpen,
+						isSending,
+						lost,
+						queued,
+					};
+					if (isMoot(difference, scene)) await forget(difference);
+					else if (isRecordKind(difference.kind))
+						await heal(difference.kind, difference, scene);
+				}
+			} finally {
+				const isChanged = listed.some((one) => differences.get(keyOf(one)) !== one);
+				if (isChanged) publish();
+			}
+		},
+		async follow(sent) {
+			for (const write of differences.size > 0 ? sent : []) {
+				const difference = differences.get(write.item);
+				if (difference && isRecordKind(difference.kind)) {
+					await followOne(difference.kind, difference, write);
+					publish();
+				}
+			}
+		},
+		async markSeen() {
+			if (report) await saveReport({ ...report, isSeen: true });
+			dispatch(copyChanged({ report }));
+		},
+	};
+}

@@ -1,0 +1,70 @@
+import type { RecordOf } from '@journal/core';
+
+import {
+	baseOver,
+	baseToDelete,
+	isBehind,
+	STALE,
+	step,
+	type Cure,
+	type Healer,
+	type Scene,
+} from '@/store/engine/healing/healer';
+
+import { contentOf, saysTheSame } from './entry-content';
+import { entryDelete } from './entry-delete';
+import { entryPrivate } from './entry-private';
+import { entryPut } from './entry-put';
+
+type Entry = RecordOf<'entry'>;
+
+/** A photo that was put back has a new path, and one that a device never fetched is left out. */
+function areAlike(held: Entry, served: Entry): boolean {
+	const isPutBack = !isBehind(served, held) && served.photos.length >= held.photos.length;
+	const photos = isPutBack ? served.photos : held.photos;
+	return held.circleId === served.circleId && saysTheSame({ ...held, photos }, served);
+}
+
+function cureDeleted(served: Entry | undefined, scene: Scene): Cure<Entry> {
+	if (!served) return { keep: null };
+	// An entry that is shared again starts afresh, so an older one is what was taken back.
+	if (served.authorId !== scene.userId)
+		return served.createdAt <= scene.lost.until ? { keep: null } : {};
+	const base = baseToDelete(served, scene);
+	const { id, circleId } = served;
+	// While its author is asked again, the partner does not get it back.
+	const hide = base === STALE && circleId ? [step(entryPrivate, { id })] : [];
+	return { steps: [...hide, step(entryDelete, { id }, { base, label: 'Deletions' })] };
+}
+
+function cureOwn(held: Entry, served: Entry | undefined, scene: Scene): Cure<Entry> {
+	const { id, circleId, createdAt: writtenAt } = held;
+	const base = baseOver(served, held, scene);
+	if (base === undefined) return {};
+	if (circleId && !scene.isOpen(circleId))
+		return served && areAlike(held, served) ? {} : { keep: held };
+
+	const payload = { ...contentOf(held), id, circleId, writtenAt };
+	const before = served && base !== STALE ? contentOf(served) : undefined;
+	// If it was shared afresh, it was private in between, and the partner may have seen only that.
+	const wasPrivate = !circleId || (base !== STALE && served && served.createdAt < writtenAt);
+	if (served?.circleId && wasPrivate) {
+		const label = circleId ? 'Entries' : 'Entries made private';
+		const hide = step(entryPrivate, { id }, { base, before, label });
+		return { steps: [hide, step(entryPut, payload, { base: 'previous step', before })] };
+	}
+	if (served && areAlike(held, served)) return {};
+	return { steps: [step(entryPut, payload, { base, before, label: 'Entries' })] };
+}
+
+export const entryHealer: Healer<Entry> = {
+	cure(held, served, scene) {
+		if (served === null) return {};
+		if (!held) return cureDeleted(served, scene);
+		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
+		return isBehind(served, held) && !(served && areAlike(held, served)) ? { keep: held } : {};
+	},
+	versions: { of: ({ version }) => version, areAlike },
+	words: ({ dayKey, authorId, text, circleId }) =>
+		circleId === null ? null : { title: 'Entry', dayKey, texts: [{ authorId, text }] },
+};

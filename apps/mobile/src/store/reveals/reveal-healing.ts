@@ -1,0 +1,154 @@
+import { isSame, starterOf, textBy, topicOf, type Reveal } from '@journal/core';
+
+import {
+	STALE,
+	step,
+	type Cure,
+	type Healer,
+	type Scene,
+	type Step,
+} from '@/store/engine/healing/healer';
+
+import { answerWithdraw, memoryFinish, questionPass, revealRemove } from './reveal-repeats';
+import { revealReword, wordingOf } from './reveal-reword';
+import { revealStart, type StartPayload } from './reveal-start';
+import { answerPut, envelopeOpen, notePut, perspectivePut } from './reveal-writes';
+
+const label = 'Memories and questions';
+
+function targetOf(reveal: Reveal) {
+	return { kind: reveal.kind, id: reveal.id, circleId: reveal.circleId, topic: topicOf(reveal) };
+}
+
+function startOf(reveal: Reveal): StartPayload {
+	const { id, circleId } = reveal;
+	return reveal.kind === 'memory'
+		? { id, circleId, kind: 'memory', text: reveal.title, date: reveal.date }
+		: { id, circleId, kind: 'question', text: reveal.text, promptId: reveal.promptId };
+}
+
+function textsOf(reveal: Reveal): Record<string, string | undefined> {
+	const sides = reveal.kind === 'memory' ? reveal.perspectives : reveal.answers;
+	return Object.fromEntries(Object.entries(sides).map(([userId, { text }]) => [userId, text]));
+}
+
+/** The server has a text of the partner's that this device saw withdrawn. */
+function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: Scene): boolean {
+	return Object.keys(textsOf(served)).some((id) => {
+		const committedAt = id === userId ? null : textBy(served, id)?.committedAt;
+		return committedAt && committedAt <= lost.until && !textBy(held, id);
+	});
+}
+
+function sideSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step[] {
+	const { userId } = scene;
+	const [mine, stored] = [textBy(held, userId), served && textBy(served, userId)];
+	const isRewritten = mine?.text !== stored?.text;
+	const version = served?.ownVersion ?? 0;
+	const isBehind = version < held.ownVersion;
+	const how = { label, base: isBehind || !isRewritten ? version : STALE };
+	if (!mine?.text)
+		return stored?.committedAt && isBehind ? [step(answerWithdraw, targetOf(held), how)] : [];
+
+	const side = { ...targetOf(held), userId, text: mine.text };
+	if (!mine.committedAt) return isRewritten ? [step(perspectivePut, side, how)] : [];
+	if (!isRewritten && stored?.committedAt) return [];
+	if (served && showsWithdrawn(held, served, scene)) return [];
+	return held.kind === 'memory'
+		? [step(memoryFinish, side, how)]
+		: [step(answerPut, { ...side, mayReveal: true }, how)];
+}
+
+/** Up to the reveal. Only the one who started it can start it again. */
+function openSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step[] {
+	const isStarter = starterOf(held) === scene.userId;
+	if (!scene.isOpen(held.circleId) || (!served && !isStarter)) return [];
+	const isReworded = served && !served.isFrozen && !isSame(wordingOf(held), wordingOf(served));
+	const isPassed = held.state === 'passed' && (!served || served.state === 'pending');
+	return [
+		...(served ? [] : [step(revealStart, startOf(held), { label })]),
+		...(isStarter && isReworded
+			? [
+					step(
+						revealReword,
+						{ ...targetOf(held), ...wordingOf(held) },
+						{ label, before: wordingOf(served) },
+					),
+				]
+			: []),
+		...sideSteps(held, served, scene),
+		...(isPassed ? [step(questionPass, targetOf(held), { label })] : []),
+	];
+}
+
+/** A reveal stays as it was first seen, for as long as the server's differs. */
+function cureRevealed(held: Reveal, served: Reveal | undefined, scene: Scene): Cure<Reveal> {
+	if (served?.state !== 'revealed') return { keep: held, steps: openSteps(held, served, scene) };
+	// Only deleting an account takes a text out of a reveal.
+	if (Object.keys(textsOf(served)).length < Object.keys(textsOf(held)).length) return {};
+
+	const note = served.notes[scene.userId] ? undefined : held.notes[scene.userId];
+	const isOpened = held.stage === 'done' && served.stage !== 'done';
+	const steps = [
+		...(isOpened ? [step(envelopeOpen, targetOf(held))] : []),
+		...(note
+			? [step(notePut, { ...targetOf(held), text: note.text }, { label: 'Notes' })]
+			: []),
+	];
+	const isChanged = !isSame(textsOf(held), textsOf(served)) || topicOf(held) !== topicOf(served);
+	const lacksNote = Object.keys(held.notes).some((id) => !served.notes[id]);
+	if (!isChanged && !lacksNote) return { steps };
+	const stage = served.stage === 'done' ? 'done' : held.stage;
+	return {
+		steps,
+		isChanged,
+		keep: { ...held, stage, notes: { ...served.notes, ...held.notes } },
+	};
+}
+
+function cureRemoved(served: Reveal | undefined, scene: Scene): Cure<Reveal> {
+	if (!served) return { keep: null };
+	if (served.state === 'revealed' || served.createdAt > scene.lost.until) return {};
+	const mayRemove = starterOf(served) === scene.userId || served.state === 'removed';
+	const remove = step(revealRemove, targetOf(served), { label: 'Deletions' });
+	return { keep: null, steps: mayRemove && scene.isOpen(served.circleId) ? [remove] : [] };
+}
+
+export const revealHealer: Healer<Reveal> = {
+	cure(held, served, scene) {
+		if (!held) return served === null ? {} : cureRemoved(served, scene);
+		// A prompt is asked again under the same id, so its removal may be older than this asking.
+		const isAskedAgain =
+			held.kind === 'question' && held.promptId !== null && held.createdAt > scene.lost.after;
+		if (served === null && !isAskedAgain)
+			return held.state === 'revealed' ? { keep: held } : {};
+
+		if (held.state === 'revealed') return cureRevealed(held, served ?? undefined, scene);
+		const steps = openSteps(held, served ?? undefined, scene);
+		const isUnderWay = steps.some(
+			({ kind }) => scene.isSending || !scene.queued.includes(kind),
+		);
+		const isOnlyHere =
+			!served ||
+			showsWithdrawn(held, served, scene) ||
+			(!scene.isOpen(held.circleId) && served.ownVersion < held.ownVersion);
+		return isUnderWay || isOnlyHere ? { steps, keep: held } : {};
+	},
+	versions: {
+		of: ({ ownVersion }) => ownVersion,
+		areAlike: (held, served, userId) => textsOf(held)[userId] === textsOf(served)[userId],
+	},
+	words(held, userId) {
+		// An envelope that has not been opened keeps the partner's words out of the export too.
+		const isRead = (id: string): boolean => id === userId || held.stage === 'done';
+		const notes = Object.entries(held.notes).map(([id, { text }]) => [id, text] as const);
+		const texts = [...Object.entries(textsOf(held)), ...notes].flatMap(([authorId, text]) =>
+			text && isRead(authorId) ? { authorId, text } : [],
+		);
+		return {
+			title: topicOf(held),
+			dayKey: held.revealedOn ?? held.createdAt.slice(0, 10),
+			texts,
+		};
+	},
+};
