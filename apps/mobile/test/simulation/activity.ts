@@ -28,6 +28,10 @@ export interface World {
 	readonly accepted: Set<string>;
 	/** The lines that their author let the partner read, in an entry. */
 	readonly shareable: Set<string>;
+	/** Lines that someone removed on purpose. Words kept as private can end so in an entry. */
+	readonly givenUp: Set<string>;
+	/** The item of each entry's save that has begun and not ended, by its new line. */
+	readonly unfinished: Map<string, string>;
 	count(name: string): void;
 }
 
@@ -76,8 +80,8 @@ export interface Ledger {
 }
 
 export function createLedger(world: World): Ledger {
-	const { dice, people, accepted } = world;
-	const [saved, givenUp, discarded] = [new Set<string>(), new Set<string>(), new Set<string>()];
+	const { dice, people, accepted, givenUp } = world;
+	const [saved, discarded] = [new Set<string>(), new Set<string>()];
 	const giveUp = (text: string): void => linesIn(text).forEach((line) => givenUp.add(line));
 
 	return {

@@ -55,9 +55,11 @@ export function writingEntries(world: World): Activity {
 		const visibility = visibilityOf(narrowestAudience(circleId, sharedIn, ...sources));
 		const how = { base, before, resolves, draftKey: edit.added };
 		if (visibility === 'shared') shareable.add(edit.added);
+		world.unfinished.set(edit.added, entryItem(draft.id));
 		await ledger.save(edit, () =>
 			saveEntry(actor.device.runtime, { ...draft, dayKey: DAY, visibility }, how),
 		);
+		world.unfinished.delete(edit.added);
 		if (visibility === 'private') hidden.add(entryItem(draft.id));
 	}
 

@@ -19,6 +19,7 @@ import { makingPlans } from './plans';
 import { writingSides } from './sides';
 
 const STEPS = 1500;
+const CALM_ROUNDS = 4;
 
 const isSignedIn = (actor: Actor): boolean => stateOf(actor).session.status === 'signed-in';
 
@@ -50,6 +51,8 @@ export async function runSchedule(
 		count,
 		accepted: new Set(),
 		shareable: new Set(),
+		givenUp: new Set(),
+		unfinished: new Map(),
 	};
 	const network = createFaultyNetwork(world, () => isStormy);
 	const entries = writingEntries(world);
@@ -142,11 +145,22 @@ export async function runSchedule(
 		await settleAll();
 	}
 
+	/** Most writes are held only once the network has healed, so people go on for a little. */
+	async function reviewHeld(): Promise<void> {
+		for (let round = 0; round < CALM_ROUNDS; round++) {
+			for (const actor of actors.filter(({ device }) => queueOf(device).length > 0))
+				await use(actor);
+			await settleAll();
+		}
+	}
+
 	function checkQueue({ person, device }: Actor): void {
 		for (const write of queueOf(device)) {
 			expect(write.status).toBe('refused');
 			expect(world.accepted.has(write.id), 'sent, yet “Couldn’t send”').toBe(false);
-			if (person === b && !write.item.startsWith('event'))
+			// A kill within a save can leave an entry made private, and its edit still to be saved.
+			const wasKilled = [...world.unfinished.values()].includes(write.item);
+			if (person === b && !write.item.startsWith('event') && !wasKilled)
 				expect(write.refusal?.code, 'stale without a second device').not.toBe('stale');
 		}
 	}
@@ -156,6 +170,7 @@ export async function runSchedule(
 		isStormy = true;
 		for (let index = 0; index < STEPS; index++) await takeStep();
 		await heal();
+		await reviewHeld();
 		expect(surprises).toEqual([]);
 		expect(written).toBeGreaterThan(0);
 
