@@ -109,7 +109,7 @@ test('settings: the appearance is kept, export explains a failure, and sign-out 
 	await page.getByRole('slider').press('End');
 	await button(page, 'Settings').click();
 	await button(page, /^Export/).click();
-	await expect(seen(page, 'The export didn’t arrive')).toBeVisible();
+	await expect(seen(page, 'The file didn’t arrive')).toBeVisible();
 	await button(page, /^Sign out/).click();
 	await expect(seen(page, 'Some writing is only on this device')).toBeVisible();
 	await shots(page, 'sign-out');

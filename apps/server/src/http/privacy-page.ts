@@ -32,6 +32,7 @@ function privacyPage(contact: string | undefined): string {
 <li>What you write and add: entries, photos, moods, answers and plans.</li>
 <li>A place’s coordinates, only when you tap Add place. Photos lose their location.</li>
 <li>A device’s address for notifications if you allow them, and your subscription if you buy one.</li>
+<li>A scrambled form of your network’s address, for about a day, to limit sign-in attempts.</li>
 </ul>
 <h2>Who can read it</h2>
 <p>Your partner reads what you share. They cannot see Just for me, your coordinates, or your side of a memory or question before the reveal.</p>
@@ -44,7 +45,7 @@ function privacyPage(contact: string | undefined): string {
 <li>Whoever runs this server may rent the machines that store it.</li>
 </ul>
 <h2>Changing your mind</h2>
-<p>Your journal is kept until you delete it. In the app’s Settings, Export gives you a copy, and Delete account removes all that you wrote at once, and your photos within a day. A backup keeps them until it is removed.</p>
+<p>Your journal is kept until you delete it. In the app’s Settings, Export gives you a copy, and Delete account erases all that you wrote, with your photos. A backup keeps them until it is removed.</p>
 <p>You can turn off location and notifications in your device’s settings at any time.</p>
 <h2>Questions</h2>
 <p>${contactLine(contact)}</p>
