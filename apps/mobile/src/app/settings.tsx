@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AccountSection } from '@/components/account/account-section';
 import { CircleSection } from '@/components/account/circle-section';
+import { DevicesSection } from '@/components/account/devices-section';
 import { PrivacyLink } from '@/components/account/privacy-link';
 import { ProfileSection } from '@/components/account/profile-section';
 import { ThemeChoice } from '@/components/account/theme-choice';
@@ -15,6 +16,7 @@ export default function SettingsScreen(): ReactNode {
 			<ThemeChoice />
 			<NoticeSettings />
 			<CircleSection />
+			<DevicesSection />
 			<AccountSection />
 			<PrivacyLink />
 		</InnerPage>

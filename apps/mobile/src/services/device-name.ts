@@ -1,5 +1,4 @@
-import { LIMITS } from '@journal/core';
-import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
 
-/** A phone's model, or a browser's name. */
-export const deviceName: string = (Constants.deviceName ?? '').slice(0, LIMITS.deviceName);
+/** The model, such as "iPhone 15". The name that its owner gave it stays on the phone. */
+export const deviceName: string = modelName ?? '';

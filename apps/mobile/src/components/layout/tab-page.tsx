@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { NewSignInBanner } from '@/components/account/new-sign-in-banner';
 import { UpdateBanner } from '@/components/installation/update-banner';
 import { PageFrame } from '@/components/layout/page-frame';
 import { SettingsButton } from '@/components/layout/settings-button';
@@ -34,6 +35,7 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
 				<SettingsButton />
 			</View>
 			<SyncBanner />
+			<NewSignInBanner />
 			<UpdateBanner />
 			<View className="flex-1">{children}</View>
 		</PageFrame>
