@@ -23,7 +23,8 @@ export async function startMailbox(
 		closeTimeout: 100,
 		onData(stream, { envelope }, done) {
 			text(stream).then((mail) => {
-				const code = /\b(\d{6}){1,2}\b/.exec(mail.slice(mail.indexOf('\r\n\r\n')))?.[0] ?? '';
+				const code =
+					/\b(\d{6}){1,2}\b/.exec(mail.slice(mail.indexOf('\r\n\r\n')))?.[0] ?? '';
 				for (const { address } of envelope.rcptTo) {
 					codes.set(address, code);
 					options.onCode?.(address, code);
