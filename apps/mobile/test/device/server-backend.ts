@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { LIVE_SIGNED_OUT } from '@journal/core';
 
 import { authenticate } from '../../../server/src/features/auth/session-service';
@@ -7,6 +9,8 @@ import type { Backend } from './test-device';
 
 /** The real server, reached in-process. */
 export function backendOf(server: TestServer): Backend {
+	// One network gets only so many sign-in codes.
+	const remoteAddress = `10.${randomBytes(3).join('.')}`;
 	return {
 		codeFor: (email) => server.codes.get(email) ?? '',
 		async http({ method, url, token, query, body }) {
@@ -14,6 +18,7 @@ export function backendOf(server: TestServer): Backend {
 				query ?? Object.fromEntries(new URL(url).searchParams),
 			).filter(([, value]) => (value ?? null) !== null);
 			const response = await server.app.inject({
+				remoteAddress,
 				method,
 				url: new URL(url).pathname,
 				query: Object.fromEntries(given.map(([name, value]) => [name, String(value)])),

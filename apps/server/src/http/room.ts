@@ -11,6 +11,7 @@ import {
 	sharedTextLength,
 	storedPhotoBytes,
 	storedTextBytes,
+	writeLogBytes,
 } from '../features/account/storage-queries';
 import { Refusal, storageFull } from '../refusal';
 import { isWithin, MINUTE_MS, theLast } from '../time';
@@ -18,9 +19,11 @@ import { isWithin, MINUTE_MS, theLast } from '../time';
 const MB = 1_000_000;
 /** Left free for deleting and making private. Photos stop at twice this, so words go on longer. */
 const RESERVE_BYTES = 64 * MB;
+/** More than the largest request to settle can add to the write log. */
+const SETTLE_BYTES = 50_000;
 
 /** Beside every DELETE, these take something back or keep a device working, and add next to nothing. */
-const ALWAYS_ALLOWED = /^\/(auth|me)(\/|$)|\/(private|leave|settle|premium|seen|open)$/;
+const ALWAYS_ALLOWED = /^\/(auth|me)(\/|$)|\/(private|leave|premium|seen|open)$/;
 
 /** Keeps one account from filling the server, and a full server able to take things back. */
 export interface Room {
@@ -49,6 +52,8 @@ export function createRoom({ config, env, db, clock }: Context): Room {
 	const { DATA_DIR, TEXT_MB_PER_ACCOUNT: textMb, PHOTO_MB_PER_ACCOUNT: photoMb } = config;
 	const textQuota = createQuota(textMb * MB, (id) => storedTextBytes(db, id), clock);
 	const photoQuota = createQuota(photoMb * MB, (id) => storedPhotoBytes(db, id), clock);
+	// A device settles a write before deleting it, so that is allowed beyond the limit on writing.
+	const settleQuota = createQuota(textMb * MB, (id) => writeLogBytes(db, id), clock);
 	const hasDiskForText = (): boolean => Boolean(config.DATABASE_URL) || hasFreeSpace(DATA_DIR, 1);
 	const hasDiskForPhotos = (): boolean =>
 		usesBucket(env) ? hasDiskForText() : hasFreeSpace(DATA_DIR, 2);
@@ -79,6 +84,8 @@ export function createRoom({ config, env, db, clock }: Context): Room {
 				throw accountFull('photos', photoMb);
 			}
 			if (ALWAYS_ALLOWED.test(route.path)) return;
+			if (route === ROUTES.settleWrites && (await settleQuota(viewer.id, SETTLE_BYTES)))
+				return;
 			const refusal = await refusalOfText(request, viewer.id);
 			if (!refusal) return;
 			if (route !== ROUTES.putEntry || !(await onlyMakesPrivate(request, viewer)))

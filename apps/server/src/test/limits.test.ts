@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { chmodSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -28,7 +29,10 @@ test.skipIf(ON_POSTGRES)('files are their owner’s alone, whatever their modes 
 		const server = await startTestServer({ inMemory: false, env: { DATA_DIR } });
 		await uploadSample(await server.signIn());
 		expect(paths().join()).toMatch(/-wal.*\.jpg/);
-		expect(paths().filter((path) => statSync(path).mode & 0o077), journal).toEqual([]);
+		expect(
+			paths().filter((path) => statSync(path).mode & 0o077),
+			journal,
+		).toEqual([]);
 		await server.close();
 		chmodSync(join(DATA_DIR, 'journal.sqlite'), 0o644);
 	}
@@ -63,6 +67,20 @@ test('plans count too, also when they all come at once', async () => {
 	}
 	expect(stored).toBeGreaterThanOrEqual(19);
 	expect(stored).toBeLessThan(24);
+});
+
+test('editing one entry without end fills an account too', async () => {
+	const server = await scratchServer({ env: { TEXT_MB_PER_ACCOUNT: '0.005' } });
+	const { a } = await server.pair();
+	const { id } = await a.write();
+	async function edit() {
+		for (let baseVersion = 1; baseVersion < 100; baseVersion++) {
+			await a.write({ text: `Sample ${baseVersion}`, baseVersion }, id);
+		}
+	}
+	await expect(edit()).rejects.toThrow('account_full');
+	await a.call('settleWrites', { body: { writeIds: [randomUUID()] } });
+	await a.call('deleteEntry', { params: { id } });
 });
 
 test('photos have a limit of their own', async () => {
