@@ -20,9 +20,13 @@ export const promptCategoryField = z.enum(
 	'category is memories, dreams, gratitude or unasked.',
 );
 
+export const promptSubjectField = z.enum(['money', 'repair', 'family', 'ageing', 'intimacy']);
+
 export const promptSchema = z.object({
 	id: z.string(),
 	category: promptCategoryField,
+	/** Set for the harder ones. Those on intimacy are never today's question. */
+	subject: promptSubjectField.optional(),
 	text: z.string(),
 	/** A question in which the circle has asked it, or null. */
 	questionId: z.string().nullable(),
@@ -125,6 +129,7 @@ const committing = versioned.extend({
 export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
 
 export type PromptCategory = z.infer<typeof promptCategoryField>;
+export type PromptSubject = z.infer<typeof promptSubjectField>;
 export type Prompt = z.infer<typeof promptSchema>;
 export type TodaysQuestion = z.infer<typeof todaysQuestionSchema>;
 export type Stage = z.infer<typeof stageField>;

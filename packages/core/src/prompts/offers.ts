@@ -44,6 +44,7 @@ export function promptsFor(circleId: string, questions: readonly AskedQuestion[]
  * The suggestion for a day in the circle's zone. Each day shuffles the library afresh and takes the
  * first of the prompts that were asked least often before that day. So it holds still all day, and
  * a device that has missed some other question still agrees. A pass moves on to the next.
+ * An intimate one is asked only by someone's own choice.
  */
 export function todaysQuestion(
 	circle: Pick<Circle, 'id' | 'timeZone'>,
@@ -52,12 +53,13 @@ export function todaysQuestion(
 ): TodaysQuestion | null {
 	const { askingsOf, offer } = historyOf(circle.id, questions);
 	const midnight = instantAt(dayKey, '00:00', circle.timeZone).toISOString();
-	const [first] = LIBRARY.map((prompt) => {
-		const askings = askingsOf(prompt);
-		const today = askings.filter(({ createdAt }) => createdAt >= midnight);
-		const rank = hashOf(`${circle.id} ${dayKey} ${prompt.id}`);
-		return { prompt, today, rank, timesBefore: askings.length - today.length };
-	})
+	const [first] = LIBRARY.filter(({ subject }) => subject !== 'intimacy')
+		.map((prompt) => {
+			const askings = askingsOf(prompt);
+			const today = askings.filter(({ createdAt }) => createdAt >= midnight);
+			const rank = hashOf(`${circle.id} ${dayKey} ${prompt.id}`);
+			return { prompt, today, rank, timesBefore: askings.length - today.length };
+		})
 		.filter(({ today }) => today.every(({ state }) => state !== 'passed'))
 		.sort((one, other) => one.timesBefore - other.timesBefore || one.rank - other.rank);
 	if (!first) return null;

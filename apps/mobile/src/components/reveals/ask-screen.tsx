@@ -1,4 +1,4 @@
-import { LIMITS, promptCategoryField, type Prompt, type PromptCategory } from '@journal/core';
+import { LIMITS, promptCategoryField, promptSubjectField, type Prompt } from '@journal/core';
 import { FlashList } from '@shopify/flash-list';
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -9,7 +9,7 @@ import { ScrollView, View } from 'react-native';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { OwnQuestionSheet } from '@/components/reveals/own-question-sheet';
-import { CATEGORY_NAMES, PromptSheet } from '@/components/reveals/prompt-sheet';
+import { GROUP_NAMES, PromptSheet } from '@/components/reveals/prompt-sheet';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -19,7 +19,7 @@ import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { usePrompts } from '@/hooks/reveals/use-prompts';
+import { groupOf, usePrompts, type PromptGroup } from '@/hooks/reveals/use-prompts';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
 interface RowProps {
@@ -39,7 +39,7 @@ function PromptRow({ prompt, onPress }: RowProps): ReactNode {
 					{prompt.text}
 				</Text>
 				<View className="flex-row items-center justify-between gap-2">
-					<Text variant="caption">{CATEGORY_NAMES[prompt.category]}</Text>
+					<Text variant="caption">{GROUP_NAMES[groupOf(prompt)]}</Text>
 					{prompt.questionId && <Badge label="Already asked" icon={Check} />}
 				</View>
 			</Card>
@@ -49,10 +49,10 @@ function PromptRow({ prompt, onPress }: RowProps): ReactNode {
 
 export function AskScreen(): ReactNode {
 	const { isPaired } = useCouple();
-	const [category, setCategory] = useState<PromptCategory | null>(null);
+	const [group, setGroup] = useState<PromptGroup | null>(null);
 	const [search, setSearch] = useState('');
 	const [chosen, setChosen] = useState<Prompt | 'own' | null>(null);
-	const prompts = usePrompts(category, search);
+	const prompts = usePrompts(group, search);
 	if (!isPaired) return <Redirect href="/together" />;
 
 	const close = (): void => setChosen(null);
@@ -83,18 +83,20 @@ export function AskScreen(): ReactNode {
 				className="shrink-0 grow-0"
 				contentContainerClassName="gap-2 px-4 py-2"
 			>
-				{[null, ...promptCategoryField.options].map((option) => (
-					<Chip
-						key={option}
-						label={option ? CATEGORY_NAMES[option] : 'All'}
-						isSelected={option === category}
-						onPress={() => setCategory(option)}
-					/>
-				))}
+				{[null, ...promptCategoryField.options, ...promptSubjectField.options].map(
+					(option) => (
+						<Chip
+							key={option}
+							label={option ? GROUP_NAMES[option] : 'All'}
+							isSelected={option === group}
+							onPress={() => setGroup(option)}
+						/>
+					),
+				)}
 			</ScrollView>
 			<FlashList
 				// Each filter starts at its top.
-				key={`${category} ${search}`}
+				key={`${group} ${search}`}
 				data={prompts}
 				keyExtractor={({ id }) => id}
 				keyboardShouldPersistTaps="handled"

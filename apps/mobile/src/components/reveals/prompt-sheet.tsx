@@ -1,18 +1,24 @@
-import type { Prompt, PromptCategory } from '@journal/core';
+import type { Prompt } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { groupOf, type PromptGroup } from '@/hooks/reveals/use-prompts';
 import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useAttempt } from '@/hooks/use-attempt';
 
-export const CATEGORY_NAMES: Readonly<Record<PromptCategory, string>> = {
+export const GROUP_NAMES: Readonly<Record<PromptGroup, string>> = {
 	memories: 'Memories',
 	dreams: 'Dreams',
 	gratitude: 'Gratitude',
 	unasked: 'Rarely asked',
+	money: 'Money',
+	repair: 'After a fight',
+	family: 'Family',
+	ageing: 'Growing old',
+	intimacy: 'Intimacy',
 };
 
 interface Props {
@@ -32,7 +38,7 @@ export function PromptSheet({ prompt, onClose, onOpen }: Props): ReactNode {
 	}
 
 	return (
-		<Sheet isOpen onClose={onClose} title={CATEGORY_NAMES[prompt.category]}>
+		<Sheet isOpen onClose={onClose} title={GROUP_NAMES[groupOf(prompt)]}>
 			<Text variant="writing" className="text-[18px] leading-[29px]">
 				{prompt.text}
 			</Text>

@@ -5,6 +5,7 @@ import {
 	searchTerms,
 	type Prompt,
 	type PromptCategory,
+	type PromptSubject,
 	type TodaysQuestion,
 } from '@journal/core';
 import { promptsFor, todaysQuestion } from '@journal/core/prompts';
@@ -29,15 +30,21 @@ const selectPrompts = createSelector([selectOpenCircle, selectAsked], (circle, a
 	circle ? promptsFor(circle.id, asked) : [],
 );
 
+export type PromptGroup = PromptCategory | PromptSubject;
+
+export function groupOf({ subject, category }: Prompt): PromptGroup {
+	return subject ?? category;
+}
+
 /** The library, marked where the two have asked a prompt. */
-export function usePrompts(category: PromptCategory | null, search: string): readonly Prompt[] {
+export function usePrompts(group: PromptGroup | null, search: string): readonly Prompt[] {
 	const prompts = useAppSelector(selectPrompts);
 	return useMemo(() => {
 		const terms = searchTerms(search);
 		return prompts
-			.filter((prompt) => prompt.category === (category ?? prompt.category))
+			.filter((prompt) => group === null || group === groupOf(prompt))
 			.filter(({ text }) => holdsTerms(foldForSearch(text), terms));
-	}, [prompts, category, search]);
+	}, [prompts, group, search]);
 }
 
 /** Null until the device has every question, or it could offer one that was asked long ago. */

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { DAY_MS, foldForSearch, idToAsk, questionTextField } from '@journal/core';
-import { LIBRARY } from '@journal/core/prompts';
+import { LIBRARY, todaysQuestion } from '@journal/core/prompts';
 import { describe, expect, test } from 'vitest';
 
 import { newItem } from '../../test/reveal-steps';
@@ -138,6 +138,18 @@ describe('today’s question', () => {
 		}
 		expect(suggested.slice(0, 3).sort()).toEqual(left.sort());
 	}, 60_000);
+
+	test('is never an intimate one, also when nothing else is left', () => {
+		const circle = { id: 'sample', timeZone: 'UTC' };
+		const asked = LIBRARY.filter(({ subject }) => subject !== 'intimacy').map(({ id }) => ({
+			id,
+			promptId: id,
+			state: 'revealed' as const,
+			createdAt: '2020-01-01T00:00:00.000Z',
+		}));
+		expect(LIBRARY.length - asked.length).toBe(24);
+		expect(todaysQuestion(circle, '2027-03-10', asked).prompt.subject).not.toBe('intimacy');
+	});
 
 	test('there is none without a partner', async () => {
 		const alone = await server.signIn();
