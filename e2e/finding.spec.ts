@@ -88,6 +88,22 @@ test('offline, one search finds memories, plans and a day, by person and by kind
 	await expect(page).toHaveURL(/day\/2024-03-19$/);
 });
 
+test('a tap on a tag finds the entries that carry it', async ({ me }) => {
+	const { page, api } = me;
+	await api.call('reportPurchase', { body: { store: 'local', active: true } });
+	const params = await api.write({
+		text: 'My boss moved the deadline again.',
+		dayKey: utcToday(),
+	});
+	await api.write({ text: 'Nothing much.', dayKey: utcToday() });
+	const tagsOf = async () => (await api.call('getEntry', { params })).tags;
+	await expect.poll(tagsOf, { timeout: 60_000 }).toContain('work');
+	await me.open(`/entry/${params.id}`);
+	await button(page, 'Search for work').click();
+	await expect(page.getByRole('searchbox')).toHaveValue('work');
+	await expect(results(page)).toHaveText([/My boss.*work/]);
+});
+
 test('Just for me searches what the device holds when it is offline', async ({ me }) => {
 	const { page, api, context } = me;
 	for (const text of ['Ask about the violin', 'Présents: a scarf, the blue one'])

@@ -83,6 +83,25 @@ test('written offline with a photo and closed, it reaches the partner once after
 	expect(await sharedEntries(b)).toMatchObject([{ photos: [{ width: 1200, height: 900 }] }]);
 });
 
+test('a photo that was seen shows with no server to give it, until it is taken back', async ({
+	me,
+}) => {
+	const { page, partner, context } = me;
+	const keptFiles = async () =>
+		JSON.stringify(await context.storageState({ indexedDB: true })).match(/"thumb-/g) ?? [];
+	const dayKey = utcToday();
+	const { path } = (await partner.upload((await jpegFile()).buffer)).json();
+	const { id } = await partner.write({ dayKey, photoPaths: [path] });
+	await expectLoadedPhoto(page.getByTestId(`day-${dayKey}`));
+
+	await context.route(/\/photo/, (route) => route.abort());
+	await page.reload();
+	await expectLoadedPhoto(page.getByTestId(`day-${dayKey}`));
+	expect(await keptFiles()).toHaveLength(1);
+	await partner.call('deleteEntry', { params: { id } });
+	await expect.poll(keptFiles).toEqual([]);
+});
+
 test('a slow upload shows its progress', async ({ me }) => {
 	const { page, context } = me;
 	const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;

@@ -251,6 +251,38 @@ solo(
 	},
 );
 
+solo(
+	'offline, today’s question turns at midnight, and a prompt is asked and answered',
+	async ({ pair }) => {
+		const { me, page, sam } = pair;
+		const { today } = await sam.call('getTodaysQuestion');
+		await page.clock.install();
+		await me.open('/together?tab=questions');
+		await expect(shown(page, today.prompt.text)).toBeVisible();
+		await button(page, 'Browse more').click();
+		await expect(page.getByRole('searchbox')).toBeVisible();
+		await button(page, 'Back').click();
+
+		await me.context.setOffline(true);
+		await page.clock.fastForward(24 * 3_600_000);
+		await expect(shown(page, today.prompt.text)).toBeHidden();
+		await button(page, 'Browse more').click();
+		await page.getByRole('searchbox').fill('tiny shop');
+		await shown(page, 'keys to a tiny shop').click();
+		await inDialog(page, 'Ask this').click();
+		await field(page, 'Your answer').fill('Maps and marmalade');
+		await button(page, 'Answer').click();
+		await inDialog(page, 'Send when online').click();
+		await expect(shown(page, 'Pending')).toBeVisible();
+		await shots(page, 'asked-offline');
+
+		await me.context.setOffline(false);
+		await expect
+			.poll(async () => (await sam.call('listQuestions')).items)
+			.toMatchObject([{ promptId: 'dreams-001', stage: 'partner_ready' }]);
+	},
+);
+
 solo('my side is saved as I type, and resumes on another device', async ({ pair, onPhone }) => {
 	const { me, page, alex } = pair;
 	const item = await startMemory(alex);
