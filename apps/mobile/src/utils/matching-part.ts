@@ -25,7 +25,8 @@ function matchedLetters(letters: readonly string[], query: string): Set<number> 
 	});
 
 	const matched = new Set<number>();
-	for (const term of searchTerms(query)) {
+	// A single letter of the alphabet would speckle the whole text.
+	for (const term of searchTerms(query).filter((one) => !/^[a-z]$/.test(one))) {
 		for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
 			const [first = 0, last = 0] = [origins[at], origins[at + term.length - 1]];
 			for (let index = first; index <= last; index++) matched.add(index);

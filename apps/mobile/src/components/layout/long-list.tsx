@@ -1,5 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+	type ReactElement,
+	type ReactNode,
+	useDeferredValue,
+	useEffect,
+	useRef,
+	useState,
+} from 'react';
 import { View } from 'react-native';
 
 import { PageScroll } from '@/components/layout/page-scroll';
@@ -11,6 +18,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 /** Rows are drawn this far beyond the screen. */
 const DRAW_AHEAD = 900;
 const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: false };
+const HOLD_NO_ROW = { disabled: true };
 
 interface Props<Item> extends Pick<
 	FlashListProps<Item>,
@@ -19,6 +27,8 @@ interface Props<Item> extends Pick<
 	readonly items: readonly Item[];
 	readonly header?: ReactElement;
 	readonly empty: ReactNode;
+	/** For results of a search. When it changes, they are other rows and start at their top. */
+	readonly searchKey?: string;
 }
 
 function Gap(): ReactNode {
@@ -26,13 +36,24 @@ function Gap(): ReactNode {
 }
 
 /** A list of any length that recycles its rows, and syncs when it is pulled down. */
-export function LongList<Item>({ items, header, empty, ...rows }: Props<Item>): ReactNode {
+export function LongList<Item>({
+	items,
+	header,
+	empty,
+	searchKey,
+	...rows
+}: Props<Item>): ReactNode {
 	const runtime = useRuntime();
 	const read = useReadState('list');
 	const [isRefreshing, setIsRefreshing] = useState(false);
 
 	// The rows in view are painted first, and those beyond the screen follow.
 	const drawDistance = useDeferredValue(items.length > 0 ? DRAW_AHEAD : 0, 0);
+
+	// While a search is being typed, no row is drawn beyond the screen until it is scrolled.
+	const list = useRef<FlashListRef<Item>>(null);
+	const [scrolledKey, setScrolledKey] = useState<string>();
+	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
 	function refresh(): void {
 		setIsRefreshing(true);
@@ -53,14 +74,18 @@ export function LongList<Item>({ items, header, empty, ...rows }: Props<Item>): 
 	return (
 		<FlashList
 			{...rows}
+			ref={list}
 			testID="long-list"
 			data={items}
 			ListHeaderComponent={header}
 			ListFooterComponent={<ReadFallback read={read} />}
 			ItemSeparatorComponent={Gap}
 			contentContainerStyle={LIST_PADDING}
-			drawDistance={drawDistance}
-			maintainVisibleContentPosition={STAY_AT_TOP}
+			drawDistance={scrolledKey === searchKey ? drawDistance : 0}
+			onScroll={({ nativeEvent }) =>
+				nativeEvent.contentOffset.y > 0 && setScrolledKey(searchKey)
+			}
+			maintainVisibleContentPosition={searchKey === undefined ? STAY_AT_TOP : HOLD_NO_ROW}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			refreshing={isRefreshing}

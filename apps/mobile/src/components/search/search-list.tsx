@@ -62,13 +62,13 @@ const Results = memo(function Results({
 	);
 	return (
 		<LongList
-			// Each search starts at its top.
-			key={`${kind} ${authorId} ${query}`}
+			searchKey={`${kind} ${authorId} ${query}`}
 			items={found}
 			header={isSearching ? <DayOffers days={days} /> : header}
 			empty={isSearching ? nothingFound : empty}
-			keyExtractor={({ item }) => `${item.kind} ${item.id}`}
-			getItemType={({ item }) => item.kind}
+			// By place, so that a keystroke rewrites the rows in view and builds none.
+			keyExtractor={(_, index) => String(index)}
+			getItemType={({ item }) => (item.entry ? 'entry' : 'titled')}
 			renderItem={({ item }) => <FoundRow {...item} query={query} />}
 		/>
 	);
