@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -5,10 +7,35 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
+const FEATURES = 'apps/server/src/features';
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 /** Each layer of the app may import only those after it. */
 const APP_LAYERS = ['app', 'components', 'providers', 'hooks', 'store', 'services', 'utils'];
+
+/** Each feature of the server may import only those after it. One that is not listed comes first. */
+const SERVER_FEATURES = [
+	'account',
+	'timeline',
+	'premium',
+	'insights',
+	'entries',
+	'events',
+	'moods',
+	'reveals',
+	'prompts',
+	'sync',
+	'restores',
+	'auth',
+	'notices',
+	'photos',
+	'writes',
+	'circles',
+];
+
+const FEATURE_FOLDERS = readdirSync(new URL(FEATURES, import.meta.url), { withFileTypes: true })
+	.filter((item) => item.isDirectory())
+	.map(({ name }) => name);
 
 function forbid(files, patterns, paths = []) {
 	return {
@@ -31,6 +58,30 @@ function appLayer(layer, index) {
 				message: 'Import icons one by one.',
 			},
 		],
+	);
+}
+
+/** Uses a second rule, because a later `no-restricted-imports` would replace an earlier one. */
+function alsoForbid(files, regex, message) {
+	return {
+		files,
+		ignores: TESTS,
+		rules: {
+			'@typescript-eslint/no-restricted-imports': [
+				'error',
+				{ patterns: [{ regex, message }] },
+			],
+		},
+	};
+}
+
+function serverFeature(feature) {
+	const below = SERVER_FEATURES.slice(SERVER_FEATURES.indexOf(feature) + 1);
+	const others = FEATURE_FOLDERS.filter((name) => !below.includes(name));
+	return alsoForbid(
+		[`${FEATURES}/${feature}/**`],
+		`^(\\.\\./)+(features/)?(${others.join('|')})(/|$)`,
+		'Features import one way: see SERVER_FEATURES in eslint.config.js, and Listeners in feature.ts.',
 	);
 }
 
@@ -86,6 +137,7 @@ export default tseslint.config(
 	},
 	{ files: [`${APP}/app/**`], rules: { 'import/no-default-export': 'off' } },
 	APP_LAYERS.map(appLayer),
+	FEATURE_FOLDERS.map(serverFeature),
 	forbid(
 		['packages/core/src/**'],
 		[{ group: ['node:*', '@journal/*'], message: 'Core does no I/O.' }],

@@ -1,9 +1,10 @@
 import type { Context, Viewer } from '../context';
-import type { Db, HeldTextRow } from '../db/tables';
+import type { CircleRow, Db, HeldTextRow } from '../db/tables';
 import type { Tx } from '../db/transact';
 import type { Router } from '../http/router';
 import type { AnyJob } from '../jobs/job';
 
+import type { ReminderRule } from './reminder-rule';
 import type { FeedKind } from './sync/feed-kind';
 
 /** One file pair of the export: `<name>.json` and `<name>.md`. */
@@ -47,6 +48,29 @@ export interface Erasure {
 	): Promise<void>;
 }
 
+/**
+ * How a feature hears from one that may not import it. Each runs inside the write's transaction,
+ * with the circle locked.
+ */
+export interface Listeners {
+	/** A circle was made, joined or closed. */
+	membersChanged?(tx: Tx, circleId: string): Promise<void>;
+	/** An entry that is shared, or was until now, was written or deleted. */
+	sharedEntryChanged?(
+		tx: Tx,
+		circle: CircleRow,
+		entry: { id: string; isShared: boolean },
+	): Promise<void>;
+	moodChanged?(tx: Tx, circleId: string, dayKey: string): Promise<void>;
+}
+
+export async function tellFeatures(
+	tx: Tx,
+	tell: (on: Listeners) => Promise<void> | undefined,
+): Promise<void> {
+	for (const { on } of tx.ctx.features) if (on) await tell(on);
+}
+
 export interface Feature {
 	/** Runs before the first request. Throw a SettingError to stop the start. */
 	start?(ctx: Context): Promise<void>;
@@ -59,6 +83,9 @@ export interface Feature {
 		/** Opens those that would have opened. The author's circle is locked, and open. */
 		release(tx: Tx, author: Viewer, itemIds: readonly string[]): Promise<void>;
 	};
+	readonly on?: Listeners;
+	/** What the server reminds browsers of, since they cannot schedule anything themselves. */
+	readonly reminders?: readonly ReminderRule[];
 	readonly jobs?: readonly AnyJob[];
 	/** What shows any of these photos, among the things that the viewer may see now. */
 	photoHolders?(

@@ -1,9 +1,9 @@
-import type { Me, User } from '@journal/core';
+import type { Me } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
-import type { UserRow } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { signedOut } from '../../refusal';
+import { presentUser } from '../auth/present-user';
 import { lockWriter, readersOf } from '../circles/access';
 import { changeUser, findCircle, findUsers, keptCircles } from '../circles/circle-queries';
 import { followSharedZone } from '../circles/circle-zone-service';
@@ -11,18 +11,6 @@ import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
 import { rescheduleReminders } from '../notices/reminder-service';
-
-export function presentUser(row: UserRow, pushToken: string | null): User {
-	return {
-		id: row.id,
-		email: row.email,
-		displayName: row.display_name,
-		circleId: row.circle_id,
-		timeZone: row.time_zone,
-		pushToken,
-		createdAt: row.created_at,
-	};
-}
 
 export async function readMe({ db, clock, sign, config }: Context, viewer: Viewer): Promise<Me> {
 	const [[user], kept, pushToken] = await Promise.all([

@@ -7,11 +7,11 @@ import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { accountDeleted, notFound, Refusal, signedOut } from '../../refusal';
+import { sessionId } from '../../session-id';
 import { HOUR_MS, isoAfter } from '../../time';
 import { lockViewer } from '../circles/access';
 import { notify } from '../notices/notify';
 
-import { sessionId } from './session-id';
 import {
 	addEndedSession,
 	addSession,

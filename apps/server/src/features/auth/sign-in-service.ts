@@ -9,7 +9,6 @@ import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { Refusal, tooMany } from '../../refusal';
 import { HOUR_MS, isWithin, MINUTE_MS, theLast } from '../../time';
-import { presentUser } from '../account/me-service';
 
 import {
 	addAttempt,
@@ -21,6 +20,7 @@ import {
 	removeUntriedAttempt,
 	triesAgainst,
 } from './attempt-queries';
+import { presentUser } from './present-user';
 import { reviewCodeFor } from './review-accounts';
 import { findOrAddUser } from './session-queries';
 import { openSession } from './session-service';

@@ -7,7 +7,7 @@ import type { CircleRow } from '../../db/tables';
 import type { UserRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { Refusal } from '../../refusal';
-import { carryPremium } from '../premium/carry-premium';
+import { tellFeatures } from '../feature';
 
 import { lockViewer, lockWriter, readersOf } from './access';
 import {
@@ -39,7 +39,7 @@ async function startCircle(tx: Tx, { id: creatorId, time_zone }: UserRow): Promi
 		created_at: tx.now.toISOString(),
 	});
 	await changeUser(tx.db, creatorId, { circle_id: id });
-	await carryPremium(tx, id);
+	await tellFeatures(tx, (on) => on.membersChanged?.(tx, id));
 	tx.changed([creatorId], 'me', [creatorId]);
 	return id;
 }
@@ -84,7 +84,7 @@ export async function closeCircle(tx: Tx, circle: CircleRow, leaverId: string): 
 	});
 	await removePairCode(tx.db, circle.id);
 	for (const id of members) await changeUser(tx.db, id, { circle_id: null });
-	await carryPremium(tx, circle.id);
+	await tellFeatures(tx, (on) => on.membersChanged?.(tx, circle.id));
 }
 
 /** With `circleId`, a late repeat cannot close the next circle. */

@@ -5,7 +5,7 @@ import type { CircleRow, PairCodeRow, UserRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { Refusal, tooMany } from '../../refusal';
 import { HOUR_MS, MINUTE_MS, timesWithin } from '../../time';
-import { carryPremium } from '../premium/carry-premium';
+import { tellFeatures } from '../feature';
 
 import { lockViewer } from './access';
 import {
@@ -94,7 +94,7 @@ async function tryJoin(tx: Tx, viewer: Viewer, request: JoinRequest): Promise<Ci
 	await changeCircle(tx.db, usable.circle_id, { joiner_id: user.id });
 	await changeUser(tx.db, user.id, { circle_id: usable.circle_id });
 	await markPairCodeUsed(tx.db, usable.circle_id);
-	await carryPremium(tx, usable.circle_id);
+	await tellFeatures(tx, (on) => on.membersChanged?.(tx, usable.circle_id));
 	const circle = await currentCircle(tx, usable.circle_id);
 	if (own) tx.changed([user.id], LEFT_CIRCLE, [own.id]);
 	for (const id of circle.memberIds) tx.changed([id], 'me', [id]);

@@ -24,8 +24,7 @@ import {
 	readersOf,
 	requireCouple,
 } from '../circles/access';
-import { noteChange } from '../insights/change-queries';
-import { announceLostEntry } from '../insights/insight-feed';
+import { tellFeatures } from '../feature';
 import { notify } from '../notices/notify';
 import { audienceOf, storedPhotos } from '../photos/photo-links';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
@@ -114,10 +113,11 @@ async function announce(
 	const partners = shared.before ? [] : readers.filter((reader) => reader !== author_id);
 	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
 	await together([
-		noteChange(tx.db, id),
+		tellFeatures(tx, (on) =>
+			on.sharedEntryChanged?.(tx, circle, { id, isShared: shared.after }),
+		),
 		...partners.map((partnerId) => notify(tx, partnerId, notice)),
 	]);
-	if (!shared.after) await announceLostEntry(tx, circle, id);
 }
 
 type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;

@@ -3,6 +3,7 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { calendarFile } from './calendar-file';
+import { dateReminder } from './date-reminder';
 import { eraseEventWords } from './erase-service';
 import { eventSections } from './event-export';
 import { eventFeed, spinFeed } from './event-feed';
@@ -36,6 +37,7 @@ export const eventsFeature: Feature = {
 		signedIn(ROUTES.listSpins, ({ viewer, query }) => listSpins(ctx, viewer, query));
 	},
 	feed: [eventFeed, spinFeed],
+	reminders: [dateReminder],
 	exportSections: eventSections,
 	erase: eraseEventWords,
 };

@@ -6,6 +6,7 @@ import { analyseJob, watchAnalysisJob } from './analysis-jobs';
 import { insightSections } from './insight-export';
 import { insightFeed } from './insight-feed';
 import { eraseInsights, listInsights, readInsight, readProgress } from './insight-service';
+import { insightListeners } from './listener-service';
 import { tagBacklogJob } from './premium-started';
 
 export const insightsFeature: Feature = {
@@ -17,6 +18,7 @@ export const insightsFeature: Feature = {
 		);
 	},
 	feed: [insightFeed],
+	on: insightListeners,
 	jobs: [watchAnalysisJob, analyseJob, tagBacklogJob],
 	exportSections: insightSections,
 	erase: eraseInsights,

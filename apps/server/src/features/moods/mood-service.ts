@@ -4,7 +4,7 @@ import type { Context, Viewer } from '../../context';
 import type { MoodRow } from '../../db/tables';
 import { claimedTime } from '../../time';
 import { circleToRead, writeToCircle } from '../circles/access';
-import { noteMood } from '../insights/period-service';
+import { tellFeatures } from '../feature';
 import { recordWrite } from '../writes/write-log-service';
 
 import { moodsBetween, storeMood } from './mood-queries';
@@ -46,7 +46,7 @@ export function logMood(
 		// A replay from a clock that runs ahead would otherwise count as logged just now.
 		await recordWrite(tx, viewer, body.writeId, 0);
 		await storeMood(tx.db, row);
-		if (!isRepeat) await noteMood(tx, circle.id, dayKey);
+		if (!isRepeat) await tellFeatures(tx, (on) => on.moodChanged?.(tx, circle.id, dayKey));
 		const mood = presentMood(row);
 		if (!isRepeat) tx.changed(bothIds, 'mood', [moodId(mood)]);
 		return mood;

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
-import { sessionId } from '../auth/session-id';
+import { sessionId } from '../../session-id';
 
 import { NOTICE_KINDS } from './notice-kinds';
 import {

@@ -5,6 +5,7 @@ import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob, type Job } from '../../jobs/job';
 import { isoAfter } from '../../time';
+import type { DueReminder, ReminderRule } from '../reminder-rule';
 
 import { PUSH_ATTEMPTS, pushTo } from './delivery-service';
 import {
@@ -16,7 +17,6 @@ import {
 	markReminderSent,
 	type StoredDevice,
 } from './notice-queries';
-import { REMINDER_KINDS, type DueReminder } from './reminder-kinds';
 
 /** Longer than any change of zone can set a clock back. */
 const REMEMBERED_MS = 4 * DAY_MS;
@@ -25,6 +25,10 @@ interface Reader {
 	readonly device: StoredDevice;
 	readonly viewer: Viewer;
 	readonly choices: ReminderChoices;
+}
+
+function rulesOf({ features }: Context): ReminderRule[] {
+	return features.flatMap((feature) => feature.reminders ?? []);
 }
 
 async function findReader({ db }: Context, session: string): Promise<Reader | undefined> {
@@ -45,7 +49,7 @@ async function dueFor(
 	now: Date,
 ): Promise<DueReminder[]> {
 	const today = dayKeyAt(now, viewer.timeZone);
-	const found = REMINDER_KINDS.map(async (kind) => {
+	const found = rulesOf(ctx).map(async (kind) => {
 		const time = kind.timeOf(choices);
 		const at = time && instantAt(today, time, viewer.timeZone);
 		return at && at <= now ? kind.due(ctx, viewer, { today, at }) : [];
@@ -61,7 +65,8 @@ export async function scheduleReminders(
 ): Promise<void> {
 	const { timeZone, tokenHash: session } = viewer;
 	const today = dayKeyAt(now, timeZone);
-	const coming = REMINDER_KINDS.flatMap((kind) => kind.timeOf(choices) ?? [])
+	const coming = rulesOf(tx.ctx)
+		.flatMap((kind) => kind.timeOf(choices) ?? [])
 		.flatMap((time) => [today, shiftDay(today, 1)].map((day) => instantAt(day, time, timeZone)))
 		.filter((at) => at > now);
 	if (coming.length === 0) return;

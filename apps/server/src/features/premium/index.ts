@@ -3,6 +3,7 @@ import { ROUTES } from '@journal/core';
 import { storesOf } from '../../adapters/stores';
 import type { Feature } from '../feature';
 
+import { carryPremium } from './carry-premium';
 import { dropLocalPurchases, switchLocalPremium } from './local-service';
 import { readBilling } from './read-service';
 import { acceptReceipt, recheckJob } from './store-service';
@@ -22,5 +23,6 @@ export const premiumFeature: Feature = {
 		}));
 	},
 	feed: [{ kind: 'billing', read: readBilling }],
+	on: { membersChanged: carryPremium },
 	jobs: [recheckJob],
 };
