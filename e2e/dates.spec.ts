@@ -18,7 +18,10 @@ test('a start 30 years back takes a few taps, and counts years and days', async 
 	await shots(page, 'dates-empty');
 	await button(page, /^When did it all begin/).click();
 	await button(page, 'Save').click();
-	await expect(page.getByRole('alert')).toHaveText('The title can’t be empty.');
+	await expect(page.getByRole('alert')).toHaveText([
+		'The title can’t be empty.',
+		'Check the title above.',
+	]);
 	await field(page, 'Title').fill('The day we met');
 	await expectAccessible(page);
 	await shots(page, 'form-anniversary');

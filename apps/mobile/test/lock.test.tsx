@@ -224,6 +224,8 @@ test('taking back a refused edit does not share again what was made private', as
 	const edit = { id, text: 'Late edit', visibility: 'shared', dayKey: '2026-05-01', photos: [] };
 	await saveEntry(device.runtime, edit, { base: 0 });
 	await press('Review');
+	// The review would show what the private entry says now.
+	await press('Unlock');
 	await press('Edit');
 	await screen.findByRole('button', { name: 'Who will read this: Just for me' });
 	expect(prompt).toHaveBeenCalledTimes(1);

@@ -116,8 +116,9 @@ export function createLedger(world: World): Ledger {
 		},
 		async check(kind, stored) {
 			const privates = await Promise.all(people.map((person) => onServer(person, 'private')));
+			const entries = [...privates, await onServer(people[0])];
 			const fates = {
-				'on the server': new Set(linesIn([stored, privates])),
+				'on the server': new Set(linesIn([stored, entries])),
 				refused: new Set(linesIn(refusedIn(world).map(({ text }) => text))),
 				'removed by one who saw them': givenUp,
 				discarded: new Set([...discarded].filter((line) => !accepted.has(line))),

@@ -76,6 +76,7 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 			const readEarly = lines.filter(
 				({ line, author }) =>
 					author !== actor.person &&
+					!world.shareable.has(line) &&
 					!(isRevealed && isStored(line)) &&
 					disk.includes(line),
 			);

@@ -13,6 +13,7 @@ vi.mock('expo', () => ({
 	NativeModule: class {},
 	registerWebModule: (Module: new () => object) => new Module(),
 }));
+vi.mock('expo-modules-core', () => ({ CodedError: Error }));
 vi.mock('expo-crypto', () => import('expo-crypto/src/aes/index.ts'));
 vi.mock(
 	'expo-crypto/src/aes/ExpoCryptoAES.ts',
