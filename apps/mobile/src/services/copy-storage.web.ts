@@ -12,6 +12,9 @@ const database: UseStore = (mode, act) =>
 		return result;
 	});
 
+// The database opens while the rest of the app is loading. A failure is met again by the first read.
+get('', database).catch(() => undefined);
+
 /**
  * `localStorage` holds only about 5 MB. It keeps the queue and the drafts, because it is written
  * at once, also while the page is closing.

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
-import { osName } from 'expo-device';
 
-/** Such as "Chrome on Windows". */
-export const deviceName: string = [Constants.deviceName ?? 'Browser', osName]
-	.filter(Boolean)
-	.join(' on ');
+/** Such as "Chrome on Windows". Loading expo-device parses the user agent, so it waits until now. */
+export async function deviceName(): Promise<string> {
+	const { osName } = await import('expo-device');
+	return [Constants.deviceName ?? 'Browser', osName].filter(Boolean).join(' on ');
+}

@@ -98,5 +98,7 @@ export interface DeviceServices {
 	readonly random: Random;
 	readonly defaultServer: string;
 	/** What the account's list of devices calls this one. */
-	readonly deviceName: string;
+	readonly deviceName: () => Promise<string>;
+	/** Resolves once the first screen is up. */
+	readonly firstPaint: () => Promise<void>;
 }

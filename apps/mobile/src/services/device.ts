@@ -6,6 +6,7 @@ import { cipher } from './cipher';
 import { copyStorage } from './copy-storage';
 import { deviceName } from './device-name';
 import type { DeviceServices } from './device-services';
+import { firstPaint } from './first-paint';
 import { defaultServer } from './host';
 import { http } from './http';
 import { photoFiles } from './photo-files';
@@ -24,6 +25,7 @@ export const device: DeviceServices = {
 	photoFiles,
 	defaultServer,
 	deviceName,
+	firstPaint: () => firstPaint,
 	clock: {
 		now: () => Date.now(),
 		after(ms, task) {

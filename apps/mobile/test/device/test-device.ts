@@ -123,7 +123,9 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 
 		return {
 			defaultServer: TEST_SERVER,
-			deviceName: 'Test phone',
+			deviceName: async () => 'Test phone',
+			firstPaint: () =>
+				new Promise((painted) => clock.after(100, () => own.isOver || painted())),
 			random: { uuid: randomUUID, fraction: () => 0.5 },
 			cipher: { seal: async (text) => text, open: async (text) => text },
 			clock: {

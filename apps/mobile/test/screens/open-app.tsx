@@ -67,7 +67,10 @@ export async function openApp({ as = null, route = '/', disk = undefined } = {})
 			return () => clearTimeout(timer);
 		},
 	};
-	device = createTestDevice(backend, { disk, services: { clock, defaultServer: server.url } });
+	device = createTestDevice(backend, {
+		disk,
+		services: { clock, firstPaint: async () => undefined, defaultServer: server.url },
+	});
 	const { session } = await device.launch();
 	if (as) {
 		await session.requestCode(as.email);

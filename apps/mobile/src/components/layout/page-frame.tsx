@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { useThemeColours } from '@/hooks/use-theme-colours';
+import { notePageMounted } from '@/services/first-paint';
 
 interface Props {
 	readonly children: ReactNode;
@@ -19,6 +20,7 @@ export function PageFrame({ children, isTab = false }: Props): ReactNode {
 	const insets = useSafeAreaInsets();
 	const { background } = useThemeColours();
 	const bottom = isTab ? 0 : insets.bottom;
+	useEffect(notePageMounted, []);
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"

@@ -221,7 +221,6 @@ export function createAccount(
 			// Format 1 kept replies of the server here.
 			const cache = records.folder('cache');
 			void cache.names().then(cache.remove).catch(context.reportStorageFailure);
-			void photos.sweep().catch(context.reportStorageFailure);
 		},
 		async close() {
 			isOpen = false;

@@ -15,9 +15,6 @@ import { circleOf, createMonths, keyOf, recordOf } from './months';
 import { createSentWrites } from './sent-writes';
 import { createStoredCopy, START, type Position } from './stored-copy';
 
-/** Older months are read this long after the recent ones, so that the first screen comes first. */
-const OLDER_AFTER_MS = 100;
-
 /** The device's copy of the journal, kept up to date by `GET /sync`. */
 export interface Copy {
 	/** Resolves once the recent months are in the store. The rest follow by themselves. */
@@ -228,8 +225,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 				Promise.all([stored.loadRecent(), healing.load()]).then(show),
 			);
 			void inTurn(async () => {
-				if (stored.hasOlder())
-					await new Promise<void>((go) => clock.after(OLDER_AFTER_MS, go));
+				if (stored.hasOlder()) await context.services.firstPaint();
 				position = await stored.loadOlder();
 				show();
 			});

@@ -63,7 +63,7 @@ export function createSignIn(
 			const attempt = attemptFor(server, email);
 			if (attempt && verified?.code === code) return verified.credentials;
 			const { token, user } = await createCall(services, server)(ROUTES.verifySignIn, {
-				body: { email, code, attempt, deviceName: services.deviceName },
+				body: { email, code, attempt, deviceName: await services.deviceName() },
 			});
 			verified = { code, credentials: { server, userId: user.id, token } };
 			return verified.credentials;
