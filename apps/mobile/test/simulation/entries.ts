@@ -104,11 +104,11 @@ export function writingEntries(world: World): Activity {
 		deleted.add(entryItem(own.id));
 	}
 
-	const shelves = (): Promise<Entry[][]> =>
+	const entryLists = (): Promise<Entry[][]> =>
 		Promise.all([onServer(people[0]), ...people.map((person) => onServer(person, 'private'))]);
 
 	async function check(): Promise<void> {
-		const [shared = [], ...privates] = await shelves();
+		const [shared = [], ...privates] = await entryLists();
 		const stored = [...shared, ...privates.flat()];
 		await ledger.check('entries', textsOf(stored));
 		for (const { write } of refusedIn(world)) reviewed.add(write.item);
@@ -145,5 +145,5 @@ export function writingEntries(world: World): Activity {
 		}
 	}
 
-	return { use, check, onServer: async () => (await shelves()).map(textsOf) };
+	return { use, check, onServer: async () => (await entryLists()).map(textsOf) };
 }

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { compiledOnce, type Arg } from './compiled';
+import { pipelined } from './pipelined';
 import type { ChangeRow, Db } from './tables';
-import { together } from './together';
 
 export type Change = Pick<ChangeRow, 'user_id' | 'kind' | 'record_id'>;
 type Stamped = Omit<ChangeRow, 'position'>;
@@ -39,5 +39,5 @@ async function append(db: Db, change: Stamped): Promise<void> {
 export async function appendChanges(db: Db, changes: readonly Change[], now: Date): Promise<void> {
 	const stamp = `${now.getTime()}.${randomUUID().slice(-10)}`;
 	const inOrder = changes.toSorted((left, right) => left.user_id.localeCompare(right.user_id));
-	await together(inOrder.map((change) => append(db, { ...change, stamp })));
+	await pipelined(inOrder.map((change) => append(db, { ...change, stamp })));
 }

@@ -10,8 +10,8 @@ import { eventually, ON_POSTGRES } from '../test/operations/scratch';
 import { useServer } from '../test/use-server';
 
 import { batched } from './batched';
+import { pipelined } from './pipelined';
 import type { Db } from './tables';
-import { together } from './together';
 import { transact } from './transact';
 
 const server = await useServer();
@@ -25,7 +25,7 @@ const secretsNamed = (db: Db, names: readonly string[]) =>
 test('when one of several steps fails, none is kept, not even a slower one', async () => {
 	const [early, late] = [randomUUID(), randomUUID()];
 	const attempt = transact(ctx, ({ db }) =>
-		together([
+		pipelined([
 			addSecret(db, early),
 			Promise.reject(new Error('Refused')),
 			delay(20).then(() => addSecret(db, late)),

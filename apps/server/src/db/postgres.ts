@@ -13,9 +13,9 @@ import { SettingError } from '../config';
 import { errorCodeOf, type Log } from '../log';
 
 import type { Database } from './database';
+import { pipelined } from './pipelined';
 import { PostgresConnection } from './postgres-connection';
 import type { Db, Tables } from './tables';
-import { together } from './together';
 
 // Every query is written for an index, so one plan serves a new circle and an old one, and a plan
 // made while a table was still empty must not go on scanning it.
@@ -60,7 +60,7 @@ async function inTransaction<Result>(
 	const connection = new PostgresConnection(await pool.connect());
 	const db = kyselyOver({ acquireConnection: () => Promise.resolve(connection) });
 	try {
-		const [, result] = await together([begin(connection), work(db)]);
+		const [, result] = await pipelined([begin(connection), work(db)]);
 		await commit(connection);
 		return result;
 	} catch (error) {

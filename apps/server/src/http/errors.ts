@@ -55,7 +55,7 @@ export function errorHandler(log: Log, room: Room): ErrorHandler {
 		const refusal = error instanceof Refusal ? error : requestFault(error);
 		// The route's pattern, not the URL: a URL can hold a search or a signature.
 		if (!refusal) log.failure(`${request.method} ${request.routeOptions.url}`, error);
-		if (DISK_FULL.test(errorCodeOf(error))) room.noteFull();
+		if (DISK_FULL.test(errorCodeOf(error))) room.markFull();
 		sendRefusal(reply, refusal ?? serverFault(error));
 	};
 }

@@ -30,7 +30,7 @@ export interface Room {
 	/** Throws if the request would add to an account or a disk that has no room. */
 	check(route: Route, request: FastifyRequest, viewer: Viewer): Promise<void>;
 	/** Records that the database or the photo store refused a write for lack of room. */
-	noteFull(): void;
+	markFull(): void;
 	isFull(): boolean;
 }
 
@@ -91,7 +91,7 @@ export function createRoom({ config, env, db, clock }: Context): Room {
 			if (route !== ROUTES.putEntry || !(await onlyMakesPrivate(request, viewer)))
 				throw refusal;
 		},
-		noteFull: () => void (fullAt = clock().toISOString()),
+		markFull: () => void (fullAt = clock().toISOString()),
 		isFull: () => !hasDiskForPhotos() || isWithin(fullAt, theLast(MINUTE_MS, clock())),
 	};
 }

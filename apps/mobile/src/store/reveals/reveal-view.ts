@@ -1,4 +1,4 @@
-import { textBy, topicOf, type Reveal, type Stage } from '@journal/core';
+import { textBy, topicOf, type Reveal, type RevealStage } from '@journal/core';
 
 import type { Couple } from '@/store/circles/couple';
 import type { Base, StoredWrite } from '@/store/engine/outbox/stored-write';
@@ -16,7 +16,7 @@ export interface RevealView {
 	/** The two of its own circle, which may be a closed one. */
 	readonly couple: Couple;
 	readonly topic: string;
-	readonly stage: Stage;
+	readonly stage: RevealStage;
 	readonly mine: {
 		readonly text: string;
 		readonly isCommitted: boolean;

@@ -1,6 +1,6 @@
 import type { Context, Viewer } from '../../context';
+import { pipelined } from '../../db/pipelined';
 import type { CircleRow, Db, UserRow } from '../../db/tables';
-import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
 import { accountDeleted, notFound, Refusal } from '../../refusal';
 
@@ -68,7 +68,7 @@ export async function lockAndRead<Value>(
 	viewer: Viewer,
 	read: () => Promise<Value>,
 ): Promise<[CircleRow | null, Value]> {
-	const [circle, value] = await together([lockWriter(tx, viewer), read()]);
+	const [circle, value] = await pipelined([lockWriter(tx, viewer), read()]);
 	// If the circle has just closed, the writer's own lock was taken only after the read.
 	const hasJustClosed = viewer.circleId !== null && circle === null;
 	return [circle, hasJustClosed ? await read() : value];

@@ -2,19 +2,25 @@ import type { Context } from '../../context';
 import { everyCircleOf } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
 import { markdownLine, markdownText } from '../markdown';
-import { audienceOf, storedPhotos } from '../photos/photo-links';
+import { linkReaderOf, storedPhotos } from '../photos/photo-links';
 
-import { keyOfEntry, listShelf, type EntryKey, type Shelf, type ShownEntry } from './entry-queries';
+import {
+	keyOfEntry,
+	readEntryList,
+	type EntryKey,
+	type EntryList,
+	type ShownEntry,
+} from './entry-queries';
 import { presentEntry } from './present-entry';
 
 const PAGE = 100;
 
 type Rows = AsyncIterable<ShownEntry>;
 
-async function* wholeShelf(ctx: Context, shelf: Shelf, authorId?: string): Rows {
+async function* wholeList(ctx: Context, list: EntryList, authorId?: string): Rows {
 	let after: EntryKey | null = null;
 	do {
-		const rows = await listShelf(ctx.db, shelf, {
+		const rows = await readEntryList(ctx.db, list, {
 			limit: PAGE,
 			oldestFirst: true,
 			after,
@@ -28,12 +34,12 @@ async function* wholeShelf(ctx: Context, shelf: Shelf, authorId?: string): Rows 
 
 async function* sharedRows(ctx: Context, { viewer, circleIds }: ExportScope): Rows {
 	for (const sharedIn of await everyCircleOf(ctx.db, viewer.id)) {
-		yield* wholeShelf(ctx, { sharedIn }, circleIds.includes(sharedIn) ? undefined : viewer.id);
+		yield* wholeList(ctx, { sharedIn }, circleIds.includes(sharedIn) ? undefined : viewer.id);
 	}
 }
 
 function privateRows(ctx: Context, { viewer }: ExportScope): Rows {
-	return wholeShelf(ctx, { privateTo: viewer.id });
+	return wholeList(ctx, { privateTo: viewer.id });
 }
 
 function toMarkdown(row: ShownEntry, scope: ExportScope): string {
@@ -51,7 +57,7 @@ function toMarkdown(row: ShownEntry, scope: ExportScope): string {
 export function entrySections(ctx: Context, scope: ExportScope): ExportSection[] {
 	async function* items(rows: Rows): ReturnType<ExportSection['items']> {
 		for await (const row of rows) {
-			const entry = presentEntry(row, audienceOf(ctx, scope.viewer));
+			const entry = presentEntry(row, linkReaderOf(ctx, scope.viewer));
 			// The ZIP holds the files, so it needs no signed links.
 			yield {
 				json: { ...entry, photos: storedPhotos(row) },

@@ -38,13 +38,13 @@ export type PreviewedEntry = Pick<EntryRow, (typeof PREVIEWED)[number]>;
 export type EntryKey = readonly [dayKey: string, createdAt: string, id: string];
 
 /** The only two places that a list of entries can come from. */
-export type Shelf = { readonly sharedIn: string } | { readonly privateTo: string };
+export type EntryList = { readonly sharedIn: string } | { readonly privateTo: string };
 
-export function entriesOn(db: Db, shelf: Shelf): SelectQueryBuilder<Tables, 'entries', object> {
+export function entriesIn(db: Db, list: EntryList): SelectQueryBuilder<Tables, 'entries', object> {
 	const entries = db.selectFrom('entries');
-	return 'sharedIn' in shelf
-		? entries.where('circle_id', '=', shelf.sharedIn)
-		: entries.where('author_id', '=', shelf.privateTo).where('circle_id', 'is', null);
+	return 'sharedIn' in list
+		? entries.where('circle_id', '=', list.sharedIn)
+		: entries.where('author_id', '=', list.privateTo).where('circle_id', 'is', null);
 }
 
 export function keyOfEntry(row: ShownEntry): EntryKey {
@@ -60,10 +60,14 @@ interface ListOptions {
 	readonly authorId?: string;
 }
 
-export function listShelf(db: Db, shelf: Shelf, options: ListOptions): Promise<ShownEntry[]> {
+export function readEntryList(
+	db: Db,
+	list: EntryList,
+	options: ListOptions,
+): Promise<ShownEntry[]> {
 	const { limit, after, oldestFirst, terms = [], days, authorId } = options;
 	const order = oldestFirst ? 'asc' : 'desc';
-	let query = entriesOn(db, shelf).select(SHOWN);
+	let query = entriesIn(db, list).select(SHOWN);
 	if (after) {
 		const beyond = sql.raw(oldestFirst ? '>' : '<');
 		query = query.where(sql<boolean>`(day_key, created_at, id) ${beyond} (${sql.join(after)})`);
@@ -88,7 +92,7 @@ export function previewDays(
 	circleId: string,
 	{ until, days }: DayWindow,
 ): Promise<PreviewedEntry[]> {
-	const shared = entriesOn(db, { sharedIn: circleId }).where('day_key', '<=', until);
+	const shared = entriesIn(db, { sharedIn: circleId }).where('day_key', '<=', until);
 	const latestDays = shared.select('day_key').distinct().orderBy('day_key', 'desc').limit(days);
 	const firstDay = db
 		.selectFrom(latestDays.as('latest'))
@@ -97,7 +101,7 @@ export function previewDays(
 }
 
 export async function firstSharedDay(db: Db, circleId: string): Promise<string | undefined> {
-	const first = entriesOn(db, { sharedIn: circleId })
+	const first = entriesIn(db, { sharedIn: circleId })
 		.select('day_key')
 		.orderBy('day_key')
 		.limit(1);

@@ -1,6 +1,6 @@
 import type { Entry, RecordOf, TimelineEntry } from '@journal/core';
 
-import { photoLinks, storedPhotos, type Audience } from '../photos/photo-links';
+import { photoLinks, storedPhotos, type LinkReader } from '../photos/photo-links';
 
 import type { PreviewedEntry, ShownEntry } from './entry-queries';
 
@@ -31,16 +31,16 @@ export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'
 	};
 }
 
-export function presentEntry(row: ShownEntry, audience: Audience): Entry {
-	const record = entryRecord(row, audience.viewerId);
+export function presentEntry(row: ShownEntry, reader: LinkReader): Entry {
+	const record = entryRecord(row, reader.viewerId);
 	const photos = record.photos.map((photo) => ({
 		...photo,
-		...photoLinks(audience, row, photo.path),
+		...photoLinks(reader, row, photo.path),
 	}));
 	return { ...record, photos };
 }
 
-export function previewEntry(row: PreviewedEntry, audience: Audience): TimelineEntry {
+export function previewEntry(row: PreviewedEntry, reader: LinkReader): TimelineEntry {
 	const photos = storedPhotos(row);
 	return {
 		id: row.id,
@@ -48,6 +48,6 @@ export function previewEntry(row: PreviewedEntry, audience: Audience): TimelineE
 		excerpt: row.excerpt,
 		mood: row.mood,
 		photoCount: photos.length,
-		thumbnailUrl: photos[0] ? photoLinks(audience, row, photos[0].path).thumbnailUrl : null,
+		thumbnailUrl: photos[0] ? photoLinks(reader, row, photos[0].path).thumbnailUrl : null,
 	};
 }

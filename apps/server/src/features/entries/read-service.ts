@@ -19,13 +19,13 @@ import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
 import type { DaySource } from '../day-source';
-import { audienceOf } from '../photos/photo-links';
+import { linkReaderOf } from '../photos/photo-links';
 
 import {
 	findEntry,
 	firstSharedDay,
 	keyOfEntry,
-	listShelf,
+	readEntryList,
 	previewDays,
 	type ShownEntry,
 } from './entry-queries';
@@ -48,7 +48,7 @@ export async function maySeeEntry(
 export async function readEntry(ctx: Context, viewer: Viewer, id: string): Promise<Entry> {
 	const row = await findEntry(ctx.db, id);
 	if (!row || !(await maySeeEntry(ctx.db, viewer, row))) throw notFound('entry');
-	return presentEntry(row, audienceOf(ctx, viewer));
+	return presentEntry(row, linkReaderOf(ctx, viewer));
 }
 
 interface ListQuery extends PageQuery {
@@ -68,7 +68,7 @@ export async function listEntries(
 	const isOnlyPunctuation = terms.length === 0 && Boolean(query.q?.trim());
 	if (isOnlyPunctuation || (!isPrivate && !circleId)) return { items: [], nextCursor: null };
 
-	const rows = await listShelf(
+	const rows = await readEntryList(
 		ctx.db,
 		circleId ? { sharedIn: circleId } : { privateTo: viewer.id },
 		{
@@ -77,8 +77,8 @@ export async function listEntries(
 			terms,
 		},
 	);
-	const audience = audienceOf(ctx, viewer);
-	return toPage(rows, query.limit, keyOfEntry, (row) => presentEntry(row, audience));
+	const reader = linkReaderOf(ctx, viewer);
+	return toPage(rows, query.limit, keyOfEntry, (row) => presentEntry(row, reader));
 }
 
 export async function entriesOnThisDay(
@@ -91,26 +91,26 @@ export async function entriesOnThisDay(
 	if (!sharedIn || !firstDay) return [];
 	const days = sameDayInEarlierYears(dayKey, firstDay);
 	if (days.length === 0) return [];
-	const rows = await listShelf(ctx.db, { sharedIn }, { days, limit: ON_THIS_DAY_ENTRIES });
-	const audience = audienceOf(ctx, viewer);
-	return rows.map((row) => presentEntry(row, audience));
+	const rows = await readEntryList(ctx.db, { sharedIn }, { days, limit: ON_THIS_DAY_ENTRIES });
+	const reader = linkReaderOf(ctx, viewer);
+	return rows.map((row) => presentEntry(row, reader));
 }
 
 export const entryDays: DaySource<DatedEntry & { preview: TimelineEntry }, Entry> = {
 	async inWindow({ ctx, viewer, circleId }, window) {
-		const audience = audienceOf(ctx, viewer);
+		const reader = linkReaderOf(ctx, viewer);
 		const rows = await previewDays(ctx.db, circleId, window);
 		return rows.map((row) => ({
 			id: row.id,
 			dayKey: row.day_key,
 			createdAt: row.created_at,
-			preview: previewEntry(row, audience),
+			preview: previewEntry(row, reader),
 		}));
 	},
 	async onDay({ ctx, viewer, circleId }, dayKey) {
 		const options = { days: [dayKey], oldestFirst: true, limit: WHOLE_DAY };
-		const rows = await listShelf(ctx.db, { sharedIn: circleId }, options);
-		const audience = audienceOf(ctx, viewer);
-		return rows.map((row) => presentEntry(row, audience));
+		const rows = await readEntryList(ctx.db, { sharedIn: circleId }, options);
+		const reader = linkReaderOf(ctx, viewer);
+		return rows.map((row) => presentEntry(row, reader));
 	},
 };

@@ -10,8 +10,8 @@ import {
 } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
+import { pipelined } from '../../db/pipelined';
 import type { CircleRow, EntryRow } from '../../db/tables';
-import { together } from '../../db/together';
 import { transact, type Tx } from '../../db/transact';
 import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
@@ -26,7 +26,7 @@ import {
 } from '../circles/access';
 import { tellFeatures } from '../feature';
 import { notify } from '../notices/notify';
-import { audienceOf, storedPhotos } from '../photos/photo-links';
+import { linkReaderOf, storedPhotos } from '../photos/photo-links';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
 import { recordWrite } from '../writes/write-log-service';
 
@@ -112,7 +112,7 @@ async function announce(
 	tx.changed(readers, 'entry', [id]);
 	const partners = shared.before ? [] : readers.filter((reader) => reader !== author_id);
 	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
-	await together([
+	await pipelined([
 		tellFeatures(tx, (on) =>
 			on.sharedEntryChanged?.(tx, circle, { id, isShared: shared.after }),
 		),
@@ -174,7 +174,7 @@ export async function putEntry(
 		const photos = JSON.stringify(await ownPhotos(tx, viewer.id, paths));
 		const identity = { id, author_id: viewer.id, circle_id: couple?.circle.id ?? null, photos };
 		const row = nextRow(tx, identity, body, old);
-		const [isSaved] = await together([
+		const [isSaved] = await pipelined([
 			old ? replaceEntry(tx.db, row, old.version) : addEntry(tx.db, row),
 			recordWrite(tx, viewer, body.writeId, row.version),
 			announce(tx, circle, row, { before: Boolean(old?.circle_id), after: couple !== null }),
@@ -183,7 +183,7 @@ export async function putEntry(
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
 		return row;
 	});
-	return presentEntry(saved, audienceOf(ctx, viewer));
+	return presentEntry(saved, linkReaderOf(ctx, viewer));
 }
 
 /** Changes only the audience of the current version, so it can never be stale. */
@@ -208,7 +208,7 @@ export async function makeEntryPrivate(
 			link_key: randomUUID(),
 			tags: '[]',
 		};
-		const [isSaved] = await together([
+		const [isSaved] = await pipelined([
 			replaceEntry(tx.db, row, old.version),
 			recordWrite(tx, viewer, writeId, row.version),
 			announce(tx, circle, row, { before: true, after: false }),
@@ -216,7 +216,7 @@ export async function makeEntryPrivate(
 		if (!isSaved) throw stale();
 		return row;
 	});
-	return presentEntry(saved, audienceOf(ctx, viewer));
+	return presentEntry(saved, linkReaderOf(ctx, viewer));
 }
 
 export function deleteEntry(

@@ -3,28 +3,28 @@ import { randomUUID } from 'node:crypto';
 import { compiledOnce, type Arg } from '../../db/compiled';
 import type { Db, EntryRow } from '../../db/tables';
 
-import type { ChangeRow } from './tables';
+import type { ChangedEntryRow } from './tables';
 
 export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'tags'>;
 
-const upsertChange = compiledOnce((db, arg: Arg<ChangeRow>) =>
+const upsertChange = compiledOnce((db, arg: Arg<ChangedEntryRow>) =>
 	db
 		.insertInto('changed_entries')
 		.values({ entry_id: arg('entry_id'), stamp: arg('stamp') })
 		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp: arg('stamp') })),
 );
 
-/** Runs inside every shared write, so it only leaves a note for `followChanges`. */
-export async function noteChange(db: Db, entryId: string): Promise<void> {
+/** Runs inside every shared write, so it only marks the entry for `followChanges`. */
+export async function markEntryChanged(db: Db, entryId: string): Promise<void> {
 	await upsertChange(db, { entry_id: entryId, stamp: randomUUID() });
 }
 
-export function waitingChanges(db: Db, limit: number): Promise<ChangeRow[]> {
+export function waitingChanges(db: Db, limit: number): Promise<ChangedEntryRow[]> {
 	return db.selectFrom('changed_entries').selectAll().limit(limit).execute();
 }
 
-export async function clearChanges(db: Db, changes: readonly ChangeRow[]): Promise<void> {
-	const column = (name: keyof ChangeRow): string[] => changes.map((change) => change[name]);
+export async function clearChanges(db: Db, changes: readonly ChangedEntryRow[]): Promise<void> {
+	const column = (name: keyof ChangedEntryRow): string[] => changes.map((change) => change[name]);
 	await db
 		.deleteFrom('changed_entries')
 		.where('entry_id', 'in', column('entry_id'))

@@ -3,7 +3,7 @@ import { LIMITS } from '@journal/core';
 import type { CircleRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { readersOf } from '../circles/access';
-import { entriesOn } from '../entries/entry-queries';
+import { entriesIn } from '../entries/entry-queries';
 import { recordsById, type FeedKind } from '../sync/feed-kind';
 
 import { goneSources, insightsThatRead } from './insight-queries';
@@ -30,7 +30,7 @@ export const insightFeed: FeedKind = {
 
 /** Insights show only while a circle has enough entries, so near that minimum all may change. */
 export async function announceNearMinimum(tx: Tx, circle: CircleRow): Promise<void> {
-	const settled = await entriesOn(tx.db, { sharedIn: circle.id })
+	const settled = await entriesIn(tx.db, { sharedIn: circle.id })
 		.select('id')
 		.where(({ not, exists, selectFrom }) =>
 			not(

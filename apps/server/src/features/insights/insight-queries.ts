@@ -2,7 +2,7 @@ import { dayAfterPeriod, entriesNeededForInsights, LIMITS, type Period } from '@
 import { sql } from 'kysely';
 
 import type { Db, EntryRow } from '../../db/tables';
-import { entriesOn } from '../entries/entry-queries';
+import { entriesIn } from '../entries/entry-queries';
 
 import type { InsightRow, SourceRow } from './tables';
 
@@ -14,13 +14,13 @@ export type PeriodEntry = Pick<EntryRow, (typeof READ)[number]>;
 export type InsightKey = readonly [periodStart: string, period: string];
 
 export async function entriesNeeded(db: Db, sharedIn: string): Promise<number> {
-	const some = entriesOn(db, { sharedIn }).select('id').limit(LIMITS.insightEntries);
+	const some = entriesIn(db, { sharedIn }).select('id').limit(LIMITS.insightEntries);
 	return entriesNeededForInsights((await some.execute()).length);
 }
 
 /** Newest first. */
 export function entriesOfPeriod(db: Db, sharedIn: string, period: Period): Promise<PeriodEntry[]> {
-	return entriesOn(db, { sharedIn })
+	return entriesIn(db, { sharedIn })
 		.select(READ)
 		.where('day_key', '>=', period.periodStart)
 		.where('day_key', '<', dayAfterPeriod(period))

@@ -18,7 +18,7 @@ import { circleToRead, mayReadCircle } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { presentEntry } from '../entries/present-entry';
 import type { Erasure } from '../feature';
-import { audienceOf } from '../photos/photo-links';
+import { linkReaderOf } from '../photos/photo-links';
 
 import {
 	entriesNeeded,
@@ -86,11 +86,11 @@ export async function readInsight(
 		throw notFound('insight');
 	}
 
-	const audience = audienceOf(ctx, viewer);
+	const reader = linkReaderOf(ctx, viewer);
 	const entries: Entry[] = [];
 	for (const entryId of Object.values(insight.entryIdsByAuthor).flat()) {
 		const entry = await findEntry(db, entryId);
-		if (entry?.circle_id === row.circle_id) entries.push(presentEntry(entry, audience));
+		if (entry?.circle_id === row.circle_id) entries.push(presentEntry(entry, reader));
 	}
 	return { ...insight, entries };
 }

@@ -1,13 +1,13 @@
 import type { Listeners } from '../feature';
 
-import { noteChange } from './change-queries';
+import { markEntryChanged } from './change-queries';
 import { announceLostEntry } from './insight-feed';
-import { noteMood } from './period-service';
+import { rescheduleForMood } from './period-service';
 
 export const insightListeners: Listeners = {
 	async sharedEntryChanged(tx, circle, { id, isShared }) {
-		await noteChange(tx.db, id);
+		await markEntryChanged(tx.db, id);
 		if (!isShared) await announceLostEntry(tx, circle, id);
 	},
-	moodChanged: noteMood,
+	moodChanged: rescheduleForMood,
 };

@@ -69,7 +69,7 @@ function isPaidFor(circle: CircleRow, end: Date, entries: readonly PeriodEntry[]
 }
 
 /** A mood that arrives after its week or month got an insight may change that insight. */
-export async function noteMood(tx: Tx, circleId: string, dayKey: string): Promise<void> {
+export async function rescheduleForMood(tx: Tx, circleId: string, dayKey: string): Promise<void> {
 	for (const kind of periodField.options) {
 		const target = { circleId, ...periodOf(kind, dayKey) };
 		if (await insightOfPeriod(tx.db, circleId, target)) await schedulePeriod(tx, target);

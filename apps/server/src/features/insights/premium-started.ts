@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { findCircle } from '../circles/circle-queries';
-import { keyOfEntry, listShelf } from '../entries/entry-queries';
+import { keyOfEntry, readEntryList } from '../entries/entry-queries';
 
 import { creatorZone, schedulePeriod } from './period-service';
 import { tagEntries } from './tag-service';
@@ -19,7 +19,7 @@ const backlogSchema = z.object({
 type Backlog = z.infer<typeof backlogSchema>;
 
 async function tagPage(ctx: Context, { circleId, after }: Backlog): Promise<void> {
-	const entries = await listShelf(ctx.db, { sharedIn: circleId }, { after, limit: PAGE });
+	const entries = await readEntryList(ctx.db, { sharedIn: circleId }, { after, limit: PAGE });
 	const last = entries[PAGE - 1];
 	if (!(await tagEntries(ctx, circleId, entries)) || !last) return;
 	await transact(ctx, (tx) => tagBacklogJob.enqueue(tx, { circleId, after: keyOfEntry(last) }));

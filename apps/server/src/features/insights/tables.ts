@@ -1,7 +1,7 @@
 import type { PeriodKind } from '@journal/core';
 
 /** A shared entry that was written, edited or removed, and has not been followed up yet. */
-export interface ChangeRow {
+export interface ChangedEntryRow {
 	entry_id: string;
 	/** Replaced by each change, so that one made during the follow-up is not missed. */
 	stamp: string;
@@ -38,7 +38,7 @@ export interface SourceRow {
 }
 
 export interface InsightTables {
-	changed_entries: ChangeRow;
+	changed_entries: ChangedEntryRow;
 	pending_periods: PendingPeriodRow;
 	insights: InsightRow;
 	insight_sources: SourceRow;

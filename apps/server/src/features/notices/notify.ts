@@ -1,7 +1,7 @@
 import type { Notice } from '@journal/core';
 
+import { pipelined } from '../../db/pipelined';
 import type { Db } from '../../db/tables';
-import { together } from '../../db/together';
 import type { Tx } from '../../db/transact';
 
 import { isWanted, noticeJob } from './delivery-service';
@@ -10,7 +10,7 @@ import { devicesOf, findDevice } from './notice-queries';
 /** Tells a user of something, if the transaction commits. */
 export async function notify(tx: Tx, userId: string, notice: Notice): Promise<void> {
 	const { notifier } = tx.ctx;
-	const [wantsIt, devices] = await together([
+	const [wantsIt, devices] = await pipelined([
 		isWanted(tx.db, userId, notice),
 		devicesOf(tx.db, userId),
 	]);

@@ -13,14 +13,14 @@ export type StoredPhoto = Pick<Photo, 'path' | 'width' | 'height'>;
 type Holder = Omit<PhotoHolder, 'path'>;
 
 /** Who a result is for, and until when its links work. */
-export interface Audience {
+export interface LinkReader {
 	readonly sign: Signer;
 	readonly viewerId: string;
 	/** Epoch seconds. */
 	readonly expires: string;
 }
 
-export function audienceOf({ sign, clock }: Context, viewer: Viewer): Audience {
+export function linkReaderOf({ sign, clock }: Context, viewer: Viewer): LinkReader {
 	const period = Math.floor(clock().getTime() / LINK_PERIOD_MS);
 	return { sign, viewerId: viewer.id, expires: String(((period + 2) * LINK_PERIOD_MS) / 1000) };
 }
@@ -29,23 +29,16 @@ export function storedPhotos(row: Pick<EntryRow, 'photos'>): StoredPhoto[] {
 	return JSON.parse(row.photos);
 }
 
-export function linkSignature(audience: Audience, holder: Holder, path: string): string {
-	return audience.sign(
-		'photo',
-		path,
-		holder.id,
-		holder.link_key,
-		audience.viewerId,
-		audience.expires,
-	);
+export function linkSignature(reader: LinkReader, holder: Holder, path: string): string {
+	return reader.sign('photo', path, holder.id, holder.link_key, reader.viewerId, reader.expires);
 }
 
 export function photoLinks(
-	audience: Audience,
+	reader: LinkReader,
 	holder: Holder,
 	path: string,
 ): Pick<Photo, 'url' | 'thumbnailUrl'> {
-	const sig = linkSignature(audience, holder, path);
-	const query = `entry=${holder.id}&viewer=${audience.viewerId}&expires=${audience.expires}&sig=${sig}`;
+	const sig = linkSignature(reader, holder, path);
+	const query = `entry=${holder.id}&viewer=${reader.viewerId}&expires=${reader.expires}&sig=${sig}`;
 	return { url: `/photos/${path}?${query}`, thumbnailUrl: `/photos/${path}?size=thumb&${query}` };
 }

@@ -9,7 +9,7 @@ import { notFound, Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
 import type { PhotoHolder } from '../feature';
 
-import { audienceOf, linkSignature, photoLinks, type StoredPhoto } from './photo-links';
+import { linkReaderOf, linkSignature, photoLinks, type StoredPhoto } from './photo-links';
 import { addPhoto, hasPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
 import { receivePhoto } from './receive-photo';
 
@@ -85,10 +85,10 @@ export async function linksToPhotos(
 	paths: readonly string[],
 ): Promise<PhotoLinks[]> {
 	const holders = await visibleHolders(ctx, viewer, paths);
-	const audience = audienceOf(ctx, viewer);
+	const reader = linkReaderOf(ctx, viewer);
 	return paths.flatMap((path) => {
 		const holder = holders.find((found) => found.path === path);
-		return holder ? { path, ...photoLinks(audience, holder, path) } : [];
+		return holder ? { path, ...photoLinks(reader, holder, path) } : [];
 	});
 }
 

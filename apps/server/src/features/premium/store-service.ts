@@ -18,8 +18,8 @@ import {
 } from './subscription-queries';
 import { FOLLOW_LAPSED_MS, isNews, nextCheck, termOf } from './term';
 
-/** A store's answer, dated by when it was asked for. */
-interface Answer {
+/** A store's reply, dated by when it was asked for. */
+interface StoreReply {
 	readonly store: StoreName;
 	readonly reference: string;
 	readonly standing: Standing;
@@ -34,20 +34,20 @@ function someoneElses(): Refusal {
  * The account that the purchase names, else whoever holds it. One bought outside the app, or by an
  * account since deleted, has no payer until someone restores it.
  */
-async function payerOf({ db }: Context, answer: Answer): Promise<string | undefined> {
-	const { accountId, continues } = answer.standing;
+async function payerOf({ db }: Context, reply: StoreReply): Promise<string | undefined> {
+	const { accountId, continues } = reply.standing;
 	const [named] = accountId ? await findUsers(db, [accountId.toLowerCase()]) : [];
 	if (named) return named.id;
-	for (const reference of [answer.reference, continues]) {
+	for (const reference of [reply.reference, continues]) {
 		const held =
-			reference && (await findSubscription(db, subscriptionId(answer.store, reference)));
+			reference && (await findSubscription(db, subscriptionId(reply.store, reference)));
 		if (held) return held.payer_id;
 	}
 	return undefined;
 }
 
-async function keepAnswer(ctx: Context, payerId: string, answer: Answer): Promise<Circle | null> {
-	const { store, reference, standing, askedAt } = answer;
+async function keepReply(ctx: Context, payerId: string, reply: StoreReply): Promise<Circle | null> {
+	const { store, reference, standing, askedAt } = reply;
 	const id = subscriptionId(store, reference);
 	const before = await findSubscription(ctx.db, id);
 	// Apple keeps the reference when one Apple account subscribes again under another of ours.
@@ -84,14 +84,14 @@ export const recheckJob = defineJob({
 			if (error instanceof Refusal && row.counts_until <= askedAt.toISOString()) return ENDED;
 			throw error;
 		});
-		const answer = { store: row.store, reference: row.reference, standing, askedAt };
+		const reply = { store: row.store, reference: row.reference, standing, askedAt };
 		// Should this fail, the job is retried soon. Keeping the answer would put that off.
 		await standing.acknowledge?.();
-		await keepAnswer(ctx, (await payerOf(ctx, answer)) ?? row.payer_id, answer);
+		await keepReply(ctx, (await payerOf(ctx, reply)) ?? row.payer_id, reply);
 	},
 });
 
-async function askStore(ctx: Context, name: StoreName, receipt: string): Promise<Answer> {
+async function askStore(ctx: Context, name: StoreName, receipt: string): Promise<StoreReply> {
 	const store = storesOf(ctx.env)[name];
 	if (!store) throw new Refusal('bad_receipt', 'This server isn’t set up for that store.');
 	const askedAt = ctx.clock();
@@ -116,11 +116,11 @@ export async function acceptReceipt(
 	store: StoreName,
 	receipt: string,
 ): Promise<Circle | null> {
-	const answer = await askStore(ctx, store, receipt);
-	if (((await payerOf(ctx, answer)) ?? viewer.id) !== viewer.id) throw someoneElses();
-	const { expiresAt } = answer.standing;
-	if (!expiresAt || expiresAt <= answer.askedAt) {
+	const reply = await askStore(ctx, store, receipt);
+	if (((await payerOf(ctx, reply)) ?? viewer.id) !== viewer.id) throw someoneElses();
+	const { expiresAt } = reply.standing;
+	if (!expiresAt || expiresAt <= reply.askedAt) {
 		throw new Refusal('bad_receipt', 'That subscription has ended, or isn’t paid for yet.');
 	}
-	return keepAnswer(ctx, viewer.id, answer);
+	return keepReply(ctx, viewer.id, reply);
 }

@@ -5,15 +5,15 @@ import {
 	stageOf,
 	type Pair,
 	type Side,
-	type Stage,
+	type RevealStage,
 } from '@journal/core';
 
 import type { RevealRow, SideRow } from './tables';
 
 const HIDDEN = -1;
 
-/** Higher shelves are listed first. */
-export function shelfOf(stage: Stage): number {
+/** Higher ranks are listed first. */
+export function listRankOf(stage: RevealStage): number {
 	return stageField.options.indexOf(stage);
 }
 
@@ -44,7 +44,7 @@ export function toSideRow(pair: Pair): SideRow {
 		user_id: mine.userId,
 		circle_id: pair.circleId,
 		kind: pair.kind,
-		shelf: isShown(pair) ? shelfOf(stageOf(pair)) : HIDDEN,
+		shelf: isShown(pair) ? listRankOf(stageOf(pair)) : HIDDEN,
 		shelved_at: pair.revealedAt ?? pair.createdAt,
 		version: mine.version,
 		committed_at: mine.committedAt,

@@ -16,8 +16,8 @@ import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
 import { circleToRead, mayReadCircle } from '../circles/access';
 
-import { shelfOf } from './pair-rows';
-import { countFromShelf, findPairs, listPlaces } from './reveal-queries';
+import { listRankOf } from './pair-rows';
+import { countFromRank, findPairs, listPlaces } from './reveal-queries';
 
 export interface Address {
 	readonly kind: RevealKind;
@@ -69,6 +69,6 @@ export async function countWaiting(ctx: Context, viewer: Viewer): Promise<Waitin
 	const { id: userId, circleId } = viewer;
 	if (!circleId) return { memories: 0, questions: 0 };
 	const count = (kind: RevealKind): Promise<number> =>
-		countFromShelf(ctx.db, { userId, circleId, kind }, shelfOf('your_turn'));
+		countFromRank(ctx.db, { userId, circleId, kind }, listRankOf('your_turn'));
 	return { memories: await count('memory'), questions: await count('question') };
 }

@@ -3,7 +3,7 @@ import { isShown, viewReveal } from '@journal/core';
 import { mayReadCircle } from '../circles/access';
 import { recordsById, type FeedKind } from '../sync/feed-kind';
 
-import { shelfOf } from './pair-rows';
+import { listRankOf } from './pair-rows';
 import { findPairs, listPlaces } from './reveal-queries';
 
 export const revealFeed: FeedKind = {
@@ -15,7 +15,7 @@ export const revealFeed: FeedKind = {
 				.select(['reveal_id as id', 'shelved_at as at'])
 				.where('user_id', '=', id)
 				.where('circle_id', '=', circleId)
-				.where('shelf', '>=', shelfOf('done')),
+				.where('shelf', '>=', listRankOf('done')),
 		),
 	async urgent({ db }, { id: userId, circleId }, limit) {
 		if (!circleId) return [];
@@ -24,7 +24,7 @@ export const revealFeed: FeedKind = {
 		);
 		const places = (await Promise.all(lists)).flat();
 		return places.flatMap(({ shelf, reveal_id: id }) =>
-			shelf > shelfOf('done') ? { id } : [],
+			shelf > listRankOf('done') ? { id } : [],
 		);
 	},
 	find: async (db, reader, ids) =>

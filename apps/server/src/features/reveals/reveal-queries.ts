@@ -74,7 +74,7 @@ export interface Place {
 	readonly reveal_id: string;
 }
 
-function fromShelf(db: Db, { userId, circleId, kind }: OwnList, lowest: number) {
+function fromRank(db: Db, { userId, circleId, kind }: OwnList, lowest: number) {
 	return db
 		.selectFrom('reveal_sides')
 		.where('user_id', '=', userId)
@@ -89,7 +89,7 @@ export function listPlaces(
 	after: readonly [number, string, string] | null,
 	limit: number,
 ): Promise<Place[]> {
-	const places = fromShelf(db, list, 0)
+	const places = fromRank(db, list, 0)
 		.select(['shelf', 'shelved_at', 'reveal_id'])
 		.orderBy('shelf', 'desc')
 		.orderBy('shelved_at', 'desc')
@@ -103,8 +103,8 @@ export function listPlaces(
 		.execute();
 }
 
-export async function countFromShelf(db: Db, list: OwnList, lowest: number): Promise<number> {
-	const { count } = await fromShelf(db, list, lowest)
+export async function countFromRank(db: Db, list: OwnList, lowest: number): Promise<number> {
+	const { count } = await fromRank(db, list, lowest)
 		.select(({ fn }) => fn.countAll().as('count'))
 		.executeTakeFirstOrThrow();
 	return Number(count);

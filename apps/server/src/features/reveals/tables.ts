@@ -26,7 +26,7 @@ export interface SideRow {
 	user_id: string;
 	circle_id: string;
 	kind: RevealKind;
-	/** With `shelved_at`, the item's place in this user's own list. See `shelfOf`. */
+	/** With `shelved_at`, the item's place in this user's own list. See `listRankOf`. */
 	shelf: number;
 	shelved_at: string;
 	version: number;

@@ -2,7 +2,7 @@ import { DAY_MS } from '@journal/core';
 import { z } from 'zod';
 
 import type { Context, Viewer } from '../../context';
-import { together } from '../../db/together';
+import { pipelined } from '../../db/pipelined';
 import { transact, type Tx } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { Refusal } from '../../refusal';
@@ -36,7 +36,7 @@ export function settleWrites(
 	return transact(ctx, async (tx) => {
 		await lockWriter(tx, viewer);
 		const unapplied = { user_id: viewer.id, version: null, created_at: tx.now.toISOString() };
-		await together(ids.map((id) => addWrite(tx.db, { ...unapplied, id })));
+		await pipelined(ids.map((id) => addWrite(tx.db, { ...unapplied, id })));
 		return highestVersion(tx.db, viewer.id, ids);
 	});
 }

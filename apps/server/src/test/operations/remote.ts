@@ -6,14 +6,14 @@ import type { ServerProcess } from './command';
 import { eventually } from './scratch';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- Any route's JSON.
-type Answer = { status: number; body: any };
+type Reply = { status: number; body: any };
 
 export interface Remote {
 	readonly token: string;
-	send(method: string, path: string, body?: object): Promise<Answer>;
+	send(method: string, path: string, body?: object): Promise<Reply>;
 	/** A private entry, which needs no partner. */
-	write(fields?: object, id?: string): Promise<Answer>;
-	upload(): Promise<Answer>;
+	write(fields?: object, id?: string): Promise<Reply>;
+	upload(): Promise<Reply>;
 }
 
 /** A client over real HTTP, for a server in another process. */

@@ -1,10 +1,10 @@
-import { googleError, mockGoogle, type Answer } from './mock-google';
+import { googleError, mockGoogle, type Reply } from './mock-google';
 
 export function fcmError(
 	status: number,
 	name: string,
 	errorCode: string,
-): Exclude<Answer, 'silence'> {
+): Exclude<Reply, 'silence'> {
 	const type = 'type.googleapis.com/google.firebase.fcm.v1.FcmError';
 	return googleError(status, name, [{ '@type': type, errorCode }]);
 }
@@ -13,7 +13,7 @@ export function fcmError(
 export async function mockFcm() {
 	const delivered: { token: string }[] = [];
 	const asked: string[] = [];
-	const faults = new Map<string, Answer>();
+	const faults = new Map<string, Reply>();
 
 	const { url, keyFile } = await mockGoogle('firebase.messaging', (method, path, body) => {
 		if (method !== 'POST' || path !== '/v1/projects/sample-project/messages:send') {

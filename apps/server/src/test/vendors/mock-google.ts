@@ -4,25 +4,25 @@ import { text } from 'node:stream/consumers';
 
 import { readJwt, serve, tempFile } from './loopback';
 
-export type Answer = { status: number; body?: unknown; retryAfter?: number } | 'silence';
+export type Reply = { status: number; body?: unknown; retryAfter?: number } | 'silence';
 
 export function googleError(
 	status: number,
 	name: string,
 	details?: object[],
-): Exclude<Answer, 'silence'> {
+): Exclude<Reply, 'silence'> {
 	return { status, body: { error: { code: status, status: name, message: name, details } } };
 }
 
 /** Google's token endpoint for one service account, and an API behind it that needs `scope`. */
 export async function mockGoogle(
 	scope: string,
-	api: (method: string, path: string, body: string) => Answer,
+	api: (method: string, path: string, body: string) => Reply,
 ): Promise<{ url: string; keyFile: string }> {
 	const keys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 	const email = 'sample@sample-project.example.test';
 
-	function grant(form: URLSearchParams): Answer {
+	function grant(form: URLSearchParams): Reply {
 		const jwt = readJwt(form.get('assertion') ?? '', keys.publicKey);
 		const isValid =
 			form.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
@@ -39,7 +39,7 @@ export async function mockGoogle(
 	const server = createServer(async (request, response) => {
 		const body = await text(request);
 		const { method = '', url = '', headers } = request;
-		let answer: Answer = googleError(401, 'UNAUTHENTICATED');
+		let answer: Reply = googleError(401, 'UNAUTHENTICATED');
 		if (url === '/token') answer = grant(new URLSearchParams(body));
 		else if (headers.authorization === 'Bearer granted') answer = api(method, url, body);
 		if (answer === 'silence') return;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PREMIUM_PRODUCT_ID } from '@journal/core';
 
-import { googleError, mockGoogle, type Answer } from './mock-google';
+import { googleError, mockGoogle, type Reply } from './mock-google';
 
 interface PlayPurchase {
 	accountId?: string;
@@ -13,8 +13,8 @@ interface PlayPurchase {
 	linkedTo?: string;
 	isTest?: boolean;
 	isAcknowledged?: boolean;
-	fault?: Answer;
-	acknowledgeFault?: Answer;
+	fault?: Reply;
+	acknowledgeFault?: Reply;
 }
 
 const BASE = '/androidpublisher/v3/applications/app.couplesjournal/purchases';

@@ -1,4 +1,4 @@
-import type { RevealKind, Stage } from '../../contract/reveals';
+import type { RevealKind, RevealStage } from '../../contract/reveals';
 import { isBlank } from '../text';
 
 /** One partner's part in a memory or a question. */
@@ -84,13 +84,13 @@ export function isShown(pair: Pair): boolean {
 	return pair.state !== 'removed' || !isBlank(pair.mine.text);
 }
 
-export function stageOf({ state, mine, theirs }: Pair): Stage {
+export function stageOf({ state, mine, theirs }: Pair): RevealStage {
 	if (state === 'revealed') return mine.openedAt ? 'done' : 'sealed';
 	if (state !== 'open') return 'done';
 	if (mine.committedAt) return 'their_turn';
 	return theirs.committedAt ? 'partner_ready' : 'your_turn';
 }
 
-export function waitsOnMe(stage: Stage): boolean {
+export function waitsOnMe(stage: RevealStage): boolean {
 	return stage !== 'done' && stage !== 'their_turn';
 }

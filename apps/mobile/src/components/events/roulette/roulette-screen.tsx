@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { EventSheet } from '@/components/events/event-sheet';
 import { OddsLegend } from '@/components/events/roulette/odds-legend';
 import { SpinHistory } from '@/components/events/roulette/spin-history';
-import { SpinStage } from '@/components/events/roulette/spin-stage';
+import { SpinView } from '@/components/events/roulette/spin-view';
 import { Wheel } from '@/components/events/roulette/wheel';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
@@ -22,7 +22,7 @@ import { useReadState } from '@/hooks/use-read-state';
 
 const CHIP_LETTERS = 24;
 
-function EmptyStage({ onPlan }: { readonly onPlan: () => void }): ReactNode {
+function NothingToSpin({ onPlan }: { readonly onPlan: () => void }): ReactNode {
 	const odds = useNextOdds();
 	return (
 		<View className="gap-4">
@@ -86,7 +86,7 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 				</ScrollView>
 			)}
 			{chosenId && (
-				<SpinStage
+				<SpinView
 					key={chosenId}
 					eventId={chosenId}
 					onRevealed={() => setRevealedId(chosenId)}
@@ -94,7 +94,7 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 			)}
 			{!chosenId && isLoading && <LoadingState />}
 			{!chosenId && !isLoading && canChoose && (
-				<EmptyStage onPlan={() => setIsPlanning(true)} />
+				<NothingToSpin onPlan={() => setIsPlanning(true)} />
 			)}
 			<SpinHistory hiddenId={revealedId === chosenId ? undefined : chosenId} />
 			{isPlanning && (

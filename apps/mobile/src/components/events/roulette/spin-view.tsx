@@ -58,7 +58,7 @@ interface Props {
 }
 
 /** One plan's spin: asked for here, or played back as it fell for whoever asked. */
-export function SpinStage({ eventId, onRevealed }: Props): ReactNode {
+export function SpinView({ eventId, onRevealed }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const plan = usePlanSpin(eventId);
 	const { title, problem, odds, spin, isAsking } = plan;
