@@ -1,3 +1,5 @@
+import type { ExportItem, ExportReader, ExportSectionName } from '@journal/core';
+
 import type { Context, Viewer } from '../context';
 import type { CircleRow, Db, HeldTextRow } from '../db/tables';
 import type { Tx } from '../db/transact';
@@ -7,22 +9,24 @@ import type { AnyJob } from '../jobs/job';
 import type { ReminderRule } from './reminder-rule';
 import type { FeedKind } from './sync/feed-kind';
 
-/** One file pair of the export: `<name>.json` and `<name>.md`. */
+/** Read in pages, and never inside a transaction. */
+export type ExportItems = AsyncIterable<ExportItem>;
+
+/** One file pair of the export. Its functions are called once for each file. */
 export interface ExportSection {
-	readonly name: string;
-	readonly title: string;
-	/** Called once for each file. Read in pages, and never inside a transaction. */
-	items(): AsyncIterable<{ json: unknown; markdown: string }>;
+	readonly name: ExportSectionName;
+	/** What `GET /sync` gives too. The app exports these from its own copy. */
+	items(): ExportItems;
+	/** The viewer's own words that no device holds. The app asks the server for these. */
+	unsyncedItems?(): ExportItems;
 }
 
-export interface ExportScope {
+export interface ExportScope extends ExportReader {
 	readonly viewer: Viewer;
-	/** Circles that the viewer may read. From those they left, only their own words belong. */
+	/** Circles that the viewer may read. */
 	readonly circleIds: readonly string[];
-	/** The viewer's own name, their partner's, or "Former partner". */
-	nameOf(userId: string): string;
-	/** The date of an instant in the viewer's own zone. */
-	dayOf(instant: string): string;
+	/** From these, only the viewer's own words belong. */
+	readonly leftCircleIds: readonly string[];
 }
 
 /** Something that shows a photo, such as an entry. */

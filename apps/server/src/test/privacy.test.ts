@@ -170,7 +170,9 @@ test.each(['stayer', 'leaver'])(
 test('after leaving, the leaver reads only their own words, and sealed texts never open', async () => {
 	const { a, b, ids, circleId } = await furnishCircle(server);
 	await a.call('leaveCircle');
-	const { 'exportMe {}': exported, ...leaverReads } = await everyRead(a, ids, circleId);
+	const reads = Object.entries(await everyRead(a, ids, circleId));
+	const exported = allText(Object.fromEntries(reads.filter(([name]) => /^export/.test(name))));
+	const leaverReads = Object.fromEntries(reads.filter(([name]) => !/^export/.test(name)));
 	expect(allText(leaverReads)).not.toMatch(/(sealed[0-9a-f]{32}|evidenceCount)/);
 	expect(allText(leaverReads) + exported).not.toMatch(
 		new RegExp(`[a-z]${b.id.replaceAll('-', '')}`),

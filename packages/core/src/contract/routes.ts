@@ -4,6 +4,7 @@ import { accountRoutes } from './accounts';
 import { circleRoutes } from './circles';
 import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
+import { exportRoutes } from './export';
 import { insightRoutes } from './insights';
 import { moodRoutes } from './moods';
 import { noticeRoutes } from './notices';
@@ -26,6 +27,7 @@ export const ROUTES = {
 		result: z.object({ status: z.literal('ok') }),
 	},
 	...accountRoutes,
+	...exportRoutes,
 	...circleRoutes,
 	...entryRoutes,
 	...photoRoutes,

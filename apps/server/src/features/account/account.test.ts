@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { markdownText } from '@journal/core';
 import { describe, expect, test, vi } from 'vitest';
 
 import { BATCH_ROWS } from '../../db/delete-some';
@@ -13,7 +14,6 @@ import { readRecords } from '../../test/read-records';
 import { samplePicture, uploadSample } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
-import { markdownText } from '../markdown';
 
 const server = await useServer({ inMemory: false });
 const exportOf = async (person) => unzipped((await person.send('exportMe')).rawPayload);

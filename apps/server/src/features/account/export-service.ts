@@ -1,46 +1,57 @@
 import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import { dayKeyAt, FORMER_PARTNER, type Me } from '@journal/core';
+import {
+	accountFile,
+	EXPORT_SECTIONS,
+	exportReader,
+	photoFileName,
+	sectionFiles,
+	type ExportItem,
+	type Me,
+	type SectionFile,
+} from '@journal/core';
 import { ZipFile } from 'yazl';
 
 import type { Context, Viewer } from '../../context';
-import { findCircle, findUsers } from '../circles/circle-queries';
-import { exportedPhotoPaths } from '../entries/entry-export';
+import { notFound } from '../../refusal';
+import { everyCircleOf, findCircle, findUsers } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
-import { hasPhoto } from '../photos/photo-queries';
+import { hasPhoto, isOwnAttachedPhoto } from '../photos/photo-queries';
+import { linksToPhotos } from '../photos/photo-service';
 
 import { readMe } from './me-service';
 
 type Content = AsyncIterable<string> | readonly (string | Buffer)[];
 
-function scopeOf(viewer: Viewer, me: Me): ExportScope {
-	const circles = [...(me.circle ? [me.circle] : []), ...me.pastCircles];
-	const names = new Map(
-		me.circle?.members.map(({ id, displayName }) => [id, displayName || 'Partner']),
+async function scopeOf({ db }: Context, viewer: Viewer, me: Me): Promise<ExportScope> {
+	const circleIds = [...me.pastCircles, ...(me.circle ? [me.circle] : [])].map(({ id }) => id);
+	const leftCircleIds = (await everyCircleOf(db, viewer.id)).filter(
+		(id) => !circleIds.includes(id),
 	);
-	names.set(viewer.id, me.user.displayName || 'Me');
-	return {
-		viewer,
-		circleIds: circles.map((circle) => circle.id),
-		nameOf: (userId) => names.get(userId) ?? FORMER_PARTNER,
-		dayOf: (instant) => dayKeyAt(new Date(instant), viewer.timeZone),
-	};
+	return { ...exportReader(me, viewer.timeZone), viewer, circleIds, leftCircleIds };
 }
 
-async function* jsonFile(section: ExportSection): AsyncIterable<string> {
-	let separator = '';
-	yield '[';
-	for await (const { json } of section.items()) {
-		yield `${separator}\n${JSON.stringify(json)}`;
-		separator = ',';
+function sectionsOf(ctx: Context, scope: ExportScope): ExportSection[] {
+	return ctx.features.flatMap((feature) => feature.exportSections?.(ctx, scope) ?? []);
+}
+
+/** Adds the photos that the items name to `photoPaths`. */
+async function* textOf(
+	file: SectionFile,
+	section: ExportSection,
+	photoPaths: Set<string>,
+): AsyncIterable<string> {
+	let isFirst = true;
+	yield file.head;
+	for (const items of [section.unsyncedItems?.() ?? [], section.items()]) {
+		for await (const item of items) {
+			for (const path of item.photoPaths) photoPaths.add(path);
+			yield file.piece(item, isFirst);
+			isFirst = false;
+		}
 	}
-	yield '\n]\n';
-}
-
-async function* markdownFile(section: ExportSection): AsyncIterable<string> {
-	yield `# ${section.title}\n`;
-	for await (const { markdown } of section.items()) yield `\n${markdown}\n`;
+	yield file.tail;
 }
 
 /** Changes when the viewer leaves one of the circles, or anyone in them deletes their account. */
@@ -54,12 +65,15 @@ async function standingOf({ db }: Context, { viewer, circleIds }: ExportScope): 
 	return ids.sort().join();
 }
 
-async function* photoFiles(ctx: Context, scope: ExportScope): AsyncIterable<[string, Content]> {
+async function* photoFiles(
+	ctx: Context,
+	paths: Iterable<string>,
+): AsyncIterable<[string, Content]> {
 	const lost: string[] = [];
-	for (const path of await exportedPhotoPaths(ctx, scope)) {
+	for (const path of paths) {
 		const bytes = await ctx.photos.get(path);
-		if (bytes) yield [`photos/${path}`, [bytes]];
-		else if (await hasPhoto(ctx.db, path)) lost.push(`photos/${path}\n`);
+		if (bytes) yield [photoFileName(path), [bytes]];
+		else if (await hasPhoto(ctx.db, path)) lost.push(`${photoFileName(path)}\n`);
 		else throw new Error('A photo was deleted during the export.');
 	}
 	// A file that the server has lost must not stand between a person and the rest of their journal.
@@ -69,22 +83,41 @@ async function* photoFiles(ctx: Context, scope: ExportScope): AsyncIterable<[str
 }
 
 async function* files(ctx: Context, scope: ExportScope, me: Me): AsyncIterable<[string, Content]> {
-	const { pushToken: _, ...user } = me.user;
-	const account = { user, circle: me.circle, pastCircles: me.pastCircles };
-	yield ['account.json', [JSON.stringify(account, null, 2)]];
-	for (const feature of ctx.features) {
-		for (const section of feature.exportSections?.(ctx, scope) ?? []) {
-			yield [`${section.name}.json`, jsonFile(section)];
-			yield [`${section.name}.md`, markdownFile(section)];
-		}
-	}
-	yield* photoFiles(ctx, scope);
+	const [name, account] = accountFile(me);
+	const photoPaths = new Set<string>();
+	yield [name, [account]];
+	for (const section of sectionsOf(ctx, scope))
+		for (const file of sectionFiles(section.name, EXPORT_SECTIONS[section.name]))
+			yield [file.name, textOf(file, section, photoPaths)];
+	yield* photoFiles(ctx, photoPaths);
+}
+
+export async function unsyncedItems(
+	ctx: Context,
+	viewer: Viewer,
+): Promise<(ExportItem & { section: string })[]> {
+	const scope = await scopeOf(ctx, viewer, await readMe(ctx, viewer));
+	const items = [];
+	for (const section of sectionsOf(ctx, scope))
+		for await (const item of section.unsyncedItems?.() ?? [])
+			items.push({ ...item, section: section.name });
+	return items;
+}
+
+/** One's own photo is given also from a circle that one has left. */
+export async function exportedPhoto(ctx: Context, viewer: Viewer, path: string): Promise<Buffer> {
+	const mayHave =
+		(await isOwnAttachedPhoto(ctx.db, viewer.id, path)) ||
+		(await linksToPhotos(ctx, viewer, [path])).length > 0;
+	const bytes = mayHave && (await ctx.photos.get(path));
+	if (!bytes) throw notFound('photo');
+	return bytes;
 }
 
 /** Streams the ZIP. Each file is read only when the download reaches it. */
 export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Readable> {
 	const me = await readMe(ctx, viewer);
-	const scope = scopeOf(viewer, me);
+	const scope = await scopeOf(ctx, viewer, me);
 	const standing = await standingOf(ctx, scope);
 	const zip = new ZipFile();
 	const output = new PassThrough();
@@ -96,7 +129,7 @@ export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Reada
 			const stream = Readable.from(content, { objectMode: false });
 			zip.addReadStream(stream, name, {
 				mtime: ctx.clock(),
-				compress: !name.endsWith('.jpg'),
+				compress: !name.startsWith(photoFileName('')),
 			});
 			await finished(stream, { signal: download.signal });
 		}

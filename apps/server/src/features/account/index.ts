@@ -3,7 +3,7 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { deleteAccount, eraseAccountJob } from './deletion-service';
-import { exportAccount } from './export-service';
+import { exportAccount, exportedPhoto, unsyncedItems } from './export-service';
 import { readMe, updateMe } from './me-service';
 
 export const accountFeature: Feature = {
@@ -17,6 +17,12 @@ export const accountFeature: Feature = {
 			reply.header('content-disposition', 'attachment; filename="couples-journal.zip"');
 			return zip;
 		});
+		signedIn(ROUTES.exportUnsynced, async ({ viewer }) => ({
+			items: await unsyncedItems(ctx, viewer),
+		}));
+		signedIn(ROUTES.exportPhoto, ({ viewer, params }) =>
+			exportedPhoto(ctx, viewer, params.path),
+		);
 	},
 	jobs: [eraseAccountJob],
 };

@@ -10,6 +10,15 @@ export async function hasPhoto(db: Db, path: string): Promise<boolean> {
 	return (await photo.executeTakeFirst()) !== undefined;
 }
 
+export async function isOwnAttachedPhoto(db: Db, ownerId: string, path: string): Promise<boolean> {
+	const photo = await db
+		.selectFrom('photos')
+		.selectAll()
+		.where('path', '=', path)
+		.executeTakeFirst();
+	return photo?.owner_id === ownerId && photo.loose_since === null;
+}
+
 /** The lock keeps the sweep from taking a photo while it is being attached. */
 export function lockOwnPhotos(
 	tx: Tx,

@@ -1,18 +1,14 @@
 import {
 	emptySide,
 	isShown,
-	textBy,
-	topicOf,
+	revealItem,
 	viewReveal,
 	type Pair,
-	type Reveal,
 	type RevealKind,
 } from '@journal/core';
 
 import type { Context } from '../../context';
-import { everyCircleOf } from '../circles/circle-queries';
-import type { ExportScope, ExportSection } from '../feature';
-import { markdownLine, markdownText } from '../markdown';
+import type { ExportItems, ExportScope, ExportSection } from '../feature';
 
 import { findPairs, listOldestFirst, type OwnList } from './reveal-queries';
 
@@ -39,32 +35,19 @@ function ownWords(pair: Pair): Pair | null {
 	};
 }
 
-function toMarkdown(reveal: Reveal, userIds: readonly string[], scope: ExportScope): string {
-	const aside = reveal.state === 'revealed' ? '' : ' (not revealed)';
-	const part = (heading: string, text: string | undefined): string[] =>
-		text ? [`### ${markdownLine(heading)}`, markdownText(text)] : [];
-	return [
-		`## ${markdownLine(topicOf(reveal))}`,
-		reveal.kind === 'memory' ? reveal.date : scope.dayOf(reveal.createdAt),
-		...userIds.flatMap((id) => part(`${scope.nameOf(id)}${aside}`, textBy(reveal, id)?.text)),
-		...userIds.flatMap((id) => part(`Note by ${scope.nameOf(id)}`, reveal.notes[id]?.text)),
-	].join('\n\n');
-}
-
 export function revealSections(ctx: Context, scope: ExportScope): ExportSection[] {
-	const userId = scope.viewer.id;
-	async function* items(kind: RevealKind): ReturnType<ExportSection['items']> {
-		for (const circleId of await everyCircleOf(ctx.db, userId)) {
-			for await (const whole of everyPair(ctx, { userId, circleId, kind })) {
+	async function* itemsIn(circleIds: readonly string[], kind: RevealKind): ExportItems {
+		for (const circleId of circleIds) {
+			for await (const whole of everyPair(ctx, { userId: scope.userId, circleId, kind })) {
 				const pair = scope.circleIds.includes(circleId) ? whole : ownWords(whole);
-				if (!pair) continue;
-				const json = viewReveal(pair);
-				yield { json, markdown: toMarkdown(json, [userId, pair.theirs.userId], scope) };
+				if (pair) yield revealItem(viewReveal(pair), scope);
 			}
 		}
 	}
-	return [
-		{ name: 'memories', title: 'Memories', items: () => items('memory') },
-		{ name: 'questions', title: 'Questions', items: () => items('question') },
-	];
+	const section = (name: ExportSection['name'], kind: RevealKind): ExportSection => ({
+		name,
+		items: () => itemsIn(scope.circleIds, kind),
+		unsyncedItems: () => itemsIn(scope.leftCircleIds, kind),
+	});
+	return [section('memories', 'memory'), section('questions', 'question')];
 }

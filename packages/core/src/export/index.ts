@@ -1,0 +1,4 @@
+export * from './files';
+export * from './items';
+export * from './markdown';
+export * from './reader';

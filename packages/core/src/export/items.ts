@@ -1,0 +1,87 @@
+import type { CoupleEvent, SpinRecord } from '../contract/events';
+import type { ExportItem } from '../contract/export';
+import type { Insight } from '../contract/insights';
+import type { MoodLog } from '../contract/moods';
+import type { Reveal } from '../contract/reveals';
+import type { RecordOf } from '../contract/sync';
+import { themeVerdict } from '../rules/insights';
+import { textBy, topicOf } from '../rules/reveals';
+
+import { photoFileName } from './files';
+import { markdownLine, markdownText } from './markdown';
+import type { ExportReader } from './reader';
+
+type Part = string | number | false | null | undefined;
+
+/** The parts that are there, as one line of Markdown. */
+export function detailLine(...parts: Part[]): string {
+	return markdownLine(parts.filter(Boolean).join(' · '));
+}
+
+/** `blocks` are Markdown already. The photos follow them. */
+export function exportItem(json: unknown, blocks: Part[], photoPaths: string[] = []): ExportItem {
+	const photos = photoPaths.map((path) => `![Photo](${photoFileName(path)})`);
+	return { json, markdown: [...blocks, ...photos].filter(Boolean).join('\n\n'), photoPaths };
+}
+
+export function entryItem(entry: RecordOf<'entry'>, reader: ExportReader): ExportItem {
+	const blocks = [
+		`## ${detailLine(entry.dayKey, reader.nameOf(entry.authorId))}`,
+		detailLine(entry.mood && `Mood ${entry.mood}`, entry.place?.label),
+		markdownText(entry.text),
+	];
+	return exportItem(entry, blocks, entry.photoPaths);
+}
+
+export function revealItem(reveal: Reveal, reader: ExportReader): ExportItem {
+	const sides = reveal.kind === 'memory' ? reveal.perspectives : reveal.answers;
+	const userIds = [...new Set([reader.userId, ...Object.keys({ ...sides, ...reveal.notes })])];
+	const aside = reveal.state === 'revealed' ? '' : ' (not revealed)';
+	const part = (heading: string, text: string | undefined): string[] =>
+		text ? [`### ${markdownLine(heading)}`, markdownText(text)] : [];
+	return exportItem(reveal, [
+		`## ${markdownLine(topicOf(reveal))}`,
+		reveal.kind === 'memory' ? reveal.date : reader.dayOf(reveal.createdAt),
+		...userIds.flatMap((id) => part(`${reader.nameOf(id)}${aside}`, textBy(reveal, id)?.text)),
+		...userIds.flatMap((id) => part(`Note by ${reader.nameOf(id)}`, reveal.notes[id]?.text)),
+	]);
+}
+
+export function eventItem(event: CoupleEvent, reader: ExportReader): ExportItem {
+	return exportItem(event, [
+		`## ${event.date} · ${markdownLine(event.title)}`,
+		detailLine(
+			event.kind === 'anniversary' ? 'Anniversary' : 'Date plan',
+			event.time && `${event.time} in ${event.timeZone}`,
+			event.recursYearly && 'every year',
+			event.isStart && 'our start',
+			event.organiserId && `organised by ${reader.nameOf(event.organiserId)}`,
+		),
+		markdownText(event.notes),
+	]);
+}
+
+export function spinItem(spin: SpinRecord, reader: ExportReader): ExportItem {
+	const line = detailLine(reader.dayOf(spin.spunAt), spin.title, reader.nameOf(spin.organiserId));
+	return exportItem(spin, [`- ${line}`]);
+}
+
+export function moodItem(mood: MoodLog, reader: ExportReader): ExportItem {
+	return exportItem(mood, [
+		`- ${detailLine(mood.dayKey, reader.nameOf(mood.userId), mood.value)}`,
+	]);
+}
+
+export function insightItem(insight: Insight, { userId, nameOf }: ExportReader): ExportItem {
+	const themes = insight.themes.map(
+		(theme) =>
+			`- ${markdownLine(themeVerdict(theme, userId, nameOf))}: ${theme.label} (${theme.evidenceCount} entries)`,
+	);
+	return exportItem(insight, [
+		`## The ${insight.period} from ${insight.periodStart}`,
+		themes.join('\n'),
+		...Object.entries(insight.partnerSummaries).map(([id, summary]) =>
+			markdownLine(`${nameOf(id)}: ${summary}`),
+		),
+	]);
+}
