@@ -17,7 +17,7 @@ import type { Context, Viewer } from '../../context';
 import { notFound } from '../../refusal';
 import { everyCircleOf, findCircle, findUsers } from '../circles/circle-queries';
 import type { ExportScope, ExportSection } from '../feature';
-import { hasPhoto, isOwnAttachedPhoto } from '../photos/photo-queries';
+import { hasPhoto, ownsPhoto } from '../photos/photo-queries';
 import { linksToPhotos } from '../photos/photo-service';
 
 import { readMe } from './me-service';
@@ -107,7 +107,7 @@ export async function unsyncedItems(
 /** One's own photo is given also from a circle that one has left. */
 export async function exportedPhoto(ctx: Context, viewer: Viewer, path: string): Promise<Buffer> {
 	const mayHave =
-		(await isOwnAttachedPhoto(ctx.db, viewer.id, path)) ||
+		(await ownsPhoto(ctx.db, viewer.id, path)) ||
 		(await linksToPhotos(ctx, viewer, [path])).length > 0;
 	const bytes = mayHave && (await ctx.photos.get(path));
 	if (!bytes) throw notFound('photo');

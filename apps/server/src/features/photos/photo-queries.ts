@@ -10,13 +10,9 @@ export async function hasPhoto(db: Db, path: string): Promise<boolean> {
 	return (await photo.executeTakeFirst()) !== undefined;
 }
 
-export async function isOwnAttachedPhoto(db: Db, ownerId: string, path: string): Promise<boolean> {
-	const photo = await db
-		.selectFrom('photos')
-		.selectAll()
-		.where('path', '=', path)
-		.executeTakeFirst();
-	return photo?.owner_id === ownerId && photo.loose_since === null;
+export async function ownsPhoto(db: Db, ownerId: string, path: string): Promise<boolean> {
+	const photo = db.selectFrom('photos').select('owner_id').where('path', '=', path);
+	return (await photo.executeTakeFirst())?.owner_id === ownerId;
 }
 
 /** The lock keeps the sweep from taking a photo while it is being attached. */
