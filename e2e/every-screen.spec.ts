@@ -158,7 +158,9 @@ tour(['(tabs)/together', 'memory/[id]'], async ({ couple: { a, b } }) => {
 	await see(page, 'Open the envelope', 'e1-sealed');
 	await button(page, 'Open the envelope').click();
 	await see(page, 'Read in full', 'e2-revealed');
-	await peek(page, 'Leave a note', 'Your note', 'e3-note');
+	await page.getByRole('textbox', { name: 'Reply' }).fill(OTHER_SCRIPTS);
+	await button(page, 'Send reply').click();
+	await peek(page, 'Edit or delete reply', 'Edit reply', 'e3-reply');
 });
 
 tour(['ask', 'question/[id]'], async ({ couple: { a, b } }) => {

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Person } from '@journal/server/test/test-server';
 
+import { drawPhoto, type Scene } from './draw-photo';
 import type { SampleCircle, Seed } from './seed';
+import { seedTalk } from './seed-replies';
 
 /** Sample writing by Alex and Sam. A missing side is still to be written. */
 interface Sample {
@@ -10,7 +12,10 @@ interface Sample {
 	readonly topic: { title: string; happened: number } | { promptId: string } | { text: string };
 	readonly alex?: string;
 	readonly sam?: string;
-	readonly notes?: readonly [alex: string, sam: string];
+	/** Drawn for Alex's side, then Sam's. */
+	readonly scenes?: readonly Scene[];
+	/** By Alex and Sam in turn. */
+	readonly replies?: readonly string[];
 	readonly isUnopened?: boolean;
 }
 
@@ -20,7 +25,8 @@ const SAMPLES: readonly Sample[] = [
 		topic: { title: 'The day we got the keys', happened: 700 },
 		alex: 'The estate agent was late and it had started to sleet, so we stood in the doorway of the launderette opposite and looked up at our own windows like burglars.\n\nWhen we finally got in, the only thing left in the flat was a single egg cup. You put it on the mantelpiece and said, “There. Furnished.” I had been sick with worry about the money all week and it just went.',
 		sam: 'I remember how loud our shoes were. I walked through every room twice, opening cupboards, because I didn’t want you to see that I was about to cry over a radiator.\n\nWe ate noodles on the floor with one fork. You fell asleep on the coats before nine, and I stayed up listening to the building, learning which noises were ours.',
-		notes: ['A radiator! You told me it was dust.', 'It was a very moving radiator.'],
+		scenes: ['sunset'],
+		replies: ['A radiator! You told me it was dust.', 'It was a very moving radiator.'],
 	},
 	{
 		daysAgo: 240,
@@ -33,6 +39,7 @@ const SAMPLES: readonly Sample[] = [
 		topic: { title: 'Lost above the lake', happened: 160 },
 		alex: 'We were not lost. We were on a path that the map had not heard of yet.',
 		sam: 'We were lost for three hours. It was the best view of the whole trip.',
+		scenes: ['hills', 'mist'],
 	},
 	{
 		daysAgo: 75,
@@ -45,6 +52,7 @@ const SAMPLES: readonly Sample[] = [
 		topic: { title: 'The night of the power cut', happened: 20 },
 		alex: 'You found the birthday candles and stuck them in a potato. We played cards until they ran out, and I was a little sorry when the fridge came back on.',
 		sam: 'You read me the boiler manual in a ghost-story voice. I haven’t laughed like that since the spring.',
+		scenes: ['night'],
 		isUnopened: true,
 	},
 	{
@@ -52,7 +60,7 @@ const SAMPLES: readonly Sample[] = [
 		topic: { promptId: 'gratitude-001' },
 		alex: 'You turn my bike round to face the gate on the mornings I’m late. I have known for two years.',
 		sam: 'You take the chipped mug. Every single time, as if it just happened to be nearest.',
-		notes: ['I like the chipped mug. Mostly.', 'Two years! I thought I was a ninja.'],
+		replies: ['I like the chipped mug. Mostly.', 'Two years! I thought I was a ninja.'],
 	},
 	{
 		daysAgo: 2,
@@ -66,14 +74,15 @@ const SAMPLES: readonly Sample[] = [
 	},
 ];
 
-async function seedSample({ a, b, day, travel }: SampleCircle, sample: Sample): Promise<void> {
-	const { topic, daysAgo, alex, sam, notes, isUnopened } = sample;
+async function seedSample(circle: SampleCircle, sample: Sample): Promise<void> {
+	const { a, b, day, travel, random } = circle;
+	const { topic, daysAgo, alex, sam, scenes = [], replies = [], isUnopened } = sample;
 	const params = { id: randomUUID() };
 	const isMemory = 'title' in topic;
 	const starter = alex ? a : b;
-	const sides: [Person, string | undefined, string | undefined][] = [
-		[a, alex, notes?.[0]],
-		[b, sam, notes?.[1]],
+	const sides: [Person, string | undefined, Scene | undefined][] = [
+		[a, alex, scenes[0]],
+		[b, sam, scenes[1]],
 	];
 
 	travel(daysAgo, '20:15');
@@ -81,19 +90,18 @@ async function seedSample({ a, b, day, travel }: SampleCircle, sample: Sample): 
 		const body = { title: topic.title, date: day(topic.happened) };
 		await starter.call('putMemory', { params, body });
 	} else await starter.call('putQuestion', { params, body: topic });
-	for (const [person, text] of sides) {
+	for (const [person, text, scene] of sides) {
+		if (scene) {
+			const { path } = (await person.upload(await drawPhoto(scene, random))).json();
+			await person.call('putMemoryPhoto', { params, body: { path } });
+		}
 		if (text)
 			await person.call(isMemory ? 'finishMemory' : 'putAnswer', { params, body: { text } });
 	}
 	if (!alex || !sam || isUnopened) return;
-	for (const [person, , text] of sides) {
+	for (const person of [a, b])
 		await person.call(isMemory ? 'openMemory' : 'openQuestion', { params });
-		if (text)
-			await person.call(isMemory ? 'putMemoryNote' : 'putQuestionNote', {
-				params,
-				body: { text },
-			});
-	}
+	await seedTalk([a, b], params.id, replies);
 }
 
 export const seedReveals: Seed = async (circle) => {

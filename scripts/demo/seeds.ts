@@ -2,7 +2,8 @@ import type { Seed } from './seed';
 import { seedDates } from './seed-dates';
 import { seedEntries } from './seed-entries';
 import { seedMoods } from './seed-moods';
+import { seedReplies } from './seed-replies';
 import { seedReveals } from './seed-reveals';
 
 /** Run in this order, each starting at the present. The jobs that are due run after the last. */
-export const SEEDS: readonly Seed[] = [seedEntries, seedMoods, seedDates, seedReveals];
+export const SEEDS: readonly Seed[] = [seedEntries, seedMoods, seedDates, seedReveals, seedReplies];

@@ -18,7 +18,7 @@ async function start(by, route: 'putMemory' | 'putQuestion') {
 
 const stored = (device) => JSON.stringify([...device.disk.records]);
 
-test('a memory goes from its title through the envelope to both texts and a note', async () => {
+test('a memory goes from its title through the envelope to both texts and a reply', async () => {
 	const { a, b } = await server.pair();
 	await openApp({ as: a, route: '/together' });
 	await press('New memory');
@@ -41,15 +41,13 @@ test('a memory goes from its title through the envelope to both texts and a note
 	within(screen.getByLabelText('You')).getByText('Rain on the deck');
 	expect(notificationAsync).toHaveBeenCalled();
 
-	await press('Leave a note');
-	await type('What did it bring up?', 'The chips!');
-	await press('Add note');
-	await waitFor(async () =>
-		expect(await a.call('getMemory', { params })).toMatchObject({
-			stage: 'done',
-			notes: { [a.id]: { text: 'The chips!' } },
-		}),
-	);
+	await type('Reply', 'The chips!');
+	await press('Send reply');
+	await waitFor(async () => {
+		const { items } = await b.call('listReplies', { query: { to: params.id } });
+		expect(items).toMatchObject([{ text: 'The chips!' }]);
+		expect(await a.call('getMemory', { params })).toMatchObject({ stage: 'done' });
+	});
 });
 
 test('an answer that would reveal asks first, and saying no sends nothing', async () => {

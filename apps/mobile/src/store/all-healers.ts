@@ -3,6 +3,7 @@ import type { Healers } from './engine/healing/healer';
 import { entryHealer } from './entries/entry-healing';
 import { eventHealer } from './events/event-healing';
 import { moodHealer } from './moods/mood-healing';
+import { replyHealer } from './replies/reply-healing';
 import { revealHealer } from './reveals/reveal-healing';
 
 /** A new kind of record has to say here how it is put back after a restore. */
@@ -11,6 +12,7 @@ export const HEALERS: Healers = {
 	entry: entryHealer,
 	mood: moodHealer,
 	reveal: revealHealer,
+	reply: replyHealer,
 	event: eventHealer,
 	notices: null,
 	billing: null,

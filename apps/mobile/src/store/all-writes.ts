@@ -7,6 +7,7 @@ import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
 import { eventWrites } from './events/event-writes';
 import { moodWrites } from './moods/mood-writes';
+import { replyWrites } from './replies/reply-writes';
 import { revealRepeats } from './reveals/reveal-repeats';
 import { revealWrites } from './reveals/reveal-writes';
 
@@ -17,6 +18,7 @@ const KINDS: readonly AnyWriteKind[] = [
 	...moodWrites,
 	...revealWrites,
 	...revealRepeats,
+	...replyWrites,
 	circleLeave,
 	...eventWrites,
 ];

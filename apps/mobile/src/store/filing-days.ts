@@ -10,6 +10,7 @@ export const FILING_DAYS: {
 	entry: ({ dayKey }) => dayKey,
 	mood: ({ dayKey }) => dayKey,
 	reveal: ({ stage, revealedOn }) => (stage === 'done' ? revealedOn : null),
+	reply: ({ isNew, createdAt }) => (isNew ? null : createdAt),
 	event: ({ recursYearly, isStart, date }) => (recursYearly || isStart ? null : date),
 	spin: ({ isSeen, spunAt }) => (isSeen ? spunAt : null),
 	insight: ({ periodStart }) => periodStart,

@@ -16,6 +16,7 @@ import { writingEntries } from './entries';
 import { loggingMoods } from './moods';
 import { createFaultyNetwork } from './network';
 import { makingPlans } from './plans';
+import { writingReplies } from './replies';
 import { writingSides } from './sides';
 
 const STEPS = 1500;
@@ -61,6 +62,7 @@ export async function runSchedule(
 		await writingSides(world, 'question'),
 		makingPlans(world),
 		loggingMoods(world),
+		await writingReplies(world),
 	];
 	// Each schedule keeps to one other kind, so that its writes meet often.
 	const activities = [entries, others[seed % others.length]!];

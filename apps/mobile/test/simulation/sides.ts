@@ -4,10 +4,16 @@ import { expect } from 'vitest';
 import { selectCouple } from '@/store/circles/couple';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView, type RevealView } from '@/store/reveals/reveal-view';
-import { draftOfSide, followSide, saveSide, type Typed } from '@/store/reveals/side-draft';
+import {
+	draftOfSide,
+	followSide,
+	saveSide,
+	saveSidePhoto,
+	type Typed,
+} from '@/store/reveals/side-draft';
 
 import type { Person } from '../../../server/src/test/test-server';
-import { diskText } from '../device/paired-devices';
+import { diskText, pickPhoto } from '../device/paired-devices';
 
 import {
 	createLedger,
@@ -36,7 +42,7 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 	function viewOn(actor: Actor): RevealView | undefined {
 		const state = stateOf(actor);
 		const data = selectReveals(state).get(id);
-		return data && revealView(data, state.outbox.writes, selectCouple(state));
+		return data && revealView(data, selectCouple(state));
 	}
 
 	function type(actor: Actor, begun: Typed): Promise<void> {
@@ -62,6 +68,7 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		const views = await onServer();
 		const stored = people.map((person, index) => textBy(views[index]!, person.id)?.text ?? '');
 		await ledger.check(isMemory ? 'perspectives' : 'answers', stored);
+		const photos = people.map((person, index) => textBy(views[index]!, person.id)?.photo);
 		const isStored = (line: string): boolean => linesIn(stored).includes(line);
 
 		const isRevealed = views[0]!.state === 'revealed';
@@ -73,6 +80,10 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		for (const actor of actors) {
 			expect(viewOn(actor)?.mine.text).toBe(stored[people.indexOf(actor.person)]);
 			const disk = diskText(actor.device);
+			const own = people.indexOf(actor.person);
+			expect(viewOn(actor)?.mine.photo).toEqual(photos[own]);
+			const sealed = photos[1 - own];
+			if (sealed) expect(disk, 'a sealed photo').not.toContain(sealed.path);
 			const readEarly = lines.filter(
 				({ line, author }) =>
 					author !== actor.person &&
@@ -90,6 +101,11 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		async use(actor) {
 			const [view, refused] = [viewOn(actor), pickRefused(world, actor, 'reveal')];
 			if (refused) return ledger.review(actor, refused);
+			if (view && isMemory && dice.chance(0.25)) {
+				const photo = dice.chance(0.7) ? await pickPhoto(actor.device) : null;
+				world.count('photos of sides');
+				return saveSidePhoto(actor.device.runtime, view, photo);
+			}
 			if (view && view.reveal.state !== 'revealed') await type(actor, draftOfSide(view));
 		},
 	};

@@ -250,7 +250,6 @@ test('an offline answer to a question that was reworded is held, and opens nothi
 	const phone = await offlineDevice(b);
 	const view = revealView(
 		selectReveals(stateOf(phone)).get(params.id)!,
-		[],
 		selectCouple(stateOf(phone)),
 	);
 	await saveSide(phone.runtime, view, { ...draftOfSide(view), text: 'Yes' }, { mayReveal: true });
@@ -288,7 +287,6 @@ test('words on their way to a memory that was removed join the one draft', async
 	const phone = await offlineDevice(b);
 	const view = revealView(
 		selectReveals(stateOf(phone)).get(params.id)!,
-		[],
 		selectCouple(stateOf(phone)),
 	);
 	await saveSide(phone.runtime, view, { ...draftOfSide(view), text: 'Half a thought' });

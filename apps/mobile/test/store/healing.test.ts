@@ -5,9 +5,13 @@ import { describe, expect, test } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
 import { onlyHereAsText } from '@/store/engine/healing/only-here';
+import { selectReveals } from '@/store/reveals/reveal-selectors';
+import { revealView } from '@/store/reveals/reveal-view';
+import { saveSidePhoto } from '@/store/reveals/side-draft';
 import { selectRefused } from '@/store/review/refused';
 
 import { readRecords } from '../../../server/src/test/read-records';
+import { finish, reply, startMemory } from '../../../server/src/test/reveal-steps';
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person } from '../../../server/src/test/test-server';
 import { useServer } from '../../../server/src/test/use-server';
@@ -28,6 +32,8 @@ const HOUR = 3_600_000;
 
 const stateOf = (phone: TestDevice) => phone.runtime.store.getState();
 const revealOn = (phone: TestDevice, id: string) => stateOf(phone).copy.tables.reveal?.get(id);
+const repliesOn = async (person: Person, { id: to }: { id: string }) =>
+	textsOf((await person.call('listReplies', { query: { to } })).items);
 const newId = () => ({ id: randomUUID() });
 
 async function settle(...phones: TestDevice[]) {
@@ -177,7 +183,7 @@ describe.each(['restore', 'rewind'] as const)('after a %s', (how) => {
 			});
 		}
 		await b.call('openQuestion', { params: question });
-		await b.call('putQuestionNote', { params: question, body: { text: 'Sample note' } });
+		await reply(b, question, 'Sample reply');
 		await backup[how]();
 
 		const partner = await comeBack(theirs, b);
@@ -188,13 +194,58 @@ describe.each(['restore', 'rewind'] as const)('after a %s', (how) => {
 		expect(await partner.call('getQuestion', { params: question })).toMatchObject({
 			stage: 'done',
 			askedBy: a.id,
-			notes: { [b.id]: { text: 'Sample note' } },
 		});
+		expect(await repliesOn(asker, question)).toEqual(['Sample reply']);
 		expect(await asker.call('getMemory', { params: memory })).toMatchObject({
 			stage: 'sealed',
 		});
 		await expectHealed(mine, asker);
 		await expectHealed(theirs, partner);
+	});
+
+	test('replies are put back as they were, and one that only closed stays in the export', async () => {
+		const { a, b, mine, theirs } = await pairWithPhones();
+		const [kept, hidden] = [await a.write(), await a.write()];
+		const [edited, deleted] = [await reply(b, kept, 'Old'), await reply(b, kept, 'Regretted')];
+		await reply(b, hidden, 'Closed');
+		await settle(mine, theirs);
+		const backup = await backUp(mine, theirs);
+		await b.call('putReply', { ...edited, body: { to: kept.id, text: 'Edited' } });
+		await b.call('deleteReply', deleted);
+		await a.call('makeEntryPrivate', { params: hidden });
+		const added = await a.write();
+		await reply(b, added, 'First');
+		await reply(a, added, 'Second');
+		await backup[how]();
+
+		const partner = await comeBack(theirs, b);
+		const author = await comeBack(mine, a);
+		await settle(theirs, mine);
+		expect(await repliesOn(author, kept)).toEqual(['Edited']);
+		expect(await repliesOn(author, added)).toEqual(['First', 'Second']);
+		expect((await partner.send('exportUnsynced')).body).toContain('Closed');
+		await expectHealed(mine, author);
+		await expectHealed(theirs, partner);
+	});
+
+	test('a side’s photo is put back before the side is finished again', async () => {
+		const { a, mine } = await pairWithPhones();
+		const backup = await backUp(mine);
+		const item = await startMemory(a);
+		await settle(mine);
+		const memory = selectReveals(stateOf(mine)).get(item.params.id)!;
+		const view = revealView(memory, selectCouple(stateOf(mine)));
+		await saveSidePhoto(mine.runtime, view, await pickPhoto(mine));
+		await settle(mine);
+		await finish(a, item, 'Sample side');
+		await backup[how]();
+
+		const author = await comeBack(mine, a);
+		expect((await author.call('getMemory', item)).perspectives[a.id]).toMatchObject({
+			finishedAt: expect.any(String),
+			photo: { width: 48 },
+		});
+		await expectHealed(mine, author);
 	});
 
 	test('whoever left leaves again, after taking back what they took back', async () => {

@@ -9,6 +9,7 @@ import {
 	type Search,
 } from '@/store/search/search';
 
+import { reply } from '../../../server/src/test/reveal-steps';
 import { useServer } from '../../../server/src/test/use-server';
 import { deviceOf, write } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
@@ -22,7 +23,7 @@ function found(phone: TestDevice, asked: Search, select = selectSharedSearchable
 	return results.map(({ item, writing }) => `${item.kind}: ${writing?.text}`);
 }
 
-test('a reveal is found only once I have opened it, and then by its texts and notes', async () => {
+test('a reveal is found only once I have opened it, and then by its texts and replies', async () => {
 	const { a, b } = await server.pair();
 	const phone = await deviceOf(server, a);
 	const item = newItem();
@@ -31,6 +32,7 @@ test('a reveal is found only once I have opened it, and then by its texts and no
 		() => a.call('putAnswer', { ...item, body: { text: 'Kippers' } }),
 		() => b.call('putAnswer', { ...item, body: { text: 'Porridge' } }),
 		() => b.call('openQuestion', item),
+		() => reply(b, item.params, 'With honey'),
 	];
 	for (const step of steps) {
 		await step();
@@ -39,10 +41,9 @@ test('a reveal is found only once I have opened it, and then by its texts and no
 	}
 
 	await a.call('openQuestion', item);
-	await b.call('putQuestionNote', { ...item, body: { text: 'With honey' } });
 	await phone.settle();
 	expect(found(phone, { query: 'breakfast porridge' })).toEqual(['question: Porridge']);
-	expect(found(phone, { query: 'honey' })).toEqual(['question: With honey']);
+	expect(found(phone, { query: 'honey' })).toEqual(['reply: With honey']);
 	expect(found(phone, { query: 'porridge', authorId: a.id })).toEqual([]);
 	expect(found(phone, { query: 'breakfast', authorId: b.id })).toEqual(['question: Porridge']);
 });

@@ -18,6 +18,8 @@ import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
 import { promptsAndSearch } from './migrations/0015-prompts-and-search';
+import { replies } from './migrations/0018-replies';
+import { sidePhotos } from './migrations/0019-side-photos';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -37,6 +39,8 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0013-feed': feed,
 	'0014-browsers': browsers,
 	'0015-prompts-and-search': promptsAndSearch,
+	'0018-replies': replies,
+	'0019-side-photos': sidePhotos,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

@@ -5,6 +5,7 @@ import type { EventTables } from '../features/events/tables';
 import type { InsightTables } from '../features/insights/tables';
 import type { NoticeTables } from '../features/notices/tables';
 import type { PremiumTables } from '../features/premium/tables';
+import type { ReplyRow } from '../features/replies/tables';
 import type { RevealTables } from '../features/reveals/tables';
 
 // Both databases get the same columns: instants and dates are ISO text, flags are 0 or 1.
@@ -139,6 +140,7 @@ export interface Tables
 	deleted_entries: { id: string; author_id: string };
 	photos: PhotoRow;
 	entry_photos: { entry_id: string; path: string };
+	replies: ReplyRow;
 	moods: MoodRow;
 	writes: WriteRow;
 	changes: ChangeRow;

@@ -17,6 +17,7 @@ const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
 	entry: ['entries'],
 	mood: ['moods'],
 	reveal: ['memories', 'questions'],
+	reply: ['replies'],
 	event: ['events'],
 	spin: ['events'],
 	insight: ['insights'],

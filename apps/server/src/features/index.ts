@@ -9,6 +9,7 @@ import { moodsFeature } from './moods';
 import { noticesFeature } from './notices';
 import { photosFeature } from './photos';
 import { premiumFeature } from './premium';
+import { repliesFeature } from './replies';
 import { revealsFeature } from './reveals';
 import { syncFeature } from './sync';
 import { timelineFeature } from './timeline';
@@ -22,6 +23,7 @@ export const FEATURES: readonly Feature[] = [
 	photosFeature,
 	timelineFeature,
 	revealsFeature,
+	repliesFeature,
 	eventsFeature,
 	moodsFeature,
 	insightsFeature,

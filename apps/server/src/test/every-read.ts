@@ -13,9 +13,15 @@ export function unzipped(zip: Uint8Array): Record<string, string> {
 	);
 }
 
-function inputsOf(route: Route, ids: readonly string[], circleId?: string): Input[] {
+function inputsOf(
+	route: Route,
+	{ ids, paths }: Record<'ids' | 'paths', readonly string[]>,
+	circleId?: string,
+): Input[] {
 	const [, parameter] = /:(\w+)/.exec(route.path) ?? [];
 	const query = { ...RANGE, circleId };
+	if (route === ROUTES.listReplies) return ids.map((to) => ({ query: { ...query, to } }));
+	if (route === ROUTES.linkPhotos) return paths.map((one) => ({ query: { paths: one } }));
 	if (parameter === undefined) return QUERIES.map((extra) => ({ query: { ...query, ...extra } }));
 	const values = { id: ids, dayKey: DAYS, path: ids.map((id) => `${id}.jpg`) }[parameter];
 	if (!values) throw new Error(`Add sample values for :${parameter} of ${route.path}.`);
@@ -27,12 +33,13 @@ export async function everyRead(
 	reader: Client,
 	ids: readonly string[],
 	circleId?: string,
+	paths: readonly string[] = [''],
 ): Promise<Record<string, string>> {
 	const seen: Record<string, string> = {};
 	for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
 		if (route.method !== 'GET') continue;
 		const isZip = route.produces === 'application/zip';
-		for (const input of isZip ? [{}] : inputsOf(route, ids, circleId)) {
+		for (const input of isZip ? [{}] : inputsOf(route, { ids, paths }, circleId)) {
 			const { statusCode, headers, body, rawPayload } = await reader.send(name, input);
 			if (statusCode === 400 || statusCode >= 500)
 				throw new Error(`${name}: ${statusCode} ${body}`);

@@ -23,12 +23,17 @@ export function markOf(person: Person, audience: 'seen' | 'sealed' | 'private'):
 	return `${audience}${person.id.replaceAll('-', '')}`;
 }
 
+async function addPhoto(person: Person, params: { id: string }): Promise<void> {
+	await person.call('putMemoryPhoto', { params, body: { path: await uploadSample(person) } });
+}
+
 async function writeOneSide(me: Person, partner: Person, ids: string[]): Promise<[string, string]> {
 	const seen = markOf(me, 'seen');
 	const fresh = (): { id: string } => ({ id: ids[ids.push(randomUUID()) - 1] ?? '' });
 	const place = { lat: 48.2, lng: 16.4, label: seen };
 	await me.call('updateMe', { body: { displayName: seen } });
-	await me.write({ text: seen, place, photoPaths: [await uploadSample(me)] }, fresh().id);
+	const photoPaths = [await uploadSample(me)];
+	const entry = await me.write({ text: seen, place, photoPaths }, fresh().id);
 	const secret = { text: markOf(me, 'private'), photoPaths: [await uploadSample(me)] };
 	await me.write({ ...secret, visibility: 'private' }, fresh().id);
 	for (const dayKey of ['2026-03-10', '2027-02-08', '2027-02-09', '2027-03-02', '2027-03-03']) {
@@ -50,10 +55,13 @@ async function writeOneSide(me: Person, partner: Person, ids: string[]): Promise
 		await me.call('putQuestion', { params, body: { text: seen } });
 	for (const person of [me, partner]) {
 		const body = { text: markOf(person, 'seen') };
+		await addPhoto(person, told);
 		await person.call('finishMemory', { params: told, body });
 		await person.call('putAnswer', { params: answered, body });
+		await person.call('putReply', { params: fresh(), body: { ...body, to: entry.id } });
 	}
-	await me.call('putQuestionNote', { params: answered, body: { text: seen } });
+	await me.call('putReply', { params: fresh(), body: { to: answered.id, text: seen } });
+	await addPhoto(me, open);
 	await me.call('putPerspective', { params: open, body: { text: markOf(me, 'sealed') } });
 	await me.call('putAnswer', { params: pending, body: { text: markOf(me, 'sealed') } });
 	return [open.id, pending.id];

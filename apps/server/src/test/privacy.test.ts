@@ -9,6 +9,7 @@ import { everyRead } from './every-read';
 import { followFeed } from './follow-feed';
 import { furnishCircle, FURNISHED_AT, markOf } from './furnished-circle';
 import { openLiveSocket } from './live-socket';
+import { newItem, reply } from './reveal-steps';
 import { uploadSample } from './sample-photo';
 import { useServer } from './use-server';
 
@@ -18,7 +19,16 @@ const address = await server.app.listen({ port: 0, host: '127.0.0.1' });
 const allText = (reads) => Object.values(reads).join('\n');
 
 const privateWrite = fc.record({
-	action: fc.constantFrom('put', 'put', 'put', 'stale put', 'delete', 'draft', 'edit answer'),
+	action: fc.constantFrom(
+		'put',
+		'put',
+		'put',
+		'stale put',
+		'delete',
+		'draft',
+		'side photo',
+		'edit answer',
+	),
 	slot: fc.nat(3),
 	text: fc.oneof(
 		fc.constant('An awful, exhausting day at work with my boss.'),
@@ -39,6 +49,10 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 		if (action === 'delete') return a.outcome('deleteEntry', { params });
 		if (action === 'draft')
 			return a.outcome('putPerspective', { params: { id: openMemoryId }, body: { text } });
+		if (action === 'side photo') {
+			const body = { path: hasPhoto ? await uploadSample(a) : null };
+			return a.outcome('putMemoryPhoto', { params: { id: openMemoryId }, body });
+		}
 		if (action === 'edit answer')
 			return a.outcome('putAnswer', { params: { id: openQuestionId }, body: { text } });
 		const baseVersion =
@@ -92,7 +106,13 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 	);
 	await fc.assert(property, { seed: 20270310, numRuns: 8, endOnFailure: true });
 	expect([...outcomes]).toEqual(
-		expect.arrayContaining(['put 200', 'delete 204', 'draft 200', 'edit answer 200']),
+		expect.arrayContaining([
+			'put 200',
+			'delete 204',
+			'draft 200',
+			'side photo 200',
+			'edit answer 200',
+		]),
 	);
 });
 
@@ -116,19 +136,27 @@ test('an entry made private answers the partner exactly as a deleted one', async
 	const [hidden, deleted] = [await a.write(), await a.write()];
 	async function answers(entry, change) {
 		const follower = followFeed(b);
+		const own = await reply(b, entry, 'Sample reply');
 		await follower.pull();
 		b.signals.length = 0;
 		await change();
-		expect(await follower.pull()).toEqual([{ kind: 'entry', id: entry.id, record: null }]);
+		expect(await follower.pull()).toEqual([
+			{ kind: 'entry', id: entry.id, record: null },
+			{ kind: 'reply', id: own.params.id, record: null },
+		]);
+		const answer = { body: { to: entry.id, text: 'Sample edit' } };
 		const body = { text: 'Mine now', visibility: 'private', dayKey: '2027-03-10' };
 		const tries = [
 			b.send('getEntry', { params: entry }),
 			b.send('deleteEntry', { params: entry }),
 			b.send('putEntry', { params: entry, body }),
+			b.send('listReplies', { query: { to: entry.id } }),
+			b.send('putReply', { ...own, ...answer }),
+			b.send('putReply', { ...newItem(), ...answer }),
 		];
 		return [
 			[...b.signals],
-			(await Promise.all(tries)).map((reply) => `${reply.statusCode} ${reply.body}`),
+			(await Promise.all(tries)).map(({ statusCode, body }) => `${statusCode} ${body}`),
 		];
 	}
 	expect(
@@ -136,16 +164,16 @@ test('an entry made private answers the partner exactly as a deleted one', async
 	).toEqual(await answers(deleted, () => a.call('deleteEntry', { params: deleted })));
 });
 
-test('opening an envelope and watching a spin leave the partner’s feed as it was', async () => {
+test('opening an envelope, seeing a reply and watching a spin leave the partner’s feed as it was', async () => {
 	const { a, b, ids } = await furnishCircle(server);
 	const [own, partners] = [followFeed(a), followFeed(b)];
 	await Promise.all([own.pull(), partners.pull()]);
 	const { cursor } = partners;
 	for (const id of ids)
-		for (const name of ['openMemory', 'openQuestion', 'markSpinSeen'] as const)
+		for (const name of ['openMemory', 'openQuestion', 'markReplySeen', 'markSpinSeen'] as const)
 			await a.send(name, { params: { id } });
 	expect(new Set((await own.pull()).map(({ kind }) => kind))).toEqual(
-		new Set(['reveal', 'spin']),
+		new Set(['reveal', 'reply', 'spin']),
 	);
 	expect([await partners.pull(), partners.cursor]).toEqual([[], cursor]);
 });

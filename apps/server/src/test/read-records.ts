@@ -37,10 +37,13 @@ export async function readRecords(client: Client): Promise<Map<string, unknown>>
 
 	for (const { id: circleId } of [...(me.circle ? [me.circle] : []), ...me.pastCircles]) {
 		const list = (name: RouteName): Promise<Listed[]> => everyPage(client, name, { circleId });
-		for (const entry of await list('listEntries'))
-			records.set(`entry ${entry.id}`, withoutLinks(entry));
-		for (const reveal of [...(await list('listMemories')), ...(await list('listQuestions'))])
-			records.set(`reveal ${reveal.id}`, reveal);
+		const entries = await list('listEntries');
+		const reveals = [...(await list('listMemories')), ...(await list('listQuestions'))];
+		for (const entry of entries) records.set(`entry ${entry.id}`, withoutLinks(entry));
+		for (const reveal of reveals) records.set(`reveal ${reveal.id}`, reveal);
+		for (const { id: to } of [...entries, ...reveals])
+			for (const reply of await everyPage(client, 'listReplies', { to }))
+				records.set(`reply ${reply.id}`, reply);
 		for (const spin of await list('listSpins')) records.set(`spin ${spin.eventId}`, spin);
 		for (const insight of await list('listInsights'))
 			records.set(`insight ${insight.id}`, insight);

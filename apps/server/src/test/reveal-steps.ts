@@ -35,3 +35,10 @@ export async function finish(by: Person, item: Item, text?: string): Promise<str
 	if (text) await by.call('putPerspective', { ...item, body: { text } });
 	return by.outcome('finishMemory', item);
 }
+
+/** Gives the reply's address. */
+export async function reply(by: Person, to: Item['params'], text: string): Promise<Item> {
+	const item = newItem();
+	await by.call('putReply', { ...item, body: { to: to.id, text } });
+	return item;
+}

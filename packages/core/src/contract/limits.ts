@@ -3,7 +3,7 @@ export const LIMITS = {
 	entryText: 10_000,
 	sealedText: 10_000,
 	questionText: 300,
-	revealNote: 10_000,
+	replyText: 10_000,
 	title: 80,
 	eventNotes: 10_000,
 	displayName: 40,

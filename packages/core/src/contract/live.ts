@@ -10,6 +10,7 @@ export const changeKindField = z.enum([
 	'moods',
 	'memories',
 	'questions',
+	'replies',
 	'events',
 	'insights',
 ]);

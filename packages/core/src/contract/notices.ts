@@ -7,6 +7,7 @@ export const noticeKindField = z.enum([
 	'your_turn',
 	'revealed',
 	'nudge',
+	'reply',
 	'roulette',
 	'sign_in',
 ]);

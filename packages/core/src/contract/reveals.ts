@@ -12,33 +12,9 @@ import {
 	versionQuery,
 } from './fields';
 import { LIMITS } from './limits';
+import { photoFileSchema, photoPathField } from './photos';
 import { bare, type RouteTable } from './route';
 import { writeIdField } from './writes';
-
-export const promptCategoryField = z.enum(
-	['memories', 'dreams', 'gratitude', 'unasked'],
-	'category is memories, dreams, gratitude or unasked.',
-);
-
-export const promptSubjectField = z.enum(['money', 'repair', 'family', 'ageing', 'intimacy']);
-
-export const promptSchema = z.object({
-	id: z.string(),
-	category: promptCategoryField,
-	/** Set for the harder ones. Those on intimacy are never today's question. */
-	subject: promptSubjectField.optional(),
-	text: z.string(),
-	/** A question in which the circle has asked it, or null. */
-	questionId: z.string().nullable(),
-	/** The id to ask it under next. It makes one question, even when both partners ask at once. */
-	askAs: z.string(),
-});
-
-export const todaysQuestionSchema = z.object({
-	prompt: promptSchema,
-	/** Today's question under this id is one question, whether or not it has been asked yet. */
-	askAs: z.string(),
-});
 
 /** Where an item stands for one viewer. Lists run from the last of these to the first. */
 export const stageField = z.enum(['done', 'their_turn', 'your_turn', 'partner_ready', 'sealed']);
@@ -51,7 +27,6 @@ const revealFields = {
 	isFrozen: z.boolean(),
 	/** The `baseVersion` of the caller's next write, also when they have no text. */
 	ownVersion: z.int(),
-	notes: z.record(z.string(), z.object({ text: z.string(), notedAt: z.string() })),
 	/** When each partner sent their one nudge. */
 	nudges: z.record(z.string(), z.string()),
 	createdAt: z.string(),
@@ -71,7 +46,14 @@ export const memorySchema = z.object({
 	createdBy: z.string(),
 	/** A removed memory is shown only to a partner who had a draft in it. */
 	state: z.enum(['open', 'revealed', 'removed']),
-	perspectives: z.record(z.string(), sealedText.extend({ finishedAt: z.string().nullable() })),
+	perspectives: z.record(
+		z.string(),
+		sealedText.extend({
+			finishedAt: z.string().nullable(),
+			/** Sealed with the text. `GET /photo-links` gives its links. */
+			photo: photoFileSchema.optional(),
+		}),
+	),
 });
 
 export const questionSchema = z.object({
@@ -100,7 +82,6 @@ export const memoryBodySchema = circleScope.extend({
 export const questionTextField = requiredText('A question', LIMITS.questionText);
 export const perspectiveTextField = optionalText('Your side', LIMITS.sealedText);
 export const answerTextField = requiredText('An answer', LIMITS.sealedText);
-export const noteTextField = requiredText('A note', LIMITS.revealNote);
 
 export const questionBodySchema = circleScope
 	.extend({
@@ -128,10 +109,6 @@ const committing = versioned.extend({
 
 export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
 
-export type PromptCategory = z.infer<typeof promptCategoryField>;
-export type PromptSubject = z.infer<typeof promptSubjectField>;
-export type Prompt = z.infer<typeof promptSchema>;
-export type TodaysQuestion = z.infer<typeof todaysQuestionSchema>;
 export type RevealStage = z.infer<typeof stageField>;
 export type Memory = z.infer<typeof memorySchema>;
 export type Question = z.infer<typeof questionSchema>;
@@ -150,11 +127,6 @@ const remove = {
 	params: idParams,
 	query: circleScope,
 	summary: 'Remove it before the reveal, unless the partner has committed a text',
-} as const;
-const note = {
-	method: 'PUT',
-	summary: 'Add the caller’s one note after the reveal',
-	body: circleScope.extend({ text: noteTextField }),
 } as const;
 const nudge = {
 	method: 'POST',
@@ -191,6 +163,16 @@ export const revealRoutes = {
 		summary: 'Save the caller’s draft, of which the partner learns nothing',
 		body: versioned.extend({ text: perspectiveTextField }),
 	},
+	putMemoryPhoto: {
+		...memory,
+		method: 'PUT',
+		path: '/memories/:id/photo',
+		summary: 'Set the photo of the caller’s side before finishing, or remove it with null',
+		body: circleScope.extend({
+			path: photoPathField.nullable(),
+			writeId: writeIdField.optional(),
+		}),
+	},
 	finishMemory: {
 		...memory,
 		method: 'POST',
@@ -199,7 +181,6 @@ export const revealRoutes = {
 		body: committing.extend({ text: perspectiveTextField.optional() }),
 	},
 	removeMemory: { ...remove, path: '/memories/:id' },
-	putMemoryNote: { ...memory, ...note, path: '/memories/:id/note' },
 	nudgeMemory: { ...memory, ...nudge, path: '/memories/:id/nudge' },
 	openMemory: { ...memory, ...open, path: '/memories/:id/open' },
 
@@ -241,7 +222,6 @@ export const revealRoutes = {
 		body: circleScope,
 	},
 	removeQuestion: { ...remove, path: '/questions/:id' },
-	putQuestionNote: { ...question, ...note, path: '/questions/:id/note' },
 	nudgeQuestion: { ...question, ...nudge, path: '/questions/:id/nudge' },
 	openQuestion: { ...question, ...open, path: '/questions/:id/open' },
 
@@ -251,20 +231,5 @@ export const revealRoutes = {
 		path: '/waiting',
 		summary: 'How many memories and questions wait on the caller',
 		result: waitingCountsSchema,
-	},
-	listPrompts: {
-		...bare,
-		method: 'GET',
-		path: '/prompts',
-		summary: 'The prompt library, marked where the circle has asked one',
-		query: pageQuery.extend({ category: promptCategoryField.optional() }),
-		result: pageOf(promptSchema),
-	},
-	getTodaysQuestion: {
-		...bare,
-		method: 'GET',
-		path: '/prompts/today',
-		summary: 'One suggestion a day, the same for both. Null without a partner',
-		result: z.object({ today: todaysQuestionSchema.nullable() }),
 	},
 } as const satisfies RouteTable;

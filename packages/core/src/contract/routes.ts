@@ -10,6 +10,8 @@ import { moodRoutes } from './moods';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
 import { premiumRoutes } from './premium';
+import { promptRoutes } from './prompts';
+import { replyRoutes } from './replies';
 import { revealRoutes } from './reveals';
 import { bare, type RouteTable } from './route';
 import { syncRoutes } from './sync';
@@ -33,6 +35,8 @@ export const ROUTES = {
 	...photoRoutes,
 	...timelineRoutes,
 	...revealRoutes,
+	...promptRoutes,
+	...replyRoutes,
 	...eventRoutes,
 	...moodRoutes,
 	...insightRoutes,

@@ -8,6 +8,7 @@ import { moodLogSchema, type MoodLog } from './moods';
 import { noticeTogglesSchema } from './notices';
 import { photoFileSchema } from './photos';
 import { billingSchema } from './premium';
+import { replySchema } from './replies';
 import { memorySchema, questionSchema } from './reveals';
 import { bare, type RouteTable } from './route';
 
@@ -25,6 +26,7 @@ export const RECORD_SCHEMAS = {
 	entry: entrySchema.extend({ photos: z.array(photoFileSchema) }),
 	mood: moodLogSchema,
 	reveal: z.discriminatedUnion('kind', [memorySchema, questionSchema]),
+	reply: replySchema,
 	event: eventSchema,
 	spin: spinRecordSchema,
 	insight: insightSchema,

@@ -7,6 +7,7 @@ export const EXPORT_SECTIONS = {
 	'just-for-me': 'Just for me',
 	memories: 'Memories',
 	questions: 'Questions',
+	replies: 'Replies',
 	events: 'Dates and anniversaries',
 	roulette: 'Whose turn it was',
 	moods: 'Moods',

@@ -2,10 +2,11 @@ import type { CoupleEvent, SpinRecord } from '../contract/events';
 import type { ExportItem } from '../contract/export';
 import type { Insight } from '../contract/insights';
 import type { MoodLog } from '../contract/moods';
+import type { Reply } from '../contract/replies';
 import type { Reveal } from '../contract/reveals';
 import type { RecordOf } from '../contract/sync';
 import { themeVerdict } from '../rules/insights';
-import { textBy, topicOf } from '../rules/reveals';
+import { sidePhotosOf, textBy, topicOf } from '../rules/reveals';
 
 import { photoFileName } from './files';
 import { markdownLine, markdownText } from './markdown';
@@ -35,15 +36,29 @@ export function entryItem(entry: RecordOf<'entry'>, reader: ExportReader): Expor
 
 export function revealItem(reveal: Reveal, reader: ExportReader): ExportItem {
 	const sides = reveal.kind === 'memory' ? reveal.perspectives : reveal.answers;
-	const userIds = [...new Set([reader.userId, ...Object.keys({ ...sides, ...reveal.notes })])];
+	const userIds = [...new Set([reader.userId, ...Object.keys(sides)])];
 	const aside = reveal.state === 'revealed' ? '' : ' (not revealed)';
 	const part = (heading: string, text: string | undefined): string[] =>
 		text ? [`### ${markdownLine(heading)}`, markdownText(text)] : [];
-	return exportItem(reveal, [
+	const blocks = [
 		`## ${markdownLine(topicOf(reveal))}`,
 		reveal.kind === 'memory' ? reveal.date : reader.dayOf(reveal.createdAt),
 		...userIds.flatMap((id) => part(`${reader.nameOf(id)}${aside}`, textBy(reveal, id)?.text)),
-		...userIds.flatMap((id) => part(`Note by ${reader.nameOf(id)}`, reveal.notes[id]?.text)),
+	];
+	return exportItem(
+		reveal,
+		blocks,
+		sidePhotosOf(reveal).map(({ path }) => path),
+	);
+}
+
+/** `heading` is the opening of its entry or the topic of its reveal, if the reader may still see that. */
+export function replyItem(reply: Reply, reader: ExportReader, heading?: string): ExportItem {
+	const subject = reply.subject === 'entry' ? 'an entry' : `a ${reply.subject}`;
+	return exportItem(reply, [
+		`## ${detailLine(reader.dayOf(reply.createdAt), reader.nameOf(reply.authorId))}`,
+		`In reply to ${subject}${heading ? `: “${markdownLine(heading)}”` : ''}`,
+		markdownText(reply.text),
 	]);
 }
 

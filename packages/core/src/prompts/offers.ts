@@ -1,5 +1,6 @@
 import type { Circle } from '../contract/circles';
-import type { Prompt, Question, TodaysQuestion } from '../contract/reveals';
+import type { Prompt, TodaysQuestion } from '../contract/prompts';
+import type { Question } from '../contract/reveals';
 import { instantAt } from '../rules/day-keys';
 import { hashOf, idToAsk } from '../rules/reveals/prompt-ids';
 

@@ -10,7 +10,7 @@ import { type Tab, TabBar } from '@/components/layout/tab-bar';
 import { useTogetherBadge } from '@/hooks/reveals/use-together-badge';
 
 export default function TabsLayout(): ReactNode {
-	const count = useTogetherBadge();
+	const { count, pane } = useTogetherBadge();
 	const tabs: Tab[] = [
 		{ name: 'index', title: 'Timeline', icon: BookOpen },
 		{ name: 'together', title: 'Together', icon: HeartHandshake, count },
@@ -25,7 +25,12 @@ export default function TabsLayout(): ReactNode {
 				<TabBar
 					tabs={tabs}
 					active={state.routes[state.index]?.name}
-					onSelect={(name) => navigation.navigate(name)}
+					onSelect={(name) =>
+						navigation.navigate(
+							name,
+							name === 'together' && pane ? { tab: pane } : undefined,
+						)
+					}
 				/>
 			)}
 		/>

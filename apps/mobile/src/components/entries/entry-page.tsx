@@ -9,14 +9,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
-import { InnerPage } from '@/components/layout/inner-page';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { HeldNotice } from '@/components/outbox/held-notice';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
+import { PageWithReplies } from '@/components/replies/page-with-replies';
 import { Badge } from '@/components/ui/badge';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { LinkedText } from '@/components/ui/linked-text';
 import { Avatar } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import { useAuthors } from '@/hooks/circles/use-authors';
@@ -91,7 +92,10 @@ function Actions({ entry }: Props): ReactNode {
 export function EntryPage({ entry }: Props): ReactNode {
 	const time = timeOfEntry(entry, useTimeZone());
 	return (
-		<InnerPage
+		<PageWithReplies
+			to={entry.id}
+			subject="entry"
+			circleId={entry.circleId}
 			title={relativeDay(entry.dayKey, useToday())}
 			subtitle={time ? `${fullDay(entry.dayKey)} · ${time}` : fullDay(entry.dayKey)}
 			actions={<Actions entry={entry} />}
@@ -100,7 +104,7 @@ export function EntryPage({ entry }: Props): ReactNode {
 				<Byline entry={entry} />
 				<HeldNotice item={entryItem(entry.id)} />
 				<Text selectable variant="writing" className="px-1 text-[17px] leading-[30px]">
-					{entry.text}
+					<LinkedText text={entry.text} />
 				</Text>
 				{entry.place && (
 					<View className="flex-row items-center gap-1.5 px-1">
@@ -128,6 +132,6 @@ export function EntryPage({ entry }: Props): ReactNode {
 					</View>
 				</TitledGroup>
 			)}
-		</InnerPage>
+		</PageWithReplies>
 	);
 }

@@ -24,7 +24,7 @@ export function EntryScreen(): ReactNode {
 	useFocusEffect(useCallback(() => (isDone ? goBack() : undefined), [isDone, goBack]));
 
 	if (isDone) return <InnerPage />;
-	if (!entry) return <MissingEntry read={read} />;
+	if (!entry) return <MissingEntry id={id} read={read} />;
 	const page = <EntryPage entry={entry} />;
 	return entry.visibility === 'private' ? <LockGate isPage>{page}</LockGate> : page;
 }

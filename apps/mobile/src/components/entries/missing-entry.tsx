@@ -2,13 +2,20 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
+import { StrayReplyCards } from '@/components/replies/stray-replies';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { ReadState } from '@/hooks/use-read-state';
 
+interface Props {
+	readonly read: ReadState;
+	/** Given where a reply to it may have been under way. */
+	readonly id?: string;
+}
+
 /** It reads the same for an entry that was deleted, made private or never written. */
-export function MissingEntry({ read }: { readonly read: ReadState }): ReactNode {
+export function MissingEntry({ read, id }: Props): ReactNode {
 	const goBack = useGoBack();
 	return (
 		<InnerPage>
@@ -20,6 +27,7 @@ export function MissingEntry({ read }: { readonly read: ReadState }): ReactNode 
 					action={{ label: 'Go back', onPress: goBack }}
 				/>
 			</ReadFallback>
+			{id ? <StrayReplyCards to={id} /> : null}
 		</InnerPage>
 	);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PageFrame } from '@/components/layout/page-frame';
@@ -13,6 +13,7 @@ interface Props extends TopBarProps {
 	readonly footer?: ReactNode;
 	/** False when the children bring their own list. */
 	readonly isScrolling?: boolean;
+	readonly scroll?: ComponentProps<typeof PageScroll>;
 	readonly children?: ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function InnerPage({
 	subtitle,
 	footer,
 	isScrolling = true,
+	scroll,
 	children,
 	...bar
 }: Props): ReactNode {
@@ -36,7 +38,7 @@ export function InnerPage({
 		<PageFrame>
 			<TopBar {...bar} />
 			{isScrolling ? (
-				<PageScroll contentContainerStyle={{ paddingBottom: 32 }}>
+				<PageScroll {...scroll} contentContainerStyle={{ paddingBottom: 32 }}>
 					{heading}
 					{children}
 				</PageScroll>

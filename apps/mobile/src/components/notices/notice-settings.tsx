@@ -20,7 +20,7 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 		name: 'entries',
 		icon: PenLine,
 		title: 'New entries',
-		detail: 'When your partner shares one',
+		detail: 'When your partner shares one, or replies',
 	},
 	{
 		name: 'reveals',

@@ -1,48 +1,48 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { TitledGroup } from '@/components/layout/titled-group';
 import { SideCard } from '@/components/reveals/side-card';
-import { Button } from '@/components/ui/button';
-import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Person } from '@/store/circles/couple';
 import type { RevealView } from '@/store/reveals/reveal-view';
-import { shortName } from '@/utils/names';
 
 /** A text longer than a column can hold comfortably shows only its opening there. */
-const COLUMN_CHARACTERS = 280;
-const OPENING_LINES = 12;
+const COLUMN_CHARACTERS = 160;
+const OPENING_LINES = 6;
 /** Above this text size, a column would hold a word a line. */
 const MOST_FONT_SCALE = 1.3;
 
-type Shown = 'both' | 'mine' | 'theirs';
+type Side = 'mine' | 'theirs';
 
 interface Props {
 	readonly view: RevealView;
 	readonly partner: Person;
-	/** The reader has gone from the end of one text to the start of the other. */
+	readonly isJustOpened: boolean;
+	/** The reader has chosen the other letter, which begins at the top. */
 	readonly onTurn: () => void;
 }
 
-export function BothSides({ view, partner, onTurn }: Props): ReactNode {
-	const [shown, setShown] = useState<Shown>('both');
+/** One letter at full width, at first the partner's, then both. Two short ones need it only once. */
+export function BothSides({ view, partner, isJustOpened, onTurn }: Props): ReactNode {
+	const { mine, theirs, couple } = view;
+	const [letter, setLetter] = useState<Side>(theirs.text === null ? 'mine' : 'theirs');
 	const isNarrow = useWindowDimensions().fontScale <= MOST_FONT_SCALE;
 	const sides = {
-		mine: { author: view.couple.me, label: 'You', text: view.mine.text },
-		theirs: { author: partner, label: partner.name, text: view.theirs.text },
+		mine: { author: couple.me, label: 'You', text: mine.text, photo: mine.photo },
+		theirs: { author: partner, label: partner.name, text: theirs.text, photo: theirs.photo },
 	};
-	const isLong = (side: keyof typeof sides): boolean =>
-		(sides[side].text?.length ?? 0) > COLUMN_CHARACTERS;
-	const readLabel = (side: keyof typeof sides): string =>
-		side === 'mine' ? 'Read yours' : `Read ${partner.name}’s`;
+	const isLong = (side: Side): boolean => (sides[side].text?.length ?? 0) > COLUMN_CHARACTERS;
+	const letterName = (side: Side): string =>
+		side === 'mine' ? 'Your letter' : `${partner.name}’s letter`;
 
-	function turnTo(side: Shown): void {
-		setShown(side);
+	function turnTo(side: Side): void {
+		setLetter(side);
 		onTurn();
 	}
 
-	const column = (side: keyof typeof sides): ReactNode => (
+	const column = (side: Side): ReactNode => (
 		<SideCard
 			{...sides[side]}
 			isNarrow={isNarrow}
@@ -50,7 +50,7 @@ export function BothSides({ view, partner, onTurn }: Props): ReactNode {
 		>
 			{isLong(side) && (
 				<Touchable
-					aria-label={`${readLabel(side)} in full`}
+					aria-label={`Read ${side === 'mine' ? 'yours' : `${partner.name}’s`} in full`}
 					onPress={() => turnTo(side)}
 					className="mt-auto -mb-2 min-h-11 justify-center"
 				>
@@ -65,37 +65,18 @@ export function BothSides({ view, partner, onTurn }: Props): ReactNode {
 			)}
 		</SideCard>
 	);
-	const other = shown === 'mine' ? 'theirs' : 'mine';
+	const columns = (
+		<View className={isNarrow ? 'flex-row gap-2' : 'gap-2'}>
+			{column('mine')}
+			{column('theirs')}
+		</View>
+	);
+	if (!isJustOpened && !isLong('mine') && !isLong('theirs')) return columns;
 
 	return (
-		<View className="gap-3">
-			{(isLong('mine') || isLong('theirs')) && (
-				<Segmented
-					label="Whose words"
-					value={shown}
-					onChange={setShown}
-					options={[
-						{ value: 'both', label: 'Both' },
-						{ value: 'mine', label: 'You' },
-						{ value: 'theirs', label: shortName(partner.name) },
-					]}
-				/>
-			)}
-			{shown === 'both' ? (
-				<View className={isNarrow ? 'flex-row gap-2' : 'gap-2'}>
-					{column('mine')}
-					{column('theirs')}
-				</View>
-			) : (
-				<>
-					<SideCard {...sides[shown]} />
-					<Button
-						variant="secondary"
-						label={readLabel(other)}
-						onPress={() => turnTo(other)}
-					/>
-				</>
-			)}
+		<View className="gap-6">
+			<SideCard {...sides[letter]} name={letterName(letter)} />
+			<TitledGroup title="Side by side">{columns}</TitledGroup>
 		</View>
 	);
 }

@@ -13,6 +13,7 @@ import { useRevealActions } from '@/hooks/reveals/use-reveal-actions';
 import type { Leftover, SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { RevealView } from '@/store/reveals/reveal-view';
+import { draftOfSide } from '@/store/reveals/side-draft';
 
 function reasonOf({ reveal }: RevealView): string {
 	if (reveal.state === 'passed')
@@ -37,6 +38,9 @@ export function ClosedPage({ view, draft, leftover }: Props): ReactNode {
 	// Words that had yet to be saved belong to the same draft.
 	const text = leftover ? mergeSide(draft.value?.before, leftover.text, mine.text) : mine.text;
 
+	const change = (edited: string): void =>
+		draft.setValue((now) => ({ ...now, ...draftOfSide(view), text: edited }));
+
 	async function letGo(): Promise<void> {
 		await actions.remove(reveal);
 		await leftover?.clear();
@@ -53,10 +57,15 @@ export function ClosedPage({ view, draft, leftover }: Props): ReactNode {
 				</Text>
 			</View>
 			{mayLetGo ? (
-				<LeftoverCard leftover={{ text, clear: letGo }} title="Your draft" />
+				<LeftoverCard leftover={{ text, change, clear: letGo }} title="Your draft" />
 			) : (
 				mine.text !== '' && (
-					<SideCard author={couple.me} label="Only you" text={mine.text} />
+					<SideCard
+						author={couple.me}
+						label="Only you"
+						text={mine.text}
+						photo={mine.photo}
+					/>
 				)
 			)}
 			{leftover && !mayLetGo && (

@@ -8,11 +8,13 @@ import { useAttempt } from '@/hooks/use-attempt';
 interface Props {
 	readonly title: string;
 	readonly label: string;
-	readonly hint: string;
+	readonly hint?: string;
 	readonly draft: { readonly value: string; setValue(text: string): void };
 	readonly saveLabel: string;
 	/** Whatever it throws is shown under the field. */
 	readonly onSave: () => Promise<void>;
+	/** A quieter second button. */
+	readonly other?: { readonly label: string; run(): Promise<void> };
 	/** Closing keeps the draft, so it needs no question. */
 	readonly onClose: () => void;
 }
@@ -23,6 +25,7 @@ export function DraftSheet({
 	draft,
 	saveLabel,
 	onSave,
+	other,
 	onClose,
 	...field
 }: Props): ReactNode {
@@ -42,6 +45,9 @@ export function DraftSheet({
 				}}
 			/>
 			<Button label={saveLabel} isBusy={isBusy} onPress={() => void run(onSave)} />
+			{other && (
+				<Button variant="ghost" label={other.label} onPress={() => void run(other.run)} />
+			)}
 		</Sheet>
 	);
 }

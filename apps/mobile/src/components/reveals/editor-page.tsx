@@ -1,8 +1,10 @@
 import { LIMITS } from '@journal/core';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AttachedPhotos } from '@/components/entries/editor/attached-photos';
 import { WritingInput } from '@/components/layout/writing-input';
 import { WritingPage } from '@/components/layout/writing-page';
 import { HeldNotice } from '@/components/outbox/held-notice';
@@ -13,11 +15,13 @@ import { TopicHeading } from '@/components/reveals/topic-heading';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
 import { useCommit } from '@/hooks/reveals/use-commit';
 import type { SideDraft } from '@/hooks/reveals/use-side-draft';
 import { useSideEditor } from '@/hooks/reveals/use-side-editor';
+import { useSidePhoto } from '@/hooks/reveals/use-side-photo';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { revealItem } from '@/store/reveals/reveal-start';
@@ -47,6 +51,7 @@ interface Props {
 export function EditorPage({ view, draft }: Props): ReactNode {
 	const editor = useSideEditor(view, draft);
 	const commit = useCommit(view, draft, editor);
+	const photo = useSidePhoto(view);
 	const confirm = useConfirm();
 	const { run, isBusy, error, clearError } = useAttempt();
 	const isMemory = view.reveal.kind === 'memory';
@@ -87,18 +92,29 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 						size="sm"
 						label={commitLabelOf(view)}
 						isBusy={isBusy}
+						isDisabled={photo.preparing > 0}
 						onPress={() => void run(commit)}
 					/>
 				</>
 			}
 			footer={
 				<>
-					<InlineError message={error} />
+					<InlineError message={error ?? photo.problem} />
 					<View className="flex-row items-center gap-2 px-1 pb-1">
 						<Icon icon={Lock} size={14} tone="muted" />
 						<Text variant="caption" className="flex-1">
 							{promiseOf(view)}
 						</Text>
+						<AttachedPhotos {...photo} />
+						{isMemory && photo.photos.length + photo.preparing === 0 && (
+							<IconButton
+								icon={ImagePlus}
+								label="Add photo"
+								variant="soft"
+								isDisabled={isBusy}
+								onPress={() => void photo.add()}
+							/>
+						)}
 					</View>
 				</>
 			}

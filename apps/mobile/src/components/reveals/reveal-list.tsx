@@ -1,4 +1,4 @@
-import { waitsOnMe, type Reveal, type RevealKind } from '@journal/core';
+import type { Reveal, RevealKind } from '@journal/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,23 +12,12 @@ import { LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useReadState } from '@/hooks/use-read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
+import { selectUnseenReplies } from '@/store/replies/reply-selectors';
+import { withHeadings } from '@/store/reveals/reveal-groups';
 import { selectRevealList } from '@/store/reveals/reveal-selectors';
 
 /** New items belong at the top, in sight, and not above a row that the list holds in place. */
 const FOLLOW_TOP = { disabled: true };
-
-function groupOf({ stage }: Reveal): string {
-	if (waitsOnMe(stage)) return 'Your turn';
-	return stage === 'their_turn' ? 'Their turn' : 'Earlier';
-}
-
-/** They come group by group, so a heading goes wherever the group changes. */
-function withHeadings(reveals: readonly Reveal[]): (Reveal | string)[] {
-	const groups = reveals.map(groupOf);
-	return reveals.flatMap((reveal, index) =>
-		groups.indexOf(groupOf(reveal)) === index ? [groupOf(reveal), reveal] : [reveal],
-	);
-}
 
 interface Props {
 	readonly kind: RevealKind;
@@ -40,10 +29,11 @@ interface Props {
 export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const reveals = useAppSelector((state) => selectRevealList(state, kind));
+	const unseenReplies = useAppSelector(selectUnseenReplies);
 	const read = useReadState('list');
-	const rows = useMemo<readonly (Reveal | string)[]>(
-		() => (isReadOnly ? reveals : withHeadings(reveals)),
-		[reveals, isReadOnly],
+	const rows = useMemo(
+		() => withHeadings(reveals, { isReadOnly, unseenReplies }),
+		[reveals, isReadOnly, unseenReplies],
 	);
 
 	function renderRow(row: Reveal | string): ReactNode {

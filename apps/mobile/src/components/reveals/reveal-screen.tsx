@@ -102,7 +102,7 @@ function Gone({
 	);
 }
 
-/** One screen for a memory and for a question, from the first word to the notes. */
+/** One screen for a memory and for a question, from the first word to the replies. */
 export function RevealScreen({
 	kind,
 	id,

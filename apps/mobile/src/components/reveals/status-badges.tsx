@@ -1,5 +1,6 @@
 import { isUnderWay } from '@journal/core';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import Feather from 'lucide-react-native/icons/feather';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -8,9 +9,11 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NewReplyMark } from '@/components/replies/new-reply-mark';
 import { Badge, PendingMark } from '@/components/ui/badge';
 import type { Tone } from '@/hooks/use-theme-colours';
 import type { RevealView } from '@/store/reveals/reveal-view';
+import { isNudged } from '@/store/reveals/waiting';
 
 interface Status {
 	readonly label: string;
@@ -31,7 +34,14 @@ function statusesOf({ reveal, couple, stage, mine, theirs }: RevealView): Status
 
 	const waiting: Status = { label: 'Waiting for you', icon: Feather, tone: couple.me.role };
 	const label = reveal.kind === 'memory' ? 'Partner finished' : 'Partner answered';
-	return theirs.isCommitted ? [waiting, { label, tone: couple.partner?.role }] : [waiting];
+	const tone = couple.partner?.role;
+	return [
+		waiting,
+		...(theirs.isCommitted ? [{ label, tone }] : []),
+		...(isNudged(reveal, couple.partner?.id)
+			? [{ label: 'Nudged you', icon: Bell, tone }]
+			: []),
+	];
 }
 
 export function StatusBadges({ view }: { readonly view: RevealView }): ReactNode {
@@ -41,6 +51,7 @@ export function StatusBadges({ view }: { readonly view: RevealView }): ReactNode
 			{statuses.map((status) => (
 				<Badge key={status.label} {...status} />
 			))}
+			<NewReplyMark to={[view.reveal.id]} />
 			{view.mine.isPending && <PendingMark />}
 		</View>
 	);

@@ -13,7 +13,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
-import { selectWaitingCounts } from '@/store/reveals/reveal-selectors';
+import { selectWaitingCounts } from '@/store/reveals/waiting';
 
 const PANES = { memories: MemoriesPane, questions: QuestionsPane, dates: DatesPane };
 const tabField = z.enum(['memories', 'questions', 'dates']).catch('memories');

@@ -63,7 +63,7 @@ export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNod
 				)}
 				<InlineError message={error} />
 			</View>
-			<SideCard author={couple.me} label="You" text={mine.text}>
+			<SideCard author={couple.me} label="You" text={mine.text} photo={mine.photo}>
 				{!isMemory && (
 					<Button
 						size="sm"

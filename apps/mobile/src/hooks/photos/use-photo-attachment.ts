@@ -11,6 +11,8 @@ import { toAppError } from '@/store/engine/app-error';
 
 interface Options {
 	readonly count: number;
+	/** How many fit, where that does not depend on Premium. */
+	readonly limit?: number;
 	readonly onAdd: (photo: PhotoFile) => void;
 	readonly onProblem: (message: string) => void;
 }
@@ -21,15 +23,16 @@ export interface PhotoAttachment {
 	readonly add: () => Promise<void>;
 }
 
-export function usePhotoAttachment({ count, onAdd, onProblem }: Options): PhotoAttachment {
+export function usePhotoAttachment({ count, limit, onAdd, onProblem }: Options): PhotoAttachment {
 	const { isPremium } = useCouple();
 	const { keepPhoto } = useEntryWrites();
 	const confirm = useConfirm();
 	const [preparing, setPreparing] = useState(0);
 	const isAdding = useRef(false);
-	const room = photoAllowance(isPremium) - count;
+	const room = (limit ?? photoAllowance(isPremium)) - count;
 
 	async function explainLimit(): Promise<void> {
+		if (limit !== undefined) return onProblem(`There is room for ${limit} here.`);
 		if (isPremium) return onProblem(`An entry holds at most ${LIMITS.premiumPhotos} photos.`);
 		const isCurious = await confirm({
 			title: 'More photos with Premium',

@@ -7,6 +7,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { haptics } from '@/services/haptics';
 import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/engine/app-error';
 import { whenWriteSent } from '@/store/engine/outbox/when-sent';
+import { revealItem } from '@/store/reveals/reveal-start';
 import type { RevealView } from '@/store/reveals/reveal-view';
 
 import { useRevealActions } from './use-reveal-actions';
@@ -33,6 +34,14 @@ function askToFinish(name: string): Confirmation {
 		cancelLabel: KEEP_WRITING,
 	};
 }
+
+const ASK_ABOUT_HELD: Confirmation = {
+	title: 'Go on without your other change?',
+	message:
+		'A change you made here isn’t saved, and won’t be part of this. To add it, go back and tap Review.',
+	confirmLabel: 'Go on without it',
+	cancelLabel: 'Go back',
+};
 
 function askToQueue(name: string): Confirmation {
 	return {
@@ -63,11 +72,24 @@ export function useCommit(
 	const isOffline = (): boolean => runtime.store.getState().session.isOffline;
 	const mayReveal = (): Promise<boolean> => confirm(askToReveal(reveal.kind, name));
 
+	async function mayLeaveHeldOut(): Promise<boolean> {
+		const isHeld = runtime.store
+			.getState()
+			.outbox.writes.some(
+				({ id, item, status }) =>
+					item === revealItem(reveal) &&
+					status === 'refused' &&
+					id !== draft.takenBack?.id,
+			);
+		return !isHeld || confirm(ASK_ABOUT_HELD);
+	}
+
 	async function finish(): Promise<boolean> {
 		if (isBlank(text)) throw invalid('Write something before you finish.');
 		perspectiveTextField.parse(text);
 		const saved = await editor.queue();
 		const baseVersion = await whenWriteSent(runtime, saved);
+		if (!(await mayLeaveHeldOut())) return false;
 		const send = (isAgreed: boolean): Promise<unknown> =>
 			actions.commit(reveal, { text, baseVersion, wording, mayReveal: isAgreed });
 
@@ -84,6 +106,7 @@ export function useCommit(
 
 	async function answer(): Promise<boolean> {
 		answerTextField.parse(text);
+		if (!(await mayLeaveHeldOut())) return false;
 		if (theirs.isCommitted && !mine.isCommitted) {
 			if (isOffline()) throw NEEDS_CONNECTION;
 			if (!(await mayReveal())) return false;

@@ -18,10 +18,6 @@ export function useReveal(kind: RevealKind, id: string): OneReveal {
 }
 
 export function useRevealView(reveal: Reveal): RevealView {
-	const writes = useAppSelector(({ outbox }) => outbox.writes);
 	const me = useAppSelector(({ session }) => session.me);
-	return useMemo(
-		() => revealView(reveal, writes, coupleOf(me, reveal.circleId)),
-		[reveal, writes, me],
-	);
+	return useMemo(() => revealView(reveal, coupleOf(me, reveal.circleId)), [reveal, me]);
 }

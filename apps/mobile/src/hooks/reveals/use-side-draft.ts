@@ -33,17 +33,19 @@ export function useSideDraft(kind: RevealKind, id: string): SideDraft {
 	return { ...draft, ...refusals };
 }
 
+/** Words that missed their place. */
+export interface Leftover {
+	readonly text: string;
+	change(text: string): void;
+	/** Call once the words are safe elsewhere, or unwanted. */
+	clear(): Promise<void>;
+}
+
 export function saysMore({ text }: Typed, storedText: string): boolean {
 	return !isBlank(text) && text !== storedText;
 }
 
 /** Words that can no longer become my side, because it was locked, closed or removed first. */
-export interface Leftover {
-	readonly text: string;
-	/** Call once the words are safe elsewhere, or unwanted. */
-	clear(): Promise<void>;
-}
-
 export function useLeftover(draft: SideDraft, storedText: string): Leftover | null {
 	const outbox = useOutbox();
 	const { value, held } = draft;
@@ -51,6 +53,7 @@ export function useLeftover(draft: SideDraft, storedText: string): Leftover | nu
 	if (value && saysMore(value, storedText)) {
 		return {
 			text: value.text,
+			change: (text) => draft.setValue({ ...value, text }),
 			async clear() {
 				if (value.resolves) await outbox.discard(value.resolves);
 				draft.setValue(null);
@@ -58,5 +61,10 @@ export function useLeftover(draft: SideDraft, storedText: string): Leftover | nu
 		};
 	}
 	if (!refused || isBlank(refused.payload.text)) return null;
-	return { text: refused.payload.text, clear: () => outbox.discard(refused.id) };
+	const { id: resolves, base, payload } = refused;
+	return {
+		text: payload.text,
+		change: (text) => draft.setValue({ text, base, topic: payload.topic, resolves }),
+		clear: () => outbox.discard(resolves),
+	};
 }

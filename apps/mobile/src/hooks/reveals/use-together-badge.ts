@@ -1,11 +1,21 @@
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
-import { selectWaitingCounts } from '@/store/reveals/reveal-selectors';
+import { selectWaitingCounts } from '@/store/reveals/waiting';
 
-/** How many things in the Together tab wait on me. */
-export function useTogetherBadge(): number {
-	return useAppSelector((state) => {
-		const { memories, questions } = selectWaitingCounts(state);
-		return memories + questions + selectSpinsToWatch(state).length;
-	});
+export interface TogetherBadge {
+	/** How many things in the Together tab wait on me. */
+	readonly count: number;
+	/** The first pane in which something does. */
+	readonly pane: string | undefined;
+}
+
+export function useTogetherBadge(): TogetherBadge {
+	const counts = {
+		...useAppSelector(selectWaitingCounts),
+		dates: useAppSelector((state) => selectSpinsToWatch(state).length),
+	};
+	return {
+		count: Object.values(counts).reduce((sum, count) => sum + count),
+		pane: Object.entries(counts).find(([, count]) => count > 0)?.[0],
+	};
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { DeviceServices } from '@/services/device-services';
 import { createKeptPhotos, type KeptPhotos } from '@/store/photos/kept-photos';
 import { sweepWithCopy } from '@/store/photos/sweep-photos';
+import { upgradeNoteDrafts } from '@/store/replies/upgrade-notes';
 import type { AppStore } from '@/store/store';
 import { log } from '@/utils/log';
 
@@ -196,6 +197,7 @@ export function createAccount(
 			const { found } = await preferences.list(z.unknown());
 			// The queue goes first: it removes the drafts that its writes have saved.
 			const unreadableCount = (await queue.load()) + (await drafts.load());
+			await upgradeNoteDrafts(drafts, () => store.getState().session.hasStorageFailed);
 			await recentMonths;
 			for (const write of store.getState().outbox.writes)
 				if (write.wasTried) copy.expect(write);

@@ -1,4 +1,4 @@
-import { isSame, starterOf, textBy, topicOf, type Reveal } from '@journal/core';
+import { isSame, sidePhotosOf, starterOf, textBy, topicOf, type Reveal } from '@journal/core';
 
 import {
 	STALE,
@@ -12,7 +12,7 @@ import {
 import { answerWithdraw, memoryFinish, questionPass, revealRemove } from './reveal-repeats';
 import { revealReword, wordingOf } from './reveal-reword';
 import { revealStart, type StartPayload } from './reveal-start';
-import { answerPut, envelopeOpen, notePut, perspectivePut } from './reveal-writes';
+import { answerPut, envelopeOpen, perspectivePut, sidePhotoPut } from './reveal-writes';
 
 const label = 'Memories and questions';
 
@@ -38,6 +38,12 @@ function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: Scene): 
 		const committedAt = id === userId ? null : textBy(served, id)?.committedAt;
 		return committedAt && committedAt <= lost.until && !textBy(held, id);
 	});
+}
+
+function photoSteps(held: Reveal, served: Reveal | undefined, { userId }: Scene): Step[] {
+	const [photo = null, stored] = [textBy(held, userId)?.photo, served && textBy(served, userId)];
+	if (stored?.committedAt || photo?.path === stored?.photo?.path) return [];
+	return [step(sidePhotoPut, { ...targetOf(held), photo }, { label })];
 }
 
 function sideSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step[] {
@@ -76,6 +82,7 @@ function openSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step
 					),
 				]
 			: []),
+		...photoSteps(held, served, scene),
 		...sideSteps(held, served, scene),
 		...(isPassed ? [step(questionPass, targetOf(held), { label })] : []),
 	];
@@ -87,23 +94,15 @@ function cureRevealed(held: Reveal, served: Reveal | undefined, scene: Scene): C
 	// Only deleting an account takes a text out of a reveal.
 	if (Object.keys(textsOf(served)).length < Object.keys(textsOf(held)).length) return {};
 
-	const note = served.notes[scene.userId] ? undefined : held.notes[scene.userId];
 	const isOpened = held.stage === 'done' && served.stage !== 'done';
-	const steps = [
-		...(isOpened ? [step(envelopeOpen, targetOf(held))] : []),
-		...(note
-			? [step(notePut, { ...targetOf(held), text: note.text }, { label: 'Notes' })]
-			: []),
-	];
-	const isChanged = !isSame(textsOf(held), textsOf(served)) || topicOf(held) !== topicOf(served);
-	const lacksNote = Object.keys(held.notes).some((id) => !served.notes[id]);
-	if (!isChanged && !lacksNote) return { steps };
+	const steps = isOpened ? [step(envelopeOpen, targetOf(held))] : [];
+	const isChanged =
+		!isSame(textsOf(held), textsOf(served)) ||
+		topicOf(held) !== topicOf(served) ||
+		sidePhotosOf(held).length !== sidePhotosOf(served).length;
+	if (!isChanged) return { steps };
 	const stage = served.stage === 'done' ? 'done' : held.stage;
-	return {
-		steps,
-		isChanged,
-		keep: { ...held, stage, notes: { ...served.notes, ...held.notes } },
-	};
+	return { steps, isChanged, keep: { ...held, stage } };
 }
 
 function cureRemoved(served: Reveal | undefined, scene: Scene): Cure<Reveal> {
@@ -141,8 +140,7 @@ export const revealHealer: Healer<Reveal> = {
 	words(held, userId) {
 		// An envelope that has not been opened keeps the partner's words out of the export too.
 		const isRead = (id: string): boolean => id === userId || held.stage === 'done';
-		const notes = Object.entries(held.notes).map(([id, { text }]) => [id, text] as const);
-		const texts = [...Object.entries(textsOf(held)), ...notes].flatMap(([authorId, text]) =>
+		const texts = Object.entries(textsOf(held)).flatMap(([authorId, text]) =>
 			text && isRead(authorId) ? { authorId, text } : [],
 		);
 		return {

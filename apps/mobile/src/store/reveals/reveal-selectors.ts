@@ -1,7 +1,7 @@
-import { stageField, waitsOnMe, type RevealKind, type WaitingCounts } from '@journal/core';
+import { stageField, type RevealKind } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectCircleId, selectCouple } from '@/store/circles/couple';
+import { selectCircleId } from '@/store/circles/couple';
 import { tableSelector } from '@/store/engine/copy/table-selector';
 import type { Shown } from '@/store/engine/outbox/write-kind';
 import type { RootState } from '@/store/store';
@@ -29,13 +29,4 @@ export const selectRevealList = createSelector(
 			.map((reveal) => ({ reveal, place: placeOf(reveal) }))
 			.sort((a, b) => (a.place < b.place ? 1 : -1))
 			.map(({ reveal }) => reveal),
-);
-
-export const selectWaitingCounts = createSelector(
-	[selectCircleReveals, (state: RootState) => selectCouple(state).isReadOnly],
-	(reveals, isReadOnly): WaitingCounts => {
-		const waiting = isReadOnly ? [] : reveals.filter(({ stage }) => waitsOnMe(stage));
-		const memories = waiting.filter(({ kind }) => kind === 'memory').length;
-		return { memories, questions: waiting.length - memories };
-	},
 );

@@ -1,14 +1,9 @@
-import { textBy, topicOf, type Reveal, type RevealStage } from '@journal/core';
+import { textBy, topicOf, type PhotoFile, type Reveal, type RevealStage } from '@journal/core';
 
 import type { Couple } from '@/store/circles/couple';
 import type { Base, StoredWrite } from '@/store/engine/outbox/stored-write';
 import { type Shown, type Write } from '@/store/engine/outbox/write-kind';
-import {
-	answerPut,
-	notePut,
-	perspectivePut,
-	type SidePayload,
-} from '@/store/reveals/reveal-writes';
+import { answerPut, perspectivePut, type SidePayload } from '@/store/reveals/reveal-writes';
 
 /** A memory or a question as its screens need it. */
 export interface RevealView {
@@ -25,15 +20,14 @@ export interface RevealView {
 		readonly base: Base;
 		/** The latest version that the server is known to hold. */
 		readonly version: number;
-		readonly note: string | null;
-		readonly isNotePending: boolean;
+		readonly photo: PhotoFile | undefined;
 		readonly hasNudged: boolean;
 	};
 	readonly theirs: {
 		/** Null until the reveal, and after their account is deleted. */
 		readonly text: string | null;
 		readonly isCommitted: boolean;
-		readonly note: string | null;
+		readonly photo: PhotoFile | undefined;
 		readonly hasNudged: boolean;
 	};
 }
@@ -44,11 +38,7 @@ export function sideWritesOf(writes: readonly StoredWrite[], id: string): Write<
 		.filter(({ payload }) => payload.id === id);
 }
 
-export function revealView(
-	reveal: Shown<'reveal'>,
-	writes: readonly StoredWrite[],
-	couple: Couple,
-): RevealView {
+export function revealView(reveal: Shown<'reveal'>, couple: Couple): RevealView {
 	const { me, partner } = couple;
 	const partnerId = partner?.id ?? '';
 	const own = textBy(reveal, me.id);
@@ -64,17 +54,13 @@ export function revealView(
 			isPending: reveal.isPending ?? false,
 			base: reveal.base ?? reveal.ownVersion,
 			version: reveal.ownVersion,
-			note: reveal.notes[me.id]?.text ?? null,
-			isNotePending: writes.some(
-				(write) =>
-					write.status === 'pending' && notePut.read(write)?.payload.id === reveal.id,
-			),
+			photo: own?.photo,
 			hasNudged: me.id in reveal.nudges,
 		},
 		theirs: {
 			text: other?.text ?? null,
 			isCommitted: Boolean(other?.committedAt),
-			note: reveal.notes[partnerId]?.text ?? null,
+			photo: other?.photo,
 			hasNudged: partnerId in reveal.nudges,
 		},
 	};

@@ -2,14 +2,16 @@ import {
 	answerTextField,
 	idField,
 	isUnderWay,
-	noteTextField,
 	perspectiveTextField,
+	photoFileSchema,
 	ROUTES,
+	type PhotoFile,
 	type RevealKind,
 } from '@journal/core';
 import { z } from 'zod';
 
 import { isRefusal, toAppError } from '@/store/engine/app-error';
+import type { Notes } from '@/store/engine/outbox/stored-write';
 import {
 	defineWrite,
 	isOvertaken,
@@ -21,6 +23,7 @@ import {
 	type Write,
 } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
+import { replaceLostPhotos, uploadPhotos } from '@/store/photos/upload-photos';
 
 import { revealReword } from './reveal-reword';
 import { revealItem, revealStart } from './reveal-start';
@@ -49,7 +52,7 @@ function unsentSide(kind: RevealKind, { id, payload, refusal }: Write<SidePayloa
 		reworded: { label: 'Edit', href: editor },
 		would_reveal: { label: 'Review and send', href: editor },
 		conflict: { label: 'Open', href },
-		locked: { label: kind === 'question' ? 'Add as a note' : 'Open', href },
+		locked: { label: kind === 'question' ? 'Add as a reply' : 'Open', href },
 	};
 	return {
 		title: `${kind === 'memory' ? 'Your side of' : 'Your answer to'} “${payload.topic}”`,
@@ -70,7 +73,8 @@ function applySide(reveals: ShownTable<'reveal'>, write: Write<SidePayload>, use
 		const answers = { ...old.answers, [userId]: { text, answeredAt } };
 		reveals.set(id, { ...old, ...marks, answers, stage: 'their_turn' });
 	} else if (!old.perspectives[userId]?.finishedAt) {
-		const perspectives = { ...old.perspectives, [userId]: { text, finishedAt: null } };
+		const mine = { ...old.perspectives[userId], text, finishedAt: null };
+		const perspectives = { ...old.perspectives, [userId]: mine };
 		reveals.set(id, { ...old, ...marks, perspectives });
 	}
 }
@@ -106,24 +110,51 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	unsent: (write) => unsentSide('question', write),
 });
 
-export const notePut = defineWrite({
-	name: 'reveal.note',
-	schema: eitherKind.extend({ topic: z.string(), text: noteTextField }),
+/** The photo of my side of a memory. Between two devices, the one that arrives last stands. */
+export const sidePhotoPut = defineWrite({
+	name: 'memory.photo',
+	schema: target.extend({ topic: z.string(), photo: photoFileSchema.nullable() }),
 	item: revealItem,
-	async send({ kind, id, circleId, text }, { call }) {
-		const request = { params: { id }, body: { circleId, text } };
-		await (kind === 'memory'
-			? call(ROUTES.putMemoryNote, request)
-			: call(ROUTES.putQuestionNote, request));
+	replaces: 'base',
+	isSlow: ({ photo }) => photo !== null,
+	async send({ id, circleId, photo }, context) {
+		async function put(photos: readonly PhotoFile[], notes: Notes): Promise<void> {
+			const [path = null] = await uploadPhotos(photos, { ...context, notes });
+			const body = { circleId, path, writeId: context.stamp.writeId };
+			await context.call(ROUTES.putMemoryPhoto, { params: { id }, body });
+		}
+		try {
+			await put(photo ? [photo] : [], context.notes);
+		} catch (error) {
+			// The server removes an upload that nothing has claimed for a while, and a restore loses some.
+			if (!photo || toAppError(error).code !== 'photo_missing') throw error;
+			await put(await replaceLostPhotos([photo], context), {});
+		}
+		// No version guards this write, so an earlier try must not arrive after a later choice.
+		await context.call(ROUTES.settleWrites, { body: { writeIds: [context.stamp.writeId] } });
 	},
 	apply: {
-		reveal(reveals, write, userId) {
-			const old = reveals.get(write.payload.id);
-			const note = { text: write.payload.text, notedAt: timeOfWrite(write) };
-			if (old) reveals.set(old.id, { ...old, notes: { [userId]: note, ...old.notes } });
+		reveal(reveals, { payload: { id, photo }, status }, userId) {
+			const old = reveals.get(id);
+			if (old?.kind !== 'memory' || old.perspectives[userId]?.finishedAt) return;
+			const mine = {
+				...old.perspectives[userId],
+				finishedAt: null,
+				photo: photo ?? undefined,
+			};
+			const perspectives = { ...old.perspectives, [userId]: mine };
+			reveals.set(id, {
+				...old,
+				perspectives,
+				isPending: old.isPending || status === 'pending',
+			});
 		},
 	},
-	unsent: ({ payload: { topic, text } }) => ({ title: `Your note on “${topic}”`, text }),
+	unsent: ({ payload: { topic, photo } }) => ({
+		title: `Your photo for “${topic}”`,
+		text: '',
+		photos: photo ? [photo] : [],
+	}),
 });
 
 export const envelopeOpen = defineWrite({
@@ -155,6 +186,6 @@ export const revealWrites: readonly AnyWriteKind[] = [
 	revealReword,
 	perspectivePut,
 	answerPut,
-	notePut,
+	sidePhotoPut,
 	envelopeOpen,
 ];

@@ -1,4 +1,4 @@
-import { mergeSide, type RevealKind } from '@journal/core';
+import { mergeSide, type PhotoFile, type RevealKind } from '@journal/core';
 import { z } from 'zod';
 
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
@@ -7,7 +7,7 @@ import type { Write } from '@/store/engine/outbox/write-kind';
 import type { Runtime } from '@/store/runtime';
 
 import type { RevealView } from './reveal-view';
-import { answerPut, perspectivePut, type SidePayload } from './reveal-writes';
+import { answerPut, perspectivePut, sidePhotoPut, type SidePayload } from './reveal-writes';
 
 /** A side or an answer while it is being typed. */
 export const typedSchema = z.object({
@@ -64,4 +64,22 @@ export async function saveSide(
 	return kind === 'memory'
 		? enqueue(perspectivePut, payload, how)
 		: enqueue(answerPut, { ...payload, mayReveal }, how);
+}
+
+/** Sets or removes the photo of my side. An earlier choice that is still unsent is not sent. */
+export async function saveSidePhoto(
+	{ store, account }: Runtime,
+	{ reveal: { id, circleId }, topic }: RevealView,
+	photo: PhotoFile | null,
+): Promise<void> {
+	const earlier = store
+		.getState()
+		.outbox.writes.filter(
+			(one) => one.status !== 'sent' && sidePhotoPut.read(one)?.payload.id === id,
+		);
+	await account().enqueue(
+		sidePhotoPut,
+		{ id, circleId, topic, photo },
+		{ base: earlier.at(-1)?.id },
+	);
 }

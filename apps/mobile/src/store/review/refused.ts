@@ -17,6 +17,7 @@ import type { RootState } from '@/store/store';
 import { entryCrossing, saveOver, unsentEntry } from './entry-review';
 import { eventCrossing } from './event-review';
 import type { Crossing } from './outline';
+import { replyCrossing } from './reply-review';
 import { revealCrossing } from './reveal-review';
 
 /** A write under "Couldn't send". */
@@ -33,7 +34,10 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 	if (!unsent || !write.refusal) return undefined;
 	const { code, message } = write.refusal;
 	const crossing =
-		entryCrossing(state, write) ?? eventCrossing(state, write) ?? revealCrossing(state, write);
+		entryCrossing(state, write) ??
+		eventCrossing(state, write) ??
+		revealCrossing(state, write) ??
+		replyCrossing(state, write);
 	const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
 	// A private copy with the same photos would only be refused again.
 	const arePhotosRefused =

@@ -35,11 +35,7 @@ function sideCrossing(state: RootState, stored: StoredWrite): Crossing | undefin
 	const write = perspectivePut.read(stored) ?? answerPut.read(stored);
 	const reveal = write && selectReveals(state).get(write.payload.id);
 	if (!write || !reveal || !isUnderWay(reveal)) return undefined;
-	const view = revealView(
-		reveal,
-		state.outbox.writes,
-		coupleOf(state.session.me, reveal.circleId),
-	);
+	const view = revealView(reveal, coupleOf(state.session.me, reveal.circleId));
 	const { mine, theirs, topic, couple } = view;
 	const isQuestion = reveal.kind === 'question';
 	if (couple.isReadOnly || (!isQuestion && mine.isCommitted)) return undefined;

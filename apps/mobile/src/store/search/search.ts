@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { privateEntrySearch, sharedEntrySearch } from '@/store/entries/entry-search';
 import { eventSearch } from '@/store/events/event-search';
+import { replySearch } from '@/store/replies/reply-search';
 import { revealSearch } from '@/store/reveals/reveal-search';
 
 import type { Searchable, SearchKind, SearchSource, Writing } from './searchable';
@@ -11,7 +12,12 @@ function allOf(sources: readonly SearchSource[]): SearchSource {
 	return createSelector([...sources], (...lists) => lists.flat().sort(newestEntryFirst));
 }
 
-export const selectSharedSearchables = allOf([sharedEntrySearch, revealSearch, eventSearch]);
+export const selectSharedSearchables = allOf([
+	sharedEntrySearch,
+	revealSearch,
+	replySearch,
+	eventSearch,
+]);
 export const selectPrivateSearchables = allOf([privateEntrySearch]);
 
 export interface Search {

@@ -8,6 +8,7 @@ export const SEARCH_KINDS = [
 	{ kind: 'entry', one: 'Entry', many: 'Entries' },
 	{ kind: 'memory', one: 'Memory', many: 'Memories' },
 	{ kind: 'question', one: 'Question', many: 'Questions' },
+	{ kind: 'reply', one: 'Reply', many: 'Replies' },
 	{ kind: 'event', one: 'Date', many: 'Dates' },
 ] as const;
 

@@ -23,7 +23,8 @@ const WRITE_LOG: Counted = { table: 'writes', by: 'user_id', texts: [], rowBytes
 const COUNTED: readonly Counted[] = [
 	{ table: 'entries', by: 'author_id', texts: ['text'] },
 	{ table: 'deleted_entries', by: 'author_id', texts: [] },
-	{ table: 'reveal_sides', by: 'user_id', texts: ['text', 'note'] },
+	{ table: 'reveal_sides', by: 'user_id', texts: ['text'] },
+	{ table: 'replies', by: 'author_id', texts: ['text'] },
 	{ table: 'moods', by: 'user_id', texts: [] },
 	{ table: 'circles', by: 'creator_id', texts: [] },
 	// Editing one item without end grows these.

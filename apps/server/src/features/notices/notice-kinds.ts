@@ -9,6 +9,7 @@ interface NoticeRule {
 
 export const NOTICE_KINDS: Record<NoticeKind, NoticeRule> = {
 	entry: { toggle: 'entries', text: () => 'Your partner shared a new entry.' },
+	reply: { toggle: 'entries', text: () => 'Your partner replied.' },
 	your_turn: {
 		toggle: 'reveals',
 		text: (subject) =>

@@ -67,6 +67,11 @@ export async function removeUnattached(db: Db, paths: readonly string[]): Promis
 			'not in',
 			db.selectFrom('entry_photos').select('path').where('path', 'in', paths),
 		)
+		.where(
+			'path',
+			'not in',
+			db.selectFrom('reveal_sides').select('photo_path').where('photo_path', 'in', paths),
+		)
 		.returning('path')
 		.execute();
 	return rows.map((row) => row.path);

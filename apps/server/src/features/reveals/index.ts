@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 import { listPrompts, readTodaysQuestion } from '../prompts/prompt-service';
 
 import { memoryRoutes } from './memory-routes';
+import { sidesHoldingPhotos } from './photo-holder-service';
 import { questionRoutes } from './question-routes';
 import { countWaiting } from './read-service';
 import { revealSections } from './reveal-export';
@@ -20,6 +21,7 @@ export const revealsFeature: Feature = {
 			today: await readTodaysQuestion(ctx, viewer),
 		}));
 	},
+	photoHolders: sidesHoldingPhotos,
 	feed: [revealFeed],
 	sealedTexts: sealedReveals,
 	exportSections: revealSections,

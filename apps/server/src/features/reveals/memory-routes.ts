@@ -1,15 +1,16 @@
-import { ROUTES, viewMemory, type Memory, type Move } from '@journal/core';
+import { ROUTES, viewMemory, type Memory } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { Router } from '../../http/router';
 
 import { moveFor, type MoveCall } from './move-call';
 import { listPairs, readPair } from './read-service';
+import type { AskedMove } from './write-service';
 
 const kind = 'memory';
 
 export function memoryRoutes({ signedIn }: Router, ctx: Context): void {
-	const move = (call: MoveCall, made: Move): Promise<Memory> =>
+	const move = (call: MoveCall, made: AskedMove): Promise<Memory> =>
 		moveFor(ctx, kind, call, made).then(viewMemory);
 
 	signedIn(ROUTES.listMemories, ({ viewer, query }) =>
@@ -28,7 +29,7 @@ export function memoryRoutes({ signedIn }: Router, ctx: Context): void {
 	});
 	signedIn(ROUTES.putPerspective, (call) => move(call, { type: 'draft', ...call.body }));
 	signedIn(ROUTES.finishMemory, (call) => move(call, { type: 'commit', ...call.body }));
-	signedIn(ROUTES.putMemoryNote, (call) => move(call, { type: 'note', ...call.body }));
+	signedIn(ROUTES.putMemoryPhoto, (call) => move(call, { type: 'photo', path: call.body.path }));
 	signedIn(ROUTES.nudgeMemory, (call) => move(call, { type: 'nudge' }));
 	signedIn(ROUTES.openMemory, (call) => move(call, { type: 'open' }));
 	signedIn(ROUTES.removeMemory, async (call) => void (await move(call, { type: 'remove' })));

@@ -1,8 +1,8 @@
-import type { Move, Pair, RevealKind } from '@journal/core';
+import type { Pair, RevealKind } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 
-import { makeMove } from './write-service';
+import { makeMove, type AskedMove } from './write-service';
 
 interface Scoped {
 	readonly circleId?: string | null;
@@ -16,7 +16,12 @@ export interface MoveCall {
 	readonly body: Scoped & { readonly writeId?: string };
 }
 
-export function moveFor(ctx: Context, kind: RevealKind, call: MoveCall, move: Move): Promise<Pair> {
+export function moveFor(
+	ctx: Context,
+	kind: RevealKind,
+	call: MoveCall,
+	move: AskedMove,
+): Promise<Pair> {
 	const circleId = call.body.circleId ?? call.query.circleId;
 	const target = { kind, id: call.params.id, circleId, writeId: call.body.writeId };
 	return makeMove(ctx, call.viewer, target, move);

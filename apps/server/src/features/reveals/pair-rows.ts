@@ -50,8 +50,9 @@ export function toSideRow(pair: Pair): SideRow {
 		committed_at: mine.committedAt,
 		nudged_at: mine.nudgedAt,
 		opened_at: mine.openedAt,
-		noted_at: mine.notedAt,
-		note: mine.note,
+		photo_path: mine.photo?.path ?? null,
+		photo_width: mine.photo?.width ?? null,
+		photo_height: mine.photo?.height ?? null,
 		text: mine.text,
 	};
 }
@@ -62,6 +63,7 @@ type StoredSide = Omit<SideRow, 'reveal_id' | 'circle_id' | 'kind' | 'shelf' | '
 function toSide(rows: readonly StoredSide[], userId: string): Side {
 	const row = rows.find((candidate) => candidate.user_id === userId);
 	if (!row) return emptySide(userId);
+	const { photo_path: path, photo_width: width, photo_height: height } = row;
 	return {
 		userId,
 		text: row.text,
@@ -69,8 +71,7 @@ function toSide(rows: readonly StoredSide[], userId: string): Side {
 		committedAt: row.committed_at,
 		nudgedAt: row.nudged_at,
 		openedAt: row.opened_at,
-		note: row.note,
-		notedAt: row.noted_at,
+		photo: path === null ? null : { path, width: width ?? 0, height: height ?? 0 },
 	};
 }
 

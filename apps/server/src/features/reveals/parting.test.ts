@@ -19,8 +19,6 @@ async function writtenCircle() {
 	const opened = await startMemory(a, 'A-title');
 	await finish(a, opened, 'A-opened');
 	await finish(b, opened, 'B-opened');
-	await a.call('putMemoryNote', { ...opened, body: { text: 'A-note' } });
-	await b.call('putMemoryNote', { ...opened, body: { text: 'B-note' } });
 	const sealed = await startMemory(b, 'B-title');
 	await finish(a, sealed, 'A-sealed');
 	await draft(b, sealed, 'B-draft');
@@ -32,9 +30,7 @@ async function writtenCircle() {
 
 test('an export holds what its owner wrote or may read, and no sealed text', async () => {
 	const { a, b } = await writtenCircle();
-	const shared = 'A-note A-opened A-title A-untouched A-wording B-note B-opened B-title'.split(
-		' ',
-	);
+	const shared = 'A-opened A-title A-untouched A-wording B-opened B-title'.split(' ');
 	expect((await exported(a)).words).toEqual([...shared, 'A-sealed'].sort());
 	expect((await exported(b)).words).toEqual([...shared, 'B-draft', 'B-sealed'].sort());
 });
@@ -62,7 +58,7 @@ test('a closed circle is read-only, and what was sealed stays sealed', async () 
 	expect(await b.call('getWaitingCounts')).toEqual({ memories: 0, questions: 0 });
 	expect((await exported(b)).words).toEqual(expect.arrayContaining(['B-draft', 'B-sealed']));
 	expect((await exported(a)).words.join()).toBe(
-		'A-note,A-opened,A-sealed,A-title,A-untouched,A-wording',
+		'A-opened,A-sealed,A-title,A-untouched,A-wording',
 	);
 });
 
@@ -77,7 +73,7 @@ test('new partner: after pairing again, they can read nothing from before', asyn
 	expect((await exported(c)).words).toEqual([]);
 });
 
-test('deleting an account takes its texts, notes, titles and wording, and only those', async () => {
+test('deleting an account takes its texts, titles and wording, and only those', async () => {
 	const { a, b, opened, question, untouched } = await writtenCircle();
 	const fromLibrary = newItem();
 	const { text } = await a.call('putQuestion', {
@@ -94,9 +90,7 @@ test('deleting an account takes its texts, notes, titles and wording, and only t
 		.where('created_by', 'in', [a.id, b.id])
 		.execute();
 	expect(JSON.stringify(rows)).not.toMatch(/A-[a-z]/);
-	expect((await exported(b)).words.join()).toBe(
-		'B-draft,B-dream,B-note,B-opened,B-sealed,B-title',
-	);
+	expect((await exported(b)).words.join()).toBe('B-draft,B-dream,B-opened,B-sealed,B-title');
 	const memory = await b.call('getMemory', opened);
 	expect([memory.title, Object.keys(memory.perspectives)]).toEqual(['A memory', [b.id]]);
 	expect((await b.call('getQuestion', question)).text).toBe('A question');

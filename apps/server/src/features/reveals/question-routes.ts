@@ -1,4 +1,4 @@
-import { ROUTES, viewQuestion, type Move, type Question } from '@journal/core';
+import { ROUTES, viewQuestion, type Question } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { Router } from '../../http/router';
@@ -6,11 +6,12 @@ import { topicOfQuestion } from '../prompts/prompt-service';
 
 import { moveFor, type MoveCall } from './move-call';
 import { listPairs, readPair } from './read-service';
+import type { AskedMove } from './write-service';
 
 const kind = 'question';
 
 export function questionRoutes({ signedIn }: Router, ctx: Context): void {
-	const move = (call: MoveCall, made: Move): Promise<Question> =>
+	const move = (call: MoveCall, made: AskedMove): Promise<Question> =>
 		moveFor(ctx, kind, call, made).then(viewQuestion);
 
 	signedIn(ROUTES.listQuestions, ({ viewer, query }) =>
@@ -29,7 +30,6 @@ export function questionRoutes({ signedIn }: Router, ctx: Context): void {
 	signedIn(ROUTES.putAnswer, (call) => move(call, { type: 'commit', ...call.body }));
 	signedIn(ROUTES.withdrawAnswer, (call) => move(call, { type: 'withdraw', ...call.query }));
 	signedIn(ROUTES.passQuestion, (call) => move(call, { type: 'pass' }));
-	signedIn(ROUTES.putQuestionNote, (call) => move(call, { type: 'note', ...call.body }));
 	signedIn(ROUTES.nudgeQuestion, (call) => move(call, { type: 'nudge' }));
 	signedIn(ROUTES.openQuestion, (call) => move(call, { type: 'open' }));
 	signedIn(ROUTES.removeQuestion, async (call) => void (await move(call, { type: 'remove' })));

@@ -27,7 +27,7 @@ async function* everyPair(ctx: Context, list: OwnList): AsyncIterable<Pair> {
 /** What someone takes from a circle that they left. Null if they wrote none of it. */
 function ownWords(pair: Pair): Pair | null {
 	const isOwnTopic = pair.wordedBy === pair.mine.userId;
-	if (!isOwnTopic && pair.mine.text === '') return null;
+	if (!isOwnTopic && pair.mine.text === '' && !pair.mine.photo) return null;
 	return {
 		...pair,
 		topic: isOwnTopic || pair.topic.promptId ? pair.topic : { ...pair.topic, text: '' },

@@ -5,6 +5,7 @@ import { turnRound, type Pair, type RevealKind } from '@journal/core';
 import type { Db, HeldTextRow } from '../../db/tables';
 
 import { toPair, toRevealRow, toSideRow } from './pair-rows';
+import type { RevealRow, SideRow } from './tables';
 
 /** In the order of `ids`. One statement reads state and texts, so the two always agree. */
 export async function findPairs(db: Db, viewerId: string, ids: readonly string[]): Promise<Pair[]> {
@@ -14,7 +15,7 @@ export async function findPairs(db: Db, viewerId: string, ids: readonly string[]
 		.innerJoin('reveal_sides', 'reveal_sides.reveal_id', 'reveals.id')
 		.selectAll('reveals')
 		.select(['user_id', 'version', 'committed_at', 'nudged_at', 'opened_at'])
-		.select(['noted_at', 'note', 'text'])
+		.select(['photo_path', 'photo_width', 'photo_height', 'text'])
 		.where('reveals.id', 'in', ids)
 		.execute();
 	return ids.flatMap(
@@ -130,7 +131,7 @@ export function listOldestFirst(
 		.execute();
 }
 
-/** Takes a user's topics, texts and notes out of these reveals. */
+/** Takes a user's topics, texts and photos out of these reveals. */
 export async function eraseOwnWords(db: Db, userId: string, ids: readonly string[]): Promise<void> {
 	await db
 		.deleteFrom('reveals')
@@ -143,7 +144,7 @@ export async function eraseOwnWords(db: Db, userId: string, ids: readonly string
 						.select('user_id')
 						.whereRef('reveal_id', '=', 'reveals.id')
 						.where('user_id', '!=', userId)
-						.where('text', '!=', ''),
+						.where((eb) => eb('text', '!=', '').or('photo_path', 'is not', null)),
 				),
 			),
 		)
@@ -159,6 +160,20 @@ export async function eraseOwnWords(db: Db, userId: string, ids: readonly string
 		.deleteFrom('reveal_sides')
 		.where('reveal_id', 'in', ids)
 		.where('user_id', '=', userId)
+		.execute();
+}
+
+type SideWithPhoto = Pick<RevealRow, 'id' | 'circle_id' | 'state' | 'created_at'> &
+	Pick<SideRow, 'user_id' | 'photo_path'>;
+
+/** Finds anyone's sides. Check who may see one before handing it on. */
+export function sidesWithPhotos(db: Db, paths: readonly string[]): Promise<SideWithPhoto[]> {
+	return db
+		.selectFrom('reveal_sides')
+		.innerJoin('reveals', 'reveals.id', 'reveal_sides.reveal_id')
+		.select(['id', 'reveals.circle_id', 'state', 'created_at', 'user_id', 'photo_path'])
+		.where('photo_path', 'in', paths)
+		.orderBy('id')
 		.execute();
 }
 

@@ -33,8 +33,9 @@ export interface SideRow {
 	committed_at: string | null;
 	nudged_at: string | null;
 	opened_at: string | null;
-	noted_at: string | null;
-	note: string | null;
+	photo_path: string | null;
+	photo_width: number | null;
+	photo_height: number | null;
 	text: string;
 }
 

@@ -21,6 +21,8 @@ import { notFound, Refusal } from '../../refusal';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
 import type { Erasure } from '../feature';
 import { notify } from '../notices/notify';
+import { setLooseSince } from '../photos/photo-queries';
+import { ownPhotos } from '../photos/photo-service';
 import { isHeld } from '../restores/held-queries';
 import { recordWrite } from '../writes/write-log-service';
 
@@ -34,6 +36,20 @@ export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
 	readonly circleId?: string | null;
 	readonly writeId?: string;
+}
+
+/** A request names a photo by its path. */
+export type AskedMove =
+	Exclude<Move, { type: 'photo' }> | { readonly type: 'photo'; readonly path: string | null };
+
+async function moveOf(tx: Tx, viewer: Viewer, asked: AskedMove): Promise<Move> {
+	if (asked.type !== 'photo') return asked;
+	const [photo = null] = await ownPhotos(tx, viewer.id, asked.path ? [asked.path] : []);
+	return { type: 'photo', photo };
+}
+
+function photoPathsOf({ mine, theirs }: Pair): string[] {
+	return [mine, theirs].flatMap(({ photo }) => photo?.path ?? []);
 }
 
 function partnersView(pair: Pair): unknown {
@@ -72,6 +88,10 @@ async function complete(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Prom
 
 async function record(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	await changePair(tx.db, before, after);
+	const dropped = photoPathsOf(before).filter((path) => !photoPathsOf(after).includes(path));
+	if (dropped.length > 0) await setLooseSince(tx.db, dropped, tx.now.toISOString());
+	const added = photoPathsOf(after).filter((path) => !photoPathsOf(before).includes(path));
+	if (added.length > 0) await setLooseSince(tx.db, added, null);
 	await announce(tx, before, after);
 }
 
@@ -99,13 +119,19 @@ function refuseFutureDate(move: Move, before: Pair | null | undefined, now: Date
 }
 
 /** Every write to a memory or a question, under the circle's lock. Wording an unknown id creates it. */
-export function makeMove(ctx: Context, viewer: Viewer, target: Target, move: Move): Promise<Pair> {
+export function makeMove(
+	ctx: Context,
+	viewer: Viewer,
+	target: Target,
+	asked: AskedMove,
+): Promise<Pair> {
 	return transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
 		// The lock may have been waited for, and the viewer may have left in the meantime.
 		const writer = { ...viewer, circleId: circle?.id ?? null };
 		const before = await readablePair(tx.db, writer, target);
 		const now = tx.now.toISOString();
+		const move = await moveOf(tx, viewer, asked);
 		refuseFutureDate(move, before, tx.now);
 
 		if (!before) {

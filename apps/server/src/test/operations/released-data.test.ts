@@ -15,6 +15,20 @@ import { ON_POSTGRES, scratchFolder, scratchServer } from './scratch';
 // Made by `npm run fixture`, once for each release, and never changed afterwards.
 const FIXTURES = fileURLToPath(new URL('../../../fixtures', import.meta.url));
 
+/** Removes the notes of 0.1.0 from the recorded reveals, and gives the replies that they become. */
+function takeNotes(recorded) {
+	if (typeof recorded !== 'object' || recorded === null) return [];
+	if (typeof recorded.notes !== 'object') return Object.values(recorded).flatMap(takeNotes);
+	const { id: to, notes } = recorded;
+	delete recorded.notes;
+	return Object.entries(notes).map(([authorId, { text, notedAt }]) => ({
+		to,
+		authorId,
+		text,
+		createdAt: notedAt,
+	}));
+}
+
 test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 	'the data of release %s opens, reads as it did, and takes new writing',
 	async (release) => {
@@ -25,10 +39,17 @@ test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 		const server = await scratchServer({ env: { DATA_DIR }, inMemory: false });
 		server.setTime(now);
 
+		let notesMoved = 0;
 		for (const { sampleToken, reads } of people) {
 			const client = createClient(server.app, sampleToken);
 			// The feed has taken its place.
 			delete reads['/me'].photoRemovals;
+			const notes = takeNotes(reads);
+			for (const { to, ...note } of notes) {
+				const { items } = await client.call('listReplies', { query: { to } });
+				expect(items).toContainEqual(expect.objectContaining({ ...note, isNew: false }));
+			}
+			notesMoved += notes.length;
 			// Later versions may add routes and fields, and make insights and suggestions again.
 			const kept = Object.entries(reads).filter(
 				([path]) => !/^\/(insights|prompts)/.test(path),
@@ -48,6 +69,7 @@ test.skipIf(ON_POSTGRES).each(readdirSync(FIXTURES))(
 			expect(await client.outcome('exportMe')).toBe('200');
 		}
 
+		if (release === '0.1.0') expect(notesMoved).toBeGreaterThan(0);
 		const person = await server.signIn(people[0].reads['/me'].user.email);
 		expect(await person.write()).toMatchObject({ circleId: people[0].reads['/me'].circle.id });
 		await server.jobs.drain();

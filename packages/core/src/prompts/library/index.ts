@@ -4,7 +4,7 @@ import {
 	type PromptCategory,
 	promptSubjectField,
 	type PromptSubject,
-} from '../../contract/reveals';
+} from '../../contract/prompts';
 
 import { AGEING_PROMPTS } from './ageing';
 import { DREAM_PROMPTS } from './dreams';

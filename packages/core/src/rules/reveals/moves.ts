@@ -25,7 +25,7 @@ export type Move =
 	| ({ readonly type: 'reword' } & Rewording)
 	| ({ readonly type: 'draft'; readonly text: string } & Writing)
 	| ({ readonly type: 'commit' } & Committing)
-	| { readonly type: 'note'; readonly text: string }
+	| ({ readonly type: 'photo' } & Pick<Side, 'photo'>)
 	| ({ readonly type: 'withdraw' } & Writing)
 	| { readonly type: 'pass' | 'remove' | 'nudge' | 'open' };
 
@@ -133,11 +133,12 @@ function remove(pair: Pair): Outcome {
 		return refuse('forbidden', `Only the one who started this ${pair.kind} can remove it.`);
 	if (pair.theirs.committedAt)
 		return refuse('locked', `Your partner has written to this ${pair.kind}, so it stays.`);
-	return {
-		...withMine(pair, { text: '', committedAt: null }),
+	const removed: Pair = {
+		...withMine(pair, { text: '', photo: null, committedAt: null }),
 		state: 'removed',
-		topic: isBlank(pair.theirs.text) ? NO_TOPIC : pair.topic,
 	};
+	if (!isBlank(pair.theirs.text)) return removed;
+	return { ...removed, topic: NO_TOPIC, theirs: { ...pair.theirs, photo: null } };
 }
 
 function nudge(pair: Pair, now: string): Outcome {
@@ -146,11 +147,9 @@ function nudge(pair: Pair, now: string): Outcome {
 	return refuse('conflict', 'You can nudge only while you’re waiting for your partner.');
 }
 
-function note(pair: Pair, { text }: MoveOf<'note'>, now: string): Outcome {
-	if (pair.mine.note === text) return pair;
-	if (pair.state !== 'revealed') return refuse('conflict', 'Notes come after the reveal.');
-	if (pair.mine.note !== null) return refuse('locked', 'You’ve already left your note here.');
-	return withMine(pair, { note: text, notedAt: now });
+function setPhoto(pair: Pair, { photo }: MoveOf<'photo'>): Outcome {
+	if (photo?.path === pair.mine.photo?.path) return pair;
+	return refuseWriting(pair, {}) ?? withMine(pair, { photo });
 }
 
 function open(pair: Pair, now: string): Outcome {
@@ -184,8 +183,8 @@ export function applyMove(pair: Pair, move: Move, now: string): Outcome {
 			return remove(pair);
 		case 'nudge':
 			return nudge(pair, now);
-		case 'note':
-			return note(pair, move, now);
+		case 'photo':
+			return setPhoto(pair, move);
 		case 'open':
 			return open(pair, now);
 	}

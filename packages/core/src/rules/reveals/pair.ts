@@ -1,3 +1,4 @@
+import type { PhotoFile } from '../../contract/photos';
 import type { RevealKind, RevealStage } from '../../contract/reveals';
 import { isBlank } from '../text';
 
@@ -10,8 +11,8 @@ export interface Side {
 	readonly committedAt: string | null;
 	readonly nudgedAt: string | null;
 	readonly openedAt: string | null;
-	readonly note: string | null;
-	readonly notedAt: string | null;
+	/** Only a side of a memory has one. */
+	readonly photo: PhotoFile | null;
 }
 
 /** What the two write about. `text` is a memory's title or a question's wording. */
@@ -47,8 +48,7 @@ export function emptySide(userId: string): Side {
 		committedAt: null,
 		nudgedAt: null,
 		openedAt: null,
-		note: null,
-		notedAt: null,
+		photo: null,
 	};
 }
 

@@ -1,25 +1,27 @@
+import type { PhotoFile } from '../../contract/photos';
 import type { Memory, Question, Reveal, RevealKind } from '../../contract/reveals';
 
-import { stageOf, type Pair } from './pair';
+import { stageOf, type Pair, type Side } from './pair';
 
 /** One partner's text as a viewer may know it. */
 export interface SeenText {
 	readonly committedAt: string | null;
 	readonly text?: string;
+	readonly photo?: PhotoFile;
 	readonly version?: number;
 }
 
-/** The only place where a stored text becomes something that can be sent. */
+function unsealed({ text, photo, committedAt }: Side): SeenText {
+	return { text, committedAt, ...(photo && { photo }) };
+}
+
+/** The only place where a stored text or photo becomes something that can be sent. */
 function seenTexts({ state, mine, theirs }: Pair): [string, SeenText][] {
 	const seen: [string, SeenText][] = [];
-	if (mine.text !== '') {
-		const { text, version, committedAt } = mine;
-		seen.push([mine.userId, { text, version, committedAt }]);
-	}
-	if (theirs.committedAt) {
-		const { text, committedAt } = theirs;
-		seen.push([theirs.userId, state === 'revealed' ? { text, committedAt } : { committedAt }]);
-	}
+	if (mine.text !== '' || mine.photo)
+		seen.push([mine.userId, { ...unsealed(mine), version: mine.version }]);
+	const { userId, committedAt } = theirs;
+	if (committedAt) seen.push([userId, state === 'revealed' ? unsealed(theirs) : { committedAt }]);
 	return seen;
 }
 
@@ -36,11 +38,6 @@ function commonView(pair: Pair): Omit<Reveal, 'kind' | 'state'> {
 		stage: stageOf(pair),
 		isFrozen: pair.isFrozen,
 		ownVersion: pair.mine.version,
-		notes: Object.fromEntries(
-			sides.flatMap(({ userId, note, notedAt }) =>
-				note !== null && notedAt ? [[userId, { text: note, notedAt }]] : [],
-			),
-		),
 		nudges: Object.fromEntries(
 			sides.flatMap(({ userId, nudgedAt }) => (nudgedAt ? [[userId, nudgedAt]] : [])),
 		),
@@ -109,4 +106,21 @@ export function textBy(reveal: Reveal, userId: string): SeenText | null {
 	}
 	const answer = reveal.answers[userId];
 	return answer ? { ...answer, committedAt: answer.answeredAt } : null;
+}
+
+/** The photos of a memory's sides that the viewer has been sent, the starter's first. */
+export function sidePhotosOf(reveal: Reveal): PhotoFile[] {
+	if (reveal.kind !== 'memory') return [];
+	const { createdBy, perspectives } = reveal;
+	const userIds = new Set([createdBy, ...Object.keys(perspectives)]);
+	return [...userIds].flatMap((userId) => perspectives[userId]?.photo ?? []);
+}
+
+/** Revealed, and the viewer has opened the envelope. Until then no card or list shows what is in it. */
+export function isOpened(reveal: Reveal): boolean {
+	return reveal.state === 'revealed' && reveal.stage === 'done';
+}
+
+export function coverOf(reveal: Reveal): PhotoFile | undefined {
+	return isOpened(reveal) ? sidePhotosOf(reveal)[0] : undefined;
 }

@@ -2,11 +2,18 @@ import type { Visibility } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { DraftCard } from '@/components/entries/editor/draft-card';
+import { StrayReplyRows } from '@/components/replies/stray-replies';
 import { useEntryDrafts } from '@/hooks/entries/use-entry-drafts';
 
 /** The drafts that belong on the Timeline, or those that belong behind the lock. */
 export function DraftCards({ visibility }: { readonly visibility: Visibility }): ReactNode {
-	return useEntryDrafts().map((named) => (
-		<DraftCard key={named.name} {...named} visibility={visibility} />
-	));
+	const drafts = useEntryDrafts();
+	return (
+		<>
+			{drafts.map((named) => (
+				<DraftCard key={named.name} {...named} visibility={visibility} />
+			))}
+			{visibility === 'shared' && <StrayReplyRows />}
+		</>
+	);
 }

@@ -1,5 +1,6 @@
 import type { LostSpan, Me, RecordKind, RecordOf } from '@journal/core';
 
+import type { Tables } from '@/store/engine/copy/copy-slice';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { WriteKind } from '@/store/engine/outbox/write-kind';
 
@@ -13,6 +14,8 @@ export interface Scene {
 	readonly me: Me;
 	/** Circles that this device knows were left, and the server does not. */
 	readonly leftIds: ReadonlySet<string>;
+	/** For a record that depends on another: all that the server has, and all that this device knows. */
+	readonly tables: { readonly served: Tables; readonly known: Tables };
 	readonly isSending: boolean;
 	/** The kinds of write that have been queued for this record already. */
 	readonly queued: readonly string[];

@@ -177,6 +177,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			if (differences.size === 0 || !now) return;
 			const [before, left] = [heldMe(), leftIds()];
 			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
+			const tables = { served: months.tables(), known: overlay(months.tables(), listed) };
 			// The account goes last: a circle can be left only once nothing more is to be sent to it.
 			const inOrder = [...listed].sort(
 				(a, b) => Number(a.kind === 'me') - Number(b.kind === 'me'),
@@ -192,6 +193,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 						userId,
 						me: now,
 						leftIds: left,
+						tables,
 						isOpen,
 						isSending,
 						lost,

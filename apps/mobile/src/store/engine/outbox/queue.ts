@@ -3,6 +3,7 @@ import type { AccountContext } from '@/store/engine/account-context';
 import { SIGNED_OUT, type AppError } from '@/store/engine/app-error';
 import type { Drafts } from '@/store/engine/drafts';
 import { timedName } from '@/store/engine/records';
+import { upgradeNoteWrite } from '@/store/replies/upgrade-notes';
 import { createTurns } from '@/utils/in-turn';
 
 import { writesChanged } from './outbox-slice';
@@ -73,6 +74,12 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 		return undefined;
 	}
 
+	async function upgrade(stored: StoredWrite): Promise<StoredWrite> {
+		const write = upgradeNoteWrite(stored, context.userId);
+		if (write) await records.set(write.id, write).catch(context.reportStorageFailure);
+		return write ?? stored;
+	}
+
 	async function removeReplaced(write: StoredWrite): Promise<void> {
 		await records.remove(write.replaces);
 		if (write.draft) await drafts.removeStored(write.draft);
@@ -81,7 +88,7 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 	return {
 		async load() {
 			const { found, unreadable } = await records.list(storedWriteSchema);
-			const writes = [...found.values()];
+			const writes = await Promise.all([...found.values()].map(upgrade));
 			const replaced = new Set(writes.flatMap((write) => write.replaces));
 			const current = writes.filter(({ id }) => !replaced.has(id));
 			const known = current.filter((write) => bindWrite(write));

@@ -138,11 +138,14 @@ export function createSender(
 	function pump(): void {
 		if (!context.isOpen() || cancelPause) return;
 		const seen = new Set(sending.keys());
-		for (const write of getState().outbox.writes) {
-			if (write.status !== 'pending' || seen.has(write.item)) continue;
+		const pending = getState().outbox.writes.filter(({ status }) => status === 'pending');
+		const pendingItems = new Set(pending.map(({ item }) => item));
+		for (const write of pending) {
+			if (seen.has(write.item)) continue;
 			seen.add(write.item);
 			const bound = bindWrite(write);
 			if (!bound || waiting.get(write.id)?.cancel) continue;
+			if (bound.after && pendingItems.has(bound.after)) continue;
 			const isLaneBusy = [...sending.values()].some(({ isSlow }) => isSlow === bound.isSlow);
 			if (!isLaneBusy && copy.maySend()) void send(write, bound);
 		}

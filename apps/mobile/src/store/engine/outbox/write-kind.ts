@@ -29,7 +29,7 @@ export interface Unsent {
 	readonly photos?: readonly PhotoFile[];
 	/** Shown only behind the device lock. */
 	readonly isPrivate?: boolean;
-	/** The screen that takes the words back, and its button: "Edit", "Add as a note". */
+	/** The screen that takes the words back, and its button: "Edit", "Add as a reply". */
 	readonly edit?: { readonly label: string; readonly href: string };
 }
 
@@ -62,6 +62,8 @@ export interface WriteSpec<Payload> {
 	readonly item: (payload: Payload) => string;
 	/** Which unsent writes to the item it cancels: all that are pending, or the one that it was edited from. */
 	readonly replaces?: 'all' | 'base';
+	/** Another item, whose pending writes go first. */
+	readonly after?: (payload: Payload) => string;
 	/** Slow writes have a lane of their own. */
 	readonly isSlow?: (payload: Payload) => boolean;
 	/** Resolves to the item's new version, if it has versions. Must be safe to repeat. */
@@ -74,6 +76,7 @@ export interface WriteSpec<Payload> {
 /** A stored write together with what its kind can do with it. */
 export interface BoundWrite {
 	readonly isSlow: boolean;
+	readonly after: string | undefined;
 	send(context: SendContext): Promise<number | void>;
 	unsent(): Unsent;
 	changes(kind: RecordKind): boolean;
@@ -106,6 +109,7 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 		if (!write) return undefined;
 		return {
 			isSlow: spec.isSlow?.(write.payload) ?? false,
+			after: spec.after?.(write.payload),
 			send: (context) => spec.send(write.payload, context),
 			unsent: () => spec.unsent(write),
 			changes: (kind) => kind in spec.apply,

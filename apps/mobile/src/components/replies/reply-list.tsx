@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { TitledGroup } from '@/components/layout/titled-group';
+import { HeldNotice } from '@/components/outbox/held-notice';
+import { EditReplySheet } from '@/components/replies/edit-reply-sheet';
+import { ReplyCard } from '@/components/replies/reply-card';
+import { Button } from '@/components/ui/button';
+import { useSeenReplies } from '@/hooks/replies/use-seen-replies';
+import { useAppSelector } from '@/hooks/use-runtime';
+import type { Couple } from '@/store/circles/couple';
+import { selectRepliesTo } from '@/store/replies/reply-selectors';
+import { replyItem, replyPut } from '@/store/replies/reply-writes';
+
+/** A long conversation shows its latest replies, and this many more with each tap. */
+const PAGE = 30;
+
+interface Props {
+	readonly to: string;
+	readonly couple: Couple;
+}
+
+export function ReplyList({ to, couple: { me, partner, isReadOnly } }: Props): ReactNode {
+	const replies = useAppSelector((state) => selectRepliesTo(state, to), shallowEqual);
+	const heldItems = useAppSelector(({ outbox }) => {
+		const held = outbox.writes.filter(
+			(write) =>
+				write.status === 'refused' &&
+				(replyPut.read(write)?.payload.to === to ||
+					replies.some((reply) => replyItem(reply) === write.item)),
+		);
+		return [...new Set(held.map(({ item }) => item))];
+	}, shallowEqual);
+	const [shownCount, setShownCount] = useState(PAGE);
+	const [editedId, setEditedId] = useState<string>();
+	const shown = replies.slice(-shownCount);
+	const newIds = useSeenReplies(replies);
+	const edited = !isReadOnly && replies.find(({ id }) => id === editedId);
+	if (!partner || replies.length + heldItems.length === 0) return null;
+
+	return (
+		<TitledGroup title="Replies">
+			<View className="gap-2">
+				{shown.length < replies.length && (
+					<Button
+						size="sm"
+						variant="ghost"
+						label="Show earlier replies"
+						onPress={() => setShownCount(shownCount + PAGE)}
+					/>
+				)}
+				{shown.map((reply) => {
+					const isMine = reply.authorId === me.id;
+					return (
+						<ReplyCard
+							key={reply.id}
+							reply={reply}
+							author={isMine ? me : partner}
+							isMine={isMine}
+							isNew={newIds.includes(reply.id)}
+							onEdit={isMine && !isReadOnly ? setEditedId : undefined}
+						/>
+					);
+				})}
+				{heldItems.map((item) => (
+					<HeldNotice key={item} item={item} />
+				))}
+			</View>
+			{edited && <EditReplySheet reply={edited} onClose={() => setEditedId(undefined)} />}
+		</TitledGroup>
+	);
+}

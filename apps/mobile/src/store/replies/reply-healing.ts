@@ -1,0 +1,65 @@
+import type { Reply } from '@journal/core';
+
+import type { Tables } from '@/store/engine/copy/copy-slice';
+import {
+	baseOver,
+	baseToDelete,
+	isBehind,
+	STALE,
+	step,
+	type Cure,
+	type Healer,
+	type Scene,
+} from '@/store/engine/healing/healer';
+
+import { replyDelete, replyPut, replySeen } from './reply-writes';
+
+function takesReplies({ entry, reveal }: Tables, to: string): boolean {
+	return Boolean(entry?.get(to)?.circleId) || reveal?.get(to)?.state === 'revealed';
+}
+
+/** What it replies to may be the partner's to put back, so a reply waits for that. */
+function mayChange({ to, circleId }: Reply, { tables, isOpen }: Scene): boolean {
+	return isOpen(circleId) && takesReplies(tables.served, to) && takesReplies(tables.known, to);
+}
+
+/** One that only closed with its entry is not deleted: it closes again, and stays in the export. */
+function cureGone(served: Reply | undefined, scene: Scene): Cure<Reply> {
+	if (!served) return { keep: null };
+	if (served.authorId !== scene.userId)
+		return served.updatedAt <= scene.lost.until ? { keep: null } : {};
+	if (scene.isSending || !mayChange(served, scene)) return { keep: null };
+	const base = baseToDelete(served, scene);
+	return { steps: [step(replyDelete, { id: served.id }, { base, label: 'Deletions' })] };
+}
+
+function cureOwn(held: Reply, served: Reply | undefined, scene: Scene): Cure<Reply> {
+	const base = baseOver(served, held, scene);
+	if (base === undefined || held.text === served?.text) return {};
+	if (!mayChange(held, scene)) return { keep: held };
+	const { id, to, subject, circleId, text, createdAt: writtenAt } = held;
+	const how = { base, before: base === STALE ? undefined : served?.text, label: 'Replies' };
+	return { steps: [step(replyPut, { id, to, subject, circleId, text, writtenAt }, how)] };
+}
+
+export const replyHealer: Healer<Reply> = {
+	cure(held, served, scene) {
+		if (served === null) return {};
+		if (!held) return cureGone(served, scene);
+		const { served: server, known } = scene.tables;
+		const isTakenBack = !takesReplies(server, held.to) && !takesReplies(known, held.to);
+		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
+		if (isTakenBack) return {};
+		if (held.text !== served?.text && isBehind(served, held)) return { keep: held };
+		return served?.isNew && !held.isNew ? { steps: [step(replySeen, { id: held.id })] } : {};
+	},
+	versions: {
+		of: ({ version }) => version,
+		areAlike: (held, served) => held.text === served.text,
+	},
+	words: ({ createdAt, authorId, text }) => ({
+		title: 'Reply',
+		dayKey: createdAt.slice(0, 10),
+		texts: [{ authorId, text }],
+	}),
+};

@@ -1,0 +1,49 @@
+import { replyItem } from '@journal/core';
+
+import type { Context } from '../../context';
+import type { ExportItems, ExportScope, ExportSection } from '../feature';
+
+import { presentReply } from './read-service';
+import {
+	headingsOf,
+	keyOfReply,
+	openReplies,
+	ownReplies,
+	pageOfReplies,
+	type Replies,
+	type ReplyKey,
+} from './reply-queries';
+import type { ReplyRow } from './tables';
+
+const PAGE = 100;
+
+export function replySections({ db }: Context, scope: ExportScope): ExportSection[] {
+	const { userId, circleIds, leftCircleIds } = scope;
+
+	async function* itemsOf(replies: Replies, hasHeadings: boolean): ExportItems {
+		let after: ReplyKey | null = null;
+		do {
+			const rows: ReplyRow[] = await pageOfReplies(replies, after, PAGE);
+			const headings = await headingsOf(
+				db,
+				hasHeadings ? rows.map((row) => row.subject_id) : [],
+			);
+			for (const row of rows)
+				yield replyItem(presentReply(row, userId), scope, headings.get(row.subject_id));
+			const last = rows[PAGE - 1];
+			after = last ? keyOfReply(last) : null;
+		} while (after);
+	}
+
+	async function* items(): ExportItems {
+		for (const id of circleIds) yield* itemsOf(openReplies(db, 'circle_id', id), true);
+	}
+
+	async function* unsyncedItems(): ExportItems {
+		for (const id of leftCircleIds)
+			yield* itemsOf(ownReplies(db, userId, id, ['open', 'closed']), false);
+		for (const id of circleIds) yield* itemsOf(ownReplies(db, userId, id, ['closed']), false);
+	}
+
+	return [{ name: 'replies', items, unsyncedItems }];
+}
