@@ -75,6 +75,9 @@ export const circleRoutes = {
 		method: 'POST',
 		path: '/circles/leave',
 		summary: 'Leave the circle, which closes it for good',
-		body: circleScope,
+		body: circleScope.extend({
+			/** Cancels a circle that nobody has joined, and refuses if somebody has. */
+			onlyIfWaiting: z.boolean().optional(),
+		}),
 	},
 } as const satisfies RouteTable;

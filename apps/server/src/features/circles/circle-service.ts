@@ -88,10 +88,16 @@ export async function closeCircle(tx: Tx, circle: CircleRow, leaverId: string): 
 }
 
 /** With `circleId`, a late repeat cannot close the next circle. */
-export function leaveCircle(ctx: Context, viewer: Viewer, circleId?: string | null): Promise<void> {
+export function leaveCircle(
+	ctx: Context,
+	viewer: Viewer,
+	{ circleId, onlyIfWaiting }: { circleId?: string | null; onlyIfWaiting?: boolean },
+): Promise<void> {
 	return transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
-		if (circle && circle.id === (circleId ?? circle.id))
-			await closeCircle(tx, circle, viewer.id);
+		if (!circle || circle.id !== (circleId ?? circle.id)) return;
+		if (onlyIfWaiting && circle.joiner_id)
+			throw new Refusal('conflict', 'Your partner has just joined, so the circle stays.');
+		await closeCircle(tx, circle, viewer.id);
 	});
 }

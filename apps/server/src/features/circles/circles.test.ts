@@ -15,6 +15,18 @@ const join = (person, code, discardOwn?) =>
 	person.outcome('joinCircle', { body: { code, discardOwn } });
 
 describe('pairing', () => {
+	test('cancelling ends a circle’s code, but never a circle that was joined meanwhile', async () => {
+		const body = { onlyIfWaiting: true };
+		const { creator, code } = await waitingCreator();
+		await creator.call('leaveCircle', { body });
+		expect((await creator.call('getMe')).circle).toBeNull();
+		expect(await join(await server.signIn(), code)).toBe('404 not_found');
+
+		const { circleId } = await server.pair(creator);
+		expect(await creator.outcome('leaveCircle', { body })).toBe('409 conflict');
+		expect((await creator.call('getMe')).circle?.id).toBe(circleId);
+	});
+
 	test('a code pairs two people, however it is typed, and the creator is told', async () => {
 		const { creator, code } = await waitingCreator();
 		expect(code).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);

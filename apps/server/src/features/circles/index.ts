@@ -12,6 +12,6 @@ export const circlesFeature: Feature = {
 		signedIn(ROUTES.joinCircle, async ({ viewer, body }) => ({
 			circle: await joinCircle(ctx, viewer, body),
 		}));
-		signedIn(ROUTES.leaveCircle, ({ viewer, body }) => leaveCircle(ctx, viewer, body.circleId));
+		signedIn(ROUTES.leaveCircle, ({ viewer, body }) => leaveCircle(ctx, viewer, body));
 	},
 };
