@@ -38,6 +38,10 @@ const settingsSchema = z.object({
 		.string()
 		.default('./data')
 		.transform((folder) => resolve(folder)),
+	BACKUP_DIR: z
+		.string()
+		.transform((folder) => resolve(folder))
+		.optional(),
 	DATABASE_URL: z
 		.string()
 		.regex(/^postgres(ql)?:\/\//, 'use a postgres:// URL')
@@ -45,6 +49,10 @@ const settingsSchema = z.object({
 	SMTP_URL: z
 		.string()
 		.regex(/^smtps?:\/\//, 'use an smtp:// or smtps:// URL')
+		.refine(
+			(url) => URL.canParse(url) && !/[/?#].*@/.test(url.replace(/^\w+:\/\/|\?\w+=.*/g, '')),
+			'write it as smtp://name:password@host:port, with any / ? or # in the password percent-encoded',
+		)
 		.optional(),
 	MAIL_FROM: z.string().default('Couples Journal <journal@localhost>'),
 	ALLOWED_EMAILS: emailList.optional(),
@@ -84,6 +92,15 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Env): S
 		(issue) => `${issue.path.join('.')}: ${issue.message}`,
 	);
 	throw new SettingError(`Check these settings:\n${problems.join('\n')}`);
+}
+
+/** A variable that is already set outranks the file. */
+export function loadSettingsFile(file: string): void {
+	try {
+		process.loadEnvFile(file);
+	} catch {
+		throw new SettingError(`--settings: ${file} is not a file that this user may read.`);
+	}
 }
 
 export function hasSettings(env: Env, prefix: string): boolean {

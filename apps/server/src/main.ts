@@ -4,9 +4,11 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 
 import { backUp } from './cli/backup';
+import { check } from './cli/check';
 import { explainFailure } from './cli/explain-failure';
 import { afterRestore, restore } from './cli/restore';
 import { serve } from './cli/serve';
+import { loadSettingsFile } from './config';
 import { createLog } from './log';
 
 const SETTINGS_HELP = `
@@ -14,6 +16,8 @@ Settings are environment variables:
   PORT, HOST     Where to listen (3000, 127.0.0.1)
   DATA_DIR       The embedded database and the photos (./data)
   SMTP_URL       Where to send mail. Without it, sign-in codes are printed here
+  ALLOWED_EMAILS The only addresses that may sign in, separated by commas
+  BACKUP_DIR     Where to put a backup each night
   DATABASE_URL   Use this PostgreSQL instead of the embedded database
 
 The rest are in docs/self-hosting.md.`;
@@ -28,6 +32,8 @@ const log = createLog((line) => process.stdout.write(`${line}\n`));
 const program = new Command('couples-journal')
 	.description('A private journal for two, with its own server')
 	.version(version)
+	.option('--settings <file>', 'read the settings from a file of NAME=value lines')
+	.on('option:settings', loadSettingsFile)
 	.showHelpAfterError()
 	.addHelpText('after', SETTINGS_HELP);
 
@@ -35,6 +41,14 @@ program
 	.command('serve', { isDefault: true })
 	.description('serve the API and the app (the default)')
 	.action(() => serve(process.env, log));
+
+program
+	.command('check')
+	.description('try mail, the public address, storage and backups, and say what to mend')
+	.argument('[address]', 'what the phones open, such as https://journal.example.com')
+	.action(async (address?: string) => {
+		process.exitCode = (await check(process.env, address, log)) ? 0 : 1;
+	});
 
 program
 	.command('backup')

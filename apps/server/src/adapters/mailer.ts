@@ -12,7 +12,7 @@ export interface Mailer {
 // The app gives up on a call after 15 seconds, and should hear of a dead mail server before that.
 const SMTP_TIMEOUT_MS = 6000;
 
-function smtpMailer(url: string, from: string): Mailer {
+export function smtpMailer(url: string, from: string): Required<Mailer> {
 	const transport = createTransport({
 		url,
 		connectionTimeout: SMTP_TIMEOUT_MS,

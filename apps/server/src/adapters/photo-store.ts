@@ -23,8 +23,12 @@ export async function syncPath(path: string): Promise<void> {
 	await handle.sync().finally(() => handle.close());
 }
 
+export function photoFile(root: string, name: string): string {
+	return join(root, name.slice(0, 2), name);
+}
+
 export function folderPhotoStore(root: string): PhotoStore {
-	const locate = (name: string): string => join(root, name.slice(0, 2), name);
+	const locate = (name: string): string => photoFile(root, name);
 	return {
 		async put(name, bytes) {
 			const file = locate(name);

@@ -12,9 +12,6 @@ import { openPostgres } from '../db/postgres';
 import { openSqlite, SQLITE_FILE } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { FEATURES } from '../features';
-import { markRestored } from '../features/restores/restore-service';
-import type { Log } from '../log';
-
 import {
 	backupIn,
 	copyInto,
@@ -22,7 +19,9 @@ import {
 	requireJournal,
 	requireStopped,
 	type Journal,
-} from './backup';
+} from '../features/backups/copy-journal';
+import { markRestored } from '../features/restores/restore-service';
+import type { Log } from '../log';
 
 const CONSEQUENCES = `
 Everyone has to sign in again. Each phone then sends back what its owner wrote, changed,

@@ -24,16 +24,21 @@ function withDatabase<Result>(
 	}
 }
 
+export function requireSound(file: string, name = file): void {
+	const verdict = withDatabase(file, { readonly: true }, (sqlite) =>
+		sqlite.pragma('integrity_check', { simple: true }),
+	);
+	if (verdict !== 'ok') throw new SettingError(`${name} is damaged.`);
+}
+
 /** Copies the database as of one instant, without holding up writers. Returns the photos in it. */
 export function takeSnapshot(source: string, target: string): NamedPhoto[] {
 	writeFileSync(target, '', { mode: 0o600 });
 	withDatabase(source, { readonly: true }, (sqlite) =>
 		sqlite.prepare('vacuum into ?').run(target),
 	);
+	requireSound(target, source);
 	return withDatabase(target, { readonly: true }, (sqlite) => {
-		if (sqlite.pragma('integrity_check', { simple: true }) !== 'ok') {
-			throw new SettingError(`${source} is damaged.`);
-		}
 		const photos =
 			'select path, path in (select path from entry_photos) isAttached from photos';
 		return sqlite.prepare<[], NamedPhoto>(photos).all();

@@ -1,5 +1,6 @@
 import { accountFeature } from './account';
 import { authFeature } from './auth';
+import { backupsFeature } from './backups';
 import { circlesFeature } from './circles';
 import { entriesFeature } from './entries';
 import { eventsFeature } from './events';
@@ -31,4 +32,5 @@ export const FEATURES: readonly Feature[] = [
 	noticesFeature,
 	writesFeature,
 	syncFeature,
+	backupsFeature,
 ];

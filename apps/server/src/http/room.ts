@@ -34,7 +34,7 @@ export interface Room {
 	isFull(): boolean;
 }
 
-function hasFreeSpace(folder: string, reserves: number): boolean {
+export function hasFreeSpace(folder: string, reserves: number): boolean {
 	// With PostgreSQL, the folder comes with the first photo.
 	if (!existsSync(folder)) return true;
 	const { bsize, blocks, bavail } = statfsSync(folder);

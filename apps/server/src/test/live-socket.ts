@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { LIVE_PATH, type LiveMessage } from '@journal/core';
-import { WebSocket } from 'ws';
+import { WebSocket, type ClientOptions } from 'ws';
 
 export interface TestSocket {
 	readonly socket: WebSocket;
@@ -10,8 +10,8 @@ export interface TestSocket {
 }
 
 /** Opens the live socket as the app does, and waits until it is ready. */
-export async function openLiveSocket(address: string, token: string): Promise<TestSocket> {
-	const socket = new WebSocket(`${address.replace('http', 'ws')}${LIVE_PATH}`);
+export async function openLiveSocket(address: string, token: string, options?: ClientOptions): Promise<TestSocket> {
+	const socket = new WebSocket(`${address.replace('http', 'ws')}${LIVE_PATH}`, options);
 	await once(socket, 'open');
 	socket.send(JSON.stringify({ token }));
 	await once(socket, 'message');

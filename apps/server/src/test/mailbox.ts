@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface Mailbox {
 	readonly url: string;
@@ -12,15 +12,21 @@ export interface Mailbox {
 	close(): Promise<void>;
 }
 
+interface MailboxOptions {
+	readonly port?: number;
+	/** In place of the defaults, which need neither TLS nor a password. */
+	readonly smtp?: SMTPServerOptions;
+	onCode?(email: string, code: string): void;
+}
+
 /** A real SMTP server on loopback, which keeps the sign-in codes that it is sent. */
-export async function startMailbox(
-	options: { port?: number; onCode?(email: string, code: string): void } = {},
-): Promise<Mailbox> {
+export async function startMailbox(options: MailboxOptions = {}): Promise<Mailbox> {
 	const codes = new Map<string, string>();
 	const smtp = new SMTPServer({
 		disabledCommands: ['AUTH', 'STARTTLS'],
 		disableReverseLookup: true,
 		closeTimeout: 100,
+		...options.smtp,
 		onData(stream, { envelope }, done) {
 			text(stream).then((mail) => {
 				const code =

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 
 import { folderPhotoStore } from '../../adapters/photo-store';
-import { copyJournal } from '../../cli/backup';
 import type { Context } from '../../context';
+import { copyJournal } from '../../features/backups/copy-journal';
 import { createClient } from '../client';
 import { uploadSample } from '../sample-photo';
 

@@ -49,9 +49,9 @@ export async function runCommand(
 }
 
 /** Starts `couples-journal`, under `wrapper` if there is one, and waits until it listens. */
-export async function startProcess(env: Env, wrapper: string[] = []): Promise<ServerProcess> {
+export async function startProcess(env: Env, wrapper: string[] = [], args: string[] = []): Promise<ServerProcess> {
 	await (built ??= buildServer());
-	const running = launch([...wrapper, process.execPath, SERVER_PROGRAM], env);
+	const running = launch([...wrapper, process.execPath, SERVER_PROGRAM, ...args], env);
 	const url = await eventually(() => {
 		const address = /is at (http:\/\/[\d.:]+)/.exec(running.output())?.[1];
 		if (!address) throw new Error(`Not listening:\n${running.output()}`);

@@ -9,7 +9,7 @@ interface Holder {
 	readonly der: Buffer;
 }
 
-function certify(name: string, isCa: boolean, issuer?: Holder, appleOid?: string): Holder {
+function certify(name: string, isCa: boolean, issuer?: Holder, extension?: { extname: string; [field: string]: unknown }): Holder {
 	const { publicKey, privateKey } = generateKeyPairSync('ec', {
 		namedCurve: 'P-256',
 		publicKeyEncoding: { type: 'spki', format: 'pem' },
@@ -25,7 +25,7 @@ function certify(name: string, isCa: boolean, issuer?: Holder, appleOid?: string
 		ext: [
 			{ extname: 'basicConstraints', cA: isCa },
 			...(isCa ? [{ extname: 'keyUsage', names: ['keyCertSign'] }] : []),
-			...(appleOid ? [{ extname: appleOid, extn: '0500' }] : []),
+			...(extension ? [extension] : []),
 		],
 		sigalg: 'SHA256withECDSA',
 		cakey: issuer?.key ?? privateKey,
@@ -33,11 +33,19 @@ function certify(name: string, isCa: boolean, issuer?: Holder, appleOid?: string
 	return { name, key: privateKey, der: new X509Certificate(certificate.getPEM()).raw };
 }
 
+/** A self-signed certificate for a TLS server at 127.0.0.1, as PEM. */
+export function loopbackCertificate(): { key: string; cert: string } {
+	const names = { extname: 'subjectAltName', array: [{ ip: '127.0.0.1' }] };
+	const { key, der } = certify('Test server', false, undefined, names);
+	return { key, cert: new X509Certificate(der).toString() };
+}
+
 /** A chain shaped like the App Store's, whose intermediate and leaf carry Apple's marker OIDs. */
 export function createTestCa(): { root: Buffer; sign(payload: object): string } {
+	const marker = (oid: string) => ({ extname: oid, extn: '0500' });
 	const root = certify('Test root', true);
-	const intermediate = certify('Test intermediate', true, root, '1.2.840.113635.100.6.2.1');
-	const leaf = certify('Test leaf', false, intermediate, '1.2.840.113635.100.6.11.1');
+	const intermediate = certify('Test intermediate', true, root, marker('1.2.840.113635.100.6.2.1'));
+	const leaf = certify('Test leaf', false, intermediate, marker('1.2.840.113635.100.6.11.1'));
 	const x5c = [leaf, intermediate, root].map(({ der }) => der.toString('base64'));
 	return {
 		root: root.der,
