@@ -54,7 +54,7 @@ async function peek(page: Page, opener: string | RegExp, title: string | RegExp,
 	await expect(page.getByRole('dialog', { name: title })).toBeHidden();
 }
 
-tour(['welcome', 'name', 'pairing'], async ({ newPhone, server }) => {
+tour(['welcome', 'name', 'pairing', 'join'], async ({ newPhone, server }) => {
 	const { page, open } = await newPhone();
 	await open('/welcome');
 	await see(page, 'Couples Journal', 'a1-welcome');

@@ -1,5 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+
+import { nativeLink } from '@/utils/invitation';
 
 import { press, type } from './screens/gestures';
 import { currentPath, openApp, routes, server } from './screens/open-app';
@@ -21,6 +23,35 @@ test('a new person signs in, gives a name, shares a code, and moves on when the 
 	await (await server.signIn('Ben')).call('joinCircle', { body: { code } });
 
 	expect(await screen.findByRole('tab', { name: 'Timeline', selected: true })).toBeOnTheScreen();
+});
+
+test('a link by the app’s scheme asks before it sets the server, and outlasts a restart', async () => {
+	const creator = await server.signIn('Ana');
+	const { code } = await creator.call('createCircle');
+	const first = await openApp();
+	await first.runtime.session.setServer('journal.example.test');
+	cleanup();
+
+	const route = nativeLink({ server: server.url, code });
+	await openApp({ route, disk: first.disk });
+	await press('Use this server');
+	await screen.findByText(new RegExp(`invited, with code ${code}`));
+	cleanup();
+
+	await openApp({ as: await server.signIn('Ben'), disk: first.disk });
+	expect(await screen.findByLabelText('Partner’s code')).toHaveDisplayValue(code);
+	expect((await creator.call('getMe')).circle.memberIds).toHaveLength(1);
+	await press('Join circle');
+	await screen.findByText('You’re both here');
+});
+
+test('a link for another server changes nothing on a phone that is signed in', async () => {
+	const route = nativeLink({ server: 'https://journal.example.test', code: 'ABC234' });
+	const { runtime } = await openApp({ as: await server.signIn('Ben'), route });
+	await screen.findByText('That’s another server');
+	expect(runtime.store.getState().session).toMatchObject({ server: server.url, invitation: null });
+	await press('Open the journal');
+	await screen.findByText('Create circle');
 });
 
 test('the server’s address can be changed, and a bad one is explained', async () => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { createTurns } from '@/utils/in-turn';
+import type { Invitation } from '@/utils/invitation';
 import { log } from '@/utils/log';
 
 import {
@@ -43,6 +44,7 @@ const credentialsSchema = z.object({ server: z.string(), userId: z.string(), tok
 export interface SessionActions {
 	setServer(typed: string): Promise<void>;
 	setAppearance(appearance: Appearance): Promise<void>;
+	setInvitation(invitation: Invitation | null): Promise<void>;
 	requestCode(email: string): Promise<void>;
 	signIn(email: string, code: string): Promise<void>;
 	/** Goes back from the code to the address. */
@@ -245,6 +247,7 @@ export function createRuntime(services: DeviceServices): Runtime {
 				}),
 			setAppearance: (appearance) =>
 				settings.save({ appearance }).catch(reportStorageFailure),
+			setInvitation: (invitation) => settings.save({ invitation }).catch(reportStorageFailure),
 			requestCode: (email) => action(() => signingIn.requestCode(chosenServer(), email)),
 			signIn: (email, code) => action(() => signIn(email, code)),
 			cancelSignIn: () => action(signingIn.end),

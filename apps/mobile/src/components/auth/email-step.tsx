@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PrivacyLink } from '@/components/account/privacy-link';
 import { Doorstep } from '@/components/auth/doorstep';
+import { InvitationNotice } from '@/components/auth/invitation-notice';
 import { WelcomeNotices } from '@/components/installation/welcome-notices';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -14,11 +15,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { useClearing } from '@/hooks/account/use-clearing';
 import { useSession } from '@/hooks/account/use-session';
 import type { EndedSession } from '@/store/engine/session/session-slice';
+import { findInvitation } from '@/utils/invitation';
 
 const SERVER_HINT =
 	process.env.EXPO_OS === 'web'
 		? 'A browser can only reach the server that this page came from. For another, open its address.'
-		: 'Your journal lives on a server that you choose. You both need the same one.';
+		: 'Your journal lives on a server that you choose. You both need the same one. You can paste your partner’s invitation here.';
 
 interface Props {
 	readonly email: string;
@@ -40,13 +42,20 @@ function greetingOf(ended: EndedSession | undefined): { title: string; message: 
 }
 
 export function EmailStep({ email, ended }: Props): ReactNode {
-	const { server, setServer, requestCode } = useSession();
+	const { server, setServer, setInvitation, requestCode } = useSession();
 	const { clearEnded } = useClearing();
 	const [isChoosingServer, setIsChoosingServer] = useState(false);
 
 	async function send(typed: string): Promise<void> {
 		if (!server) return setIsChoosingServer(true);
 		await requestCode(typed);
+	}
+
+	async function chooseServer(typed: string): Promise<void> {
+		const invitation = findInvitation(typed);
+		await setServer(invitation?.server ?? typed);
+		if (invitation) await setInvitation(invitation);
+		setIsChoosingServer(false);
 	}
 
 	return (
@@ -60,6 +69,7 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 				/>
 			)}
 			<WelcomeNotices />
+			<InvitationNotice />
 			<OneFieldForm
 				label="Email"
 				placeholder="name@example.com"
@@ -100,7 +110,7 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 					autoCapitalize="none"
 					autoCorrect={false}
 					submitLabel="Use this server"
-					onSubmit={(typed) => setServer(typed).then(() => setIsChoosingServer(false))}
+					onSubmit={chooseServer}
 				/>
 			</Sheet>
 		</Doorstep>

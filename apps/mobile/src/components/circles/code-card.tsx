@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -16,6 +17,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
 import { shareMessage } from '@/services/share-message';
 import { countdown } from '@/utils/countdown';
+import { invitationLink, invitationMessage } from '@/utils/invitation';
 
 function useTimeLeft(until: string): string | null {
 	const [, setTicks] = useState(0);
@@ -36,7 +38,7 @@ export function CodeCard({ code, expiresAt }: Readonly<PairCode>): ReactNode {
 
 	async function share(): Promise<void> {
 		const outcome = await shareMessage(
-			`Keep a journal with me. Open Couples Journal at ${server}, choose Join, and enter ${code}`,
+			invitationMessage({ server, code }),
 		).catch(() => toast('Sharing isn’t available here. Select the code to copy it.'));
 		if (outcome === 'copied') toast('Invitation copied');
 	}
@@ -56,6 +58,17 @@ export function CodeCard({ code, expiresAt }: Readonly<PairCode>): ReactNode {
 		<Card className="p-0">
 			<WaveBanner seed={code} height={72} />
 			<View className="gap-2 p-5 pb-3">
+				{timeLeft && (
+					// Dark on white in either theme, which is what cameras read best.
+					<View
+						accessible
+						role="img"
+						aria-label="QR code of your invitation"
+						className="-mt-14 mb-1 self-center rounded-xl bg-white p-5"
+					>
+						<QRCode value={invitationLink({ server, code })} size={148} />
+					</View>
+				)}
 				<Text variant="overline" className="text-center">
 					Your code
 				</Text>

@@ -18,7 +18,7 @@ export function CreateCard(): ReactNode {
 			<WaveBanner seed="a new circle" height={112} />
 			<View className="gap-1 p-5">
 				<Text variant="heading">I’m here first</Text>
-				<Text tone="muted">You’ll get a code to send to your partner.</Text>
+				<Text tone="muted">You’ll get an invitation to send to your partner.</Text>
 				<Button
 					label="Create circle"
 					isBusy={isBusy}

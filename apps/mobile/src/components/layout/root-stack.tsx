@@ -7,6 +7,7 @@ import { Uniwind } from 'uniwind';
 import { FONTS } from '@/constants/fonts';
 import { useOnboardingStep } from '@/hooks/account/use-onboarding-step';
 import { useSession } from '@/hooks/account/use-session';
+import { usePairingMoment } from '@/hooks/circles/use-pairing-moment';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 import { forgetSharedFiles } from '@/services/share-file';
 
@@ -38,6 +39,7 @@ export function RootStack(): ReactNode {
 	const canDrawText = hasFonts || fontError !== null || process.env.EXPO_OS === 'web';
 	const isReady = step !== 'loading' && canDrawText;
 
+	usePairingMoment();
 	useLayoutEffect(() => Uniwind.setTheme(appearance), [appearance]);
 	useEffect(() => void setBackgroundColorAsync(background), [background]);
 	// An export stays on the device no longer than the next launch or sign-out.
@@ -68,6 +70,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="premium" />
 				<Stack.Screen name="put-back" />
 			</Stack.Protected>
+			<Stack.Screen name="join" />
 		</Stack>
 	);
 }

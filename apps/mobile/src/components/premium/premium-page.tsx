@@ -6,15 +6,16 @@ import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { SubscriptionCard } from '@/components/premium/subscription-card';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { useReadState } from '@/hooks/use-read-state';
-import { useOwnRecord } from '@/hooks/use-runtime';
+import { useAppSelector, useOwnRecord } from '@/hooks/use-runtime';
 
 export function PremiumPage(): ReactNode {
 	const plan = useOwnRecord('billing');
+	const isSwitch = useAppSelector(({ session }) => session.me?.billing === 'local');
 	const read = useReadState(plan ? null : 'item');
 	return (
 		<InnerPage
 			title="Premium"
-			subtitle="One subscription covers you both."
+			subtitle={isSwitch ? 'One switch covers you both.' : 'One subscription covers you both.'}
 			footer={plan && <PremiumActions {...plan} />}
 		>
 			<ReadFallback read={read}>

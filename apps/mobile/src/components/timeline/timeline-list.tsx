@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useCallback } from 'react';
 
+import { FirstStepsCard } from '@/components/circles/first-steps-card';
 import { DraftCards } from '@/components/entries/editor/draft-cards';
 import { LongList } from '@/components/layout/long-list';
 import { DayCard } from '@/components/timeline/day-card';
@@ -47,6 +48,7 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 
 	const header = (
 		<>
+			<FirstStepsCard />
 			<DraftCards visibility="shared" />
 			<OnThisDay />
 		</>

@@ -35,14 +35,14 @@ function edited(
 	};
 }
 
-/** Queues `fields` over an event as it was seen, or as a new one. Resolves to its id. */
+/** Queues `fields` over an event as it was seen, or as a new one, under `id` if given. Resolves to its id. */
 export async function saveEvent(
 	runtime: Runtime,
 	fields: EventFields,
 	over?: EventView,
-	how?: How,
+	{ id, ...how }: How & { readonly id?: string } = {},
 ): Promise<string> {
-	const event = edited(runtime, fields, over);
+	const event = { ...edited(runtime, fields, over), ...(id && { id }) };
 	const before = over && fieldsOf(over);
 	await runtime.account().enqueue(eventPut, { event }, { ...how, base: over?.base, before });
 	return event.id;

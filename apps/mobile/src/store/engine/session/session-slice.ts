@@ -2,6 +2,8 @@ import { signInAttemptSchema, type Me } from '@journal/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import type { Invitation } from '@/utils/invitation';
+
 export const appearanceSchema = z.enum(['system', 'light', 'dark']);
 export type Appearance = z.infer<typeof appearanceSchema>;
 
@@ -28,6 +30,8 @@ export interface SessionState {
 	readonly status: 'loading' | 'signed-out' | 'signed-in';
 	readonly server: string;
 	readonly appearance: Appearance;
+	/** From a link. It waits on the device until someone has paired, or declined it. */
+	readonly invitation: Invitation | null;
 	readonly me: Me | null;
 	readonly awaitedCode: AwaitedCode | null;
 	/** Latest first. The unsent work of each waits on the device. */
@@ -53,6 +57,7 @@ const initialState: SessionState = {
 	...NO_ACCOUNT,
 	status: 'loading',
 	server: '',
+	invitation: null,
 	awaitedCode: null,
 	endedSessions: [],
 	appearance: 'system',

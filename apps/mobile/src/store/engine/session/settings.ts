@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { DeviceServices } from '@/services/device-services';
 import { invalid } from '@/store/engine/app-error';
 import { openRecords } from '@/store/engine/records';
+import { invitationSchema } from '@/utils/invitation';
 import { isExposed, tidyServerAddress } from '@/utils/server-address';
 
 import { appearanceSchema } from './session-slice';
@@ -10,7 +11,7 @@ import { appearanceSchema } from './session-slice';
 export const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');
 const EXPOSED_SERVER = invalid('Use https:// for a server outside your home network.');
 
-const settingsSchema = z.object({ server: z.string(), appearance: appearanceSchema }).partial();
+const settingsSchema = z.object({ server: z.string(), appearance: appearanceSchema, invitation: invitationSchema.nullable() }).partial();
 type Choices = z.infer<typeof settingsSchema>;
 
 /** The choices that belong to the device, whoever is signed in. */
