@@ -75,6 +75,8 @@ tour(['welcome', 'name', 'pairing', 'join'], async ({ newPhone, server }) => {
 	await see(page, 'Private thoughts live here', 'a8-private-empty');
 	await page.getByRole('tab', { name: 'Timeline' }).click();
 	await review(page, 'a9-unpaired');
+	await open('/join#ABC234');
+	await see(page, 'You’re invited', 'a10-invited');
 });
 
 tour(['(tabs)/index', 'write', 'entry/[id]'], async ({ couple: { a, b } }) => {

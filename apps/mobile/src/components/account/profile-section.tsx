@@ -8,10 +8,13 @@ import { TitledGroup } from '@/components/layout/titled-group';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useIsPremiumFree } from '@/hooks/premium/use-is-premium-free';
 
 export function ProfileSection(): ReactNode {
 	const { me, isPremium } = useCouple();
 	const [isRenaming, setIsRenaming] = useState(false);
+	const isSwitch = useIsPremiumFree();
+	const freePlan = isSwitch ? 'Premium is free to switch on' : 'Free';
 	const close = (): void => setIsRenaming(false);
 	return (
 		<TitledGroup title="You">
@@ -25,7 +28,7 @@ export function ProfileSection(): ReactNode {
 				<Row
 					icon={Gem}
 					title="Subscription"
-					detail={isPremium ? 'Premium, for you both' : 'Free'}
+					detail={isPremium ? 'Premium, for you both' : freePlan}
 					onPress={() => router.push('/premium')}
 				/>
 			</RowGroup>

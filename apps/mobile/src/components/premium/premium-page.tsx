@@ -5,12 +5,13 @@ import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { SubscriptionCard } from '@/components/premium/subscription-card';
 import { ReadFallback } from '@/components/ui/read-fallback';
+import { useIsPremiumFree } from '@/hooks/premium/use-is-premium-free';
 import { useReadState } from '@/hooks/use-read-state';
-import { useAppSelector, useOwnRecord } from '@/hooks/use-runtime';
+import { useOwnRecord } from '@/hooks/use-runtime';
 
 export function PremiumPage(): ReactNode {
 	const plan = useOwnRecord('billing');
-	const isSwitch = useAppSelector(({ session }) => session.me?.billing === 'local');
+	const isSwitch = useIsPremiumFree();
 	const read = useReadState(plan ? null : 'item');
 	return (
 		<InnerPage
