@@ -28,7 +28,9 @@ test('a link leads through sign-in and a restart to the join, and on to a first 
 
 	const b = await newPhone({ userAgent: devices['iPhone 15'].userAgent });
 	const sent: string[] = [];
-	b.context.on('request', (request) => sent.push(request.url().split('#')[0], request.headers().referer));
+	b.context.on('request', (request) =>
+		sent.push(request.url().split('#')[0], request.headers().referer),
+	);
 	await b.page.goto(link);
 	await expect(shown(b.page, `tap Join and enter ${code}`)).toBeVisible();
 	await review(b.page, 'invite-welcome');

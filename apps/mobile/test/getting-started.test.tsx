@@ -49,7 +49,10 @@ test('a link for another server changes nothing on a phone that is signed in', a
 	const route = nativeLink({ server: 'https://journal.example.test', code: 'ABC234' });
 	const { runtime } = await openApp({ as: await server.signIn('Ben'), route });
 	await screen.findByText('That’s another server');
-	expect(runtime.store.getState().session).toMatchObject({ server: server.url, invitation: null });
+	expect(runtime.store.getState().session).toMatchObject({
+		server: server.url,
+		invitation: null,
+	});
 	await press('Open the journal');
 	await screen.findByText('Create circle');
 });

@@ -59,7 +59,11 @@ export default function PairingScreen(): ReactNode {
 	const uninvited = me?.pairCode ? WORDING.waiting : WORDING.alone;
 	const invited = invitation?.code ? WORDING.invited : WORDING.incomplete;
 	return (
-		<InnerPage {...(invitation ? invited : uninvited)} hasBack={isJournalOpen} actions={<SettingsButton />}>
+		<InnerPage
+			{...(invitation ? invited : uninvited)}
+			hasBack={isJournalOpen}
+			actions={<SettingsButton />}
+		>
 			<View className="gap-3">
 				{invitation ? (
 					<InvitationCard code={invitation.code} />

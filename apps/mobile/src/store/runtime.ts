@@ -247,7 +247,8 @@ export function createRuntime(services: DeviceServices): Runtime {
 				}),
 			setAppearance: (appearance) =>
 				settings.save({ appearance }).catch(reportStorageFailure),
-			setInvitation: (invitation) => settings.save({ invitation }).catch(reportStorageFailure),
+			setInvitation: (invitation) =>
+				settings.save({ invitation }).catch(reportStorageFailure),
 			requestCode: (email) => action(() => signingIn.requestCode(chosenServer(), email)),
 			signIn: (email, code) => action(() => signIn(email, code)),
 			cancelSignIn: () => action(signingIn.end),

@@ -10,7 +10,11 @@ export interface TestSocket {
 }
 
 /** Opens the live socket as the app does, and waits until it is ready. */
-export async function openLiveSocket(address: string, token: string, options?: ClientOptions): Promise<TestSocket> {
+export async function openLiveSocket(
+	address: string,
+	token: string,
+	options?: ClientOptions,
+): Promise<TestSocket> {
 	const socket = new WebSocket(`${address.replace('http', 'ws')}${LIVE_PATH}`, options);
 	await once(socket, 'open');
 	socket.send(JSON.stringify({ token }));

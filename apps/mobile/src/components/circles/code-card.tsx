@@ -37,9 +37,9 @@ export function CodeCard({ code, expiresAt }: Readonly<PairCode>): ReactNode {
 	const timeLeft = useTimeLeft(expiresAt);
 
 	async function share(): Promise<void> {
-		const outcome = await shareMessage(
-			invitationMessage({ server, code }),
-		).catch(() => toast('Sharing isn’t available here. Select the code to copy it.'));
+		const outcome = await shareMessage(invitationMessage({ server, code })).catch(() =>
+			toast('Sharing isn’t available here. Select the code to copy it.'),
+		);
 		if (outcome === 'copied') toast('Invitation copied');
 	}
 

@@ -19,7 +19,15 @@ interface Props {
 }
 
 /** One offer to a new couple. Once it is done or skipped, it never comes back. */
-export function FirstStep({ name, isDone, title, message, skipLabel, error, children }: Props): ReactNode {
+export function FirstStep({
+	name,
+	isDone,
+	title,
+	message,
+	skipLabel,
+	error,
+	children,
+}: Props): ReactNode {
 	const [steps, setSteps] = useFirstSteps();
 	const isOffered = steps.includes(name);
 	const end = (): void => setSteps(steps.filter((step) => step !== name));

@@ -55,7 +55,12 @@ function StartStep({ circleId }: { readonly circleId: string }): ReactNode {
 			skipLabel="Skip the date"
 			error={error}
 		>
-			<Button size="sm" variant="secondary" label="Pick the day" onPress={() => setIsPicking(true)} />
+			<Button
+				size="sm"
+				variant="secondary"
+				label="Pick the day"
+				onPress={() => setIsPicking(true)}
+			/>
 			<DatePickerSheet
 				isOpen={isPicking}
 				onClose={() => setIsPicking(false)}
@@ -70,7 +75,9 @@ function StartStep({ circleId }: { readonly circleId: string }): ReactNode {
 
 function QuestionStep(): ReactNode {
 	const prompt = usePrompts('memories', '').find(({ id }) => id === FIRST_PROMPT);
-	const stage = useAppSelector((state) => selectReveals(state).get(prompt?.questionId ?? '')?.stage);
+	const stage = useAppSelector(
+		(state) => selectReveals(state).get(prompt?.questionId ?? '')?.stage,
+	);
 	const { askPrompt } = useRevealStart();
 	const { run, isBusy, error } = useAttempt();
 	if (!prompt) return null;

@@ -18,7 +18,8 @@ function useLinkedInvitation(ownServer: string): Invitation {
 	const params = useLocalSearchParams();
 	const code = codeOfLink(String(params['#'] ?? params.code ?? ''));
 	// A browser reaches only the server that the page came from.
-	const named = process.env.EXPO_OS === 'web' ? null : tidyServerAddress(String(params.server ?? ''));
+	const named =
+		process.env.EXPO_OS === 'web' ? null : tidyServerAddress(String(params.server ?? ''));
 	return { server: named ?? ownServer, code };
 }
 

@@ -16,7 +16,9 @@ export function PremiumPage(): ReactNode {
 	return (
 		<InnerPage
 			title="Premium"
-			subtitle={isSwitch ? 'One switch covers you both.' : 'One subscription covers you both.'}
+			subtitle={
+				isSwitch ? 'One switch covers you both.' : 'One subscription covers you both.'
+			}
 			footer={plan && <PremiumActions {...plan} />}
 		>
 			<ReadFallback read={read}>

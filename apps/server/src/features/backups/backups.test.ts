@@ -40,7 +40,11 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 		expect(statSync(join(latest, 'photos', path.slice(0, 2), path)).nlink).toBe(2);
 
 		const restored = { DATA_DIR: scratchFolder() };
-		await restore(restored, latest, createLog(() => undefined));
+		await restore(
+			restored,
+			latest,
+			createLog(() => undefined),
+		);
 		const again = await scratchServer({ env: restored, inMemory: false });
 		again.setTime(new Date(time.now));
 		const entry = await (await again.signIn(a.email)).call('getEntry', { params: { id } });
@@ -59,10 +63,18 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 		time.now += 28 * DAY_MS;
 		const later = await start();
 		await later.jobs.drain();
-		expect(backups()).toEqual(['journal-2020-01-01', 'nightly-2027-03-10', 'nightly-2027-04-07']);
+		expect(backups()).toEqual([
+			'journal-2020-01-01',
+			'nightly-2027-03-10',
+			'nightly-2027-04-07',
+		]);
 		time.now += DAY_MS;
 		await later.jobs.drain();
-		expect(backups()).toEqual(['journal-2020-01-01', 'nightly-2027-04-07', 'nightly-2027-04-08']);
+		expect(backups()).toEqual([
+			'journal-2020-01-01',
+			'nightly-2027-04-07',
+			'nightly-2027-04-08',
+		]);
 	});
 
 	test('a folder that cannot be used stops the start, by name', async () => {
@@ -76,7 +88,10 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 	});
 });
 
-test.runIf(ON_POSTGRES)('on PostgreSQL, BACKUP_DIR stops the start and says what to do', async () => {
-	const starting = scratchServer({ env: { BACKUP_DIR: scratchFolder() } });
-	await expect(starting).rejects.toThrow(/^BACKUP_DIR: .*pg_dump/);
-});
+test.runIf(ON_POSTGRES)(
+	'on PostgreSQL, BACKUP_DIR stops the start and says what to do',
+	async () => {
+		const starting = scratchServer({ env: { BACKUP_DIR: scratchFolder() } });
+		await expect(starting).rejects.toThrow(/^BACKUP_DIR: .*pg_dump/);
+	},
+);

@@ -59,7 +59,11 @@ async function linkPhoto(from: string, to: string, name: string): Promise<boolea
 	);
 }
 
-async function takeBackup({ config, photos, log }: Context, folder: string, previous?: string): Promise<void> {
+async function takeBackup(
+	{ config, photos, log }: Context,
+	folder: string,
+	previous?: string,
+): Promise<void> {
 	const draft = `${folder}.part`;
 	const target = {
 		...backupIn(draft),

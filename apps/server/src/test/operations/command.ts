@@ -49,7 +49,11 @@ export async function runCommand(
 }
 
 /** Starts `couples-journal`, under `wrapper` if there is one, and waits until it listens. */
-export async function startProcess(env: Env, wrapper: string[] = [], args: string[] = []): Promise<ServerProcess> {
+export async function startProcess(
+	env: Env,
+	wrapper: string[] = [],
+	args: string[] = [],
+): Promise<ServerProcess> {
 	await (built ??= buildServer());
 	const running = launch([...wrapper, process.execPath, SERVER_PROGRAM, ...args], env);
 	const url = await eventually(() => {

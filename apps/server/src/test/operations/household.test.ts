@@ -51,14 +51,19 @@ async function mailProvider() {
 
 function sampleApp(): string {
 	const folder = scratchFolder();
-	for (const name of ['index.html', 'manifest.webmanifest']) writeFileSync(join(folder, name), '{}');
+	for (const name of ['index.html', 'manifest.webmanifest'])
+		writeFileSync(join(folder, name), '{}');
 	return folder;
 }
 
 describe.skipIf(ON_POSTGRES)('a household server', () => {
 	test('mails a code after STARTTLS and the password, and only to those allowed', async () => {
 		const { mailbox, logins, env } = await mailProvider();
-		const server = await startProcess({ ...env, DATA_DIR: scratchFolder(), ALLOWED_EMAILS: ANA });
+		const server = await startProcess({
+			...env,
+			DATA_DIR: scratchFolder(),
+			ALLOWED_EMAILS: ANA,
+		});
 		const { send } = remote(server.url);
 		for (const email of ['stranger@example.com', ANA])
 			expect((await send('POST', '/auth/start', { email })).status).toBe(200);
@@ -114,58 +119,78 @@ describe.skipIf(ON_POSTGRES)('a household server', () => {
 		expect([code, output]).toEqual([1, expect.stringMatching(/^--settings: .*none is not/)]);
 	});
 
-	test.runIf(TEST_CADDY)('runs as the guide says: Caddy passes the socket and a large photo', async () => {
-		const { mailbox, env: mail } = await mailProvider();
-		const settings = join(scratchFolder(), 'journal.env');
-		writeFileSync(settings, fromGuide('dotenv'));
-		// These outrank the file's example addresses. ALLOWED_EMAILS comes from the file.
-		const folders = { DATA_DIR: scratchFolder(), BACKUP_DIR: scratchFolder() };
-		const env = { ...mail, ...folders, WEB_DIR: sampleApp() };
-		const server = await startProcess(env, [], ['--settings', settings]);
-		const { url, rootFile } = await startCaddy(TEST_CADDY, server.url);
-		const ca = readFileSync(rootFile);
-		let token = '';
-		async function send(method: string, path: string, body?: object) {
-			const encoded = body instanceof FormData ? new Response(body) : Response.json(body ?? {});
-			const headers = { ...Object.fromEntries(encoded.headers), authorization: `Bearer ${token}` };
-			const bytes = body && Buffer.from(await encoded.arrayBuffer());
-			const [answer] = await once(request(url + path, { method, headers, ca }).end(bytes), 'response');
-			expect(answer.statusCode).toBe(200);
-			return buffer(answer);
-		}
-		const call = async (...args: Parameters<typeof send>) => JSON.parse(String(await send(...args)));
+	test.runIf(TEST_CADDY)(
+		'runs as the guide says: Caddy passes the socket and a large photo',
+		async () => {
+			const { mailbox, env: mail } = await mailProvider();
+			const settings = join(scratchFolder(), 'journal.env');
+			writeFileSync(settings, fromGuide('dotenv'));
+			// These outrank the file's example addresses. ALLOWED_EMAILS comes from the file.
+			const folders = { DATA_DIR: scratchFolder(), BACKUP_DIR: scratchFolder() };
+			const env = { ...mail, ...folders, WEB_DIR: sampleApp() };
+			const server = await startProcess(env, [], ['--settings', settings]);
+			const { url, rootFile } = await startCaddy(TEST_CADDY, server.url);
+			const ca = readFileSync(rootFile);
+			let token = '';
+			async function send(method: string, path: string, body?: object) {
+				const encoded =
+					body instanceof FormData ? new Response(body) : Response.json(body ?? {});
+				const headers = {
+					...Object.fromEntries(encoded.headers),
+					authorization: `Bearer ${token}`,
+				};
+				const bytes = body && Buffer.from(await encoded.arrayBuffer());
+				const [answer] = await once(
+					request(url + path, { method, headers, ca }).end(bytes),
+					'response',
+				);
+				expect(answer.statusCode).toBe(200);
+				return buffer(answer);
+			}
+			const call = async (...args: Parameters<typeof send>) =>
+				JSON.parse(String(await send(...args)));
 
-		await eventually(() => send('GET', '/health'));
-		const { attempt } = await call('POST', '/auth/start', { email: ANA });
-		const code = await eventually(() => mailbox.codeFor(ANA));
-		({ token } = await call('POST', '/auth/verify', { email: ANA, code, attempt }));
-		const live = await openLiveSocket(url, token, { ca });
-		onTestFinished(() => live.socket.terminate());
+			await eventually(() => send('GET', '/health'));
+			const { attempt } = await call('POST', '/auth/start', { email: ANA });
+			const code = await eventually(() => mailbox.codeFor(ANA));
+			({ token } = await call('POST', '/auth/verify', { email: ANA, code, attempt }));
+			const live = await openLiveSocket(url, token, { ca });
+			onTestFinished(() => live.socket.terminate());
 
-		const raw = { width: 2400, height: 1800, channels: 3 } as const;
-		const noise = sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
-		const photo = await noise.png({ compressionLevel: 0 }).toBuffer();
-		expect(photo.length).toBeGreaterThan(12_000_000);
-		const form = new FormData();
-		form.set('file', new Blob([new Uint8Array(photo)]), 'photo.png');
-		const { path } = await call('POST', '/photos', form);
-		const entry = { text: 'Sample', visibility: 'private', dayKey: '2027-01-01', photoPaths: [path] };
-		const { photos } = await call('PUT', `/entries/${crypto.randomUUID()}`, entry);
-		expect((await sharp(await send('GET', photos[0].url)).metadata()).format).toBe('jpeg');
-		await eventually(async () =>
-			expect(await live.heard()).toContainEqual(expect.objectContaining({ type: 'changed' })),
-		);
+			const raw = { width: 2400, height: 1800, channels: 3 } as const;
+			const noise = sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
+			const photo = await noise.png({ compressionLevel: 0 }).toBuffer();
+			expect(photo.length).toBeGreaterThan(12_000_000);
+			const form = new FormData();
+			form.set('file', new Blob([new Uint8Array(photo)]), 'photo.png');
+			const { path } = await call('POST', '/photos', form);
+			const entry = {
+				text: 'Sample',
+				visibility: 'private',
+				dayKey: '2027-01-01',
+				photoPaths: [path],
+			};
+			const { photos } = await call('PUT', `/entries/${crypto.randomUUID()}`, entry);
+			expect((await sharp(await send('GET', photos[0].url)).metadata()).format).toBe('jpeg');
+			await eventually(async () =>
+				expect(await live.heard()).toContainEqual(
+					expect.objectContaining({ type: 'changed' }),
+				),
+			);
 
-		await eventually(() => expect(server.output()).toContain('Backed up to'));
-		const check = () => runCommand(['--settings', settings, 'check', url], env);
-		expect((await check()).output).toMatch(/no certificate that a phone would trust/);
-		writeFileSync(mail.NODE_EXTRA_CA_CERTS, ca, { flag: 'a' });
-		const healthy = await check();
-		expect(healthy.output).toMatch(
-			/lets this server in.*only to ana@.*its socket.*is sound.*is sound.*Nothing to mend/s,
-		);
-		expect(healthy.code).toBe(0);
-		await server.kill();
-		expect((await check()).output).toMatch(/answered 502. Check that the server is running/);
-	});
+			await eventually(() => expect(server.output()).toContain('Backed up to'));
+			const check = () => runCommand(['--settings', settings, 'check', url], env);
+			expect((await check()).output).toMatch(/no certificate that a phone would trust/);
+			writeFileSync(mail.NODE_EXTRA_CA_CERTS, ca, { flag: 'a' });
+			const healthy = await check();
+			expect(healthy.output).toMatch(
+				/lets this server in.*only to ana@.*its socket.*is sound.*is sound.*Nothing to mend/s,
+			);
+			expect(healthy.code).toBe(0);
+			await server.kill();
+			expect((await check()).output).toMatch(
+				/answered 502. Check that the server is running/,
+			);
+		},
+	);
 });

@@ -35,7 +35,8 @@ export async function startCaddy(
 	const site = fromGuide('caddyfile')
 		.replace('127.0.0.1:3000', new URL(serverUrl).host)
 		.replace('journal.example.com', url);
-	if (!site.startsWith(url)) throw new Error('The guide’s site is no longer the one replaced here.');
+	if (!site.startsWith(url))
+		throw new Error('The guide’s site is no longer the one replaced here.');
 	const file = join(home, 'Caddyfile');
 	writeFileSync(file, CONFINED + site);
 	const caddy = launch([program, 'run', '--config', file], { HOME: home, XDG_DATA_HOME: home });

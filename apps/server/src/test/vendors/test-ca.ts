@@ -9,7 +9,12 @@ interface Holder {
 	readonly der: Buffer;
 }
 
-function certify(name: string, isCa: boolean, issuer?: Holder, extension?: { extname: string; [field: string]: unknown }): Holder {
+function certify(
+	name: string,
+	isCa: boolean,
+	issuer?: Holder,
+	extension?: { extname: string; [field: string]: unknown },
+): Holder {
 	const { publicKey, privateKey } = generateKeyPairSync('ec', {
 		namedCurve: 'P-256',
 		publicKeyEncoding: { type: 'spki', format: 'pem' },
@@ -44,7 +49,12 @@ export function loopbackCertificate(): { key: string; cert: string } {
 export function createTestCa(): { root: Buffer; sign(payload: object): string } {
 	const marker = (oid: string) => ({ extname: oid, extn: '0500' });
 	const root = certify('Test root', true);
-	const intermediate = certify('Test intermediate', true, root, marker('1.2.840.113635.100.6.2.1'));
+	const intermediate = certify(
+		'Test intermediate',
+		true,
+		root,
+		marker('1.2.840.113635.100.6.2.1'),
+	);
 	const leaf = certify('Test leaf', false, intermediate, marker('1.2.840.113635.100.6.11.1'));
 	const x5c = [leaf, intermediate, root].map(({ der }) => der.toString('base64'));
 	return {

@@ -11,7 +11,13 @@ import { appearanceSchema } from './session-slice';
 export const NO_SERVER = invalid('Enter your server’s address, like journal.example.com.');
 const EXPOSED_SERVER = invalid('Use https:// for a server outside your home network.');
 
-const settingsSchema = z.object({ server: z.string(), appearance: appearanceSchema, invitation: invitationSchema.nullable() }).partial();
+const settingsSchema = z
+	.object({
+		server: z.string(),
+		appearance: appearanceSchema,
+		invitation: invitationSchema.nullable(),
+	})
+	.partial();
 type Choices = z.infer<typeof settingsSchema>;
 
 /** The choices that belong to the device, whoever is signed in. */
