@@ -57,10 +57,13 @@ test('a link leads through sign-in and a restart to the join, and on to a first 
 	await Promise.all([a, b].map(({ context }) => context.setOffline(true)));
 	for (const page of pages) await button(page, 'Write my answer').click();
 	await Promise.all([a, b].map(({ context }) => context.setOffline(false)));
+	await expect.poll(async () => (await a.api.call('listQuestions')).items).toHaveLength(1);
 	for (const [index, page] of pages.entries()) {
 		await page.getByRole('textbox', { name: 'Your answer' }).fill(`Sample answer ${index}`);
+		if (page === b.page) await expect(shown(page, 'Answering opens both.')).toBeVisible();
 		await button(page, 'Answer').click();
 	}
+	await button(b.page, 'Answer and reveal').click();
 	await button(a.page, 'Open the envelope').click();
 	await expect(shown(a.page, 'Sample answer 1')).toBeVisible();
 	expect((await a.api.call('listQuestions')).items).toHaveLength(1);

@@ -1,10 +1,14 @@
 import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
 import { Share } from 'react-native';
 
 import { nativeLink } from '@/utils/invitation';
 
 import { press, type } from './screens/gestures';
 import { currentPath, openApp, routes, server } from './screens/open-app';
+
+/** What the router makes of the link that a phone hands it. */
+const routeOfLink = (invitation) => `/${extractExpoPathFromURL([], nativeLink(invitation))}`;
 
 test('a new person signs in, gives a name, shares a code, and moves on when the partner joins', async () => {
 	const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -32,7 +36,7 @@ test('a link by the app’s scheme asks before it sets the server, and outlasts 
 	await first.runtime.session.setServer('journal.example.test');
 	cleanup();
 
-	const route = nativeLink({ server: server.url, code });
+	const route = routeOfLink({ server: server.url, code });
 	await openApp({ route, disk: first.disk });
 	await press('Use this server');
 	await screen.findByText(new RegExp(`invited, with code ${code}`));
@@ -46,7 +50,7 @@ test('a link by the app’s scheme asks before it sets the server, and outlasts 
 });
 
 test('a link for another server changes nothing on a phone that is signed in', async () => {
-	const route = nativeLink({ server: 'https://journal.example.test', code: 'ABC234' });
+	const route = routeOfLink({ server: 'https://journal.example.test', code: 'ABC234' });
 	const { runtime } = await openApp({ as: await server.signIn('Ben'), route });
 	await screen.findByText('That’s another server');
 	expect(runtime.store.getState().session).toMatchObject({

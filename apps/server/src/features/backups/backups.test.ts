@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DAY_MS } from '@journal/core';
@@ -75,6 +75,18 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 			'nightly-2027-04-07',
 			'nightly-2027-04-08',
 		]);
+	});
+
+	test('while backups fail, the last good one stays', async () => {
+		const { env, time, start, backups } = household();
+		const server = await start();
+		for (const days of [0, 1, 40]) {
+			if (days === 40) rmSync(join(env.DATA_DIR, 'journal.sqlite'));
+			time.now += days * DAY_MS;
+			await server.jobs.drain();
+		}
+		expect(backups()).toEqual(['nightly-2027-03-11']);
+		expect(server.logged.join()).toContain('Job backups.nightly failed');
 	});
 
 	test('a folder that cannot be used stops the start, by name', async () => {

@@ -96,7 +96,9 @@ export async function backUpIfDue(ctx: Context): Promise<void> {
 		const latest = nights.at(-1);
 		await takeBackup(ctx, nightlyFolder(root, night), latest && nightlyFolder(root, latest));
 	} finally {
-		// Also after a failure: what people have deleted must not outlive the 30 days.
-		await clearAway(root, shiftDay(night, 1 - NIGHTS_KEPT));
+		// Old ones go after a failure too, except the last: the journal itself may be damaged.
+		const limit = shiftDay(night, 1 - NIGHTS_KEPT);
+		const last = (await nightsIn(root)).at(-1) ?? limit;
+		await clearAway(root, last < limit ? last : limit);
 	}
 }
