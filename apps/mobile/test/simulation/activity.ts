@@ -20,6 +20,7 @@ export interface Actor {
 export interface World {
 	readonly dice: Dice;
 	readonly circleId: string;
+	readonly hasRestores: boolean;
 	readonly people: readonly [Person, Person];
 	readonly actors: readonly Actor[];
 	/** Words that no other text in the schedule has. */
@@ -43,6 +44,11 @@ export interface Activity {
 }
 
 export const stateOf = ({ device }: Actor): RootState => device.runtime.store.getState();
+
+/** False for what a device goes on showing or hiding after a restore, whatever the server has. */
+export function isAgreed(actor: Actor, { id }: { id: string }): boolean {
+	return !stateOf(actor).copy.differences.some((difference) => difference.id === id);
+}
 
 export function refusedIn({ actors }: World): Refused[] {
 	return actors.flatMap((actor) => selectRefused(stateOf(actor)));
@@ -121,14 +127,17 @@ export function createLedger(world: World): Ledger {
 				'on the server': new Set(linesIn([stored, entries])),
 				refused: new Set(linesIn(refusedIn(world).map(({ text }) => text))),
 				'removed by one who saw them': givenUp,
-				discarded: new Set([...discarded].filter((line) => !accepted.has(line))),
+				discarded: new Set(
+					[...discarded].filter((line) => world.hasRestores || !accepted.has(line)),
+				),
 			};
 			for (const line of saved) {
 				const [fate] = Object.entries(fates).find(([, lines]) => lines.has(line)) ?? [];
 				expect(fate, `${line} is lost`).toBeDefined();
 				world.count(`lines of ${kind} ${fate}`);
 			}
-			for (const lines of stored.map(linesIn))
+			// A restore can leave two versions with no known ancestor, and then both stand whole.
+			for (const lines of world.hasRestores ? [] : stored.map(linesIn))
 				expect(lines, 'a line is there twice').toEqual([...new Set(lines)]);
 		},
 	};

@@ -5,9 +5,11 @@ import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
 
-import { createClient } from '../../../server/src/test/client';
+import { createClient, type Client } from '../../../server/src/test/client';
+import { readRecords } from '../../../server/src/test/read-records';
+import { takeSnapshot, type Snapshot } from '../../../server/src/test/rewind';
 import type { TestServer } from '../../../server/src/test/test-server';
-import { deviceOf, queueOf } from '../device/paired-devices';
+import { copyOf, deviceOf, queueOf } from '../device/paired-devices';
 import { createTestClock } from '../device/test-clock';
 
 import { stateOf, type Actor, type World } from './activity';
@@ -21,17 +23,20 @@ import { writingSides } from './sides';
 
 const STEPS = 1500;
 const CALM_ROUNDS = 4;
+const RESTORE_STEPS = 650;
 
 const isSignedIn = (actor: Actor): boolean => stateOf(actor).session.status === 'signed-in';
 
 /**
  * Two people and three devices write under faults, then the network heals. Every storage call,
- * request and reply is one step, and the seed decides which comes next.
+ * request and reply is one step, and the seed decides which comes next. With `hasRestores`, the
+ * server also goes back to a backup now and then.
  */
 export async function runSchedule(
 	server: TestServer,
 	seed: number,
 	count: World['count'],
+	hasRestores = false,
 ): Promise<void> {
 	const dice = createDice(seed);
 	const clock = createTestClock();
@@ -41,6 +46,7 @@ export async function runSchedule(
 	const surprises: unknown[] = [];
 	let written = 0;
 	let isStormy = false;
+	let backup: Snapshot | undefined;
 
 	const newWords = (): string => `<${written++}>`;
 	const world: World = {
@@ -50,6 +56,7 @@ export async function runSchedule(
 		actors,
 		newWords,
 		count,
+		hasRestores,
 		accepted: new Set(),
 		shareable: new Set(),
 		givenUp: new Set(),
@@ -100,15 +107,32 @@ export async function runSchedule(
 			.then(() => (actor.isBusy = false));
 	}
 
-	async function endToken({ device }: Actor): Promise<void> {
+	function clientOf({ device }: Actor): Client {
 		const { token } = z
 			.object({ token: z.string() })
 			.parse(JSON.parse(device.disk.token ?? ''));
-		await createClient(server.app, token).send('signOut');
+		return createClient(server.app, token);
+	}
+
+	async function endToken(actor: Actor): Promise<void> {
+		await clientOf(actor).send('signOut');
 		count('expired token');
 	}
 
+	async function backUpOrRestore(): Promise<void> {
+		if (!backup || dice.chance(0.2)) return void (backup = await takeSnapshot(server.ctx));
+		count('restore');
+		server.advance(3_600_000);
+		await backup.restore();
+		// A restored server has been restarted, which ends every socket.
+		for (const person of [a, b]) {
+			server.ctx.live.signOut(person.id);
+			Object.assign(person, await server.signIn(person.email));
+		}
+	}
+
 	async function takeStep(): Promise<void> {
+		if (hasRestores) server.advance(1000);
 		const actor = dice.pick(actors)!;
 		const { device } = actor;
 		const roll = dice.fraction();
@@ -159,6 +183,8 @@ export async function runSchedule(
 	function checkQueue({ person, device }: Actor): void {
 		for (const write of queueOf(device)) {
 			expect(write.status).toBe('refused');
+			// A restore can lose a write that was accepted, and the version that an open editor has.
+			if (hasRestores) continue;
 			expect(world.accepted.has(write.id), 'sent, yet “Couldn’t send”').toBe(false);
 			// A kill within a save can leave an entry made private, and its edit still to be saved.
 			const wasKilled = [...world.unfinished.values()].includes(write.item);
@@ -167,10 +193,24 @@ export async function runSchedule(
 		}
 	}
 
+	/** Apart from what only this device still knows after a restore. */
+	async function checkCopy(actor: Actor): Promise<void> {
+		const [copy, routes] = [copyOf(actor.device), await readRecords(clientOf(actor))];
+		const { differences } = stateOf(actor).copy;
+		for (const { kind, id, held } of differences) {
+			count(`differences left, ${held ? 'kept' : 'hidden'}`);
+			[copy, routes].forEach((records) => records.delete(`${kind} ${id}`));
+		}
+		expect(copy).toEqual(routes);
+	}
+
 	try {
 		await settleAll();
 		isStormy = true;
-		for (let index = 0; index < STEPS; index++) await takeStep();
+		for (let index = 0; index < STEPS; index++) {
+			if (hasRestores && index % RESTORE_STEPS === 100) await backUpOrRestore();
+			await takeStep();
+		}
 		await heal();
 		await reviewHeld();
 		expect(surprises).toEqual([]);
@@ -185,6 +225,7 @@ export async function runSchedule(
 		const leaked = [...network.everShared].filter((line) => !world.shareable.has(line));
 		expect(leaked, 'private words were shared').toEqual([]);
 		actors.forEach(checkQueue);
+		for (const actor of actors) await checkCopy(actor);
 		for (const activity of activities) await activity.check();
 	} finally {
 		actors.forEach(({ device }) => device.kill());

@@ -163,7 +163,7 @@ test('what a newer server sends is skipped, and shows once the app understands i
 	await b.write({ text: 'Still here' });
 	await phone.settle();
 	expect(daysOn(phone)).toMatchObject([{ entries: [{ text: 'Still here' }], events: [] }]);
-	expect(stateOf(phone).copy.error).toBeNull();
+	expect(stateOf(phone).copy.error?.code).toBe('update_needed');
 
 	// The app cannot be updated here, so the stored record is made one that it knows.
 	const [key] = partKeys(phone, 'unshown');

@@ -273,6 +273,17 @@ describe.each(['restore', 'rewind'] as const)('after a %s', (how) => {
 	});
 });
 
+test('lost words are kept though their entry is deleted by someone who never saw them', async () => {
+	const { a, mine } = await pairWithPhones();
+	const { id, version } = await a.write();
+	const backup = await backUp(mine);
+	await a.write({ text: 'Never seen', baseVersion: version }, id);
+	await backup.restore();
+	await (await server.signIn(a.email)).call('deleteEntry', { params: { id } });
+	expect(await onServer(await comeBack(mine, a))).toEqual([]);
+	expect(textsOf(selectRefused(stateOf(mine)))).toEqual(['Never seen']);
+});
+
 test('a phone that only heard of the leaving deletes nothing from the circle', async () => {
 	const { a, b } = await server.pair();
 	await a.write({ text: 'Stays' });

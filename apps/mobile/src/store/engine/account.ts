@@ -193,14 +193,13 @@ export function createAccount(
 			await preferences.set(name, value).catch(context.reportStorageFailure);
 		},
 		async open(me) {
-			const recentMonths = copy.load();
+			const queued = queue.load();
+			const recentMonths = copy.load(queued);
 			const { found } = await preferences.list(z.unknown());
 			// The queue goes first: it removes the drafts that its writes have saved.
-			const unreadableCount = (await queue.load()) + (await drafts.load());
+			const unreadableCount = (await queued) + (await drafts.load());
 			await upgradeNoteDrafts(drafts, () => store.getState().session.hasStorageFailed);
 			await recentMonths;
-			for (const write of store.getState().outbox.writes)
-				if (write.wasTried) copy.expect(write);
 			dispatch(
 				sessionChanged({
 					status: 'signed-in',

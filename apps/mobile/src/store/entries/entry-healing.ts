@@ -37,7 +37,7 @@ function cureDeleted(served: Entry | undefined, scene: Scene): Cure<Entry> {
 	return { steps: [...hide, step(entryDelete, { id }, { base, label: 'Deletions' })] };
 }
 
-function cureOwn(held: Entry, served: Entry | undefined, scene: Scene): Cure<Entry> {
+function cureOwn(held: Entry, served: Entry | null | undefined, scene: Scene): Cure<Entry> {
 	const { id, circleId, createdAt: writtenAt } = held;
 	const base = baseOver(served, held, scene);
 	if (base === undefined) return {};
@@ -59,9 +59,9 @@ function cureOwn(held: Entry, served: Entry | undefined, scene: Scene): Cure<Ent
 
 export const entryHealer: Healer<Entry> = {
 	cure(held, served, scene) {
+		if (held?.authorId === scene.userId) return cureOwn(held, served, scene);
 		if (served === null) return {};
 		if (!held) return cureDeleted(served, scene);
-		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
 		return isBehind(served, held) && !(served && areAlike(held, served)) ? { keep: held } : {};
 	},
 	versions: { of: ({ version }) => version, areAlike },

@@ -7,7 +7,7 @@ import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import { timedName, timeOfName } from '@/store/engine/records';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
-import { dropSeenPhotos, pickedPathOf, serverFileOf, serverPathOf, suffixOf } from './photo-names';
+import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from './photo-names';
 
 export { keptFileOf } from './photo-names';
 
@@ -18,8 +18,6 @@ const GRACE_MS = 3_600_000;
 export interface KeptPhotos {
 	/** Copies a picked photo out of the system's cache. Its path then names that copy. */
 	keep(picked: PickedPhoto): Promise<PhotoFile>;
-	/** A photo of the server's as if it had just been picked, so that a write uploads it again. */
-	pickAgain(photo: PhotoFile): Promise<PhotoFile | null>;
 	readonly load: LoadPhoto;
 	/**
 	 * Removes the files that no record, write or draft names. Without `inRecords`, which must hold
@@ -47,10 +45,6 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 	return {
 		keep: (picked) =>
 			copy(picked).catch(() => dropSeenPhotos(photoFiles).then(() => copy(picked))),
-		async pickAgain({ path, width, height }) {
-			const uri = await photoFiles.uriOf(serverFileOf(path, 'full', suffix));
-			return uri === null ? null : copy({ uri, width, height });
-		},
 		load: createPhotoLoader(context),
 		async sweep(inRecords) {
 			const spare = (await ownFiles()).filter((name) => {

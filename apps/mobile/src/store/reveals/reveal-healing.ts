@@ -124,6 +124,9 @@ export const revealHealer: Healer<Reveal> = {
 
 		if (held.state === 'revealed') return cureRevealed(held, served ?? undefined, scene);
 		const steps = openSteps(held, served ?? undefined, scene);
+		// Its owner's side has been written since, and that is what they should see from now on.
+		const isOvertaken = served && served.ownVersion > held.ownVersion;
+		if (isOvertaken && steps.every(({ kind }) => scene.queued.includes(kind))) return {};
 		const isUnderWay = steps.some(
 			({ kind }) => scene.isSending || !scene.queued.includes(kind),
 		);

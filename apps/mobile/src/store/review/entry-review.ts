@@ -1,6 +1,7 @@
 import { entryBodySchema, mergeEntry, photoAllowance } from '@journal/core';
 
 import { selectCouple } from '@/store/circles/couple';
+import { STALE } from '@/store/engine/healing/healer';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { editable, type Write } from '@/store/engine/outbox/write-kind';
 import { audienceOf, narrowestAudience, visibilityOf } from '@/store/entries/audience';
@@ -41,8 +42,11 @@ export function unsentEntry(state: RootState, write: Write<EntryPayload>): Unsen
 	const visibility = visibilityOf(
 		narrowestAudience(openCircleId, audienceOf(payload), audienceOf(shown ?? payload)),
 	);
+	// A photo that a restore lost is on this device under its old path, and is uploaded again.
+	const isHere = (path: string): boolean =>
+		Boolean(keptFileOf(path)) || write.base === null || write.base === STALE;
 	if (!shown || (shown.circleId ?? openCircleId) !== openCircleId) {
-		const photos = payload.photos.filter(({ path }) => keptFileOf(path));
+		const photos = payload.photos.filter(({ path }) => isHere(path));
 		return { content: contentOf({ ...payload, visibility, photos }), fits: false };
 	}
 
@@ -55,7 +59,7 @@ export function unsentEntry(state: RootState, write: Write<EntryPayload>): Unsen
 		current.photoPaths.includes(photo.path)
 			? [photo]
 			: payload.photos.filter(
-					({ path }) => keptFileOf(path) && (notes[path] ?? path) === photo.path,
+					({ path }) => isHere(path) && (notes[path] ?? path) === photo.path,
 				),
 	);
 	const hasRoom =

@@ -11,14 +11,17 @@ import { createProfile } from '@/store/engine/session/profile';
 import { createTurns } from '@/utils/in-turn';
 
 import { copyChanged } from './copy-slice';
-import { circleOf, createMonths, keyOf, recordOf } from './months';
+import { circleOf, createMonths, keyOf, recordOf, UNSHOWN } from './months';
 import { createSentWrites } from './sent-writes';
 import { createStoredCopy, START, type Position } from './stored-copy';
 
 /** The device's copy of the journal, kept up to date by `GET /sync`. */
 export interface Copy {
-	/** Resolves once the recent months are in the store. The rest follow by themselves. */
-	load(): Promise<void>;
+	/**
+	 * Resolves once the recent months are in the store. The rest follow by themselves. No sync begins
+	 * before the queue is read, since what waits there decides what a sync has to do.
+	 */
+	load(queued: Promise<unknown>): Promise<void>;
 	/** Resolves once a sync that began after this call has ended. A failed one is tried again. */
 	sync(): Promise<void>;
 	/** Syncs after `ms` at the latest, so that several reasons to sync cost one request. */
@@ -33,6 +36,11 @@ export interface Copy {
 	markReportSeen(): Promise<void>;
 	/** Resolves once nothing more will be stored. */
 	stop(): Promise<void>;
+}
+
+/** An unknown kind is no sign of trouble, but a record of a known kind should have been shown. */
+function isUnreadable({ kind, record }: SyncItem): boolean {
+	return record !== null && isRecordKind(kind);
 }
 
 export function createCopy(context: AccountContext, queue: Queue, onMaySend: () => void): Copy {
@@ -190,9 +198,10 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 			try {
 				await catchUp();
 				failures = 0;
-				const { error, isCatchingUp } = getState().copy;
-				if (error || isCatchingUp)
-					dispatch(copyChanged({ error: null, isCatchingUp: false }));
+				const error = months.itemsOf(UNSHOWN).some(isUnreadable) ? UPDATE_NEEDED : null;
+				const { copy } = getState();
+				if (copy.error !== error || copy.isCatchingUp)
+					dispatch(copyChanged({ error, isCatchingUp: false }));
 			} catch (thrown) {
 				const error = toAppError(thrown);
 				dispatch(copyChanged({ error, isCatchingUp: false }));
@@ -220,11 +229,13 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 			if (isBehind) void sync();
 			return !isBehind;
 		},
-		load() {
+		load(queued) {
 			const recent = inTurn(() =>
 				Promise.all([stored.loadRecent(), healing.load()]).then(show),
 			);
 			void inTurn(async () => {
+				await Promise.allSettled([queued]);
+				for (const write of writes()) if (write.wasTried) sentWrites.expect(write);
 				if (stored.hasOlder()) await context.services.firstPaint();
 				position = await stored.loadOlder();
 				show();

@@ -87,11 +87,12 @@ export function isBehind(served: Saved | undefined, held: Saved): boolean {
 
 /** The base for putting `held` back, or undefined if it has nothing that the server has lost. */
 export function baseOver(
-	served: Saved | undefined,
+	served: Saved | null | undefined,
 	held: Saved,
 	{ lost }: Scene,
 ): number | null | undefined {
-	if (isBehind(served, held)) return served?.version ?? null;
+	// Whoever deleted or saved it since the restore may not have seen what was lost.
+	if (served !== null && isBehind(served, held)) return served?.version ?? null;
 	return held.updatedAt > lost.after ? STALE : undefined;
 }
 

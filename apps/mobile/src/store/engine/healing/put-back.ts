@@ -17,7 +17,8 @@ interface Case<Record> {
 }
 
 function isStep(write: StoredWrite, step: Step): boolean {
-	return write.kind === step.kind && isSame(write.payload, step.payload);
+	const isBased = step.base === 'previous step' || write.base === (step.base ?? null);
+	return isBased && write.kind === step.kind && isSame(write.payload, step.payload);
 }
 
 /**
@@ -51,8 +52,12 @@ export async function putBack<Record>(
 		if (base === null || pending.some((write) => write.id === base)) continue;
 		const { version } = await queue.receiptFor(base);
 		const earlier = own.find((write) => write.version === version && write.id !== id);
-		await queue.amend(id, {
-			base: earlier?.id ?? (version === versions.of(held) ? next : STALE),
-		});
+		const rebased = earlier?.id ?? (version === versions.of(held) ? next : STALE);
+		// A merge must not take what the server has lost for something that was taken out on purpose.
+		const isUnrelated = rebased === STALE || rebased === null;
+		await queue.amend(
+			id,
+			isUnrelated ? { base: rebased, before: undefined } : { base: rebased },
+		);
 	}
 }
