@@ -79,7 +79,7 @@ tour(['welcome', 'name', 'pairing', 'join'], async ({ newPhone, server }) => {
 	await see(page, 'You’re invited', 'a10-invited');
 });
 
-tour(['(tabs)/index', 'write', 'entry/[id]'], async ({ couple: { a, b } }) => {
+tour(['(tabs)/index', 'write', 'entry/[id]', 'photos'], async ({ couple: { a, b } }) => {
 	const { page } = a;
 	await see(page, 'Timeline', 'b1-timeline-empty');
 	await peek(page, 'Jump to a date', 'Jump to a date', 'b2-jump');
@@ -101,6 +101,8 @@ tour(['(tabs)/index', 'write', 'entry/[id]'], async ({ couple: { a, b } }) => {
 	await b.write({ text: OTHER_SCRIPTS, dayKey: utcToday() });
 	await see(page, /今日/, 'b9-timeline');
 	await expect(shown(page, 'Pending')).toHaveCount(0);
+	await a.open('/photos');
+	await peek(page, /^Photo from/, 'Photos', 'b10-grid');
 	const { items } = await b.call('listEntries');
 	await a.open(`/entry/${items.find(({ authorId }) => authorId === a.id)?.id}`);
 	await see(page, /last train/, 'c1-entry');

@@ -15,7 +15,7 @@ import { PARTNERS, startDemo } from './start-demo';
 const FOLDER = join(ROOT, 'docs/screenshots');
 const TIME_ZONE = 'Europe/London';
 const SETTLE_MS = 2500;
-const IN_STRIP = ['timeline', 'day', 'question', 'dates', 'mood'];
+const IN_STRIP = ['timeline', 'day', 'question', 'photos', 'dates'];
 const GAP = 24;
 const RADIUS = 28;
 
@@ -66,6 +66,7 @@ try {
 		day: `/day/${dayKeyAt(new Date(), TIME_ZONE)}`,
 		question: `/question/${revealed.id}`,
 		dates: '/together?tab=dates',
+		photos: '/photos',
 		mood: '/mood',
 		insights: '/insights',
 	};
@@ -79,6 +80,11 @@ try {
 		await save(sharp(screen), name);
 		if (IN_STRIP.includes(name)) forStrip.push(screen);
 	}
+	await page.goto(app);
+	await page.getByRole('button', { name: 'Jump to a date' }).click();
+	await page.getByRole('button', { name: 'Previous month' }).click();
+	await page.waitForTimeout(SETTLE_MS);
+	await save(sharp(await page.screenshot()), 'calendar');
 	await page.emulateMedia({ colorScheme: 'dark' });
 	await save(sharp(await capture(page, app)), 'timeline-dark');
 	await save(await strip(forStrip), 'strip');

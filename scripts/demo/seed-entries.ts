@@ -46,11 +46,18 @@ async function write(
 	body: Pick<EntryBody, 'dayKey'> & Partial<EntryBody>,
 ): Promise<void> {
 	const person = circle[who];
-	const upload = scene && (await person.upload(await drawPhoto(scene, circle.random)));
+	const photoPaths: string[] = [];
+	// A day by the sea or in the hills comes home with several.
+	const scenes =
+		scene === 'sea' || scene === 'hills' ? ([scene, 'sunset', scene] as const) : [scene];
+	for (const one of scenes) {
+		if (one)
+			photoPaths.push((await person.upload(await drawPhoto(one, circle.random))).json().path);
+	}
 	await person.write({
 		text,
 		mood,
-		photoPaths: upload ? [upload.json().path] : [],
+		photoPaths,
 		place: scene === 'sea' || scene === 'hills' ? PLACES[scene] : null,
 		...body,
 	});

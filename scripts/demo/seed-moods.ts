@@ -7,6 +7,8 @@ export const seedMoods: Seed = async ({ a, b, days, day, travel, random }) => {
 	for (let daysAgo = days; daysAgo >= 0; daysAgo--) {
 		travel(daysAgo, '21:00');
 		for (const [index, person] of [a, b].entries()) {
+			// Today's is left for Alex to log.
+			if (daysAgo === 0 && person === a) continue;
 			if (daysAgo > 6 && random() < 0.12) continue;
 			const swell = Math.cos(daysAgo / 19) + 0.8 * Math.sin(daysAgo / 4 + index * 2);
 			const weekend = weekdayOf(day(daysAgo)) >= 5 ? 1 : 0;

@@ -60,6 +60,7 @@ test('iOS names only the permissions that the docs list', () => {
 		'NSLocationWhenInUseUsageDescription',
 		// These two are never asked for. The App Store wants a text for whatever a library links.
 		'NSMotionUsageDescription',
+		'NSPhotoLibraryAddUsageDescription',
 		'NSPhotoLibraryUsageDescription',
 	]);
 	expect(infoPlist.UIBackgroundModes).toBeUndefined();

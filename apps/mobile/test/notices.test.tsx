@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { dayKeyAt, instantAt, shiftDay } from '@journal/core';
+import { dayKeyAt, instantAt, shiftDay, wallClockAt } from '@journal/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
@@ -32,6 +32,32 @@ beforeEach(() => {
 		scheduled.set(request.identifier, request),
 	);
 	phone.cancelScheduledNotificationAsync.mockImplementation(async (id) => scheduled.delete(id));
+});
+
+test('the evening reminder is off until chosen, and skips a day on which I wrote', async () => {
+	const { a } = await server.pair();
+	// A zone in which the evening is still to come.
+	const timeZone = ['UTC', 'Pacific/Auckland'].find(
+		(zone) => wallClockAt(new Date(), zone).time < '20:00',
+	);
+	jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
+	const today = dayKeyAt(new Date(), timeZone);
+	await openApp({ as: a, route: '/settings' });
+	const toggle = await screen.findByRole('switch', { name: 'Evening reminder' });
+	expect(scheduled.size).toBe(0);
+	fireEvent.press(toggle);
+	await waitFor(() => expect(scheduled.size).toBe(14));
+	expect(scheduled.get(`evening:${today}`).trigger).toMatchObject(
+		Platform.OS === 'ios'
+			? { hour: 21 }
+			: { date: instantAt(today, '21:00', timeZone).getTime() },
+	);
+
+	await a.write({ visibility: 'private', dayKey: today });
+	await waitFor(() => expect(scheduled.has(`evening:${today}`)).toBe(false));
+	expect(scheduled.size).toBe(13);
+	fireEvent.press(toggle);
+	await waitFor(() => expect(scheduled.size).toBe(0));
 });
 
 test('reminders follow the partner’s edits, a new zone and leaving', async () => {

@@ -20,6 +20,7 @@ import { browsers } from './migrations/0014-browsers';
 import { promptsAndSearch } from './migrations/0015-prompts-and-search';
 import { replies } from './migrations/0018-replies';
 import { sidePhotos } from './migrations/0019-side-photos';
+import { memoryDays } from './migrations/0030-memory-days';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -41,6 +42,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0015-prompts-and-search': promptsAndSearch,
 	'0018-replies': replies,
 	'0019-side-photos': sidePhotos,
+	'0030-memory-days': memoryDays,
 };
 
 export async function migrate({ db, kind }: Database): Promise<void> {

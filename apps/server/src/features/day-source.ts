@@ -13,11 +13,13 @@ export interface DayWindow {
 	readonly days: number;
 	/** When it is known that no earlier day is needed. */
 	readonly from?: string;
+	/** The day on which the journal began. */
+	readonly began?: string;
 }
 
 /** What a feature adds to the Timeline and to Day Detail. */
 export interface DaySource<Brief, Detail> {
-	/** What `daysOf` needs of everything in the window. Older things do no harm. */
+	/** What `daysOf` needs of everything in the window. Things outside it do no harm. */
 	inWindow(scope: DayScope, window: DayWindow): Promise<Brief[]>;
 	onDay(scope: DayScope, dayKey: string): Promise<Detail[]>;
 }

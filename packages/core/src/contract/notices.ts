@@ -14,7 +14,7 @@ export const noticeKindField = z.enum([
 
 /** What a tap on a notice or a reminder opens. */
 export const noticeTargetSchema = z.object({
-	subject: z.enum(['entry', 'memory', 'question', 'event', 'session']),
+	subject: z.enum(['entry', 'memory', 'question', 'event', 'session', 'evening']),
 	subjectId: z.string(),
 });
 
@@ -48,8 +48,19 @@ export function isPushEndpoint(address: string): boolean {
 	return PUSH_ENDPOINT.test(address);
 }
 
+const HOUR_MESSAGE = 'eveningHour is a whole hour from 0 to 23, or null.';
+/** When the evening reminder rings. Null turns it off. */
+export const eveningHourField = z
+	.int(HOUR_MESSAGE)
+	.min(0, HOUR_MESSAGE)
+	.max(23, HOUR_MESSAGE)
+	.nullable();
+
 /** The reminders that a browser wants from the server. A phone schedules its own. */
-export const reminderChoicesSchema = z.object({ dates: toggleField.default(true) });
+export const reminderChoicesSchema = z.object({
+	dates: toggleField.default(true),
+	eveningHour: eveningHourField.default(null),
+});
 
 export const browserSchema = z.object({
 	service: z.literal('web'),
@@ -91,6 +102,7 @@ export interface BrowserPush {
 /** The screen that a tap opens. */
 export function routeOf({ kind, subject, subjectId }: Tapped): `/${string}` {
 	if (subject === 'session') return '/settings';
+	if (subject === 'evening') return '/write';
 	const id = encodeURIComponent(subjectId);
 	return kind === 'roulette' ? `/roulette?event=${id}` : `/${subject}/${id}`;
 }

@@ -4,7 +4,7 @@ import { entrySchema } from './entries';
 import { eventKindField, occurrenceSchema } from './events';
 import { circleScope, dayKeyField, dayParams, pageOf, pageQuery } from './fields';
 import { moodLogSchema } from './moods';
-import { memorySchema } from './reveals';
+import { memorySchema, questionSchema } from './reveals';
 import { bare, type RouteTable } from './route';
 
 export const timelineEntrySchema = z.object({
@@ -23,7 +23,10 @@ export const timelineDaySchema = z.object({
 	/** Every shared entry of the day, newest first. */
 	entries: z.array(timelineEntrySchema),
 	moods: z.array(moodLogSchema.pick({ userId: true, value: true })),
+	/** Those revealed on this day, and the revealed ones that tell of it. */
 	memories: z.array(z.object({ id: z.string(), title: z.string() })),
+	/** Those revealed on this day. */
+	questions: z.array(z.object({ id: z.string(), text: z.string() })),
 	events: z.array(z.object({ id: z.string(), title: z.string(), kind: eventKindField })),
 });
 
@@ -33,6 +36,7 @@ export const daySchema = z.object({
 	entries: z.array(entrySchema),
 	moods: z.array(moodLogSchema),
 	memories: z.array(memorySchema),
+	questions: z.array(questionSchema),
 	events: z.array(occurrenceSchema),
 });
 

@@ -4,7 +4,7 @@ import { DAY_MS, dayKeyAt, daysBetween, instantAt, shiftDay } from './day-keys';
 import { occurrencesOf, sameDateIn, type Schedule } from './events';
 
 export const REMINDER_HOUR = 9;
-export const REMINDER_TIME = `0${REMINDER_HOUR}:00`;
+export const REMINDER_TIME = timeOfHour(REMINDER_HOUR);
 /** iOS keeps this many scheduled notifications for an app, and drops the rest. */
 export const MAX_REMINDERS = 64;
 
@@ -104,4 +104,27 @@ export function planReminders<Event extends Dated>(
 		.slice(0, MAX_REMINDERS)
 		.map((reminder) => ({ ...reminder, at: ringsAt(reminder.dayKey) }));
 	return { reminders, marks: [...rung, ...reminders.map(({ key, at }) => ({ key, at }))] };
+}
+
+export const EVENING_REMINDER = 'A line about today, if you feel like it.';
+/** A phone whose app stays closed for this many days stops reminding. */
+const EVENINGS_AHEAD = 14;
+
+/** "09:00" for 9. */
+export function timeOfHour(hour: number): string {
+	return `${String(hour).padStart(2, '0')}:00`;
+}
+
+/** The evenings on which a phone should ring, soonest first. A day with writing in it is skipped. */
+export function planEvenings(
+	hour: number,
+	now: Date,
+	timeZone: string,
+	hasWrittenToday: boolean,
+): { dayKey: string; at: number }[] {
+	const today = dayKeyAt(now, timeZone);
+	return Array.from({ length: EVENINGS_AHEAD }, (_, ahead) => shiftDay(today, ahead))
+		.filter((dayKey) => !hasWrittenToday || dayKey !== today)
+		.map((dayKey) => ({ dayKey, at: instantAt(dayKey, timeOfHour(hour), timeZone).getTime() }))
+		.filter(({ at }) => at > now.getTime());
 }

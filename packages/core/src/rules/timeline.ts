@@ -1,12 +1,15 @@
 import type { Entry } from '../contract/entries';
-import type { OccurrenceTime } from '../contract/events';
+import type { Occurrence } from '../contract/events';
 import type { MoodLog } from '../contract/moods';
 import type { Reveal } from '../contract/reveals';
 
 export type DatedEntry = Pick<Entry, 'id' | 'dayKey' | 'createdAt'>;
 type DatedMood = Pick<MoodLog, 'userId' | 'dayKey'>;
-export type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedAt'>;
-type DatedEvent = Pick<OccurrenceTime, 'occursOn'>;
+export type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedAt'> & {
+	/** The day that a memory tells of. */
+	readonly date?: string | null;
+};
+type DatedEvent = Pick<Occurrence, 'occursOn' | 'recursYearly'>;
 
 /** All that one day of a circle holds. The app keeps whole records in it, the server less. */
 export interface DayOf<AnEntry, AMood, AReveal, AnEvent> {
@@ -14,8 +17,9 @@ export interface DayOf<AnEntry, AMood, AReveal, AnEvent> {
 	/** Newest first. */
 	readonly entries: AnEntry[];
 	readonly moods: AMood[];
-	/** In the order in which they were revealed. */
+	/** Memories and questions are each in the order in which they were revealed. */
 	readonly memories: AReveal[];
+	readonly questions: AReveal[];
 	/** In the order in which they were given. */
 	readonly events: AnEvent[];
 }
@@ -32,26 +36,43 @@ export function newestEntryFirst(one: DatedEntry, other: DatedEntry): number {
 	);
 }
 
-function firstRevealedFirst(one: DatedReveal, other: DatedReveal): number {
+export function firstRevealedFirst(one: DatedReveal, other: DatedReveal): number {
 	return compare(one.revealedAt ?? '', other.revealedAt ?? '') || compare(one.id, other.id);
 }
 
-export function emptyDay(dayKey: string): DayOf<never, never, never, never> {
-	return { dayKey, entries: [], moods: [], memories: [], events: [] };
+/** The day of the reveal, and the earlier day that a memory tells of. None before the reveal. */
+export function daysShowing({ revealedOn, date }: DatedReveal): string[] {
+	if (!revealedOn) return [];
+	return date && date < revealedOn ? [revealedOn, date] : [revealedOn];
 }
 
-/** Puts a circle's shared things on their days, and returns those days, newest first. */
+/** A yearly event in a year before the day on which the journal `began`. */
+export function predatesJournal({ recursYearly, occursOn }: DatedEvent, began: string): boolean {
+	return recursYearly && occursOn < began;
+}
+
+export function emptyDay(dayKey: string): DayOf<never, never, never, never> {
+	return { dayKey, entries: [], moods: [], memories: [], questions: [], events: [] };
+}
+
+/**
+ * Puts a circle's shared things on their days, and returns those days, newest first. An event that
+ * predates the journal joins a day that holds something else, but makes none.
+ */
 export function daysOf<
 	AnEntry extends DatedEntry,
 	AMood extends DatedMood,
 	AReveal extends DatedReveal,
 	AnEvent extends DatedEvent,
->(things: {
-	readonly entries: Iterable<AnEntry>;
-	readonly moods: Iterable<AMood>;
-	readonly reveals: Iterable<AReveal>;
-	readonly events: Iterable<AnEvent>;
-}): DayOf<AnEntry, AMood, AReveal, AnEvent>[] {
+>(
+	things: {
+		readonly entries: Iterable<AnEntry>;
+		readonly moods: Iterable<AMood>;
+		readonly reveals: Iterable<AReveal>;
+		readonly events: readonly AnEvent[];
+	},
+	began: string,
+): DayOf<AnEntry, AMood, AReveal, AnEvent>[] {
 	const days = new Map<string, DayOf<AnEntry, AMood, AReveal, AnEvent>>();
 	function dayOf(dayKey: string): DayOf<AnEntry, AMood, AReveal, AnEvent> {
 		const known = days.get(dayKey);
@@ -63,15 +84,17 @@ export function daysOf<
 
 	for (const entry of things.entries) dayOf(entry.dayKey).entries.push(entry);
 	for (const mood of things.moods) dayOf(mood.dayKey).moods.push(mood);
-	for (const event of things.events) dayOf(event.occursOn).events.push(event);
 	for (const reveal of things.reveals) {
-		if (reveal.kind === 'memory' && reveal.revealedOn)
-			dayOf(reveal.revealedOn).memories.push(reveal);
+		const list = reveal.kind === 'memory' ? 'memories' : 'questions';
+		for (const dayKey of daysShowing(reveal)) dayOf(dayKey)[list].push(reveal);
 	}
-	for (const { entries, moods, memories } of days.values()) {
+	for (const event of things.events) if (!predatesJournal(event, began)) dayOf(event.occursOn);
+	for (const event of things.events) days.get(event.occursOn)?.events.push(event);
+	for (const { entries, moods, memories, questions } of days.values()) {
 		if (entries.length > 1) entries.sort(newestEntryFirst);
 		if (moods.length > 1) moods.sort((one, other) => compare(one.userId, other.userId));
 		if (memories.length > 1) memories.sort(firstRevealedFirst);
+		if (questions.length > 1) questions.sort(firstRevealedFirst);
 	}
 	return [...days.values()].sort((one, other) => compare(other.dayKey, one.dayKey));
 }

@@ -25,12 +25,12 @@ export default function TabsLayout(): ReactNode {
 				<TabBar
 					tabs={tabs}
 					active={state.routes[state.index]?.name}
-					onSelect={(name) =>
-						navigation.navigate(
-							name,
-							name === 'together' && pane ? { tab: pane } : undefined,
-						)
-					}
+					onSelect={(name) => {
+						// A tab that is already open hears of the press, and can return to its top.
+						const target = state.routes.find((route) => route.name === name)?.key;
+						navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+						navigation.navigate(name, name === 'together' && pane ? { tab: pane } : undefined);
+					}}
 				/>
 			)}
 		/>

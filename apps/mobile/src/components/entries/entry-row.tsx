@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
+import { Collage } from '@/components/photos/collage';
 import { Thumbnail } from '@/components/photos/thumbnail';
 import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
@@ -20,6 +21,8 @@ interface Props {
 	readonly query?: string;
 	/** Replaces the date. */
 	readonly when?: string;
+	/** Its photo is small and beside the text, as in the results of a search. */
+	readonly isCompact?: boolean;
 	readonly className?: string;
 }
 
@@ -28,6 +31,7 @@ export const EntryRow = memo(function EntryRow({
 	entry,
 	query = '',
 	when,
+	isCompact = query !== '',
 	className,
 }: Props): ReactNode {
 	const today = useToday();
@@ -44,11 +48,13 @@ export const EntryRow = memo(function EntryRow({
 			onPress={() => router.push(`/entry/${entry.id}`)}
 			className={`gap-2.5 ${className ?? ''}`}
 		>
-			<View className="grow flex-row gap-3">
+			{!isCompact && <Collage photos={entry.photos} />}
+			{/* Stretched to the row, the text would show a further line under its ellipsis. */}
+			<View className="grow flex-row items-start gap-3">
 				<Text variant="excerpt" numberOfLines={3} className="flex-1">
 					<MarkedText text={entry.text} query={query} />
 				</Text>
-				{photo && (
+				{isCompact && photo && (
 					<Thumbnail path={photo.path} count={entry.photos.length} className="size-16" />
 				)}
 			</View>

@@ -29,6 +29,8 @@ interface Props<Item> extends Pick<
 	readonly empty: ReactNode;
 	/** For results of a search. When it changes, they are other rows and start at their top. */
 	readonly searchKey?: string;
+	/** Whenever this changes, the list returns to its first row. */
+	readonly topKey?: number;
 }
 
 function Gap(): ReactNode {
@@ -41,6 +43,7 @@ export function LongList<Item>({
 	header,
 	empty,
 	searchKey,
+	topKey,
 	...rows
 }: Props<Item>): ReactNode {
 	const runtime = useRuntime();
@@ -53,7 +56,10 @@ export function LongList<Item>({
 	// While a search is being typed, no row is drawn beyond the screen until it is scrolled.
 	const list = useRef<FlashListRef<Item>>(null);
 	const [scrolledKey, setScrolledKey] = useState<string>();
-	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+	useEffect(
+		() => list.current?.scrollToOffset({ offset: 0, animated: false }),
+		[searchKey, topKey],
+	);
 
 	function refresh(): void {
 		setIsRefreshing(true);

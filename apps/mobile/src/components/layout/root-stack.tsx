@@ -18,6 +18,7 @@ const JOURNAL_SCREENS = [
 	'entry/[id]',
 	'write',
 	'search',
+	'photos',
 	'unsent',
 	'memory/[id]',
 	'question/[id]',

@@ -21,18 +21,21 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
 	const isNarrow = useWindowDimensions().width < NARROW;
 	return (
 		<PageFrame isTab>
-			<View className="flex-row items-center pt-4 pr-3 pb-3 pl-5">
+			{/* With large text, the buttons move above the title rather than cut it short. */}
+			<View className="flex-row flex-wrap-reverse items-center justify-end pt-4 pr-3 pb-3 pl-5">
 				<Text
 					role="heading"
 					variant="display"
-					numberOfLines={1}
-					adjustsFontSizeToFit
-					className={isNarrow ? 'flex-1 text-[36px] leading-[48px]' : 'flex-1'}
+					className={
+						isNarrow ? 'max-w-full grow text-[36px] leading-[48px]' : 'max-w-full grow'
+					}
 				>
 					{title}
 				</Text>
-				{actions}
-				<SettingsButton />
+				<View className="flex-row items-center">
+					{actions}
+					<SettingsButton />
+				</View>
 			</View>
 			<SyncBanner />
 			<NewSignInBanner />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -46,7 +47,11 @@ export function MoodChart({ moods, span }: Props): ReactNode {
 				aria-label={[`Moods over ${span} days.`, ...inWords].join(' ')}
 				className="gap-1"
 			>
-				<MoodPlot span={span} lines={lines} />
+				<MoodPlot
+					span={span}
+					lines={lines}
+					onChoose={(dayKey) => router.push(`/day/${dayKey}`)}
+				/>
 				<View className="flex-row justify-between pl-5">
 					{ticks.map((day) => (
 						<Text
@@ -80,6 +85,7 @@ export function MoodChart({ moods, span }: Props): ReactNode {
 						</View>
 					))}
 					{span === 365 && <Text variant="caption">Each point is a week’s average.</Text>}
+					<Text variant="caption">Tap the chart to open a day.</Text>
 				</View>
 			)}
 		</Card>

@@ -15,20 +15,14 @@ import { MOOD_SPANS, type MoodSpan } from '@/utils/mood-chart';
 const SPANS = MOOD_SPANS.map((value) => ({ value, label: `${value} days` }));
 
 export function MoodPane(): ReactNode {
-	const { me, openCircleId, isReadOnly } = useCouple();
+	const { openCircleId, isReadOnly } = useCouple();
 	const today = useToday();
 	const moods = useMoods();
 	const read = useReadState(moods.series.size > 0 ? null : 'list');
 	const [span, setSpan] = useState<MoodSpan>(MOOD_SPANS[0]);
 	return (
 		<PageScroll contentContainerStyle={{ paddingBottom: 32 }}>
-			{openCircleId && !isReadOnly && (
-				<TodayCard
-					circleId={openCircleId}
-					today={today}
-					logged={moods.series.get(me.id)?.get(today)}
-				/>
-			)}
+			{openCircleId && !isReadOnly && <TodayCard circleId={openCircleId} today={today} />}
 			<TitledGroup title="Over time">
 				<Segmented label="Days shown" options={SPANS} value={span} onChange={setSpan} />
 				<ReadFallback read={read}>

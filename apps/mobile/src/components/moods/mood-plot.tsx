@@ -1,6 +1,7 @@
 import type { Member } from '@journal/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
 
 import { MoodLines, type Drawing, type Spot } from '@/components/moods/mood-lines';
@@ -23,9 +24,11 @@ type Runs = readonly (readonly MoodPoint[])[];
 interface Props {
 	readonly span: MoodSpan;
 	readonly lines: readonly { role: Member['role']; runs: Runs }[];
+	/** A tap chooses the nearest day that has a mood. */
+	readonly onChoose: (dayKey: string) => void;
 }
 
-export function MoodPlot({ span, lines }: Props): ReactNode {
+export function MoodPlot({ span, lines, onChoose }: Props): ReactNode {
 	const { border } = useThemeColours();
 	const [width, setWidth] = useState(0);
 	const spotOf = ({ index, value }: PlotPoint): Spot => ({
@@ -39,6 +42,16 @@ export function MoodPlot({ span, lines }: Props): ReactNode {
 		return { runs: runs.map((run) => run.map(spotOf)), dots: dotted.flat().map(spotOf) };
 	}
 	const drawings = Object.fromEntries(lines.map(({ role, runs }) => [role, draw(runs)]));
+	const tap = Gesture.Tap()
+		.runOnJS(true)
+		.maxDistance(12)
+		.onEnd(({ x }, isTap) => {
+			const distance = (point: MoodPoint): number => Math.abs(spotOf(point).x - x);
+			const [nearest] = lines
+				.flatMap(({ runs }) => runs.flat())
+				.sort((one, other) => distance(one) - distance(other));
+			if (isTap && nearest) onChoose(nearest.dayKey);
+		});
 	return (
 		<View className="flex-row" style={{ height: HEIGHT }}>
 			<View className="w-5 justify-between">
@@ -48,20 +61,23 @@ export function MoodPlot({ span, lines }: Props): ReactNode {
 					</Text>
 				))}
 			</View>
-			<View
-				testID="mood-plot"
-				className="flex-1"
-				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-			>
-				{width > 0 && (
-					<Svg width={width} height={HEIGHT}>
-						{GUIDES.map(heightOf).map((y) => (
-							<Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={border} />
-						))}
-						<MoodLines drawings={drawings} thickness={THICKNESS[span]} />
-					</Svg>
-				)}
-			</View>
+			<GestureDetector gesture={tap} touchAction="pan-y">
+				<View
+					testID="mood-plot"
+					collapsable={false}
+					className="flex-1 web:cursor-pointer"
+					onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+				>
+					{width > 0 && (
+						<Svg width={width} height={HEIGHT}>
+							{GUIDES.map(heightOf).map((y) => (
+								<Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={border} />
+							))}
+							<MoodLines drawings={drawings} thickness={THICKNESS[span]} />
+						</Svg>
+					)}
+				</View>
+			</GestureDetector>
 		</View>
 	);
 }

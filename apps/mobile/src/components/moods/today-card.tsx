@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
@@ -7,29 +7,16 @@ import { InlineError } from '@/components/ui/inline-error';
 import { MoodSlider } from '@/components/ui/mood-slider';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useLogMood } from '@/hooks/moods/use-moods';
-import { toAppError } from '@/store/engine/app-error';
+import { useMoodInput } from '@/hooks/moods/use-mood-input';
 
 interface Props {
 	readonly circleId: string;
 	readonly today: string;
-	readonly logged: number | undefined;
 }
 
-export function TodayCard({ circleId, today, logged }: Props): ReactNode {
+export function TodayCard({ circleId, today }: Props): ReactNode {
 	const { me, partner } = useCouple();
-	const logMood = useLogMood(circleId);
-	// Where the finger is, until the outbox has the value.
-	const [held, setHeld] = useState<number | null>(null);
-	const [error, setError] = useState<string | null>(null);
-
-	function commit(value: number): void {
-		setError(null);
-		void logMood(today, value)
-			.catch((thrown) => setError(toAppError(thrown).message))
-			.finally(() => setHeld((current) => (current === value ? null : current)));
-	}
-
+	const { logged, error, slider } = useMoodInput(circleId, today);
 	return (
 		<Card className="gap-4">
 			<View className="gap-1">
@@ -43,13 +30,7 @@ export function TodayCard({ circleId, today, logged }: Props): ReactNode {
 					<PendingMoodBadge dayKey={today} />
 				</View>
 			</View>
-			<MoodSlider
-				label="Today’s mood"
-				value={held ?? logged ?? null}
-				tone={me.role}
-				onChange={setHeld}
-				onCommit={commit}
-			/>
+			<MoodSlider label="Today’s mood" tone={me.role} {...slider} />
 			<InlineError message={error} />
 		</Card>
 	);

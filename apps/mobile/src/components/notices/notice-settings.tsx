@@ -1,8 +1,9 @@
-import type { NoticeToggles } from '@journal/core';
+import { timeOfHour, type NoticeToggles } from '@journal/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Dices from 'lucide-react-native/icons/dices';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import Moon from 'lucide-react-native/icons/moon';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 
@@ -10,10 +11,11 @@ import { InstallHint } from '@/components/installation/install-hint';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { NoticeTrouble } from '@/components/notices/notice-trouble';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { useKnownPermission } from '@/hooks/notices/use-notice-permission';
 import { useNoticeToggles } from '@/hooks/notices/use-notice-toggles';
-import { useReminderSwitch } from '@/hooks/notices/use-reminders';
+import { useEveningHour, useReminderSwitch } from '@/hooks/notices/use-reminders';
 
 const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; detail: string }[] = [
 	{
@@ -31,10 +33,14 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 	{ name: 'roulette', icon: Dices, title: 'Roulette', detail: 'When your partner spins' },
 ];
 
+const USUAL_HOUR = 21;
+const HOURS = [19, 20, 21, 22].map((value) => ({ value, label: timeOfHour(value) }));
+
 export function NoticeSettings(): ReactNode {
 	const permission = useKnownPermission();
 	const { toggles, set } = useNoticeToggles();
 	const [hasReminders, setReminders] = useReminderSwitch();
+	const [eveningHour, setEveningHour] = useEveningHour();
 	const isHere = permission !== 'unavailable';
 
 	return (
@@ -63,7 +69,24 @@ export function NoticeSettings(): ReactNode {
 						onChange={setReminders}
 					/>
 				)}
+				{isHere && (
+					<SwitchRow
+						icon={Moon}
+						title="Evening reminder"
+						detail="Only on days when you haven’t written"
+						value={eveningHour !== null}
+						onChange={(isOn) => setEveningHour(isOn ? USUAL_HOUR : null)}
+					/>
+				)}
 			</RowGroup>
+			{isHere && eveningHour !== null && (
+				<Segmented
+					label="Time of the evening reminder"
+					options={HOURS}
+					value={eveningHour}
+					onChange={setEveningHour}
+				/>
+			)}
 			<Text variant="caption" className="px-1">
 				They never show an entry, a question or an answer.
 			</Text>

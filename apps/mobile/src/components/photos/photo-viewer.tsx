@@ -8,6 +8,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ShareButton } from '@/components/photos/share-button';
 import { Thumbnail } from '@/components/photos/thumbnail';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
@@ -41,13 +42,20 @@ function Zoomable({ photo, ...handlers }: ZoomProps): ReactNode {
 	);
 }
 
-interface Props {
-	readonly photos: readonly PhotoFile[];
+interface Props<Photo> {
+	readonly photos: readonly Photo[];
+	/** Says where the photo in view comes from. */
+	readonly captionOf?: (photo: Photo) => ReactNode;
 	readonly startAt: number;
 	readonly onClose: () => void;
 }
 
-export function PhotoViewer({ photos, startAt, onClose }: Props): ReactNode {
+export function PhotoViewer<Photo extends PhotoFile>({
+	photos,
+	captionOf,
+	startAt,
+	onClose,
+}: Props<Photo>): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [wanted, setWanted] = useState(startAt);
 	const last = photos.length - 1;
@@ -59,7 +67,15 @@ export function PhotoViewer({ photos, startAt, onClose }: Props): ReactNode {
 		<Overlay label="Photos" onDismiss={onClose}>
 			<View className="flex-1 overflow-hidden bg-background">
 				<Zoomable key={index} photo={photo} onSwipe={turn} onPullDown={onClose} />
-				<View className="absolute right-3" style={{ top: insets.top + 8 }}>
+				<View
+					pointerEvents="box-none"
+					className="absolute inset-x-3 flex-row items-start gap-2"
+					style={{ top: insets.top + 8 }}
+				>
+					<View pointerEvents="box-none" className="flex-1 items-start">
+						{captionOf?.(photo)}
+					</View>
+					<ShareButton key={photo.path} path={photo.path} />
 					<IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
 				</View>
 				{last > 0 && (

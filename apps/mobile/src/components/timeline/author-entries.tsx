@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
-import { Thumbnail } from '@/components/photos/thumbnail';
+import { Collage } from '@/components/photos/collage';
+import { NewReplyMark } from '@/components/replies/new-reply-mark';
 import { Badge } from '@/components/ui/badge';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
@@ -19,7 +20,7 @@ interface Props {
 	readonly newIds: ReadonlySet<string>;
 }
 
-/** One person's part of a day's card: how much they wrote, and how the latest of it begins. */
+/** One person's part of a day's card: how much they wrote, how the latest begins, and its photos. */
 export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
 	if (entries.length === 0) return null;
 	const pending = entries.find(({ isPending }) => isPending);
@@ -39,24 +40,15 @@ export function AuthorEntries({ author, entries, newIds }: Props): ReactNode {
 			{entries.slice(0, SHOWN).map((entry, index) => (
 				<View
 					key={index}
-					className={`flex-row gap-3 ${index > 0 ? 'border-t border-default pt-2' : ''}`}
+					className={index > 0 ? 'border-t border-default pt-2' : undefined}
 				>
-					<Text
-						variant="excerpt"
-						numberOfLines={entries.length > 1 ? 2 : 3}
-						className="flex-1"
-					>
+					<Text variant="excerpt" numberOfLines={entries.length > 1 ? 2 : 3}>
 						{excerptOf(entry.text, LIMITS.excerpt)}
 					</Text>
-					{entry.photos[0] && (
-						<Thumbnail
-							path={entry.photos[0].path}
-							count={entry.photos.length}
-							className="size-16"
-						/>
-					)}
 				</View>
 			))}
+			<NewReplyMark to={entries.map(({ id }) => id)} />
+			<Collage photos={entries.flatMap(({ photos }) => photos)} />
 		</View>
 	);
 }

@@ -1,13 +1,13 @@
-import { daysBetween, topicOf } from '@journal/core';
+import { daysBetween } from '@journal/core';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Heart from 'lucide-react-native/icons/heart';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
+import { DayReveal } from '@/components/timeline/day-reveal';
 import { MoodDot } from '@/components/timeline/mood-dot';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -71,16 +71,11 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 					newIds={newIds}
 				/>
 			))}
-			{day.memories.length + day.events.length > 0 && (
+			{[...day.memories, ...day.questions].map((reveal, index) => (
+				<DayReveal key={index} reveal={reveal} />
+			))}
+			{day.events.length > 0 && (
 				<View className="flex-row flex-wrap gap-1.5">
-					{day.memories.map((memory) => (
-						<Badge
-							key={memory.id}
-							icon={MailOpen}
-							tone="foreground"
-							label={`Memory · ${topicOf(memory)}`}
-						/>
-					))}
 					{day.events.map(({ id, title: name, kind }) => (
 						<Badge
 							key={id}

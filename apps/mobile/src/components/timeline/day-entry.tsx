@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
-import { Thumbnail } from '@/components/photos/thumbnail';
+import { Collage } from '@/components/photos/collage';
+import { NewReplyMark } from '@/components/replies/new-reply-mark';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/use-today';
@@ -16,7 +17,6 @@ const EXCERPT_LETTERS = 180;
 const COLUMN_LINES = 12;
 
 export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
-	const [photo] = entry.photos;
 	const text = entry.text.trim();
 	const isLong = text.length > COLUMN_LETTERS || text.split('\n').length > COLUMN_LINES;
 	const facts = [
@@ -26,13 +26,7 @@ export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
 	].filter(Boolean);
 	return (
 		<Card onPress={() => router.push(`/entry/${entry.id}`)} className="gap-2 p-3">
-			{photo && (
-				<Thumbnail
-					path={photo.path}
-					count={entry.photos.length}
-					style={{ aspectRatio: 4 / 3 }}
-				/>
-			)}
+			<Collage photos={entry.photos} aspectRatio={1} />
 			<Text variant="excerpt">{isLong ? excerptOf(text, EXCERPT_LETTERS) : text}</Text>
 			{isLong && (
 				<Text variant="label" className="text-[14px] underline">
@@ -40,6 +34,7 @@ export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
 				</Text>
 			)}
 			{facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
+			<NewReplyMark to={[entry.id]} />
 			{entry.isPending && <PendingBadge entryId={entry.id} />}
 		</Card>
 	);

@@ -10,8 +10,8 @@ import { OccurrenceCard } from '@/components/events/occurrence-card';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { MemoryCard } from '@/components/reveals/memory-card';
 import { DayColumn } from '@/components/timeline/day-column';
+import { RevealCard } from '@/components/timeline/day-reveal';
 import { IconButton } from '@/components/ui/icon-button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
@@ -19,7 +19,24 @@ import { useAuthors } from '@/hooks/circles/use-authors';
 import { useDay } from '@/hooks/timeline/use-timeline';
 import { useReadState } from '@/hooks/use-read-state';
 import { useToday } from '@/hooks/use-today';
+import type { ShownReveal } from '@/store/reveals/reveal-selectors';
 import { fullDay, relativeDay } from '@/utils/day-labels';
+
+interface GroupProps {
+	readonly title: string;
+	readonly reveals: readonly ShownReveal[];
+}
+
+function RevealGroup({ title, reveals }: GroupProps): ReactNode {
+	if (reveals.length === 0) return null;
+	return (
+		<TitledGroup title={title}>
+			{reveals.map((reveal) => (
+				<RevealCard key={reveal.id} reveal={reveal} />
+			))}
+		</TitledGroup>
+	);
+}
 
 function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 	const authors = useAuthors();
@@ -33,16 +50,16 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 					<DayColumn key={author.id} author={author} day={day} />
 				))}
 			</View>
-			{day.memories.length > 0 && (
-				<TitledGroup title="Revealed this day">
-					{day.memories.map(
-						(memory) =>
-							memory.kind === 'memory' && (
-								<MemoryCard key={memory.id} memory={memory} />
-							),
-					)}
-				</TitledGroup>
-			)}
+			<RevealGroup
+				title="Remembered"
+				reveals={day.memories.filter(({ revealedOn }) => revealedOn !== dayKey)}
+			/>
+			<RevealGroup
+				title="Revealed this day"
+				reveals={[...day.memories, ...day.questions].filter(
+					({ revealedOn }) => revealedOn === dayKey,
+				)}
+			/>
 			{day.events.length > 0 && (
 				<TitledGroup title="On the calendar">
 					{day.events.map((event) => (

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/entry-row';
 import { TitledGroup } from '@/components/layout/titled-group';
+import { RevealCard } from '@/components/timeline/day-reveal';
 import { useOnThisDay } from '@/hooks/timeline/use-timeline';
 import { useToday } from '@/hooks/use-today';
 
@@ -16,23 +17,26 @@ function yearsAgo(dayKey: string, today: string): string {
 
 export function OnThisDay(): ReactNode {
 	const today = useToday();
-	const entries = useOnThisDay();
-	const drawn = Math.max(IN_VIEW, useDeferredValue(entries.length, 0));
-	if (entries.length === 0) return null;
-	const rows = entries
-		.slice(0, drawn)
-		.map((entry) => (
-			<EntryRow
-				key={entry.id}
-				entry={entry}
-				when={yearsAgo(entry.dayKey, today)}
-				className={entries.length > 1 ? 'w-66' : undefined}
-			/>
-		));
+	const items = useOnThisDay();
+	const drawn = Math.max(IN_VIEW, useDeferredValue(items.length, 0));
+	if (items.length === 0) return null;
+	const isAlone = items.length === 1;
+	const rows = items.slice(0, drawn).map(({ dayKey, item }) => {
+		const card = {
+			when: yearsAgo(dayKey, today),
+			isCompact: !isAlone,
+			className: isAlone ? undefined : 'w-66',
+		};
+		return 'stage' in item ? (
+			<RevealCard key={item.id} reveal={item} {...card} />
+		) : (
+			<EntryRow key={item.id} entry={item} {...card} />
+		);
+	});
 	return (
-		<View testID="on-this-day" className="pb-5">
+		<View testID="on-this-day" className="py-2">
 			<TitledGroup title="On this day">
-				{entries.length === 1 ? (
+				{isAlone ? (
 					rows
 				) : (
 					<ScrollView

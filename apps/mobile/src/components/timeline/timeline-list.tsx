@@ -1,18 +1,34 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
 
 import { FirstStepsCard } from '@/components/circles/first-steps-card';
 import { DraftCards } from '@/components/entries/editor/draft-cards';
 import { LongList } from '@/components/layout/long-list';
 import { DayCard } from '@/components/timeline/day-card';
 import { OnThisDay } from '@/components/timeline/on-this-day';
+import { Today } from '@/components/timeline/today';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useNewEntries } from '@/hooks/timeline/use-new-entries';
-import { useTimeline } from '@/hooks/timeline/use-timeline';
+import { useOnThisDay, useTimeline } from '@/hooks/timeline/use-timeline';
 import { useReadState } from '@/hooks/use-read-state';
+import { useToday } from '@/hooks/use-today';
 import type { ShownDay } from '@/store/timeline/timeline-selectors';
+
+/** The list holds its first visible row still. As a header, the top would give way to a new day. */
+type Row = 'top' | 'on-this-day' | ShownDay;
+
+function Top(): ReactNode {
+	return (
+		<View className="-mb-3">
+			<FirstStepsCard />
+			<Today />
+			<DraftCards visibility="shared" />
+		</View>
+	);
+}
 
 function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	const { partner, isReadOnly } = useCouple();
@@ -29,8 +45,14 @@ function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	);
 }
 
+interface Props {
+	readonly until: string | undefined;
+	/** Whenever this changes, the list returns to its top. */
+	readonly topKey: number;
+}
+
 /** The days from the latest back, or from `until` back. */
-export function TimelineList({ until }: { readonly until: string | undefined }): ReactNode {
+export function TimelineList({ until, topKey }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const days = useTimeline(until);
 	const read = useReadState('list');
@@ -46,20 +68,32 @@ export function TimelineList({ until }: { readonly until: string | undefined }):
 		[markRead],
 	);
 
-	const header = (
-		<>
-			<FirstStepsCard />
-			<DraftCards visibility="shared" />
-			<OnThisDay />
-		</>
-	);
+	const today = useToday();
+	const isCurrent = !until && !isReadOnly;
+	const hasEarlierYears = useOnThisDay().length > 0;
+	const rows = useMemo((): readonly Row[] => {
+		if (!isCurrent || days.length === 0) return days;
+		if (!hasEarlierYears) return ['top', ...days];
+		// Earlier years come after today's own card, so that they never push it off the screen.
+		const firstPast = days.findIndex(({ dayKey }) => dayKey < today);
+		return ['top', ...days.slice(0, firstPast), 'on-this-day', ...days.slice(firstPast)];
+	}, [days, isCurrent, hasEarlierYears, today]);
+
+	function draw({ item }: { readonly item: Row }): ReactElement {
+		if (item === 'top') return <Top />;
+		if (item === 'on-this-day') return <OnThisDay />;
+		return <DayCard day={item} newIds={ids} onOpen={open} />;
+	}
+
 	return (
 		<LongList
-			items={days}
-			header={until || isReadOnly ? undefined : header}
+			items={rows}
+			topKey={topKey}
+			header={isCurrent && days.length === 0 ? <Top /> : undefined}
 			empty={<NoDays until={until} />}
-			keyExtractor={({ dayKey }) => dayKey}
-			renderItem={({ item }) => <DayCard day={item} newIds={ids} onOpen={open} />}
+			keyExtractor={(row) => (typeof row === 'string' ? row : row.dayKey)}
+			getItemType={(row) => (typeof row === 'string' ? row : 'day')}
+			renderItem={draw}
 		/>
 	);
 }

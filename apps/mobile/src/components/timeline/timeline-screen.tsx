@@ -6,26 +6,21 @@ import { View } from 'react-native';
 
 import { PairGate } from '@/components/layout/pair-gate';
 import { TabPage } from '@/components/layout/tab-page';
+import { CalendarSheet } from '@/components/timeline/calendar-sheet';
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { Banner } from '@/components/ui/banner';
-import { DatePickerSheet } from '@/components/ui/date-picker-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { RoundAction } from '@/components/ui/round-action';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useTimelinePlace } from '@/hooks/timeline/use-timeline-place';
 import { useToday } from '@/hooks/use-today';
 import { shortDay } from '@/utils/day-labels';
 
 export function TimelineScreen(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
 	const today = useToday();
-	const [until, setUntil] = useState<string>();
+	const { until, topKey, jumpTo } = useTimelinePlace();
 	const [isPicking, setIsPicking] = useState(false);
-
-	// What is written next should be there to see on coming back.
-	function write(): void {
-		setUntil(undefined);
-		router.push('/write');
-	}
 
 	const actions = (
 		<>
@@ -45,21 +40,22 @@ export function TimelineScreen(): ReactNode {
 						<Banner
 							icon={CalendarDays}
 							message={`${shortDay(until, today)} and earlier`}
-							action={{ label: 'Back to today', onPress: () => setUntil(undefined) }}
+							action={{ label: 'Back to today', onPress: () => jumpTo(today) }}
 						/>
 					</View>
 				)}
-				<TimelineList key={`${circleId}/${until}`} until={until} />
-				{!isReadOnly && <RoundAction label="New entry" onPress={write} />}
+				<TimelineList key={`${circleId}/${until}`} until={until} topKey={topKey} />
+				{!isReadOnly && (
+					<RoundAction label="New entry" onPress={() => router.push('/write')} />
+				)}
 			</PairGate>
-			<DatePickerSheet
-				isOpen={isPicking}
-				onClose={() => setIsPicking(false)}
-				title="Jump to a date"
-				value={until ?? today}
-				max={today}
-				onChange={(dayKey) => setUntil(dayKey === today ? undefined : dayKey)}
-			/>
+			{isPicking && (
+				<CalendarSheet
+					value={until ?? today}
+					onChange={jumpTo}
+					onClose={() => setIsPicking(false)}
+				/>
+			)}
 		</TabPage>
 	);
 }

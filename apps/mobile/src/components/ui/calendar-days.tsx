@@ -9,6 +9,12 @@ import { type Tone, useThemeColours } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { fullDay } from '@/utils/day-labels';
 
+/** What stands in place of a day's number, and the same in words. */
+export interface DayFace {
+	readonly drawing: ReactNode;
+	readonly words: string;
+}
+
 export interface DayChoice {
 	readonly value: string | null;
 	readonly onChange: (dayKey: string) => void;
@@ -16,6 +22,7 @@ export interface DayChoice {
 	readonly max: string;
 	/** Up to three dots under a day. */
 	readonly marks?: Readonly<Record<string, readonly Tone[]>>;
+	readonly faceOf?: (dayKey: string) => DayFace | undefined;
 }
 
 // The library memoises its days, so they learn of a change through context.
@@ -44,7 +51,7 @@ function Weekdays(): ReactNode {
 }
 
 function Day({ date }: { readonly date?: { dateString: string; day: number } }): ReactNode {
-	const { value, onChange, min, max, marks } = useProvided(ChoiceContext);
+	const { value, onChange, min, max, marks, faceOf } = useProvided(ChoiceContext);
 	const colours = useThemeColours();
 	const today = useToday();
 	if (!date) return null;
@@ -52,36 +59,39 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 	const dayKey = date.dateString;
 	const isChosen = dayKey === value;
 	const dots = marks?.[dayKey]?.slice(0, 3) ?? [];
+	const face = faceOf?.(dayKey);
 	const ring = dayKey === today ? 'border border-foreground' : '';
 	return (
 		<Touchable
-			aria-label={`${fullDay(dayKey)}${dayKey === today ? ', today' : ''}${dots.length > 0 ? ', has plans' : ''}`}
+			aria-label={`${fullDay(dayKey)}${dayKey === today ? ', today' : ''}${dots.length > 0 ? ', has plans' : ''}${face ? `, ${face.words}` : ''}`}
 			aria-pressed={isChosen}
 			accessibilityState={{ selected: isChosen }}
 			disabled={dayKey < min || dayKey > max}
 			onPress={() => onChange(dayKey)}
 			className="h-11 w-full items-center justify-center"
 		>
-			<View
-				className={`size-9 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : ring}`}
-			>
-				<Text
-					tone={isChosen ? 'inverse' : 'foreground'}
-					maxFontSizeMultiplier={1.3}
-					className="text-[15px]"
+			{face?.drawing ?? (
+				<View
+					className={`size-9 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : ring}`}
 				>
-					{date.day}
-				</Text>
-				<View className="absolute bottom-[3px] flex-row gap-0.5">
-					{dots.map((tone, index) => (
-						<View
-							key={index}
-							className="size-1 rounded-full"
-							style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }}
-						/>
-					))}
+					<Text
+						tone={isChosen ? 'inverse' : 'foreground'}
+						maxFontSizeMultiplier={1.3}
+						className="text-[15px]"
+					>
+						{date.day}
+					</Text>
+					<View className="absolute bottom-[3px] flex-row gap-0.5">
+						{dots.map((tone, index) => (
+							<View
+								key={index}
+								className="size-1 rounded-full"
+								style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }}
+							/>
+						))}
+					</View>
 				</View>
-			</View>
+			)}
 		</Touchable>
 	);
 }

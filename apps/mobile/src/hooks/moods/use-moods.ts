@@ -1,9 +1,8 @@
 import { dayKeyAt, moodId, shiftDay } from '@journal/core';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { logMood } from '@/store/moods/log-mood';
 import { selectMoods, selectMoodSeries } from '@/store/moods/mood-selectors';
 import type { MoodSeries } from '@/utils/mood-chart';
 
@@ -33,9 +32,4 @@ export function useIsMoodPending(dayKey: string): boolean {
 	const { me, circleId } = useCouple();
 	const id = moodId({ circleId: circleId ?? '', dayKey, userId: me.id });
 	return useAppSelector((state) => selectMoods(state).get(id)?.isPending ?? false);
-}
-
-export function useLogMood(circleId: string): (dayKey: string, value: number) => Promise<unknown> {
-	const runtime = useRuntime();
-	return (dayKey, value) => logMood(runtime, { circleId, dayKey, value });
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useKnownPermission } from '@/hooks/notices/use-notice-permission';
-import { useReminderSwitch } from '@/hooks/notices/use-reminders';
+import { useEveningHour, useReminderSwitch } from '@/hooks/notices/use-reminders';
 import { useAwayState } from '@/hooks/use-away-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { notifier } from '@/services/notifier';
@@ -27,6 +27,7 @@ export function useDeviceNotices(): void {
 	const isOffline = useAppSelector(({ session }) => session.isOffline);
 	const serverToken = useAppSelector(({ session }) => session.me?.user.pushToken);
 	const [dates] = useReminderSwitch();
+	const [eveningHour] = useEveningHour();
 	const [device, setDevice] = useState<Device | null>(null);
 	const lastSent = useRef('');
 	const canSend = isGranted && isInFront && !isOffline;
@@ -49,7 +50,8 @@ export function useDeviceNotices(): void {
 
 	useEffect(() => {
 		if (!canSend || !device) return;
-		const body = device.service === 'web' ? { ...device, reminders: { dates } } : device;
+		const body =
+			device.service === 'web' ? { ...device, reminders: { dates, eveningHour } } : device;
 		const sending = JSON.stringify(body);
 		if (device.token === serverToken && sending === lastSent.current) return;
 		lastSent.current = sending;
@@ -60,5 +62,5 @@ export function useDeviceNotices(): void {
 				lastSent.current = '';
 				doWithout(error);
 			});
-	}, [runtime, canSend, device, dates, serverToken]);
+	}, [runtime, canSend, device, dates, eveningHour, serverToken]);
 }

@@ -1,4 +1,14 @@
-import { planReminders, reminderMarkSchema, type CoupleEvent, type Reminder } from '@journal/core';
+import {
+	EVENING_REMINDER,
+	eveningHourField,
+	MAX_REMINDERS,
+	planEvenings,
+	planReminders,
+	REMINDER_HOUR,
+	reminderMarkSchema,
+	type CoupleEvent,
+	type Reminder,
+} from '@journal/core';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
@@ -10,6 +20,7 @@ import { useTimeZone, useToday } from '@/hooks/use-today';
 import { notifier } from '@/services/notifier';
 import type { LocalReminder } from '@/services/notifier/notifier';
 import { selectOpenCircleEvents } from '@/store/events/event-selectors';
+import { selectHasWrittenToday } from '@/store/timeline/today-selectors';
 
 const flag = z.boolean();
 const marksSchema = z.array(reminderMarkSchema);
@@ -19,16 +30,35 @@ export function useReminderSwitch(): readonly [boolean, (isOn: boolean) => void]
 	return usePreference('reminders', flag, true);
 }
 
+/** Null while the evening reminder is off. */
+export function useEveningHour(): readonly [number | null, (hour: number | null) => void] {
+	return usePreference('evening-reminder', eveningHourField, null);
+}
+
+function evenings(hour: number | null, timeZone: string, hasWritten: boolean): LocalReminder[] {
+	if (hour === null) return [];
+	return planEvenings(hour, new Date(), timeZone, hasWritten).map((when) => ({
+		...when,
+		hour,
+		key: `evening:${when.dayKey}`,
+		title: 'Your journal',
+		body: EVENING_REMINDER,
+		target: { subject: 'evening', subjectId: when.dayKey },
+		repeatsYearly: false,
+	}));
+}
+
 function worded({ event, localTime, ...when }: Reminder<CoupleEvent>): LocalReminder {
 	return {
 		...when,
+		hour: REMINDER_HOUR,
 		title: event.title,
 		body: localTime ? `Tomorrow at ${localTime}` : 'It’s tomorrow.',
 		target: { subject: 'event', subjectId: event.id },
 	};
 }
 
-/** Rebuilds this device's reminders whenever the events, the day or the zone change. */
+/** Rebuilds this device's reminders when the events, the day or the zone change, or I write. */
 export function useReminders(): void {
 	const [isOn] = useReminderSwitch();
 	const all = useAppSelector((state) =>
@@ -37,6 +67,10 @@ export function useReminders(): void {
 	const events = isOn ? all : NO_EVENTS;
 	const timeZone = useTimeZone();
 	const today = useToday();
+	const [eveningHour] = useEveningHour();
+	const hasWritten = useAppSelector(
+		(state) => eveningHour !== null && selectHasWrittenToday(state, today, timeZone),
+	);
 	const permission = useKnownPermission();
 	const askPermission = useNoticePermission();
 	const [marks, setMarks] = usePreference('reminder-marks', marksSchema, []);
@@ -44,15 +78,21 @@ export function useReminders(): void {
 
 	const rebuild = useEffectEvent((known: readonly CoupleEvent[]) => {
 		const plan = planReminders(known, new Date(), timeZone, marks);
-		if (plan.reminders.length > 0) askPermission();
+		const reminders = [
+			...plan.reminders.map(worded),
+			...evenings(eveningHour, timeZone, hasWritten),
+		]
+			.sort((one, other) => one.at - other.at)
+			.slice(0, MAX_REMINDERS);
+		if (reminders.length > 0) askPermission();
 		const mayRing = permission === 'granted' || permission === 'unavailable';
 		if (mayRing && JSON.stringify(plan.marks) !== JSON.stringify(marks)) setMarks(plan.marks);
 		notifier
-			.scheduleLocal(mayRing ? plan.reminders.map(worded) : [])
+			.scheduleLocal(mayRing ? reminders : [])
 			.catch(() => toast('Couldn’t set reminders on this phone.'));
 	});
 
 	useEffect(() => {
 		if (events && permission) rebuild(events);
-	}, [events, permission, timeZone, today]);
+	}, [events, permission, timeZone, today, eveningHour, hasWritten]);
 }

@@ -4,8 +4,12 @@ import { useMemo } from 'react';
 import { useOccurrences } from '@/hooks/events/use-events';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import type { ShownEntry } from '@/store/entries/entry-selectors';
-import { selectDays, selectOnThisDay, type ShownDay } from '@/store/timeline/timeline-selectors';
+import {
+	selectDays,
+	selectOnThisDay,
+	type EarlierItem,
+	type ShownDay,
+} from '@/store/timeline/timeline-selectors';
 
 /** The days of the circle on screen, newest first, optionally starting at `until`. */
 export function useTimeline(until?: string): readonly ShownDay[] {
@@ -23,7 +27,7 @@ export function useDay(dayKey: string): ShownDay {
 	return { ...day, events: [...useOccurrences(dayKey, dayKey)] };
 }
 
-export function useOnThisDay(): readonly ShownEntry[] {
+export function useOnThisDay(): readonly EarlierItem[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	return useAppSelector((state) => selectOnThisDay(state, today, zone));
 }

@@ -9,7 +9,8 @@ export interface LocalReminder {
 	readonly body: string;
 	readonly target: NoticeTarget;
 	readonly dayKey: string;
-	/** 09:00 on that day in the device's present zone, as an epoch time. */
+	readonly hour: number;
+	/** That hour of that day in the device's present zone, as an epoch time. */
 	readonly at: number;
 	readonly repeatsYearly: boolean;
 }

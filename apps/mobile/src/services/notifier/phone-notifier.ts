@@ -1,4 +1,4 @@
-import { PARTNER_CHANNEL, REMINDER_HOUR, tappedSchema, type Device } from '@journal/core';
+import { PARTNER_CHANNEL, tappedSchema, type Device } from '@journal/core';
 import type * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -54,7 +54,7 @@ function deviceOf({ type, data }: Expo.DevicePushToken): Device {
 function triggerOf(expo: Library, reminder: LocalReminder): Expo.NotificationTriggerInput {
 	const { YEARLY, CALENDAR, DATE } = expo.SchedulableTriggerInputTypes;
 	const [year = 0, month = 0, day = 0] = reminder.dayKey.split('-').map(Number);
-	const clock = { hour: REMINDER_HOUR, minute: 0, channelId: REMINDER_CHANNEL };
+	const clock = { hour: reminder.hour, minute: 0, channelId: REMINDER_CHANNEL };
 	// A yearly trigger counts months from 0, and a calendar trigger from 1.
 	if (reminder.repeatsYearly) return { type: YEARLY, month: month - 1, day, ...clock };
 	// A calendar trigger follows the phone into another zone, but only iOS has one.

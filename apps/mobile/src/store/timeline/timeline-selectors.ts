@@ -1,6 +1,7 @@
-import { daysOf, sameDayInEarlierYears, type DayOf } from '@journal/core';
+import { dayKeyAt, daysOf, sameDayInEarlierYears, type DayOf } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectCouple } from '@/store/circles/couple';
 import type { Shown } from '@/store/engine/outbox/write-kind';
 import { selectSharedEntries, type ShownEntry } from '@/store/entries/entry-selectors';
 import { selectOccurrencesSoFar, type OccurrenceView } from '@/store/events/event-selectors';
@@ -10,17 +11,44 @@ import type { RootState } from '@/store/store';
 
 export type ShownDay = DayOf<ShownEntry, Shown<'mood'>, ShownReveal, OccurrenceView>;
 
-/** The days of the circle on screen that hold anything, newest first. Takes today and the zone. */
-export const selectDays = createSelector(
-	[selectSharedEntries, selectCircleMoods, selectCircleReveals, selectOccurrencesSoFar],
-	(entries, moods, reveals, events): ShownDay[] => daysOf({ entries, moods, reveals, events }),
+/** The day on which the circle on screen was made. Takes today and the zone. */
+export const selectBegan = createSelector(
+	[
+		(state: RootState) => selectCouple(state).circle?.createdAt,
+		(_state: RootState, _today: string, zone: string) => zone,
+	],
+	(createdAt, zone) => dayKeyAt(new Date(createdAt ?? 0), zone),
 );
 
-/** Shared entries of today's date in earlier years, newest first. */
+/** The days of the circle on screen that hold anything, newest first. Takes today and the zone. */
+export const selectDays = createSelector(
+	[
+		selectSharedEntries,
+		selectCircleMoods,
+		selectCircleReveals,
+		selectOccurrencesSoFar,
+		selectBegan,
+	],
+	(entries, moods, reveals, events, began): ShownDay[] =>
+		daysOf({ entries, moods, reveals, events }, began),
+);
+
+export interface EarlierItem {
+	readonly dayKey: string;
+	readonly item: ShownEntry | ShownReveal;
+}
+
+/** What was shared or revealed on today's date in earlier years, newest first. */
 export const selectOnThisDay = createSelector(
 	[selectDays, (_state: RootState, today: string) => today],
-	(days, today) => {
+	(days, today): EarlierItem[] => {
 		const wanted = new Set(sameDayInEarlierYears(today, days.at(-1)?.dayKey ?? today));
-		return days.filter(({ dayKey }) => wanted.has(dayKey)).flatMap(({ entries }) => entries);
+		const found = days
+			.filter(({ dayKey }) => wanted.has(dayKey))
+			.flatMap(({ dayKey, entries, memories, questions }) =>
+				[...entries, ...memories, ...questions].map((item) => ({ dayKey, item })),
+			);
+		// A memory revealed on the anniversary of its day is here twice.
+		return [...new Map(found.map((one) => [one.item.id, one])).values()];
 	},
 );

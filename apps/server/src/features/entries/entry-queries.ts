@@ -164,3 +164,15 @@ export async function removeEntry(db: Db, { id, author_id }: ShownEntry): Promis
 		.onConflict((conflict) => conflict.doNothing())
 		.execute();
 }
+
+/** Shared or private. */
+export async function hasWrittenSince(db: Db, authorId: string, since: string): Promise<boolean> {
+	const entry = await db
+		.selectFrom('entries')
+		.select('id')
+		.where('author_id', '=', authorId)
+		.where('created_at', '>=', since)
+		.limit(1)
+		.executeTakeFirst();
+	return entry !== undefined;
+}

@@ -5,6 +5,7 @@ import type { Feature } from '../feature';
 import { entrySections } from './entry-export';
 import { entryFeed } from './entry-feed';
 import { eraseEntries } from './erase-service';
+import { eveningReminder } from './evening-reminder';
 import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
 import { deleteEntry, makeEntryPrivate, putEntry } from './write-service';
@@ -28,6 +29,7 @@ export const entriesFeature: Feature = {
 	},
 	photoHolders: entriesHoldingPhotos,
 	feed: [entryFeed],
+	reminders: [eveningReminder],
 	exportSections: entrySections,
 	erase: eraseEntries,
 };

@@ -98,7 +98,8 @@ test('the Timeline and the past page through every occurrence once, in order', a
 		expect(await everyPage(who, 'listPastEvents')).toEqual(past);
 
 		const shown = all.filter(({ occursOn }) => occursOn <= today);
-		const days = [...new Set(shown.map(({ occursOn }) => occursOn))].reverse();
+		const makingDays = shown.filter(({ recursYearly }) => !recursYearly);
+		const days = [...new Set(makingDays.map(({ occursOn }) => occursOn))].reverse();
 		expect(await everyPage(who, 'getTimeline')).toMatchObject(
 			days.map((dayKey) => ({
 				dayKey,

@@ -127,7 +127,7 @@ export async function isStillNews(
 	userId: string,
 	{ subject, subjectId }: NoticeTarget,
 ): Promise<boolean> {
-	if (subject === 'session') return true;
+	if (subject === 'session' || subject === 'evening') return true;
 	const circleId = db
 		.selectFrom(SUBJECT_TABLES[subject])
 		.select('circle_id')

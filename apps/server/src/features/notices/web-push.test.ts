@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EVENING_REMINDER } from '@journal/core';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createJobRunner } from '../../jobs/runner';
@@ -185,6 +186,34 @@ describe('reminders', () => {
 			'You have an anniversary tomorrow.',
 		]);
 		expect(JSON.stringify(browser.got)).not.toContain('secret');
+	});
+
+	test('the evening’s is off until chosen, skips a day with writing, and tells the partner nothing', async () => {
+		const { a, b, browser } = await coupleWithBrowser();
+		const partners = await addBrowser(a);
+		await travel(b, 'Europe/Berlin');
+		await at('08T21:00');
+		expect(browser.got).toEqual([]);
+
+		await at('09T10:00');
+		await b.call('putDevice', { body: { ...browser.device, reminders: { eveningHour: 21 } } });
+		await a.write();
+		await at('09T18:59');
+		expect(browser.got).toHaveLength(1);
+		await at('09T19:00');
+		expect(browser.got[1]).toMatchObject({ text: EVENING_REMINDER, route: '/write' });
+
+		// Just after midnight in Berlin.
+		await at('09T22:10');
+		await b.write({ visibility: 'private' });
+		await at('10T19:00');
+		expect(browser.got).toHaveLength(2);
+		await at('11T19:00');
+		expect(browser.got).toHaveLength(3);
+		expect(partners.got).toEqual([]);
+		await b.call('putDevice', { body: browser.device });
+		await at('12T19:00');
+		expect(browser.got).toHaveLength(3);
 	});
 
 	test('two processes send it once, with the same key', async () => {

@@ -1,39 +1,40 @@
 import type { Db } from '../../db/tables';
 import type { DayWindow } from '../day-source';
 
-function memoriesOf(db: Db, circleId: string) {
-	return db.selectFrom('reveals').where('circle_id', '=', circleId).where('kind', '=', 'memory');
-}
+import type { RevealRow } from './tables';
 
-export function memoriesInWindow(
+const COLUMNS = ['id', 'kind', 'topic', 'date', 'timeline_day', 'revealed_at'] as const;
+
+export type RevealedRow = Pick<RevealRow, (typeof COLUMNS)[number]>;
+
+function onLatestDays(
 	db: Db,
 	circleId: string,
+	column: 'timeline_day' | 'date',
 	{ until, days }: DayWindow,
-): Promise<
-	{ id: string; topic: string; timeline_day: string | null; revealed_at: string | null }[]
-> {
-	const latestDays = memoriesOf(db, circleId)
-		.select('timeline_day')
-		.distinct()
-		.where('timeline_day', '<=', until)
-		.orderBy('timeline_day', 'desc')
-		.limit(days);
+): Promise<RevealedRow[]> {
+	const revealed = db
+		.selectFrom('reveals')
+		.where('circle_id', '=', circleId)
+		.where('timeline_day', 'is not', null)
+		.whereRef(column, '<=', 'timeline_day')
+		.where(column, '<=', until);
+	const latestDays = revealed.select(column).distinct().orderBy(column, 'desc').limit(days);
 	const firstDay = db
 		.selectFrom(latestDays.as('latest'))
-		.select(({ fn }) => fn.min('timeline_day').as('day'));
-	return memoriesOf(db, circleId)
-		.select(['id', 'topic', 'timeline_day', 'revealed_at'])
-		.where('timeline_day', '>=', firstDay)
-		.where('timeline_day', '<=', until)
-		.execute();
+		.select(({ fn }) => fn.min(column).as('day'));
+	return revealed.select(COLUMNS).where(column, '>=', firstDay).execute();
 }
 
-export async function memoryIdsOn(db: Db, circleId: string, dayKey: string): Promise<string[]> {
-	const rows = await memoriesOf(db, circleId)
-		.select('id')
-		.where('timeline_day', '=', dayKey)
-		.orderBy('revealed_at')
-		.orderBy('id')
-		.execute();
-	return rows.map((row) => row.id);
+/** What was revealed on the window's days, and the revealed memories that tell of them. */
+export async function revealsInWindow(
+	db: Db,
+	circleId: string,
+	window: DayWindow,
+): Promise<RevealedRow[]> {
+	const found = await Promise.all([
+		onLatestDays(db, circleId, 'timeline_day', window),
+		onLatestDays(db, circleId, 'date', window),
+	]);
+	return [...new Map(found.flat().map((row) => [row.id, row])).values()];
 }

@@ -1,8 +1,12 @@
 import {
+	dayKeyAt,
 	dayKeyField,
 	daysOf,
+	emptyDay,
+	firstRevealedFirst,
 	shiftDay,
 	type Day,
+	type Occurrence,
 	type Page,
 	type PageQuery,
 	type TimelineDay,
@@ -12,10 +16,11 @@ import { z } from 'zod';
 import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import { circleToRead } from '../circles/access';
+import { findCircle } from '../circles/circle-queries';
 import { entryDays } from '../entries/read-service';
 import { eventDays } from '../events/event-days';
 import { moodDays } from '../moods/mood-days';
-import { memoryDays } from '../reveals/memory-days';
+import { revealDays } from '../reveals/reveal-days';
 
 const LAST_DAY = '2199-12-31';
 const dayCursor = z.tuple([dayKeyField]);
@@ -45,18 +50,23 @@ export async function readTimeline(
 		until: after ? shiftDay(after[0], -1) : (query.until ?? LAST_DAY),
 		days: query.limit + 1,
 	};
-	const [entries, moods, reveals] = await Promise.all([
+	const [circle, entries, moods, reveals] = await Promise.all([
+		findCircle(ctx.db, circleId),
 		entryDays.inWindow(scope, window),
 		moodDays.inWindow(scope, window),
-		memoryDays.inWindow(scope, window),
+		revealDays.inWindow(scope, window),
 	]);
+	const began = dayKeyAt(new Date(circle?.created_at ?? 0), viewer.timeZone);
+	const daysWith = (events: readonly Occurrence[]) =>
+		daysOf({ entries, moods, reveals, events }, began).filter(
+			({ dayKey }) => dayKey <= window.until,
+		);
 
 	// Events cost the most to work out, so they are read only as far back as the page can reach.
-	const from = daysOf({ entries, moods, reveals, events: [] })[query.limit]?.dayKey;
-	const events = await eventDays.inWindow(scope, { ...window, from });
-	const days = daysOf({ entries, moods, reveals, events });
+	const from = daysWith([])[query.limit]?.dayKey;
+	const events = await eventDays.inWindow(scope, { ...window, from, began });
 	return toPage(
-		days,
+		daysWith(events),
 		query.limit,
 		({ dayKey }) => [dayKey],
 		(day) => {
@@ -66,7 +76,8 @@ export async function readTimeline(
 				entryCounts: countByAuthor(previews),
 				entries: previews,
 				moods: day.moods.map(({ userId, value }) => ({ userId, value })),
-				memories: day.memories.map(({ id, title }) => ({ id, title })),
+				memories: day.memories.map(({ id, topic }) => ({ id, title: topic })),
+				questions: day.questions.map(({ id, topic }) => ({ id, text: topic })),
 				events: day.events.map(({ id, title, kind }) => ({ id, title, kind })),
 			};
 		},
@@ -79,13 +90,16 @@ export async function readDay(
 	{ dayKey, circleId: asked }: { dayKey: string; circleId?: string | null },
 ): Promise<Day> {
 	const circleId = await circleToRead(ctx.db, viewer, asked);
-	if (!circleId) return { dayKey, entries: [], moods: [], memories: [], events: [] };
+	if (!circleId) return emptyDay(dayKey);
 	const scope = { ctx, viewer, circleId };
-	const [entries, moods, memories, events] = await Promise.all([
+	const [entries, moods, reveals, events] = await Promise.all([
 		entryDays.onDay(scope, dayKey),
 		moodDays.onDay(scope, dayKey),
-		memoryDays.onDay(scope, dayKey),
+		revealDays.onDay(scope, dayKey),
 		eventDays.onDay(scope, dayKey),
 	]);
-	return { dayKey, entries, moods, memories, events };
+	reveals.sort(firstRevealedFirst);
+	const memories = reveals.filter((reveal) => reveal.kind === 'memory');
+	const questions = reveals.filter((reveal) => reveal.kind === 'question');
+	return { dayKey, entries, moods, memories, questions, events };
 }

@@ -2,6 +2,7 @@ import { shiftDay } from '@journal/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { answer, ask, finish, newItem, startMemory } from '../../test/reveal-steps';
 import { useServer } from '../../test/use-server';
 
 const server = await useServer();
@@ -70,4 +71,52 @@ test('pages of any size give the same whole days, from entries and moods alike',
 		},
 	);
 	await fc.assert(property, { seed: 20270310, numRuns: 15 });
+});
+
+async function dayKeysByOne(person) {
+	const dayKeys = [];
+	let cursor;
+	do {
+		const page = await person.call('getTimeline', { query: { limit: 1, cursor } });
+		dayKeys.push(...page.items.map(({ dayKey }) => dayKey));
+		cursor = page.nextCursor;
+	} while (cursor);
+	return dayKeys;
+}
+
+test('a reveal is on its day, and a memory also on the day that it tells of', async () => {
+	const { a, b } = await server.pair();
+	const [question, memory, ofToday] = [await ask(a), await startMemory(a), newItem()];
+	await a.call('putMemory', { ...ofToday, body: { title: 'Lunch', date: '2027-03-10' } });
+	async function commit(person) {
+		await answer(person, question, 'Sample answer');
+		for (const item of [memory, ofToday]) await finish(person, item, 'Sample side');
+	}
+	await commit(a);
+	expect((await b.call('getTimeline')).items).toEqual([]);
+	expect((await b.call('getDay', { params: { dayKey: '2026-08-01' } })).memories).toEqual([]);
+	await commit(b);
+
+	expect(await dayKeysByOne(b)).toEqual(['2027-03-10', '2026-08-01']);
+	const { items } = await b.call('getTimeline');
+	expect(items).toMatchObject([
+		{ memories: { length: 2 }, questions: [{ ...question.params, text: 'Where next?' }] },
+		{ memories: [memory.params], questions: [] },
+	]);
+	for (const { dayKey, memories, questions } of items) {
+		const day = await b.call('getDay', { params: { dayKey } });
+		expect(day.memories).toMatchObject(memories);
+		expect(day.questions).toMatchObject(questions);
+	}
+	expect((await b.call('getDay', { params: { dayKey: '2026-08-02' } })).memories).toEqual([]);
+});
+
+test('a yearly event makes no day before the journal began, but joins one that is there', async () => {
+	const { a } = await server.pair();
+	const put = (body) => a.call('putEvent', { ...newItem(), body: { title: 'Sample', ...body } });
+	const start = await put({ kind: 'anniversary', date: '2019-03-10', recursYearly: true });
+	await put({ kind: 'date_plan', date: '2012-01-01' });
+	await a.write({ dayKey: '2021-03-10' });
+	expect(await dayKeysByOne(a)).toEqual(['2027-03-10', '2021-03-10', '2012-01-01']);
+	expect((await a.call('getTimeline')).items[1].events).toMatchObject([{ id: start.id }]);
 });
