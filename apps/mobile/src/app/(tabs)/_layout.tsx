@@ -29,7 +29,10 @@ export default function TabsLayout(): ReactNode {
 						// A tab that is already open hears of the press, and can return to its top.
 						const target = state.routes.find((route) => route.name === name)?.key;
 						navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-						navigation.navigate(name, name === 'together' && pane ? { tab: pane } : undefined);
+						navigation.navigate(
+							name,
+							name === 'together' && pane ? { tab: pane } : undefined,
+						);
 					}}
 				/>
 			)}

@@ -56,10 +56,15 @@ export function LongList<Item>({
 	// While a search is being typed, no row is drawn beyond the screen until it is scrolled.
 	const list = useRef<FlashListRef<Item>>(null);
 	const [scrolledKey, setScrolledKey] = useState<string>();
-	useEffect(
-		() => list.current?.scrollToOffset({ offset: 0, animated: false }),
-		[searchKey, topKey],
-	);
+	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+	// By index, since the list would move an offset while it measures the rows on the way.
+	const lastTopKey = useRef(topKey);
+	useEffect(() => {
+		if (lastTopKey.current === topKey) return;
+		lastTopKey.current = topKey;
+		void list.current?.scrollToIndex({ index: 0, viewOffset: -LIST_PADDING.paddingTop });
+	}, [topKey]);
 
 	function refresh(): void {
 		setIsRefreshing(true);

@@ -44,7 +44,13 @@ function RevealFace({ reveal, when, isCompact = false }: Props): ReactNode {
 	const cover = coverOf(reveal);
 	return (
 		<>
-			{cover && <Thumbnail path={cover.path} className="rounded-none" style={isCompact ? { height: 56 } : { aspectRatio: 2 }} />}
+			{cover && (
+				<Thumbnail
+					path={cover.path}
+					className="rounded-none"
+					style={isCompact ? { height: 56 } : { aspectRatio: 2 }}
+				/>
+			)}
 			{isMemory && !cover && <WaveBanner seed={reveal.id} height={36} />}
 			<View className="gap-1.5 px-4 py-3">
 				<Text variant="caption">{dotted(isMemory ? 'Memory' : 'Question', when)}</Text>

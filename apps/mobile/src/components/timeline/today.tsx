@@ -23,7 +23,11 @@ import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectSpinsToWatch, type OccurrenceView } from '@/store/events/event-selectors';
 import type { ShownReveal } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
-import { selectHasAskedToday, selectNewReplyPath, selectWaitingOnMe } from '@/store/timeline/today-selectors';
+import {
+	selectHasAskedToday,
+	selectNewReplyPath,
+	selectWaitingOnMe,
+} from '@/store/timeline/today-selectors';
 import { countdownTo, dotted } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
 
