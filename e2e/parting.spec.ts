@@ -104,9 +104,9 @@ test('settings: the appearance is kept, export explains a failure, and sign-out 
 	await button(page, 'Back').click();
 
 	await page.getByRole('tab', { name: 'Mood' }).click();
-	await page.getByRole('slider').waitFor();
+	await page.getByRole('slider', { name: 'Today’s mood' }).waitFor();
 	await context.setOffline(true);
-	await page.getByRole('slider').press('End');
+	await page.getByRole('slider', { name: 'Today’s mood' }).press('End');
 	await button(page, 'Settings').click();
 	await button(page, /^Export/).click();
 	await expect(seen(page, 'The file didn’t arrive')).toBeVisible();

@@ -178,7 +178,9 @@ test('pending writes move the days and On this day, and private ones never show'
 	const moved = await a.write({ dayKey: '2026-03-10' });
 	const deleted = await a.write({ dayKey: '2027-03-01' });
 	const phone = await deviceOf(server, a);
-	expect(selectOnThisDay(stateOf(phone), TODAY, 'UTC')).toMatchObject([{ id: moved.id }]);
+	expect(selectOnThisDay(stateOf(phone), TODAY, 'UTC')).toMatchObject([
+		{ item: { id: moved.id } },
+	]);
 	phone.setOnline(false);
 	await write(phone, { id: moved.id, dayKey: '2027-03-05', text: 'Moved' }, { base: 1 });
 	await write(phone, { dayKey: '2027-03-07', visibility: 'private' });

@@ -11,6 +11,7 @@ import { OnThisDay } from '@/components/timeline/on-this-day';
 import { Today } from '@/components/timeline/today';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useFirstSteps } from '@/hooks/circles/use-first-steps';
 import { useNewEntries } from '@/hooks/timeline/use-new-entries';
 import { useOnThisDay, useTimeline } from '@/hooks/timeline/use-timeline';
 import { useReadState } from '@/hooks/use-read-state';
@@ -21,10 +22,12 @@ import type { ShownDay } from '@/store/timeline/timeline-selectors';
 type Row = 'top' | 'on-this-day' | ShownDay;
 
 function Top(): ReactNode {
+	// A new couple is offered one question, not two.
+	const [firstSteps] = useFirstSteps();
 	return (
 		<View className="-mb-3">
 			<FirstStepsCard />
-			<Today />
+			{!firstSteps.includes('question') && <Today />}
 			<DraftCards visibility="shared" />
 		</View>
 	);
