@@ -74,14 +74,22 @@ test('two people talk under an entry, also offline and with the keyboard up', as
 test('a reply marks its card until seen, and is read-only in a closed circle', async ({ me }) => {
 	const { page, api, partner } = me;
 	const item = await ask(api);
-	for (const person of [api, partner]) await answer(person, item, 'The coast');
+	for (const person of [api, partner])
+		await answer(person, item, 'The coast, by the slow road.\n'.repeat(40));
 	await api.call('openQuestion', item);
 	await me.open('/together?tab=questions');
 	await reply(partner, item.params, 'The same, then!');
 	await expect(page.getByRole('tab', { name: 'Together, 1 waiting' })).toBeVisible();
 	await shots(page, 'reply-mark');
 	await button(page, /Where next.*New reply/).click();
-	await expect(replies(page)).toContainText(['The same, then!']);
+	await expect(button(page, 'New reply')).toBeVisible();
+	await shots(page, 'reply-below');
+	const stored = async () =>
+		(await api.call('listReplies', { query: { to: item.params.id } })).items;
+	expect(await stored()).toMatchObject([{ isNew: true }]);
+	await button(page, 'New reply').click();
+	await expect(replies(page)).toBeInViewport();
+	await expect.poll(stored).toMatchObject([{ isNew: false }]);
 	await send(page, 'Book it.');
 	await button(page, 'Back').click();
 	await expect(page.getByRole('tab', { name: 'Together', exact: true })).toBeVisible();

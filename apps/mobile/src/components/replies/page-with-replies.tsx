@@ -1,4 +1,6 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {
+	useEffect,
 	useImperativeHandle,
 	useMemo,
 	useRef,
@@ -12,9 +14,11 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { ReplyComposer } from '@/components/replies/reply-composer';
 import { ReplyList } from '@/components/replies/reply-list';
 import { StrayReplyCards } from '@/components/replies/stray-replies';
+import { Button } from '@/components/ui/button';
+import { usePageEnd } from '@/hooks/replies/use-page-end';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { coupleOf } from '@/store/circles/couple';
-import type { Thread } from '@/store/replies/reply-selectors';
+import { selectUnseenReplies, type Thread } from '@/store/replies/reply-selectors';
 
 export interface PageHandle {
 	scrollToTop(): void;
@@ -44,21 +48,43 @@ export function PageWithReplies({
 	const couple = useMemo(() => coupleOf(me, circleId), [me, circleId]);
 	const scroll = useRef<ScrollView>(null);
 	const isWriting = useRef(false);
+	const isReplyArriving = useRef(false);
 	useImperativeHandle(ref, () => ({
-		scrollToTop: () => scroll.current?.scrollTo({ y: 0, animated: false }),
+		scrollToTop() {
+			isWriting.current = isReplyArriving.current = false;
+			scroll.current?.scrollTo({ y: 0, animated: false });
+		},
 	}));
 
-	// While I write, the latest reply stays in sight as the keyboard and the page change size.
-	function follow(): void {
-		if (isWriting.current) scroll.current?.scrollToEnd();
-	}
+	// The latest reply stays in sight as it arrives, and as the keyboard takes its room.
+	const end = usePageEnd(() => {
+		if (isWriting.current || isReplyArriving.current) scroll.current?.scrollToEnd();
+		isReplyArriving.current = false;
+	});
+	const hasUnseen = useAppSelector((state) => selectUnseenReplies(state).has(to));
+	useEffect(() => {
+		if (hasUnseen && end.isInSight) isReplyArriving.current = true;
+	}, [hasUnseen, end.isInSight]);
 
 	const composer = circleId !== null && circleId === couple.openCircleId && (
-		<ReplyComposer
-			key={to}
-			thread={{ to, subject, circleId }}
-			onWriting={(is) => (isWriting.current = is)}
-		/>
+		<>
+			{hasUnseen && !end.isInSight && (
+				<Button
+					size="sm"
+					variant="secondary"
+					icon={ArrowDown}
+					label="New reply"
+					className="self-center"
+					onPress={() => scroll.current?.scrollToEnd()}
+				/>
+			)}
+			<ReplyComposer
+				key={to}
+				thread={{ to, subject, circleId }}
+				onWriting={(is) => (isWriting.current = is)}
+				onSend={() => (isReplyArriving.current = true)}
+			/>
+		</>
 	);
 	return (
 		<InnerPage
@@ -66,13 +92,12 @@ export function PageWithReplies({
 			footer={composer}
 			scroll={{
 				ref: scroll,
-				onLayout: follow,
-				onContentSizeChange: follow,
+				...end.watch,
 				onScrollBeginDrag: () => (isWriting.current = false),
 			}}
 		>
 			{children}
-			{circleId !== null && <ReplyList to={to} couple={couple} />}
+			{circleId !== null && <ReplyList to={to} couple={couple} isInSight={end.isInSight} />}
 			<StrayReplyCards to={to} />
 		</InnerPage>
 	);

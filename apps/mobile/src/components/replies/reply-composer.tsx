@@ -17,11 +17,12 @@ const BLANK = { text: '' };
 
 interface Props {
 	readonly thread: Thread;
-	/** Hears when writing begins, with a tap into the field or on Send, and when it ends. */
+	/** Hears when the field gains and loses the focus. */
 	readonly onWriting: (isWriting: boolean) => void;
+	readonly onSend: () => void;
 }
 
-export function ReplyComposer({ thread, onWriting }: Props): ReactNode {
+export function ReplyComposer({ thread, onWriting, onSend }: Props): ReactNode {
 	const runtime = useRuntime();
 	const askForNotices = useNoticePermission();
 	const draftKey = replyDraftKey(thread.to);
@@ -30,7 +31,7 @@ export function ReplyComposer({ thread, onWriting }: Props): ReactNode {
 	const { text } = draft.value;
 
 	async function send(): Promise<void> {
-		onWriting(true);
+		onSend();
 		await addReply(runtime, thread, text, { draftKey });
 		// Whatever was typed meanwhile begins the next reply.
 		draft.setValue((now) =>

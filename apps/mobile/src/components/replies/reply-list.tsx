@@ -19,9 +19,11 @@ const PAGE = 30;
 interface Props {
 	readonly to: string;
 	readonly couple: Couple;
+	readonly isInSight: boolean;
 }
 
-export function ReplyList({ to, couple: { me, partner, isReadOnly } }: Props): ReactNode {
+export function ReplyList({ to, couple, isInSight }: Props): ReactNode {
+	const { me, partner, isReadOnly } = couple;
 	const replies = useAppSelector((state) => selectRepliesTo(state, to), shallowEqual);
 	const heldItems = useAppSelector(({ outbox }) => {
 		const held = outbox.writes.filter(
@@ -35,7 +37,7 @@ export function ReplyList({ to, couple: { me, partner, isReadOnly } }: Props): R
 	const [shownCount, setShownCount] = useState(PAGE);
 	const [editedId, setEditedId] = useState<string>();
 	const shown = replies.slice(-shownCount);
-	const newIds = useSeenReplies(replies);
+	const newIds = useSeenReplies(replies, isInSight);
 	const edited = !isReadOnly && replies.find(({ id }) => id === editedId);
 	if (!partner || replies.length + heldItems.length === 0) return null;
 

@@ -34,6 +34,7 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 		theirs: { author: partner, label: partner.name, text: theirs.text, photo: theirs.photo },
 	};
 	const isLong = (side: Side): boolean => (sides[side].text?.length ?? 0) > COLUMN_CHARACTERS;
+	const hasLetter = isJustOpened || isLong('mine') || isLong('theirs');
 	const letterName = (side: Side): string =>
 		side === 'mine' ? 'Your letter' : `${partner.name}’s letter`;
 
@@ -45,6 +46,7 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 	const column = (side: Side): ReactNode => (
 		<SideCard
 			{...sides[side]}
+			photo={hasLetter && side === letter ? undefined : sides[side].photo}
 			isNarrow={isNarrow}
 			lines={isLong(side) ? OPENING_LINES : undefined}
 		>
@@ -71,7 +73,7 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 			{column('theirs')}
 		</View>
 	);
-	if (!isJustOpened && !isLong('mine') && !isLong('theirs')) return columns;
+	if (!hasLetter) return columns;
 
 	return (
 		<View className="gap-6">

@@ -17,7 +17,7 @@ export function useEntryRemoval(): (id: string, isShared: boolean) => Promise<bo
 		const isSure = await confirm({
 			title: 'Delete this entry?',
 			message: isShared
-				? 'It goes for both of you, with its photos. This can’t be undone.'
+				? 'It goes for both of you, with its photos and replies. This can’t be undone.'
 				: 'It goes for good, with its photos. This can’t be undone.',
 			confirmLabel: 'Delete',
 			isDestructive: true,

@@ -6,8 +6,11 @@ import { useAwayState } from '@/hooks/use-away-state';
 import type { ShownReply } from '@/store/replies/reply-selectors';
 import { replySeen } from '@/store/replies/reply-writes';
 
-/** Marks replies as seen while their page is in front. Gives the ids that were new on this visit. */
-export function useSeenReplies(replies: readonly ShownReply[]): readonly string[] {
+/** Marks replies as seen while they are in sight and the app is in front. Gives the ids that were new on this visit. */
+export function useSeenReplies(
+	replies: readonly ShownReply[],
+	isInSight: boolean,
+): readonly string[] {
 	const outbox = useOutbox();
 	const [isFocused, away] = [useIsFocused(), useAwayState()];
 	const [newIds, setNewIds] = useState<readonly string[]>([]);
@@ -16,13 +19,13 @@ export function useSeenReplies(replies: readonly ShownReply[]): readonly string[
 	if (arrived.length > 0) setNewIds([...newIds, ...arrived]);
 
 	useEffect(() => {
-		if (!isFocused || away) return;
+		if (!isInSight || !isFocused || away) return;
 		for (const id of newIds.filter((one) => !marked.has(one))) {
 			marked.add(id);
 			// If the device cannot store this, the reply is merely new again next time.
 			outbox.enqueue(replySeen, { id }).catch(() => undefined);
 		}
-	}, [newIds, marked, isFocused, away, outbox]);
+	}, [newIds, marked, isInSight, isFocused, away, outbox]);
 
 	return newIds;
 }

@@ -46,9 +46,9 @@ export const replyHealer: Healer<Reply> = {
 	cure(held, served, scene) {
 		if (served === null) return {};
 		if (!held) return cureGone(served, scene);
+		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
 		const { served: server, known } = scene.tables;
 		const isTakenBack = !takesReplies(server, held.to) && !takesReplies(known, held.to);
-		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
 		if (isTakenBack) return {};
 		if (held.text !== served?.text && isBehind(served, held)) return { keep: held };
 		return served?.isNew && !held.isNew ? { steps: [step(replySeen, { id: held.id })] } : {};
