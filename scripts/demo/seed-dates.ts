@@ -25,7 +25,7 @@ export const seedDates: Seed = async ({ a, b, day, travel, timeZone }) => {
 		await (spinner === a ? b : a).call('markSpinSeen', { params });
 	}
 
-	travel(365);
+	await travel(365);
 	const yearly = { kind: 'anniversary', recursYearly: true } as const;
 	await save(a, {
 		...yearly,
@@ -38,10 +38,10 @@ export const seedDates: Seed = async ({ a, b, day, travel, timeZone }) => {
 	await save(b, { ...yearly, title: 'Biscuit came home', date: yearsBefore(day(58), 1) });
 
 	for (const [index, [daysAgo, title]] of PAST_PLANS.entries()) {
-		travel(daysAgo + 6, '20:15');
+		await travel(daysAgo + 6, '20:15');
 		await spunPlan(index % 2 ? a : b, { title, date: day(daysAgo), time: '19:00' });
 	}
-	travel(2, '21:10');
+	await travel(2, '21:10');
 	await spunPlan(b, {
 		title: 'Supper at the harbour',
 		date: day(-3),

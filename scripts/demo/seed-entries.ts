@@ -83,7 +83,7 @@ async function writeYear(circle: SampleCircle, who: Who): Promise<void> {
 		const sample = weekdayOf(day(daysAgo)) >= 5 ? weekend() : weekday();
 		if (!sample) continue;
 		const [hour, minute] = [18 + Math.floor(random() * 5), Math.floor(random() * 60)];
-		travel(daysAgo, `${hour}:${String(minute).padStart(2, '0')}`);
+		await travel(daysAgo, `${hour}:${String(minute).padStart(2, '0')}`);
 		const text = random() < 0.35 ? `${sample[1]}\n\n${afterthought()}` : sample[1];
 		await write(circle, who, sample, { dayKey: day(daysAgo), text });
 	}
@@ -94,17 +94,17 @@ export const seedEntries: Seed = async (circle) => {
 	for (const [index, [who, sample]] of EARLIER_YEARS.entries()) {
 		const year = Number(day(0).slice(0, 4)) - index - 1;
 		const dayKey = `${year}${day(0).slice(4).replace('02-29', '02-28')}`;
-		travel(daysBetween(dayKey, day(0)));
+		await travel(daysBetween(dayKey, day(0)));
 		await write(circle, who, sample, { dayKey });
 	}
 	for (const who of ['a', 'b'] as const) {
 		await writeYear(circle, who);
 		for (const [index, sample] of PRIVATE.entries()) {
 			const daysAgo = index * index * 4 + (who === 'a' ? 1 : 2);
-			travel(daysAgo, '22:40');
+			await travel(daysAgo, '22:40');
 			await write(circle, who, sample, { dayKey: day(daysAgo), visibility: 'private' });
 		}
-		travel(0, who === 'a' ? '07:20' : '08:45');
+		await travel(0, who === 'a' ? '07:20' : '08:45');
 		await write(circle, who, TODAY[who], { dayKey: day(0) });
 	}
 };

@@ -5,7 +5,7 @@ import type { Seed } from './seed';
 /** Slow swells, better weekends, a little noise, and days on which nothing was logged. */
 export const seedMoods: Seed = async ({ a, b, days, day, travel, random }) => {
 	for (let daysAgo = days; daysAgo >= 0; daysAgo--) {
-		travel(daysAgo, '21:00');
+		await travel(daysAgo, '21:00');
 		for (const [index, person] of [a, b].entries()) {
 			// Today's is left for Alex to log.
 			if (daysAgo === 0 && person === a) continue;

@@ -22,12 +22,12 @@ export async function seedTalk(
 
 /** A sample entry by Alex, and the sample replies under it. */
 export const seedReplies: Seed = async ({ a, b, day, travel }) => {
-	travel(1, '18:40');
+	await travel(1, '18:40');
 	const { id } = await a.write({
 		dayKey: day(1),
 		text: 'I was short with you at breakfast, and it had nothing to do with you. I am sorry. Can we talk about it?',
 	});
-	travel(1, '19:05');
+	await travel(1, '19:05');
 	const talk = [
 		'I knew it was the meeting. It still stung a little. Walk after dinner?',
 		'Yes, please. The long way, by the canal.',

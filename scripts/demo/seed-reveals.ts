@@ -85,7 +85,7 @@ async function seedSample(circle: SampleCircle, sample: Sample): Promise<void> {
 		[b, sam, scenes[1]],
 	];
 
-	travel(daysAgo, '20:15');
+	await travel(daysAgo, '20:15');
 	if (isMemory) {
 		const body = { title: topic.title, date: day(topic.happened) };
 		await starter.call('putMemory', { params, body });

@@ -13,7 +13,7 @@ export interface SampleCircle {
 	/** The day key so many days ago. A negative number lies ahead. */
 	day(daysAgo: number): string;
 	/** Sets the server's clock to that day and local time (HH:mm), but never past the present. */
-	travel(daysAgo: number, time?: string): void;
+	travel(daysAgo: number, time?: string): Promise<void>;
 	/** From 0 up to 1, and the same series in every run. */
 	random(): number;
 }

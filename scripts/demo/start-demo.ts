@@ -44,21 +44,24 @@ export async function startDemo(options: DemoOptions): Promise<TestServer> {
 
 	const today = dayKeyAt(new Date(), timeZone);
 	const day: SampleCircle['day'] = (daysAgo) => shiftDay(today, -daysAgo);
-	const travel: SampleCircle['travel'] = (daysAgo, time = '20:00') => {
-		past = instantAt(day(daysAgo), time, timeZone).getTime();
-	};
+	async function setClock(time: number): Promise<void> {
+		past = time;
+		// A leap of months would otherwise end the sample partners' sessions as unused.
+		const last_used_at = server.ctx.clock().toISOString();
+		await server.ctx.db.updateTable('sessions').set({ last_used_at }).execute();
+	}
+	const travel: SampleCircle['travel'] = (daysAgo, time = '20:00') =>
+		setClock(instantAt(day(daysAgo), time, timeZone).getTime());
 	async function signIn({ name, email }: { name: string; email: string }): Promise<Person> {
 		const person = await server.signIn(email);
 		await person.call('updateMe', { body: { displayName: name, timeZone } });
 		return person;
 	}
 
-	travel(PAIRED_DAYS_AGO);
-	const pair = await server.pair(await signIn(PARTNERS.a), await signIn(PARTNERS.b));
-	await pair.a.call('reportPurchase', { body: { store: 'local', active: true } });
-	// Tokens from the present work on every earlier day, while the first ones have long expired.
-	past = Infinity;
-	const [a, b] = [await signIn(PARTNERS.a), await signIn(PARTNERS.b)];
+	await travel(PAIRED_DAYS_AGO);
+	const { a, b } = await server.pair(await signIn(PARTNERS.a), await signIn(PARTNERS.b));
+	await a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await setClock(Infinity);
 	for (const seed of SEEDS) {
 		await seed({
 			a,
@@ -70,7 +73,7 @@ export async function startDemo(options: DemoOptions): Promise<TestServer> {
 			travel,
 			random: seededRandom(RANDOM_SEED),
 		});
-		past = Infinity;
+		await setClock(Infinity);
 	}
 	await server.jobs.drain();
 	isReady = true;
