@@ -53,7 +53,8 @@ test('the evening reminder is off until chosen, and skips a day on which I wrote
 			: { date: instantAt(today, '21:00', timeZone).getTime() },
 	);
 
-	await a.write({ visibility: 'private', dayKey: today });
+	const body = { text: 'Sample words', visibility: 'private', dayKey: today };
+	await a.call('putEntry', { params: { id: randomUUID() }, body });
 	await waitFor(() => expect(scheduled.has(`evening:${today}`)).toBe(false));
 	expect(scheduled.size).toBe(13);
 	fireEvent.press(toggle);
