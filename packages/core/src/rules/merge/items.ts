@@ -28,11 +28,14 @@ function mergeField<Value>(before: Value | undefined, mine: Value, theirs: Value
 	return isSame(before ?? null, mine) ? theirs : mine;
 }
 
-/** A title is one line, so two new ones stand side by side. One that holds the other stands alone. */
+const BESIDE = ' / ';
+
+/** A title is one line, so two new ones stand side by side, each once. */
 export const mergeTitle: Merge<string> = (before, mine, theirs) => {
 	if (theirs === before) return mine;
-	if (mine === before || theirs.includes(mine)) return theirs;
-	return mine.includes(theirs) ? mine : `${theirs} / ${mine}`;
+	if (mine === before) return theirs;
+	const titles = new Set([theirs, mine].flatMap((title) => title.split(BESIDE)));
+	return [...titles].filter(Boolean).join(BESIDE);
 };
 
 interface HasPath {

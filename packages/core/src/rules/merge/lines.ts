@@ -1,8 +1,8 @@
-import { diffIndices } from 'node-diff3';
+import { diffComm, diffIndices } from 'node-diff3';
 
 /**
- * A diff takes time for each pair of equal lines. Past this many, as with 500 blank lines, all from
- * the first change to the last counts as one changed passage.
+ * A diff takes time for each pair of equal lines. Past this many, as with 500 blank lines, the text
+ * is compared in pieces, between the lines that occur once.
  */
 const MOST_EQUAL_PAIRS = 250_000;
 
@@ -22,22 +22,45 @@ function sharedOpening(one: readonly string[], other: readonly string[]): string
 	return one.slice(0, end < 0 ? undefined : end);
 }
 
-function equalPairs(one: readonly string[], other: readonly string[]): number {
+function countsOf(lines: readonly string[]): Map<string, number> {
 	const counts = new Map<string, number>();
-	for (const line of one) counts.set(line, (counts.get(line) ?? 0) + 1);
+	for (const line of lines) counts.set(line, (counts.get(line) ?? 0) + 1);
+	return counts;
+}
+
+function equalPairs(one: readonly string[], other: readonly string[]): number {
+	const counts = countsOf(one);
 	return other.reduce((sum, line) => sum + (counts.get(line) ?? 0), 0);
 }
 
-function changesOf(before: readonly string[], after: readonly string[]): Change[] {
+/** Compares what lies between the kept lines that occur once. With none, it is all one change. */
+function changesInPieces(old: string[], lines: string[], offset: number): Change[] {
+	const [inOld, inNew] = [countsOf(old), countsOf(lines)];
+	const isSingle = (line: string): boolean => inOld.get(line) === 1 && inNew.get(line) === 1;
+	const kept = diffComm(old.filter(isSingle), lines.filter(isSingle)).flatMap(
+		({ common = [] }) => common,
+	);
+	if (kept.length === 0) return [{ start: offset, end: offset + old.length, lines }];
+	let [oldAt, newAt] = [0, 0];
+	return [...kept, null].flatMap((line) => {
+		const [oldFrom, newFrom] = [oldAt, newAt];
+		oldAt = (line === null ? old.length : old.indexOf(line, oldFrom)) + 1;
+		newAt = (line === null ? lines.length : lines.indexOf(line, newFrom)) + 1;
+		const [before, after] = [old.slice(oldFrom, oldAt - 1), lines.slice(newFrom, newAt - 1)];
+		return changesOf(before, after, offset + oldFrom);
+	});
+}
+
+function changesOf(before: readonly string[], after: readonly string[], offset = 0): Change[] {
 	const head = sharedOpening(before, after).length;
 	const tail = sharedOpening(before.slice(head).reverse(), after.slice(head).reverse()).length;
 	const old = before.slice(head, before.length - tail);
 	const lines = after.slice(head, after.length - tail);
 	if (equalPairs(old, lines) > MOST_EQUAL_PAIRS)
-		return [{ start: head, end: head + old.length, lines }];
+		return changesInPieces(old, lines, offset + head);
 	return diffIndices(old, lines).map(({ buffer1: [start, length], buffer2Content }) => ({
-		start: head + start,
-		end: head + start + length,
+		start: offset + head + start,
+		end: offset + head + start + length,
 		lines: buffer2Content,
 	}));
 }

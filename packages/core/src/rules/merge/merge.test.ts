@@ -104,6 +104,13 @@ test('thousands of repeated lines are merged whole, also past the length limit',
 	expect(mergeText(middle, `mine\n${middle}`, `${middle}theirs`)).toBe(`mine\n${middle}theirs`);
 });
 
+test('among a thousand blank lines, what one side removed or changed does not come back', () => {
+	const before = Array.from({ length: 1000 }, (_, at) => `<${at}>`).join('\n\n');
+	const mine = (old: string) => `Top\n${old.replace('<700>', 'constructor')}\nEnd`;
+	const theirs = (old: string) => old.replace('<300>\n\n', '').replace('<500>', 'Changed');
+	expect(mergeText(before, mine(before), theirs(before))).toBe(mine(theirs(before)));
+});
+
 const entry: EntryContent = {
 	text: 'Walk',
 	visibility: 'shared',
@@ -151,6 +158,10 @@ test('a plan’s date, time and zone are one field', () => {
 
 test('two new titles stand side by side', () => {
 	expect(mergeTitle('Dinner', 'Picnic', 'Cinema')).toBe('Cinema / Picnic');
+	expect(mergeTitle('Dinner', 'Tea', 'Team night')).toBe('Team night / Tea');
+	expect(mergeTitle('Dinner', 'No wine', 'wine')).toBe('wine / No wine');
+	expect(mergeTitle('Dinner', 'Picnic', 'Cinema / Picnic')).toBe('Cinema / Picnic');
+	expect(mergeTitle('Dinner', '', 'Cinema')).toBe('Cinema');
 	expect(mergeTitle('Dinner out', 'Dinner', 'Dinner out')).toBe('Dinner');
 	expect(mergeTitle('Dinner out', 'Dinner out', 'Dinner')).toBe('Dinner');
 });
