@@ -5,7 +5,13 @@ import { MINUTE_MS } from '../../../time';
 
 import type { Analysis } from './analyse';
 
-const NOTHING: Analysis = { topics: [], isHeavy: false, hardship: null };
+const NOTHING: Analysis = {
+	topics: [],
+	isHeavy: false,
+	isCheerful: false,
+	hardship: null,
+	speaksOfSomeone: false,
+};
 
 /** One thread holds the language model. It starts on first use, and ends when it has been idle. */
 const thread = new Piscina<readonly string[], (Analysis | Error)[]>({

@@ -4,6 +4,7 @@ import type { Clause } from './language';
 import { phraseFinder } from './phrases';
 
 const HEAVY = -0.25;
+const CHEERFUL = 0.4;
 /** People soften bad days with kind words far more than the reverse. */
 const NEGATIVE_WEIGHT = 1.25;
 const FILLER = 'it';
@@ -74,8 +75,9 @@ function sentimentOf(clause: Clause): number {
 	return score(words) + score(words.map((word) => (isTelling(word) ? word : FILLER)));
 }
 
-/** Whether the text as a whole reads as a bad day. */
-export function isHeavy(clauses: readonly Clause[]): boolean {
+/** Whether the text as a whole reads as a bad day, or as a good one. */
+export function toneOf(clauses: readonly Clause[]): { isHeavy: boolean; isCheerful: boolean } {
 	const weighted = clauses.map(sentimentOf).map((one) => (one < 0 ? one * NEGATIVE_WEIGHT : one));
-	return weighted.reduce((sum, one) => sum + one, 0) <= HEAVY;
+	const total = weighted.reduce((sum, one) => sum + one, 0);
+	return { isHeavy: total <= HEAVY, isCheerful: total >= CHEERFUL };
 }

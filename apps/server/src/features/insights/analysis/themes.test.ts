@@ -48,6 +48,27 @@ describe('themes', () => {
 		expect(after(3)).toEqual(['exercise recurring A']);
 	});
 
+	test.each([
+		'A: I knew before she said it.',
+		'A: Packed the little clothes back into the loft.',
+		'A: Dad asked who I was today.',
+		'A: Cleared my desk and handed in my pass. Eleven years in one box.',
+		'A: It would have been twenty weeks today.',
+	])('nothing lifts beside an entry that may hide a hardship: %s', (line) => {
+		expect(named(themesFor('week', read([line, ...SWIMS]), []))).toEqual([
+			'exercise recurring A',
+		]);
+	});
+
+	test('a good mood, on the entry or its day, shows that an entry is ordinary', () => {
+		const moods = [{ user_id: 'A', day_key: '2027-03-08', value: 6 }];
+		for (const themes of [
+			themesFor('week', read(['A6: I bought new shoes.', ...SWIMS]), []),
+			themesFor('week', read(['A: I bought new shoes.', ...SWIMS]), moods),
+		])
+			expect(named(themes)).toEqual(['exercise lifts A']);
+	});
+
 	test('a fight silences its own week of a month, and a loss the whole month', () => {
 		const month = (later) =>
 			themesFor('month', [...read(SWIMS), ...read(later, '2027-03-15')], []);

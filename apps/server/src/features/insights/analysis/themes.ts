@@ -4,7 +4,7 @@ import type { EntryRow, MoodRow } from '../../../db/tables';
 
 import type { Analysis } from './analyse';
 import type { Feeling } from './topic-feelings';
-import { PARTNER_TOPIC, type Topic } from './topic-lexicon';
+import { LIVING_TOPICS, PARTNER_TOPIC, type Topic } from './topic-lexicon';
 
 export type AnalysedEntry = Analysis & Pick<EntryRow, 'id' | 'author_id' | 'day_key' | 'mood'>;
 
@@ -17,6 +17,7 @@ interface Mention {
 }
 
 const LOW_MOOD = 3;
+const GOOD_MOOD = 6;
 const WEEKLY_THEMES_OF_A_KIND = 2;
 /** Of equally strong themes, a kind word comes first. */
 const KIND_ORDER: readonly Theme['kind'][] = ['lifts', 'drains', 'recurring'];
@@ -39,19 +40,31 @@ function weekOf({ day_key }: { readonly day_key: string }): string {
 	return periodOf('week', day_key).periodStart;
 }
 
-function isHard({ hardship, mood, isHeavy, topics }: AnalysedEntry): boolean {
-	// Heavy words that are no complaint about a topic may be a hardship that no list knows.
-	const isExplained = topics.some((one) => one.feeling === 'bad' && MAY_DRAIN.has(one.topic));
-	return hardship !== null || (isHeavy && !isExplained) || (mood !== null && mood <= LOW_MOOD);
+/**
+ * No list of words knows "I knew before she said it". So an entry has to show that it is ordinary:
+ * by a grumble, glad words or a good mood, or by everyday topics with nobody else in it.
+ */
+function isOrdinary(entry: AnalysedEntry, dayMood: number | undefined): boolean {
+	const { hardship, mood, isHeavy, isCheerful, topics, speaksOfSomeone } = entry;
+	if (hardship !== null || (mood !== null && mood <= LOW_MOOD)) return false;
+	if (topics.some((one) => one.feeling === 'bad' && MAY_DRAIN.has(one.topic))) return true;
+	if (isHeavy) return false;
+	if (isCheerful || topics.some((one) => one.feeling === 'good')) return true;
+	if ((mood ?? dayMood ?? 0) >= GOOD_MOOD) return true;
+	const isEveryday = topics.every(({ topic }) => topic !== 'health' && !LIVING_TOPICS.has(topic));
+	return topics.length > 0 && isEveryday && !speaksOfSomeone;
 }
 
-/** The Mondays of weeks that get nothing cheerful: either partner had a hardship or a low mood. */
+/** The Mondays of weeks that get nothing cheerful, since either partner may have had a hardship. */
 export function hardWeeksIn(
 	entries: readonly AnalysedEntry[],
 	moods: readonly Mood[],
 ): Set<string> {
+	const dayMoodOf = ({ author_id, day_key }: AnalysedEntry): number | undefined =>
+		moods.find((mood) => mood.user_id === author_id && mood.day_key === day_key)?.value;
+	const doubtful = entries.filter((entry) => !isOrdinary(entry, dayMoodOf(entry)));
 	const lows = moods.filter(({ value }) => value <= LOW_MOOD);
-	return new Set([...entries.filter(isHard), ...lows].map(weekOf));
+	return new Set([...doubtful, ...lows].map(weekOf));
 }
 
 /** Leaves out what did not happen, and entries about a loss, an illness or a fight. */
