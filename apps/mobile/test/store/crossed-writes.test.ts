@@ -4,6 +4,7 @@ import { fieldsOf, type EventFields } from '@journal/core';
 import { expect, test } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
+import { leaveCircle } from '@/store/circles/leave-circle';
 import { contentOf } from '@/store/entries/entry-content';
 import { entryDelete } from '@/store/entries/entry-delete';
 import { draftOfEntry, followEntry } from '@/store/entries/entry-draft';
@@ -243,6 +244,20 @@ test('writes as 0.1.0 stored them lose nothing', async () => {
 	]);
 });
 
+test('making private as 0.1.0 stored it is never stale either', async () => {
+	const { a, b } = await server.pair();
+	const { id, dayKey, createdAt: writtenAt } = await a.write({ text: 'One' });
+	const phone = await offlineDevice(a);
+	const entry = { id, dayKey, writtenAt, text: 'One\nSecret', photos: [] };
+	await phone.runtime
+		.account()
+		.enqueue(entryPut, { ...entry, visibility: 'private' }, { base: 1 });
+	await a.write({ text: 'One\nTwo', baseVersion: 1 }, id);
+	await phone.launch();
+	expect(await reconnect(phone)).toMatchObject([{ result: { text: 'One\nTwo\nSecret' } }]);
+	expect(await onServer(b)).toEqual([]);
+});
+
 test('an offline answer to a question that was reworded is held, and opens nothing', async () => {
 	const { a, b } = await server.pair();
 	const params = { id: randomUUID() };
@@ -279,22 +294,27 @@ test('offline changes of a memory’s title are one review, and keep the partner
 	});
 });
 
-test('words on their way to a memory that was removed join the one draft', async () => {
-	const { a, b } = await server.pair();
-	const params = { id: randomUUID() };
-	await a.call('putMemory', { params, body: { title: 'Ferry', date: '2027-01-01' } });
-	await b.call('putPerspective', { params, body: { text: 'Half' } });
-	const phone = await offlineDevice(b);
-	const view = revealView(
-		selectReveals(stateOf(phone)).get(params.id)!,
-		selectCouple(stateOf(phone)),
-	);
-	await saveSide(phone.runtime, view, { ...draftOfSide(view), text: 'Half a thought' });
-	await a.call('removeMemory', { params });
-	await reconnect(phone);
-	expect(queueOf(phone)).toEqual([]);
-	expect((await b.call('getMemory', { params })).perspectives[b.id]?.text).toBe('Half a thought');
-});
+test.each(['Half', ''])(
+	'words on their way to a removed memory join the one draft, “%s”',
+	async (text) => {
+		const { a, b } = await server.pair();
+		const params = { id: randomUUID() };
+		await a.call('putMemory', { params, body: { title: 'Ferry', date: '2027-01-01' } });
+		await b.call('putPerspective', { params, body: { text } });
+		const phone = await offlineDevice(b);
+		const view = revealView(
+			selectReveals(stateOf(phone)).get(params.id)!,
+			selectCouple(stateOf(phone)),
+		);
+		await saveSide(phone.runtime, view, { ...draftOfSide(view), text: 'Half a thought' });
+		await a.call('removeMemory', { params });
+		await reconnect(phone);
+		expect(queueOf(phone)).toEqual([]);
+		expect((await b.call('getMemory', { params })).perspectives[b.id]?.text).toBe(
+			'Half a thought',
+		);
+	},
+);
 
 test('a mood logged on a slow clock replaces the one that was on screen', async () => {
 	const { a, circleId } = await server.pair();
@@ -307,4 +327,31 @@ test('a mood logged on a slow clock replaces the one that was on screen', async 
 	await phone.settle();
 	const { items } = await a.call('listMoods', { query: { from: dayKey, to: dayKey } });
 	expect(items).toMatchObject([{ value: 9 }]);
+});
+
+test('leaving waits for an entry that is still being made private', async () => {
+	const { a, b, circleId } = await server.pair();
+	await a.write({ text: 'Mine' });
+	const phone = await deviceOf(server, a);
+	const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
+	once(phone, 'POST', async () => ({ status: 503, body }));
+	await editEntry(phone, { visibility: 'private' });
+	await phone.settle(0);
+	await Promise.all([leaveCircle(phone.runtime, circleId), phone.settle(5000)]);
+	const query = { visibility: 'shared', circleId } as const;
+	expect((await b.call('listEntries', { query })).items).toEqual([]);
+	expect((await a.call('getMe')).circle).toBeNull();
+});
+
+test.each([
+	['an edit', (phone: TestDevice) => editEntry(phone, { text: 'More' })],
+	['making it private', (phone: TestDevice) => editEntry(phone, { visibility: 'private' })],
+	['a deletion', (phone: TestDevice) => deleteEntry(phone.runtime, entryOn(phone))],
+])('%s that comes after leaving says that the entry stays shared', async (_, change) => {
+	const { a } = await server.pair();
+	await a.write({ text: 'Mine' });
+	const phone = await offlineDevice(a);
+	await change(phone);
+	await a.call('leaveCircle');
+	expect((await reconnect(phone))[0]?.reason).toMatch(/stays there as it was shared/);
 });

@@ -2,7 +2,10 @@ import { ROUTES } from '@journal/core';
 import { beforeEach, expect, test, vi } from 'vitest';
 
 import { entryDelete } from '@/store/entries/entry-delete';
+import { logMood } from '@/store/moods/log-mood';
+import { selectRefused } from '@/store/review/refused';
 
+import { scratchServer } from '../../../server/src/test/operations/scratch';
 import { useServer } from '../../../server/src/test/use-server';
 import { once } from '../device/faults';
 import { deviceOf, onServer, pickPhoto, queueOf, textsOf, write } from '../device/paired-devices';
@@ -15,8 +18,8 @@ const printed = vi.spyOn(console, 'error').mockImplementation(() => undefined);
 beforeEach(() => void printed.mockClear());
 
 async function couple() {
-	const { a, b } = await server.pair();
-	return { a, b, phone: await deviceOf(server, a) };
+	const { a, b, circleId } = await server.pair();
+	return { a, b, circleId, phone: await deviceOf(server, a) };
 }
 
 test.each([undefined, { ok: true }])('a proxy’s 200 with %o is not a deletion', async (body) => {
@@ -56,12 +59,14 @@ test('a fault that passes costs only a retry', async () => {
 });
 
 test('a write that arrived is not called unsent because its reply was unreadable', async () => {
-	const { b, phone } = await couple();
+	const { b, phone, circleId } = await couple();
 	phone.network = async (request, deliver) => {
 		const reply = await deliver();
-		return request.method === 'PUT' ? { ...reply, body: { words: SECRET } } : reply;
+		const isSaved = request.method === 'PUT' && reply.status === 200;
+		return isSaved ? { ...reply, body: { words: SECRET } } : reply;
 	};
 	await write(phone, { text: SECRET });
+	await logMood(phone.runtime, { circleId, dayKey: '2027-03-10', value: 9 });
 	await phone.settle(MINUTES);
 	expect(textsOf(await onServer(b))).toEqual([SECRET]);
 	expect(queueOf(phone)).toEqual([]);
@@ -85,4 +90,33 @@ test('a reply that does not match asks for an update, and a lost one carries its
 		code: 'unreachable',
 		cause: new Error('Offline'),
 	});
+});
+
+test('a queued write whose record is damaged is sent from memory', async () => {
+	const { b, phone } = await couple();
+	phone.setOnline(false);
+	const { writeId } = await write(phone, { text: SECRET });
+	await phone.settle();
+	for (const key of phone.disk.records.keys())
+		if (key.endsWith(`/outbox/${writeId}`)) phone.disk.records.set(key, '{"for');
+	phone.setOnline(true);
+	await phone.settle(MINUTES);
+	expect([textsOf(await onServer(b)), queueOf(phone)]).toEqual([[SECRET], []]);
+});
+
+test('what a full account refused is not offered as a copy, and goes once there is room', async () => {
+	const small = await scratchServer({ env: { TEXT_MB_PER_ACCOUNT: '0.01' } });
+	const { a, b } = await small.pair();
+	const phone = await deviceOf(small, a);
+	const params = await a.write({ text: 'x'.repeat(10_000) });
+	await write(phone, { text: SECRET });
+	await phone.settle(MINUTES);
+	const [refused] = selectRefused(phone.runtime.store.getState());
+	expect(refused).toMatchObject({ canKeepPrivate: false, resend: { label: 'Try again' } });
+
+	await a.call('deleteEntry', { params });
+	small.advance(MINUTES);
+	await refused!.resend!.run(phone.runtime);
+	await phone.settle(MINUTES);
+	expect([textsOf(await onServer(b)), queueOf(phone)]).toEqual([[SECRET], []]);
 });

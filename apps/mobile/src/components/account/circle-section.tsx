@@ -1,4 +1,4 @@
-import { type Circle, dayKeyAt, ROUTES } from '@journal/core';
+import { type Circle, dayKeyAt } from '@journal/core';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -10,9 +10,10 @@ import { TitledGroup } from '@/components/layout/titled-group';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { useSession } from '@/hooks/account/use-session';
 import { useCouple, useViewCircle } from '@/hooks/circles/use-couple';
-import { useSendNow } from '@/hooks/outbox/use-send-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useTimeZone } from '@/hooks/use-today';
+import { leaveCircle } from '@/store/circles/leave-circle';
 import { formatDay } from '@/utils/day-labels';
 
 export function CircleSection(): ReactNode {
@@ -21,7 +22,7 @@ export function CircleSection(): ReactNode {
 	const viewCircle = useViewCircle();
 	const timeZone = useTimeZone();
 	const toast = useToast();
-	const sendNow = useSendNow();
+	const runtime = useRuntime();
 	const [isLeaving, setIsLeaving] = useState(false);
 
 	const partner = me?.circle?.members.find(({ id }) => id !== me.user.id)?.displayName;
@@ -38,7 +39,7 @@ export function CircleSection(): ReactNode {
 	async function leave(): Promise<void> {
 		// Their private entries are still theirs, so the journal stays open behind Pairing.
 		setWritingPrivately(true);
-		await sendNow(ROUTES.leaveCircle, { body: { circleId: openCircleId } });
+		await leaveCircle(runtime, openCircleId);
 		setIsLeaving(false);
 		toast('You’ve left the circle');
 		router.replace('/pairing');

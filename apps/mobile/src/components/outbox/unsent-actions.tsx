@@ -14,7 +14,7 @@ export function UnsentActions({ refused }: { readonly refused: Refused }): React
 	const [router, runtime, confirm, toast] = [useRouter(), useRuntime(), useConfirm(), useToast()];
 	const { item } = useLocalSearchParams<{ item?: string }>();
 	const { run, error } = useAttempt();
-	const { edit, text, resend, canKeepPrivate } = refused;
+	const { edit, text, resend, canKeepPrivate, staysShared } = refused;
 
 	async function sendAgain(): Promise<void> {
 		await resend?.run(runtime);
@@ -23,7 +23,7 @@ export function UnsentActions({ refused }: { readonly refused: Refused }): React
 
 	async function keep(): Promise<void> {
 		await keepAsPrivate(runtime, refused);
-		toast('Kept in Just for me');
+		toast(staysShared ? 'A copy is in Just for me' : 'Kept in Just for me');
 	}
 
 	async function discard(): Promise<void> {
@@ -74,7 +74,7 @@ export function UnsentActions({ refused }: { readonly refused: Refused }): React
 				)}
 				{canKeepPrivate && (
 					<Button
-						label="Keep as private"
+						label={staysShared ? 'Keep a private copy' : 'Keep as private'}
 						variant="secondary"
 						size="sm"
 						className="grow"

@@ -48,6 +48,8 @@ export interface Account {
 	readonly enqueue: Queue['add'];
 	/** Removes a write from "Couldn't send". */
 	discard(writeId: string): Promise<void>;
+	/** Sends a write under "Couldn't send" again, as it is. */
+	retry(writeId: string): Promise<void>;
 	/** Resolves once the copy has caught up with the server, or failed to. */
 	sync(): Promise<void>;
 	/** The person has seen what was put back after a restore. */
@@ -188,6 +190,7 @@ export function createAccount(
 			return id;
 		},
 		discard: (writeId) => queue.remove([writeId]),
+		retry: (writeId) => queue.retry(writeId).then(sender.pump),
 		async setPreference(name, value) {
 			dispatch(preferenceSet({ name, value }));
 			await preferences.set(name, value).catch(context.reportStorageFailure);

@@ -58,7 +58,7 @@ export function openRecords(
 
 	const records: Records = {
 		async get(name, schema) {
-			const text = await storage.get(prefix + name);
+			const text = await storage.get(prefix + name).catch(failWith(DEVICE_STORAGE));
 			if (text === null) return undefined;
 			return schema.parse(envelopeSchema.parse(JSON.parse(await cipher.open(text))).value);
 		},

@@ -7,6 +7,8 @@ import { selectCouple } from '@/store/circles/couple';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Unsent } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
+import { beforeOf } from '@/store/entries/entry-content';
+import { entryDelete } from '@/store/entries/entry-delete';
 import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
@@ -16,7 +18,7 @@ import type { RootState } from '@/store/store';
 
 import { entryCrossing, saveOver, unsentEntry } from './entry-review';
 import { eventCrossing } from './event-review';
-import type { Crossing } from './outline';
+import type { Crossing, Resend } from './outline';
 import { replyCrossing } from './reply-review';
 import { revealCrossing } from './reveal-review';
 
@@ -27,6 +29,24 @@ export interface Refused extends Unsent, Crossing {
 	/** The day it was written on, in the device's zone. */
 	readonly dayKey: string;
 	readonly canKeepPrivate: boolean;
+	/** Its entry was shared in a circle that has closed, and can no longer be taken back. */
+	readonly staysShared: boolean;
+}
+
+/** These refusals are not about the write itself, which may yet go through. */
+const MAY_PASS = ['account_full', 'app_fault', 'update_needed'];
+
+function retryOf({ id, refusal }: StoredWrite): Resend | undefined {
+	if (!MAY_PASS.includes(refusal?.code ?? '')) return undefined;
+	const run = (runtime: Runtime): Promise<void> => runtime.account().retry(id);
+	return { label: 'Try again', doneMessage: 'Sending it again', run };
+}
+
+function isLeftShared(write: StoredWrite): boolean {
+	if (write.refusal?.code !== 'circle_changed') return false;
+	if (entryPrivate.read(write) ?? entryDelete.read(write)) return true;
+	const edit = entryPut.read(write);
+	return edit !== undefined && edit.base !== null && beforeOf(edit)?.visibility !== 'private';
 }
 
 function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
@@ -39,18 +59,20 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 		revealCrossing(state, write) ??
 		replyCrossing(state, write);
 	const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
-	// A private copy with the same photos would only be refused again.
-	const arePhotosRefused =
+	const staysShared = isLeftShared(write);
+	const wouldCopyBeRefused =
 		ownPhotos.length > photoAllowance(selectCouple(state).isPremium) ||
-		['bad_photo', 'too_large'].includes(code);
+		['bad_photo', 'too_large', 'account_full'].includes(code);
 	return {
 		...unsent,
 		...crossing,
 		write,
 		isPrivate: unsent.isPrivate || crossing?.isPrivate,
-		reason: message,
+		reason: staysShared ? `${message} The entry stays there as it was shared.` : message,
 		dayKey: dayKeyAt(new Date(timeOfName(write.id)), state.session.timeZone),
-		canKeepPrivate: !isBlank(unsent.text) && !arePhotosRefused,
+		canKeepPrivate: !isBlank(unsent.text) && !wouldCopyBeRefused,
+		staysShared,
+		resend: crossing?.resend ?? retryOf(write),
 	};
 }
 

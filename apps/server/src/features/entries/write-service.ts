@@ -69,6 +69,11 @@ async function ownEntry(
 	return row;
 }
 
+/** An author who has left is told that the entry stays there: "not found" would read as done. */
+function unseenBy(viewer: Viewer, authorId: string | undefined): (() => Refusal) | undefined {
+	return authorId === viewer.id ? circleChanged : undefined;
+}
+
 function alreadySays(row: ShownEntry, body: EntryBody): boolean {
 	return (
 		row.text === body.text &&
@@ -195,7 +200,7 @@ export async function makeEntryPrivate(
 ): Promise<Entry> {
 	const saved = await transact(ctx, async (tx) => {
 		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
-		const old = await ownEntry(tx, viewer, id, authorId);
+		const old = await ownEntry(tx, viewer, id, authorId, unseenBy(viewer, authorId));
 		if (!old || old === 'deleted') throw notFound('entry');
 		if (old.circle_id === null) return old;
 		requireOpen(old, circle);
@@ -227,7 +232,8 @@ export function deleteEntry(
 ): Promise<void> {
 	return transact(ctx, async (tx) => {
 		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
-		const old = await ownEntry(tx, viewer, id, authorId);
+		const unseen = baseVersion === undefined ? undefined : unseenBy(viewer, authorId);
+		const old = await ownEntry(tx, viewer, id, authorId, unseen);
 		if (old === 'deleted') return;
 		if (!old) throw notFound('entry');
 		requireOpen(old, circle);

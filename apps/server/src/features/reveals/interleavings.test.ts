@@ -43,7 +43,8 @@ function play(model, { who, action, text, baseVersion }) {
 		return wasThere ? SEEN : QUIET;
 	}
 	if (action === 'write' && text === mine.text) return QUIET;
-	const isForKeptDraft = model.state === 'removed' && action === 'write' && text && mine.text;
+	const mayDraft = mine.text || (model.kind === 'memory' && who !== 0 && mine.version === 0);
+	const isForKeptDraft = model.state === 'removed' && action === 'write' && text && mayDraft;
 	if (model.state === 'removed' && !isForKeptDraft) return NO;
 	if (action === 'write') {
 		const isLocked = !(isOpen || isForKeptDraft) || (model.kind === 'memory' && mine.isIn);

@@ -98,6 +98,12 @@ function draft(pair: Pair, move: MoveOf<'draft'>): Outcome {
 	return refuseWriting(pair, move) ?? withText(pair, move.text);
 }
 
+/** The partner's draft outlives a removed memory, and so do the words on their way to it, even its first. */
+function outlivesRemoval({ mine, createdBy }: Pair, move: MoveOf<'draft'>): boolean {
+	const isFirst = move.baseVersion === 0 && mine.version === 0 && createdBy !== mine.userId;
+	return !isBlank(move.text) && (isFirst || !isBlank(mine.text));
+}
+
 function commit(pair: Pair, move: MoveOf<'commit'>, now: string): Outcome {
 	const { mine, theirs } = pair;
 	const isSameText = (move.text ?? mine.text) === mine.text;
@@ -163,9 +169,9 @@ function open(pair: Pair, now: string): Outcome {
  */
 export function applyMove(pair: Pair, move: Move, now: string): Outcome {
 	if (pair.state === 'removed' && move.type !== 'remove') {
-		// The partner's draft outlives a removed memory, and so do the words that were on their way to it.
-		const isForDraft = move.type === 'draft' && !isBlank(move.text) && !isBlank(pair.mine.text);
-		return isForDraft ? draft(pair, move) : refuse('deleted', `This ${pair.kind} was removed.`);
+		return move.type === 'draft' && outlivesRemoval(pair, move)
+			? draft(pair, move)
+			: refuse('deleted', `This ${pair.kind} was removed.`);
 	}
 	switch (move.type) {
 		case 'reword':

@@ -1,8 +1,9 @@
 import { bindWrite } from '@/store/all-writes';
 import type { AccountContext } from '@/store/engine/account-context';
-import { SIGNED_OUT, type AppError } from '@/store/engine/app-error';
+import { DEVICE_STORAGE, SIGNED_OUT, toAppError, type AppError } from '@/store/engine/app-error';
 import type { Drafts } from '@/store/engine/drafts';
 import { timedName } from '@/store/engine/records';
+import { upgradePrivateSave } from '@/store/entries/upgrade-private-save';
 import { upgradeNoteWrite } from '@/store/replies/upgrade-notes';
 import { createTurns } from '@/utils/in-turn';
 
@@ -43,6 +44,8 @@ export interface Queue {
 	): Promise<string>;
 	/** Makes a sent write pending again, as if its reply had been lost. */
 	resend(id: string): Promise<void>;
+	/** Queues a refused write again as it is, in its old place. */
+	retry(id: string): Promise<void>;
 	/** Changes a write that is still pending. False if it has been replaced or finished. */
 	amend(id: string, change: Partial<StoredWrite>): Promise<boolean>;
 	finish(id: string, receipt: Receipt, refusal?: AppError): Promise<void>;
@@ -65,19 +68,29 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 		dispatch(writesChanged({ put: [write], removed }));
 	}
 
-	// Asks the disk, because another tab may have moved the write on.
-	async function stillPending(id: string): Promise<StoredWrite | undefined> {
-		if (!getState().outbox.writes.some((write) => write.id === id)) return undefined;
-		const write = await records.get(id, storedWriteSchema);
-		if (write?.status === 'pending') return write;
+	/** The write, if it still has this status. Asks the disk, because another tab may have moved it on. */
+	async function ifStill(
+		status: StoredWrite['status'],
+		id: string,
+	): Promise<StoredWrite | undefined> {
+		const known = getState().outbox.writes.find((write) => write.id === id);
+		if (!known) return undefined;
+		const write = await records.get(id, storedWriteSchema).catch((error: unknown) => {
+			if (toAppError(error).code === DEVICE_STORAGE.code) throw error;
+			// The record has been damaged since it was read. The next change stores it whole again.
+			return known;
+		});
+		if (write?.status === status) return write;
 		dispatch(writesChanged({ put: write && [write], removed: [id] }));
 		return undefined;
 	}
 
-	async function upgrade(stored: StoredWrite): Promise<StoredWrite> {
-		const write = upgradeNoteWrite(stored, context.userId);
-		if (write) await records.set(write.id, write).catch(context.reportStorageFailure);
-		return write ?? stored;
+	async function upgrade(stored: StoredWrite): Promise<StoredWrite[]> {
+		const reply = upgradeNoteWrite(stored, context.userId);
+		const writes = reply ? [reply] : upgradePrivateSave(stored);
+		for (const write of writes ?? [])
+			await records.set(write.id, write).catch(context.reportStorageFailure);
+		return writes ?? [stored];
 	}
 
 	async function removeReplaced(write: StoredWrite): Promise<void> {
@@ -88,7 +101,7 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 	return {
 		async load() {
 			const { found, unreadable } = await records.list(storedWriteSchema);
-			const writes = await Promise.all([...found.values()].map(upgrade));
+			const writes = (await Promise.all([...found.values()].map(upgrade))).flat();
 			const replaced = new Set(writes.flatMap((write) => write.replaces));
 			const current = writes.filter(({ id }) => !replaced.has(id));
 			const known = current.filter((write) => bindWrite(write));
@@ -172,21 +185,38 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 
 		resend: (id) =>
 			inTurn(async () => {
-				const write = await records.get(id, storedWriteSchema);
-				if (write?.status === 'sent') await put({ ...write, status: 'pending' });
-				else dispatch(writesChanged({ put: write && [write], removed: [id] }));
+				const write = await ifStill('sent', id);
+				if (write) await put({ ...write, status: 'pending' });
+			}),
+
+		retry: (id) =>
+			inTurn(async () => {
+				const refused = await ifStill('refused', id);
+				if (!refused) return;
+				// The server refuses an id that it has settled.
+				const write: StoredWrite = {
+					...refused,
+					id: timedName(services),
+					status: 'pending',
+					refusal: undefined,
+					wasTried: false,
+					replaces: [id],
+					draft: undefined,
+				};
+				await put(write, write.replaces);
+				await removeReplaced(write).catch(context.reportStorageFailure);
 			}),
 
 		amend: (id, change) =>
 			inTurn(async () => {
-				const write = await stillPending(id);
+				const write = await ifStill('pending', id);
 				if (write) await put({ ...write, ...change });
 				return write !== undefined;
 			}),
 
 		finish: (id, receipt, refusal) =>
 			inTurn(async () => {
-				const write = await stillPending(id);
+				const write = await ifStill('pending', id);
 				if (!write) return;
 				await receipts.set(id, receipt);
 				await put({

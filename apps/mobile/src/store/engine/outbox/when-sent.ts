@@ -38,9 +38,17 @@ export async function whenWriteSent(runtime: Runtime, writeId: string): Promise<
 	return version;
 }
 
-/** Resolves once no write to the item is pending, for what the server can do only with all of them. */
-export async function whenItemSent(runtime: Runtime, item: string): Promise<void> {
+/** Resolves once none of these writes is pending. */
+export async function whenAllSent(
+	runtime: Runtime,
+	isAwaited: (write: StoredWrite) => boolean,
+): Promise<void> {
 	const isPending = (write: StoredWrite): boolean =>
-		write.item === item && write.status === 'pending';
+		write.status === 'pending' && isAwaited(write);
 	await waitFor(runtime, (writes) => (writes.some(isPending) ? undefined : true));
+}
+
+/** For what the server can do only with every write to the item. */
+export function whenItemSent(runtime: Runtime, item: string): Promise<void> {
+	return whenAllSent(runtime, (write) => write.item === item);
 }
