@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useFirstSteps } from '@/hooks/circles/use-first-steps';
-import { usePrompts } from '@/hooks/reveals/use-prompts';
+import type * as Prompts from '@/hooks/reveals/use-prompts';
 import { useRevealStart } from '@/hooks/reveals/use-reveal-start';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
@@ -74,6 +74,8 @@ function StartStep({ circleId }: { readonly circleId: string }): ReactNode {
 }
 
 function QuestionStep(): ReactNode {
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- only a new couple's Timeline loads the library
+	const { usePrompts }: typeof Prompts = require('@/hooks/reveals/use-prompts');
 	const prompt = usePrompts('memories', '').find(({ id }) => id === FIRST_PROMPT);
 	const stage = useAppSelector(
 		(state) => selectReveals(state).get(prompt?.questionId ?? '')?.stage,
