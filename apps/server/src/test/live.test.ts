@@ -46,7 +46,8 @@ test('signing out ends that device’s socket and no other', async () => {
 	const closed = once(ended.socket, 'close');
 	await phone.call('signOut');
 	expect((await closed)[0]).toBe(LIVE_SIGNED_OUT);
-	expect(await kept.heard()).toEqual([]);
+	// Its list of the account's devices has changed.
+	expect(await kept.heard()).toEqual([{ type: 'changed', kinds: ['me'] }]);
 });
 
 async function refusalOf(token) {

@@ -44,10 +44,13 @@ describe('export', () => {
 				[b.id, true],
 			].sort(),
 		);
-		expect(photosIn(files)).toHaveLength(3);
+		// Three of entries, four of revealed memories, and that of the reader's own sealed side.
+		expect(photosIn(files)).toHaveLength(8);
 		for (const name of photosIn(files))
-			expect(files['entries.md'] + files['just-for-me.md']).toContain(`](${name})`);
-		for (const name of ['entries', 'memories', 'questions', 'moods', 'insights']) {
+			expect(files['entries.md'] + files['just-for-me.md'] + files['memories.md']).toContain(
+				`](${name})`,
+			);
+		for (const name of ['entries', 'memories', 'questions', 'replies', 'moods', 'insights']) {
 			expect(json[`${name}.json`].length, name).toBeGreaterThan(0);
 			expect(files[`${name}.md`]).toMatch(/^# .+\n\n./);
 		}
