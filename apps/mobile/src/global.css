@@ -83,3 +83,12 @@
 		}
 	}
 }
+
+/* Each paragraph runs in the direction of its own script, not that of the text's first. */
+@layer base {
+	[dir='auto'] {
+		@variant web {
+			unicode-bidi: plaintext;
+		}
+	}
+}

@@ -1,6 +1,6 @@
 // Keeps the app's own files, so that it starts with no network, and shows the server's notices.
 // No route here matches the API, so none of its replies is ever stored.
-import type { BrowserPush } from '@journal/core';
+import { twelveHourTime, type BrowserPush } from '@journal/core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
@@ -35,11 +35,17 @@ self.addEventListener('message', (event) => {
 	if (event.data === 'take-over') event.waitUntil(self.skipWaiting());
 });
 
+/** The server writes a reminder's time as "HH:mm", because only the browser knows its region. */
+function onOwnClock(text: string): string {
+	const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+	return hour12 ? text.replace(/\b\d\d:\d\d(?=\.$)/, twelveHourTime) : text;
+}
+
 // Safari ends a subscription whose pushes show nothing, so this shows one even while the app is open.
 self.addEventListener('push', (event) => {
 	const push: BrowserPush = event.data?.json();
 	const options = {
-		body: push.text,
+		body: onOwnClock(push.text),
 		tag: push.tag,
 		renotify: true,
 		data: push,

@@ -9,8 +9,11 @@ import { SwitcherCover } from '@/components/lock/switcher-cover';
 import { LockProvider } from '@/providers/lock-provider';
 import { NoticesProvider } from '@/providers/notices-provider';
 import { StoreProvider } from '@/providers/store-provider';
+import { followRegion } from '@/services/follow-region';
 
 export { CrashPage as ErrorBoundary } from '@/components/layout/crash-page';
+
+followRegion();
 
 export default function RootLayout(): ReactNode {
 	return (

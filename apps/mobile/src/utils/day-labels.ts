@@ -1,10 +1,28 @@
-import { daysBetween } from '@journal/core';
+import { daysBetween, twelveHourTime } from '@journal/core';
 import { format } from 'date-fns/format';
 
-/** Formats a day key with a date-fns pattern. Local noon keeps it clear of clock changes. */
+import { region } from '@/utils/region';
+
+function monthFirst(pattern: string): string {
+	return pattern
+		.replace(/^(E+) d/, '$1, d')
+		.replace(/d (M+)/, '$1 d')
+		.replace('d y', 'd, y');
+}
+
+/**
+ * Formats a day key with a date-fns pattern. Write the day before the month: a region that puts
+ * the month first gets it turned round. Local noon keeps it clear of clock changes.
+ */
 export function formatDay(dayKey: string, pattern: string): string {
 	const [year = 0, month = 1, day = 1] = dayKey.split('-').map(Number);
-	return format(new Date(year, month - 1, day, 12), pattern);
+	const ordered = region().isMonthFirst ? monthFirst(pattern) : pattern;
+	return format(new Date(year, month - 1, day, 12), ordered);
+}
+
+/** An "HH:mm" as the device's clock shows it: "19:30" or "7:30 PM". */
+export function clockTime(time: string): string {
+	return region().is24Hour ? time : twelveHourTime(time);
 }
 
 /** "Saturday, 18 April 2026" */

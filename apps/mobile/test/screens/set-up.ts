@@ -80,6 +80,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-localization', () => ({
 	getCalendars: mockSteerable(() => [{ timeZone: 'UTC', uses24hourClock: true }]),
+	getLocales: mockSteerable(() => [{ regionCode: 'GB' }]),
 }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: mockSteerable() }));
 jest.mock('expo-sharing', () => ({ shareAsync: mockSteerable() }));

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useAddToCalendar } from '@/hooks/events/use-add-to-calendar';
 import { useToday } from '@/hooks/use-today';
-import { formatDay, fullDay, relativeDay } from '@/utils/day-labels';
+import { clockTime, formatDay, fullDay, relativeDay } from '@/utils/day-labels';
 import { countdownTo, dotted, zoneLabel } from '@/utils/event-labels';
 
 export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
@@ -39,7 +39,9 @@ export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }
 					<Text role="heading" variant="writing" className="text-[24px] leading-[36px]">
 						{title}
 					</Text>
-					<Text tone="muted">{dotted(fullDay(occursOn), localTime)}</Text>
+					<Text tone="muted">
+						{dotted(fullDay(occursOn), localTime && clockTime(localTime))}
+					</Text>
 					<OccurrenceBadges occurrence={{ ...occurrence, organiserId: null }} />
 				</View>
 			</Card>
@@ -57,10 +59,10 @@ export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }
 					{(kind === 'date_plan' || occurrence.organiserId !== null) && (
 						<OrganiserRow occurrence={occurrence} />
 					)}
-					{isElsewhere && (
+					{isElsewhere && time && (
 						<Row
 							icon={Globe}
-							title={`${time} in ${zoneLabel(timeZone)}`}
+							title={`${clockTime(time)} in ${zoneLabel(timeZone)}`}
 							detail={`${formatDay(ownDate, 'EEEE, d MMMM')} there. The time above is yours.`}
 						/>
 					)}

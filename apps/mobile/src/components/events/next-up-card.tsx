@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useToday } from '@/hooks/use-today';
-import { fullDay } from '@/utils/day-labels';
+import { clockTime, fullDay } from '@/utils/day-labels';
 import { countdownTo, dotted } from '@/utils/event-labels';
 
 export function NextUpCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
@@ -21,7 +21,9 @@ export function NextUpCard({ occurrence }: { readonly occurrence: Occurrence }):
 				<Text variant="writing" numberOfLines={3} className="text-[18px]">
 					{title}
 				</Text>
-				<Text variant="caption">{dotted(fullDay(occursOn), localTime)}</Text>
+				<Text variant="caption">
+					{dotted(fullDay(occursOn), localTime && clockTime(localTime))}
+				</Text>
 				<OccurrenceBadges occurrence={occurrence} />
 			</View>
 		</Card>

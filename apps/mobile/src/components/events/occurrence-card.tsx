@@ -8,14 +8,18 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useToday } from '@/hooks/use-today';
-import { formatDay, relativeDay } from '@/utils/day-labels';
+import { clockTime, formatDay, relativeDay } from '@/utils/day-labels';
 import { dotted } from '@/utils/event-labels';
 
 export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { id, kind, title, occursOn, localTime } = occurrence;
 	const today = useToday();
 	const isThisYear = occursOn.slice(0, 4) === today.slice(0, 4);
-	const when = dotted(relativeDay(occursOn, today), formatDay(occursOn, 'EEE'), localTime);
+	const when = dotted(
+		relativeDay(occursOn, today),
+		formatDay(occursOn, 'EEE'),
+		localTime && clockTime(localTime),
+	);
 
 	return (
 		<Card className="p-0" onPress={() => openOccurrence(occurrence)}>

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 
 import { TitledGroup } from '@/components/layout/titled-group';
 import { Button } from '@/components/ui/button';
+import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { haptics } from '@/services/haptics';
+import { clockTime } from '@/utils/day-labels';
+import { region } from '@/utils/region';
 
 const EVENING = '19:00';
 
@@ -51,6 +54,38 @@ function NumberGrid({ title, options, value, onChange }: GridProps): ReactNode {
 	);
 }
 
+const HOURS = twoDigits(24, 1);
+const HOURS_OF_HALF = Array.from({ length: 12 }, (_, hour) => String(hour || 12));
+const HALVES = [
+	{ value: 0, label: 'AM' },
+	{ value: 12, label: 'PM' },
+];
+
+/** `value` is from "00" to "23" on either kind of clock. */
+function HourGrid({ value, onChange }: Pick<GridProps, 'value' | 'onChange'>): ReactNode {
+	if (region().is24Hour)
+		return <NumberGrid title="Hour" options={HOURS} value={value} onChange={onChange} />;
+	const inHalf = Number(value) % 12;
+	const half = Number(value) - inHalf;
+	const choose = (hour: number): void => onChange(String(hour).padStart(2, '0'));
+	return (
+		<>
+			<Segmented
+				label="AM or PM"
+				options={HALVES}
+				value={half}
+				onChange={(next) => choose(next + inHalf)}
+			/>
+			<NumberGrid
+				title="Hour"
+				options={HOURS_OF_HALF}
+				value={String(inHalf || 12)}
+				onChange={(next) => choose(half + (Number(next) % 12))}
+			/>
+		</>
+	);
+}
+
 interface Props {
 	/** "HH:mm", or null for all day. */
 	readonly value: string | null;
@@ -69,12 +104,7 @@ export function TimePickerSheet({ value, onChange, onClose }: Props): ReactNode 
 
 	return (
 		<Sheet isOpen title="What time?" onClose={onClose}>
-			<NumberGrid
-				title="Hour"
-				options={twoDigits(24, 1)}
-				value={hour}
-				onChange={(next) => setTime(`${next}:${minute}`)}
-			/>
+			<HourGrid value={hour} onChange={(next) => setTime(`${next}:${minute}`)} />
 			<NumberGrid
 				title="Minute"
 				options={twoDigits(12, 5)}
@@ -83,7 +113,11 @@ export function TimePickerSheet({ value, onChange, onClose }: Props): ReactNode 
 			/>
 			<View className="flex-row gap-2">
 				<Button variant="secondary" label="All day" onPress={() => choose(null)} />
-				<Button label={`Set ${time}`} className="flex-1" onPress={() => choose(time)} />
+				<Button
+					label={`Set ${clockTime(time)}`}
+					className="flex-1"
+					onPress={() => choose(time)}
+				/>
 			</View>
 		</Sheet>
 	);

@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/chip';
 import { DateChip } from '@/components/ui/date-chip';
 import { Text } from '@/components/ui/text';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { shortDay } from '@/utils/day-labels';
+import { clockTime, shortDay } from '@/utils/day-labels';
 import { zoneLabel } from '@/utils/event-labels';
 
 export interface FieldsProps {
@@ -23,15 +23,15 @@ function ZoneNote({ fields, onChange }: FieldsProps): ReactNode {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const { date, time, timeZone } = fields;
 	const { occursOn, localTime } = occurrenceAfter(fields, 0, zone);
-	if (occursOn === date && localTime === time) return null;
+	if (!time || !localTime || (occursOn === date && localTime === time)) return null;
 	if (timeZone === null || timeZone === zone) {
-		const message = `The clocks skip ${time} that day, so it starts at ${localTime}.`;
+		const message = `The clocks skip ${clockTime(time)} that day, so it starts at ${clockTime(localTime)}.`;
 		return <Banner icon={Clock} message={message} />;
 	}
 	return (
 		<Banner
 			icon={Globe}
-			message={`That’s ${zoneLabel(timeZone)} time: ${shortDay(occursOn, today)}, ${localTime} for you.`}
+			message={`That’s ${zoneLabel(timeZone)} time: ${shortDay(occursOn, today)}, ${clockTime(localTime)} for you.`}
 			action={{
 				label: 'Use my time',
 				onPress: () => onChange({ date: occursOn, time: localTime, timeZone: zone }),
@@ -44,6 +44,7 @@ export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 	const zone = useTimeZone();
 	const [isPickingTime, setIsPickingTime] = useState(false);
 	const { date, time, timeZone } = fields;
+	const timeLabel = time ? clockTime(time) : 'All day';
 
 	return (
 		<View className="gap-1">
@@ -58,8 +59,8 @@ export function WhenFields({ fields, onChange }: FieldsProps): ReactNode {
 				/>
 				<Chip
 					icon={Clock}
-					label={time ?? 'All day'}
-					accessibilityLabel={`Time: ${time ?? 'All day'}`}
+					label={timeLabel}
+					accessibilityLabel={`Time: ${timeLabel}`}
 					onPress={() => setIsPickingTime(true)}
 				/>
 			</View>

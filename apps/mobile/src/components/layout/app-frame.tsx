@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmHost } from '@/components/ui/confirm-host';
 import { KeyboardHost } from '@/components/ui/keyboard';
 import { SheetExitHost } from '@/components/ui/sheet-exit';
+import { TapShield } from '@/components/ui/tap-shield';
 import { ToastHost } from '@/components/ui/toast-host';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { ThemeProvider } from '@/providers/theme-provider';
@@ -30,6 +31,7 @@ export function AppFrame({ children }: { readonly children: ReactNode }): ReactN
 									</ToastHost>
 								</View>
 							</SheetExitHost>
+							<TapShield />
 						</View>
 					</ThemeProvider>
 				</HeroUINativeProviderRaw>

@@ -1,4 +1,4 @@
-import { timeOfHour, type NoticeToggles } from '@journal/core';
+import { REMINDER_TIME, timeOfHour, type NoticeToggles } from '@journal/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Dices from 'lucide-react-native/icons/dices';
@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { useKnownPermission } from '@/hooks/notices/use-notice-permission';
 import { useNoticeToggles } from '@/hooks/notices/use-notice-toggles';
 import { useEveningHour, useReminderSwitch } from '@/hooks/notices/use-reminders';
+import { clockTime } from '@/utils/day-labels';
 
 const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; detail: string }[] = [
 	{
@@ -34,7 +35,7 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 ];
 
 const USUAL_HOUR = 21;
-const HOURS = [19, 20, 21, 22].map((value) => ({ value, label: timeOfHour(value) }));
+const HOURS = [19, 20, 21, 22].map((value) => ({ value, label: clockTime(timeOfHour(value)) }));
 
 export function NoticeSettings(): ReactNode {
 	const permission = useKnownPermission();
@@ -64,7 +65,7 @@ export function NoticeSettings(): ReactNode {
 					<SwitchRow
 						icon={CalendarClock}
 						title="Date reminders"
-						detail="09:00 the day before, on this phone"
+						detail={`${clockTime(REMINDER_TIME)} the day before, on this phone`}
 						value={hasReminders}
 						onChange={setReminders}
 					/>

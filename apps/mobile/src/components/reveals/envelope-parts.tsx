@@ -5,7 +5,6 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 import type { Person } from '@/store/circles/couple';
-import { initialOf } from '@/utils/names';
 import { wavePath } from '@/utils/waves';
 
 export const PAPER = { width: 240, height: 160, flap: 104 } as const;
@@ -127,7 +126,7 @@ export function Letter({ author, isMissing = false }: LetterProps): ReactNode {
 				allowFontScaling={false}
 				className="absolute top-2 left-3.5 text-[22px] leading-[30px]"
 			>
-				{initialOf(author.name)}
+				{author.mark}
 			</Text>
 		</View>
 	);

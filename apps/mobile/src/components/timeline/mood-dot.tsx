@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
 import type { Person } from '@/store/circles/couple';
-import { initialOf } from '@/utils/names';
 
 interface Props {
 	readonly person: Person;
@@ -28,7 +27,7 @@ export function MoodDot({ person, value }: Props): ReactNode {
 				maxFontSizeMultiplier={1.3}
 				className="text-[12px]"
 			>
-				{initialOf(person.name)}
+				{person.mark}
 			</Text>
 			<View
 				className={`size-7 items-center justify-center rounded-full ${isLogged ? SOLID_GROUND[person.role] : ''}`}

@@ -8,6 +8,7 @@ import { useProvided } from '@/hooks/use-provided';
 import { type Tone, useThemeColours } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { fullDay } from '@/utils/day-labels';
+import { region } from '@/utils/region';
 
 /** What stands in place of a day's number, and the same in words. */
 export interface DayFace {
@@ -33,10 +34,13 @@ const THEME = {
 	weekVerticalMargin: 0,
 };
 
+const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+
 function Weekdays(): ReactNode {
+	const { firstWeekday } = region();
 	return (
 		<View aria-hidden className="flex-row py-1">
-			{['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'].map((name) => (
+			{[...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)].map((name) => (
 				<Text
 					key={name}
 					variant="caption"
@@ -106,7 +110,7 @@ export function CalendarDays({
 			<Calendar
 				key={month}
 				current={month}
-				firstDay={1}
+				firstDay={region().firstWeekday}
 				hideExtraDays
 				theme={THEME}
 				customHeader={Weekdays}

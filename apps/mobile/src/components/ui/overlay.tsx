@@ -3,6 +3,7 @@ import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { TapShield } from '@/components/ui/tap-shield';
 import { useIsCovered } from '@/hooks/use-is-covered';
 
 interface Props {
@@ -27,6 +28,7 @@ export function Overlay({ label, onDismiss, isUnderDialog = false, children }: P
 			onAccessibilityEscape={onDismiss}
 		>
 			{children}
+			<TapShield />
 		</GestureHandlerRootView>
 	);
 	// iOS presents one modal at a time, which would drop a dialog or a picker opened from a sheet.

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
 import type { Person as Partner } from '@/store/circles/couple';
-import { initialOf } from '@/utils/names';
 
 /** One of `useCouple`'s people, or a member of a circle as the server sends it. */
 export type Person = Pick<Partner, 'name' | 'role'> | Pick<Member, 'displayName' | 'role'>;
@@ -19,7 +18,7 @@ export function Avatar({
 	person,
 	size = 36,
 }: {
-	readonly person: Person;
+	readonly person: Pick<Partner, 'mark' | 'role'>;
 	readonly size?: number;
 }): ReactNode {
 	return (
@@ -32,9 +31,10 @@ export function Avatar({
 				variant="label"
 				tone={person.role}
 				allowFontScaling={false}
+				numberOfLines={1}
 				style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
 			>
-				{initialOf(nameOf(person))}
+				{person.mark}
 			</Text>
 		</HeroAvatar>
 	);

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
+import { DirectedText } from '@/components/ui/directed-text';
+
 const text = tv({
 	// A phone's defaults. Without them a browser lets one long word push its neighbours out.
 	base: 'min-w-0 shrink-0',
@@ -32,8 +34,9 @@ type Props = Readonly<TextProps & VariantProps<typeof text>>;
 
 export function Text({ variant = 'body', tone, className, ...rest }: Props): ReactNode {
 	const isTitle = variant === 'display' || variant === 'title';
+	const Shown = variant === 'writing' || variant === 'excerpt' ? DirectedText : NativeText;
 	return (
-		<NativeText
+		<Shown
 			// Titles start large, so they grow less with the system's text size.
 			maxFontSizeMultiplier={isTitle ? 1.3 : undefined}
 			className={text({ variant, tone, className })}

@@ -21,6 +21,7 @@ import { notifier } from '@/services/notifier';
 import type { LocalReminder } from '@/services/notifier/notifier';
 import { selectOpenCircleEvents } from '@/store/events/event-selectors';
 import { selectHasWrittenToday } from '@/store/timeline/today-selectors';
+import { clockTime } from '@/utils/day-labels';
 
 const flag = z.boolean();
 const marksSchema = z.array(reminderMarkSchema);
@@ -53,7 +54,7 @@ function worded({ event, localTime, ...when }: Reminder<CoupleEvent>): LocalRemi
 		...when,
 		hour: REMINDER_HOUR,
 		title: event.title,
-		body: localTime ? `Tomorrow at ${localTime}` : 'It’s tomorrow.',
+		body: localTime ? `Tomorrow at ${clockTime(localTime)}` : 'It’s tomorrow.',
 		target: { subject: 'event', subjectId: event.id },
 	};
 }

@@ -2,10 +2,13 @@ import { FORMER_PARTNER, type Circle, type Me, type Member } from '@journal/core
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/store/store';
+import { marksOf } from '@/utils/names';
 
 export interface Person {
 	readonly id: string;
 	readonly name: string;
+	/** One or two characters that tell this person from the other. */
+	readonly mark: string;
 	readonly role: Member['role'];
 	readonly isFormer: boolean;
 }
@@ -27,8 +30,8 @@ export interface Couple {
 	readonly isPremium: boolean;
 }
 
-function personOf({ id, displayName, role, isFormer }: Member): Person {
-	return { id, role, isFormer, name: isFormer ? FORMER_PARTNER : displayName };
+function nameOf({ displayName, isFormer }: Member): string {
+	return isFormer ? FORMER_PARTNER : displayName;
 }
 
 export function coupleOf(me: Me | null, viewedCircleId: string | null): Couple {
@@ -39,9 +42,22 @@ export function coupleOf(me: Me | null, viewedCircleId: string | null): Couple {
 	const id = me?.user.id ?? '';
 	const role = circle?.members.find((member) => member.id === id)?.role ?? 'creator';
 	const partner = circle?.members.find((member) => member.id !== id);
+	const name = me?.user.displayName ?? '';
+	const other = partner ? nameOf(partner) : '';
+	// The creator goes first, so that both devices give the same marks.
+	const [creator, joiner] = role === 'creator' ? marksOf(name, other) : marksOf(other, name);
+	const marks = { creator, joiner };
 	return {
-		me: { id, role, name: me?.user.displayName ?? '', isFormer: false },
-		partner: partner ? personOf(partner) : null,
+		me: { id, role, name, mark: marks[role], isFormer: false },
+		partner: partner
+			? {
+					id: partner.id,
+					role: partner.role,
+					name: other,
+					mark: marks[partner.role],
+					isFormer: partner.isFormer,
+				}
+			: null,
 		circle,
 		circleId: circle?.id ?? null,
 		openCircleId: open?.id ?? null,

@@ -14,7 +14,7 @@ import {
 import { deleteEvent, saveEvent } from '@/store/events/save-event';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
-import { fullDay } from '@/utils/day-labels';
+import { clockTime, fullDay } from '@/utils/day-labels';
 import { dotted, organiserLabel, zoneLabel } from '@/utils/event-labels';
 
 import {
@@ -39,7 +39,10 @@ function outlineOf(fields: EventFields, { me, partner }: Couple): Outline {
 	const organiser = { isMe: organiserId === me.id, name: partner?.name ?? '' };
 	const details = [
 		kind === 'anniversary' ? 'An anniversary' : 'A plan',
-		dotted(fullDay(date), time && timeZone ? `${time} in ${zoneLabel(timeZone)}` : time),
+		dotted(
+			fullDay(date),
+			time && clockTime(time) + (timeZone ? ` in ${zoneLabel(timeZone)}` : ''),
+		),
 		recursYearly ? 'Every year' : 'Just once',
 		organiserId ? organiserLabel(organiser) : 'No organiser',
 		isStart ? 'Our start' : 'Not our start',

@@ -1,0 +1,106 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, review, shots } from './support';
+import { DATES } from './support/dates';
+import { button, entryField, sharedEntries, shown, startEntry, test } from './support/journal';
+
+/** Two taps on one spot, with time for the screen to change between them. */
+async function doubleTap(page: Page, target: Locator): Promise<void> {
+	await target.click({ trial: true });
+	const { x, y, width, height } = await target.boundingBox();
+	await page.evaluate(() => {
+		window.tapped = [];
+		window.onclick = ({ target }) => window.tapped.push(target.dataset.testid);
+	});
+	await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+	await page.mouse.click(x + width / 2, y + height / 2);
+	await page.clock.runFor(250);
+	await page.mouse.click(x + width / 2 + 6, y + height / 2 - 4);
+	expect(await page.evaluate(() => window.tapped.at(-1))).toBe('tap-shield');
+}
+
+test('a double tap is one action, and a quick tap elsewhere still counts', async ({ me }) => {
+	const { page } = me;
+	await page.clock.install();
+	await me.open('/');
+	await startEntry(page, 'Only once');
+	await doubleTap(page, button(page, 'Save'));
+	await page.clock.resume();
+	await expect.poll(() => sharedEntries(me)).toHaveLength(1);
+	await expect(button(page, 'New entry')).toBeVisible();
+
+	await me.open(`/entry/${(await sharedEntries(me))[0].id}`);
+	await button(page, 'Delete entry').click();
+	await doubleTap(page, page.getByRole('dialog').getByRole('button', { name: /^Delete/ }));
+	await page.clock.resume();
+	await expect.poll(() => sharedEntries(me)).toEqual([]);
+
+	await me.open('/premium');
+	await doubleTap(page, button(page, 'Turn on Premium'));
+	// The clock stands still, so the spot is still shielded.
+	await button(page, 'Back').click({ force: true });
+	await page.clock.resume();
+	await expect(page).not.toHaveURL(/premium/);
+	await expect.poll(async () => (await me.api.call('getMe')).circle.premium).toBe(true);
+});
+
+test('an American device, two names that start alike, and writing in two directions', async ({
+	server,
+	newAccount,
+	onPhone,
+}) => {
+	const { a } = await server.pair(await newAccount('Sam'), await newAccount('Sofia'));
+	const me = await onPhone(a, { locale: 'en-US' });
+	const { page } = me;
+	await expect(button(page, 'Settings')).toHaveText('Sa');
+
+	await startEntry(page, 'שלום, אהובה.\nA line in English, too.');
+	await expect(entryField(page)).toHaveCSS('unicode-bidi', 'plaintext');
+	await shots(page, 'two-directions-editor');
+	await button(page, 'Save').click();
+	await expect.poll(() => sharedEntries(me)).toHaveLength(1);
+	await shots(page, 'two-marks');
+	await me.open(`/entry/${(await sharedEntries(me))[0].id}`);
+	const [hebrew, hebrewStop, english, englishStop] = await shown(page, 'in English').evaluate(
+		(element) => {
+			const node = document.createTreeWalker(element, NodeFilter.SHOW_TEXT).nextNode();
+			const { data } = node;
+			return [0, data.indexOf('.'), data.indexOf('A'), data.length - 1].map((at) => {
+				const range = document.createRange();
+				range.setStart(node, at);
+				range.setEnd(node, at + 1);
+				return range.getBoundingClientRect().x;
+			});
+		},
+	);
+	expect(hebrewStop).toBeLessThan(hebrew);
+	expect(englishStop).toBeGreaterThan(english);
+	expect(english).toBeLessThan(hebrewStop);
+	await shots(page, 'two-directions');
+
+	const id = crypto.randomUUID();
+	const when = { date: '2047-01-09', time: '19:30', timeZone: 'UTC' };
+	await a.call('putEvent', {
+		params: { id },
+		body: { kind: 'date_plan', title: 'Dinner', ...when },
+	});
+	await me.open(`/event/${id}`);
+	await expect(shown(page, 'Wednesday, January 9, 2047 · 7:30 PM')).toBeVisible();
+
+	await me.open(DATES);
+	await button(page, 'New date').click();
+	await button(page, /^Date:/).click();
+	await expect(
+		page
+			.getByRole('dialog')
+			.getByText(/^(Su|Mo)$/)
+			.first(),
+	).toHaveText('Su');
+	await page.keyboard.press('Escape');
+	await button(page, /^Time:/).click();
+	await page.getByRole('radio', { name: 'Hour 12' }).click();
+	await page.getByRole('tab', { name: 'AM' }).click();
+	await review(page, 'time-picker-12-hour');
+	await button(page, 'Set 12:00 AM').click();
+	await expect(button(page, 'Time: 12:00 AM')).toBeVisible();
+});
