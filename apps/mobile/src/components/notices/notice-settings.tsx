@@ -35,7 +35,12 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 ];
 
 const USUAL_HOUR = 21;
-const HOURS = [19, 20, 21, 22].map((value) => ({ value, label: clockTime(timeOfHour(value)) }));
+const HOURS = [19, 20, 21, 22];
+
+/** "19:00", or "7 PM", which is short enough for four to share a row. */
+function hourOption(value: number): { value: number; label: string } {
+	return { value, label: clockTime(timeOfHour(value)).replace(':00 ', ' ') };
+}
 
 export function NoticeSettings(): ReactNode {
 	const permission = useKnownPermission();
@@ -83,7 +88,7 @@ export function NoticeSettings(): ReactNode {
 			{isHere && eveningHour !== null && (
 				<Segmented
 					label="Time of the evening reminder"
-					options={HOURS}
+					options={HOURS.map(hourOption)}
 					value={eveningHour}
 					onChange={setEveningHour}
 				/>
