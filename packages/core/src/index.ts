@@ -21,6 +21,7 @@ export * from './contract/sync';
 export * from './contract/timeline';
 export * from './export';
 export * from './rules/clock';
+export * from './rules/direction';
 export * from './rules/events';
 export * from './rules/day-keys';
 export * from './rules/zone-offset';

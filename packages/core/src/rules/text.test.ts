@@ -24,3 +24,9 @@ test('an excerpt is one line and never splits a character', () => {
 	expect(excerptOf(' One\n\ntwo ', 20)).toBe('One two');
 	expect(excerptOf(`a${'😀'.repeat(9)}`, 3)).toBe('a😀😀…');
 });
+
+test('an excerpt keeps a line break only where the direction changes', () => {
+	expect(excerptOf('שלום,\nאהובה.\n\nIn English,\ntoo.', 99)).toBe(
+		'שלום, אהובה.\nIn English, too.',
+	);
+});

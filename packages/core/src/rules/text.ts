@@ -1,3 +1,5 @@
+import { passagesOf } from './direction';
+
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 // Zero-width characters and fillers show nothing, so they cannot buy a look at a sealed text.
@@ -19,9 +21,14 @@ export function isStorable(text: string): boolean {
 	return !UNSTORABLE.test(text);
 }
 
-/** The start of a text on one line, at most `max` code points and an ellipsis. */
+/**
+ * The start of a text, at most `max` code points and an ellipsis. It is one line, unless the
+ * direction of the writing changes.
+ */
 export function excerptOf(text: string, max: number): string {
-	const line = text.trim().replace(SPACING, ' ');
+	const line = passagesOf(text)
+		.map((passage) => passage.text.trim().replace(SPACING, ' '))
+		.join('\n');
 	let end = 0;
 	for (let points = 0; points < max && end < line.length; points++)
 		end += (line.codePointAt(end) ?? 0) > 0xffff ? 2 : 1;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/person';
 import { Touchable } from '@/components/ui/touchable';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { initialOf } from '@/utils/names';
 
 export function SettingsButton(): ReactNode {
 	const { me } = useCouple();
@@ -13,7 +14,8 @@ export function SettingsButton(): ReactNode {
 			onPress={() => router.navigate('/settings')}
 			className="size-11 items-center justify-center"
 		>
-			<Avatar person={me} />
+			{/* It is always me here, so the initial is enough. */}
+			<Avatar person={{ role: me.role, mark: initialOf(me.name) }} />
 		</Touchable>
 	);
 }

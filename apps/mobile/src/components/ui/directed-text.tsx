@@ -1,8 +1,7 @@
+import { passagesOf, type Passage } from '@journal/core';
 import { cloneElement, isValidElement, type ReactNode } from 'react';
 import { Text, type TextProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-
-import { passagesOf, type Passage } from '@/utils/direction';
 
 /**
  * Writing in which each paragraph starts on its own script's side. A phone aligns a whole `Text`
