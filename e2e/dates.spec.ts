@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { fieldsOf, sameDateIn } from '@journal/core';
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, shots } from './support';
+import { cutOffApi, expect, expectAccessible, shots, stored } from './support';
 import { addEvent, DATES, inDays } from './support/dates';
 import { button, test } from './support/journal';
 
@@ -168,4 +168,30 @@ test('on a small phone, a change that the partner makes to an open form is told 
 	await button(page, 'Save').scrollIntoViewIfNeeded();
 	await expect(page.getByText(/Both changes are here/)).toBeInViewport();
 	await shots(page, 'form-changed');
+});
+
+test('2,000 dates are all there offline, in a list that recycles its rows', async ({ me }) => {
+	const { page, api } = me;
+	await page.goto('about:blank');
+	for (let day = -1000; day < 1000; day++)
+		await addEvent(api, {
+			title: `Sample plan ${day}.`,
+			date: inDays(day < 0 ? day : day + 2),
+		});
+	await me.open(DATES);
+	await expect.poll(() => stored(page)).toContain('Sample plan -1000.');
+	await expect.poll(() => stored(page)).toMatch(/isWhole\W+true/);
+	await cutOffApi(me);
+	await me.open(DATES);
+	await button(page, 'Show 995 more').scrollIntoViewIfNeeded();
+	await shots(page, 'dates-many');
+	await button(page, 'Show 995 more').click();
+	await expect(page.getByText('Sample plan 5.')).toBeVisible();
+	await shots(page, 'dates-all');
+	await page.mouse.move(120, 400);
+	await expect(async () => {
+		await page.mouse.wheel(0, 500_000);
+		await expect(page.getByText('Sample plan -1000.')).toBeVisible({ timeout: 1000 });
+	}).toPass();
+	expect(await page.getByText(/^Sample plan/).count()).toBeLessThan(100);
 });

@@ -1,7 +1,7 @@
 import type { Person } from '@journal/server/test/test-server';
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, shots, stored, type Phone } from './support';
+import { cutOffApi, expect, expectAccessible, shots, stored } from './support';
 import {
 	button,
 	entryField,
@@ -19,15 +19,6 @@ async function sharedTexts(api: Person): Promise<string[]> {
 async function writeEntry(page: Page, text: string): Promise<void> {
 	await startEntry(page, text);
 	await saveEntry(page);
-}
-
-/** The app still loads, as it would on a phone, but nothing of the API answers. */
-async function cutOffApi({ context }: Phone): Promise<void> {
-	await context.route(
-		({ pathname }) => !pathname.startsWith('/app'),
-		(route) => route.abort(),
-	);
-	await context.routeWebSocket('**/live', (socket) => socket.close());
 }
 
 test('check 10, offline save: an entry is pending, then syncs', async ({ couple: { a, b } }) => {

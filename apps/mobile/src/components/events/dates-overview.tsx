@@ -1,8 +1,7 @@
 import type { EventFields } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DatesCalendar } from '@/components/events/dates-calendar';
 import { DatesShortcuts } from '@/components/events/dates-shortcuts';
 import { NextUpCard } from '@/components/events/next-up-card';
 import { OccurrenceCard } from '@/components/events/occurrence-card';
@@ -13,29 +12,27 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useUpcoming } from '@/hooks/events/use-events';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { selectCircleEvents } from '@/store/events/event-selectors';
+import { selectCircleEvents, type OccurrenceView } from '@/store/events/event-selectors';
 
-const SHOWN_AT_FIRST = 4;
-const SHOWN_A_STEP = 20;
+export const SHOWN_AT_FIRST = 4;
 const START = { kind: 'anniversary', recursYearly: true, isStart: true } as const;
 
 interface Props {
+	readonly next: OccurrenceView | undefined;
+	readonly later: readonly OccurrenceView[];
+	/** Absent once all of `later` is shown. */
+	readonly onShowAll?: () => void;
 	readonly onAdd: (preset: Partial<EventFields>) => void;
 }
 
-/** All of Dates above the past. A closed circle counts down to nothing. */
-export function DatesOverview({ onAdd }: Props): ReactNode {
+/** The top of Dates, down to the first few that are coming. */
+export function DatesOverview({ next, later, onShowAll, onAdd }: Props): ReactNode {
 	const { isReadOnly } = useCouple();
-	const [shown, setShown] = useState(SHOWN_AT_FIRST);
-	const upcoming = useUpcoming();
-	const next = isReadOnly ? undefined : upcoming[0];
-	const later = upcoming.slice(next ? 1 : 0);
 	const start = useAppSelector(selectCircleEvents).find((event) => event.isStart);
 
 	return (
-		<View className="gap-6 pb-6">
+		<View className="gap-6">
 			<View className="gap-3">
 				<UnseenSpin />
 				{next && <NextUpCard occurrence={next} />}
@@ -60,20 +57,19 @@ export function DatesOverview({ onAdd }: Props): ReactNode {
 			</View>
 			{later.length > 0 && (
 				<TitledGroup title="Upcoming">
-					{later.slice(0, shown).map((occurrence) => (
+					{later.slice(0, SHOWN_AT_FIRST).map((occurrence) => (
 						<OccurrenceCard key={occurrence.id} occurrence={occurrence} />
 					))}
-					{later.length > shown && (
+					{onShowAll && later.length > SHOWN_AT_FIRST && (
 						<Button
 							variant="ghost"
 							size="sm"
-							label={`Show ${Math.min(SHOWN_A_STEP, later.length - shown)} more`}
-							onPress={() => setShown(shown + SHOWN_A_STEP)}
+							label={`Show ${later.length - SHOWN_AT_FIRST} more`}
+							onPress={onShowAll}
 						/>
 					)}
 				</TitledGroup>
 			)}
-			<DatesCalendar onAdd={(date) => onAdd({ date })} />
 		</View>
 	);
 }
