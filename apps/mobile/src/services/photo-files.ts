@@ -12,10 +12,13 @@ declare global {
 }
 
 // Only names are stored, because iOS moves the app's folder on every update.
-const folder = (): Directory => new Directory(Paths.document, 'kept-photos');
+const picked = (): Directory => new Directory(Paths.document, 'kept-photos');
+/** The system leaves its cache out of backups, and trims it when the phone runs out of room. */
+const seen = (): Directory => new Directory(Paths.cache, 'seen-photos');
+const folderOf = (name: string): Directory => (/^(full|thumb)-/.test(name) ? seen() : picked());
 
 function existing(name: string): File | null {
-	const file = new File(folder(), name);
+	const file = new File(folderOf(name), name);
 	return file.exists ? file : null;
 }
 
@@ -37,8 +40,8 @@ async function writeWhole(name: string, write: (partial: File) => Promise<void>)
 	try {
 		if (partial().exists) partial().delete();
 		await write(partial());
-		folder().create({ idempotent: true });
-		if (!existing(name)) partial().move(new File(folder(), name));
+		folderOf(name).create({ idempotent: true });
+		if (!existing(name)) partial().move(new File(folderOf(name), name));
 	} finally {
 		if (partial().exists) partial().delete();
 	}
@@ -63,6 +66,9 @@ export const photoFiles: PhotoFiles = {
 		form.append('file', { uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' });
 		return { form, bytes: file.size };
 	},
-	names: async () => (folder().exists ? folder().list() : []).map((file) => file.name),
+	names: async () =>
+		[picked(), seen()]
+			.flatMap((folder) => (folder.exists ? folder.list() : []))
+			.map((file) => file.name),
 	remove: async (name) => existing(name)?.delete(),
 };

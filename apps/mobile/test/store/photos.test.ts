@@ -88,3 +88,33 @@ test.each(['deleted', 'made private', 'taken off its entry'])(
 		expect(phone.disk.files.size).toBe(0);
 	},
 );
+
+test('a photo that arrives after its entry was taken back is not kept', async () => {
+	const { a, b } = await server.pair();
+	const { id, photoPaths } = await b.write({ photoPaths: [await uploadSample(b)] });
+	const phone = await deviceOf(server, a);
+	const { photoFiles } = phone.runtime.services;
+	let arrive = () => {};
+	photoFiles.download = async (name) => {
+		await new Promise<void>((resolve) => (arrive = resolve));
+		phone.disk.files.set(name, SAMPLE_JPEG);
+	};
+	await show(phone, photoPaths);
+	await b.call('deleteEntry', { params: { id } });
+	await phone.settle();
+	arrive();
+	await phone.settle();
+	expect(phone.disk.files.size).toBe(0);
+});
+
+test('a photo that stays in view is asked for again after a failure', async () => {
+	const { a, b } = await server.pair();
+	const { photoPaths } = await b.write({ photoPaths: [await uploadSample(b)] });
+	const phone = await deviceOf(server, a);
+	phone.network = () => Promise.reject(new Error('Dropped'));
+	const uris = await show(phone, photoPaths);
+	expect(uris).toEqual([undefined]);
+	phone.network = (_request, deliver) => deliver();
+	await phone.settle(60_000);
+	expect(uris).toEqual([FILE]);
+});

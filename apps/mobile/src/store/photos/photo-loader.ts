@@ -2,8 +2,10 @@ import { PHOTO_LINKS_AT_ONCE, ROUTES, type PhotoLinks, type PhotoSize } from '@j
 
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
+import { backoffMs } from '@/store/engine/backoff';
 
-import { keptFileOf, serverFileOf, suffixOf } from './photo-names';
+import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from './photo-names';
+import { pathsIn } from './sweep-photos';
 
 /** Photos that come into view within this time share one request for their links. */
 const GATHER_MS = 30;
@@ -14,13 +16,18 @@ interface Want {
 	readonly onReady: (uri: string) => void;
 }
 
+interface OpenWant extends Want {
+	/** Asks again later, if the photo is still in view by then. */
+	retry(): void;
+}
+
 /** Hands `onReady` an address that an image can show, if there is one to be had. */
 export type LoadPhoto = (want: Want) => Cancel;
 
 export function createPhotoLoader(context: AccountContext): LoadPhoto {
-	const { photoFiles, clock } = context.services;
+	const { photoFiles, clock, random } = context.services;
 	const suffix = suffixOf(context.userId);
-	const unlinked = new Set<Want>();
+	const unlinked = new Set<OpenWant>();
 	const downloads = new Map<string, Promise<string>>();
 	let isAsking = false;
 
@@ -33,34 +40,36 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 
 	async function download(name: string, url: string): Promise<string> {
 		await photoFiles.download(name, url);
-		// Signing out may have cleared the account's files in the meantime.
-		if (!context.isOpen()) await photoFiles.remove(name);
+		// Meanwhile the account may have been signed out, or the photo taken back and its files swept.
+		const { isWhole, tables } = context.getState().copy;
+		if (!context.isOpen() || (isWhole && !pathsIn(tables).has(serverPathOf(name) ?? '')))
+			await photoFiles.remove(name);
 		return (await photoFiles.uriOf(name)) ?? url;
 	}
 
-	function fetchOnce({ path, size }: Want, links: PhotoLinks): Promise<string> {
+	function fetchOnce(want: OpenWant, links: PhotoLinks): Promise<string> {
+		const { path, size } = want;
 		const name = serverFileOf(path, size, suffix);
 		const url =
 			context.getState().session.server + (size === 'full' ? links.url : links.thumbnailUrl);
 		const running =
-			downloads.get(name) ??
-			download(name, url)
-				// A device with no room for the photo can still show it from its link.
-				.catch(() => url)
-				.finally(() => downloads.delete(name));
+			downloads.get(name) ?? download(name, url).finally(() => downloads.delete(name));
 		downloads.set(name, running);
-		return running;
+		return running.catch(() => {
+			want.retry();
+			// A device with no room for the photo can still show it from its link.
+			return url;
+		});
 	}
 
 	async function askForLinks(): Promise<void> {
 		const asked = [...unlinked].slice(0, PHOTO_LINKS_AT_ONCE);
 		if (asked.length === 0) return;
 		const paths = [...new Set(asked.map(({ path }) => path))].join();
-		const { items } = await context
-			.call(ROUTES.linkPhotos, { query: { paths } })
-			.catch(() => ({ items: [] }));
+		const reply = await context.call(ROUTES.linkPhotos, { query: { paths } }).catch(() => null);
 		for (const want of asked) {
-			const links = items.find(({ path }) => path === want.path);
+			const links = reply?.items.find(({ path }) => path === want.path);
+			if (!reply) want.retry();
 			// What has scrolled out of view since is not fetched.
 			if (unlinked.delete(want) && links) void fetchOnce(want, links).then(want.onReady);
 		}
@@ -78,14 +87,20 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 
 	return ({ path, size, onReady }) => {
 		let isWanted = true;
-		const want: Want = { path, size, onReady: (uri) => isWanted && onReady(uri) };
+		let failures = 0;
+		const want: OpenWant = {
+			path,
+			size,
+			onReady: (uri) => isWanted && onReady(uri),
+			retry: () => void clock.after(backoffMs(++failures, random), ask),
+		};
+		function ask(): void {
+			if (isWanted && context.isOpen() && keptFileOf(path) === undefined) unlinked.add(want);
+			askSoon();
+		}
 		void keptUri(want)
 			.catch(() => null)
-			.then((uri) => {
-				if (uri) return want.onReady(uri);
-				if (isWanted && keptFileOf(path) === undefined) unlinked.add(want);
-				askSoon();
-			});
+			.then((uri) => (uri ? want.onReady(uri) : ask()));
 		return () => {
 			isWanted = false;
 			unlinked.delete(want);

@@ -4,7 +4,7 @@ import type { Cancel } from '@/services/device-services';
 import type { Tables } from '@/store/engine/copy/copy-slice';
 import type { AppStore } from '@/store/store';
 
-function pathsIn({ entry, reveal }: Tables): Set<string> {
+export function pathsIn({ entry, reveal }: Tables): Set<string> {
 	return new Set([
 		...[...(entry?.values() ?? [])].flatMap(({ photoPaths }) => photoPaths),
 		...[...(reveal?.values() ?? [])].flatMap(sidePhotosOf).map(({ path }) => path),
