@@ -8,6 +8,7 @@ import { gzipSync } from 'node:zlib';
 import { dayKeyAt } from '@journal/core';
 import { PHOTO_FOLDER } from '@journal/server/adapters/photo-store';
 import { SQLITE_FILE } from '@journal/server/db/sqlite';
+import { holdTexts } from '@journal/server/features/restores/held-queries';
 import { readEverything } from '@journal/server/test/operations/read-everything';
 import { uploadSample } from '@journal/server/test/sample-photo';
 import { sql } from 'kysely';
@@ -32,6 +33,10 @@ const photoPaths = [await uploadSample(a)];
 const deleted = await a.write({ dayKey: today, photoPaths, writeId: randomUUID() });
 await a.call('deleteEntry', { params: { id: deleted.id } });
 await b.write({ dayKey: today, text: 'Sample: блины, café, 日本語 👨‍👩‍👧' });
+
+// Someone who has not synced since a restore.
+const away = await server.signIn('away@example.test');
+await holdTexts(db, [{ user_id: away.id, item_id: randomUUID() }]);
 
 const now = clock();
 const people = [];

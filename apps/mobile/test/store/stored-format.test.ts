@@ -1,10 +1,14 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { cipher } from '@/services/cipher';
 import { selectRefused } from '@/store/review/refused';
 
-import { diskText, queueOf, shown, textsOf, write } from '../device/paired-devices';
+import { scratchServer } from '../../../server/src/test/operations/scratch';
+import { copyOf, diskText, queueOf, shown, textsOf, write } from '../device/paired-devices';
+import { makeSampleStore } from '../device/sample-store';
 import { createTestDevice } from '../device/test-device';
 import fixture from '../fixtures/device-format-1.json';
 
@@ -23,15 +27,15 @@ vi.mock('@/services/secret', () => ({
 	secretNamed: () => ({ read: async () => fixture.sampleKey }),
 }));
 
-async function open(records: Record<string, string>, isSealed: boolean) {
-	const files = Object.entries(fixture.files).map(
+async function open(records: Record<string, string>, isSealed: boolean, from = fixture) {
+	const files = Object.entries(from.files).map(
 		([name, bytes]) => [name, Buffer.from(bytes, 'base64')] as const,
 	);
 	const disk = {
 		records: new Map(Object.entries(records)),
 		files: new Map(files),
 		watchers: new Set<() => void>(),
-		token: fixture.token,
+		token: from.token,
 	};
 	const offline = { http: () => Promise.reject(new Error('Offline')) };
 	const phone = createTestDevice(offline, { disk, services: isSealed ? { cipher } : {} });
@@ -62,6 +66,35 @@ test.each([
 	expect(shown(phone)[0]?.photoPaths).toEqual([`kept:${Object.keys(fixture.files)[0]}`]);
 	expect(selectRefused(store.getState())).toMatchObject([{ text: 'Sample: refused as stale' }]);
 	expect(account().drafts.get('sample', z.unknown())).toEqual({ text: 'Sample: a draft' });
+});
+
+const FORMAT_2 = new URL('../fixtures/device-format-2.json', import.meta.url).pathname;
+
+test.runIf(process.env.SAVE_FIXTURE)('saves the fixture of the latest format', async () => {
+	const store = await makeSampleStore(await scratchServer(), cipher);
+	writeFileSync(FORMAT_2, `${JSON.stringify(store, null, '\t')}\n`);
+	expect(store.copied.length).toBeGreaterThan(20);
+});
+
+test.each([
+	['a browser', 'records', false],
+	['a phone', 'sealedRecords', true],
+])('what %s stored in format 2 opens', async (_device, field, isSealed) => {
+	const stored = JSON.parse(readFileSync(FORMAT_2, 'utf8'));
+	const phone = await open(stored[field], isSealed, stored);
+	await phone.settle();
+	await phone.runtime.account().sync();
+	const state = phone.runtime.store.getState();
+	expect(state.copy.isWhole).toBe(true);
+	expect(state.session.unreadableCount).toBe(0);
+	expect([...copyOf(phone).keys()].sort()).toEqual(stored.copied);
+	expect(textsOf(shown(phone))).toContain('Sample: only on this device');
+	expect(shown(phone).filter(({ isPending }) => isPending)).toMatchObject([
+		{ text: 'Sample: queued, блины 🥞', photoPaths: [`kept:${Object.keys(stored.files)[0]}`] },
+	]);
+	expect(selectRefused(state)).toMatchObject([{ text: 'Sample: refused' }]);
+	const draft = phone.runtime.account().drafts.get('sample', z.unknown());
+	expect(draft).toEqual({ text: 'Sample: a draft' });
 });
 
 test('a phone stores no word in the clear, and reads back what it sealed', async () => {

@@ -45,7 +45,8 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0030-memory-days': memoryDays,
 };
 
-export async function migrate({ db, kind }: Database): Promise<void> {
+/** Up to and including `lastStep`, if one is named. */
+export async function migrate({ db, kind }: Database, lastStep?: string): Promise<void> {
 	const types = { key: kind === 'postgres' ? sql`text collate "C"` : sql`text` };
 	const migrations = Object.fromEntries(
 		Object.entries(STEPS).map(([name, step]) => [
@@ -55,7 +56,10 @@ export async function migrate({ db, kind }: Database): Promise<void> {
 	);
 	const provider = { getMigrations: () => Promise.resolve(migrations) };
 	async function run(target: typeof db): Promise<void> {
-		const { error } = await new Migrator({ db: target, provider }).migrateToLatest();
+		const migrator = new Migrator({ db: target, provider });
+		const { error } = await (lastStep
+			? migrator.migrateTo(lastStep)
+			: migrator.migrateToLatest());
 		if (error instanceof Error && /executed migration \S+ is missing/.test(error.message)) {
 			throw new SettingError(
 				'This journal was last opened by a newer version of Couples Journal. Install that version or a later one. Nothing was changed.',
