@@ -20,8 +20,8 @@ export interface Context {
 	readonly clock: Clock;
 	readonly log: Log;
 	readonly sign: Signer;
-	/** For `nextVersion`. */
-	readonly versionFloor: number;
+	/** For `nextVersion`. It rises when a device reports that the server has gone back in time. */
+	versionFloor: number;
 	readonly live: LiveHub;
 	readonly mailer: Mailer;
 	readonly notifier: Notifier;

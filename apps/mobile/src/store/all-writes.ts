@@ -1,3 +1,4 @@
+import { takenBack } from '@/store/engine/healing/taken-back';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { AnyWriteKind, BoundWrite } from '@/store/engine/outbox/write-kind';
 
@@ -20,6 +21,7 @@ const KINDS: readonly AnyWriteKind[] = [
 	...revealRepeats,
 	...replyWrites,
 	circleLeave,
+	takenBack,
 	...eventWrites,
 ];
 

@@ -115,9 +115,7 @@ export function writingEntries(world: World): Activity {
 		for (const { write } of refusedIn(world)) reviewed.add(write.item);
 		for (const { id, text, photos, visibility } of stored) {
 			const item = entryItem(id);
-			// After a restore, a device that never heard of a deletion can put the entry back.
-			if (!world.hasRestores)
-				expect(deleted.has(item) && !reviewed.has(item), `${text} was deleted`).toBe(false);
+			expect(deleted.has(item) && !reviewed.has(item), `${text} was deleted`).toBe(false);
 			if (hidden.has(item) && !tappedShared.has(item))
 				expect(visibility, text).toBe('private');
 			if (

@@ -59,7 +59,7 @@ export function makingPlans(world: World): Activity {
 			const back = stored.filter(
 				({ id }) => deleted.has(`event:${id}`) && !reviewed.has(`event:${id}`),
 			);
-			if (!world.hasRestores) expect(notesOf(back), 'deleted, and not held').toEqual([]);
+			expect(notesOf(back), 'deleted, and not held').toEqual([]);
 			for (const actor of actors) {
 				const agreed = (plans: typeof stored) =>
 					notesOf(plans.filter((plan) => isAgreed(actor, plan)));

@@ -75,9 +75,8 @@ export async function writingSides(world: World, kind: RevealKind): Promise<Acti
 		const isRevealed = views[0]!.state === 'revealed';
 		if (isRevealed) {
 			world.count('reveals');
-			// An answer that a restore hid for a while opens when it is put back.
 			const wasAsked = lines.some(({ line, mayReveal }) => mayReveal && isStored(line));
-			expect(wasAsked || world.hasRestores, 'revealed without asking').toBe(true);
+			expect(wasAsked, 'revealed without asking').toBe(true);
 		}
 		for (const actor of actors.filter((each) => isAgreed(each, { id }))) {
 			expect(viewOn(actor)?.mine.text).toBe(stored[people.indexOf(actor.person)]);

@@ -7,7 +7,8 @@ import { selectDays, selectOnThisDay } from '@/store/timeline/timeline-selectors
 
 import { useServer } from '../../../server/src/test/use-server';
 import { deviceOf, diskText, queueOf, shown, textsOf, write } from '../device/paired-devices';
-import type { TestDevice } from '../device/test-device';
+import { backendOf } from '../device/server-backend';
+import { createTestDevice, type TestDevice } from '../device/test-device';
 
 const server = await useServer();
 const TODAY = '2027-03-10';
@@ -216,4 +217,56 @@ test('the socket comes back by itself, and what was missed is fetched', async ()
 	await b.write({ text: 'Live' });
 	await phone.settle(0);
 	expect(textsOf(shown(phone)).sort()).toEqual(['Live', 'Missed']);
+});
+
+test('two tabs that hear the same changes at different times leave a whole copy', async () => {
+	const { a, b } = await server.pair();
+	const tab = await deviceOf(server, a);
+	const sleeper = createTestDevice(backendOf(server), { disk: tab.disk });
+	await sleeper.launch();
+	await sleeper.settle();
+	sleeper.setOnline(false);
+	for (const dayKey of ['2020-01-01', '2021-01-01']) {
+		await b.write({ dayKey });
+		await tab.settle();
+	}
+	sleeper.setOnline(true);
+	await sleeper.settle();
+	sleeper.kill();
+	await b.write();
+	await tab.settle();
+
+	await restartOffline(tab);
+	expect(shown(tab)).toHaveLength(3);
+	expect(stateOf(tab).copy.isWhole).toBe(true);
+});
+
+test('wherever a save is cut short, the copy ends up as the server has it', async () => {
+	const { a, b } = await server.pair();
+	let stepsLeft = Infinity;
+	const step = async () => void (--stepsLeft === 0 && phone.kill());
+	const phone: TestDevice = await deviceOf(server, a, { step });
+	for (let steps = 1; stepsLeft <= 0 || steps === 1; steps++) {
+		stepsLeft = Infinity;
+		const moved = await b.write({ dayKey: '2020-01-01' });
+		const deleted = await b.write({ text: 'Taken back', dayKey: '2021-01-01' });
+		await phone.settle();
+		phone.setOnline(false);
+		await phone.settle();
+		await b.write({ dayKey: TODAY, baseVersion: 1 }, moved.id);
+		await b.call('deleteEntry', { params: deleted });
+		stepsLeft = steps;
+		phone.setOnline(true);
+		await phone.settle();
+		const left = stepsLeft;
+		stepsLeft = Infinity;
+		await phone.launch();
+		await phone.settle();
+		await restartOffline(phone);
+		expect(shown(phone).map(({ dayKey }) => dayKey)).toEqual(Array(steps).fill(TODAY));
+		expect(diskText(phone)).not.toContain('Taken back');
+		expect(stateOf(phone).copy.isWhole).toBe(true);
+		phone.setOnline(true);
+		stepsLeft = left;
+	}
 });

@@ -18,6 +18,7 @@ import { useServer } from '../../../server/src/test/use-server';
 import {
 	copyOf,
 	deviceOf,
+	diskText,
 	onServer,
 	pickPhoto,
 	queueOf,
@@ -271,6 +272,54 @@ describe.each(['restore', 'rewind'] as const)('after a %s', (how) => {
 		await expectHealed(mine, leaver);
 		await expectHealed(theirs, stayer);
 	});
+});
+
+test('what was shared and taken back since the backup leaves a partner who had not heard', async () => {
+	const { a, b, mine, theirs } = await pairWithPhones();
+	const [subject, once] = [await b.write(), await a.write({ visibility: 'private' })];
+	const tablet = await deviceOf(server, a);
+	const backup = await backUp(mine, theirs, tablet);
+	const [deleted, hidden, said] = [
+		await a.write({ text: 'Regret: deleted' }),
+		await a.write({ text: 'Regret: hidden' }),
+		newId(),
+	];
+	await a.write({ text: 'Regret: shared once', baseVersion: once.version }, once.id);
+	await a.call('putReply', { params: said, body: { to: subject.id, text: 'Regret: said' } });
+	await settle(mine, theirs, tablet);
+	[theirs, tablet].forEach((phone) => phone.setOnline(false));
+	await a.call('deleteEntry', { params: deleted });
+	for (const params of [hidden, once]) await a.call('makeEntryPrivate', { params });
+	await a.call('deleteReply', { params: said });
+	await backup.restore();
+
+	const partner = await comeBack(theirs, b);
+	expect(diskText(theirs)).toContain('Regret');
+	await comeBack(mine, a);
+	await expectHealed(theirs, partner);
+	expect(diskText(theirs)).not.toContain('Regret');
+	// A second device that never heard of it shares no entry again.
+	await comeBack(tablet, a);
+	expect(textsOf(await onServer(partner))).toEqual([subject.text]);
+});
+
+test('the words of a partner who deletes their account go, also those that the server lost', async () => {
+	const { a, b, theirs } = await pairWithPhones();
+	const backup = await backUp(theirs);
+	const params = newId();
+	await a.write({ text: 'Erased: entry' });
+	await b.call('putQuestion', { params, body: { text: 'Sample question' } });
+	await a.call('putAnswer', { params, body: { text: 'Erased: answer' } });
+	await b.call('putAnswer', { params, body: { text: 'My own answer' } });
+	await backup.restore();
+	await comeBack(theirs, b);
+	expect(diskText(theirs)).toContain('Erased');
+
+	await (await server.signIn(a.email)).call('deleteMe');
+	await server.jobs.drain();
+	await settle(theirs);
+	expect(diskText(theirs)).not.toContain('Erased');
+	expect(diskText(theirs)).toContain('My own answer');
 });
 
 test('lost words are kept though their entry is deleted by someone who never saw them', async () => {

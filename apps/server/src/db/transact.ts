@@ -1,4 +1,10 @@
-import { changeKindField, LEFT_CIRCLE, type ChangeKind, type RecordKind } from '@journal/core';
+import {
+	changeKindField,
+	ERASED_PARTNER,
+	LEFT_CIRCLE,
+	type ChangeKind,
+	type RecordKind,
+} from '@journal/core';
 
 import type { Context } from '../context';
 
@@ -6,7 +12,7 @@ import { appendChanges, type Change } from './change-log';
 import type { Database } from './database';
 import type { Db } from './tables';
 
-type ChangedKind = RecordKind | typeof LEFT_CIRCLE;
+type ChangedKind = RecordKind | typeof LEFT_CIRCLE | typeof ERASED_PARTNER;
 
 /** What a socket calls a change to each kind of record. */
 const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
@@ -22,6 +28,7 @@ const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
 	spin: ['events'],
 	insight: ['insights'],
 	[LEFT_CIRCLE]: changeKindField.options,
+	[ERASED_PARTNER]: changeKindField.options,
 };
 
 /** One transaction. Inside it, query only through `tx.db`: SQLite has a single connection. */

@@ -14,7 +14,7 @@ export async function readVersionFloor(db: Db): Promise<number> {
  * Devices still hold versions that a restored database has never seen. The floor counts seconds, so
  * it also lies above those of an earlier restore, even one of the same backup.
  */
-export async function raiseVersionFloor(db: Db, now: Date): Promise<void> {
+export async function raiseVersionFloor(db: Db, now: Date): Promise<number> {
 	const seconds = Math.floor((now.getTime() - COUNTED_FROM) / 1000);
 	const value = String(Math.max(seconds, await readVersionFloor(db)));
 	await db
@@ -22,6 +22,12 @@ export async function raiseVersionFloor(db: Db, now: Date): Promise<void> {
 		.values({ name: NAME, value })
 		.onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
 		.execute();
+	return Number(value);
+}
+
+/** What was written before the last restore is coming back, and is no news to the partner. */
+export function predatesRestore({ versionFloor }: Context, instant: string): boolean {
+	return versionFloor > 0 && Date.parse(instant) < COUNTED_FROM + versionFloor * 1000;
 }
 
 /** The version after `current`. After a restore it jumps, so that no number is given out twice. */

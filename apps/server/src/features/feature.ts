@@ -65,6 +65,8 @@ export interface Listeners {
 		circle: CircleRow,
 		entry: { id: string; isShared: boolean },
 	): Promise<void>;
+	/** The viewer deleted a record that a restore has lost. No other device may bring it back. */
+	deletionLost?(tx: Tx, viewer: Viewer, record: { kind: string; id: string }): Promise<void>;
 	moodChanged?(tx: Tx, circleId: string, dayKey: string): Promise<void>;
 }
 

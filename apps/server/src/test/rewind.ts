@@ -42,7 +42,7 @@ export async function takeSnapshot(ctx: Context): Promise<Snapshot> {
 		});
 		if (isMarked) await markRestored(ctx.db, ctx.features, ctx.clock());
 		// A real server reads this as it starts.
-		Object.assign(ctx, { versionFloor: await readVersionFloor(ctx.db) });
+		ctx.versionFloor = await readVersionFloor(ctx.db);
 	}
 	return { rewind: () => putBack(false), restore: () => putBack(true) };
 }

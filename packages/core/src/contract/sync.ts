@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { meSchema, sessionsRecordSchema } from './accounts';
 import { entrySchema } from './entries';
 import { eventSchema, spinRecordSchema } from './events';
+import { idField } from './fields';
 import { insightSchema } from './insights';
 import { moodLogSchema, type MoodLog } from './moods';
 import { noticeTogglesSchema } from './notices';
@@ -42,6 +43,9 @@ export function isRecordKind(kind: string): kind is RecordKind {
 
 /** The kind of the item that says that the caller left a circle: all its records go with it. */
 export const LEFT_CIRCLE = 'circle';
+
+/** The kind of the item that says that the partner in a circle deleted their account, and all their words. */
+export const ERASED_PARTNER = 'erased-partner';
 
 export function moodId(mood: Pick<MoodLog, 'circleId' | 'dayKey' | 'userId'>): string {
 	return `${mood.circleId}:${mood.dayKey}:${mood.userId}`;
@@ -94,5 +98,19 @@ export const syncRoutes = {
 		}),
 		isCompressed: true,
 		result: syncPageSchema,
+	},
+	reportTakenBack: {
+		...bare,
+		method: 'POST',
+		path: '/sync/taken-back',
+		summary:
+			'After a restore: tells the partner’s devices to drop a record whose sharing the server has lost',
+		body: z.object({
+			circleId: idField,
+			kind: z.string().max(40, 'That is no kind of record.'),
+			id: idField,
+			/** It was deleted, and not only made private. */
+			isDeleted: z.boolean(),
+		}),
 	},
 } as const satisfies RouteTable;

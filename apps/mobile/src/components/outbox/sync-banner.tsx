@@ -44,8 +44,10 @@ export function SyncBanner(): ReactNode {
 	const fault = useAppSelector(({ copy: { error } }) =>
 		error && isOwnFault(error) ? error : null,
 	);
+	const isPartial = useAppSelector(({ copy }) => !copy.isWhole && copy.error !== null);
 	if (
 		!isOffline &&
+		!isPartial &&
 		!isSlow &&
 		!restoreNotice &&
 		!fault &&
@@ -66,6 +68,9 @@ export function SyncBanner(): ReactNode {
 				/>
 			))}
 			{fault && <Banner icon={CircleAlert} tone="danger" message={fault.message} />}
+			{isPartial && (
+				<Banner icon={CloudOff} message="Part of your journal isn’t on this device yet." />
+			)}
 			{restoreNotice && (
 				<Banner
 					icon={RotateCcw}

@@ -113,9 +113,23 @@ function cureRemoved(served: Reveal | undefined, scene: Scene): Cure<Reveal> {
 	return { keep: null, steps: mayRemove && scene.isOpen(served.circleId) ? [remove] : [] };
 }
 
+/** As the server leaves a reveal when the partner deletes their account. */
+function ownPartOf(reveal: Reveal, userId: string): Reveal {
+	const own = <Side>(sides: Record<string, Side>): Record<string, Side> =>
+		Object.fromEntries(Object.entries(sides).filter(([id]) => id === userId));
+	return reveal.kind === 'memory'
+		? { ...reveal, perspectives: own(reveal.perspectives) }
+		: { ...reveal, answers: own(reveal.answers) };
+}
+
 export const revealHealer: Healer<Reveal> = {
 	cure(held, served, scene) {
 		if (!held) return served === null ? {} : cureRemoved(served, scene);
+		if (scene.isErased(held.circleId)) {
+			const ownText = textsOf(held)[scene.userId];
+			const isLost = ownText && ownText !== (served && textsOf(served)[scene.userId]);
+			return isLost ? { keep: ownPartOf(held, scene.userId) } : {};
+		}
 		// A prompt is asked again under the same id, so its removal may be older than this asking.
 		const isAskedAgain =
 			held.kind === 'question' && held.promptId !== null && held.createdAt > scene.lost.after;

@@ -156,7 +156,10 @@ export async function replaceEntry(
 	return result.numUpdatedRows === 1n;
 }
 
-export async function removeEntry(db: Db, { id, author_id }: ShownEntry): Promise<void> {
+export async function removeEntry(
+	db: Db,
+	{ id, author_id }: Pick<EntryRow, 'id' | 'author_id'>,
+): Promise<void> {
 	await db.deleteFrom('entries').where('id', '=', id).execute();
 	await db
 		.insertInto('deleted_entries')

@@ -1,4 +1,8 @@
+import type { Viewer } from '../../context';
+import type { Tx } from '../../db/transact';
 import type { Erasure } from '../feature';
+
+import { authorOfId, removeEntry } from './entry-queries';
 
 export function eraseEntries({ userId, keeperIds, inBatches }: Erasure): Promise<void> {
 	return inBatches('entries', async (tx, ids) => {
@@ -10,4 +14,13 @@ export function eraseEntries({ userId, keeperIds, inBatches }: Erasure): Promise
 		if (own.length > 0) await tx.db.deleteFrom('entries').where('id', 'in', own).execute();
 		tx.changed(keeperIds, 'entry', own);
 	});
+}
+
+export async function noteLostDeletion(
+	{ db }: Tx,
+	viewer: Viewer,
+	{ kind, id }: { kind: string; id: string },
+): Promise<void> {
+	if (kind === 'entry' && !(await authorOfId(db, id)))
+		await removeEntry(db, { id, author_id: viewer.id });
 }

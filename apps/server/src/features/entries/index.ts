@@ -4,7 +4,7 @@ import type { Feature } from '../feature';
 
 import { entrySections } from './entry-export';
 import { entryFeed } from './entry-feed';
-import { eraseEntries } from './erase-service';
+import { eraseEntries, noteLostDeletion } from './erase-service';
 import { eveningReminder } from './evening-reminder';
 import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
@@ -27,6 +27,7 @@ export const entriesFeature: Feature = {
 			items: await entriesOnThisDay(ctx, viewer, { ...params, ...query }),
 		}));
 	},
+	on: { deletionLost: noteLostDeletion },
 	photoHolders: entriesHoldingPhotos,
 	feed: [entryFeed],
 	reminders: [eveningReminder],

@@ -13,7 +13,7 @@ import type { Context, Viewer } from '../../context';
 import { pipelined } from '../../db/pipelined';
 import type { CircleRow, EntryRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { nextVersion } from '../../db/versions';
+import { nextVersion, predatesRestore } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime } from '../../time';
 import {
@@ -109,13 +109,14 @@ function requirePhotoRoom(
 async function announce(
 	tx: Tx,
 	circle: CircleRow | null,
-	{ id, author_id }: ShownEntry,
+	{ id, author_id, created_at }: ShownEntry,
 	shared: { before: boolean; after: boolean },
 ): Promise<void> {
 	if (!circle || (!shared.before && !shared.after)) return tx.changed([author_id], 'entry', [id]);
 	const readers = readersOf(circle);
 	tx.changed(readers, 'entry', [id]);
-	const partners = shared.before ? [] : readers.filter((reader) => reader !== author_id);
+	const isNews = !shared.before && !predatesRestore(tx.ctx, created_at);
+	const partners = isNews ? readers.filter((reader) => reader !== author_id) : [];
 	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
 	await pipelined([
 		tellFeatures(tx, (on) =>

@@ -3,7 +3,7 @@ import { timeAfterReply, type Reply, type ReplyBody } from '@journal/core';
 import type { Context, Viewer } from '../../context';
 import type { CircleRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { nextVersion } from '../../db/versions';
+import { nextVersion, predatesRestore } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime } from '../../time';
 import {
@@ -90,7 +90,8 @@ async function create(
 	};
 	if (!(await addReply(tx.db, row))) throw notFound('reply');
 	tx.changed(bothIds, 'reply', [id]);
-	await notify(tx, partnerId, { kind: 'reply', subject: kind, subjectId: body.to });
+	if (!predatesRestore(tx.ctx, createdAt))
+		await notify(tx, partnerId, { kind: 'reply', subject: kind, subjectId: body.to });
 	return row;
 }
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
+import { followFeed } from '../../test/follow-feed';
 import { takeSnapshot } from '../../test/rewind';
 import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
@@ -74,4 +75,46 @@ test.each([
 		expect((await send('Made from the lost one', lost)).json().error.code).toBe('stale');
 		lost = version;
 	}
+});
+
+test('without after-restore, versions jump once a device reports what was lost', async () => {
+	const { a } = await server.pair();
+	const { id, version } = await a.write();
+	const snapshot = await takeSnapshot(server.ctx);
+	server.advance(MINUTE_MS);
+	const lost = await a.write({ text: 'Lost', baseVersion: version }, id);
+	const lostCursor = (await a.call('sync')).nextCursor;
+	await snapshot.rewind();
+	server.advance(MINUTE_MS);
+	await a.call('sync', { query: { lostCursor } });
+	const saved = await a.write({ text: 'Newer', baseVersion: version }, id);
+	expect(saved.version).toBeGreaterThan(lost.version);
+});
+
+test('an entry that is put back is no news to the partner', async () => {
+	const { a } = await server.pair();
+	const writtenAt = server.ctx.clock().toISOString();
+	server.advance(MINUTE_MS);
+	await (await takeSnapshot(server.ctx)).restore();
+	const author = await server.signIn(a.email);
+	const record = vi.spyOn(server.ctx.notifier, 'record');
+	await author.write({ writtenAt });
+	expect(record).not.toHaveBeenCalled();
+	await author.write();
+	expect(record).toHaveBeenCalledOnce();
+});
+
+test('a report of taking back reaches only the partner, once, and hides nothing that stands', async () => {
+	const { a, b, circleId } = await server.pair();
+	const standing = await b.write();
+	const follower = followFeed(b);
+	await follower.pull();
+	const body = { circleId, kind: 'entry', id: randomUUID(), isDeleted: true };
+	await (await server.signIn()).call('reportTakenBack', { body: { ...body, id: randomUUID() } });
+	await a.call('reportTakenBack', { body: { ...body, id: standing.id } });
+	await a.call('reportTakenBack', { body });
+	expect(await follower.pull()).toEqual([{ kind: 'entry', id: body.id, record: null }]);
+	await a.call('reportTakenBack', { body });
+	expect(await follower.pull()).toEqual([]);
+	expect(await b.outcome('getEntry', { params: standing })).toBe('200');
 });

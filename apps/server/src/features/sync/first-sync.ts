@@ -1,4 +1,4 @@
-import { LEFT_CIRCLE } from '@journal/core';
+import { ERASED_PARTNER, LEFT_CIRCLE } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
@@ -14,6 +14,9 @@ const GONE = '';
 const URGENT_PER_KIND = 500;
 
 export const START: Place = { at: HIGHEST, kind: '', id: '' };
+
+/** Kinds that have no records: an item of one only says that something has happened to a circle. */
+export const CIRCLE_NEWS = [LEFT_CIRCLE, ERASED_PARTNER];
 
 export function collectionsOf({ features }: Context): CollectionKind[] {
 	return features.flatMap(({ feed = [] }) => feed.filter((kind) => 'list' in kind));
@@ -37,7 +40,7 @@ async function listedBelow(
 
 /** A device drops a record only when told to, so even a first sync names what is gone. */
 async function gonePlaces(ctx: Context, reader: Reader): Promise<Place[]> {
-	const kinds = [...collectionsOf(ctx), { kind: LEFT_CIRCLE, list: () => [] }];
+	const kinds = [...collectionsOf(ctx), ...CIRCLE_NEWS.map((kind) => ({ kind, list: () => [] }))];
 	const found = kinds.map(async ({ kind, list }) => {
 		const ids = await unlistedIds(ctx.db, { userId: reader.id, kind }, list(ctx.db, reader));
 		return ids.map((id) => ({ at: GONE, kind, id }));

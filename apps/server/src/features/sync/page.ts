@@ -1,9 +1,9 @@
-import { LEFT_CIRCLE, type SyncItem } from '@journal/core';
+import type { SyncItem } from '@journal/core';
 
 import type { Context } from '../../context';
 
 import type { Reader } from './feed-kind';
-import { collectionsOf } from './first-sync';
+import { CIRCLE_NEWS, collectionsOf } from './first-sync';
 
 const PAGE_CHARACTERS = 2_000_000;
 const KEYS_PER_LOOK_UP = 250;
@@ -29,7 +29,8 @@ export function startPage(ctx: Context, reader: Reader): PageBuilder {
 			const ids = keys.filter((key) => key.kind === kind).map((key) => key.id);
 			return [kind, ids.length > 0 ? await find(ctx.db, reader, ids) : new Map()] as const;
 		});
-		return new Map([...(await Promise.all(found)), [LEFT_CIRCLE, new Map()]]);
+		const news = CIRCLE_NEWS.map((kind) => [kind, new Map()] as const);
+		return new Map([...(await Promise.all(found)), ...news]);
 	}
 
 	return {

@@ -41,6 +41,15 @@ export function changesFrom(
 		.execute();
 }
 
+export async function isNamedInFeed(
+	db: Db,
+	userId: string,
+	{ kind, id }: { kind: string; id: string },
+): Promise<boolean> {
+	const named = changesOf(db, userId).where('kind', '=', kind).where('record_id', '=', id);
+	return (await named.select('position').limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** Ids of a kind that the user's changes name and that no list holds any more, in order. */
 export async function unlistedIds(
 	db: Db,

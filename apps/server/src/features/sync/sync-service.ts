@@ -2,6 +2,7 @@ import type { LostSpan, QueryOf, ROUTES, SyncItem, SyncPage } from '@journal/cor
 
 import type { Context, Viewer } from '../../context';
 import { timeOfStamp } from '../../db/change-log';
+import { raiseVersionFloor } from '../../db/versions';
 import { Refusal } from '../../refusal';
 import { readableCircles } from '../circles/circle-queries';
 import { releaseHeldTexts } from '../restores/restore-service';
@@ -76,6 +77,8 @@ export async function readFeed(
 ): Promise<SyncPage> {
 	const [given, lostCursor] = [parseCursor(query.cursor), parseCursor(query.lostCursor)];
 	const lost = lostCursor ? await lostSpan(ctx, viewer, lostCursor) : undefined;
+	// The operator may not have run `after-restore`, and this device holds versions that were lost.
+	if (lost) ctx.versionFloor = await raiseVersionFloor(ctx.db, ctx.clock());
 	const from = given ?? (await firstCursor(ctx, viewer));
 	let changes = await changesAfter(ctx, viewer, from);
 	if (!query.keepSealed && (await releaseHeldTexts(ctx, viewer)))

@@ -1,31 +1,26 @@
-import { isRecordKind, LEFT_CIRCLE, ROUTES, type SyncItem, type SyncPage } from '@journal/core';
+import { isRecordKind, ROUTES, type SyncItem, type SyncPage } from '@journal/core';
 
-import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
-import { isOwnFault, toAppError, UPDATE_NEEDED } from '@/store/engine/app-error';
-import { backoffMs } from '@/store/engine/backoff';
+import { isOwnFault, toAppError, UPDATE_NEEDED, type AppError } from '@/store/engine/app-error';
 import { createHealing } from '@/store/engine/healing/healing';
 import type { Queue } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
-import { createTurns } from '@/utils/in-turn';
 
 import { copyChanged } from './copy-slice';
-import { circleOf, createMonths, keyOf, recordOf, UNSHOWN } from './months';
+import { fileItem } from './file-item';
+import { createMonths, keyOf, UNSHOWN } from './months';
 import { createSentWrites } from './sent-writes';
 import { createStoredCopy, START, type Position } from './stored-copy';
+import { createSyncSchedule, type SyncSchedule } from './sync-schedule';
 
 /** The device's copy of the journal, kept up to date by `GET /sync`. */
-export interface Copy {
+export interface Copy extends Pick<SyncSchedule, 'sync' | 'syncWithin'> {
 	/**
 	 * Resolves once the recent months are in the store. The rest follow by themselves. No sync begins
 	 * before the queue is read, since what waits there decides what a sync has to do.
 	 */
 	load(queued: Promise<unknown>): Promise<void>;
-	/** Resolves once a sync that began after this call has ended. A failed one is tried again. */
-	sync(): Promise<void>;
-	/** Syncs after `ms` at the latest, so that several reasons to sync cost one request. */
-	syncWithin(ms: number): void;
 	/** The server was out of reach, and may have been restored meanwhile. */
 	fallBehind(): void;
 	/** False while the device has to pull before it pushes. It then syncs, and calls `onMaySend`. */
@@ -45,27 +40,21 @@ function isUnreadable({ kind, record }: SyncItem): boolean {
 
 export function createCopy(context: AccountContext, queue: Queue, onMaySend: () => void): Copy {
 	const { call, dispatch, getState } = context;
-	const { clock, random } = context.services;
 	const months = createMonths();
 	const stored = createStoredCopy(context, months);
 	const profile = createProfile(context);
 	const healing = createHealing(context, queue, months);
 	const sentWrites = createSentWrites(context, queue);
-	const inTurn = createTurns();
+	const { sync, syncWithin, inTurn, stop } = createSyncSchedule(context, attempt);
 	let position = START;
 	let saving = Promise.resolve();
-	let waiting: Promise<void> | undefined;
-	let timer: { at: number; cancel: Cancel } | undefined;
-	let failures = 0;
 	let isBehind = true;
 	/** A restore holds this person's sealed texts until a sync says that nothing is left to send. */
 	let mayHoldTexts = true;
-	let isReviewed = false;
 
 	const writes = (): readonly StoredWrite[] => getState().outbox.writes;
 	const hasWork = (): boolean =>
-		writes().some(({ status }) => status !== 'refused') ||
-		(healing.hasDifferences() && !isReviewed);
+		writes().some(({ status }) => status !== 'refused') || healing.awaitsReview();
 
 	function endWait(): void {
 		if (!isBehind) return;
@@ -83,25 +72,13 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		if (me) profile.show(me);
 	}
 
-	function file(item: SyncItem): void {
-		if (item.kind === 'me' && !recordOf('me', item.record)) throw UPDATE_NEEDED;
-		if (item.kind === LEFT_CIRCLE) months.dropCircle(item.id);
-		if (item.record !== null) return void months.put(item);
-		const old = months.get(item);
-		const me = old?.record
-			? recordOf('me', months.get({ kind: 'me', id: context.userId })?.record)
-			: null;
-		const wasSeen = me ? ['', me.circle?.id].includes(circleOf(old?.record)) : old?.wasSeen;
-		months.put({ ...item, wasSeen });
-	}
-
 	/** The next page is asked for while this one is stored, and taken in only after that. */
 	async function takeIn(page: SyncPage): Promise<void> {
 		await saving;
 		if (!context.isOpen()) return;
 		const isWhole = position.isWhole || !page.hasMore;
 		if (page.nextCursor === position.cursor && isWhole === position.isWhole) return;
-		page.items.forEach(file);
+		for (const item of page.items) fileItem(months, context.userId, item);
 		if (page.items.some(({ kind }) => kind === 'me')) showMe();
 		position = { ...position, cursor: page.nextCursor, isWhole };
 		show();
@@ -135,7 +112,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 
 	/** The copy and its old cursor stay until the differences are stored, so this can be cut short. */
 	async function followRewoundFeed(): Promise<void> {
-		[isBehind, mayHoldTexts, isReviewed] = [true, true, false];
+		[isBehind, mayHoldTexts] = [true, true];
 		const keepSealed = 'true';
 		let page = await call(ROUTES.sync, { query: { lostCursor: position.cursor, keepSealed } });
 		const { lost } = page;
@@ -150,7 +127,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		const served = new Map(items.map((item) => [keyOf(item), item]));
 		await healing.noteDifferences(served, lost);
 		for (const item of months.items())
-			if (!served.has(keyOf(item)) && (isRecordKind(item.kind) || item.kind === LEFT_CIRCLE))
+			if (!served.has(keyOf(item)) && (isRecordKind(item.kind) || item.record === null))
 				months.forget(item);
 		position = START;
 		await takeIn({ ...page, items });
@@ -182,7 +159,6 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 			showMe();
 			await profile.save();
 		}
-		isReviewed = true;
 		if (writes().some((write) => write.status === 'pending' && !last.includes(write)))
 			onMaySend();
 		endWait();
@@ -190,33 +166,16 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		await profile.tellZone();
 	}
 
-	function sync(): Promise<void> {
-		return (waiting ??= inTurn(async () => {
-			waiting = undefined;
-			timer?.cancel();
-			timer = undefined;
-			try {
-				await catchUp();
-				failures = 0;
-				const error = months.itemsOf(UNSHOWN).some(isUnreadable) ? UPDATE_NEEDED : null;
-				const { copy } = getState();
-				if (copy.error !== error || copy.isCatchingUp)
-					dispatch(copyChanged({ error, isCatchingUp: false }));
-			} catch (thrown) {
-				const error = toAppError(thrown);
-				dispatch(copyChanged({ error, isCatchingUp: false }));
-				// Waiting for the feed is no use if it is the app that cannot follow it.
-				if (isOwnFault(error)) endWait();
-				syncWithin(error.retryAfterMs ?? backoffMs(++failures, random));
-			}
-		}));
-	}
-
-	function syncWithin(ms: number): void {
-		const at = clock.now() + ms;
-		if (!context.isOpen() || (timer && timer.at <= at)) return;
-		timer?.cancel();
-		timer = { at, cancel: clock.after(ms, () => void sync()) };
+	async function attempt(): Promise<AppError | null> {
+		const failure = await catchUp().then(() => null, toAppError);
+		const error =
+			failure ?? (months.itemsOf(UNSHOWN).some(isUnreadable) ? UPDATE_NEEDED : null);
+		const { copy } = getState();
+		if (copy.error !== error || copy.isCatchingUp)
+			dispatch(copyChanged({ error, isCatchingUp: false }));
+		// Waiting for the feed is no use if it is the app that cannot follow it.
+		if (failure && isOwnFault(failure)) endWait();
+		return failure;
 	}
 
 	return {
@@ -243,7 +202,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 			return recent.catch(context.reportStorageFailure);
 		},
 		async stop() {
-			timer?.cancel();
+			stop();
 			await saving;
 		},
 	};

@@ -19,6 +19,8 @@ export const UNSHOWN = 'unshown';
 export const filedItemSchema = syncItemSchema.extend({
 	/** Of a deletion: this device saw the record go while it could still read the circle. */
 	wasSeen: z.boolean().optional(),
+	/** Of the owner's own record: the circle from which this device saw it deleted or made private. */
+	takenFrom: z.string().optional(),
 });
 
 export type FiledItem = z.infer<typeof filedItemSchema>;
@@ -60,6 +62,12 @@ export function recordOf<Kind extends RecordKind>(
 /** Empty for what belongs to no circle. */
 export function circleOf(record: unknown): string {
 	return Object(record).circleId ?? '';
+}
+
+/** Who wrote it or, of a plan, saved it last. Undefined for what both write, such as a reveal. */
+export function writerOf(record: unknown): string | undefined {
+	const { authorId, userId, editedBy } = Object(record);
+	return authorId ?? userId ?? editedBy ?? undefined;
 }
 
 /** The same as the `item` of a write to that record. */

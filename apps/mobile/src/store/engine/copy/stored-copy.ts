@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { AccountContext } from '@/store/engine/account-context';
 
-import { filedItemSchema, UNSHOWN, type FiledItem, type Months } from './months';
+import { filedItemSchema, keyOf, UNSHOWN, type FiledItem, type Months } from './months';
 
 const INDEX = 'index';
 /** In UTF-16 units of JSON. Sealed, that stays under the 2 MB that Android allows one value. */
@@ -36,8 +36,17 @@ export interface StoredCopy {
 	save(position: Position): Promise<void>;
 }
 
-function split(items: readonly FiledItem[]): (readonly FiledItem[])[] {
-	if (items.length < 2 || JSON.stringify(items).length <= LARGEST_PART) return [items];
+/** FNV-1a of the content, so that two browser tabs that hold the same give it the same stamp. */
+function stampOf(text: string): string {
+	let hash = 0x811c9dc5;
+	for (let at = 0; at < text.length; at++)
+		hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+	return `${text.length}.${hash >>> 0}`;
+}
+
+function split(items: FiledItem[]): z.infer<typeof partSchema>[] {
+	const text = JSON.stringify(items);
+	if (items.length < 2 || text.length <= LARGEST_PART) return [{ stamp: stampOf(text), items }];
 	const half = Math.ceil(items.length / 2);
 	return [...split(items.slice(0, half)), ...split(items.slice(half))];
 }
@@ -45,6 +54,8 @@ function split(items: readonly FiledItem[]): (readonly FiledItem[])[] {
 function monthOfPart(name: string): string {
 	return name.replace(/\.\d+$/, '');
 }
+
+const isShown = (name: string): boolean => monthOfPart(name) !== UNSHOWN;
 
 export function createStoredCopy(context: AccountContext, months: Months): StoredCopy {
 	const { clock } = context.services;
@@ -69,8 +80,8 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			[month, ...touched].forEach((other) => unsaved.add(other));
 	}
 
-	async function saveMonth(month: string, stamp: string): Promise<void> {
-		const items = months.itemsOf(month);
+	async function saveMonth(month: string): Promise<void> {
+		const items = months.itemsOf(month).sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
 		const parts = new Map(
 			(items.length > 0 ? split(items) : []).map((part, at) => [`${month}.${at}`, part]),
 		);
@@ -79,8 +90,8 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 		);
 		try {
 			for (const [name, part] of parts) {
-				stamps.set(name, stamp);
-				await records.set(name, { stamp, items: part });
+				stamps.set(name, part.stamp);
+				await records.set(name, part);
 			}
 		} catch (error) {
 			// On a full device the older parts must go too: they may hold something since deleted.
@@ -102,21 +113,22 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			isDamaged = Object.keys(index?.stamps ?? {}).some((name) => !parts.includes(name));
 			const today = dayKeyAt(new Date(clock.now()), clock.timeZone());
 			const from = shiftDay(today, -RECENT_DAYS).slice(0, 7);
-			older = parts.filter((name) => name < from || monthOfPart(name) === UNSHOWN);
+			older = parts.filter((name) => name < from || !isShown(name));
 			await Promise.all(parts.filter((name) => !older.includes(name)).map(loadPart));
 		},
-		hasOlder: () => older.some((name) => monthOfPart(name) !== UNSHOWN),
+		hasOlder: () => older.some(isShown),
 		async loadOlder() {
-			await Promise.all(older.map(loadPart));
+			// After a save that was cut short a record can be stored beside its deletion, which wins.
+			await Promise.all(older.filter(isShown).map(loadPart));
+			await Promise.all(older.filter((name) => !isShown(name)).map(loadPart));
 			const { cursor, isWhole } = index ?? START;
 			return { cursor, isWhole, isDamaged: isDamaged || (index?.isDamaged ?? false) };
 		},
 		async save(position) {
 			const names = [...new Set([...unsaved, ...months.takeChanged()])];
 			names.forEach((month) => unsaved.add(month));
-			// Two browser tabs that follow the same feed give a month the same stamp.
 			const saving = names.map(async (month) => {
-				await saveMonth(month, position.cursor ?? '');
+				await saveMonth(month);
 				unsaved.delete(month);
 			});
 			await Promise.allSettled(saving);

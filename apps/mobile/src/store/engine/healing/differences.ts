@@ -10,6 +10,8 @@ export const differenceSchema = z.object({
 	held: z.unknown(),
 	/** Of a deletion: this device saw the record go while it could still read the circle. */
 	wasSeen: z.boolean().optional(),
+	/** The circle from which its owner took it back. */
+	takenFrom: z.string().optional(),
 	isChanged: z.boolean().optional(),
 	lost: lostSpanSchema,
 	/** The kinds of write that have been queued to put it back. */

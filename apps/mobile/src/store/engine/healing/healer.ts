@@ -21,6 +21,8 @@ export interface Scene {
 	readonly queued: readonly string[];
 	/** The circle is open, with the same two people, for the server and this device alike. */
 	isOpen(circleId: string): boolean;
+	/** The partner in that circle has deleted their account, so none of their words may be kept. */
+	isErased(circleId: string): boolean;
 }
 
 export interface Step extends Pick<StoredWrite, 'kind' | 'item' | 'payload' | 'before'> {

@@ -1,4 +1,5 @@
 import {
+	ERASED_PARTNER,
 	isRecordKind,
 	isSame,
 	LEFT_CIRCLE,
@@ -13,7 +14,7 @@ import { bindWrite } from '@/store/all-writes';
 import { isOpenForBoth, meAsKnown } from '@/store/circles/circle-healing';
 import type { AccountContext } from '@/store/engine/account-context';
 import { copyChanged, type Tables } from '@/store/engine/copy/copy-slice';
-import { circleOf, keyOf, recordOf, type Months } from '@/store/engine/copy/months';
+import { circleOf, keyOf, recordOf, writerOf, type Months } from '@/store/engine/copy/months';
 import type { Queue } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Marks, ShownTable } from '@/store/engine/outbox/write-kind';
@@ -25,9 +26,10 @@ import {
 	type Difference,
 	type Report,
 } from './differences';
-import type { Scene } from './healer';
+import { step, type Scene } from './healer';
 import { createOverlay } from './overlay';
 import { putBack } from './put-back';
+import { takenBack } from './taken-back';
 
 const REPORT = 'put-back';
 const NO_MARKS: Marks = {};
@@ -42,6 +44,8 @@ export interface Healing {
 	/** Writes that the server took without a record to show for it change the held one. */
 	follow(sent: readonly StoredWrite[]): Promise<void>;
 	hasDifferences(): boolean;
+	/** There are differences whose writes may not be in the queue yet. */
+	awaitsReview(): boolean;
 	tables(): Tables;
 	me(): Me | undefined;
 	markSeen(): Promise<void>;
@@ -54,6 +58,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	const differences = new Map<string, Difference>();
 	let listed: readonly Difference[] = [];
 	let report: Report | null = null;
+	let isReviewed = false;
 
 	const served = (kind: string, id: string): unknown => months.get({ kind, id })?.record;
 	const servedMe = (): Me | undefined => recordOf('me', served('me', userId)) ?? undefined;
@@ -92,7 +97,18 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	function isMoot({ kind, id, held, wasSeen }: Difference, scene: Scene): boolean {
 		if (kind === LEFT_CIRCLE) return served(kind, id) === null;
 		if (held === null) return !wasSeen && scene.leftIds.has(circleOf(served(kind, id)));
+		const isPartners = (writerOf(held) ?? userId) !== userId;
+		if (isPartners && scene.isErased(circleOf(held))) return true;
 		return served(LEFT_CIRCLE, circleOf(held)) === null;
+	}
+
+	/** Where the server still has it in the circle, the healer takes it back in the ordinary way. */
+	async function reportIfTakenBack(difference: Difference): Promise<void> {
+		const { kind, id, held, takenFrom: circleId, isRebased } = difference;
+		const now = served(kind, id);
+		if (!circleId || isRebased || now === null || circleOf(now) === circleId) return;
+		const payload = { circleId, kind, id, isDeleted: held === null };
+		await queue.insert({ ...step(takenBack, payload), base: null });
 	}
 
 	async function heal<Kind extends RecordKind>(
@@ -111,6 +127,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			isChanged === difference.isChanged && (keep === held || isSame(keep, held));
 		if (due.length === 0 && difference.isRebased && isAsItWas) return;
 
+		await reportIfTakenBack(difference);
 		await putBack(context, queue, { difference, steps: due, healer, held, served: now });
 		const queued = [...difference.queued, ...due.map((step) => step.kind)];
 		if (keep === undefined) await forget(difference);
@@ -138,6 +155,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	return {
 		me,
 		hasDifferences: () => differences.size > 0,
+		awaitsReview: () => differences.size > 0 && !isReviewed,
 		tables: () => overlay(months.tables(), listed),
 		async load() {
 			const [{ found }, stored] = await Promise.all([
@@ -149,6 +167,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			if (found.size > 0 || report) publish();
 		},
 		async noteDifferences(feed, lost) {
+			isReviewed = false;
 			const fresh = { queued: [], isRebased: false };
 			const knownMe = me();
 			for (const old of listed) {
@@ -159,12 +178,12 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 				const held = old.kind === 'me' ? knownMe : old.held;
 				await save({ ...old, ...fresh, held, lost: span });
 			}
-			for (const { kind, id, record: held, wasSeen } of months.items()) {
+			for (const { kind, id, record: held, wasSeen, takenFrom } of months.items()) {
 				const key = keyOf({ kind, id });
 				const isHealed = kind === LEFT_CIRCLE || (isRecordKind(kind) && HEALERS[kind]);
 				if (!isHealed || differences.has(key) || isSame(held, feed.get(key)?.record))
 					continue;
-				await save({ kind, id, held, wasSeen, lost, ...fresh });
+				await save({ kind, id, held, wasSeen, takenFrom, lost, ...fresh });
 			}
 			await saveReport({
 				counts: report?.isSeen ? {} : { ...report?.counts },
@@ -177,6 +196,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			if (differences.size === 0 || !now) return;
 			const [before, left] = [heldMe(), leftIds()];
 			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
+			const isErased = (id: string): boolean => served(ERASED_PARTNER, id) === null;
 			const tables = { served: months.tables(), known: overlay(months.tables(), listed) };
 			// The account goes last: a circle can be left only once nothing more is to be sent to it.
 			const inOrder = [...listed].sort(
@@ -195,6 +215,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 						leftIds: left,
 						tables,
 						isOpen,
+						isErased,
 						isSending,
 						lost,
 						queued,
@@ -203,6 +224,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 					else if (isRecordKind(difference.kind))
 						await heal(difference.kind, difference, scene);
 				}
+				isReviewed = true;
 			} finally {
 				const isChanged = listed.some((one) => differences.get(keyOf(one)) !== one);
 				if (isChanged) publish();
