@@ -29,6 +29,8 @@ test('Today shows what waits, leaves room for the day, and shrinks to nothing', 
 	const memory = newItem();
 	await api.call('putMemory', { ...memory, body: { title: 'The ferry', date: yearsAgo(4) } });
 	await finish(api, memory, 'My side of it.');
+	const { path } = (await partner.upload(await drawPhoto('night', () => 0.4))).json();
+	await partner.call('putMemoryPhoto', { ...memory, body: { path } });
 	await finish(partner, memory, 'Sealed words of Sam.');
 	const plan = await addEvent(partner, { title: 'Picnic', date: inDays(3) });
 	await partner.call('spinEvent', { params: plan });
@@ -42,6 +44,8 @@ test('Today shows what waits, leaves room for the day, and shrinks to nothing', 
 		/4 years ago.*The ferry.*Still sealed/,
 	);
 	await expect(page.getByText(/Sealed words|My side/)).toHaveCount(0);
+	const dayPhotos = page.getByTestId(`day-${utcToday()}`).getByTestId('thumbnail');
+	await expect(dayPhotos).toHaveCount(1);
 	await review(page, 'today');
 	await page.setViewportSize(SMALLEST);
 	await expect(shown(page, 'Coffee on the step.')).toBeInViewport({ ratio: 1 });
@@ -64,6 +68,8 @@ test('Today shows what waits, leaves room for the day, and shrinks to nothing', 
 	await me.open('/');
 	await expect(page.getByTestId(`day-${utcToday()}`)).toContainText('Sealed words of Sam.');
 	await expect(card).toBeHidden();
+	await expect(dayPhotos).toHaveCount(2);
+	await shots(page, 'today-done');
 });
 
 test('photos gather on cards, in the calendar and in the grid, but never a private one', async ({
@@ -75,7 +81,6 @@ test('photos gather on cards, in the calendar and in the grid, but never a priva
 	await writeWithPhotos(partner, 5, { dayKey: today });
 	await writeWithPhotos(api, 2, { dayKey: earlier });
 	await writeWithPhotos(api, 1, { dayKey: today, visibility: 'private' });
-	await api.write({ text: 'Tickets: https://example.com/ferry', dayKey: inDays(-1) });
 	await api.call('putMood', { params: { dayKey: inDays(-29) }, body: { value: 3 } });
 	await api.call('putMood', { params: { dayKey: today }, body: { value: 8 } });
 	const question = await ask(partner);
@@ -118,6 +123,18 @@ test('photos gather on cards, in the calendar and in the grid, but never a priva
 	await expect(page).toHaveURL(new RegExp(`/day/${inDays(-29)}`));
 });
 
+test('a link in an entry opens beside the journal, and only if it is http or https', async ({
+	me,
+}) => {
+	const text = 'Tickets: https://example.com/ferry, or ftp://example.com and tel:123.';
+	await me.open(`/entry/${(await me.partner.write({ text })).id}`);
+	await expect(shown(me.page, text)).toBeVisible();
+	const link = me.page.getByRole('link');
+	await expect(link).toHaveAttribute('href', 'https://example.com/ferry');
+	await expect(link).toHaveAttribute('target', '_blank');
+	await shots(me.page, 'link');
+});
+
 test('from months back, the tab, a jump to today and a saved entry all lead to today', async ({
 	me,
 }) => {
@@ -129,6 +146,12 @@ test('from months back, the tab, a jump to today and a saved entry all lead to t
 		});
 	await me.open('/');
 	const today = page.getByTestId(`day-${utcToday()}`);
+	await expect(today).toBeInViewport();
+	// A partner who is a day ahead adds a card above the first, and the top stays in view.
+	await partner.write({ text: 'Already tomorrow here.', dayKey: inDays(1) });
+	await expect(shown(page, 'Already tomorrow here.')).toBeInViewport();
+	await expect(page.getByTestId('today')).toBeInViewport({ ratio: 1 });
+
 	for (const leadToToday of [
 		() => openTab(page, 'Timeline'),
 		async () => {
@@ -150,10 +173,6 @@ test('from months back, the tab, a jump to today and a saved entry all lead to t
 		await leadToToday();
 		await expect(page.getByTestId('today')).toBeInViewport({ ratio: 1 });
 	}
-	// A partner who is a day ahead adds a card above the first, and the top stays in view.
-	await partner.write({ text: 'Already tomorrow here.', dayKey: inDays(1) });
-	await expect(shown(page, 'Already tomorrow here.')).toBeInViewport();
-	await expect(page.getByTestId('today')).toBeInViewport({ ratio: 1 });
 });
 
 test('a title in large text, and an excerpt beside a photo, are whole', async ({ me }) => {

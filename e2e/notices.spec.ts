@@ -100,7 +100,14 @@ test('a notice goes from the partner’s write to the worker, and a tap opens th
 	await page.goBack();
 	await button(page, 'Settings').click();
 	await page.getByRole('switch', { name: /^Date reminders/ }).click();
-	await expect.poll(stored).toMatchObject([{ reminders: { dates: false } }]);
+	await expect.poll(stored).toMatchObject([{ reminders: { dates: false, eveningHour: null } }]);
+	await page.getByRole('switch', { name: 'Evening reminder' }).click();
+	await page
+		.getByRole('tablist', { name: /evening reminder/ })
+		.getByRole('tab')
+		.first()
+		.click();
+	await expect.poll(stored).toMatchObject([{ reminders: { eveningHour: 19 } }]);
 	expect(made).toHaveLength(1);
 });
 

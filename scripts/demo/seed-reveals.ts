@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sameDateIn } from '@journal/core';
 import type { Person } from '@journal/server/test/test-server';
 
 import { drawPhoto, type Scene } from './draw-photo';
@@ -9,7 +10,10 @@ import { seedTalk } from './seed-replies';
 /** Sample writing by Alex and Sam. A missing side is still to be written. */
 interface Sample {
 	readonly daysAgo: number;
-	readonly topic: { title: string; happened: number } | { promptId: string } | { text: string };
+	readonly topic:
+		| { title: string; happened: number; yearsEarlier?: number }
+		| { promptId: string }
+		| { text: string };
 	readonly alex?: string;
 	readonly sam?: string;
 	/** Drawn for Alex's side, then Sam's. */
@@ -22,7 +26,7 @@ interface Sample {
 const SAMPLES: readonly Sample[] = [
 	{
 		daysAgo: 310,
-		topic: { title: 'The day we got the keys', happened: 700 },
+		topic: { title: 'The day we got the keys', happened: 0, yearsEarlier: 2 },
 		alex: 'The estate agent was late and it had started to sleet, so we stood in the doorway of the launderette opposite and looked up at our own windows like burglars.\n\nWhen we finally got in, the only thing left in the flat was a single egg cup. You put it on the mantelpiece and said, “There. Furnished.” I had been sick with worry about the money all week and it just went.',
 		sam: 'I remember how loud our shoes were. I walked through every room twice, opening cupboards, because I didn’t want you to see that I was about to cry over a radiator.\n\nWe ate noodles on the floor with one fork. You fell asleep on the coats before nine, and I stayed up listening to the building, learning which noises were ours.',
 		scenes: ['sunset'],
@@ -87,7 +91,9 @@ async function seedSample(circle: SampleCircle, sample: Sample): Promise<void> {
 
 	await travel(daysAgo, '20:15');
 	if (isMemory) {
-		const body = { title: topic.title, date: day(topic.happened) };
+		const date = day(topic.happened);
+		const year = Number(date.slice(0, 4)) - (topic.yearsEarlier ?? 0);
+		const body = { title: topic.title, date: sameDateIn(year, date) };
 		await starter.call('putMemory', { params, body });
 	} else await starter.call('putQuestion', { params, body: topic });
 	for (const [person, text, scene] of sides) {

@@ -40,6 +40,7 @@ export function Thumbnail({ path, size = 'thumb', count = 1, className, style }:
 	return (
 		<View
 			aria-hidden
+			testID="thumbnail"
 			className={twMerge(
 				'items-center justify-center overflow-hidden rounded-xl bg-default',
 				className,
