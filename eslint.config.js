@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
 	'premium',
 	'insights',
 	'entries',
+	'sealing',
 	'events',
 	'moods',
 	'reveals',

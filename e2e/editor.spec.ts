@@ -1,7 +1,7 @@
 import { LIMITS, shiftDay } from '@journal/core';
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, shots, type User } from './support';
+import { closeRecoveryCode, expect, expectAccessible, shots, type User } from './support';
 import {
 	button,
 	chooseAudience,
@@ -218,6 +218,7 @@ test('before pairing, writing is private and the Timeline leads to pairing', asy
 	await shots(page, 'editor-audience');
 	await button(page, 'Close').click();
 	await saveEntry(page);
+	await closeRecoveryCode(page);
 	await expect(shown(page, 'Before we begin')).toBeVisible();
 	await openTab(page, 'Timeline');
 	await expect(button(page, 'Pair with your partner')).toBeVisible();

@@ -1,6 +1,6 @@
 import { shiftDay } from '@journal/core';
 
-import { expect, expectAccessible, shots, test } from './support';
+import { closeRecoveryCode, expect, expectAccessible, shots, test } from './support';
 import {
 	button,
 	chooseAudience,
@@ -19,6 +19,7 @@ test('acceptance check 4: private visibility', async ({ couple: { a, b } }) => {
 	await chooseAudience(a.page, 'Just for me');
 	await expect(button(a.page, 'Who will read this: Just for me')).toBeVisible();
 	await saveEntry(a.page);
+	await closeRecoveryCode(a.page);
 
 	await expect(shown(a.page, 'Your first page')).toBeVisible();
 	await openTab(a.page, 'Just for me');
@@ -76,6 +77,7 @@ test('the partner’s screen follows writing, editing, making private and deleti
 		await button(a.page, 'Edit entry').click();
 		await chooseAudience(a.page, audience);
 		await saveEntry(a.page);
+		if (audience === 'Just for me') await closeRecoveryCode(a.page);
 		await expect(theirs).toContainText(audience === 'Shared' ? 'bakery' : 'Nothing shared');
 	}
 

@@ -1,7 +1,15 @@
 import type { Person } from '@journal/server/test/test-server';
 import type { Page } from '@playwright/test';
 
-import { cutOffApi, expect, expectAccessible, shots, stored } from './support';
+import {
+	closeRecoveryCode,
+	cutOffApi,
+	expect,
+	expectAccessible,
+	openedEntries,
+	shots,
+	stored,
+} from './support';
 import {
 	button,
 	entryField,
@@ -141,13 +149,12 @@ test('a refused entry is kept as private, or discarded', async ({ me }) => {
 
 	await button(page, 'Review').click();
 	await button(page, 'Keep as private').first().click();
+	await closeRecoveryCode(page);
 	await expect(button(page, 'Discard')).toHaveCount(1);
 	await button(page, 'Discard').click();
 	await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
 	await expect(shown(page, 'Nothing is stuck')).toBeVisible();
-	await expect
-		.poll(() => me.api.call('listEntries', { query: { visibility: 'private' } }))
-		.toMatchObject({ items: [{ text: 'Worth keeping' }] });
+	await expect.poll(() => openedEntries(page, me.api)).toMatchObject([{ text: 'Worth keeping' }]);
 	expect(await stored(page)).not.toContain('Not worth keeping');
 });
 

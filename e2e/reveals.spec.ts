@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { answer, ask, finish, startMemory } from '../apps/server/src/test/reveal-steps';
 
-import { expect, expectAccessible, shots, test } from './support';
+import { expect, expectAccessible, openedEntries, shots, test } from './support';
 import { button, openTab, pickPhotos, shown } from './support/journal';
 import { jpegFile } from './support/photo-files';
 
@@ -376,9 +376,7 @@ solo('withdrawing, passing and removing lose nobody’s words', async ({ pair })
 	await expect(shown(page, 'Soup, I hope')).toBeVisible();
 	await shots(page, 'removed');
 	await button(page, 'Keep as private').click();
-	await expect
-		.poll(() => alex.call('listEntries', { query: { visibility: 'private' } }))
-		.toMatchObject({ items: [{ text: 'Soup, I hope' }] });
+	await expect.poll(() => openedEntries(page, alex)).toMatchObject([{ text: 'Soup, I hope' }]);
 });
 
 solo('two texts of 10,000 characters read at full width on a small phone', async ({ pair }) => {

@@ -5,6 +5,7 @@ import { authenticateAsync } from 'expo-local-authentication';
 
 import { saveEntry } from '@/store/entries/save-entry';
 
+import { opened } from './device/sealed';
 import { press, type } from './screens/gestures';
 import { openApp, server } from './screens/open-app';
 
@@ -15,7 +16,9 @@ const DAY = '2026-05-01';
 const seeButton = (name) => screen.findByRole('button', { name });
 const choose = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const textsOf = async (person, visibility) =>
-	(await person.call('listEntries', { query: { visibility } })).items.map(({ text }) => text);
+	(await person.call('listEntries', { query: { visibility } })).items.map(
+		(entry) => opened(entry).text,
+	);
 const expectStored = (person, visibility, texts) =>
 	waitFor(async () => expect(await textsOf(person, visibility)).toEqual(texts));
 

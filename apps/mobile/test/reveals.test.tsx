@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
+import { opened } from './device/sealed';
 import { press, type } from './screens/gestures';
 import { currentPath, openApp, server } from './screens/open-app';
 
@@ -107,7 +108,7 @@ test('my draft outlives a memory that my partner removes', async () => {
 	await press('Keep as private');
 	await waitFor(async () => {
 		const { items } = await a.call('listEntries', { query: { visibility: 'private' } });
-		expect(items).toMatchObject([{ text: 'Half a thought' }]);
+		expect(items.map(opened)).toMatchObject([{ text: 'Half a thought' }]);
 	});
 });
 

@@ -16,6 +16,7 @@ test('a refused private entry shows only once the device is unlocked', async () 
 	await a.call('putEntry', { params: entry, body: { ...entry, text: 'From the tablet' } });
 	const device = await openApp({ as: a });
 	await saveEntry(device.runtime, { ...entry, text: 'From the phone' });
+	await press('Close');
 	await press('Review');
 
 	jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false });

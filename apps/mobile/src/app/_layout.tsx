@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { AppFrame } from '@/components/layout/app-frame';
 import { RootStack } from '@/components/layout/root-stack';
 import { SwitcherCover } from '@/components/lock/switcher-cover';
+import { CodeSheet } from '@/components/sealing/code-sheet';
 import { LockProvider } from '@/providers/lock-provider';
 import { NoticesProvider } from '@/providers/notices-provider';
 import { StoreProvider } from '@/providers/store-provider';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactNode {
 					<NoticesProvider>
 						<RootStack />
 					</NoticesProvider>
+					<CodeSheet />
 				</LockProvider>
 				<SwitcherCover />
 			</AppFrame>

@@ -65,6 +65,12 @@ export interface PhotoFiles {
 	keep(name: string, sourceUri: string): Promise<void>;
 	/** Rejects unless the address answers with a JPEG. */
 	download(name: string, url: string): Promise<void>;
+	/** What the address answers with, without keeping it. Null for a 404. */
+	fetchBytes(url: string): Promise<Uint8Array | null>;
+	read(name: string): Promise<Uint8Array | null>;
+	write(name: string, bytes: Uint8Array): Promise<void>;
+	/** A small JPEG of the photo, without metadata. */
+	thumbnailOf(name: string): Promise<Uint8Array>;
 	/** An address that an image view can show. */
 	uriOf(name: string): Promise<string | null>;
 	uploadOf(name: string): Promise<Upload | null>;
@@ -80,6 +86,8 @@ export interface Clock {
 
 export interface Random {
 	uuid(): string;
+	/** From the system's cryptographic source. */
+	bytes(count: number): Uint8Array;
 	/** From 0 up to 1. */
 	fraction(): number;
 }
@@ -91,6 +99,8 @@ export interface DeviceServices {
 	readonly copyStorage: KeyValueStorage;
 	readonly cipher: Cipher;
 	readonly token: Secret;
+	/** A name has only letters, digits, dots and dashes. */
+	readonly secretNamed: (name: string) => Secret;
 	readonly http: Http;
 	readonly openSocket: (url: string, listener: SocketListener) => Cancel;
 	readonly photoFiles: PhotoFiles;

@@ -20,6 +20,7 @@ export const device: DeviceServices = {
 	copyStorage,
 	cipher,
 	token: secretNamed('journal.token'),
+	secretNamed,
 	http,
 	openSocket,
 	photoFiles,
@@ -37,6 +38,7 @@ export const device: DeviceServices = {
 	random: {
 		// Browsers withhold randomUUID from a page served over plain HTTP on a home network.
 		uuid: () => uuidFrom(getRandomValues(new Uint8Array(16))),
+		bytes: (count) => getRandomValues(new Uint8Array(count)),
 		fraction: Math.random,
 	},
 };

@@ -9,10 +9,10 @@ export function readPicked(uri: string): Promise<Uint8Array> {
 }
 
 /** An upright JPEG without metadata. The size comes from the decoder, which applies the rotation. */
-export async function toJpeg(uri: string, quality: number): Promise<PickedPhoto> {
+export async function toJpeg(uri: string, quality: number, edge?: number): Promise<PickedPhoto> {
 	const context = ImageManipulator.manipulate(uri);
 	const original = await context.renderAsync();
-	const kept = await context.resize(keptSize(original)).renderAsync();
+	const kept = await context.resize(keptSize(original, edge)).renderAsync();
 	try {
 		return await kept.saveAsync({ format: SaveFormat.JPEG, compress: quality });
 	} finally {

@@ -14,9 +14,9 @@ export async function readPicked(uri: string): Promise<Uint8Array> {
  * The manipulator's browser build resamples in JavaScript, which freezes the page, and turns what
  * is transparent black. The browser's own decoder does neither.
  */
-export async function toJpeg(uri: string, quality: number): Promise<PickedPhoto> {
+export async function toJpeg(uri: string, quality: number, edge?: number): Promise<PickedPhoto> {
 	const bitmap = await createImageBitmap(await blobAt(uri));
-	const { width, height } = keptSize(bitmap);
+	const { width, height } = keptSize(bitmap, edge);
 	const canvas = new OffscreenCanvas(width, height);
 	const context = canvas.getContext('2d');
 	if (!context) throw new Error('This browser cannot draw.');

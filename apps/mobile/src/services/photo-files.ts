@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import type { PhotoFiles } from './device-services';
+import { bytesOfReply, thumbnailAt } from './photo-bytes';
 
 declare global {
 	interface FormData {
@@ -58,6 +59,10 @@ export const photoFiles: PhotoFiles = {
 			await File.downloadFileAsync(url, partial);
 			if (!isJpeg(partial)) throw new Error('The answer is not a photo.');
 		}),
+	fetchBytes: (url) => fetch(url).then(bytesOfReply),
+	read: async (name) => (await existing(name)?.bytes()) ?? null,
+	write: (name, bytes) => writeWhole(name, async (partial) => partial.write(bytes)),
+	thumbnailOf: (name) => thumbnailAt(new File(folderOf(name), name).uri),
 	uriOf: async (name) => existing(name)?.uri ?? null,
 	async uploadOf(name) {
 		const file = existing(name);

@@ -1,4 +1,5 @@
 import type { PhotoFiles } from './device-services';
+import { bytesOfReply, thumbnailAt } from './photo-bytes';
 
 const STORE = 'photos';
 const objectUrls = new Map<string, string>();
@@ -47,6 +48,15 @@ export const photoFiles: PhotoFiles = {
 		const bytes = await response.arrayBuffer();
 		await transact('readwrite', (store) => store.put(bytes, name));
 	},
+	fetchBytes: (url) => fetch(url, { cache: 'no-store' }).then(bytesOfReply),
+	async read(name) {
+		const blob = await blobOf(name);
+		return blob && new Uint8Array(await blob.arrayBuffer());
+	},
+	async write(name, bytes) {
+		await transact('readwrite', (store) => store.put(bytes.slice().buffer, name));
+	},
+	thumbnailOf: async (name) => thumbnailAt((await photoFiles.uriOf(name)) ?? ''),
 	async uriOf(name) {
 		const blob = objectUrls.has(name) ? null : await blobOf(name);
 		if (blob && !objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));

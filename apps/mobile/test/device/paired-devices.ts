@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import {
 	newestEntryFirst,
@@ -7,6 +7,7 @@ import {
 	type PhotoFile,
 	type Visibility,
 } from '@journal/core';
+import { keyFromSecret } from '@journal/core/sealing';
 
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
@@ -17,22 +18,39 @@ import {
 	type EntryView,
 } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
+import { keysNameOf } from '@/store/sealing/keys';
 
+import type { Client } from '../../../server/src/test/client';
+import { readRecords } from '../../../server/src/test/read-records';
 import { samplePicture } from '../../../server/src/test/sample-photo';
 import type { Person, TestServer } from '../../../server/src/test/test-server';
 
+import { noteKeys, opened } from './sealed';
 import { backendOf } from './server-backend';
-import { createTestDevice, type TestDevice, type TestDeviceOptions } from './test-device';
+import {
+	createTestDevice,
+	TEST_SERVER,
+	type TestDevice,
+	type TestDeviceOptions,
+} from './test-device';
 
 export const SAMPLE_JPEG = await samplePicture(48, 48).jpeg().toBuffer();
 
-/** A device on which `person` has signed in and synced. */
+/**
+ * A device on which `person` has signed in and synced. Unless it `isNew`, it has the same key as
+ * their other devices, with a code that is not saved, so it leaves plain entries as they are.
+ */
 export async function deviceOf(
 	server: TestServer,
-	person: Pick<Person, 'email'>,
-	options?: TestDeviceOptions,
+	person: Pick<Person, 'id' | 'email'>,
+	options?: TestDeviceOptions & { readonly isNew?: boolean },
 ): Promise<TestDevice> {
 	const device = createTestDevice(backendOf(server), options);
+	if (!options?.isNew) {
+		const { code } = keyFromSecret(createHash('md5').update(person.email).digest());
+		const name = keysNameOf({ server: TEST_SERVER, userId: person.id });
+		device.disk.secrets?.set(name, noteKeys(code));
+	}
 	await device.launch();
 	await device.signIn(person.email);
 	await device.settle();
@@ -78,6 +96,11 @@ export function samplePlan(id: string, circleId: string): CoupleEvent {
 	};
 }
 
+/** Uploads a plain photo through the API, and gives its path. */
+export async function uploadSample(person: Person): Promise<string> {
+	return (await person.upload(SAMPLE_JPEG)).json().path;
+}
+
 export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): Promise<PhotoFile> {
 	device.gallery.set('file:///cache/picked.jpg', bytes);
 	return device.runtime
@@ -92,11 +115,14 @@ export function shown(device: TestDevice, visibility: Visibility = 'shared'): En
 	return select(state).map(editable).sort(newestEntryFirst);
 }
 
+/** Sealed entries are opened. */
 export async function onServer(
 	person: Person,
 	visibility: Visibility = 'shared',
 ): Promise<Entry[]> {
-	return (await person.call('listEntries', { query: { visibility, limit: 100 } })).items;
+	return (await person.call('listEntries', { query: { visibility, limit: 100 } })).items.map(
+		opened,
+	);
 }
 
 export const queueOf = (device: TestDevice): readonly StoredWrite[] =>
@@ -115,4 +141,12 @@ export function copyOf(device: TestDevice): Map<string, unknown> {
 			[...table].map(([id, record]) => [`${kind} ${id}`, record] as const),
 		),
 	);
+}
+
+/** What `copyOf` should give, read through the other routes and opened. */
+export async function recordsOnServer(client: Client): Promise<Map<string, unknown>> {
+	const records = await readRecords(client);
+	for (const [key, record] of records)
+		if (key.startsWith('entry ')) records.set(key, opened(record as Entry));
+	return records;
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import type {
@@ -11,6 +11,7 @@ import type {
 } from '@/services/device-services';
 import { createRuntime, type Runtime } from '@/store/runtime';
 
+import { noteKeys } from './sealed';
 import { createTestClock, type TestClock } from './test-clock';
 
 export interface Backend {
@@ -25,6 +26,8 @@ export interface Disk {
 	readonly files: Map<string, Uint8Array>;
 	readonly watchers: Set<(key: string) => void>;
 	token: string | null;
+	/** The rest of the secure store. */
+	secrets?: Map<string, string>;
 }
 
 export interface TestDeviceOptions {
@@ -66,12 +69,13 @@ const ABNORMAL_CLOSE = 1006;
 /** The app's real store on a device made of memory. Call `launch()` first. */
 export function createTestDevice(backend: Backend, options: TestDeviceOptions = {}): TestDevice {
 	const { clock = createTestClock(), step } = options;
-	const disk = options.disk ?? {
+	const disk: Disk = options.disk ?? {
 		records: new Map(),
 		files: new Map(),
 		watchers: new Set(),
 		token: null,
 	};
+	const secrets = (disk.secrets ??= new Map());
 	const sockets = new Set<Cancel>();
 	let life = { isOver: true, endings: new Set<Cancel>() };
 	let busy = 0;
@@ -89,6 +93,14 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 		async function deliver(request: HttpRequest): Promise<HttpReply> {
 			busy += 1;
 			return backend.http(request).finally(() => (busy -= 1));
+		}
+
+		async function fetchBytes(url: string): Promise<Uint8Array | null> {
+			const request = { method: 'GET', url, timeoutMs: 0 } as const;
+			device.requests.push(request);
+			if (!device.isOnline) throw new Error('Offline');
+			const { body } = await deliver(request);
+			return body instanceof Uint8Array ? body : null;
 		}
 
 		let ownWatcher: unknown;
@@ -126,7 +138,11 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			deviceName: async () => 'Test phone',
 			firstPaint: () =>
 				new Promise((painted) => clock.after(100, () => own.isOver || painted())),
-			random: { uuid: randomUUID, fraction: () => 0.5 },
+			random: {
+				uuid: randomUUID,
+				bytes: (count) => new Uint8Array(randomBytes(count)),
+				fraction: () => 0.5,
+			},
 			cipher: { seal: async (text) => text, open: async (text) => text },
 			clock: {
 				now: clock.now,
@@ -138,6 +154,11 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 				write: (value) => act(() => void (disk.token = value)),
 				clear: () => act(() => void (disk.token = null)),
 			},
+			secretNamed: (name) => ({
+				read: () => act(() => secrets.get(name) ?? null),
+				write: (value) => act(() => void secrets.set(name, noteKeys(value))),
+				clear: () => act(() => void secrets.delete(name)),
+			}),
 			storage,
 			copyStorage: storage,
 			photoFiles: {
@@ -149,13 +170,15 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 					}),
 				download: (name, url) =>
 					act(async () => {
-						const request = { method: 'GET', url, timeoutMs: 0 } as const;
-						device.requests.push(request);
-						if (!device.isOnline) throw new Error('Offline');
-						const { body } = await deliver(request);
-						if (!(body instanceof Uint8Array)) throw new Error('Not a photo');
+						const body = await fetchBytes(url);
+						if (!body) throw new Error('Not a photo');
 						disk.files.set(name, body);
 					}),
+				fetchBytes: (url) => act(() => fetchBytes(url)),
+				read: (name) => act(() => disk.files.get(name) ?? null),
+				write: (name, bytes) => act(() => void disk.files.set(name, bytes)),
+				// This device has no decoder, so a thumbnail is the photo itself.
+				thumbnailOf: (name) => act(() => disk.files.get(name)!),
 				uriOf: (name) => act(() => (disk.files.has(name) ? KEPT + name : null)),
 				names: () => act(() => [...disk.files.keys()]),
 				remove: (name) => act(() => void disk.files.delete(name)),

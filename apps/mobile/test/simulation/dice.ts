@@ -15,6 +15,7 @@ export function createDice(seed: number): Dice {
 	return {
 		fraction,
 		uuid: () => uuidFrom(roll()),
+		bytes: (count) => new Uint8Array(Buffer.concat([roll(), roll()]).subarray(0, count)),
 		chance: (probability) => fraction() < probability,
 		pick: (items) => items[Math.floor(fraction() * items.length)],
 	};

@@ -13,9 +13,17 @@ import { entryItem, entryPut } from '@/store/entries/entry-put';
 import { selectEntries } from '@/store/entries/entry-selectors';
 import { deleteEntry, saveEntry } from '@/store/entries/save-entry';
 import { draftOfUnsent } from '@/store/review/entry-review';
+import { keysToShow, markSaved } from '@/store/sealing/recovery-code';
 
 import type { Person } from '../../../server/src/test/test-server';
-import { diskText, onServer, pickPhoto, shown, textsOf } from '../device/paired-devices';
+import {
+	diskText,
+	onServer,
+	pickPhoto,
+	shown,
+	textsOf,
+	uploadSample,
+} from '../device/paired-devices';
 
 import {
 	createLedger,
@@ -33,7 +41,10 @@ import {
 
 const DAY = '2027-03-10';
 
-export function writingEntries(world: World): Activity {
+/** Private entries of each person that the server holds in plain text, as 0.1.0 left them. */
+const OLD_ENTRIES = 3;
+
+export async function writingEntries(world: World): Promise<Activity> {
 	const { dice, people, actors, circleId, shareable } = world;
 	const ledger = createLedger(world);
 	const authors = new Map<string, Person>();
@@ -44,6 +55,17 @@ export function writingEntries(world: World): Activity {
 	// Each holds the items of entries.
 	const [deleted, reviewed] = [new Set<string>(), new Set<string>()];
 	const [hidden, tappedShared] = [new Set<string>(), new Set<string>()];
+
+	for (const person of people) {
+		for (let index = 0; index < OLD_ENTRIES; index++) {
+			const [edit, id] = [ledger.edit(''), dice.uuid()];
+			const photoPaths = index === 0 ? [await uploadSample(person)] : [];
+			const body = { text: edit.text, visibility: 'private', photoPaths } as const;
+			await ledger.save(edit, () => person.write(body, id));
+			authors.set(edit.added, person);
+			if (index === 0) withPhoto.set(edit.added, id);
+		}
+	}
 
 	/** What Save does in the editor. */
 	async function save(actor: Actor, typed: EntryDraft, edit: Edit): Promise<void> {
@@ -89,6 +111,8 @@ export function writingEntries(world: World): Activity {
 
 	async function use(actor: Actor): Promise<void> {
 		const { device, person } = actor;
+		// From here on the device seals the old entries, among the kills and the edits.
+		if (dice.chance(0.3)) await markSaved(device.runtime, await keysToShow(device.runtime));
 		const refused = pickRefused(world, actor, 'entry');
 		const unsent = refused && entryPut.read(refused.write);
 		if (refused?.resend?.isDeletion) reviewed.add(refused.write.item);
@@ -119,7 +143,6 @@ export function writingEntries(world: World): Activity {
 			if (hidden.has(item) && !tappedShared.has(item))
 				expect(visibility, text).toBe('private');
 			if (
-				visibility === 'shared' &&
 				linesIn(text).some((line) => withPhoto.get(line) === id) &&
 				!(world.hasRestores && reviewed.has(item))
 			)
@@ -135,6 +158,10 @@ export function writingEntries(world: World): Activity {
 			const own = privates[people.indexOf(person)]!;
 			expect(agreed(shown(device))).toEqual(agreed(shared));
 			const kept = linesIn(stateOf(actor).copy.differences);
+			if (stateOf(actor).session.keys.some(({ isSaved }) => isSaved)) {
+				expect(textsOf(own.filter(({ isSealed }) => !isSealed)), 'left plain').toEqual([]);
+				world.count('devices that sealed every old entry');
+			}
 			expect(textsOf(shown(device, 'private')).sort()).toEqual(textsOf(own).sort());
 
 			const onDisk = linesIn(diskText(device));

@@ -1,5 +1,7 @@
+import type { Entry } from '@journal/core';
 import { z } from 'zod';
 
+import { opened } from '../device/sealed';
 import type { TestDevice } from '../device/test-device';
 
 import { linesIn, type World } from './activity';
@@ -15,7 +17,7 @@ export interface FaultyNetwork {
 	readonly everShared: ReadonlySet<string>;
 }
 
-const bodySchema = z.object({ writeId: z.string(), visibility: z.string().optional() });
+const bodySchema = z.object({ writeId: z.string().default(''), visibility: z.string().optional() });
 
 export function createFaultyNetwork(world: World, isStormy: () => boolean): FaultyNetwork {
 	const { dice } = world;
@@ -28,7 +30,8 @@ export function createFaultyNetwork(world: World, isStormy: () => boolean): Faul
 				const reply = await deliver();
 				if (method !== 'PUT' || reply.status !== 200) return reply;
 				const { writeId, visibility } = bodySchema.parse(body);
-				for (const each of [writeId, ...linesIn(body)]) world.accepted.add(each);
+				const words = url.endsWith('/sealed') ? opened(reply.body as Entry).text : body;
+				for (const each of [writeId, ...linesIn(words)]) world.accepted.add(each);
 				if (visibility === 'shared') linesIn(body).forEach((line) => everShared.add(line));
 				return reply;
 			}

@@ -4,12 +4,13 @@ import { expect } from 'vitest';
 import { z } from 'zod';
 
 import { toAppError } from '@/store/engine/app-error';
+import { selectPlainEntries } from '@/store/sealing/sealing-selectors';
+import type { RootState } from '@/store/store';
 
 import { createClient, type Client } from '../../../server/src/test/client';
-import { readRecords } from '../../../server/src/test/read-records';
 import { takeSnapshot, type Snapshot } from '../../../server/src/test/rewind';
 import type { TestServer } from '../../../server/src/test/test-server';
-import { copyOf, deviceOf, queueOf } from '../device/paired-devices';
+import { copyOf, deviceOf, queueOf, recordsOnServer } from '../device/paired-devices';
 import { createTestClock } from '../device/test-clock';
 
 import { stateOf, type Actor, type World } from './activity';
@@ -25,6 +26,8 @@ const STEPS = 1500;
 const CALM_ROUNDS = 4;
 const RESTORE_STEPS = 650;
 
+const isSealing = (state: RootState): boolean =>
+	state.session.keys.some(({ isSaved }) => isSaved) && selectPlainEntries(state).length > 0;
 const isSignedIn = (actor: Actor): boolean => stateOf(actor).session.status === 'signed-in';
 
 /**
@@ -63,7 +66,7 @@ export async function runSchedule(
 		unfinished: new Map(),
 	};
 	const network = createFaultyNetwork(world, () => isStormy);
-	const entries = writingEntries(world);
+	const entries = await writingEntries(world);
 	const others = [
 		await writingSides(world, 'memory'),
 		await writingSides(world, 'question'),
@@ -138,6 +141,7 @@ export async function runSchedule(
 		const roll = dice.fraction();
 		if (roll < 0.006) {
 			count('kill');
+			if (isSealing(stateOf(actor))) count('kill while sealing old entries');
 			begin(actor, device.launch);
 		} else if (roll < 0.007) {
 			if (device.disk.token) await endToken(actor);
@@ -195,7 +199,7 @@ export async function runSchedule(
 
 	/** Apart from what only this device still knows after a restore. */
 	async function checkCopy(actor: Actor): Promise<void> {
-		const [copy, routes] = [copyOf(actor.device), await readRecords(clientOf(actor))];
+		const [copy, routes] = [copyOf(actor.device), await recordsOnServer(clientOf(actor))];
 		const { differences } = stateOf(actor).copy;
 		for (const { kind, id, held } of differences) {
 			count(`differences left, ${held ? 'kept' : 'hidden'}`);

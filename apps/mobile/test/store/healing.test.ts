@@ -10,7 +10,6 @@ import { revealView } from '@/store/reveals/reveal-view';
 import { saveSidePhoto } from '@/store/reveals/side-draft';
 import { selectRefused } from '@/store/review/refused';
 
-import { readRecords } from '../../../server/src/test/read-records';
 import { finish, reply, startMemory } from '../../../server/src/test/reveal-steps';
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person } from '../../../server/src/test/test-server';
@@ -22,6 +21,7 @@ import {
 	onServer,
 	pickPhoto,
 	queueOf,
+	recordsOnServer,
 	shown,
 	textsOf,
 	write,
@@ -77,7 +77,7 @@ async function pairWithPhones() {
 async function expectHealed(phone: TestDevice, person: Person) {
 	await settle(phone);
 	expect(queueOf(phone)).toEqual([]);
-	const [copy, routes] = [copyOf(phone), await readRecords(person)];
+	const [copy, routes] = [copyOf(phone), await recordsOnServer(person)];
 	// Each device has its own list of the account's devices.
 	for (const records of [copy, routes]) records.delete(`sessions ${person.id}`);
 	expect(copy).toEqual(routes);

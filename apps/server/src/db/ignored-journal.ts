@@ -25,7 +25,7 @@ To go on as before, unset DATABASE_URL. To start a new journal, name another DAT
 		);
 	}
 	const names = existsSync(photos) ? readdirSync(photos, { recursive: true }) : [];
-	if (names.some((name) => String(name).endsWith('.jpg'))) {
+	if (names.some((name) => /\.(jpg|sealed)$/.test(String(name)))) {
 		throw new SettingError(
 			`The database is empty, but there are photos of a journal in ${folder}.
 If that journal is in PostgreSQL, check DATABASE_URL. If its database is lost, run

@@ -18,6 +18,7 @@ import { insightAuthors } from './migrations/0012-insight-authors';
 import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
 import { promptsAndSearch } from './migrations/0015-prompts-and-search';
+import { sealing } from './migrations/0016-sealing';
 import { replies } from './migrations/0018-replies';
 import { sidePhotos } from './migrations/0019-side-photos';
 import { memoryDays } from './migrations/0030-memory-days';
@@ -40,6 +41,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0013-feed': feed,
 	'0014-browsers': browsers,
 	'0015-prompts-and-search': promptsAndSearch,
+	'0016-sealing': sealing,
 	'0018-replies': replies,
 	'0019-side-photos': sidePhotos,
 	'0030-memory-days': memoryDays,

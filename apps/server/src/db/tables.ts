@@ -67,6 +67,8 @@ export interface EntryRow {
 	excerpt: string;
 	search_text: string;
 	text: string;
+	/** Of a sealed entry. Its text is then empty, and its day is that of `created_at`. */
+	ciphertext: string | null;
 }
 
 export interface PhotoRow {

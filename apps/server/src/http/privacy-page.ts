@@ -36,7 +36,8 @@ function privacyPage(contact: string | undefined): string {
 </ul>
 <h2>Who can read it</h2>
 <p>Your partner reads what you share. They cannot see Just for me, your coordinates, or your side of a memory or question before the reveal.</p>
-<p><strong>Whoever runs this server can read everything on it.</strong> There is no end-to-end encryption.</p>
+<p><strong>Just for me is sealed on your device</strong>, with a key that is never sent. Only your recovery code opens it on another. Private entries from an older version are sealed once you have saved that code, and older backups still hold them.</p>
+<p><strong>Whoever runs this server can read everything else on it</strong>, also before a reveal. They can see that private entries exist, delete them, and change the app that this server gives to a browser.</p>
 <h2>Other services</h2>
 <ul>
 <li>A mail service gets your address, to send you a sign-in code.</li>

@@ -46,6 +46,18 @@ export const entryBodySchema = circleScope.extend({
 	writeId: writeIdField.optional(),
 });
 
+export const sealedEntryBodySchema = entryBodySchema
+	.pick({ photoPaths: true, baseVersion: true, writeId: true })
+	.extend({
+		ciphertext: z
+			.string('The ciphertext is missing.')
+			.max(
+				LIMITS.ciphertext,
+				`A ciphertext has at most ${LIMITS.ciphertext / 1000},000 characters.`,
+			)
+			.regex(/^[A-Za-z0-9+/]+={0,2}$/, 'The ciphertext is base64.'),
+	});
+
 export const entrySchema = z.object({
 	id: z.string(),
 	/** Null for a private entry, which belongs to its author alone. */
@@ -64,11 +76,15 @@ export const entrySchema = z.object({
 	updatedAt: z.string(),
 	/** Only the author gets the version. */
 	version: z.int().optional(),
+	/** The server has no text, mood or place for it, and `dayKey` is the day of `createdAt`. */
+	isSealed: z.boolean().optional(),
+	ciphertext: z.string().optional(),
 });
 
 export type Visibility = z.infer<typeof visibilityField>;
 export type Place = z.infer<typeof placeField>;
 export type EntryBody = z.infer<typeof entryBodySchema>;
+export type SealedEntryBody = z.infer<typeof sealedEntryBodySchema>;
 export type Entry = z.infer<typeof entrySchema>;
 
 const oneEntry = { ...bare, path: '/entries/:id', params: idParams } as const;
@@ -79,6 +95,14 @@ export const entryRoutes = {
 		method: 'PUT',
 		summary: 'Create or replace an entry',
 		body: entryBodySchema,
+		result: entrySchema,
+	},
+	putSealedEntry: {
+		...oneEntry,
+		method: 'PUT',
+		path: '/entries/:id/sealed',
+		summary: 'Create or replace a private entry that was encrypted on a device',
+		body: sealedEntryBodySchema,
 		result: entrySchema,
 	},
 	getEntry: { ...oneEntry, method: 'GET', summary: 'One entry', result: entrySchema },

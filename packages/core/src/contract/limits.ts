@@ -1,6 +1,8 @@
 /** Text limits count Unicode code points. */
 export const LIMITS = {
 	entryText: 10_000,
+	/** A sealed entry, as base64. The longest entry that the app can write needs 82,000. */
+	ciphertext: 100_000,
 	sealedText: 10_000,
 	questionText: 300,
 	replyText: 10_000,
@@ -15,6 +17,7 @@ export const LIMITS = {
 	freePhotos: 1,
 	premiumPhotos: 5,
 	photoEdge: 2048,
+	thumbnailEdge: 480,
 	photoBytes: 25 * 1024 * 1024,
 	photoPixels: 100_000_000,
 	bodyBytes: 256 * 1024,

@@ -5,7 +5,12 @@ import { bare, file, type RouteTable } from './route';
 
 export const photoPathField = z
 	.string()
-	.regex(/^[0-9a-f-]{36}\.jpg$/, 'That photo is unknown. Add it again.');
+	.regex(/^[0-9a-f-]{36}\.(jpg|sealed)$/, 'That photo is unknown. Add it again.');
+
+/** Its bytes and its thumbnail's were encrypted on a device. The server gives its size as 0 by 0. */
+export function isSealedPhoto(path: string): boolean {
+	return path.endsWith('.sealed');
+}
 
 export const photoFileSchema = z.object({ path: z.string(), width: z.int(), height: z.int() });
 
@@ -24,12 +29,28 @@ export type PhotoLinks = z.infer<typeof photoLinksSchema>;
 export type PhotoFile = z.infer<typeof photoFileSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 
+const THUMBNAIL_MESSAGE = 'thumbnailBytes is the length of the sealed thumbnail.';
+
 export const photoRoutes = {
 	uploadPhoto: {
 		...bare,
 		method: 'POST',
 		path: '/photos',
 		summary: 'Upload a photo as the multipart field "file"',
+		consumes: 'multipart/form-data',
+		result: z.object({ path: z.string() }),
+	},
+	uploadSealedPhoto: {
+		...bare,
+		method: 'POST',
+		path: '/sealed-photos',
+		summary: 'Upload a sealed thumbnail followed by its sealed photo, as one multipart "file"',
+		query: z.object({
+			thumbnailBytes: z.coerce
+				.number<number>(THUMBNAIL_MESSAGE)
+				.int(THUMBNAIL_MESSAGE)
+				.min(1, THUMBNAIL_MESSAGE),
+		}),
 		consumes: 'multipart/form-data',
 		result: z.object({ path: z.string() }),
 	},

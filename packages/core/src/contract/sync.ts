@@ -24,7 +24,13 @@ export const RECORD_SCHEMAS = {
 	billing: billingSchema,
 	sessions: sessionsRecordSchema,
 	/** Links expire, so a record names its photos without them. */
-	entry: entrySchema.extend({ photos: z.array(photoFileSchema) }),
+	entry: entrySchema.extend({
+		photos: z.array(photoFileSchema),
+		/** Never sent. A device that cannot open a sealed entry moves `version` here. */
+		lockedVersion: z.int().optional(),
+		/** Never sent. No recovery code would open it. */
+		isDamaged: z.boolean().optional(),
+	}),
 	mood: moodLogSchema,
 	reveal: z.discriminatedUnion('kind', [memorySchema, questionSchema]),
 	reply: replySchema,

@@ -26,6 +26,11 @@ export function exportItem(json: unknown, blocks: Part[], photoPaths: string[] =
 }
 
 export function entryItem(entry: RecordOf<'entry'>, reader: ExportReader): ExportItem {
+	if (entry.ciphertext !== undefined && entry.text === '') {
+		const heading = `## Sealed, stored on ${entry.dayKey}`;
+		const markdown = `${heading}\n\nOnly an app that has its recovery code can open this entry.`;
+		return { json: entry, markdown, photoPaths: entry.photoPaths };
+	}
 	const blocks = [
 		`## ${detailLine(entry.dayKey, reader.nameOf(entry.authorId))}`,
 		detailLine(entry.mood && `Mood ${entry.mood}`, entry.place?.label),

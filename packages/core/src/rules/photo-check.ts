@@ -99,8 +99,8 @@ export function photoFault(bytes: Uint8Array, reported: Size): PhotoFault | null
 }
 
 /** The size at which a photo is kept. A small one is never enlarged. */
-export function keptSize({ width, height }: Size): Size {
-	const scale = Math.min(1, LIMITS.photoEdge / Math.max(width, height));
+export function keptSize({ width, height }: Size, longest: number = LIMITS.photoEdge): Size {
+	const scale = Math.min(1, longest / Math.max(width, height));
 	const scaled = (edge: number): number => Math.max(1, Math.round(edge * scale));
 	return { width: scaled(width), height: scaled(height) };
 }

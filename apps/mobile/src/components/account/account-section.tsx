@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { useClearing } from '@/hooks/account/use-clearing';
 import { useExport } from '@/hooks/account/use-export';
 import { useSession } from '@/hooks/account/use-session';
+import { useShowCode } from '@/hooks/sealing/use-show-code';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { selectOnlyHere } from '@/store/engine/healing/only-here';
@@ -28,6 +30,8 @@ export function AccountSection(): ReactNode {
 	const { signOut, clearEnded } = useClearing();
 	const exporting = useExport();
 	const onlyHere = useAppSelector(selectOnlyHere).length;
+	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
+	const showCode = useShowCode();
 	const toast = useToast();
 	const [isDeleting, setIsDeleting] = useState(false);
 
@@ -56,6 +60,14 @@ export function AccountSection(): ReactNode {
 						title="Only on this device"
 						detail="Words that the server lost, and the export lacks"
 						onPress={() => router.push('/put-back')}
+					/>
+				)}
+				{hasKey && (
+					<Row
+						icon={KeyRound}
+						title="Recovery code"
+						detail="Opens Just for me on a new device"
+						onPress={showCode}
 					/>
 				)}
 				<Row icon={LogOut} title="Sign out" detail={me?.user.email} onPress={signOut} />

@@ -12,7 +12,7 @@ export function WelcomeNotices(): ReactNode {
 			{useWasCleared() && (
 				<Banner
 					icon={CircleAlert}
-					message="This browser cleared its copy of your journal. Sign in to get back all that had been sent. Drafts and unsent changes were only here."
+					message="This browser cleared its copy of your journal. Sign in to get back all that had been sent, and enter your recovery code for Just for me. Drafts and unsent changes were only here."
 				/>
 			)}
 			<InstallHint isSignedIn={false} />

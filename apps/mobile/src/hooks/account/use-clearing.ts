@@ -1,9 +1,11 @@
+import { useShowCode } from '@/hooks/sealing/use-show-code';
 import { type Confirmation, useConfirm } from '@/hooks/use-confirm';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import type { AccountId } from '@/store/engine/account';
 import { toAppError } from '@/store/engine/app-error';
 import type { EndedSession } from '@/store/engine/session/session-slice';
+import { createKeys, type HeldKey } from '@/store/sealing/keys';
 
 /** The two taps that erase an account from this device. Each asks first. */
 export interface Clearing {
@@ -42,22 +44,46 @@ function clearQuestion({ email, reason }: EndedSession, unsent: number): Confirm
 	};
 }
 
+const SAVE_FIRST: Confirmation = {
+	title: 'Save your recovery code first',
+	message:
+		'Signing out erases it from this device. Without it, Just for me can never be opened again.',
+	confirmLabel: 'Show my code',
+	cancelLabel: 'Stay signed in',
+};
+
+function withKeyWarning(question: Confirmation, keys: readonly HeldKey[]): Confirmation {
+	if (keys.length === 0) return question;
+	const warned = keys.every(({ isSaved }) => isSaved)
+		? 'You will need your recovery code to open Just for me again.'
+		: 'Your recovery code is only on this device: sign in and save it first, or Just for me is lost.';
+	return { ...question, message: `${question.message} ${warned}` };
+}
+
 export function useClearing(): Clearing {
 	const runtime = useRuntime();
 	const confirm = useConfirm();
 	const toast = useToast();
+	const showCode = useShowCode();
 
 	async function askThenErase(
-		account: AccountId,
+		account: AccountId & { readonly reason?: string },
 		question: (unsent: number) => Confirmation,
 		erase: () => Promise<void>,
 	): Promise<void> {
 		try {
+			const isDeleted = account.reason === 'account_deleted';
+			const keys = isDeleted ? [] : await createKeys(runtime.services, account).all();
+			// Only someone who is signed in is shown the code.
+			if (account.reason === undefined && keys.some(({ isSaved }) => !isSaved)) {
+				if (await confirm(SAVE_FIRST)) await showCode();
+				return;
+			}
 			let warnedOf = -1;
 			let unsent = await runtime.session.countUnsent(account);
 			// Another browser tab can write while the question is open.
 			while (unsent > warnedOf) {
-				if (!(await confirm(question(unsent)))) return;
+				if (!(await confirm(withKeyWarning(question(unsent), keys)))) return;
 				warnedOf = unsent;
 				unsent = await runtime.session.countUnsent(account);
 			}

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/services/device-services';
+import type { Keys } from '@/store/sealing/keys';
 import type { RootState } from '@/store/store';
 
 import type { UncheckedCall } from './call';
@@ -9,6 +10,7 @@ export interface AccountContext {
 	readonly services: DeviceServices;
 	readonly userId: string;
 	readonly records: Records;
+	readonly keys: Keys;
 	readonly call: UncheckedCall;
 	/** Does nothing once the account has closed. */
 	readonly dispatch: (action: { readonly type: string }) => void;

@@ -1,10 +1,12 @@
-import type { Me, Route } from '@journal/core';
+import { isSame, type Me, type Route } from '@journal/core';
 import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { createKeptPhotos, type KeptPhotos } from '@/store/photos/kept-photos';
 import { sweepWithCopy } from '@/store/photos/sweep-photos';
 import { upgradeNoteDrafts } from '@/store/replies/upgrade-notes';
+import { createKeys, type Keys } from '@/store/sealing/keys';
+import { sealPlainEntries } from '@/store/sealing/seal-plain-entries';
 import type { AppStore } from '@/store/store';
 import { log } from '@/utils/log';
 
@@ -43,6 +45,7 @@ export interface Account {
 	/** A write that is never queued. Resolves once the copy shows what it did. */
 	readonly sendNow: Call;
 	readonly drafts: Drafts;
+	readonly keys: Keys;
 	readonly photos: KeptPhotos;
 	readonly keepPhoto: KeptPhotos['keep'];
 	readonly enqueue: Queue['add'];
@@ -105,10 +108,17 @@ export function createAccount(
 		}
 	};
 
+	const keys = createKeys(services, credentials, (held) => {
+		const known = held.map(({ id, isSaved }) => ({ id, isSaved }));
+		if (!isSame(known, store.getState().session.keys))
+			dispatch(sessionChanged({ keys: known }));
+	});
+
 	const context: AccountContext = {
 		services,
 		userId: credentials.userId,
 		records,
+		keys,
 		call,
 		dispatch,
 		getState: store.getState,
@@ -147,6 +157,7 @@ export function createAccount(
 		copy.fallBehind();
 		copy.syncWithin(GATHER_MS);
 		live.connect();
+		void keys.all().catch(context.reportStorageFailure);
 		sender.retryNow();
 	}
 
@@ -176,6 +187,7 @@ export function createAccount(
 			}
 		},
 		drafts,
+		keys,
 		photos,
 		keepPhoto: photos.keep,
 		sync: copy.sync,
@@ -219,6 +231,7 @@ export function createAccount(
 					store,
 					(paths) => void photos.sweep(paths).catch(context.reportStorageFailure),
 				),
+				sealPlainEntries(context, store),
 				drafts.followOtherTabs(),
 				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
@@ -242,6 +255,7 @@ export function createAccount(
 			const differences = differencesOf(records);
 			await differences.remove(await differences.names());
 			await records.remove(await records.names());
+			await keys.erase();
 		},
 	};
 }

@@ -2,17 +2,32 @@ import { ROUTES } from '@journal/core';
 import { z } from 'zod';
 
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import { defineWrite, deletionQuery } from '@/store/engine/outbox/write-kind';
+import { defineWrite, deletionQuery, type SendContext } from '@/store/engine/outbox/write-kind';
+import { sealedEntryBehind, wasOnlySealed } from '@/store/sealing/put-sealed';
 
+import { beforeOf } from './entry-content';
 import { entryItem } from './entry-put';
+
+/** Sealing an entry writes nothing in it, so its author need not be asked again. */
+async function deleteOverSealed(id: string, context: SendContext): Promise<void> {
+	const { call, stamp } = context;
+	try {
+		await call(ROUTES.deleteEntry, { params: { id }, query: deletionQuery(stamp) });
+	} catch (error) {
+		const before = beforeOf(context);
+		if (before?.visibility !== 'private') throw error;
+		const now = await sealedEntryBehind(error, id, context);
+		if (!wasOnlySealed(before, now)) throw error;
+		await call(ROUTES.deleteEntry, { params: { id }, query: { baseVersion: now.version } });
+	}
+}
 
 export const entryDelete = defineWrite({
 	name: 'entry.delete',
 	schema: z.object({ id: z.string() }),
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
-	send: (params, { call, stamp }) =>
-		ignoreMissing(call(ROUTES.deleteEntry, { params, query: deletionQuery(stamp) })),
+	send: ({ id }, context) => ignoreMissing(deleteOverSealed(id, context)),
 	apply: { entry: (entries, { payload }) => entries.delete(payload.id) },
 	unsent: () => ({ title: 'Deleting an entry', text: '' }),
 });

@@ -1,4 +1,5 @@
 import type { RecordOf } from '@journal/core';
+import { isLocked } from '@journal/core/sealing';
 
 import {
 	baseOver,
@@ -20,6 +21,7 @@ type Entry = RecordOf<'entry'>;
 
 /** A photo that was put back has a new path, and one that a device never fetched is left out. */
 function areAlike(held: Entry, served: Entry): boolean {
+	if (isLocked(held) || isLocked(served)) return false;
 	const isPutBack = !isBehind(served, held) && served.photos.length >= held.photos.length;
 	const photos = isPutBack ? served.photos : held.photos;
 	return held.circleId === served.circleId && saysTheSame({ ...held, photos }, served);
@@ -30,21 +32,31 @@ function cureDeleted(served: Entry | undefined, scene: Scene): Cure<Entry> {
 	// An entry that is shared again starts afresh, so an older one is what was taken back.
 	if (served.authorId !== scene.userId)
 		return served.createdAt <= scene.lost.until ? { keep: null } : {};
-	const base = baseToDelete(served, scene);
+	const base = baseToDelete(
+		{ ...served, version: served.version ?? served.lockedVersion },
+		scene,
+	);
 	const { id, circleId } = served;
 	// While its author is asked again, the partner does not get it back.
 	const hide = base === STALE && circleId ? [step(entryPrivate, { id })] : [];
 	return { steps: [...hide, step(entryDelete, { id }, { base, label: 'Deletions' })] };
 }
 
+/** It is kept from the partner at once, and held until this device can open it. */
+function cureLocked(held: Entry, served: Entry | null | undefined): Cure<Entry> {
+	return { keep: held, steps: served?.circleId ? [step(entryPrivate, { id: held.id })] : [] };
+}
+
 function cureOwn(held: Entry, served: Entry | null | undefined, scene: Scene): Cure<Entry> {
 	const { id, circleId, createdAt: writtenAt } = held;
 	const base = baseOver(served, held, scene);
 	if (base === undefined) return {};
+	if (isLocked(held)) return cureLocked(held, served);
 	if (circleId && !scene.isOpen(circleId))
 		return served && areAlike(held, served) ? {} : { keep: held };
 
-	const payload = { ...contentOf(held), id, circleId, writtenAt };
+	const staysPlain = (!circleId && !held.isSealed && !served?.isSealed) || undefined;
+	const payload = { ...contentOf(held), id, circleId, writtenAt, staysPlain };
 	const before = served && base !== STALE ? contentOf(served) : undefined;
 	// If it was shared afresh, it was private in between, and the partner may have seen only that.
 	const wasPrivate = !circleId || (base !== STALE && served && served.createdAt < writtenAt);

@@ -1,33 +1,85 @@
 import { entryBodySchema, idField, photoFileSchema, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { toAppError } from '@/store/engine/app-error';
+import { isRefusal, toAppError } from '@/store/engine/app-error';
 import {
 	defineWrite,
 	isOvertaken,
 	markOf,
 	type SendContext,
 } from '@/store/engine/outbox/write-kind';
-import { keptFileOf } from '@/store/photos/kept-photos';
-import { replaceLostPhotos, uploadPhotos } from '@/store/photos/upload-photos';
+import { needsUpload, withPhotos } from '@/store/photos/upload-photos';
+import { putSealed, sealedEntryBehind, wasOnlySealed } from '@/store/sealing/put-sealed';
 
-import { asUploaded, beforeOf, saysTheSame } from './entry-content';
+import { asUploaded, beforeOf, contentOf, entryContentSchema, saysTheSame } from './entry-content';
 
 const entryPayloadSchema = entryBodySchema
 	.pick({ circleId: true, text: true, visibility: true, dayKey: true, mood: true, place: true })
-	.extend({ id: idField, photos: z.array(photoFileSchema), writtenAt: z.string() });
+	.extend({
+		id: idField,
+		photos: z.array(photoFileSchema),
+		writtenAt: z.string(),
+		/** It puts back a private entry that was never sealed, which is left to a saved key. */
+		staysPlain: z.boolean().optional(),
+	});
 
 export type EntryPayload = z.infer<typeof entryPayloadSchema>;
 
 export const entryItem = (id: string): string => `entry:${id}`;
 
-async function put(payload: EntryPayload, context: SendContext): Promise<number | undefined> {
-	const { id, photos, ...fields } = payload;
-	const body = { ...fields, ...context.stamp, photoPaths: await uploadPhotos(photos, context) };
-	return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
+function isSealed({ visibility, staysPlain }: EntryPayload): boolean {
+	return visibility === 'private' && !staysPlain;
 }
 
-/** The save only made the entry private, which a write of its own has seen to. */
+function put(payload: EntryPayload, context: SendContext): Promise<number | undefined> {
+	const { id, photos, staysPlain: _, ...fields } = payload;
+	return withPhotos({ id, photos, isSealed: isSealed(payload) }, context, async (uploaded) => {
+		if (isSealed(payload)) {
+			const content = {
+				...contentOf(payload),
+				photos: uploaded,
+				createdAt: payload.writtenAt,
+			};
+			return putSealed(id, content, context.stamp, context);
+		}
+		const body = { ...fields, ...context.stamp, photoPaths: uploaded.map(({ path }) => path) };
+		return (await context.call(ROUTES.putEntry, { params: { id }, body })).version;
+	});
+}
+
+/** A write is not stale if the sealed entry says the same already, or has only been sealed since. */
+async function putOverSealed(
+	payload: EntryPayload,
+	given: SendContext,
+): Promise<number | undefined> {
+	let { notes } = given;
+	const context = {
+		...given,
+		saveNotes: (next: typeof notes) => given.saveNotes((notes = next)),
+	};
+	try {
+		return await put(payload, context);
+	} catch (error) {
+		const now = await sealedEntryBehind(error, payload.id, context);
+		if (isSealed(payload) && saysTheSame(asUploaded(payload, notes), now)) return now.version;
+
+		const before = entryContentSchema.safeParse(context.before).data;
+		if (!before || !wasOnlySealed(before, now)) throw error;
+		// A new path may hide another photo, which is neither removed nor shared unseen.
+		const isKept = ({ path }: { path: string }): boolean =>
+			isSealed(payload) && payload.photos.some((photo) => photo.path === path);
+		if (!before.photos.every(isKept)) throw error;
+		// An entry that was made private elsewhere is not shared again by an edit of the shared one.
+		if (!isSealed(payload) && (payload.staysPlain || before.visibility === 'shared'))
+			throw error;
+		const renamed = before.photos.map(({ path }, at) => [path, now.photos[at]?.path ?? path]);
+		await context.saveNotes({ ...notes, ...Object.fromEntries(renamed) });
+		const stamp = { ...context.stamp, baseVersion: now.version };
+		return put(payload, { ...context, notes, stamp });
+	}
+}
+
+/** The save only made the entry private, which a write of its own has seen to. It holds no new word. */
 function isOnlyHiding(payload: EntryPayload, context: SendContext): boolean {
 	const before = beforeOf(context);
 	const isHiding = before?.visibility === 'shared' && payload.visibility === 'private';
@@ -39,21 +91,26 @@ export const entryPut = defineWrite<EntryPayload>({
 	schema: entryPayloadSchema,
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
-	isSlow: ({ photos }) => photos.some(({ path }) => keptFileOf(path)),
+	isSlow: (payload) => payload.photos.some(({ path }) => needsUpload(path, isSealed(payload))),
 	async send(payload, context) {
-		if (isOnlyHiding(payload, context)) return context.stamp.baseVersion ?? undefined;
 		try {
-			return await put(payload, context);
+			return await putOverSealed(payload, context);
 		} catch (error) {
-			// The server removes an upload that no entry has claimed for a while, and a restore loses some.
-			if (toAppError(error).code !== 'photo_missing') throw error;
-			const photos = await replaceLostPhotos(payload.photos, context);
-			return put({ ...payload, photos }, { ...context, notes: {} });
+			// The entry is then sealed later, like any other plain one.
+			if (!isRefusal(toAppError(error)) || !isOnlyHiding(payload, context)) throw error;
+			return context.stamp.baseVersion ?? undefined;
 		}
 	},
 	apply: {
 		entry(entries, write, authorId) {
-			const { writtenAt, circleId, mood = null, place = null, ...fields } = write.payload;
+			const {
+				writtenAt,
+				circleId,
+				mood = null,
+				place = null,
+				staysPlain: _,
+				...fields
+			} = write.payload;
 			const old = entries.get(fields.id);
 			if (isOvertaken(write, old?.version)) return;
 			const kept = old?.visibility === fields.visibility ? old : undefined;
@@ -61,6 +118,7 @@ export const entryPut = defineWrite<EntryPayload>({
 				...fields,
 				...markOf(write),
 				authorId,
+				...(isSealed(write.payload) && { isSealed: true }),
 				mood,
 				place,
 				circleId: fields.visibility === 'shared' ? (circleId ?? null) : null,

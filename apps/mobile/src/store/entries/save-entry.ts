@@ -4,13 +4,14 @@ import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import { editable } from '@/store/engine/outbox/write-kind';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { Runtime } from '@/store/runtime';
+import { withKey } from '@/store/sealing/recovery-code';
 
 import { contentOf } from './entry-content';
 import { entryDelete } from './entry-delete';
 import { entryPrivate } from './entry-private';
 import { selectEntries, type EntryView } from './entry-selectors';
 
-export type EntryInput = Omit<EntryPayload, 'writtenAt' | 'circleId'>;
+export type EntryInput = Omit<EntryPayload, 'writtenAt' | 'circleId' | 'staysPlain'>;
 
 /** Queues a new entry or an edit. Resolves to the write's id once it is safe on the device. */
 export async function saveEntry(
@@ -35,7 +36,9 @@ export async function saveEntry(
 	// A draft of 0.1.0 did not keep what it was made from.
 	const isFromShown = shown && editable(shown).base === how?.base;
 	const before = how?.before ?? (isFromShown ? contentOf(shown) : undefined);
-	return account.enqueue(entryPut, { ...entry, circleId, writtenAt }, { ...how, before, first });
+	const enqueue = (): Promise<string> =>
+		account.enqueue(entryPut, { ...entry, circleId, writtenAt }, { ...how, before, first });
+	return entry.visibility === 'private' ? withKey(runtime, enqueue) : enqueue();
 }
 
 /** It is held if something has been written in the entry since it was `seen`. */

@@ -1,8 +1,15 @@
-import { PHOTO_LINKS_AT_ONCE, ROUTES, type PhotoLinks, type PhotoSize } from '@journal/core';
+import {
+	isSealedPhoto,
+	PHOTO_LINKS_AT_ONCE,
+	ROUTES,
+	type PhotoLinks,
+	type PhotoSize,
+} from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { backoffMs } from '@/store/engine/backoff';
+import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
 import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from './photo-names';
 import { pathsIn } from './sweep-photos';
@@ -38,8 +45,17 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 		return (size === 'thumb' ? await uriOf('thumb') : null) ?? uriOf('full');
 	}
 
-	async function download(name: string, url: string): Promise<string> {
-		await photoFiles.download(name, url);
+	async function downloadSealed({ path, size }: Want, name: string, url: string): Promise<void> {
+		const entryId = entryIdOf(context, path) ?? '';
+		const sealed = await photoFiles.fetchBytes(url);
+		const bytes = sealed && (await openSealedPhoto(context, { entryId, size }, sealed));
+		if (!bytes) throw new Error('The photo does not open.');
+		await photoFiles.write(name, bytes);
+	}
+
+	async function download(want: Want, name: string, url: string): Promise<string> {
+		if (isSealedPhoto(want.path)) await downloadSealed(want, name, url);
+		else await photoFiles.download(name, url);
 		// Meanwhile the account may have been signed out, or the photo taken back and its files swept.
 		const { isWhole, tables } = context.getState().copy;
 		if (!context.isOpen() || (isWhole && !pathsIn(tables).has(serverPathOf(name) ?? '')))
@@ -53,7 +69,7 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 		const url =
 			context.getState().session.server + (size === 'full' ? links.url : links.thumbnailUrl);
 		const running =
-			downloads.get(name) ?? download(name, url).finally(() => downloads.delete(name));
+			downloads.get(name) ?? download(want, name, url).finally(() => downloads.delete(name));
 		downloads.set(name, running);
 		return running.catch(() => {
 			want.retry();

@@ -4,8 +4,7 @@ import type { PhotoFiles } from '@/services/device-services';
 
 // A file's name is a stem and then its account's suffix. The stem of a picked photo is the time and
 // a random id. That of a photo which the server has is its size and its path there.
-const PICKED_STEM = /^\d{14}-[0-9a-f-]{36}/;
-const SERVER_STEM = /^(?:full|thumb)-([0-9a-f-]{36})/;
+const SERVER_STEM = /^(?:full|thumb)-([0-9a-f-]{36})(\.sealed)?/;
 const PICKED_PATH = 'kept:';
 
 export const suffixOf = (userId: string): string => `-${encodeURIComponent(userId)}.jpg`;
@@ -21,15 +20,10 @@ export function serverFileOf(path: string, size: PhotoSize, suffix: string): str
 	return `${size}-${path.replace(/\.jpg$/, '')}${suffix}`;
 }
 
-/** The name that a picked file is also kept under, once the server has it as `path`. */
-export function uploadedFileOf(pickedFile: string, path: string): string {
-	return serverFileOf(path, 'full', pickedFile.replace(PICKED_STEM, ''));
-}
-
 /** Undefined for a picked file. */
 export function serverPathOf(name: string): string | undefined {
-	const id = SERVER_STEM.exec(name)?.[1];
-	return id && `${id}.jpg`;
+	const [, id, ending = '.jpg'] = SERVER_STEM.exec(name) ?? [];
+	return id && id + ending;
 }
 
 /** Removes the photos that can be fetched again: everyone's, or those of one account's suffix. */

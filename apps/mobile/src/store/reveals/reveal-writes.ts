@@ -5,13 +5,11 @@ import {
 	perspectiveTextField,
 	photoFileSchema,
 	ROUTES,
-	type PhotoFile,
 	type RevealKind,
 } from '@journal/core';
 import { z } from 'zod';
 
 import { isRefusal, toAppError } from '@/store/engine/app-error';
-import type { Notes } from '@/store/engine/outbox/stored-write';
 import {
 	defineWrite,
 	isOvertaken,
@@ -23,7 +21,7 @@ import {
 	type Write,
 } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
-import { replaceLostPhotos, uploadPhotos } from '@/store/photos/upload-photos';
+import { withPhotos } from '@/store/photos/upload-photos';
 
 import { revealReword } from './reveal-reword';
 import { revealItem, revealStart } from './reveal-start';
@@ -118,18 +116,11 @@ export const sidePhotoPut = defineWrite({
 	replaces: 'base',
 	isSlow: ({ photo }) => photo !== null,
 	async send({ id, circleId, photo }, context) {
-		async function put(photos: readonly PhotoFile[], notes: Notes): Promise<void> {
-			const [path = null] = await uploadPhotos(photos, { ...context, notes });
-			const body = { circleId, path, writeId: context.stamp.writeId };
-			await context.call(ROUTES.putMemoryPhoto, { params: { id }, body });
-		}
-		try {
-			await put(photo ? [photo] : [], context.notes);
-		} catch (error) {
-			// The server removes an upload that nothing has claimed for a while, and a restore loses some.
-			if (!photo || toAppError(error).code !== 'photo_missing') throw error;
-			await put(await replaceLostPhotos([photo], context), {});
-		}
+		const holder = { id, photos: photo ? [photo] : [], isSealed: false };
+		await withPhotos(holder, context, ([sent]) => {
+			const body = { circleId, path: sent?.path ?? null, writeId: context.stamp.writeId };
+			return context.call(ROUTES.putMemoryPhoto, { params: { id }, body });
+		});
 		// No version guards this write, so an earlier try must not arrive after a later choice.
 		await context.call(ROUTES.settleWrites, { body: { writeIds: [context.stamp.writeId] } });
 	},

@@ -1,4 +1,5 @@
 import { entryBodySchema, mergeEntry, photoAllowance } from '@journal/core';
+import { isLocked } from '@journal/core/sealing';
 
 import { selectCouple } from '@/store/circles/couple';
 import { STALE } from '@/store/engine/healing/healer';
@@ -40,12 +41,16 @@ export function unsentEntry(state: RootState, write: Write<EntryPayload>): Unsen
 	const { payload, notes } = write;
 	const shown = selectEntries(state).get(payload.id);
 	const visibility = visibilityOf(
-		narrowestAudience(openCircleId, audienceOf(payload), audienceOf(shown ?? payload)),
+		narrowestAudience(
+			openCircleId,
+			audienceOf(payload),
+			audienceOf(shown ?? state.copy.tables.entry?.get(payload.id) ?? payload),
+		),
 	);
 	// A photo that a restore lost is on this device under its old path, and is uploaded again.
 	const isHere = (path: string): boolean =>
 		Boolean(keptFileOf(path)) || write.base === null || write.base === STALE;
-	if (!shown || (shown.circleId ?? openCircleId) !== openCircleId) {
+	if (!shown || isLocked(shown) || (shown.circleId ?? openCircleId) !== openCircleId) {
 		const photos = payload.photos.filter(({ path }) => isHere(path));
 		return { content: contentOf({ ...payload, visibility, photos }), fits: false };
 	}
@@ -117,7 +122,7 @@ function editCrossing(state: RootState, write: Write<EntryPayload>): Crossing | 
 
 function deletionCrossing(state: RootState, write: Write<{ id: string }>): Crossing | undefined {
 	const shown = selectEntries(state).get(write.payload.id);
-	if (!shown || write.refusal?.code !== 'stale') return undefined;
+	if (!shown || isLocked(shown) || write.refusal?.code !== 'stale') return undefined;
 	const [before, theirs] = [beforeOf(write), contentOf(shown)];
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteEntry(runtime, editable(shown), { resolves: write.id });

@@ -21,7 +21,7 @@ const WRITE_LOG: Counted = { table: 'writes', by: 'user_id', texts: [], rowBytes
 
 // A circle's rows are ones that both partners see, so no count shows the other's private writing.
 const COUNTED: readonly Counted[] = [
-	{ table: 'entries', by: 'author_id', texts: ['text'] },
+	{ table: 'entries', by: 'author_id', texts: ['text', 'ciphertext'] },
 	{ table: 'deleted_entries', by: 'author_id', texts: [] },
 	{ table: 'reveal_sides', by: 'user_id', texts: ['text'] },
 	{ table: 'replies', by: 'author_id', texts: ['text'] },

@@ -20,6 +20,7 @@ const SHOWN = [
 	'place_lat',
 	'place_lng',
 	'text',
+	'ciphertext',
 ] as const;
 const STORED = [...SHOWN, 'excerpt', 'search_text'] as const;
 const PREVIEWED = [

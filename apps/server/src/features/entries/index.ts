@@ -1,6 +1,7 @@
 import { ROUTES } from '@journal/core';
 
 import type { Feature } from '../feature';
+import { scrubJob } from '../sealing/plain-traces';
 
 import { entrySections } from './entry-export';
 import { entryFeed } from './entry-feed';
@@ -8,12 +9,15 @@ import { eraseEntries, noteLostDeletion } from './erase-service';
 import { eveningReminder } from './evening-reminder';
 import { entriesHoldingPhotos } from './photo-holder-service';
 import { entriesOnThisDay, listEntries, readEntry } from './read-service';
-import { deleteEntry, makeEntryPrivate, putEntry } from './write-service';
+import { deleteEntry, makeEntryPrivate, putEntry, putSealedEntry } from './write-service';
 
 export const entriesFeature: Feature = {
 	routes({ signedIn }, ctx) {
 		signedIn(ROUTES.putEntry, ({ viewer, params, body }) =>
 			putEntry(ctx, viewer, params.id, body),
+		);
+		signedIn(ROUTES.putSealedEntry, ({ viewer, params, body }) =>
+			putSealedEntry(ctx, viewer, params.id, body),
 		);
 		signedIn(ROUTES.deleteEntry, ({ viewer, params, query }) =>
 			deleteEntry(ctx, viewer, params.id, query.baseVersion),
@@ -29,6 +33,7 @@ export const entriesFeature: Feature = {
 	},
 	on: { deletionLost: noteLostDeletion },
 	photoHolders: entriesHoldingPhotos,
+	jobs: [scrubJob],
 	feed: [entryFeed],
 	reminders: [eveningReminder],
 	exportSections: entrySections,

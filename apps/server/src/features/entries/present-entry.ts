@@ -28,6 +28,7 @@ export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'
 		createdAt: row.created_at,
 		updatedAt: row.updated_at,
 		version: isAuthor ? row.version : undefined,
+		...(row.ciphertext !== null && { isSealed: true, ciphertext: row.ciphertext }),
 	};
 }
 

@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-	excerptOf,
-	LIMITS,
-	photoAllowance,
-	searchableText,
-	type Entry,
-	type EntryBody,
-} from '@journal/core';
+import { excerptOf, LIMITS, searchableText, type Entry, type SealedEntryBody } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import { pipelined } from '../../db/pipelined';
@@ -28,8 +21,10 @@ import { tellFeatures } from '../feature';
 import { notify } from '../notices/notify';
 import { linkReaderOf, storedPhotos } from '../photos/photo-links';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
+import { removePlainTraces } from '../sealing/plain-traces';
 import { recordWrite } from '../writes/write-log-service';
 
+import { requirePhotoRoom, requireSealKept, type Saved } from './entry-checks';
 import {
 	addEntry,
 	authorOfId,
@@ -74,7 +69,8 @@ function unseenBy(viewer: Viewer, authorId: string | undefined): (() => Refusal)
 	return authorId === viewer.id ? circleChanged : undefined;
 }
 
-function alreadySays(row: ShownEntry, body: EntryBody): boolean {
+function alreadySays(row: ShownEntry, body: Saved): boolean {
+	if (body.ciphertext !== undefined) return row.ciphertext === body.ciphertext;
 	return (
 		row.text === body.text &&
 		(row.circle_id === null) === (body.visibility === 'private') &&
@@ -89,20 +85,6 @@ function alreadySays(row: ShownEntry, body: EntryBody): boolean {
 
 function requireOpen(row: ShownEntry | undefined, circle: CircleRow | null): void {
 	if (row?.circle_id && row.circle_id !== circle?.id) throw circleChanged();
-}
-
-/** An entry keeps the photos that it got under premium, but gains none beyond the allowance. */
-function requirePhotoRoom(
-	paths: readonly string[],
-	before: readonly string[],
-	premium: boolean,
-): void {
-	if (paths.length <= photoAllowance(premium) || paths.every((path) => before.includes(path)))
-		return;
-	throw new Refusal(
-		'premium_required',
-		'Free circles add one photo to an entry. Premium allows five.',
-	);
 }
 
 /** The partner hears only of what is or was shared. */
@@ -128,20 +110,16 @@ async function announce(
 
 type Identity = Pick<EntryRow, 'id' | 'author_id' | 'circle_id' | 'photos'>;
 
-function nextRow(
-	{ ctx, now }: Tx,
-	identity: Identity,
-	body: EntryBody,
-	old?: ShownEntry,
-): EntryRow {
+function nextRow({ ctx, now }: Tx, identity: Identity, body: Saved, old?: ShownEntry): EntryRow {
 	const stays = old?.circle_id === identity.circle_id;
 	// An entry that becomes shared starts afresh, so it tells nothing of its private life.
 	const becomesShared = old && !stays && identity.circle_id !== null;
+	const created_at = becomesShared
+		? now.toISOString()
+		: (old?.created_at ?? claimedTime(body.writtenAt, now));
 	return {
-		day_key: body.dayKey,
-		created_at: becomesShared
-			? now.toISOString()
-			: (old?.created_at ?? claimedTime(body.writtenAt, now)),
+		day_key: body.ciphertext === undefined ? body.dayKey : created_at.slice(0, 10),
+		created_at,
 		updated_at: now.toISOString(),
 		version: nextVersion(ctx, old?.version),
 		mood: body.mood ?? null,
@@ -153,6 +131,7 @@ function nextRow(
 		excerpt: excerptOf(body.text, LIMITS.excerpt),
 		search_text: searchableText(body),
 		text: body.text,
+		ciphertext: body.ciphertext ?? null,
 		...identity,
 	};
 }
@@ -161,7 +140,7 @@ export async function putEntry(
 	ctx: Context,
 	viewer: Viewer,
 	id: string,
-	body: EntryBody,
+	body: Saved,
 ): Promise<Entry> {
 	const saved = await transact(ctx, async (tx) => {
 		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
@@ -174,6 +153,7 @@ export async function putEntry(
 		const couple =
 			body.visibility === 'shared' ? requireCouple(tx, viewer, circle, body.circleId) : null;
 		if (old && old.version !== body.baseVersion) throw stale();
+		requireSealKept(old, body);
 		const paths = body.photoPaths ?? [];
 		requirePhotoRoom(paths, pathsOf(old), circle !== null && isPremium(circle, tx.now));
 
@@ -187,9 +167,19 @@ export async function putEntry(
 		]);
 		if (!isSaved) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });
+		if (old && !old.ciphertext && row.ciphertext) await removePlainTraces(tx, pathsOf(old));
 		return row;
 	});
 	return presentEntry(saved, linkReaderOf(ctx, viewer));
+}
+
+export function putSealedEntry(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	body: SealedEntryBody,
+): Promise<Entry> {
+	return putEntry(ctx, viewer, id, { ...body, visibility: 'private', text: '', dayKey: '' });
 }
 
 /** Changes only the audience of the current version, so it can never be stale. */

@@ -3,7 +3,6 @@ import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 
 import { Refusal } from '../../refusal';
 
-const THUMBNAIL_EDGE = 480;
 const PROGRESSIVE_PIXELS = 25_000_000;
 
 // Every photo is decoded once, so a cache would only hold memory.
@@ -61,7 +60,7 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
 		.toBuffer({ resolveWithObject: true })
 		.catch(damaged);
 	const thumbnail = await sharp(full)
-		.resize(within(THUMBNAIL_EDGE))
+		.resize(within(LIMITS.thumbnailEdge))
 		.jpeg({ quality: 75 })
 		.toBuffer();
 	return { full, thumbnail, width: info.width, height: info.height };

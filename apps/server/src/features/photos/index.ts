@@ -6,7 +6,7 @@ import { Refusal } from '../../refusal';
 import type { Feature } from '../feature';
 
 import { removePhotoFilesJob, sweepPhotosJob } from './photo-jobs';
-import { linksToPhotos, readPhoto, uploadPhoto } from './photo-service';
+import { linksToPhotos, readPhoto, uploadPhoto, uploadSealedPhoto } from './photo-service';
 
 const MULTIPART_OVERHEAD = 64 * 1024;
 
@@ -37,6 +37,14 @@ export const photosFeature: Feature = {
 	routes({ anyone, signedIn }, ctx) {
 		signedIn(ROUTES.uploadPhoto, async ({ viewer, request }) => ({
 			path: await uploadPhoto(ctx, viewer, uploadedBytes(request)),
+		}));
+		signedIn(ROUTES.uploadSealedPhoto, async ({ viewer, query, request }) => ({
+			path: await uploadSealedPhoto(
+				ctx,
+				viewer,
+				uploadedBytes(request),
+				query.thumbnailBytes,
+			),
 		}));
 		signedIn(ROUTES.linkPhotos, async ({ viewer, query }) => ({
 			items: await linksToPhotos(ctx, viewer, query.paths),

@@ -9,12 +9,14 @@ import { notFound, Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
 import type { PhotoHolder } from '../feature';
 
+import type { EncodedPhoto } from './encode-photo';
 import { linkReaderOf, linkSignature, photoLinks, type StoredPhoto } from './photo-links';
 import { addPhoto, hasPhoto, linkPhotos, lockOwnPhotos, unlinkPhotos } from './photo-queries';
 import { receivePhoto } from './receive-photo';
+import { splitSealedPhoto } from './split-sealed-photo';
 
 export function thumbnailName(path: string): string {
-	return path.replace(/\.jpg$/, '.thumb.jpg');
+	return path.replace(/\.\w+$/, '.thumb$&');
 }
 
 export async function removeFiles({ photos }: Context, path: string): Promise<void> {
@@ -26,8 +28,25 @@ export async function uploadPhoto(
 	viewer: Viewer,
 	upload: AsyncIterable<Buffer>,
 ): Promise<string> {
-	const { full, thumbnail, width, height } = await receivePhoto(upload);
-	const path = `${randomUUID()}.jpg`;
+	return storePhoto(ctx, viewer, `${randomUUID()}.jpg`, await receivePhoto(upload));
+}
+
+export async function uploadSealedPhoto(
+	ctx: Context,
+	viewer: Viewer,
+	upload: AsyncIterable<Buffer>,
+	thumbnailBytes: number,
+): Promise<string> {
+	const photo = await receivePhoto(upload, (bytes) => splitSealedPhoto(bytes, thumbnailBytes));
+	return storePhoto(ctx, viewer, `${randomUUID()}.sealed`, photo);
+}
+
+async function storePhoto(
+	ctx: Context,
+	viewer: Viewer,
+	path: string,
+	{ full, thumbnail, width, height }: EncodedPhoto,
+): Promise<string> {
 	// The row comes first, so that the sweep also finds the files of an upload that was cut short.
 	await transact(ctx, async (tx) => {
 		await lockViewer(tx, viewer);

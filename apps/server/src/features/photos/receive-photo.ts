@@ -20,13 +20,16 @@ async function readWhole(file: FileHandle): Promise<Buffer> {
  * Only one photo is in memory at a time. The others wait in temporary files, so a slow sender holds
  * up nobody. The files have no name, so not even a crash leaves one behind.
  */
-export async function receivePhoto(upload: AsyncIterable<Buffer>): Promise<EncodedPhoto> {
+export async function receivePhoto(
+	upload: AsyncIterable<Buffer>,
+	encode: (bytes: Buffer) => EncodedPhoto | Promise<EncodedPhoto> = encodePhoto,
+): Promise<EncodedPhoto> {
 	const path = join(tmpdir(), `journal-upload-${randomUUID()}`);
 	const file = await open(path, 'wx+', 0o600);
 	try {
 		await rm(path);
 		await writeFile(file, upload);
-		const turn = encoding.then(async () => encodePhoto(await readWhole(file)));
+		const turn = encoding.then(async () => encode(await readWhole(file)));
 		encoding = turn.then(
 			() => undefined,
 			() => undefined,

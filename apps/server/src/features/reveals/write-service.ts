@@ -5,6 +5,7 @@ import {
 	dayKeyAt,
 	FUTURE_MEMORY,
 	isIdOfPrompt,
+	isSealedPhoto,
 	isShown,
 	newPair,
 	turnRound,
@@ -44,6 +45,8 @@ export type AskedMove =
 
 async function moveOf(tx: Tx, viewer: Viewer, asked: AskedMove): Promise<Move> {
 	if (asked.type !== 'photo') return asked;
+	if (asked.path && isSealedPhoto(asked.path))
+		throw new Refusal('invalid', 'Only a sealed entry takes a sealed photo.');
 	const [photo = null] = await ownPhotos(tx, viewer.id, asked.path ? [asked.path] : []);
 	return { type: 'photo', photo };
 }

@@ -6,6 +6,7 @@ import { createHealing } from '@/store/engine/healing/healing';
 import type { Queue } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
+import { createOpener, readableOver } from '@/store/sealing/opener';
 
 import { copyChanged } from './copy-slice';
 import { fileItem } from './file-item';
@@ -46,6 +47,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 	const healing = createHealing(context, queue, months);
 	const sentWrites = createSentWrites(context, queue);
 	const { sync, syncWithin, inTurn, stop } = createSyncSchedule(context, attempt);
+	const [opener, heldOpener] = [createOpener(context), createOpener(context)];
 	let position = START;
 	let saving = Promise.resolve();
 	let isBehind = true;
@@ -78,7 +80,8 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		if (!context.isOpen()) return;
 		const isWhole = position.isWhole || !page.hasMore;
 		if (page.nextCursor === position.cursor && isWhole === position.isWhole) return;
-		for (const item of page.items) fileItem(months, context.userId, item);
+		for (const item of page.items)
+			fileItem(months, context.userId, readableOver(item, months.get(item)));
 		if (page.items.some(({ kind }) => kind === 'me')) showMe();
 		position = { ...position, cursor: page.nextCursor, isWhole };
 		show();
@@ -101,7 +104,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 				query: { cursor: position.cursor, keepSealed },
 			});
 			mayHoldTexts &&= keepSealed !== undefined;
-			await takeIn(page);
+			await takeIn({ ...page, items: await opener.open(page.items) });
 			for (const item of page.items) sentWrites.hear(keyOf(item));
 			hasMore = page.hasMore;
 			// A long first sync holds back no write.
@@ -117,10 +120,10 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		let page = await call(ROUTES.sync, { query: { lostCursor: position.cursor, keepSealed } });
 		const { lost } = page;
 		if (!lost) throw UPDATE_NEEDED;
-		const items = [...page.items];
+		const items = await opener.open(page.items);
 		while (page.hasMore) {
 			page = await call(ROUTES.sync, { query: { cursor: page.nextCursor, keepSealed } });
-			items.push(...page.items);
+			items.push(...(await opener.open(page.items)));
 		}
 		await saving;
 		if (!context.isOpen()) return;
@@ -134,7 +137,23 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		await saving;
 	}
 
+	/** Opens what was locked until the device got its latest key. */
+	async function unlock(): Promise<void> {
+		const opened = await opener.openAgain(months.items);
+		const held = await heldOpener.openAgain(() =>
+			getState().copy.differences.map(({ kind, id, held: record }) => ({ kind, id, record })),
+		);
+		if (opened.length + held.length === 0) return;
+		await saving;
+		if (!context.isOpen()) return;
+		opened.forEach(months.put);
+		await healing.hold(held);
+		show();
+		saving = save(position);
+	}
+
 	async function catchUp(): Promise<void> {
+		await unlock();
 		const sent = writes().filter(({ status }) => status === 'sent');
 		try {
 			await followFeed();

@@ -6,6 +6,7 @@ import { recordsOf } from '@/store/engine/account';
 import type { Records } from '@/store/engine/records';
 import type { EndedSession } from '@/store/engine/session/session-slice';
 import { suffixOf } from '@/store/photos/photo-names';
+import { createKeys } from '@/store/sealing/keys';
 
 import { differencesOf } from './differences';
 
@@ -29,6 +30,9 @@ export async function adoptIfForgotten(
 	const isOwn = from.server === server && from.email === user.email;
 	if (!isOwn || from.userId === user.id || from.reason === 'account_deleted') return false;
 	const to = { server, userId: user.id };
+	const oldKeys = createKeys(services, from);
+	await createKeys(services, to).add(await oldKeys.all());
+	await oldKeys.erase();
 	const { photoFiles } = services;
 	const renamed = (text: string): string => text.replaceAll(from.userId, to.userId);
 	for (const name of await photoFiles.names()) {

@@ -43,6 +43,8 @@ export interface Healing {
 	review(): Promise<void>;
 	/** Writes that the server took without a record to show for it change the held one. */
 	follow(sent: readonly StoredWrite[]): Promise<void>;
+	/** Takes held entries that have been opened with a new key. */
+	hold(opened: readonly SyncItem[]): Promise<void>;
 	hasDifferences(): boolean;
 	/** There are differences whose writes may not be in the queue yet. */
 	awaitsReview(): boolean;
@@ -238,6 +240,13 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 					publish();
 				}
 			}
+		},
+		async hold(opened) {
+			for (const item of opened) {
+				const difference = differences.get(keyOf(item));
+				if (difference) await save({ ...difference, held: item.record });
+			}
+			if (opened.length > 0) publish();
 		},
 		async markSeen() {
 			if (report) await saveReport({ ...report, isSeen: true });

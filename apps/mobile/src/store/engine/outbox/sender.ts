@@ -38,7 +38,7 @@ export function createSender(
 	onFinished: () => void,
 ): Sender {
 	const { services, dispatch, getState } = context;
-	const { clock, random, photoFiles } = services;
+	const { clock, random } = services;
 	const sending = new Map<string, { isSlow: boolean }>();
 	const waiting = new Map<string, { failures: number; cancel?: Cancel }>();
 	const faults = new Map<string, number>();
@@ -79,7 +79,7 @@ export function createSender(
 				stamp: { baseVersion, writeId: write.id },
 				before,
 				notes,
-				photoFiles,
+				account: context,
 				call(route, request) {
 					// It may have been made private or deleted while its photos were on their way.
 					const isWanted = getState().outbox.writes.some(({ id }) => id === write.id);

@@ -1,7 +1,7 @@
 import type { PhotoFile, RecordKind, RecordOf } from '@journal/core';
 import type { z } from 'zod';
 
-import type { PhotoFiles } from '@/services/device-services';
+import type { AccountContext } from '@/store/engine/account-context';
 import type { Call } from '@/store/engine/call';
 
 import type { Base, Notes, StoredWrite } from './stored-write';
@@ -15,7 +15,7 @@ export interface SendContext {
 	/** What the item said at that version, if it is known. */
 	readonly before: unknown;
 	readonly notes: Notes;
-	readonly photoFiles: PhotoFiles;
+	readonly account: AccountContext;
 	saveNotes(notes: Notes): Promise<void>;
 	reportProgress(fraction: number): void;
 }

@@ -43,6 +43,9 @@ export interface SessionState {
 	readonly isOffline: boolean;
 	readonly hasStorageFailed: boolean;
 	readonly unreadableCount: number;
+	/** The keys of Just for me that this device has, without their secrets. */
+	readonly keys: readonly { readonly id: string; readonly isSaved: boolean }[];
+	readonly isCodeShown: boolean;
 }
 
 export const NO_ACCOUNT = {
@@ -51,6 +54,8 @@ export const NO_ACCOUNT = {
 	preferences: {},
 	isOffline: false,
 	unreadableCount: 0,
+	keys: [],
+	isCodeShown: false,
 } as const;
 
 const initialState: SessionState = {

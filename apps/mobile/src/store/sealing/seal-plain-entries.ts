@@ -1,0 +1,94 @@
+import { ROUTES } from '@journal/core';
+
+import type { Cancel } from '@/services/device-services';
+import type { AccountContext } from '@/store/engine/account-context';
+import { isOwnFault, isRefusal, toAppError } from '@/store/engine/app-error';
+import { backoffMs } from '@/store/engine/backoff';
+import type { Notes } from '@/store/engine/outbox/stored-write';
+import { entryItem } from '@/store/entries/entry-put';
+import { withPhotos } from '@/store/photos/upload-photos';
+import type { AppStore } from '@/store/store';
+
+import { putSealed } from './put-sealed';
+import { selectPlainEntries } from './sealing-selectors';
+
+/** Between two entries, so that the person's own writing is not kept waiting. */
+const PAUSE_MS = 50;
+
+/**
+ * Seals plain private entries one by one, while the device has a key whose code was saved. It keeps
+ * no list: whatever is still plain after a kill is found again in the copy.
+ */
+export function sealPlainEntries(account: AccountContext, store: AppStore): Cancel {
+	const { call, services } = account;
+	/** Versions that are sealed already, or that cannot be until they change or the app restarts. */
+	const passed = new Set<string>();
+	const markOf = ({ id, version }: { id: string; version?: number }): string =>
+		`${id} ${version}`;
+	/** The photos that are uploaded for the entry in hand. */
+	let uploads: { readonly id: string; readonly notes: Notes } | undefined;
+	let failures = 0;
+	let cancel: Cancel | undefined;
+
+	/** It seals what the server has now, so it can never put an older text over a newer one. */
+	async function sealOne(id: string): Promise<void> {
+		const entry = await call(ROUTES.getEntry, { params: { id } });
+		if (entry.isSealed || entry.visibility !== 'private') return;
+		const context = {
+			account,
+			call,
+			notes: uploads?.id === id ? uploads.notes : {},
+			saveNotes: async (notes: Notes) => void (uploads = { id, notes }),
+			reportProgress: () => undefined,
+		};
+		await withPhotos({ id, photos: entry.photos, isSealed: true }, context, (photos) =>
+			putSealed(id, { ...entry, photos }, { baseVersion: entry.version }, context),
+		);
+	}
+
+	function next(): { id: string; version?: number } | undefined {
+		const state = store.getState();
+		const { session, copy, outbox } = state;
+		const isCalm = copy.isWhole && !copy.isCatchingUp && !session.isOffline;
+		if (!isCalm || !session.keys.some(({ isSaved }) => isSaved)) return undefined;
+		return selectPlainEntries(state).find(
+			(entry) =>
+				!passed.has(markOf(entry)) &&
+				!copy.differences.some(({ id }) => id === entry.id) &&
+				!outbox.writes.some(
+					({ item, status }) => item === entryItem(entry.id) && status !== 'refused',
+				),
+		);
+	}
+
+	/** Resolves to how long to wait before the next. */
+	async function step(): Promise<number> {
+		const entry = next();
+		if (!entry) return 0;
+		try {
+			await sealOne(entry.id);
+		} catch (thrown) {
+			const error = toAppError(thrown);
+			if (!isRefusal(error) && !isOwnFault(error))
+				return error.retryAfterMs ?? backoffMs(++failures, services.random);
+		}
+		passed.add(markOf(entry));
+		failures = 0;
+		return PAUSE_MS;
+	}
+
+	function goOn(afterMs = PAUSE_MS): void {
+		if (cancel || !account.isOpen() || !next()) return;
+		cancel = services.clock.after(afterMs, async () => {
+			const wait = await step();
+			cancel = undefined;
+			goOn(wait);
+		});
+	}
+
+	const unsubscribe = store.subscribe(() => goOn());
+	return () => {
+		unsubscribe();
+		cancel?.();
+	};
+}

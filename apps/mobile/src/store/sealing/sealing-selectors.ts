@@ -1,0 +1,33 @@
+import { isLocked, keyIdIn } from '@journal/core/sealing';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '@/store/store';
+
+const selectStoredPrivate = createSelector(
+	[(state: RootState) => state.copy.tables.entry],
+	(entries) =>
+		[...(entries?.values() ?? [])].filter(({ visibility }) => visibility === 'private'),
+);
+
+/** Private entries that the server can read: those of 0.1.0, and those of other programs. */
+export const selectPlainEntries = createSelector([selectStoredPrivate], (entries) =>
+	entries.filter(({ isSealed }) => !isSealed),
+);
+
+export interface Locked {
+	/** How many entries wait for a code, and the ids of their keys. */
+	readonly count: number;
+	readonly keyIds: ReadonlySet<string>;
+	/** How many no code would open. */
+	readonly damaged: number;
+}
+
+export const selectLocked = createSelector([selectStoredPrivate], (entries): Locked => {
+	const locked = entries.filter(isLocked);
+	const waiting = locked.filter(({ isDamaged }) => !isDamaged);
+	const keyIds = new Set(waiting.flatMap(({ ciphertext = '' }) => keyIdIn(ciphertext) ?? []));
+	return { count: waiting.length, keyIds, damaged: locked.length - waiting.length };
+});
+
+export const selectHasUnsavedCode = (state: RootState): boolean =>
+	state.session.keys.some(({ isSaved }) => !isSaved);
