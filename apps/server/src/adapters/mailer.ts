@@ -13,8 +13,11 @@ export interface Mailer {
 const SMTP_TIMEOUT_MS = 6000;
 
 export function smtpMailer(url: string, from: string): Required<Mailer> {
+	const { password, searchParams } = new URL(url);
 	const transport = createTransport({
 		url,
+		// Without this, the password goes unencrypted to any server that offers no STARTTLS.
+		requireTLS: password !== '' && searchParams.get('requireTLS') !== 'false',
 		connectionTimeout: SMTP_TIMEOUT_MS,
 		greetingTimeout: SMTP_TIMEOUT_MS,
 		socketTimeout: SMTP_TIMEOUT_MS * 2,

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
@@ -63,4 +64,12 @@ export function holdsAccounts(file: string): boolean {
 			sqlite.prepare(`select 1 from ${rows}`).get() !== undefined;
 		return has("sqlite_schema where name = 'users'") && has('users');
 	});
+}
+
+/** The same for a journal, its backups and what is restored from them, and for no other journal. */
+export function journalIdOf(file: string): string {
+	const secret = withDatabase(file, { readonly: true }, (sqlite) =>
+		sqlite.prepare("select value from secrets where name = 'signing'").pluck().get(),
+	);
+	return createHash('sha256').update(String(secret)).digest('hex');
 }

@@ -12,6 +12,7 @@ import { SQLITE_FILE } from '../../db/sqlite';
 import { requireSound } from '../../db/sqlite-snapshot';
 import {
 	dueNight,
+	firstNightKept,
 	nightlyFolder,
 	nightsIn,
 	prepareBackups,
@@ -73,14 +74,20 @@ export async function checkBackups(config: Config, now: Date): Promise<Finding[]
 	if (!DATABASE_URL && !existsSync(root)) return [notMadeYet('BACKUP_DIR', root)];
 	await prepareBackups(config);
 
-	const latest = (await nightsIn(root)).at(-1);
+	const night = dueNight(now);
+	const nights = (await nightsIn(root)).filter((one) => one <= night);
+	const latest = nights.at(-1);
 	// Tonight's may be under way.
-	if (!latest || latest < shiftDay(dueNight(now), -1)) {
+	if (!latest || latest < shiftDay(night, -1)) {
 		const state = latest ? `The latest is from ${latest}.` : `There is none in ${root}.`;
 		return [mend(`${state} Check that the server is running, and read its log.`)];
 	}
 	requireSound(join(nightlyFolder(root, latest), SQLITE_FILE));
 	const findings = [ok(`The latest is from ${latest}, and is sound.`)];
+	for (const old of nights.filter((one) => one < firstNightKept(latest))) {
+		const folder = nightlyFolder(root, old);
+		findings.push(note(`${folder} is an earlier journal’s last backup. Restore or remove it.`));
+	}
 	if (existsSync(DATA_DIR) && statSync(root).dev === statSync(DATA_DIR).dev)
 		findings.push(note('They share the journal’s disk, and would be lost with it.'));
 	return findings;

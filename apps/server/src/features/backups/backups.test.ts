@@ -1,9 +1,10 @@
-import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DAY_MS } from '@journal/core';
 import { describe, expect, test } from 'vitest';
 
+import { checkBackups } from '../../cli/check/storage';
 import { restore } from '../../cli/restore';
 import { createLog } from '../../log';
 import { ON_POSTGRES, scratchFolder, scratchServer } from '../../test/operations/scratch';
@@ -87,6 +88,38 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 		}
 		expect(backups()).toEqual(['nightly-2027-03-11']);
 		expect(server.logged.join()).toContain('Job backups.nightly failed');
+	});
+
+	test('a lost journal’s last backup outlasts those of the empty one that took its place', async () => {
+		const { env, time, start, backups } = household();
+		const lost = await start();
+		await lost.jobs.drain();
+		time.now += DAY_MS;
+		await lost.jobs.drain();
+
+		env.DATA_DIR = scratchFolder();
+		time.now += 40 * DAY_MS;
+		const empty = await start();
+		await empty.jobs.drain();
+		time.now += 40 * DAY_MS;
+		await empty.jobs.drain();
+		expect(backups()).toEqual(['nightly-2027-03-11', 'nightly-2027-05-30']);
+		const findings = await checkBackups(empty.ctx.config, new Date(time.now));
+		expect(JSON.stringify(findings)).toContain('2027-03-11 is an earlier journal’s');
+	});
+
+	test('a backup dated in the future goes within 30 days, but not at once', async () => {
+		const { env, time, start, backups } = household();
+		const server = await start();
+		await server.jobs.drain();
+		const folder = (night: string) => join(env.BACKUP_DIR, `nightly-${night}`);
+		cpSync(folder('2027-03-10'), folder('2031-01-01'), { recursive: true });
+		time.now += DAY_MS;
+		await server.jobs.drain();
+		expect(backups()).toContain('nightly-2031-01-01');
+		time.now += 27 * DAY_MS;
+		await server.jobs.drain();
+		expect(backups()).toEqual(['nightly-2027-03-10', 'nightly-2027-03-11', 'nightly-2027-04-07']);
 	});
 
 	test('a folder that cannot be used stops the start, by name', async () => {

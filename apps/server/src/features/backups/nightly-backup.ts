@@ -7,6 +7,8 @@ import { PHOTO_FOLDER, photoFile, syncPath } from '../../adapters/photo-store';
 import { requireWritable } from '../../adapters/writable-folder';
 import { SettingError, type Config } from '../../config';
 import type { Context } from '../../context';
+import { SQLITE_FILE } from '../../db/sqlite';
+import { journalIdOf } from '../../db/sqlite-snapshot';
 import { HOUR_MS } from '../../time';
 
 import { backupIn, copyJournal } from './copy-journal';
@@ -75,12 +77,44 @@ async function takeBackup(
 	log.info(`Backed up to ${folder}.`);
 }
 
-/** Removes the unfinished backups and those before `firstKept`, and nothing that others put there. */
-async function clearAway(root: string, firstKept = ''): Promise<void> {
+/** Nothing that others put in the folder is touched. */
+async function removeUnfinished(root: string): Promise<void> {
 	for (const name of await readdir(root)) {
-		const [, night, unfinished] = NIGHTLY.exec(name) ?? [];
-		if (night && (unfinished || night < firstKept))
-			await rm(join(root, name), { recursive: true, force: true });
+		if (NIGHTLY.exec(name)?.[2]) await rm(join(root, name), { recursive: true, force: true });
+	}
+}
+
+/** The date of the oldest backup that is kept on this night. */
+export function firstNightKept(night: string): string {
+	return shiftDay(night, 1 - NIGHTS_KEPT);
+}
+
+/** Backups that cannot be read count as one journal of their own. */
+function journalIn(folder: string): string {
+	try {
+		return journalIdOf(join(folder, SQLITE_FILE));
+	} catch {
+		return 'unreadable';
+	}
+}
+
+/**
+ * A journal's last backup is never removed: backups may be failing, or DATA_DIR may have been lost,
+ * and the newer ones be of the empty journal that took its place.
+ */
+async function removeExpired(root: string, night: string): Promise<void> {
+	const nights = await nightsIn(root);
+	const first = firstNightKept(night);
+	// A date in the future may mean that the clock is behind, so it stays until the others span a month.
+	const spansMonth = nights.some((one) => one <= shiftDay(first, 1));
+	const expired = nights.filter((one) => one < first || (spansMonth && one > night));
+	if (expired.length === 0) return;
+	const kept = nights.filter((one) => !expired.includes(one));
+	const journals = new Set(kept.map((one) => journalIn(nightlyFolder(root, one))));
+	for (const folder of expired.reverse().map((one) => nightlyFolder(root, one))) {
+		const journal = journalIn(folder);
+		if (journals.has(journal)) await rm(folder, { recursive: true, force: true });
+		journals.add(journal);
 	}
 }
 
@@ -89,16 +123,14 @@ export async function backUpIfDue(ctx: Context): Promise<void> {
 	const root = ctx.config.BACKUP_DIR;
 	if (!root) return;
 	const night = dueNight(ctx.clock());
-	await clearAway(root);
+	await removeUnfinished(root);
 	try {
 		const nights = await nightsIn(root);
 		if (nights.includes(night)) return;
 		const latest = nights.at(-1);
 		await takeBackup(ctx, nightlyFolder(root, night), latest && nightlyFolder(root, latest));
 	} finally {
-		// Old ones go after a failure too, except the last: the journal itself may be damaged.
-		const limit = shiftDay(night, 1 - NIGHTS_KEPT);
-		const last = (await nightsIn(root)).at(-1) ?? limit;
-		await clearAway(root, last < limit ? last : limit);
+		await removeUnfinished(root);
+		await removeExpired(root, night);
 	}
 }

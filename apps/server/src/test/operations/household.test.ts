@@ -44,7 +44,7 @@ async function mailProvider() {
 	const trusted = join(scratchFolder(), 'trusted.pem');
 	writeFileSync(trusted, cert);
 	const urlWith = (password: string) =>
-		`smtp://${encodeURIComponent(USER)}:${encodeURIComponent(password)}@127.0.0.1:${mailbox.port}?requireTLS=true`;
+		`smtp://${encodeURIComponent(USER)}:${encodeURIComponent(password)}@127.0.0.1:${mailbox.port}`;
 	const env = { SMTP_URL: urlWith(PASSWORD), MAIL_FROM: USER, NODE_EXTRA_CA_CERTS: trusted };
 	return { mailbox, logins, urlWith, env };
 }
@@ -82,9 +82,9 @@ describe.skipIf(ON_POSTGRES)('a household server', () => {
 		const [closed] = await freePorts(1);
 		const faults = [
 			[{ NODE_EXTRA_CA_CERTS: undefined }, /certificate of .* is not trusted/],
-			[{ SMTP_URL: `${plain.url}?requireTLS=true` }, /does not encrypt/],
+			[{ SMTP_URL: `smtp://ana:secret@127.0.0.1:${plain.port}` }, /does not encrypt/],
 			[{ SMTP_URL: `smtp://127.0.0.1:${closed}` }, /did not answer/],
-			[{ SMTP_URL: urlWith(PASSWORD).split('?')[0] }, /Add \?requireTLS=true/],
+			[{ SMTP_URL: `${urlWith(PASSWORD)}?requireTLS=false` }, /Take requireTLS=false out/],
 			[{ SMTP_URL: 'smtp://ana:12/secret@127.0.0.1:1' }, /SMTP_URL: .*percent-encoded/],
 			[{ SMTP_URL: urlWith('secret') }, /refused the name or password/],
 		] as const;
