@@ -14,6 +14,8 @@ import { selectCircleEvents } from '@/store/events/event-selectors';
 import { eventPut } from '@/store/events/event-writes';
 import { deleteEvent, saveEvent } from '@/store/events/save-event';
 import { logMood } from '@/store/moods/log-mood';
+import { selectReplies } from '@/store/replies/reply-selectors';
+import { deleteReply } from '@/store/replies/save-reply';
 import { reword } from '@/store/reveals/reveal-reword';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
@@ -354,4 +356,47 @@ test.each([
 	await change(phone);
 	await a.call('leaveCircle');
 	expect((await reconnect(phone))[0]?.reason).toMatch(/stays there as it was shared/);
+});
+
+test.each([
+	['leaver', 'a'],
+	['one who stays', 'b'],
+] as const)('a late deletion of a plan or a reply tells the %s that it stays', async (_, who) => {
+	const pair = await server.pair();
+	await plan(pair.a);
+	const body = { to: (await pair.b.write()).id, text: 'Sample reply' };
+	await pair[who].call('putReply', { params: { id: randomUUID() }, body });
+	const phone = await offlineDevice(pair[who]);
+	await deleteEvent(phone.runtime, planOn(phone));
+	await deleteReply(phone.runtime, [...selectReplies(stateOf(phone)).values()][0]!);
+	await pair.a.call('leaveCircle');
+	const refused = (await reconnect(phone)).map(({ reason, resend }) => [reason, resend]);
+	expect(refused.sort()).toEqual([
+		[expect.stringContaining('The date stays there'), undefined],
+		[expect.stringContaining('The reply stays there'), undefined],
+	]);
+});
+
+test('a leaver’s deletion of a plan that is already gone counts as done', async () => {
+	const { a, b } = await server.pair();
+	const { id } = await plan(a);
+	const phone = await offlineDevice(a);
+	await deleteEvent(phone.runtime, planOn(phone));
+	await b.call('deleteEvent', { params: { id } });
+	await a.call('leaveCircle');
+	expect(await reconnect(phone)).toEqual([]);
+});
+
+test('leaving waits for the deletion of a plan', async () => {
+	const { a, b, circleId } = await server.pair();
+	const { id } = await plan(a);
+	const phone = await deviceOf(server, a);
+	const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
+	let refusals = 2;
+	phone.network = async ({ method, url }, deliver) =>
+		method === 'DELETE' && url.includes(id) && refusals-- > 0 ? { status: 503, body } : deliver();
+	await deleteEvent(phone.runtime, planOn(phone));
+	await phone.settle(0);
+	await Promise.all([leaveCircle(phone.runtime, circleId), phone.settle(5000)]);
+	expect(await b.outcome('getEvent', { params: { id } })).toBe('404 not_found');
 });

@@ -12,7 +12,9 @@ import { entryDelete } from '@/store/entries/entry-delete';
 import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
+import { eventDelete } from '@/store/events/event-writes';
 import { keptFileOf } from '@/store/photos/photo-names';
+import { replyDelete } from '@/store/replies/reply-writes';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
@@ -49,6 +51,14 @@ function isLeftShared(write: StoredWrite): boolean {
 	return edit !== undefined && edit.base !== null && beforeOf(edit)?.visibility !== 'private';
 }
 
+/** What a closed circle keeps in spite of the write. */
+function whatStays(write: StoredWrite): string | undefined {
+	if (isLeftShared(write)) return 'The entry stays there as it was shared.';
+	if (write.refusal?.code !== 'circle_changed') return undefined;
+	if (eventDelete.read(write)) return 'The date stays there as it was.';
+	return replyDelete.read(write) && 'The reply stays there as it was.';
+}
+
 function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 	const unsent = write.status === 'refused' && bindWrite(write)?.unsent();
 	if (!unsent || !write.refusal) return undefined;
@@ -59,7 +69,7 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 		revealCrossing(state, write) ??
 		replyCrossing(state, write);
 	const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
-	const staysShared = isLeftShared(write);
+	const stays = whatStays(write);
 	const wouldCopyBeRefused =
 		ownPhotos.length > photoAllowance(selectCouple(state).isPremium) ||
 		['bad_photo', 'too_large', 'account_full'].includes(code);
@@ -68,10 +78,10 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 		...crossing,
 		write,
 		isPrivate: unsent.isPrivate || crossing?.isPrivate,
-		reason: staysShared ? `${message} The entry stays there as it was shared.` : message,
+		reason: stays ? `${message} ${stays}` : message,
 		dayKey: dayKeyAt(new Date(timeOfName(write.id)), state.session.timeZone),
 		canKeepPrivate: !isBlank(unsent.text) && !wouldCopyBeRefused,
-		staysShared,
+		staysShared: isLeftShared(write),
 		resend: crossing?.resend ?? retryOf(write),
 	};
 }

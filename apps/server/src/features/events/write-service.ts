@@ -12,6 +12,7 @@ import {
 	requireCouple,
 	type Couple,
 } from '../circles/access';
+import { findCircle } from '../circles/circle-queries';
 import { recordWrite } from '../writes/write-log-service';
 
 import { announceEvent } from './event-feed';
@@ -172,6 +173,14 @@ export function tombstoneOf(row: FullEvent): Partial<EventRow> {
 	return { ...deletedWords(row, wasSpun(row)), is_deleted: 1, is_start: 0 };
 }
 
+/** Someone who has left is told that the date stays there: "not found" would read as done. */
+async function refuseIfLeftBehind({ db }: Tx, viewer: Viewer, id: string): Promise<void> {
+	const event = await findEvent(db, id);
+	const circle = event && !event.is_deleted ? await findCircle(db, event.circle_id) : undefined;
+	if (circle?.closed_at && [circle.creator_id, circle.joiner_id].includes(viewer.id))
+		throw circleChanged();
+}
+
 export function deleteEvent(
 	ctx: Context,
 	viewer: Viewer,
@@ -179,7 +188,11 @@ export function deleteEvent(
 	baseVersion?: number,
 ): Promise<void> {
 	return transact(ctx, async (tx) => {
-		const { old, couple } = await openEvent(tx, viewer, id);
+		const { old, couple } = await openEvent(tx, viewer, id).catch(async (error: unknown) => {
+			if (error instanceof Refusal && baseVersion !== undefined)
+				await refuseIfLeftBehind(tx, viewer, id);
+			throw error;
+		});
 		if (!old) throw notFound('date');
 		if (old.is_deleted) return;
 		announceEvent(tx, couple().bothIds, old);
