@@ -15,6 +15,7 @@ import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './app-
 import { createCall, type Call, type RequestParts, type UncheckedCall } from './call';
 import { createCopy } from './copy/copy';
 import { copyChanged, EMPTY_COPY } from './copy/copy-slice';
+import { waitForCopy } from './copy/wait-for-copy';
 import { createDrafts, type Drafts } from './drafts';
 import { differencesOf } from './healing/differences';
 import { createLive } from './live';
@@ -214,7 +215,7 @@ export function createAccount(
 			// The queue goes first: it removes the drafts that its writes have saved.
 			const unreadableCount = (await queued) + (await drafts.load());
 			await upgradeNoteDrafts(drafts, () => store.getState().session.hasStorageFailed);
-			await recentMonths;
+			await waitForCopy(context, recentMonths);
 			dispatch(
 				sessionChanged({
 					status: 'signed-in',
