@@ -32,6 +32,9 @@ export const server = {
 	/** Moves the server's clock, which otherwise keeps real time. */
 	advance: (ms: number) => ask('advance', ms),
 	runJobs: () => ask('drain'),
+	/** With `process.env.TEST_STORES` set, a mock store makes a sale. Resolves to its receipt. */
+	sell: (platform: string, purchase: object) => ask('sell', platform, purchase),
+	endOutage: (receipt: string) => ask('endOutage', receipt),
 	async pair() {
 		const [a, b] = [await signIn('Ana'), await signIn('Ben')];
 		const { code, circle } = await a.call('createCircle');

@@ -17,9 +17,14 @@ const failureSchema = z.object({ code: z.string() });
 /** While a purchase is under way, its own listener reports it. */
 let isBuying = false;
 
+function loadLibrary(): Library {
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- on demand, also under jest
+	return require('expo-iap');
+}
+
 /** Connecting again is harmless, and mends a connection that Play has dropped. */
 async function connect(): Promise<Library> {
-	const iap = await import('expo-iap');
+	const iap = loadLibrary();
 	await iap.initConnection();
 	return iap;
 }
@@ -115,7 +120,7 @@ export function createStoreBilling(payer: Payer): Billing | null {
 			).deepLinkToSubscriptions({ skuAndroid: sku, packageNameAndroid });
 		},
 		async watch() {
-			const iap = await import('expo-iap');
+			const iap = loadLibrary();
 			// A failure here is quiet: the store keeps the purchase for the next try, or for "Restore".
 			const listener = iap.purchaseUpdatedListener((purchase) => {
 				if (!isBuying && purchase.productId === sku)

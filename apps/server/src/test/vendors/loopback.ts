@@ -5,7 +5,10 @@ import type { AddressInfo, Server, Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll } from 'vitest';
+// The screen tests run these mocks in a plain process, beside their server.
+const { afterAll } = process.env.VITEST
+	? await import('vitest')
+	: { afterAll: (cleanUp: () => void) => process.once('exit', cleanUp) };
 
 /** Serves on a free loopback port until the test file ends. `cut` drops every connection. */
 export async function serve(server: Server): Promise<{ url: string; cut(): void }> {
