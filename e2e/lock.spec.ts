@@ -65,7 +65,7 @@ test('Just for me, a link into it and the export all ask for the device’s lock
 	await review(page, 'locked');
 	await button(page, 'Settings').click();
 	await button(page, /^Export/).click();
-	await expect(shown(page, 'Nothing was exported')).toBeVisible();
+	await expect(shown(page, 'Nothing was exported')).toContainText('Can’t unlock?');
 
 	await setOwnerPresent(true);
 	await Promise.all([page.waitForEvent('download'), button(page, /^Export/).click()]);

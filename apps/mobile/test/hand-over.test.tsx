@@ -2,13 +2,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { dayKeyAt } from '@journal/core';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { File } from 'expo-file-system';
 import { getCalendars } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 
+import { useAddToCalendar } from '@/hooks/events/use-add-to-calendar';
 import { openCalendarEditor } from '@/services/calendar';
 
 import { press } from './screens/gestures';
@@ -104,6 +105,8 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
 test('29 February is added once, and only iOS 16 asks for access', async () => {
 	await openCalendarEditor(yearly('2024-02-29', '2027-02-28'));
 	expect(editor.mock.lastCall[0].recurrenceRule).toBeUndefined();
+	const { result } = renderHook(() => useAddToCalendar(yearly('2024-02-29', '2027-02-28')));
+	expect(result.current.caveat).toMatch(/one year only/);
 
 	runIos('16.7');
 	jest.mocked(requestCalendarPermissionsAsync).mockResolvedValue({ granted: false });

@@ -30,11 +30,15 @@ async function isAllowed(): Promise<boolean> {
 	return (await requestCalendarPermissionsAsync()).granted;
 }
 
+/** A plain yearly rule would skip the years without a 29 February, so that date is added once. */
+export function losesRepeat({ recursYearly, date }: Occurrence): boolean {
+	return recursYearly && date.endsWith('-02-29');
+}
+
 /** Opens the system's editor, filled in. Saving or cancelling there is up to the person. */
 export function openCalendarEditor(occurrence: Occurrence): Promise<'shown' | 'denied'> {
-	const { title, notes, date, recursYearly } = occurrence;
-	// A plain yearly rule would skip the years without a 29 February, so that date is added once.
-	const repeats = recursYearly && !date.endsWith('-02-29');
+	const { title, notes, recursYearly } = occurrence;
+	const repeats = recursYearly && !losesRepeat(occurrence);
 	return duringSystemDialog(async () => {
 		if (!(await isAllowed())) return 'denied';
 		await createEventInCalendarAsync({

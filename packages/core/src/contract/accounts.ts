@@ -34,8 +34,8 @@ export const signInAttemptSchema = z.object({
 	attempt: z.string(),
 	/** 12 while someone may be guessing at the address. */
 	codeLength: z.literal([6, 12]),
-	/** A server with no mail set up prints its codes. */
-	sentTo: z.enum(['mail', 'terminal']),
+	/** A server with no mail set up prints its codes. A store's reviewer has a fixed one. */
+	sentTo: z.enum(['mail', 'terminal', 'nowhere']),
 });
 
 export const signedInDeviceSchema = z.object({

@@ -21,6 +21,8 @@ interface Props {
 
 function wordingOf({ email, codeLength, sentTo }: AwaitedCode): { title: string; message: string } {
 	const digits = `${codeLength === 6 ? 'six' : 'twelve'} digits`;
+	if (sentTo === 'nowhere')
+		return { title: 'Enter your code', message: `Use the ${digits} from the review notes.` };
 	if (sentTo === 'mail') {
 		return {
 			title: 'Check your mail',
@@ -41,7 +43,7 @@ export function CodeStep({ awaited, onBack }: Props): ReactNode {
 
 	async function resend(): Promise<void> {
 		await requestCode(email);
-		toast('A new code is on its way');
+		toast(awaited.sentTo === 'nowhere' ? 'Use the same code' : 'A new code is on its way');
 	}
 
 	return (

@@ -83,6 +83,7 @@ export function EventDetails({ occurrence }: { readonly occurrence: Occurrence }
 					<Row
 						icon={CalendarPlus}
 						title="Add to calendar"
+						detail={calendar.caveat}
 						isDisabled={calendar.isBusy}
 						onPress={calendar.add}
 					/>

@@ -32,10 +32,11 @@ function Ways({ onRetry }: Props): ReactNode {
 	}
 
 	if (sent) {
-		const where =
-			sent.sentTo === 'mail'
-				? `We sent it to ${email}.`
-				: 'Your server sends no mail, so it printed the code in its terminal.';
+		const where = {
+			mail: `We sent it to ${email}.`,
+			terminal: 'Your server sends no mail, so it printed the code in its terminal.',
+			nowhere: 'It is in the review notes.',
+		}[sent.sentTo];
 		return (
 			<OneFieldForm
 				{...CODE_FIELD}

@@ -1,10 +1,14 @@
 import type { Occurrence } from '@journal/core';
 
 import { type Attempt, useAttempt } from '@/hooks/use-attempt';
-import { openCalendarEditor } from '@/services/calendar';
+import { losesRepeat, openCalendarEditor } from '@/services/calendar';
 import { failWith, invalid } from '@/store/engine/app-error';
 
-export type AddToCalendar = Pick<Attempt, 'isBusy' | 'error'> & { readonly add: () => void };
+export interface AddToCalendar extends Pick<Attempt, 'isBusy' | 'error'> {
+	readonly add: () => void;
+	/** How the calendar's event will differ from ours. */
+	readonly caveat?: string;
+}
 
 const DENIED = invalid('Allow Calendars for this app in your settings, then try again.');
 const NO_EDITOR = invalid('No calendar app on this phone would open.');
@@ -18,5 +22,6 @@ export function useAddToCalendar(occurrence: Occurrence): AddToCalendar {
 		if (outcome === 'denied') throw DENIED;
 	}
 
-	return { isBusy, error, add: () => void run(add) };
+	const caveat = losesRepeat(occurrence) ? 'For one year only, as it is 29 February' : undefined;
+	return { isBusy, error, caveat, add: () => void run(add) };
 }

@@ -24,6 +24,8 @@ test('a reviewer signs in as both partners with the fixed code, and no mail is s
 	await b.call('joinCircle', { body: { code: (await a.call('createCircle')).code } });
 	expect((await a.call('getMe')).circle.members).toHaveLength(2);
 	expect([inReview.codes.has(REVIEWER), inReview.codes.has(PARTNER)]).toEqual([false, false]);
+	const started = await inReview.anonymous.call('startSignIn', { body: { email: REVIEWER } });
+	expect(started.sentTo).toBe('nowhere');
 });
 
 test.each([

@@ -89,7 +89,7 @@ export async function startSignIn(
 		return { code: digits, codeLength: length };
 	});
 
-	if (reviewCode) return { attempt, codeLength, sentTo: 'mail' };
+	if (reviewCode) return { attempt, codeLength, sentTo: 'nowhere' };
 
 	try {
 		if (isAllowed(ctx, email)) await ctx.mailer.sendSignInCode(email, code);
