@@ -394,7 +394,9 @@ test('leaving waits for the deletion of a plan', async () => {
 	const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
 	let refusals = 2;
 	phone.network = async ({ method, url }, deliver) =>
-		method === 'DELETE' && url.includes(id) && refusals-- > 0 ? { status: 503, body } : deliver();
+		method === 'DELETE' && url.includes(id) && refusals-- > 0
+			? { status: 503, body }
+			: deliver();
 	await deleteEvent(phone.runtime, planOn(phone));
 	await phone.settle(0);
 	await Promise.all([leaveCircle(phone.runtime, circleId), phone.settle(5000)]);

@@ -18,7 +18,9 @@ function adviceFor(error: unknown, host: string): string {
 async function checkConnection(smtpUrl: string, from: string): Promise<Finding[]> {
 	const { host, protocol, password, searchParams } = new URL(smtpUrl);
 	if (password && protocol === 'smtp:' && searchParams.get('requireTLS') === 'false')
-		return [mend('Take requireTLS=false out of SMTP_URL, or its password may travel unencrypted.')];
+		return [
+			mend('Take requireTLS=false out of SMTP_URL, or its password may travel unencrypted.'),
+		];
 	try {
 		await smtpMailer(smtpUrl, from).checkConnection();
 	} catch (error) {

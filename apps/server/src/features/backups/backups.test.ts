@@ -119,7 +119,11 @@ describe.skipIf(ON_POSTGRES)('with BACKUP_DIR', () => {
 		expect(backups()).toContain('nightly-2031-01-01');
 		time.now += 27 * DAY_MS;
 		await server.jobs.drain();
-		expect(backups()).toEqual(['nightly-2027-03-10', 'nightly-2027-03-11', 'nightly-2027-04-07']);
+		expect(backups()).toEqual([
+			'nightly-2027-03-10',
+			'nightly-2027-03-11',
+			'nightly-2027-04-07',
+		]);
 	});
 
 	test('a folder that cannot be used stops the start, by name', async () => {
