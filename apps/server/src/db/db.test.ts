@@ -105,3 +105,35 @@ test.runIf(ON_POSTGRES)(
 		);
 	},
 );
+
+test('a feed numbers many changes in order, and skips a user who is gone', async () => {
+	const { a, b } = await server.pair();
+	const ids = Array.from({ length: 600 }, () => randomUUID());
+	await transact(ctx, async (tx) => tx.changed([a.id, randomUUID(), b.id], 'entry', ids));
+	for (const { id } of [a, b]) {
+		const feed = ctx.db.selectFrom('changes').selectAll().where('user_id', '=', id);
+		const rows = await feed.orderBy('position').execute();
+		expect(rows.map((row) => row.position)).toEqual(rows.map((_, at) => at + 1));
+		expect(rows.slice(-ids.length).map((row) => row.record_id)).toEqual(ids);
+	}
+});
+
+test.runIf(ON_POSTGRES)('a transaction that loses its connection fails, and only it', async () => {
+	const name = randomUUID();
+	const attempt = transact(ctx, async ({ db }) => {
+		await addSecret(db, name);
+		await sql`select pg_terminate_backend(pg_backend_pid())`.execute(db);
+	});
+	await expect(attempt).rejects.toMatchObject({ code: '57P01' });
+	expect(await secretsNamed(ctx.db, [name])).toEqual([]);
+});
+
+test.runIf(ON_POSTGRES)('while every connection is taken, a request is told to retry', async () => {
+	const person = await server.signIn();
+	let outcome: Promise<string> | undefined;
+	const holders = Array.from({ length: 10 }, () =>
+		transact(ctx, () => (outcome ??= person.outcome('getMe'))),
+	);
+	expect(new Set(await Promise.all(holders))).toEqual(new Set(['503 unavailable']));
+	expect(await person.outcome('getMe')).toBe('200');
+});
