@@ -8,7 +8,7 @@ import {
 
 import type { Context } from '../context';
 
-import { appendChanges, type Change } from './change-log';
+import { appendChanges, keyOfChange, type Change } from './change-log';
 import type { Database } from './database';
 import type { Db } from './tables';
 
@@ -67,8 +67,10 @@ export async function transact<Result>(
 	};
 	const changed: Tx['changed'] = (userIds, kind, ids) => {
 		for (const user_id of userIds)
-			for (const record_id of ids)
-				changes.set(user_id + kind + record_id, { user_id, kind, record_id });
+			for (const record_id of ids) {
+				const change = { user_id, kind, record_id };
+				changes.set(keyOfChange(change), change);
+			}
 		if (ids.length > 0) signal(userIds, ...SIGNALS[kind]);
 	};
 

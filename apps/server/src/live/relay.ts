@@ -40,8 +40,8 @@ export async function relayThroughPostgres(hub: LiveHub, url: string, log: Log):
 
 	const channel = await openChannel(url, 'journal_live', log, {
 		onMessage(payload) {
-			const { from, signals } = batchSchema.parse(JSON.parse(payload));
-			if (from !== self) signals.forEach(apply);
+			const isOwn = payload.includes(self);
+			if (!isOwn) batchSchema.parse(JSON.parse(payload)).signals.forEach(apply);
 		},
 		onReconnect() {
 			hub.interrupt();

@@ -4,27 +4,26 @@ import { z } from 'zod';
 import type { Push } from '../../adapters/push/sender';
 import { ServiceError } from '../../adapters/service-error';
 import type { Context } from '../../context';
-import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { defineJob } from '../../jobs/job';
 import { sessionId } from '../../session-id';
 
 import { NOTICE_KINDS } from './notice-kinds';
 import {
-	devicesOf,
 	findDevice,
 	isStillNews,
+	noticeSettingsOf,
 	removeDevice,
-	togglesOf,
+	type NoticeSettings,
 	type StoredDevice,
 } from './notice-queries';
 
 // With the runner's backoff, the last try is some ten hours after the first.
 export const PUSH_ATTEMPTS = 20;
 
-export async function isWanted(db: Db, userId: string, notice: Notice): Promise<boolean> {
+export function isWanted({ toggles }: NoticeSettings, notice: Notice): boolean {
 	const { toggle } = NOTICE_KINDS[notice.kind];
-	return !toggle || (await togglesOf(db, userId))[toggle];
+	return !toggle || toggles[toggle];
 }
 
 /** Throws when trying again later may help. */
@@ -53,7 +52,7 @@ export const pushJob = defineJob({
 	async run(ctx, { userId, notice, session }) {
 		const isOfItsOwnSignIn = notice.subjectId === sessionId(session);
 		const device = !isOfItsOwnSignIn && (await findDevice(ctx.db, session));
-		if (!device || !(await isWanted(ctx.db, userId, notice))) return;
+		if (!device || !isWanted(await noticeSettingsOf(ctx.db, userId), notice)) return;
 		if (!(await isStillNews(ctx.db, userId, notice))) return;
 		await pushTo(ctx, device, { notice, text: NOTICE_KINDS[notice.kind].text(notice.subject) });
 	},
@@ -63,7 +62,7 @@ export const noticeJob = defineJob({
 	name: 'notice',
 	payload: addressed,
 	async run(ctx, { userId, notice }) {
-		const devices = await devicesOf(ctx.db, userId);
+		const { devices } = await noticeSettingsOf(ctx.db, userId);
 		if (devices.length === 0) return;
 		await transact(ctx, async (tx) => {
 			for (const { session } of devices) {

@@ -1,4 +1,5 @@
 import { browserSchema, type NoticeTarget, type NoticeToggles } from '@journal/core';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { compiledOnce, type Arg } from '../../db/compiled';
@@ -21,19 +22,27 @@ export async function findDevice(db: Db, session: string): Promise<StoredDevice 
 	return row && readDevice(row);
 }
 
-const devicesBy = compiledOnce((db, arg: Arg<{ userId: string }>) =>
-	db
-		.selectFrom('sessions')
-		.innerJoin('devices', 'devices.session', 'sessions.token_hash')
-		.select(['devices.session', 'devices.service'])
-		.where('sessions.user_id', '=', arg('userId')),
-);
+export interface NoticeSettings {
+	readonly toggles: NoticeToggles;
+	readonly devices: readonly Pick<DeviceRow, 'session' | 'service'>[];
+}
 
-export async function devicesOf(
-	db: Db,
-	userId: string,
-): Promise<Pick<DeviceRow, 'session' | 'service'>[]> {
-	return (await devicesBy(db, { userId })).rows;
+type SettingRow = NoticeSettings['devices'][number] & { muted: keyof NoticeToggles | null };
+
+// One statement for both, since every shared write asks.
+const settingsBy = compiledOnce((db, arg: Arg<{ userId: string }>) => ({
+	compile: () =>
+		sql<SettingRow>`select session, service, null as muted
+			from sessions join devices on session = token_hash where user_id = ${arg('userId')}
+			union all select null, null, toggle from muted_notices where user_id = ${arg('userId')}
+		`.compile(db),
+}));
+
+export async function noticeSettingsOf(db: Db, userId: string): Promise<NoticeSettings> {
+	const { rows } = await settingsBy(db, { userId });
+	const toggles = { entries: true, reveals: true, roulette: true };
+	for (const { muted } of rows) if (muted) toggles[muted] = false;
+	return { toggles, devices: rows.filter(({ muted }) => !muted) };
 }
 
 export function findSessionUser(db: Db, session: string): Promise<UserRow | undefined> {
@@ -86,17 +95,6 @@ export async function forgetSentReminders(db: Db, session: string, before: strin
 		.where('session', '=', session)
 		.where('sent_at', '<', before)
 		.execute();
-}
-
-const mutedBy = compiledOnce((db, arg: Arg<{ userId: string }>) =>
-	db.selectFrom('muted_notices').select('toggle').where('user_id', '=', arg('userId')),
-);
-
-export async function togglesOf(db: Db, userId: string): Promise<NoticeToggles> {
-	const { rows: muted } = await mutedBy(db, { userId });
-	const toggles = { entries: true, reveals: true, roulette: true };
-	for (const { toggle } of muted) toggles[toggle] = false;
-	return toggles;
 }
 
 export async function setToggle(

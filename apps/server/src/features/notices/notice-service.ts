@@ -6,7 +6,13 @@ import { transact, type Tx } from '../../db/transact';
 import { Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
 
-import { lockSession, saveDevice, setToggle, togglesOf, type StoredDevice } from './notice-queries';
+import {
+	lockSession,
+	noticeSettingsOf,
+	saveDevice,
+	setToggle,
+	type StoredDevice,
+} from './notice-queries';
 import { scheduleReminders } from './reminder-service';
 
 function inSession(ctx: Context, viewer: Viewer, work: (tx: Tx) => Promise<void>): Promise<void> {
@@ -32,8 +38,8 @@ export async function registerDevice(
 	});
 }
 
-export function readToggles(ctx: Context, viewer: Viewer): Promise<NoticeToggles> {
-	return togglesOf(ctx.db, viewer.id);
+export async function readToggles(ctx: Context, viewer: Viewer): Promise<NoticeToggles> {
+	return (await noticeSettingsOf(ctx.db, viewer.id)).toggles;
 }
 
 export async function changeToggles(

@@ -1,21 +1,17 @@
 import type { Notice } from '@journal/core';
 
-import { pipelined } from '../../db/pipelined';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
 import { isWanted, noticeJob } from './delivery-service';
-import { devicesOf, findDevice } from './notice-queries';
+import { findDevice, noticeSettingsOf } from './notice-queries';
 
 /** Tells a user of something, if the transaction commits. */
 export async function notify(tx: Tx, userId: string, notice: Notice): Promise<void> {
 	const { notifier } = tx.ctx;
-	const [wantsIt, devices] = await pipelined([
-		isWanted(tx.db, userId, notice),
-		devicesOf(tx.db, userId),
-	]);
-	if (!wantsIt) return;
-	const isReachable = devices.some(({ service }) => notifier.senders.has(service));
+	const settings = await noticeSettingsOf(tx.db, userId);
+	if (!isWanted(settings, notice)) return;
+	const isReachable = settings.devices.some(({ service }) => notifier.senders.has(service));
 	if (isReachable) await noticeJob.enqueue(tx, { userId, notice });
 	else tx.afterCommit(() => notifier.record(userId, notice));
 }

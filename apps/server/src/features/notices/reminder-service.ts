@@ -9,12 +9,12 @@ import type { DueReminder, ReminderRule } from '../reminder-rule';
 
 import { PUSH_ATTEMPTS, pushTo } from './delivery-service';
 import {
-	devicesOf,
 	findDevice,
 	findSessionUser,
 	forgetSentReminders,
 	lockSession,
 	markReminderSent,
+	noticeSettingsOf,
 	type StoredDevice,
 } from './notice-queries';
 
@@ -76,7 +76,7 @@ export async function scheduleReminders(
 
 /** Call when a user's zone changes: their 09:00 has moved, and may have been passed over. */
 export async function rescheduleReminders(tx: Tx, userId: string): Promise<void> {
-	for (const { session, service } of await devicesOf(tx.db, userId)) {
+	for (const { session, service } of (await noticeSettingsOf(tx.db, userId)).devices) {
 		if (service === 'web') await reminderJob.enqueue(tx, { session }, { key: session });
 	}
 }
