@@ -6,9 +6,11 @@ import { circleLeave } from './circles/circle-leave';
 import { entryDelete } from './entries/entry-delete';
 import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
+import { upgradePrivateSave } from './entries/upgrade-private-save';
 import { eventWrites } from './events/event-writes';
 import { moodWrites } from './moods/mood-writes';
 import { replyWrites } from './replies/reply-writes';
+import { upgradeNoteWrite } from './replies/upgrade-notes';
 import { revealRepeats } from './reveals/reveal-repeats';
 import { revealWrites } from './reveals/reveal-writes';
 
@@ -32,4 +34,10 @@ export function bindWrite(stored: StoredWrite): BoundWrite | undefined {
 		if (bound) return bound;
 	}
 	return undefined;
+}
+
+/** What a write of an earlier version becomes. Undefined if it can be sent as it is. */
+export function upgradeWrite(stored: StoredWrite, userId: string): StoredWrite[] | undefined {
+	const reply = upgradeNoteWrite(stored, userId);
+	return reply ? [reply] : upgradePrivateSave(stored);
 }

@@ -6,13 +6,8 @@ import { createTurns } from '@/utils/in-turn';
 import type { Invitation } from '@/utils/invitation';
 import { log } from '@/utils/log';
 
-import {
-	createAccount,
-	recordsOf,
-	type Account,
-	type AccountId,
-	type Credentials,
-} from './engine/account';
+import { createAccount, type Account } from './account';
+import { recordsOf, type AccountId, type Credentials } from './engine/account-id';
 import {
 	DEVICE_STORAGE,
 	failWith,

@@ -18,7 +18,7 @@ import {
 	type EntryView,
 } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
-import { keysNameOf } from '@/store/sealing/keys';
+import { keysNameOf } from '@/store/engine/keys';
 
 import type { Client } from '../../../server/src/test/client';
 import { readRecords } from '../../../server/src/test/read-records';

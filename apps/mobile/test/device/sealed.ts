@@ -1,7 +1,7 @@
 import type { Entry, RecordOf } from '@journal/core';
 import { openEntry, type Key } from '@journal/core/sealing';
 
-import { parseKeys } from '@/store/sealing/keys';
+import { parseKeys } from '@/store/engine/keys';
 
 const everyKey = new Map<string, Key>();
 

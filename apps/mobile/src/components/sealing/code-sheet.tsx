@@ -16,7 +16,7 @@ import { copyText } from '@/services/copy-text';
 import { shareFile } from '@/services/share-file';
 import { invalid, toAppError } from '@/store/engine/app-error';
 import { explainShareFailure } from '@/store/engine/share-failure';
-import type { HeldKey } from '@/store/sealing/keys';
+import type { HeldKey } from '@/store/engine/keys';
 import { keysToShow, markSaved, showCode } from '@/store/sealing/recovery-code';
 import { selectLocked } from '@/store/sealing/sealing-selectors';
 

@@ -2,10 +2,10 @@ import { useShowCode } from '@/hooks/sealing/use-show-code';
 import { type Confirmation, useConfirm } from '@/hooks/use-confirm';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
-import type { AccountId } from '@/store/engine/account';
+import type { AccountId } from '@/store/engine/account-id';
 import { toAppError } from '@/store/engine/app-error';
 import type { EndedSession } from '@/store/engine/session/session-slice';
-import { createKeys, type HeldKey } from '@/store/sealing/keys';
+import { createKeys, type HeldKey } from '@/store/engine/keys';
 
 /** The two taps that erase an account from this device. Each asks first. */
 export interface Clearing {

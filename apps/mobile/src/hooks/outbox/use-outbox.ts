@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import type { Account } from '@/store/engine/account';
+import type { Account } from '@/store/account';
 import type { Write, WriteKind } from '@/store/engine/outbox/write-kind';
 
 export interface Outbox extends Pick<Account, 'enqueue' | 'discard'> {

@@ -1,5 +1,5 @@
 import type { DeviceServices } from '@/services/device-services';
-import type { Keys } from '@/store/sealing/keys';
+import type { Keys } from '@/store/engine/keys';
 import type { RootState } from '@/store/store';
 
 import type { UncheckedCall } from './call';

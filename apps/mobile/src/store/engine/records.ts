@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Cancel, DeviceServices } from '@/services/device-services';
-import { dropSeenPhotos } from '@/store/photos/photo-names';
+import { dropSeenPhotos } from '@/store/engine/photo-names';
 
 import { DEVICE_STORAGE, failWith } from './app-error';
 

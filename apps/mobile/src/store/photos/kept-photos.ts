@@ -7,9 +7,9 @@ import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import { timedName, timeOfName } from '@/store/engine/records';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
-import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from './photo-names';
+import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 
-export { keptFileOf } from './photo-names';
+export { keptFileOf } from '@/store/engine/photo-names';
 
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;

@@ -11,7 +11,7 @@ import type { AccountContext } from '@/store/engine/account-context';
 import { backoffMs } from '@/store/engine/backoff';
 import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
-import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from './photo-names';
+import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 import { pathsIn } from './sweep-photos';
 
 /** Photos that come into view within this time share one request for their links. */

@@ -10,7 +10,7 @@ import {
 import type { SendContext } from '@/store/engine/outbox/write-kind';
 import { entryIdOf, openSealedPhoto, uploadSealedPhoto } from '@/store/sealing/sealed-photos';
 
-import { keptFileOf, serverFileOf, suffixOf } from './photo-names';
+import { keptFileOf, serverFileOf, suffixOf } from '@/store/engine/photo-names';
 
 const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add it again.');
 const UNREADABLE = invalid('A photo is lost or damaged on the server. Remove it or add it again.');

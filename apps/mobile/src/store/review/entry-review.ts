@@ -12,7 +12,7 @@ import { draftOfEntry, type EntryDraft } from '@/store/entries/entry-draft';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import { selectEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, saveEntry } from '@/store/entries/save-entry';
-import { keptFileOf } from '@/store/photos/photo-names';
+import { keptFileOf } from '@/store/engine/photo-names';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { fullDay } from '@/utils/day-labels';

@@ -13,7 +13,7 @@ import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 import { eventDelete } from '@/store/events/event-writes';
-import { keptFileOf } from '@/store/photos/photo-names';
+import { keptFileOf } from '@/store/engine/photo-names';
 import { replyDelete } from '@/store/replies/reply-writes';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';

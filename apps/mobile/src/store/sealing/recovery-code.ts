@@ -4,7 +4,7 @@ import { invalid } from '@/store/engine/app-error';
 import { sessionChanged } from '@/store/engine/session/session-slice';
 import type { Runtime } from '@/store/runtime';
 
-import type { HeldKey } from './keys';
+import type { HeldKey } from '@/store/engine/keys';
 import { selectLocked } from './sealing-selectors';
 
 const MISTYPED = invalid('There’s a typing mistake in that code. Check each character.');

@@ -6,7 +6,7 @@ import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import type { Call } from '@/store/engine/call';
 import { timedName } from '@/store/engine/records';
-import { suffixOf } from '@/store/photos/photo-names';
+import { suffixOf } from '@/store/engine/photo-names';
 
 const subjectOf = (size: PhotoSize, entryId: string): string => `${size} ${entryId}`;
 

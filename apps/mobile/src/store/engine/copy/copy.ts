@@ -6,7 +6,7 @@ import { createHealing } from '@/store/engine/healing/healing';
 import type { Queue } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
-import { createOpener, readableOver } from '@/store/sealing/opener';
+import { createOpener, readableOver } from '@/store/engine/copy/opener';
 
 import { copyChanged } from './copy-slice';
 import { fileItem } from './file-item';

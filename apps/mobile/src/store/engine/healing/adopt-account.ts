@@ -2,11 +2,11 @@ import type { Me } from '@journal/core';
 import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
-import { recordsOf } from '@/store/engine/account';
+import { recordsOf } from '@/store/engine/account-id';
 import type { Records } from '@/store/engine/records';
 import type { EndedSession } from '@/store/engine/session/session-slice';
-import { suffixOf } from '@/store/photos/photo-names';
-import { createKeys } from '@/store/sealing/keys';
+import { suffixOf } from '@/store/engine/photo-names';
+import { createKeys } from '@/store/engine/keys';
 
 import { differencesOf } from './differences';
 

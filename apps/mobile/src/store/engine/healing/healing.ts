@@ -11,7 +11,6 @@ import {
 
 import { HEALERS } from '@/store/all-healers';
 import { bindWrite } from '@/store/all-writes';
-import { isOpenForBoth, meAsKnown } from '@/store/circles/circle-healing';
 import type { AccountContext } from '@/store/engine/account-context';
 import { copyChanged, type Tables } from '@/store/engine/copy/copy-slice';
 import { circleOf, keyOf, recordOf, writerOf, type Months } from '@/store/engine/copy/months';
@@ -27,6 +26,7 @@ import {
 	type Report,
 } from './differences';
 import { step, type Scene } from './healer';
+import { isOpenForBoth, meAsKnown } from './known-circles';
 import { createOverlay } from './overlay';
 import { putBack } from './put-back';
 import { takenBack } from './taken-back';

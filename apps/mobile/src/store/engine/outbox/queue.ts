@@ -1,10 +1,8 @@
-import { bindWrite } from '@/store/all-writes';
+import { bindWrite, upgradeWrite } from '@/store/all-writes';
 import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, SIGNED_OUT, toAppError, type AppError } from '@/store/engine/app-error';
 import type { Drafts } from '@/store/engine/drafts';
 import { timedName } from '@/store/engine/records';
-import { upgradePrivateSave } from '@/store/entries/upgrade-private-save';
-import { upgradeNoteWrite } from '@/store/replies/upgrade-notes';
 import { createTurns } from '@/utils/in-turn';
 
 import { writesChanged } from './outbox-slice';
@@ -86,8 +84,7 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 	}
 
 	async function upgrade(stored: StoredWrite): Promise<StoredWrite[]> {
-		const reply = upgradeNoteWrite(stored, context.userId);
-		const writes = reply ? [reply] : upgradePrivateSave(stored);
+		const writes = upgradeWrite(stored, context.userId);
 		for (const write of writes ?? [])
 			await records.set(write.id, write).catch(context.reportStorageFailure);
 		return writes ?? [stored];

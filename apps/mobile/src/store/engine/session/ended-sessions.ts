@@ -1,5 +1,5 @@
 import type { DeviceServices } from '@/services/device-services';
-import type { AccountId } from '@/store/engine/account';
+import type { AccountId } from '@/store/engine/account-id';
 import { openRecords } from '@/store/engine/records';
 
 import { endedSessionSchema, type EndedSession } from './session-slice';

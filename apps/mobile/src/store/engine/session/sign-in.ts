@@ -1,7 +1,7 @@
 import { ROUTES } from '@journal/core';
 
 import type { DeviceServices } from '@/services/device-services';
-import type { Credentials } from '@/store/engine/account';
+import type { Credentials } from '@/store/engine/account-id';
 import { createCall } from '@/store/engine/call';
 import { openRecords } from '@/store/engine/records';
 import { log } from '@/utils/log';

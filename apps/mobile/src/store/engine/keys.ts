@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { DeviceServices } from '@/services/device-services';
-import type { AccountId } from '@/store/engine/account';
+import type { AccountId } from '@/store/engine/account-id';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import { createTurns } from '@/utils/in-turn';
 

@@ -2,42 +2,34 @@ import { isSame, type Me, type Route } from '@journal/core';
 import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
-import { createKeptPhotos, type KeptPhotos } from '@/store/photos/kept-photos';
-import { sweepWithCopy } from '@/store/photos/sweep-photos';
-import { upgradeNoteDrafts } from '@/store/replies/upgrade-notes';
-import { createKeys, type Keys } from '@/store/sealing/keys';
-import { sealPlainEntries } from '@/store/sealing/seal-plain-entries';
-import type { AppStore } from '@/store/store';
 import { log } from '@/utils/log';
 
-import type { AccountContext } from './account-context';
-import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './app-error';
-import { createCall, type Call, type RequestParts, type UncheckedCall } from './call';
-import { createCopy } from './copy/copy';
-import { copyChanged, EMPTY_COPY } from './copy/copy-slice';
-import { waitForCopy } from './copy/wait-for-copy';
-import { createDrafts, type Drafts } from './drafts';
-import { differencesOf } from './healing/differences';
-import { createLive } from './live';
-import { outboxClosed } from './outbox/outbox-slice';
-import { createQueue, type Queue } from './outbox/queue';
-import { createSender, type Sender } from './outbox/sender';
-import { openRecords, type Records } from './records';
-import { preferenceSet, sessionChanged } from './session/session-slice';
+import type { AccountContext } from './engine/account-context';
+import { recordsOf, type Credentials } from './engine/account-id';
+import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './engine/app-error';
+import { createCall, type Call, type RequestParts, type UncheckedCall } from './engine/call';
+import { createCopy } from './engine/copy/copy';
+import { copyChanged, EMPTY_COPY } from './engine/copy/copy-slice';
+import { waitForCopy } from './engine/copy/wait-for-copy';
+import { createDrafts, type Drafts } from './engine/drafts';
+import { differencesOf } from './engine/healing/differences';
+import { createKeys, type Keys } from './engine/keys';
+import { createLive } from './engine/live';
+import { outboxClosed } from './engine/outbox/outbox-slice';
+import { createQueue, type Queue } from './engine/outbox/queue';
+import { createSender, type Sender } from './engine/outbox/sender';
+import { preferenceSet, sessionChanged } from './engine/session/session-slice';
+import { createKeptPhotos, type KeptPhotos } from './photos/kept-photos';
+import { sweepWithCopy } from './photos/sweep-photos';
+import { upgradeNoteDrafts } from './replies/upgrade-notes';
+import { sealPlainEntries } from './sealing/seal-plain-entries';
+import type { AppStore } from './store';
+
 
 /** While writes are going out, or the socket is opening, a sync waits this long to share a request. */
 const GATHER_MS = 500;
 /** The socket's word of a write comes at about the same time as the write's own reply. */
 const AFTER_WRITE_MS = 20;
-
-export interface AccountId {
-	readonly server: string;
-	readonly userId: string;
-}
-
-export interface Credentials extends AccountId {
-	readonly token: string;
-}
 
 /** Everything that runs for one signed-in account on one server. */
 export interface Account {
@@ -69,10 +61,6 @@ export interface Account {
 	clearCopy(): Promise<void>;
 	/** After closing: removes all that the account has on the device. */
 	erase(): Promise<void>;
-}
-
-export function recordsOf(services: DeviceServices, { server, userId }: AccountId): Records {
-	return openRecords(services).folder(`${userId}@${server}`);
 }
 
 export function createAccount(
