@@ -138,7 +138,11 @@ export default tseslint.config(
 	},
 	{ files: [`${APP}/app/**`], rules: { 'import/no-default-export': 'off' } },
 	APP_LAYERS.map(appLayer),
-	alsoForbid([`${APP}/store/engine/**`], '^@/store/(?!engine/)[^/]+/', 'The engine knows no feature. It uses the lists at the top of store/, and what it is handed.'),
+	alsoForbid(
+		[`${APP}/store/engine/**`],
+		'^@/store/(?!engine/)[^/]+/',
+		'The engine knows no feature. It uses the lists at the top of store/, and what it is handed.',
+	),
 	FEATURE_FOLDERS.map(serverFeature),
 	forbid(
 		['packages/core/src/**'],

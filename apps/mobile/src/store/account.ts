@@ -25,7 +25,6 @@ import { upgradeNoteDrafts } from './replies/upgrade-notes';
 import { sealPlainEntries } from './sealing/seal-plain-entries';
 import type { AppStore } from './store';
 
-
 /** While writes are going out, or the socket is opening, a sync waits this long to share a request. */
 const GATHER_MS = 500;
 /** The socket's word of a write comes at about the same time as the write's own reply. */
@@ -77,7 +76,7 @@ export function createAccount(
 
 	const dispatch: AccountContext['dispatch'] = (action) => isOpen && store.dispatch(action);
 
-	function noteOffline(isOffline: boolean): void {
+	function setOffline(isOffline: boolean): void {
 		if (!isOpen || store.getState().session.isOffline === isOffline) return;
 		dispatch(sessionChanged({ isOffline }));
 	}
@@ -86,12 +85,12 @@ export function createAccount(
 		if (!isOpen) throw SIGNED_OUT;
 		try {
 			const result = await callServer(route, request);
-			noteOffline(false);
+			setOffline(false);
 			return result;
 		} catch (thrown) {
 			const error = toAppError(thrown);
 			// A photo can fail on a connection that carries everything else.
-			if (!request.upload) noteOffline(error.code === 'unreachable');
+			if (!request.upload) setOffline(error.code === 'unreachable');
 			if (error.status === 401 && isOpen) onEnded(error);
 			throw error;
 		}

@@ -9,6 +9,7 @@ import {
 } from '@journal/core';
 import { keyFromSecret } from '@journal/core/sealing';
 
+import { keysNameOf } from '@/store/engine/keys';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { editable } from '@/store/engine/outbox/write-kind';
@@ -18,7 +19,6 @@ import {
 	type EntryView,
 } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
-import { keysNameOf } from '@/store/engine/keys';
 
 import type { Client } from '../../../server/src/test/client';
 import { readRecords } from '../../../server/src/test/read-records';

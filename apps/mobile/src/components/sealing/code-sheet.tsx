@@ -15,8 +15,8 @@ import { useToast } from '@/hooks/use-toast';
 import { copyText } from '@/services/copy-text';
 import { shareFile } from '@/services/share-file';
 import { invalid, toAppError } from '@/store/engine/app-error';
-import { explainShareFailure } from '@/store/engine/share-failure';
 import type { HeldKey } from '@/store/engine/keys';
+import { explainShareFailure } from '@/store/engine/share-failure';
 import { keysToShow, markSaved, showCode } from '@/store/sealing/recovery-code';
 import { selectLocked } from '@/store/sealing/sealing-selectors';
 

@@ -4,8 +4,8 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import type { AccountId } from '@/store/engine/account-id';
 import { toAppError } from '@/store/engine/app-error';
-import type { EndedSession } from '@/store/engine/session/session-slice';
 import { createKeys, type HeldKey } from '@/store/engine/keys';
+import type { EndedSession } from '@/store/engine/session/session-slice';
 
 /** The two taps that erase an account from this device. Each asks first. */
 export interface Clearing {

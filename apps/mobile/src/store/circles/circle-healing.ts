@@ -6,7 +6,7 @@ import { unknownCircles } from '@/store/engine/healing/known-circles';
 import { circleLeave } from './circle-leave';
 
 export const meHealer: Healer<Me> = {
-	cure(held, served, { leftIds, isSending }) {
+	repair(held, served, { leftIds, isSending }) {
 		if (!held || !served) return {};
 		const circleId = served.circle?.id ?? '';
 		if (leftIds.has(circleId)) {

@@ -14,4 +14,3 @@ export interface Credentials extends AccountId {
 export function recordsOf(services: DeviceServices, { server, userId }: AccountId): Records {
 	return openRecords(services).folder(`${userId}@${server}`);
 }
-

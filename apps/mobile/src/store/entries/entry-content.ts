@@ -8,7 +8,7 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 
-import type { Notes } from '@/store/engine/outbox/stored-write';
+import type { Uploads } from '@/store/engine/outbox/stored-write';
 
 /** What the author of an entry can change. An edit keeps this as its `before`. */
 export const entryContentSchema = z.object({
@@ -39,7 +39,7 @@ export function contentOf({ text, visibility, dayKey, mood = null, ...entry }: W
 }
 
 /** With each photo under the path that its upload got, so that it can be compared with the server's. */
-export function asUploaded(entry: Written, uploads: Notes): Content {
+export function asUploaded(entry: Written, uploads: Uploads): Content {
 	const photos = entry.photos.map((photo) => ({
 		...photo,
 		path: uploads[photo.path] ?? photo.path,
@@ -57,13 +57,7 @@ export function saysTheSame(one: Written, other: Written): boolean {
 	return isSame(comparable(one), comparable(other));
 }
 
-export function beforeOf({
-	before,
-	notes,
-}: {
-	before?: unknown;
-	notes: Notes;
-}): Content | undefined {
+export function beforeOf(before: unknown, uploads: Uploads): Content | undefined {
 	const content = entryContentSchema.safeParse(before).data;
-	return content && asUploaded(content, notes);
+	return content && asUploaded(content, uploads);
 }

@@ -14,7 +14,7 @@ async function deleteOverSealed(id: string, context: SendContext): Promise<void>
 	try {
 		await call(ROUTES.deleteEntry, { params: { id }, query: deletionQuery(stamp) });
 	} catch (error) {
-		const before = beforeOf(context);
+		const before = beforeOf(context.before, context.uploads);
 		if (before?.visibility !== 'private') throw error;
 		const now = await sealedEntryBehind(error, id, context);
 		if (!wasOnlySealed(before, now)) throw error;

@@ -7,9 +7,9 @@ import {
 	isBehind,
 	STALE,
 	step,
-	type Cure,
+	type Repair,
 	type Healer,
-	type Scene,
+	type HealingContext,
 } from '@/store/engine/healing/healer';
 
 import { contentOf, saysTheSame } from './entry-content';
@@ -27,14 +27,14 @@ function areAlike(held: Entry, served: Entry): boolean {
 	return held.circleId === served.circleId && saysTheSame({ ...held, photos }, served);
 }
 
-function cureDeleted(served: Entry | undefined, scene: Scene): Cure<Entry> {
+function repairDeleted(served: Entry | undefined, healing: HealingContext): Repair<Entry> {
 	if (!served) return { keep: null };
 	// An entry that is shared again starts afresh, so an older one is what was taken back.
-	if (served.authorId !== scene.userId)
-		return served.createdAt <= scene.lost.until ? { keep: null } : {};
+	if (served.authorId !== healing.userId)
+		return served.createdAt <= healing.lost.until ? { keep: null } : {};
 	const base = baseToDelete(
 		{ ...served, version: served.version ?? served.lockedVersion },
-		scene,
+		healing,
 	);
 	const { id, circleId } = served;
 	// While its author is asked again, the partner does not get it back.
@@ -43,16 +43,20 @@ function cureDeleted(served: Entry | undefined, scene: Scene): Cure<Entry> {
 }
 
 /** It is kept from the partner at once, and held until this device can open it. */
-function cureLocked(held: Entry, served: Entry | null | undefined): Cure<Entry> {
+function repairLocked(held: Entry, served: Entry | null | undefined): Repair<Entry> {
 	return { keep: held, steps: served?.circleId ? [step(entryPrivate, { id: held.id })] : [] };
 }
 
-function cureOwn(held: Entry, served: Entry | null | undefined, scene: Scene): Cure<Entry> {
+function repairOwn(
+	held: Entry,
+	served: Entry | null | undefined,
+	healing: HealingContext,
+): Repair<Entry> {
 	const { id, circleId, createdAt: writtenAt } = held;
-	const base = baseOver(served, held, scene);
+	const base = baseOver(served, held, healing);
 	if (base === undefined) return {};
-	if (isLocked(held)) return cureLocked(held, served);
-	if (circleId && !scene.isOpen(circleId))
+	if (isLocked(held)) return repairLocked(held, served);
+	if (circleId && !healing.isOpen(circleId))
 		return served && areAlike(held, served) ? {} : { keep: held };
 
 	const staysPlain = (!circleId && !held.isSealed && !served?.isSealed) || undefined;
@@ -70,10 +74,10 @@ function cureOwn(held: Entry, served: Entry | null | undefined, scene: Scene): C
 }
 
 export const entryHealer: Healer<Entry> = {
-	cure(held, served, scene) {
-		if (held?.authorId === scene.userId) return cureOwn(held, served, scene);
+	repair(held, served, healing) {
+		if (held?.authorId === healing.userId) return repairOwn(held, served, healing);
 		if (served === null) return {};
-		if (!held) return cureDeleted(served, scene);
+		if (!held) return repairDeleted(served, healing);
 		return isBehind(served, held) && !(served && areAlike(held, served)) ? { keep: held } : {};
 	},
 	versions: { of: ({ version }) => version, areAlike },

@@ -21,7 +21,7 @@ export const entryPrivate = defineWrite({
 		// No version guards this write, so an earlier try must not arrive after a later sharing.
 		await call(ROUTES.settleWrites, { body: { writeIds: [writeId] } });
 		// The edit that follows gets the new version only if it has seen all that the entry says.
-		const before = beforeOf(context);
+		const before = beforeOf(context.before, context.uploads);
 		return made && before && saysTheSame(before, made)
 			? made.version
 			: (baseVersion ?? undefined);

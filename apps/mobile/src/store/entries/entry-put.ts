@@ -52,16 +52,16 @@ async function putOverSealed(
 	payload: EntryPayload,
 	given: SendContext,
 ): Promise<number | undefined> {
-	let { notes } = given;
+	let { uploads } = given;
 	const context = {
 		...given,
-		saveNotes: (next: typeof notes) => given.saveNotes((notes = next)),
+		saveUploads: (next: typeof uploads) => given.saveUploads((uploads = next)),
 	};
 	try {
 		return await put(payload, context);
 	} catch (error) {
 		const now = await sealedEntryBehind(error, payload.id, context);
-		if (isSealed(payload) && saysTheSame(asUploaded(payload, notes), now)) return now.version;
+		if (isSealed(payload) && saysTheSame(asUploaded(payload, uploads), now)) return now.version;
 
 		const before = entryContentSchema.safeParse(context.before).data;
 		if (!before || !wasOnlySealed(before, now)) throw error;
@@ -73,17 +73,17 @@ async function putOverSealed(
 		if (!isSealed(payload) && (payload.staysPlain || before.visibility === 'shared'))
 			throw error;
 		const renamed = before.photos.map(({ path }, at) => [path, now.photos[at]?.path ?? path]);
-		await context.saveNotes({ ...notes, ...Object.fromEntries(renamed) });
+		await context.saveUploads({ ...uploads, ...Object.fromEntries(renamed) });
 		const stamp = { ...context.stamp, baseVersion: now.version };
-		return put(payload, { ...context, notes, stamp });
+		return put(payload, { ...context, uploads, stamp });
 	}
 }
 
 /** The save only made the entry private, which a write of its own has seen to. It holds no new word. */
 function isOnlyHiding(payload: EntryPayload, context: SendContext): boolean {
-	const before = beforeOf(context);
+	const before = beforeOf(context.before, context.uploads);
 	const isHiding = before?.visibility === 'shared' && payload.visibility === 'private';
-	return isHiding && saysTheSame(before, asUploaded(payload, context.notes));
+	return isHiding && saysTheSame(before, asUploaded(payload, context.uploads));
 }
 
 export const entryPut = defineWrite<EntryPayload>({

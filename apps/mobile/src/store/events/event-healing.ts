@@ -17,17 +17,17 @@ function areAlike(held: CoupleEvent, served: CoupleEvent): boolean {
 
 /** Both may edit a plan, so it is put back by the one who saved it last. */
 export const eventHealer: Healer<CoupleEvent> = {
-	cure(held, served, scene) {
+	repair(held, served, healing) {
 		if (!held) {
 			if (served === null) return {};
-			if (!served || !scene.isOpen(served.circleId)) return { keep: null };
-			const how = { base: baseToDelete(served, scene), label: 'Deletions' };
+			if (!served || !healing.isOpen(served.circleId)) return { keep: null };
+			const how = { base: baseToDelete(served, healing), label: 'Deletions' };
 			return { steps: [step(eventDelete, { id: served.id }, how)] };
 		}
 		if (served && areAlike(held, served)) return {};
-		if (held.editedBy !== scene.userId || !scene.isOpen(held.circleId))
+		if (held.editedBy !== healing.userId || !healing.isOpen(held.circleId))
 			return served !== null && isBehind(served, held) ? { keep: held } : {};
-		const base = baseOver(served, held, scene);
+		const base = baseOver(served, held, healing);
 		if (base === undefined) return {};
 		const before = served && base !== STALE ? fieldsOf(served) : undefined;
 		return {

@@ -5,7 +5,7 @@ import { step, type Healer } from '@/store/engine/healing/healer';
 import { moodPut } from './mood-writes';
 
 export const moodHealer: Healer<MoodLog> = {
-	cure(held, served, { userId, isOpen }) {
+	repair(held, served, { userId, isOpen }) {
 		if (!held || served === null) return {};
 		const { circleId, dayKey, value, updatedAt: loggedAt } = held;
 		if (served && (served.updatedAt > loggedAt || served.value === value)) return {};

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import type { PickedPhoto } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
+import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 import { timedName, timeOfName } from '@/store/engine/records';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
-import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 
 export { keptFileOf } from '@/store/engine/photo-names';
 

@@ -9,9 +9,9 @@ import {
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { backoffMs } from '@/store/engine/backoff';
+import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
-import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 import { pathsIn } from './sweep-photos';
 
 /** Photos that come into view within this time share one request for their links. */

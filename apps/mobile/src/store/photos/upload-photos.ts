@@ -8,14 +8,13 @@ import {
 	UNREACHABLE,
 } from '@/store/engine/app-error';
 import type { SendContext } from '@/store/engine/outbox/write-kind';
-import { entryIdOf, openSealedPhoto, uploadSealedPhoto } from '@/store/sealing/sealed-photos';
-
 import { keptFileOf, serverFileOf, suffixOf } from '@/store/engine/photo-names';
+import { entryIdOf, openSealedPhoto, uploadSealedPhoto } from '@/store/sealing/sealed-photos';
 
 const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add it again.');
 const UNREADABLE = invalid('A photo is lost or damaged on the server. Remove it or add it again.');
 
-type Context = Pick<SendContext, 'account' | 'call' | 'notes' | 'saveNotes' | 'reportProgress'>;
+type Context = Pick<SendContext, 'account' | 'call' | 'uploads' | 'saveUploads' | 'reportProgress'>;
 
 /** What holds the photos. A sealed entry takes only sealed ones, and anything else none. */
 interface Holder {
@@ -96,7 +95,7 @@ export async function withPhotos<Result>(
 	put: (photos: PhotoFile[]) => Promise<Result>,
 ): Promise<Result> {
 	const { photoFiles } = context.account.services;
-	const uploaded = { ...context.notes };
+	const uploaded = { ...context.uploads };
 
 	async function uploadAll(lost: readonly string[]): Promise<PhotoFile[]> {
 		const ready: PhotoFile[] = [];
@@ -114,7 +113,7 @@ export async function withPhotos<Result>(
 					context.reportProgress((index + part) / holder.photos.length);
 				onProgress(0);
 				current = uploaded[path] = await upload(file, holder, context, onProgress);
-				await context.saveNotes({ ...uploaded });
+				await context.saveUploads({ ...uploaded });
 				// Without room for this copy, the photo is fetched when it is next shown.
 				const uri = await photoFiles.uriOf(file);
 				if (uri)

@@ -7,9 +7,9 @@ import {
 	isBehind,
 	STALE,
 	step,
-	type Cure,
+	type Repair,
 	type Healer,
-	type Scene,
+	type HealingContext,
 } from '@/store/engine/healing/healer';
 
 import { replyDelete, replyPut, replySeen } from './reply-writes';
@@ -19,35 +19,35 @@ function takesReplies({ entry, reveal }: Tables, to: string): boolean {
 }
 
 /** What it replies to may be the partner's to put back, so a reply waits for that. */
-function mayChange({ to, circleId }: Reply, { tables, isOpen }: Scene): boolean {
+function mayChange({ to, circleId }: Reply, { tables, isOpen }: HealingContext): boolean {
 	return isOpen(circleId) && takesReplies(tables.served, to) && takesReplies(tables.known, to);
 }
 
 /** One that only closed with its entry is not deleted: it closes again, and stays in the export. */
-function cureGone(served: Reply | undefined, scene: Scene): Cure<Reply> {
+function repairGone(served: Reply | undefined, healing: HealingContext): Repair<Reply> {
 	if (!served) return { keep: null };
-	if (served.authorId !== scene.userId)
-		return served.updatedAt <= scene.lost.until ? { keep: null } : {};
-	if (scene.isSending || !mayChange(served, scene)) return { keep: null };
-	const base = baseToDelete(served, scene);
+	if (served.authorId !== healing.userId)
+		return served.updatedAt <= healing.lost.until ? { keep: null } : {};
+	if (healing.isSending || !mayChange(served, healing)) return { keep: null };
+	const base = baseToDelete(served, healing);
 	return { steps: [step(replyDelete, { id: served.id }, { base, label: 'Deletions' })] };
 }
 
-function cureOwn(held: Reply, served: Reply | undefined, scene: Scene): Cure<Reply> {
-	const base = baseOver(served, held, scene);
+function repairOwn(held: Reply, served: Reply | undefined, healing: HealingContext): Repair<Reply> {
+	const base = baseOver(served, held, healing);
 	if (base === undefined || held.text === served?.text) return {};
-	if (!mayChange(held, scene)) return { keep: held };
+	if (!mayChange(held, healing)) return { keep: held };
 	const { id, to, subject, circleId, text, createdAt: writtenAt } = held;
 	const how = { base, before: base === STALE ? undefined : served?.text, label: 'Replies' };
 	return { steps: [step(replyPut, { id, to, subject, circleId, text, writtenAt }, how)] };
 }
 
 export const replyHealer: Healer<Reply> = {
-	cure(held, served, scene) {
+	repair(held, served, healing) {
 		if (served === null) return {};
-		if (!held) return cureGone(served, scene);
-		if (held.authorId === scene.userId) return cureOwn(held, served, scene);
-		const { served: server, known } = scene.tables;
+		if (!held) return repairGone(served, healing);
+		if (held.authorId === healing.userId) return repairOwn(held, served, healing);
+		const { served: server, known } = healing.tables;
 		const isTakenBack = !takesReplies(server, held.to) && !takesReplies(known, held.to);
 		if (isTakenBack) return {};
 		if (held.text !== served?.text && isBehind(served, held)) return { keep: held };

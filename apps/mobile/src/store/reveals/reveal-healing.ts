@@ -3,9 +3,9 @@ import { isSame, sidePhotosOf, starterOf, textBy, topicOf, type Reveal } from '@
 import {
 	STALE,
 	step,
-	type Cure,
+	type Repair,
 	type Healer,
-	type Scene,
+	type HealingContext,
 	type Step,
 } from '@/store/engine/healing/healer';
 
@@ -33,21 +33,21 @@ function textsOf(reveal: Reveal): Record<string, string | undefined> {
 }
 
 /** The server has a text of the partner's that this device saw withdrawn. */
-function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: Scene): boolean {
+function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: HealingContext): boolean {
 	return Object.keys(textsOf(served)).some((id) => {
 		const committedAt = id === userId ? null : textBy(served, id)?.committedAt;
 		return committedAt && committedAt <= lost.until && !textBy(held, id);
 	});
 }
 
-function photoSteps(held: Reveal, served: Reveal | undefined, { userId }: Scene): Step[] {
+function photoSteps(held: Reveal, served: Reveal | undefined, { userId }: HealingContext): Step[] {
 	const [photo = null, stored] = [textBy(held, userId)?.photo, served && textBy(served, userId)];
 	if (stored?.committedAt || photo?.path === stored?.photo?.path) return [];
 	return [step(sidePhotoPut, { ...targetOf(held), photo }, { label })];
 }
 
-function sideSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step[] {
-	const { userId } = scene;
+function sideSteps(held: Reveal, served: Reveal | undefined, healing: HealingContext): Step[] {
+	const { userId } = healing;
 	const [mine, stored] = [textBy(held, userId), served && textBy(served, userId)];
 	const isRewritten = mine?.text !== stored?.text;
 	const version = served?.ownVersion ?? 0;
@@ -59,16 +59,16 @@ function sideSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step
 	const side = { ...targetOf(held), userId, text: mine.text };
 	if (!mine.committedAt) return isRewritten ? [step(perspectivePut, side, how)] : [];
 	if (!isRewritten && stored?.committedAt) return [];
-	if (served && showsWithdrawn(held, served, scene)) return [];
+	if (served && showsWithdrawn(held, served, healing)) return [];
 	return held.kind === 'memory'
 		? [step(memoryFinish, side, how)]
 		: [step(answerPut, { ...side, mayReveal: true }, how)];
 }
 
 /** Up to the reveal. Only the one who started it can start it again. */
-function openSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step[] {
-	const isStarter = starterOf(held) === scene.userId;
-	if (!scene.isOpen(held.circleId) || (!served && !isStarter)) return [];
+function openSteps(held: Reveal, served: Reveal | undefined, healing: HealingContext): Step[] {
+	const isStarter = starterOf(held) === healing.userId;
+	if (!healing.isOpen(held.circleId) || (!served && !isStarter)) return [];
 	const isReworded = served && !served.isFrozen && !isSame(wordingOf(held), wordingOf(served));
 	const isPassed = held.state === 'passed' && (!served || served.state === 'pending');
 	return [
@@ -82,15 +82,20 @@ function openSteps(held: Reveal, served: Reveal | undefined, scene: Scene): Step
 					),
 				]
 			: []),
-		...photoSteps(held, served, scene),
-		...sideSteps(held, served, scene),
+		...photoSteps(held, served, healing),
+		...sideSteps(held, served, healing),
 		...(isPassed ? [step(questionPass, targetOf(held), { label })] : []),
 	];
 }
 
 /** A reveal stays as it was first seen, for as long as the server's differs. */
-function cureRevealed(held: Reveal, served: Reveal | undefined, scene: Scene): Cure<Reveal> {
-	if (served?.state !== 'revealed') return { keep: held, steps: openSteps(held, served, scene) };
+function repairRevealed(
+	held: Reveal,
+	served: Reveal | undefined,
+	healing: HealingContext,
+): Repair<Reveal> {
+	if (served?.state !== 'revealed')
+		return { keep: held, steps: openSteps(held, served, healing) };
 	// Only deleting an account takes a text out of a reveal.
 	if (Object.keys(textsOf(served)).length < Object.keys(textsOf(held)).length) return {};
 
@@ -105,12 +110,12 @@ function cureRevealed(held: Reveal, served: Reveal | undefined, scene: Scene): C
 	return { steps, isChanged, keep: { ...held, stage } };
 }
 
-function cureRemoved(served: Reveal | undefined, scene: Scene): Cure<Reveal> {
+function repairRemoved(served: Reveal | undefined, healing: HealingContext): Repair<Reveal> {
 	if (!served) return { keep: null };
-	if (served.state === 'revealed' || served.createdAt > scene.lost.until) return {};
-	const mayRemove = starterOf(served) === scene.userId || served.state === 'removed';
+	if (served.state === 'revealed' || served.createdAt > healing.lost.until) return {};
+	const mayRemove = starterOf(served) === healing.userId || served.state === 'removed';
 	const remove = step(revealRemove, targetOf(served), { label: 'Deletions' });
-	return { keep: null, steps: mayRemove && scene.isOpen(served.circleId) ? [remove] : [] };
+	return { keep: null, steps: mayRemove && healing.isOpen(served.circleId) ? [remove] : [] };
 }
 
 /** As the server leaves a reveal when the partner deletes their account. */
@@ -123,31 +128,33 @@ function ownPartOf(reveal: Reveal, userId: string): Reveal {
 }
 
 export const revealHealer: Healer<Reveal> = {
-	cure(held, served, scene) {
-		if (!held) return served === null ? {} : cureRemoved(served, scene);
-		if (scene.isErased(held.circleId)) {
-			const ownText = textsOf(held)[scene.userId];
-			const isLost = ownText && ownText !== (served && textsOf(served)[scene.userId]);
-			return isLost ? { keep: ownPartOf(held, scene.userId) } : {};
+	repair(held, served, healing) {
+		if (!held) return served === null ? {} : repairRemoved(served, healing);
+		if (healing.isErased(held.circleId)) {
+			const ownText = textsOf(held)[healing.userId];
+			const isLost = ownText && ownText !== (served && textsOf(served)[healing.userId]);
+			return isLost ? { keep: ownPartOf(held, healing.userId) } : {};
 		}
 		// A prompt is asked again under the same id, so its removal may be older than this asking.
 		const isAskedAgain =
-			held.kind === 'question' && held.promptId !== null && held.createdAt > scene.lost.after;
+			held.kind === 'question' &&
+			held.promptId !== null &&
+			held.createdAt > healing.lost.after;
 		if (served === null && !isAskedAgain)
 			return held.state === 'revealed' ? { keep: held } : {};
 
-		if (held.state === 'revealed') return cureRevealed(held, served ?? undefined, scene);
-		const steps = openSteps(held, served ?? undefined, scene);
+		if (held.state === 'revealed') return repairRevealed(held, served ?? undefined, healing);
+		const steps = openSteps(held, served ?? undefined, healing);
 		// Its owner's side has been written since, and that is what they should see from now on.
 		const isOvertaken = served && served.ownVersion > held.ownVersion;
-		if (isOvertaken && steps.every(({ kind }) => scene.queued.includes(kind))) return {};
+		if (isOvertaken && steps.every(({ kind }) => healing.queued.includes(kind))) return {};
 		const isUnderWay = steps.some(
-			({ kind }) => scene.isSending || !scene.queued.includes(kind),
+			({ kind }) => healing.isSending || !healing.queued.includes(kind),
 		);
 		const isOnlyHere =
 			!served ||
-			showsWithdrawn(held, served, scene) ||
-			(!scene.isOpen(held.circleId) && served.ownVersion < held.ownVersion);
+			showsWithdrawn(held, served, healing) ||
+			(!healing.isOpen(held.circleId) && served.ownVersion < held.ownVersion);
 		return isUnderWay || isOnlyHere ? { steps, keep: held } : {};
 	},
 	versions: {

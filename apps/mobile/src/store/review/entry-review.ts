@@ -5,6 +5,7 @@ import { selectCouple } from '@/store/circles/couple';
 import { STALE } from '@/store/engine/healing/healer';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { editable, type Write } from '@/store/engine/outbox/write-kind';
+import { keptFileOf } from '@/store/engine/photo-names';
 import { audienceOf, narrowestAudience, visibilityOf } from '@/store/entries/audience';
 import { asUploaded, beforeOf, contentOf, type Content } from '@/store/entries/entry-content';
 import { entryDelete } from '@/store/entries/entry-delete';
@@ -12,7 +13,6 @@ import { draftOfEntry, type EntryDraft } from '@/store/entries/entry-draft';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import { selectEntries, type EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, saveEntry } from '@/store/entries/save-entry';
-import { keptFileOf } from '@/store/engine/photo-names';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { fullDay } from '@/utils/day-labels';
@@ -38,7 +38,7 @@ export interface UnsentEntry {
 
 export function unsentEntry(state: RootState, write: Write<EntryPayload>): UnsentEntry {
 	const { openCircleId, isPremium } = selectCouple(state);
-	const { payload, notes } = write;
+	const { payload, notes: uploads } = write;
 	const shown = selectEntries(state).get(payload.id);
 	const visibility = visibilityOf(
 		narrowestAudience(
@@ -57,14 +57,14 @@ export function unsentEntry(state: RootState, write: Write<EntryPayload>): Unsen
 
 	const current = editable(shown);
 	const theirs = contentOf(current);
-	const before = write.base === current.base ? theirs : beforeOf(write);
-	const merged = mergeEntry(before, asUploaded(payload, notes), theirs);
+	const before = write.base === current.base ? theirs : beforeOf(write.before, write.notes);
+	const merged = mergeEntry(before, asUploaded(payload, uploads), theirs);
 	// The server removes uploads that no entry has, so mine go back to the files on this device.
 	const photos = merged.photos.flatMap((photo) =>
 		current.photoPaths.includes(photo.path)
 			? [photo]
 			: payload.photos.filter(
-					({ path }) => isHere(path) && (notes[path] ?? path) === photo.path,
+					({ path }) => isHere(path) && (uploads[path] ?? path) === photo.path,
 				),
 	);
 	const hasRoom =
@@ -123,7 +123,7 @@ function editCrossing(state: RootState, write: Write<EntryPayload>): Crossing | 
 function deletionCrossing(state: RootState, write: Write<{ id: string }>): Crossing | undefined {
 	const shown = selectEntries(state).get(write.payload.id);
 	if (!shown || isLocked(shown) || write.refusal?.code !== 'stale') return undefined;
-	const [before, theirs] = [beforeOf(write), contentOf(shown)];
+	const [before, theirs] = [beforeOf(write.before, write.notes), contentOf(shown)];
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteEntry(runtime, editable(shown), { resolves: write.id });
 	return {

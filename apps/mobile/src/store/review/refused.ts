@@ -6,6 +6,7 @@ import { bindWrite } from '@/store/all-writes';
 import { selectCouple } from '@/store/circles/couple';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Unsent } from '@/store/engine/outbox/write-kind';
+import { keptFileOf } from '@/store/engine/photo-names';
 import { timeOfName } from '@/store/engine/records';
 import { beforeOf } from '@/store/entries/entry-content';
 import { entryDelete } from '@/store/entries/entry-delete';
@@ -13,7 +14,6 @@ import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 import { eventDelete } from '@/store/events/event-writes';
-import { keptFileOf } from '@/store/engine/photo-names';
 import { replyDelete } from '@/store/replies/reply-writes';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
@@ -48,7 +48,11 @@ function isLeftShared(write: StoredWrite): boolean {
 	if (write.refusal?.code !== 'circle_changed') return false;
 	if (entryPrivate.read(write) ?? entryDelete.read(write)) return true;
 	const edit = entryPut.read(write);
-	return edit !== undefined && edit.base !== null && beforeOf(edit)?.visibility !== 'private';
+	return (
+		edit !== undefined &&
+		edit.base !== null &&
+		beforeOf(edit.before, edit.notes)?.visibility !== 'private'
+	);
 }
 
 /** What a closed circle keeps in spite of the write. */

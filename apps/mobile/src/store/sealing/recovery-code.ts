@@ -1,10 +1,10 @@
 import { CODE_LENGTH, keyFromCode, tidyCode } from '@journal/core/sealing';
 
 import { invalid } from '@/store/engine/app-error';
+import type { HeldKey } from '@/store/engine/keys';
 import { sessionChanged } from '@/store/engine/session/session-slice';
 import type { Runtime } from '@/store/runtime';
 
-import type { HeldKey } from '@/store/engine/keys';
 import { selectLocked } from './sealing-selectors';
 
 const MISTYPED = invalid('There’s a typing mistake in that code. Check each character.');

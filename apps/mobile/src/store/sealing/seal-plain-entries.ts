@@ -4,7 +4,7 @@ import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { isOwnFault, isRefusal, toAppError } from '@/store/engine/app-error';
 import { backoffMs } from '@/store/engine/backoff';
-import type { Notes } from '@/store/engine/outbox/stored-write';
+import type { Uploads } from '@/store/engine/outbox/stored-write';
 import { entryItem } from '@/store/entries/entry-put';
 import { withPhotos } from '@/store/photos/upload-photos';
 import type { AppStore } from '@/store/store';
@@ -26,7 +26,7 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 	const markOf = ({ id, version }: { id: string; version?: number }): string =>
 		`${id} ${version}`;
 	/** The photos that are uploaded for the entry in hand. */
-	let uploads: { readonly id: string; readonly notes: Notes } | undefined;
+	let inHand: { readonly id: string; readonly uploads: Uploads } | undefined;
 	let failures = 0;
 	let cancel: Cancel | undefined;
 
@@ -37,8 +37,8 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 		const context = {
 			account,
 			call,
-			notes: uploads?.id === id ? uploads.notes : {},
-			saveNotes: async (notes: Notes) => void (uploads = { id, notes }),
+			uploads: inHand?.id === id ? inHand.uploads : {},
+			saveUploads: async (uploads: Uploads) => void (inHand = { id, uploads }),
 			reportProgress: () => undefined,
 		};
 		await withPhotos({ id, photos: entry.photos, isSealed: true }, context, (photos) =>

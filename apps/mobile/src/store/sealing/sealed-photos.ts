@@ -5,8 +5,8 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import type { Call } from '@/store/engine/call';
-import { timedName } from '@/store/engine/records';
 import { suffixOf } from '@/store/engine/photo-names';
+import { timedName } from '@/store/engine/records';
 
 const subjectOf = (size: PhotoSize, entryId: string): string => `${size} ${entryId}`;
 

@@ -2,11 +2,11 @@ import { isRecordKind, ROUTES, type SyncItem, type SyncPage } from '@journal/cor
 
 import type { AccountContext } from '@/store/engine/account-context';
 import { isOwnFault, toAppError, UPDATE_NEEDED, type AppError } from '@/store/engine/app-error';
+import { createOpener, readableOver } from '@/store/engine/copy/opener';
 import { createHealing } from '@/store/engine/healing/healing';
 import type { Queue } from '@/store/engine/outbox/queue';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
-import { createOpener, readableOver } from '@/store/engine/copy/opener';
 
 import { copyChanged } from './copy-slice';
 import { fileItem } from './file-item';
@@ -128,7 +128,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		await saving;
 		if (!context.isOpen()) return;
 		const served = new Map(items.map((item) => [keyOf(item), item]));
-		await healing.noteDifferences(served, lost);
+		await healing.storeDifferences(served, lost);
 		for (const item of months.items())
 			if (!served.has(keyOf(item)) && (isRecordKind(item.kind) || item.record === null))
 				months.forget(item);

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/device-services';
 import { recordsOf } from '@/store/engine/account-id';
+import { createKeys } from '@/store/engine/keys';
+import { suffixOf } from '@/store/engine/photo-names';
 import type { Records } from '@/store/engine/records';
 import type { EndedSession } from '@/store/engine/session/session-slice';
-import { suffixOf } from '@/store/engine/photo-names';
-import { createKeys } from '@/store/engine/keys';
 
 import { differencesOf } from './differences';
 

@@ -7,7 +7,7 @@ import type { WriteKind } from '@/store/engine/outbox/write-kind';
 /** A base that no item has. The server refuses the write as stale, so its author reviews it. */
 export const STALE = 2 ** 31 - 1;
 
-export interface Scene {
+export interface HealingContext {
 	readonly userId: string;
 	readonly lost: LostSpan;
 	/** As the server has it now. */
@@ -32,7 +32,7 @@ export interface Step extends Pick<StoredWrite, 'kind' | 'item' | 'payload' | 'b
 	readonly base?: number | null | 'previous step';
 }
 
-export interface Cure<Record> {
+export interface Repair<Record> {
 	/** Writes that put back what is the owner's. Each kind of write is queued once for a record. */
 	readonly steps?: readonly Step[];
 	/** Shown in place of the server's record, and asked about again after each sync. Null hides it. */
@@ -51,9 +51,13 @@ export interface Words {
 export interface Healer<Record> {
 	/**
 	 * `held` is what this device knew, and `served` what the server has. Null is deleted, and
-	 * undefined is unknown to the server. An empty cure takes the server's record.
+	 * undefined is unknown to the server. An empty repair takes the server's record.
 	 */
-	cure(held: Record | null, served: Record | null | undefined, scene: Scene): Cure<Record>;
+	repair(
+		held: Record | null,
+		served: Record | null | undefined,
+		healing: HealingContext,
+	): Repair<Record>;
 	/** For a record that has versions. */
 	readonly versions?: {
 		of(record: Record): number | undefined;
@@ -91,7 +95,7 @@ export function isBehind(served: Saved | undefined, held: Saved): boolean {
 export function baseOver(
 	served: Saved | null | undefined,
 	held: Saved,
-	{ lost }: Scene,
+	{ lost }: HealingContext,
 ): number | null | undefined {
 	// Whoever deleted or saved it since the restore may not have seen what was lost.
 	if (served !== null && isBehind(served, held)) return served?.version ?? null;
@@ -99,6 +103,6 @@ export function baseOver(
 }
 
 /** A deletion is repeated outright, unless something has been written there since. */
-export function baseToDelete(served: Saved, { lost }: Scene): number {
+export function baseToDelete(served: Saved, { lost }: HealingContext): number {
 	return served.updatedAt <= lost.until ? (served.version ?? STALE) : STALE;
 }

@@ -25,7 +25,7 @@ import {
 	type Difference,
 	type Report,
 } from './differences';
-import { step, type Scene } from './healer';
+import { step, type HealingContext } from './healer';
 import { isOpenForBoth, meAsKnown } from './known-circles';
 import { createOverlay } from './overlay';
 import { putBack } from './put-back';
@@ -38,7 +38,7 @@ const NO_MARKS: Marks = {};
 export interface Healing {
 	load(): Promise<void>;
 	/** Stores whatever the copy holds that the server's whole feed does not. */
-	noteDifferences(served: ReadonlyMap<string, SyncItem>, lost: LostSpan): Promise<void>;
+	storeDifferences(served: ReadonlyMap<string, SyncItem>, lost: LostSpan): Promise<void>;
 	/** Queues what can be put back now, and forgets the differences that are settled. */
 	review(): Promise<void>;
 	/** Writes that the server took without a record to show for it change the held one. */
@@ -96,11 +96,11 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	}
 
 	/** Leaving a circle also makes its records look deleted, which is no reason to delete them. */
-	function isMoot({ kind, id, held, wasSeen }: Difference, scene: Scene): boolean {
+	function isMoot({ kind, id, held, wasSeen }: Difference, healing: HealingContext): boolean {
 		if (kind === LEFT_CIRCLE) return served(kind, id) === null;
-		if (held === null) return !wasSeen && scene.leftIds.has(circleOf(served(kind, id)));
+		if (held === null) return !wasSeen && healing.leftIds.has(circleOf(served(kind, id)));
 		const isPartners = (writerOf(held) ?? userId) !== userId;
-		if (isPartners && scene.isErased(circleOf(held))) return true;
+		if (isPartners && healing.isErased(circleOf(held))) return true;
 		return served(LEFT_CIRCLE, circleOf(held)) === null;
 	}
 
@@ -116,14 +116,14 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	async function heal<Kind extends RecordKind>(
 		kind: Kind,
 		difference: Difference,
-		scene: Scene,
+		healing: HealingContext,
 	): Promise<void> {
 		const held = recordOf(kind, difference.held);
 		const now = recordOf(kind, served(kind, difference.id));
 		const healer = HEALERS[kind];
 		// What this version of the app cannot read is left for a later one.
 		if (held === undefined || !healer) return;
-		const { keep, steps = [], isChanged } = healer.cure(held, now, scene);
+		const { keep, steps = [], isChanged } = healer.repair(held, now, healing);
 		const due = steps.filter((step) => !difference.queued.includes(step.kind));
 		const isAsItWas =
 			isChanged === difference.isChanged && (keep === held || isSame(keep, held));
@@ -168,7 +168,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			report = stored ?? null;
 			if (found.size > 0 || report) publish();
 		},
-		async noteDifferences(feed, lost) {
+		async storeDifferences(feed, lost) {
 			isReviewed = false;
 			const fresh = { queued: [], isRebased: false };
 			const knownMe = me();
@@ -211,7 +211,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 						({ status }) => status === 'pending',
 					);
 					const { lost, queued } = difference;
-					const scene = {
+					const healing = {
 						userId,
 						me: now,
 						leftIds: left,
@@ -222,9 +222,9 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 						lost,
 						queued,
 					};
-					if (isMoot(difference, scene)) await forget(difference);
+					if (isMoot(difference, healing)) await forget(difference);
 					else if (isRecordKind(difference.kind))
-						await heal(difference.kind, difference, scene);
+						await heal(difference.kind, difference, healing);
 				}
 				isReviewed = true;
 			} finally {

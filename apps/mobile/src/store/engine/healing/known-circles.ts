@@ -42,4 +42,3 @@ export function meAsKnown(
 		pastCircles: [...unknown, ...served.pastCircles],
 	};
 }
-

@@ -60,7 +60,7 @@ export function createSender(
 
 	async function attempt(write: StoredWrite, bound: BoundWrite): Promise<void> {
 		const base = await queue.receiptFor(write.base);
-		let notes = { ...base.notes, ...write.notes };
+		let uploads = { ...base.notes, ...write.notes };
 		let baseVersion = base.version;
 		let { before } = write;
 		if (!write.wasTried) {
@@ -70,7 +70,13 @@ export function createSender(
 				baseVersion = Math.max(reached, baseVersion ?? 0);
 				before = write.beforeIfConfirmed;
 			}
-			const begun = { wasTried: true, unconfirmed: [], base: baseVersion, before, notes };
+			const begun = {
+				wasTried: true,
+				unconfirmed: [],
+				base: baseVersion,
+				before,
+				notes: uploads,
+			};
 			if (!(await queue.amend(write.id, begun))) return;
 			copy.expect(write);
 		}
@@ -78,20 +84,20 @@ export function createSender(
 			const version = await bound.send({
 				stamp: { baseVersion, writeId: write.id },
 				before,
-				notes,
+				uploads,
 				account: context,
 				call(route, request) {
 					// It may have been made private or deleted while its photos were on their way.
 					const isWanted = getState().outbox.writes.some(({ id }) => id === write.id);
 					return isWanted ? context.call(route, request) : Promise.reject(UNREACHABLE);
 				},
-				async saveNotes(next) {
-					notes = next;
-					await queue.amend(write.id, { notes });
+				async saveUploads(next) {
+					uploads = next;
+					await queue.amend(write.id, { notes: uploads });
 				},
 				reportProgress: (fraction) => dispatch(progressed({ item: write.item, fraction })),
 			});
-			await queue.finish(write.id, { version: version ?? null, notes });
+			await queue.finish(write.id, { version: version ?? null, notes: uploads });
 		} catch (thrown) {
 			const error = toAppError(thrown);
 			const reason = refusalOf(write.id, error);
@@ -99,7 +105,11 @@ export function createSender(
 			// An earlier try may have got through, and been built on since.
 			const reached = write.wasTried ? await settle([write.id]) : null;
 			const refusal = reached === null ? reason : undefined;
-			await queue.finish(write.id, { version: reached ?? baseVersion, notes }, refusal);
+			await queue.finish(
+				write.id,
+				{ version: reached ?? baseVersion, notes: uploads },
+				refusal,
+			);
 		}
 		onFinished();
 	}

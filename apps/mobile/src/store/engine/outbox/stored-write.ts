@@ -12,8 +12,9 @@ export function hasMovedOn(draftBase: Base, itemBase: Base): boolean {
 	return typeof draftBase === 'number' && typeof itemBase === 'number' && itemBase > draftBase;
 }
 
-const notesSchema = z.record(z.string(), z.string());
-export type Notes = z.infer<typeof notesSchema>;
+/** The server's path for each photo that need not be uploaded again. */
+const uploadsSchema = z.record(z.string(), z.string());
+export type Uploads = z.infer<typeof uploadsSchema>;
 
 export const storedWriteSchema = z.object({
 	id: z.string(),
@@ -33,8 +34,8 @@ export const storedWriteSchema = z.object({
 	/** The version that the server gave it. */
 	version: z.number().optional(),
 	wasTried: z.boolean(),
-	/** Steps that need not be repeated, such as the path of an uploaded photo. */
-	notes: notesSchema,
+	/** Its finished uploads. The name is that of the stored format. */
+	notes: uploadsSchema,
 	/** Writes and a draft that it took the place of. They are removed again at start-up. */
 	replaces: z.array(z.string()),
 	draft: z.string().optional(),
@@ -45,5 +46,5 @@ export const storedWriteSchema = z.object({
 export type StoredWrite = z.infer<typeof storedWriteSchema>;
 
 /** What is left of a finished write, for edits that name it as their base. */
-export const receiptSchema = z.object({ version: z.number().nullable(), notes: notesSchema });
+export const receiptSchema = z.object({ version: z.number().nullable(), notes: uploadsSchema });
 export type Receipt = z.infer<typeof receiptSchema>;

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { AccountContext } from '@/store/engine/account-context';
 import type { Call } from '@/store/engine/call';
 
-import type { Base, Notes, StoredWrite } from './stored-write';
+import type { Base, Uploads, StoredWrite } from './stored-write';
 
 export type Write<Payload> = Omit<StoredWrite, 'payload'> & { readonly payload: Payload };
 
@@ -14,9 +14,9 @@ export interface SendContext {
 	readonly stamp: { readonly baseVersion: number | null; readonly writeId: string };
 	/** What the item said at that version, if it is known. */
 	readonly before: unknown;
-	readonly notes: Notes;
+	readonly uploads: Uploads;
 	readonly account: AccountContext;
-	saveNotes(notes: Notes): Promise<void>;
+	saveUploads(uploads: Uploads): Promise<void>;
 	reportProgress(fraction: number): void;
 }
 
