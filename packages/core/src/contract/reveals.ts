@@ -170,6 +170,8 @@ export const revealRoutes = {
 		summary: 'Set the photo of the caller’s side before finishing, or remove it with null',
 		body: circleScope.extend({
 			path: photoPathField.nullable(),
+			/** The photos that its author knows of. Any other is not replaced. */
+			replaces: z.array(photoPathField).max(100).optional(),
 			writeId: writeIdField.optional(),
 		}),
 	},

@@ -47,7 +47,7 @@ export function revealView(reveal: Shown<'reveal'>, couple: Couple): RevealView 
 		reveal,
 		couple,
 		topic: topicOf(reveal),
-		stage: couple.isReadOnly ? 'done' : reveal.stage,
+		stage: couple.isReadOnly && reveal.stage !== 'sealed' ? 'done' : reveal.stage,
 		mine: {
 			text: own?.text ?? '',
 			isCommitted: Boolean(own?.committedAt),

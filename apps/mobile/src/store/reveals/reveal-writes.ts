@@ -108,21 +108,30 @@ export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean
 	unsent: (write) => unsentSide('question', write),
 });
 
-/** The photo of my side of a memory. Between two devices, the one that arrives last stands. */
+/** The photo of my side of a memory. It is held if another device has chosen one meanwhile. */
 export const sidePhotoPut = defineWrite({
 	name: 'memory.photo',
-	schema: target.extend({ topic: z.string(), photo: photoFileSchema.nullable() }),
+	schema: target.extend({
+		topic: z.string(),
+		photo: photoFileSchema.nullable(),
+		/** The photo that the server was known to hold. Without it, any is replaced. */
+		known: z.string().nullable().optional(),
+	}),
 	item: revealItem,
 	replaces: 'base',
 	isSlow: ({ photo }) => photo !== null,
-	async send({ id, circleId, photo }, context) {
+	async send({ id, circleId, photo, known }, context) {
+		// The notes name what this device has uploaded for its earlier choices.
+		const own = Object.values(context.notes);
+		const replaces = known === undefined ? undefined : [...(known ? [known] : []), ...own];
+		const { writeId } = context.stamp;
 		const holder = { id, photos: photo ? [photo] : [], isSealed: false };
 		await withPhotos(holder, context, ([sent]) => {
-			const body = { circleId, path: sent?.path ?? null, writeId: context.stamp.writeId };
+			const body = { circleId, path: sent?.path ?? null, replaces, writeId };
 			return context.call(ROUTES.putMemoryPhoto, { params: { id }, body });
 		});
 		// No version guards this write, so an earlier try must not arrive after a later choice.
-		await context.call(ROUTES.settleWrites, { body: { writeIds: [context.stamp.writeId] } });
+		await context.call(ROUTES.settleWrites, { body: { writeIds: [writeId] } });
 	},
 	apply: {
 		reveal(reveals, { payload: { id, photo }, status }, userId) {
@@ -159,7 +168,7 @@ export const envelopeOpen = defineWrite({
 				? call(ROUTES.openMemory, request)
 				: call(ROUTES.openQuestion, request));
 		} catch (error) {
-			// It holds no words, so a circle that has closed meanwhile is nothing to report.
+			// It holds no words, so a refusal is nothing to report.
 			if (!isRefusal(toAppError(error))) throw error;
 		}
 	},

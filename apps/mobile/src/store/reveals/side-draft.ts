@@ -1,4 +1,4 @@
-import { mergeSide, type PhotoFile, type RevealKind } from '@journal/core';
+import { mergeSide, textBy, type PhotoFile, type RevealKind } from '@journal/core';
 import { z } from 'zod';
 
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
@@ -69,17 +69,16 @@ export async function saveSide(
 /** Sets or removes the photo of my side. An earlier choice that is still unsent is not sent. */
 export async function saveSidePhoto(
 	{ store, account }: Runtime,
-	{ reveal: { id, circleId }, topic }: RevealView,
+	{ reveal: { id, circleId }, couple, topic }: RevealView,
 	photo: PhotoFile | null,
 ): Promise<void> {
-	const earlier = store
-		.getState()
-		.outbox.writes.filter(
-			(one) => one.status !== 'sent' && sidePhotoPut.read(one)?.payload.id === id,
-		);
+	const { outbox, copy } = store.getState();
+	const earlier = outbox.writes.filter((one) => sidePhotoPut.read(one)?.payload.id === id);
+	const stored = copy.tables.reveal?.get(id);
+	const known = (stored && textBy(stored, couple.me.id)?.photo?.path) ?? null;
 	await account().enqueue(
 		sidePhotoPut,
-		{ id, circleId, topic, photo },
+		{ id, circleId, topic, photo, known },
 		{ base: earlier.at(-1)?.id },
 	);
 }

@@ -17,15 +17,16 @@ import {
 } from '@/store/reveals/reveal-reword';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
-import { answerPut, perspectivePut } from '@/store/reveals/reveal-writes';
-import { draftOfSide, saveSide, withRefused } from '@/store/reveals/side-draft';
+import { answerPut, perspectivePut, sidePhotoPut } from '@/store/reveals/reveal-writes';
+import { draftOfSide, saveSide, saveSidePhoto, withRefused } from '@/store/reveals/side-draft';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { fullDay } from '@/utils/day-labels';
 
-import { crossingOf, SAVE_BOTH, type Crossing, type Outline } from './outline';
+import { crossingOf, DELETE_ANYWAY, SAVE_BOTH, type Crossing, type Outline } from './outline';
 
 const SEND_ANSWER = { label: 'Send it', doneMessage: 'Answer sent' };
+const USE_PHOTO = { label: 'Use this photo', doneMessage: 'Photo changed' };
 
 function outlineOf(text: string, topic: string): Outline {
 	return { text, photos: [], details: [`“${topic}”`] };
@@ -59,6 +60,21 @@ function sideCrossing(state: RootState, stored: StoredWrite): Crossing | undefin
 	};
 }
 
+function photoCrossing(state: RootState, stored: StoredWrite): Crossing | undefined {
+	const write = sidePhotoPut.read(stored);
+	const reveal = write && selectReveals(state).get(write.payload.id);
+	if (!write || !reveal || !isUnderWay(reveal) || write.refusal?.code !== 'stale')
+		return undefined;
+	const view = revealView(reveal, coupleOf(state.session.me, reveal.circleId));
+	if (view.couple.isReadOnly || view.mine.isCommitted) return undefined;
+	const [{ photo }, current] = [write.payload, view.mine.photo];
+	const run = (runtime: Runtime): Promise<void> => saveSidePhoto(runtime, view, photo);
+	const other = { text: '', photos: current ? [current] : [], details: [] };
+	return photo
+		? { changes: current && { ...other, removedText: '' }, resend: { ...USE_PHOTO, run } }
+		: { result: other, resend: { ...DELETE_ANYWAY, run } };
+}
+
 function wordingOutline({ title, date }: Wording): Outline {
 	return { text: title, photos: [], details: date ? [fullDay(date)] : [] };
 }
@@ -84,5 +100,5 @@ function wordingCrossing(state: RootState, stored: StoredWrite): Crossing | unde
 }
 
 export function revealCrossing(state: RootState, stored: StoredWrite): Crossing | undefined {
-	return sideCrossing(state, stored) ?? wordingCrossing(state, stored);
+	return sideCrossing(state, stored) ?? photoCrossing(state, stored) ?? wordingCrossing(state, stored);
 }

@@ -29,7 +29,7 @@ export function memoryRoutes({ signedIn }: Router, ctx: Context): void {
 	});
 	signedIn(ROUTES.putPerspective, (call) => move(call, { type: 'draft', ...call.body }));
 	signedIn(ROUTES.finishMemory, (call) => move(call, { type: 'commit', ...call.body }));
-	signedIn(ROUTES.putMemoryPhoto, (call) => move(call, { type: 'photo', path: call.body.path }));
+	signedIn(ROUTES.putMemoryPhoto, (call) => move(call, { type: 'photo', ...call.body }));
 	signedIn(ROUTES.nudgeMemory, (call) => move(call, { type: 'nudge' }));
 	signedIn(ROUTES.openMemory, (call) => move(call, { type: 'open' }));
 	signedIn(ROUTES.removeMemory, async (call) => void (await move(call, { type: 'remove' })));

@@ -41,14 +41,14 @@ export interface Target extends Address {
 
 /** A request names a photo by its path. */
 export type AskedMove =
-	Exclude<Move, { type: 'photo' }> | { readonly type: 'photo'; readonly path: string | null };
+	Exclude<Move, { type: 'photo' }> | (Omit<Extract<Move, { type: 'photo' }>, 'photo'> & { readonly path: string | null });
 
 async function moveOf(tx: Tx, viewer: Viewer, asked: AskedMove): Promise<Move> {
 	if (asked.type !== 'photo') return asked;
 	if (asked.path && isSealedPhoto(asked.path))
 		throw new Refusal('invalid', 'Only a sealed entry takes a sealed photo.');
 	const [photo = null] = await ownPhotos(tx, viewer.id, asked.path ? [asked.path] : []);
-	return { type: 'photo', photo };
+	return { type: 'photo', photo, replaces: asked.replaces };
 }
 
 function photoPathsOf({ mine, theirs }: Pair): string[] {
@@ -156,8 +156,11 @@ export function makeMove(
 				})
 			: applyMove(before, move, now);
 		if (moved === before) return before;
-		if (before.circleId !== circle?.id) throw circleChanged();
-		requireCouple(tx, viewer, circle, target.circleId);
+		// Opening an envelope is reading it, which the one who kept a closed circle may do.
+		if (move.type !== 'open') {
+			if (before.circleId !== circle?.id) throw circleChanged();
+			requireCouple(tx, viewer, circle, target.circleId);
+		}
 		if ('refused' in moved) throw new Refusal(moved.refused, moved.message);
 		const after = await complete(tx, viewer, before, moved);
 		await recordWrite(tx, viewer, target.writeId, after.mine.version);

@@ -25,7 +25,7 @@ export type Move =
 	| ({ readonly type: 'reword' } & Rewording)
 	| ({ readonly type: 'draft'; readonly text: string } & Writing)
 	| ({ readonly type: 'commit' } & Committing)
-	| ({ readonly type: 'photo' } & Pick<Side, 'photo'>)
+	| ({ readonly type: 'photo'; readonly replaces?: readonly string[] } & Pick<Side, 'photo'>)
 	| ({ readonly type: 'withdraw' } & Writing)
 	| { readonly type: 'pass' | 'remove' | 'nudge' | 'open' };
 
@@ -153,9 +153,14 @@ function nudge(pair: Pair, now: string): Outcome {
 	return refuse('conflict', 'You can nudge only while you’re waiting for your partner.');
 }
 
-function setPhoto(pair: Pair, { photo }: MoveOf<'photo'>): Outcome {
-	if (photo?.path === pair.mine.photo?.path) return pair;
-	return refuseWriting(pair, {}) ?? withMine(pair, { photo });
+function setPhoto(pair: Pair, { photo, replaces }: MoveOf<'photo'>): Outcome {
+	const old = pair.mine.photo?.path;
+	if (photo?.path === old) return pair;
+	const refusal = refuseWriting(pair, {});
+	if (refusal) return refusal;
+	return old && replaces && !replaces.includes(old)
+		? refuse('stale', 'You chose another photo on another device.')
+		: withMine(pair, { photo });
 }
 
 function open(pair: Pair, now: string): Outcome {

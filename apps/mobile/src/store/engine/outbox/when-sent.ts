@@ -1,9 +1,10 @@
-import { NEEDS_CONNECTION } from '@/store/engine/app-error';
+import { NEEDS_CONNECTION, UNREACHABLE } from '@/store/engine/app-error';
 import type { Runtime } from '@/store/runtime';
 
 import type { StoredWrite } from './stored-write';
 
 const PATIENCE_MS = 15_000;
+const STILL_SENDING = { ...UNREACHABLE, message: 'Still sending. Try again in a moment.' };
 
 /** Waits until `look` finds something in the outbox. Giving up leaves the outbox as it is. */
 function waitFor<Found>(
@@ -15,8 +16,8 @@ function waitFor<Found>(
 
 		function end(found?: Found): void {
 			for (const stop of stops) stop();
-			if (found === undefined) reject(NEEDS_CONNECTION);
-			else resolve(found);
+			if (found !== undefined) resolve(found);
+			else reject(store.getState().session.isOffline ? NEEDS_CONNECTION : STILL_SENDING);
 		}
 
 		function check(): void {
