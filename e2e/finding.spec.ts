@@ -214,7 +214,13 @@ test('a closed circle can be read but not written in', async ({ me }) => {
 
 	await expect(page.getByTestId(/^day-/)).toContainText('Former partner');
 	await expect(button(page, 'New entry')).toBeHidden();
+	await expect(page.getByTestId('today')).toBeHidden();
 	await shots(page, 'timeline-closed');
+	await button(page, 'Jump to a date').click();
+	await expect(button(page, /today, You and Former partner wrote$/)).toBeVisible();
+	await button(page, 'All photos').click();
+	await expect(shown(page, 'No photos yet')).toBeVisible();
+	await button(page, 'Back').click();
 	await page.getByTestId(/^day-/).click();
 	await expect(page.getByRole('group', { name: 'Former partner' })).toContainText('Theirs');
 	await expect(button(page, 'Write for this day')).toBeHidden();

@@ -110,6 +110,8 @@ test('photos gather on cards, in the calendar and in the grid, but never a priva
 	await expect(shown(page, '7 of 7')).toBeVisible();
 	await expect(button(page, 'Save or share')).toBeEnabled();
 	await review(page, 'grid-viewer');
+	await writeWithPhotos(partner, 1, { dayKey: today });
+	await expect(shown(page, '8 of 8')).toBeVisible();
 	await me.context.setOffline(true);
 	const download = page.waitForEvent('download');
 	await button(page, 'Save or share').click();

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { dayKeyAt } from '@journal/core';
+import { dayKeyAt, isOpened } from '@journal/core';
 import { chromium, type Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
@@ -10,12 +10,13 @@ import { launchOptions, PHONE } from '../lib/chromium.js';
 import { ROOT, say } from '../lib/run.js';
 import { ensureChromium } from '../lib/suites.js';
 
+import { APOLOGY } from './seed-replies';
 import { PARTNERS, startDemo } from './start-demo';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
 const TIME_ZONE = 'Europe/London';
 const SETTLE_MS = 2500;
-const IN_STRIP = ['timeline', 'day', 'question', 'photos', 'dates'];
+const IN_STRIP = ['timeline', 'replies', 'memory', 'photos', 'dates'];
 const GAP = 24;
 const RADIUS = 28;
 
@@ -57,14 +58,16 @@ const browser = await chromium.launch(launchOptions());
 try {
 	const app = `${await server.listen()}/app`;
 	const alex = await server.signIn(PARTNERS.a.email);
-	const { items } = await alex.call('listQuestions');
-	const revealed = items.find(({ state }) => state === 'revealed');
-	if (!revealed) throw new Error('The demo has no revealed question.');
-	await alex.call('openQuestion', { params: { id: revealed.id } });
+	const question = (await alex.call('listQuestions')).items.find(isOpened);
+	const memory = (await alex.call('listMemories')).items.findLast(isOpened);
+	const entry = (await alex.call('listEntries')).items.find(({ text }) => text === APOLOGY);
+	if (!question || !memory || !entry) throw new Error('The demo lacks a reveal or a reply.');
 	const routes = {
 		timeline: '/',
 		day: `/day/${dayKeyAt(new Date(), TIME_ZONE)}`,
-		question: `/question/${revealed.id}`,
+		replies: `/entry/${entry.id}`,
+		memory: `/memory/${memory.id}`,
+		question: `/question/${question.id}`,
 		dates: '/together?tab=dates',
 		photos: '/photos',
 		mood: '/mood',

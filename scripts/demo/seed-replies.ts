@@ -4,6 +4,9 @@ import type { Person } from '@journal/server/test/test-server';
 
 import type { Seed } from './seed';
 
+export const APOLOGY =
+	'I was short with you at breakfast, and it had nothing to do with you. I am sorry. Can we talk about it?';
+
 /** The two reply in turn. Each reply has been seen, unless it is the last and `endsUnseen`. */
 export async function seedTalk(
 	people: readonly [Person, Person],
@@ -23,10 +26,7 @@ export async function seedTalk(
 /** A sample entry by Alex, and the sample replies under it. */
 export const seedReplies: Seed = async ({ a, b, day, travel }) => {
 	await travel(1, '18:40');
-	const { id } = await a.write({
-		dayKey: day(1),
-		text: 'I was short with you at breakfast, and it had nothing to do with you. I am sorry. Can we talk about it?',
-	});
+	const { id } = await a.write({ dayKey: day(1), text: APOLOGY });
 	await travel(1, '19:05');
 	const talk = [
 		'I knew it was the meeting. It still stung a little. Walk after dinner?',

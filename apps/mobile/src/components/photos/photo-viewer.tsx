@@ -57,16 +57,20 @@ export function PhotoViewer<Photo extends PhotoFile>({
 	onClose,
 }: Props<Photo>): ReactNode {
 	const insets = useSafeAreaInsets();
-	const [wanted, setWanted] = useState(startAt);
+	const placeAt = (at: number) => ({ at, path: photos[at]?.path });
+	const [wanted, setWanted] = useState(() => placeAt(startAt));
 	const last = photos.length - 1;
-	const index = Math.min(wanted, last);
+	// The photo stays in view as others arrive. Its place counts once it has gone or been uploaded.
+	const found = photos.findIndex(({ path }) => path === wanted.path);
+	const index = found < 0 ? Math.min(wanted.at, last) : found;
 	const photo = photos[index];
-	const turn = (step: number): void => setWanted(Math.max(0, Math.min(last, index + step)));
+	const turn = (step: number): void =>
+		setWanted(placeAt(Math.max(0, Math.min(last, index + step))));
 	if (!photo) return null;
 	return (
 		<Overlay label="Photos" onDismiss={onClose}>
 			<View className="flex-1 overflow-hidden bg-background">
-				<Zoomable key={index} photo={photo} onSwipe={turn} onPullDown={onClose} />
+				<Zoomable key={photo.path} photo={photo} onSwipe={turn} onPullDown={onClose} />
 				<View
 					pointerEvents="box-none"
 					className="absolute inset-x-3 flex-row items-start gap-2"
