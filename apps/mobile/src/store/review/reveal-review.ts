@@ -100,5 +100,9 @@ function wordingCrossing(state: RootState, stored: StoredWrite): Crossing | unde
 }
 
 export function revealCrossing(state: RootState, stored: StoredWrite): Crossing | undefined {
-	return sideCrossing(state, stored) ?? photoCrossing(state, stored) ?? wordingCrossing(state, stored);
+	return (
+		sideCrossing(state, stored) ??
+		photoCrossing(state, stored) ??
+		wordingCrossing(state, stored)
+	);
 }

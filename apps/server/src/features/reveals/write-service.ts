@@ -41,7 +41,8 @@ export interface Target extends Address {
 
 /** A request names a photo by its path. */
 export type AskedMove =
-	Exclude<Move, { type: 'photo' }> | (Omit<Extract<Move, { type: 'photo' }>, 'photo'> & { readonly path: string | null });
+	| Exclude<Move, { type: 'photo' }>
+	| (Omit<Extract<Move, { type: 'photo' }>, 'photo'> & { readonly path: string | null });
 
 async function moveOf(tx: Tx, viewer: Viewer, asked: AskedMove): Promise<Move> {
 	if (asked.type !== 'photo') return asked;
