@@ -15,7 +15,7 @@ import { PARTNERS, startDemo } from './start-demo';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
 const TIME_ZONE = 'Europe/London';
-const SETTLE_MS = 2500;
+const SETTLE_MS = 1500;
 const IN_STRIP = ['timeline', 'replies', 'memory', 'photos', 'dates'];
 const GAP = 24;
 const RADIUS = 28;
@@ -24,10 +24,19 @@ async function save(image: Sharp, name: string): Promise<void> {
 	await image.png({ palette: true, dither: 0.5 }).toFile(join(FOLDER, `${name}.png`));
 }
 
-async function capture(page: Page, url: string): Promise<Buffer> {
-	await page.goto(url, { waitUntil: 'networkidle' });
+/** It fails rather than take a blank page, or a photo that has yet to load. */
+async function whenDrawn(page: Page): Promise<Buffer> {
+	await page.getByRole('button').first().waitFor();
+	await page.waitForTimeout(SETTLE_MS);
+	const unloaded = page.getByTestId('thumbnail').filter({ hasNot: page.locator('img') });
+	await unloaded.first().waitFor({ state: 'detached' });
 	await page.waitForTimeout(SETTLE_MS);
 	return page.screenshot();
+}
+
+async function capture(page: Page, url: string): Promise<Buffer> {
+	await page.goto(url);
+	return whenDrawn(page);
 }
 
 async function strip(screens: readonly Buffer[]): Promise<Sharp> {
@@ -77,6 +86,7 @@ try {
 	const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, timezoneId: TIME_ZONE });
 	await page.goto(`${app}/welcome`);
 	await signInThroughWelcome(page, alex.email, (email) => server.codes.get(email) ?? '');
+	await page.getByTestId('today').waitFor();
 	const forStrip: Buffer[] = [];
 	for (const [name, route] of Object.entries(routes)) {
 		const screen = await capture(page, app + route);
@@ -86,8 +96,7 @@ try {
 	await page.goto(app);
 	await page.getByRole('button', { name: 'Jump to a date' }).click();
 	await page.getByRole('button', { name: 'Previous month' }).click();
-	await page.waitForTimeout(SETTLE_MS);
-	await save(sharp(await page.screenshot()), 'calendar');
+	await save(sharp(await whenDrawn(page)), 'calendar');
 	await page.emulateMedia({ colorScheme: 'dark' });
 	await save(sharp(await capture(page, app)), 'timeline-dark');
 	await save(await strip(forStrip), 'strip');

@@ -73,6 +73,13 @@ describe('a memory', () => {
 		expect(await retitle('The day ferry')).toBe('200');
 	});
 
+	test('a date that has not come is refused, at the start and as a change', async () => {
+		const { a } = await server.pair();
+		const body = { title: 'The night ferry', date: '2099-01-01' };
+		for (const item of [newItem(), await startMemory(a)])
+			expect(await a.outcome('putMemory', { ...item, body })).toBe('400 invalid');
+	});
+
 	test('it joins the Timeline on the day of the reveal, in the last finisher’s zone', async () => {
 		const { a, b } = await server.pair();
 		await b.call('updateMe', { body: { timeZone: 'Pacific/Auckland' } });
