@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
 import { onlyHereAsText } from '@/store/engine/healing/only-here';
+import { deleteEntry } from '@/store/entries/save-entry';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
 import { saveSidePhoto } from '@/store/reveals/side-draft';
@@ -301,6 +302,27 @@ test('what was shared and taken back since the backup leaves a partner who had n
 	// A second device that never heard of it shares no entry again.
 	await comeBack(tablet, a);
 	expect(textsOf(await onServer(partner))).toEqual([subject.text]);
+});
+
+test('a deletion that finds its item lost still reaches the partner, unless that was private', async () => {
+	const { b, a, mine, theirs } = await pairWithPhones();
+	const backup = await backUp(theirs);
+	mine.network = (request, deliver) =>
+		request.url.includes('/sync') ? Promise.reject(new Error('Dropped')) : deliver();
+	await write(mine, { text: 'Regret' });
+	const secret = await write(mine, { visibility: 'private' });
+	await mine.settle();
+	mine.setOnline(false);
+	for (const entry of [...shown(mine), ...shown(mine, 'private')])
+		await deleteEntry(mine.runtime, entry);
+	await backup.restore();
+	mine.network = (_request, deliver) => deliver();
+
+	const partner = await comeBack(theirs, b);
+	expect(textsOf(shown(theirs))).toEqual(['Regret']);
+	await comeBack(mine, a);
+	await expectHealed(theirs, partner);
+	expect(diskText(theirs)).not.toContain(secret.id);
 });
 
 test('the words of a partner who deletes their account go, also those that the server lost', async () => {

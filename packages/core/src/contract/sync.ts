@@ -112,7 +112,8 @@ export const syncRoutes = {
 		summary:
 			'After a restore: tells the partner’s devices to drop a record whose sharing the server has lost',
 		body: z.object({
-			circleId: idField,
+			/** The open one, unless another is named. */
+			circleId: idField.optional(),
 			kind: z.string().max(40, 'That is no kind of record.'),
 			id: idField,
 			/** It was deleted, and not only made private. */

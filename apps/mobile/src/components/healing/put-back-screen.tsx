@@ -79,8 +79,8 @@ export function PutBackScreen(): ReactNode {
 				</TitledGroup>
 				{onlyHere > 0 && <OnlyHere count={onlyHere} />}
 				<Text variant="caption" className="px-1">
-					Have a look at Settings too. Your name, Premium and who you’re paired with are
-					as they were back then.
+					Have a look at Settings too. Your name, notifications, Premium and who you’re
+					paired with are as they were back then.
 				</Text>
 			</View>
 		</InnerPage>

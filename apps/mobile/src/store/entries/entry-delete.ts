@@ -1,6 +1,7 @@
 import { ROUTES } from '@journal/core';
 import { z } from 'zod';
 
+import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import { defineWrite, deletionQuery, type SendContext } from '@/store/engine/outbox/write-kind';
 import { sealedEntryBehind, wasOnlySealed } from '@/store/sealing/put-sealed';
@@ -27,7 +28,11 @@ export const entryDelete = defineWrite({
 	schema: z.object({ id: z.string() }),
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
-	send: ({ id }, context) => ignoreMissing(deleteOverSealed(id, context)),
+	send({ id }, context) {
+		const request = deleteOverSealed(id, context);
+		if (beforeOf(context)?.visibility !== 'shared') return ignoreMissing(request);
+		return takeBack(request, context, { kind: 'entry', id, isDeleted: true });
+	},
 	apply: { entry: (entries, { payload }) => entries.delete(payload.id) },
 	unsent: () => ({ title: 'Deleting an entry', text: '' }),
 });

@@ -1,7 +1,7 @@
 import { ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import { takeBack } from '@/store/engine/healing/taken-back';
 import { defineWrite } from '@/store/engine/outbox/write-kind';
 
 import { beforeOf, saysTheSame } from './entry-content';
@@ -15,8 +15,10 @@ export const entryPrivate = defineWrite({
 	async send(params, context) {
 		const { call } = context;
 		const { writeId, baseVersion } = context.stamp;
-		const made = await ignoreMissing(
+		const made = await takeBack(
 			call(ROUTES.makeEntryPrivate, { params, body: { writeId } }),
+			context,
+			{ kind: 'entry', id: params.id, isDeleted: false },
 		);
 		// No version guards this write, so an earlier try must not arrive after a later sharing.
 		await call(ROUTES.settleWrites, { body: { writeIds: [writeId] } });

@@ -8,7 +8,7 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 
-import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import { takeBack } from '@/store/engine/healing/taken-back';
 import {
 	defineWrite,
 	deletionQuery,
@@ -102,8 +102,12 @@ export const eventDelete = defineWrite({
 	schema: z.object({ id: z.string() }),
 	item: ({ id }) => eventItem(id),
 	replaces: 'base',
-	send: (params, { call, stamp }) =>
-		ignoreMissing(call(ROUTES.deleteEvent, { params, query: deletionQuery(stamp) })),
+	send: (params, context) =>
+		takeBack(
+			context.call(ROUTES.deleteEvent, { params, query: deletionQuery(context.stamp) }),
+			context,
+			{ kind: 'event', id: params.id, isDeleted: true },
+		),
 	unsent: () => ({ title: 'Deleting a date', text: '' }),
 	apply: { event: (events, { payload }) => events.delete(payload.id) },
 });

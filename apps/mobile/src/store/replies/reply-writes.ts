@@ -1,6 +1,7 @@
 import { idField, replySubjectField, replyTextField, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
+import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import {
 	defineWrite,
@@ -60,8 +61,12 @@ export const replyDelete = defineWrite({
 	schema: oneReply,
 	item: replyItem,
 	replaces: 'base',
-	send: (params, { call, stamp }) =>
-		ignoreMissing(call(ROUTES.deleteReply, { params, query: deletionQuery(stamp) })),
+	send: (params, context) =>
+		takeBack(
+			context.call(ROUTES.deleteReply, { params, query: deletionQuery(context.stamp) }),
+			context,
+			{ kind: 'reply', id: params.id, isDeleted: true },
+		),
 	apply: { reply: (replies, { payload }) => replies.delete(payload.id) },
 	unsent: () => ({ title: 'Deleting a reply', text: '' }),
 });

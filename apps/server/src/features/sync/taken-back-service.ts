@@ -20,9 +20,9 @@ export function reportTakenBack(
 ): Promise<void> {
 	return transact(ctx, async (tx) => {
 		if (!isRecordKind(kind)) throw new Refusal('invalid', 'That is no kind of record.');
-		await lockWriter(tx, viewer);
+		const open = await lockWriter(tx, viewer);
 		if (isDeleted) await tellFeatures(tx, (on) => on.deletionLost?.(tx, viewer, { kind, id }));
-		const circle = await findCircle(tx.db, circleId);
+		const circle = circleId ? await findCircle(tx.db, circleId) : open;
 		if (!circle || ![circle.creator_id, circle.joiner_id].includes(viewer.id)) return;
 		// Naming it twice would show that a private entry has been edited since.
 		for (const userId of readersOf(circle).filter((reader) => reader !== viewer.id))

@@ -1,6 +1,7 @@
-import { ROUTES } from '@journal/core';
+import { ROUTES, type RecordKind } from '@journal/core';
 
-import { defineWrite } from '@/store/engine/outbox/write-kind';
+import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import { defineWrite, type SendContext } from '@/store/engine/outbox/write-kind';
 
 /** The server has lost both the sharing and the taking back, but the partner's device may have had the first. */
 export const takenBack = defineWrite({
@@ -11,3 +12,14 @@ export const takenBack = defineWrite({
 	apply: {},
 	unsent: () => ({ title: 'Taking something back', text: '' }),
 });
+
+/** Takes something shared back. If the server had it once and has it no more, a restore has lost it. */
+export async function takeBack<Result>(
+	request: Promise<Result>,
+	{ call, stamp }: SendContext,
+	body: { kind: RecordKind; id: string; isDeleted: boolean },
+): Promise<Result | undefined> {
+	const found = await ignoreMissing(request.then((result) => ({ result })));
+	if (!found && stamp.baseVersion !== null) await call(ROUTES.reportTakenBack, { body });
+	return found?.result;
+}
