@@ -1,11 +1,12 @@
 // Saves a small data directory of this release, with what the API read from it.
 // Every later version has to open it and read the same: see released-data.test.ts.
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { dayKeyAt } from '@journal/core';
+import { keyFromSecret, NONCE_BYTES, sealEntry, SECRET_BYTES } from '@journal/core/sealing';
 import { PHOTO_FOLDER } from '@journal/server/adapters/photo-store';
 import { SQLITE_FILE } from '@journal/server/db/sqlite';
 import { holdTexts } from '@journal/server/features/restores/held-queries';
@@ -34,8 +35,33 @@ const deleted = await a.write({ dayKey: today, photoPaths, writeId: randomUUID()
 await a.call('deleteEntry', { params: { id: deleted.id } });
 await b.write({ dayKey: today, text: 'Sample: блины, café, 日本語 👨‍👩‍👧' });
 
-// Someone who has not synced since a restore.
+const sealed = { id: randomUUID() };
+const ciphertext = sealEntry(
+	keyFromSecret(new Uint8Array(SECRET_BYTES)),
+	randomBytes(NONCE_BYTES),
+	sealed.id,
+	{
+		text: 'Sample: sealed with a secret of zeros',
+		dayKey: today,
+		mood: null,
+		place: null,
+		photos: [],
+		createdAt: clock().toISOString(),
+	},
+);
+await a.call('putSealedEntry', { params: sealed, body: { ciphertext } });
+
+// Someone who has signed a device out, been reminded on another, and not synced since a restore.
+await server.signIn('away@example.test');
 const away = await server.signIn('away@example.test');
+for (const { id, isCurrent } of (await away.call('listSessions')).items)
+	if (!isCurrent) await away.call('deleteSession', { params: { id } });
+const reminder = db.selectFrom('sessions').where('user_id', '=', away.id);
+const { token_hash: session } = await reminder.select('token_hash').executeTakeFirstOrThrow();
+await db
+	.insertInto('sent_reminders')
+	.values({ session, key: 'sample', sent_at: clock().toISOString() })
+	.execute();
 await holdTexts(db, [{ user_id: away.id, item_id: randomUUID() }]);
 
 const now = clock();

@@ -11,6 +11,8 @@ export async function makeSampleStore(server: TestServer, cipher: Cipher) {
 	const { a, b } = await furnishCircle(server);
 	const edited = await a.write({ text: 'Sample: to be edited' });
 	const phone = await deviceOf(server, a);
+	await write(phone, { text: 'Sample: sealed', visibility: 'private' });
+	await phone.settle();
 	const backup = await takeSnapshot(server.ctx);
 	server.advance(60_000);
 	await b.write({ text: 'Sample: only on this device' });
@@ -25,11 +27,12 @@ export async function makeSampleStore(server: TestServer, cipher: Cipher) {
 	await write(phone, { text: 'Sample: queued, блины 🥞', photos });
 	phone.runtime.account().drafts.set('sample', { text: 'Sample: a draft' });
 	await phone.settle();
-	const { records, files, token } = phone.disk;
+	const { records, files, token, secrets = [] } = phone.disk;
 	const sealed = [...records].map(async ([key, text]) => [key, await cipher.seal(text)]);
 	return {
 		about: 'Sample data: a device store. Never make it again after its release; add one per format.',
 		token: JSON.stringify({ ...JSON.parse(token!), token: 'sample-token' }),
+		secrets: Object.fromEntries(secrets),
 		files: Object.fromEntries(
 			[...files].map(([name, bytes]) => [name, Buffer.from(bytes).toString('base64')]),
 		),

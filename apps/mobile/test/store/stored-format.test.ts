@@ -27,7 +27,11 @@ vi.mock('@/services/secret', () => ({
 	secretNamed: () => ({ read: async () => fixture.sampleKey }),
 }));
 
-async function open(records: Record<string, string>, isSealed: boolean, from = fixture) {
+async function open(
+	records: Record<string, string>,
+	isSealed: boolean,
+	from = { ...fixture, secrets: {} },
+) {
 	const files = Object.entries(from.files).map(
 		([name, bytes]) => [name, Buffer.from(bytes, 'base64')] as const,
 	);
@@ -36,6 +40,7 @@ async function open(records: Record<string, string>, isSealed: boolean, from = f
 		files: new Map(files),
 		watchers: new Set<() => void>(),
 		token: from.token,
+		secrets: new Map<string, string>(Object.entries(from.secrets)),
 	};
 	const offline = { http: () => Promise.reject(new Error('Offline')) };
 	const phone = createTestDevice(offline, { disk, services: isSealed ? { cipher } : {} });
@@ -92,6 +97,7 @@ test.each([
 	expect(shown(phone).filter(({ isPending }) => isPending)).toMatchObject([
 		{ text: 'Sample: queued, блины 🥞', photoPaths: [`kept:${Object.keys(stored.files)[0]}`] },
 	]);
+	expect(textsOf(shown(phone, 'private'))).toContain('Sample: sealed');
 	expect(selectRefused(state)).toMatchObject([{ text: 'Sample: refused' }]);
 	const draft = phone.runtime.account().drafts.get('sample', z.unknown());
 	expect(draft).toEqual({ text: 'Sample: a draft' });
