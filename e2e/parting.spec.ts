@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
+import { uploadSample } from '@journal/server/test/sample-photo';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { expect, expectAccessible, shots, stored, test } from './support';
+import { expect, expectAccessible, review, shots, stored, test } from './support';
 import { button } from './support/journal';
 
 const dayKey = '2026-12-24';
@@ -14,7 +15,7 @@ const seen = (page: Page, text: string | RegExp) =>
 
 async function exportedText(page: Page, start: () => Promise<void>): Promise<string> {
 	const [download] = await Promise.all([page.waitForEvent('download'), start()]);
-	expect(download.suggestedFilename()).toMatch(/^couples-journal-[\d-]+\.zip$/);
+	expect(download.suggestedFilename()).toMatch(/^couples-journal-[\d-]+(-incomplete)?\.zip$/);
 	const files = unzipSync(await readFile(await download.path()));
 	return Object.values(files)
 		.map((bytes) => strFromU8(bytes))
@@ -87,7 +88,7 @@ test('deleting an account removes what it wrote, and the partner keeps their own
 	await expect(seen(b.page, 'Still here')).toBeVisible();
 });
 
-test('settings: the appearance is kept, export explains a failure, and sign-out warns of unsent work', async ({
+test('settings: the appearance is kept, an offline export says what it lacks, and sign-out warns of unsent work', async ({
 	server,
 	newAccount,
 	onPhone,
@@ -109,7 +110,11 @@ test('settings: the appearance is kept, export explains a failure, and sign-out 
 	await page.getByRole('slider', { name: 'Today’s mood' }).press('End');
 	await button(page, 'Settings').click();
 	await button(page, /^Export/).click();
-	await expect(seen(page, 'The file didn’t arrive')).toBeVisible();
+	await expect(seen(page, 'This export isn’t complete')).toBeVisible();
+	await shots(page, 'export-incomplete');
+	const exported = await exportedText(page, () => inDialog(page, 'Save it anyway').click());
+	expect(exported).toContain('This export is not complete');
+	expect(exported).toContain('Alex · 10');
 	await button(page, /^Sign out/).click();
 	await expect(seen(page, 'Some writing is only on this device')).toBeVisible();
 	await shots(page, 'sign-out');
@@ -120,4 +125,31 @@ test('settings: the appearance is kept, export explains a failure, and sign-out 
 	await inDialog(page, 'Erase and sign out').click();
 	await expect(button(page, 'Send me a code')).toBeVisible();
 	await expect.poll(() => stored(page)).not.toContain(a.id);
+});
+
+test('an export shows its progress, can be stopped, and fetches a photo never seen', async ({
+	server,
+	newAccount,
+	onPhone,
+}) => {
+	const { a, b } = await server.pair(await newAccount('Alex'), await newAccount('Sam'));
+	const path = await uploadSample(b);
+	await b.write({ photoPaths: [path], dayKey });
+	const { page } = await onPhone(a);
+	await page.route('**/me/export/photos/*', () => {});
+	await button(page, 'Settings').click();
+	await button(page, /^Export/).click();
+	await seen(page, 'Adding photos: 0 of 1').scrollIntoViewIfNeeded();
+	await review(page, 'export-progress');
+	await button(page, 'Stop').click();
+	await expect(button(page, 'Stop')).toHaveCount(0);
+	await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+	const [download] = await Promise.all([
+		page.waitForEvent('download'),
+		button(page, /^Export/).click(),
+	]);
+	const files = unzipSync(await readFile(await download.path()));
+	expect([...files[`photos/${path}`].subarray(0, 2)]).toEqual([0xff, 0xd8]);
+	expect(Object.keys(files)).not.toContain('MISSING.txt');
 });

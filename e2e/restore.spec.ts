@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { takeSnapshot } from '@journal/server/test/rewind';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { expect, review } from './support';
 import { button, saveEntry, shown, startEntry, test, utcToday } from './support/journal';
@@ -31,10 +32,9 @@ test('after a restore the words return, and the partner’s stay to read and exp
 
 	await button(page, 'See').click();
 	const download = page.waitForEvent('download');
-	await page.getByText('Export these words').click();
-	expect(await readFile(await (await download).path(), 'utf8')).toContain(
-		'Sam:\nFrom Sam, whose phone is lost',
-	);
+	await button(page, /^Export/).click();
+	const files = unzipSync(await readFile(await (await download).path()));
+	expect(strFromU8(files['entries.md'])).toContain('Sam\n\nFrom Sam, whose phone is lost');
 	await review(page, 'put-back');
 	await page.goBack();
 	await expect(shown(page, /went back to an earlier time/)).toHaveCount(0);

@@ -60,7 +60,7 @@ test('an American device, two names that start alike, and writing in two directi
 	await expect.poll(() => sharedEntries(me)).toHaveLength(1);
 	await expect(page.getByRole('img', { name: /^Sam’s mood/ })).toContainText('Sa');
 	await expect(page.getByRole('img', { name: /^Sofia’s mood/ })).toContainText('So');
-	await review(page, 'two-marks');
+	await shots(page, 'two-marks');
 	await me.open(`/entry/${(await sharedEntries(me))[0].id}`);
 	const [hebrew, hebrewStop, english, englishStop] = await shown(page, 'in English').evaluate(
 		(element) => {

@@ -1,26 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { authenticateAsync } from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { press, type } from './screens/gestures';
 import { openApp, server } from './screens/open-app';
 
 test('export asks for the device’s lock, then hands the file to the share sheet', async () => {
-	const download = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(undefined);
 	const { a } = await server.pair();
+	await a.call('putEntry', {
+		params: { id: randomUUID() },
+		body: { text: 'Our first snow', visibility: 'shared', dayKey: '2026-12-24' },
+	});
 	await openApp({ as: a, route: '/settings' });
 
 	jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false });
 	await press(/^Export/);
 	await waitFor(() => expect(authenticateAsync).toHaveBeenCalledTimes(1));
-	await screen.findByText(/in one ZIP file/);
-	expect(download).not.toHaveBeenCalled();
+	await screen.findByText(/try again and unlock/);
+	expect(shareAsync).not.toHaveBeenCalled();
 
 	await press(/^Export/);
 	await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-	expect(download.mock.calls[0][0]).toBe(`${server.url}/me/export`);
-	expect(jest.mocked(shareAsync).mock.calls[0][1]).toMatchObject({ mimeType: 'application/zip' });
+	const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
+	expect(uri).toMatch(/couples-journal-[\d-]+\.zip$/);
+	expect(options).toMatchObject({ mimeType: 'application/zip' });
+	const files = unzipSync(await new File(uri).bytes());
+	expect(strFromU8(files['entries.md'])).toContain('Our first snow');
 });
 
 test('a name that is too long is explained, and a good one reaches the partner', async () => {

@@ -34,6 +34,8 @@ export interface HttpRequest {
 	readonly query?: unknown;
 	readonly body?: unknown;
 	readonly timeoutMs: number;
+	/** The media type of a file. A reply of that type has its bytes as its body. */
+	readonly fileType?: string;
 	readonly onProgress?: (fraction: number) => void;
 }
 

@@ -1,6 +1,4 @@
-import axios from 'axios';
-
-import type { SharedFile } from './share-file';
+import type { GrowingFile, SharedFile } from './share-file';
 
 let offered = '';
 
@@ -8,15 +6,28 @@ export function forgetSharedFiles(): void {
 	URL.revokeObjectURL(offered);
 }
 
-async function blobOf({ content, mimeType }: SharedFile): Promise<Blob> {
-	if (typeof content === 'string') return new Blob([content], { type: mimeType });
-	const headers = { Authorization: `Bearer ${content.token}` };
-	return (await axios.get<Blob>(content.url, { headers, responseType: 'blob' })).data;
+function download(name: string, blob: Blob): void {
+	forgetSharedFiles();
+	offered = URL.createObjectURL(blob);
+	Object.assign(document.createElement('a'), { href: offered, download: name }).click();
 }
 
 /** Offers a file as a download. */
-export async function shareFile(file: SharedFile): Promise<void> {
-	forgetSharedFiles();
-	offered = URL.createObjectURL(await blobOf(file));
-	Object.assign(document.createElement('a'), { href: offered, download: file.name }).click();
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+	download(name, new Blob([content], { type: mimeType }));
+}
+
+/** Each piece becomes a Blob at once. The browser keeps those outside the page's memory. */
+export function startSharedFile(): GrowingFile {
+	let pieces: Blob[] | undefined = [];
+	return {
+		write: (bytes) => void pieces?.push(new Blob([bytes])),
+		async offer({ name, mimeType }) {
+			const whole = new Blob(pieces, { type: mimeType });
+			// A Blob that the browser had no room for fails only when it is read.
+			await whole.slice(-1).arrayBuffer();
+			download(name, whole);
+		},
+		discard: () => void (pieces = undefined),
+	};
 }

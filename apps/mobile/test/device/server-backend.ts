@@ -25,7 +25,7 @@ export function backendOf(server: TestServer): Backend {
 				headers: token ? { authorization: `Bearer ${token}` } : {},
 				payload: body as object | undefined,
 			});
-			if (response.headers['content-type'] === 'image/jpeg')
+			if (/^image|octet-stream/.test(String(response.headers['content-type'])))
 				return { status: response.statusCode, body: response.rawPayload };
 			return {
 				status: response.statusCode,

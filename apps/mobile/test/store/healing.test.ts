@@ -4,7 +4,6 @@ import { textBy } from '@journal/core';
 import { describe, expect, test } from 'vitest';
 
 import { selectCouple } from '@/store/circles/couple';
-import { onlyHereAsText } from '@/store/engine/healing/only-here';
 import { deleteEntry } from '@/store/entries/save-entry';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
@@ -15,6 +14,7 @@ import { finish, reply, startMemory } from '../../../server/src/test/reveal-step
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person } from '../../../server/src/test/test-server';
 import { useServer } from '../../../server/src/test/use-server';
+import { exportOf } from '../device/export-of';
 import {
 	copyOf,
 	deviceOf,
@@ -430,7 +430,7 @@ test('the words of an account and a circle that the server has forgotten stay, t
 	expect(selectCouple(stateOf(mine))).toMatchObject({ circleId, isReadOnly: true });
 	expect(shown(mine).find(({ text }) => text === 'Shared')?.authorId).toBe(reborn.id);
 	expect(textsOf(selectRefused(stateOf(mine)))).toEqual(['Written offline']);
-	expect(onlyHereAsText(stateOf(mine))).toContain('From the partner');
+	expect((await exportOf(mine)).texts['entries.md']).toContain('From the partner');
 
 	// A new partner gets none of it, and signing out asks first.
 	await server.pair(reborn);

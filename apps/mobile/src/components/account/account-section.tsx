@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -8,11 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { PartingSheet } from '@/components/account/parting-sheet';
+import { ExportRow } from '@/components/export/export-row';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { InlineError } from '@/components/ui/inline-error';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { useClearing } from '@/hooks/account/use-clearing';
-import { useExport } from '@/hooks/account/use-export';
 import { useSession } from '@/hooks/account/use-session';
 import { useShowCode } from '@/hooks/sealing/use-show-code';
 import { useAppSelector } from '@/hooks/use-runtime';
@@ -28,7 +26,6 @@ const DELETING = [
 export function AccountSection(): ReactNode {
 	const { me, endedSessions, deleteAccount } = useSession();
 	const { signOut, clearEnded } = useClearing();
-	const exporting = useExport();
 	const onlyHere = useAppSelector(selectOnlyHere).length;
 	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
 	const showCode = useShowCode();
@@ -43,22 +40,12 @@ export function AccountSection(): ReactNode {
 	return (
 		<TitledGroup title="Account">
 			<RowGroup>
-				<Row
-					icon={Download}
-					title="Export"
-					detail={
-						exporting.isBusy
-							? 'Gathering your journal…'
-							: 'Your writing and photos, in one ZIP file'
-					}
-					isDisabled={exporting.isBusy}
-					onPress={exporting.start}
-				/>
+				<ExportRow />
 				{onlyHere > 0 && (
 					<Row
 						icon={RotateCcw}
 						title="Only on this device"
-						detail="Words that the server lost, and the export lacks"
+						detail="Words that the server lost"
 						onPress={() => router.push('/put-back')}
 					/>
 				)}
@@ -89,7 +76,6 @@ export function AccountSection(): ReactNode {
 					onPress={() => setIsDeleting(true)}
 				/>
 			</RowGroup>
-			<InlineError message={exporting.error} />
 			{isDeleting && (
 				<PartingSheet
 					title="Delete account"

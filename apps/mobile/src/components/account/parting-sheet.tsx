@@ -2,11 +2,12 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExportStatus } from '@/components/export/export-status';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useExport } from '@/hooks/account/use-export';
+import { useExport } from '@/hooks/export/use-export';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 
@@ -59,7 +60,7 @@ export function PartingSheet({
 					isBusy={exporting.isBusy}
 					onPress={exporting.start}
 				/>
-				<InlineError message={exporting.error} />
+				<ExportStatus of={exporting} />
 				<Button
 					variant="danger"
 					label={title}

@@ -1,30 +1,15 @@
-import Download from 'lucide-react-native/icons/download';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExportRow } from '@/components/export/export-row';
 import { InnerPage } from '@/components/layout/inner-page';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { InlineError } from '@/components/ui/inline-error';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import { useToday } from '@/hooks/use-today';
-import { shareFile } from '@/services/share-file';
-import { onlyHereAsText, selectOnlyHere } from '@/store/engine/healing/only-here';
+import { selectOnlyHere } from '@/store/engine/healing/only-here';
 
 function OnlyHere({ count }: { readonly count: number }): ReactNode {
-	const { store } = useRuntime();
-	const { run, isBusy, error } = useAttempt();
-	const today = useToday();
-	const save = (): Promise<void> =>
-		shareFile({
-			name: `only-on-this-device-${today}.txt`,
-			mimeType: 'text/plain',
-			uti: 'public.plain-text',
-			content: onlyHereAsText(store.getState()),
-		});
-
 	return (
 		<TitledGroup title="Only on this device">
 			<RowGroup>
@@ -36,14 +21,8 @@ function OnlyHere({ count }: { readonly count: number }): ReactNode {
 					}
 					detail="You can still read them in your journal. Your partner’s go back when their device syncs. A circle that the server no longer knows stays here, as a past circle."
 				/>
-				<Row
-					icon={Download}
-					title="Export these words"
-					isDisabled={isBusy}
-					onPress={() => void run(save)}
-				/>
+				<ExportRow />
 			</RowGroup>
-			<InlineError message={error} />
 		</TitledGroup>
 	);
 }

@@ -1,8 +1,10 @@
-import { fillPath, type Occurrence, ROUTES } from '@journal/core';
+import { type Occurrence, ROUTES } from '@journal/core';
 
 import { useAttempt } from '@/hooks/use-attempt';
 import { useRuntime } from '@/hooks/use-runtime';
 import { shareFile } from '@/services/share-file';
+import { toOnlineOnlyError } from '@/store/engine/app-error';
+import { fileSchema } from '@/store/engine/call';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
 import { explainShareFailure } from '@/store/engine/share-failure';
 import { eventItem } from '@/store/events/event-writes';
@@ -16,12 +18,15 @@ export function useAddToCalendar({ id, date }: Occurrence): AddToCalendar {
 
 	async function add(): Promise<void> {
 		await whenItemSent(runtime, eventItem(id));
-		const { server, token } = runtime.account().credentials;
+		const file = await runtime
+			.account()
+			.call(ROUTES.getEventCalendar, { params: { id } })
+			.catch((error: unknown) => Promise.reject(toOnlineOnlyError(error)));
 		await shareFile({
 			name: `date-${date}.ics`,
 			mimeType: ROUTES.getEventCalendar.produces,
 			uti: 'com.apple.ical.ics',
-			content: { url: server + fillPath(ROUTES.getEventCalendar.path, { id }), token },
+			content: fileSchema.parse(file),
 		}).catch(explainShareFailure);
 	}
 

@@ -17,6 +17,7 @@ import { failWith, isOwnFault, UNREACHABLE, UPDATE_NEEDED, type AppError } from 
 
 const NO_CONTENT = 204;
 const TIMEOUT_MS = 15_000;
+const FILE_TIMEOUT_MS = 60_000;
 /** An upload gets extra time for its size, enough for 80 kbit/s. */
 const UPLOAD_BYTES_PER_MS = 10;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
@@ -46,6 +47,9 @@ export type UncheckedCall = <R extends Route>(
 	route: R,
 	request: RequestParts,
 ) => Promise<ResultOf<R>>;
+
+/** What `Call` resolves to for a route that produces a file. */
+export const fileSchema = z.instanceof(Uint8Array);
 
 function retryAfterOf({ retryAfter }: HttpReply, now: number): number | undefined {
 	if (!retryAfter) return undefined;
@@ -91,7 +95,10 @@ export function createCall(
 			token,
 			query,
 			body: upload?.form ?? body ?? (/^P/.test(route.method) ? {} : undefined),
-			timeoutMs: TIMEOUT_MS + Math.round((upload?.bytes ?? 0) / UPLOAD_BYTES_PER_MS),
+			fileType: route.produces,
+			timeoutMs:
+				(route.produces ? FILE_TIMEOUT_MS : TIMEOUT_MS) +
+				Math.round((upload?.bytes ?? 0) / UPLOAD_BYTES_PER_MS),
 			onProgress,
 		})
 			.catch(failWith(UNREACHABLE))

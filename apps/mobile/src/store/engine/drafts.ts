@@ -27,6 +27,8 @@ export interface Drafts {
 	/** A draft that no longer fits `schema` is left on the device, and counted as unreadable. */
 	get<Value>(key: string, schema: z.ZodType<Value>): Value | undefined;
 	keys(): string[];
+	/** Every readable draft on the device, also another browser tab's and one that it had no room for. */
+	everyOne(): Promise<{ key: string; value: unknown }[]>;
 	set(key: string, value: unknown): void;
 	/** Stores every change now. A failure is reported to the user. */
 	flush(): Promise<void>;
@@ -128,6 +130,14 @@ export function createDrafts(context: AccountContext): Drafts {
 			return undefined;
 		},
 		keys: () => drafts.map(({ key }) => key),
+		everyOne: () =>
+			inTurn(async () => {
+				const { found } = await records.list(storedDraftSchema);
+				const isHeld = (name: string, revision: string): boolean =>
+					drafts.some((draft) => draft.name === name && draft.revision === revision);
+				const others = [...found].filter(([name, { revision }]) => !isHeld(name, revision));
+				return [...drafts, ...others.map(([, draft]) => draft)];
+			}),
 		set(key, value) {
 			const draft = find(key);
 			if (draft) Object.assign(draft, { value, isDirty: true });

@@ -81,6 +81,4 @@ export const entryHealer: Healer<Entry> = {
 		return isBehind(served, held) && !(served && areAlike(held, served)) ? { keep: held } : {};
 	},
 	versions: { of: ({ version }) => version, areAlike },
-	words: ({ dayKey, authorId, text, circleId }) =>
-		circleId === null ? null : { title: 'Entry', dayKey, texts: [{ authorId, text }] },
 };

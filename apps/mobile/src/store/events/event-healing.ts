@@ -35,9 +35,4 @@ export const eventHealer: Healer<CoupleEvent> = {
 		};
 	},
 	versions: { of: ({ version }) => version, areAlike },
-	words: ({ title, date, notes, editedBy, createdBy }) => ({
-		title,
-		dayKey: date,
-		texts: notes ? [{ authorId: editedBy ?? createdBy, text: notes }] : [],
-	}),
 };

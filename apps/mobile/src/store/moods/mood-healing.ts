@@ -14,9 +14,4 @@ export const moodHealer: Healer<MoodLog> = {
 			steps: [step(moodPut, { circleId, dayKey, value, loggedAt }, { label: 'Moods' })],
 		};
 	},
-	words: ({ dayKey, userId: authorId, value }) => ({
-		title: 'Mood',
-		dayKey,
-		texts: [{ authorId, text: `${value} out of 10` }],
-	}),
 };

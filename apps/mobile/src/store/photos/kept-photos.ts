@@ -1,11 +1,20 @@
-import type { PhotoFile } from '@journal/core';
+import { isSealedPhoto, ROUTES, type PhotoFile } from '@journal/core';
 import { z } from 'zod';
 
 import type { PickedPhoto } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
-import { dropSeenPhotos, pickedPathOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
+import { fileSchema } from '@/store/engine/call';
+import {
+	dropSeenPhotos,
+	keptFileOf,
+	pickedPathOf,
+	serverFileOf,
+	serverPathOf,
+	suffixOf,
+} from '@/store/engine/photo-names';
 import { timedName, timeOfName } from '@/store/engine/records';
+import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
 
@@ -19,6 +28,10 @@ export interface KeptPhotos {
 	/** Copies a picked photo out of the system's cache. Its path then names that copy. */
 	keep(picked: PickedPhoto): Promise<PhotoFile>;
 	readonly load: LoadPhoto;
+	/** A photo at full size, if this device has it. */
+	readFull(path: string): Promise<Uint8Array | null>;
+	/** The same from the server, opened if it is sealed, and not kept. Null if it does not open. */
+	fetchFull(path: string): Promise<Uint8Array | null>;
 	/**
 	 * Removes the files that no record, write or draft names. Without `inRecords`, which must hold
 	 * the paths of all records, it removes only picked files.
@@ -46,6 +59,15 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 		keep: (picked) =>
 			copy(picked).catch(() => dropSeenPhotos(photoFiles).then(() => copy(picked))),
 		load: createPhotoLoader(context),
+		readFull: (path) => photoFiles.read(keptFileOf(path) ?? serverFileOf(path, 'full', suffix)),
+		async fetchFull(path) {
+			const bytes = fileSchema.parse(
+				await context.call(ROUTES.exportPhoto, { params: { path } }),
+			);
+			if (!isSealedPhoto(path)) return bytes;
+			const entryId = entryIdOf(context, path) ?? '';
+			return (await openSealedPhoto(context, { entryId, size: 'full' }, bytes)) ?? null;
+		},
 		async sweep(inRecords) {
 			const spare = (await ownFiles()).filter((name) => {
 				const path = serverPathOf(name);

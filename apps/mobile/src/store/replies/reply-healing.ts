@@ -57,9 +57,4 @@ export const replyHealer: Healer<Reply> = {
 		of: ({ version }) => version,
 		areAlike: (held, served) => held.text === served.text,
 	},
-	words: ({ createdAt, authorId, text }) => ({
-		title: 'Reply',
-		dayKey: createdAt.slice(0, 10),
-		texts: [{ authorId, text }],
-	}),
 };

@@ -161,16 +161,4 @@ export const revealHealer: Healer<Reveal> = {
 		of: ({ ownVersion }) => ownVersion,
 		areAlike: (held, served, userId) => textsOf(held)[userId] === textsOf(served)[userId],
 	},
-	words(held, userId) {
-		// An envelope that has not been opened keeps the partner's words out of the export too.
-		const isRead = (id: string): boolean => id === userId || held.stage === 'done';
-		const texts = Object.entries(textsOf(held)).flatMap(([authorId, text]) =>
-			text && isRead(authorId) ? { authorId, text } : [],
-		);
-		return {
-			title: topicOf(held),
-			dayKey: held.revealedOn ?? held.createdAt.slice(0, 10),
-			texts,
-		};
-	},
 };

@@ -41,12 +41,6 @@ export interface Repair<Record> {
 	readonly isChanged?: boolean;
 }
 
-export interface Words {
-	readonly title: string;
-	readonly dayKey: string;
-	readonly texts: readonly { readonly authorId: string; readonly text: string }[];
-}
-
 /** How one kind of record is put back on a server that has gone back in time. */
 export interface Healer<Record> {
 	/**
@@ -64,8 +58,6 @@ export interface Healer<Record> {
 		/** An edit that was made from one would do no harm to the other. */
 		areAlike(held: Record, served: Record, userId: string): boolean;
 	};
-	/** For the export of what only this device has. */
-	words?(held: Record, userId: string): Words | null;
 }
 
 /** Null for a kind that the server works out by itself. */

@@ -1,0 +1,98 @@
+import {
+	entryItem,
+	eventItem,
+	excerptOf,
+	insightItem,
+	LIMITS,
+	moodItem,
+	replyItem,
+	revealItem,
+	spinItem,
+	topicOf,
+	type ExportItem,
+	type ExportReader,
+	type ExportSectionName,
+} from '@journal/core';
+
+import { tableSelector } from '@/store/engine/copy/table-selector';
+import { selectEntries } from '@/store/entries/entry-selectors';
+import { selectReplies } from '@/store/replies/reply-selectors';
+import { selectReveals } from '@/store/reveals/reveal-selectors';
+import type { RootState } from '@/store/store';
+
+/** Each item is formatted only when the archive reaches it. */
+export type LazyItem = () => ExportItem;
+
+interface Section<Item> {
+	readonly table: (state: RootState) => ReadonlyMap<string, Item>;
+	readonly only?: (item: Item) => boolean;
+	/** Sorts oldest first. */
+	readonly when: (item: Item) => string;
+	readonly format: (item: Item, reader: ExportReader, state: RootState) => ExportItem;
+}
+
+type ItemsOf = (state: RootState, reader: ExportReader) => LazyItem[];
+
+function section<Item>({ table, only = () => true, when, format }: Section<Item>): ItemsOf {
+	return (state, reader) =>
+		[...table(state).values()]
+			.filter(only)
+			.map((item) => ({ item, at: when(item) }))
+			.sort((one, other) => Number(one.at > other.at) - Number(one.at < other.at))
+			.map(
+				({ item }) =>
+					() =>
+						format(item, reader, state),
+			);
+}
+
+const entries = (visibility: 'shared' | 'private'): ItemsOf =>
+	section({
+		table: selectEntries,
+		only: (entry) => entry.visibility === visibility,
+		when: ({ dayKey, createdAt }) => dayKey + createdAt,
+		format: entryItem,
+	});
+
+const reveals = (kind: 'memory' | 'question'): ItemsOf =>
+	section({
+		table: selectReveals,
+		only: (reveal) => reveal.kind === kind,
+		when: ({ createdAt }) => createdAt,
+		format: revealItem,
+	});
+
+/** What a reply stands under. */
+function headingOf(state: RootState, id: string): string | undefined {
+	const [entry, reveal] = [selectEntries(state).get(id), selectReveals(state).get(id)];
+	return entry?.circleId ? excerptOf(entry.text, LIMITS.excerpt) : reveal && topicOf(reveal);
+}
+
+/** The journal as this device's screens show it, in every circle. */
+export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
+	entries: entries('shared'),
+	'just-for-me': entries('private'),
+	memories: reveals('memory'),
+	questions: reveals('question'),
+	replies: section({
+		table: selectReplies,
+		when: ({ createdAt }) => createdAt,
+		format: (reply, reader, state) => replyItem(reply, reader, headingOf(state, reply.to)),
+	}),
+	events: section({ table: tableSelector('event'), when: ({ date }) => date, format: eventItem }),
+	roulette: section({
+		table: tableSelector('spin'),
+		when: ({ spunAt }) => spunAt,
+		format: spinItem,
+	}),
+	moods: section({
+		table: tableSelector('mood'),
+		when: ({ dayKey }) => dayKey,
+		format: moodItem,
+	}),
+	insights: section({
+		table: tableSelector('insight'),
+		when: ({ periodStart }) => periodStart,
+		format: insightItem,
+	}),
+};
