@@ -121,8 +121,8 @@ export const sidePhotoPut = defineWrite({
 	replaces: 'base',
 	isSlow: ({ photo }) => photo !== null,
 	async send({ id, circleId, photo, known }, context) {
-		// The notes name what this device has uploaded for its earlier choices.
-		const own = Object.values(context.notes);
+		// What this device has uploaded for its earlier choices.
+		const own = Object.values(context.uploads);
 		const replaces = known === undefined ? undefined : [...(known ? [known] : []), ...own];
 		const { writeId } = context.stamp;
 		const holder = { id, photos: photo ? [photo] : [], isSealed: false };
