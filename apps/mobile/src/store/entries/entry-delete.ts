@@ -30,7 +30,8 @@ export const entryDelete = defineWrite({
 	replaces: 'base',
 	send({ id }, context) {
 		const request = deleteOverSealed(id, context);
-		if (beforeOf(context)?.visibility !== 'shared') return ignoreMissing(request);
+		const before = beforeOf(context.before, context.uploads);
+		if (before?.visibility !== 'shared') return ignoreMissing(request);
 		return takeBack(request, context, { kind: 'entry', id, isDeleted: true });
 	},
 	apply: { entry: (entries, { payload }) => entries.delete(payload.id) },
