@@ -16,7 +16,8 @@ const LONG = `${TITLE}, when we missed the last train and walked home along the 
 const OTHER_SCRIPTS =
 	'مشينا على الشاطئ حتى غابت الشمس.\n今日は二人で海まで歩いた。Это был хороший день.';
 
-const toured = new Set<string>();
+/** It takes a restored server to reach this one, so restore.spec.ts reviews it. */
+const toured = new Set(['put-back']);
 
 /** A test that reviews the screens of these route files, with their sheets and dialogs. */
 function tour(routes: string[], body: Parameters<typeof awkward>[2]): void {

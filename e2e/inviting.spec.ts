@@ -65,7 +65,7 @@ test('a link leads through sign-in and a restart to the join, and on to a first 
 	}
 	await button(b.page, 'Answer and reveal').click();
 	await button(a.page, 'Open the envelope').click();
-	await expect(shown(a.page, 'Sample answer 1')).toBeVisible();
+	await expect(shown(a.page, 'Sample answer 1').first()).toBeVisible();
 	expect((await a.api.call('listQuestions')).items).toHaveLength(1);
 	await a.open();
 	await expect(a.page.getByRole('tab', { name: 'Timeline' })).toBeVisible();

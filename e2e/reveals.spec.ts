@@ -401,7 +401,7 @@ solo('two texts of 10,000 characters read at full width on a small phone', async
 	expect((await side(page, 'Sam’s letter').boundingBox())?.width).toBeCloseTo(288);
 	await shots(page, 'long-one');
 	await expectSideBySide(page, 'We stood', ['Sam', 'You had brought']);
-	await button(page, 'Read yours in full').click();
+	await button(page, 'Read in full: yours').click();
 	await expect(page.getByRole('heading', { name: 'The night ferry' })).toBeInViewport();
 	await expect(side(page, 'Your letter')).toContainText('Mine ends.');
 });

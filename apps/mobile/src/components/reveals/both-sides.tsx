@@ -52,7 +52,7 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 		>
 			{isLong(side) && (
 				<Touchable
-					aria-label={`Read ${side === 'mine' ? 'yours' : `${partner.name}’s`} in full`}
+					aria-label={`Read in full: ${side === 'mine' ? 'yours' : `${partner.name}’s`}`}
 					onPress={() => turnTo(side)}
 					className="mt-auto -mb-2 min-h-11 justify-center"
 				>
