@@ -40,6 +40,7 @@ const postgres = await startOwnPostgres(TEST_POSTGRES_BIN);
 try {
 	const env = { TEST_DATABASE_URL: postgres.url, TEST_POSTGRES_BIN };
 	tallies.push(vitest('the server on PostgreSQL', ['--project', 'server'], env));
+	tallies.push(vitest('sealing on PostgreSQL', ['apps/mobile/test/store/sealing.test.ts'], env));
 } finally {
 	await postgres.remove();
 }

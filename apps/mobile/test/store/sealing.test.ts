@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -5,22 +6,19 @@ import { join } from 'node:path';
 import { LIMITS, type PhotoSize } from '@journal/core';
 import { keyFromSecret } from '@journal/core/sealing';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
+import { createKeys } from '@/store/engine/keys';
 import { contentOf } from '@/store/entries/entry-content';
 import { privateEntrySearch } from '@/store/entries/entry-search';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, type EntryInput } from '@/store/entries/save-entry';
 import { keepAsPrivate, selectRefused } from '@/store/review/refused';
 import { enterCode, keysToShow, markSaved } from '@/store/sealing/recovery-code';
-import { selectLocked } from '@/store/sealing/sealing-selectors';
+import { selectLocked, selectUnsealable } from '@/store/sealing/sealing-selectors';
 
 import { backUp } from '../../../server/src/cli/backup';
-import {
-	ON_POSTGRES,
-	scratchFolder,
-	scratchServer,
-} from '../../../server/src/test/operations/scratch';
+import { scratchFolder, scratchServer } from '../../../server/src/test/operations/scratch';
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person, TestServer } from '../../../server/src/test/test-server';
 import { useServer } from '../../../server/src/test/use-server';
@@ -95,7 +93,10 @@ async function allThatIsKept({ ctx, logged }: TestServer): Promise<string> {
 		rows.push((await sql`select * from ${sql.table(name)}`.execute(ctx.db)).rows);
 	const files = filesIn(ctx.config.DATA_DIR);
 	const backup = scratchFolder();
-	if (!ON_POSTGRES) await backUp({ DATA_DIR: ctx.config.DATA_DIR }, backup, ctx.log);
+	const { DATA_DIR, DATABASE_URL } = ctx.config;
+	const dump = join(process.env.TEST_POSTGRES_BIN ?? '', 'pg_dump');
+	if (DATABASE_URL) execFileSync(dump, ['--file', join(backup, 'dump.sql'), DATABASE_URL]);
+	else await backUp({ DATA_DIR }, backup, ctx.log);
 	return [JSON.stringify(rows), files, filesIn(backup), logged].join();
 }
 
@@ -186,6 +187,57 @@ test('plain entries are sealed once the code is saved, through kills, and leave 
 	const [path] = shown(phone, 'private').flatMap(({ photoPaths }) => photoPaths);
 	phone.disk.files.clear();
 	expect((await photoOn(phone, path!, 'full'))?.toString('latin1')).toContain(JPEG);
+});
+
+test('an old entry whose photo cannot be had keeps it, says why, and holds back no other', async () => {
+	const { a } = await server.pair();
+	const [failing, lost] = [await uploadSample(a), await uploadSample(a)];
+	const entries = [
+		await a.write({ text: 'First', ...PRIVATE }),
+		await a.write({ text: 'Failing', ...PRIVATE, photoPaths: [failing] }),
+		await a.write({ text: 'Lost', ...PRIVATE, photoPaths: [lost] }),
+		await a.write({ text: 'Last', ...PRIVATE }),
+	];
+	await server.ctx.photos.remove(lost);
+	const phone = await newDevice(a);
+	const { photoFiles } = phone.runtime.services;
+	const { fetchBytes } = photoFiles;
+	const outage = vi
+		.spyOn(photoFiles, 'fetchBytes')
+		.mockImplementation((url) =>
+			url.includes(failing) ? Promise.reject(new Error('500')) : fetchBytes(url),
+		);
+	const plain = async () => textsOf((await listed(a)).filter((one) => !one.isSealed)).sort();
+	await saveCode(phone);
+	await phone.settle(60_000);
+	expect(await plain()).toEqual(['Failing', 'Lost']);
+	expect(selectUnsealable(stateOf(phone))).toEqual({
+		id: entries[2]!.id,
+		reason: expect.stringContaining('A photo is lost'),
+	});
+
+	outage.mockRestore();
+	await edit(
+		phone,
+		shown(phone, 'private').find(({ text }) => text === 'Lost')!,
+		{ photos: [] },
+	);
+	await phone.settle(600_000);
+	expect([await plain(), selectUnsealable(stateOf(phone))]).toEqual([[], undefined]);
+	expect((await listed(a)).flatMap(({ photoPaths }) => photoPaths)).toHaveLength(1);
+});
+
+test('a key that another tab wrote over comes back, but not one that was erased', async () => {
+	const phone = await newDevice((await server.pair()).a);
+	const { keys, credentials } = phone.runtime.account();
+	const { id } = await keys.forSealing();
+	phone.disk.secrets?.clear();
+	const otherTab = createKeys(phone.runtime.services, credentials);
+	const other = await otherTab.forSealing();
+	await keys.all();
+	expect((await otherTab.all()).map((key) => key.id)).toEqual([other.id, id]);
+	await otherTab.erase();
+	expect(await keys.all()).toEqual([]);
 });
 
 test('a device without the code keeps reading what it could, and cannot save over the seal', async () => {
@@ -382,6 +434,30 @@ describe('after the server has gone back in time', () => {
 		expect(queueOf(tablet)).toEqual([]);
 	});
 
+	test.each([
+		['its own path', (path: string) => path],
+		['its file’s name', (path: string, userId: string) => `kept:full-${path}-${userId}.jpg`],
+	])('a private photo is not put back in a shared entry that names it by %s', async (_, name) => {
+		const { a } = await server.pair();
+		const phone = await deviceOf(server, a);
+		await write(phone, { ...PRIVATE, photos: [await pickPhoto(phone)] });
+		await settle(phone);
+		const path = name(shown(phone, 'private')[0]!.photoPaths[0]!, a.id);
+		const photos = [{ path, width: 48, height: 48 }];
+		phone.network = async ({ url }, deliver) => {
+			const reply = await deliver();
+			for (const { kind, record } of url.endsWith('/sync')
+				? (Object(reply.body).items ?? [])
+				: [])
+				if (kind === 'entry' && record?.circleId) record.photos = photos;
+			return reply;
+		};
+		await rewindAround(() => a.write({ text: 'Bait' }), phone);
+		phone.setOnline(true);
+		await settle(phone);
+		expect(foundIn(await allThatWasSent(phone), [JPEG])).toEqual([]);
+	});
+
 	test('a plain entry is not sealed under a key that nobody has saved', async () => {
 		const { a } = await server.pair();
 		const borrowed = await newDevice(a);
@@ -390,6 +466,17 @@ describe('after the server has gone back in time', () => {
 		await settle(borrowed);
 		expect(textsOf(await listed(a))).toEqual(['Plain']);
 	});
+});
+
+test('a private photo is not kept under a plain path that the server gives it', async () => {
+	const phone = await deviceOf(server, (await server.pair()).a);
+	const id = randomUUID();
+	phone.network = async ({ url }, deliver) =>
+		url.endsWith('/sealed-photos') ? { status: 200, body: { path: `${id}.jpg` } } : deliver();
+	await write(phone, { ...PRIVATE, photos: [await pickPhoto(phone)] });
+	await phone.settle(60_000);
+	expect([...phone.disk.files.keys()].join()).not.toContain(id);
+	expect(selectRefused(stateOf(phone))).toMatchObject([{ photos: [{}] }]);
 });
 
 test('the API limits a ciphertext, keeps the two kinds of photo apart, and hides it from the partner', async () => {

@@ -12,6 +12,10 @@ export function isSealedPhoto(path: string): boolean {
 	return path.endsWith('.sealed');
 }
 
+// A device keeps a photo, opened, under its path, so the two kinds must never pass for each other.
+export const plainPhotoPath = photoPathField.endsWith('.jpg');
+const sealedPhotoPath = photoPathField.endsWith('.sealed');
+
 export const photoFileSchema = z.object({ path: z.string(), width: z.int(), height: z.int() });
 
 export const photoSchema = photoFileSchema.extend({
@@ -38,7 +42,7 @@ export const photoRoutes = {
 		path: '/photos',
 		summary: 'Upload a photo as the multipart field "file"',
 		consumes: 'multipart/form-data',
-		result: z.object({ path: z.string() }),
+		result: z.object({ path: plainPhotoPath }),
 	},
 	uploadSealedPhoto: {
 		...bare,
@@ -52,7 +56,7 @@ export const photoRoutes = {
 				.min(1, THUMBNAIL_MESSAGE),
 		}),
 		consumes: 'multipart/form-data',
-		result: z.object({ path: z.string() }),
+		result: z.object({ path: sealedPhotoPath }),
 	},
 	linkPhotos: {
 		...bare,

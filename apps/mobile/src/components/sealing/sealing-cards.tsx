@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FileX from 'lucide-react-native/icons/file-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -16,6 +17,7 @@ import {
 	selectHasUnsavedCode,
 	selectLocked,
 	selectPlainEntries,
+	selectUnsealable,
 } from '@/store/sealing/sealing-selectors';
 
 const entries = (count: number): string =>
@@ -48,6 +50,7 @@ export function SealingCards({ onEnterCode }: { readonly onEnterCode: () => void
 	const runtime = useRuntime();
 	const { count, damaged } = useAppSelector(selectLocked);
 	const plain = useAppSelector((state) => selectPlainEntries(state).length);
+	const unsealable = useAppSelector(selectUnsealable);
 	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
 	const isUnsaved = useAppSelector(selectHasUnsavedCode);
 	const needsFirstKey = !hasKey && plain > 0 && count === 0;
@@ -83,6 +86,16 @@ export function SealingCards({ onEnterCode }: { readonly onEnterCode: () => void
 			)}
 			{isSealing && (
 				<Banner icon={KeyRound} message={`${entries(plain)} still to be sealed.`} />
+			)}
+			{isSealing && unsealable && (
+				<Banner
+					icon={FileX}
+					message={`An entry couldn’t be sealed. ${unsealable.reason}`}
+					action={{
+						label: 'Open',
+						onPress: () => router.push(`/entry/${unsealable.id}`),
+					}}
+				/>
 			)}
 			{damaged > 0 && (
 				<Banner

@@ -73,19 +73,19 @@ export function useClearing(): Clearing {
 	): Promise<void> {
 		try {
 			const isDeleted = account.reason === 'account_deleted';
-			const keys = isDeleted ? [] : await createKeys(runtime.services, account).all();
-			// Only someone who is signed in is shown the code.
-			if (account.reason === undefined && keys.some(({ isSaved }) => !isSaved)) {
-				if (await confirm(SAVE_FIRST)) await showCode();
-				return;
-			}
 			let warnedOf = -1;
-			let unsent = await runtime.session.countUnsent(account);
-			// Another browser tab can write while the question is open.
-			while (unsent > warnedOf) {
+			// While the question is open, another tab can write, and a private entry can make the first key.
+			for (;;) {
+				const unsent = await runtime.session.countUnsent(account);
+				const keys = isDeleted ? [] : await createKeys(runtime.services, account).all();
+				// Only someone who is signed in is shown the code.
+				if (account.reason === undefined && keys.some(({ isSaved }) => !isSaved)) {
+					if (await confirm(SAVE_FIRST)) await showCode();
+					return;
+				}
+				if (unsent <= warnedOf) break;
 				if (!(await confirm(withKeyWarning(question(unsent), keys)))) return;
 				warnedOf = unsent;
-				unsent = await runtime.session.countUnsent(account);
 			}
 			await erase();
 		} catch (error) {

@@ -43,9 +43,20 @@ export function createKeys(
 ): Keys {
 	const secret = secretNamed(keysNameOf(account));
 	const inTurn = createTurns();
+	let made: HeldKey | undefined;
+
+	function write(keys: readonly HeldKey[]): Promise<void> {
+		const words = keys.map(({ code, isSaved }) => code + (isSaved ? SAVED : ''));
+		return secret.write(words.join(' ')).catch(failWith(DEVICE_STORAGE));
+	}
 
 	async function read(): Promise<HeldKey[]> {
 		const keys = parseKeys(await secret.read().catch(failWith(DEVICE_STORAGE)));
+		// Of two tabs that make a first key at once, one writes over the other's. An empty store was erased.
+		if (made && keys.length > 0 && !keys.some(({ id }) => id === made?.id)) {
+			keys.push(made);
+			await write(keys);
+		}
 		onRead(keys);
 		return keys;
 	}
@@ -53,8 +64,7 @@ export function createKeys(
 	async function add(added: readonly HeldKey[]): Promise<void> {
 		const byId = new Map((await read()).map((key) => [key.id, key]));
 		for (const key of added) if (!byId.get(key.id)?.isSaved) byId.set(key.id, key);
-		const words = [...byId.values()].map(({ code, isSaved }) => code + (isSaved ? SAVED : ''));
-		await secret.write(words.join(' ')).catch(failWith(DEVICE_STORAGE));
+		await write([...byId.values()]);
 	}
 
 	async function forSealing(): Promise<HeldKey> {
@@ -65,9 +75,9 @@ export function createKeys(
 	/** It is read back, so that nothing is sealed under a key that the store did not keep. */
 	async function make(): Promise<HeldKey> {
 		await add([{ ...keyFromSecret(random.bytes(SECRET_BYTES)), isSaved: false }]);
-		const [key] = await read();
-		if (!key) throw DEVICE_STORAGE;
-		return key;
+		[made] = await read();
+		if (!made) throw DEVICE_STORAGE;
+		return made;
 	}
 
 	return {

@@ -1,16 +1,17 @@
-import { ROUTES } from '@journal/core';
+import { ROUTES, type RecordOf } from '@journal/core';
 
 import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { isOwnFault, isRefusal, toAppError } from '@/store/engine/app-error';
 import { backoffMs } from '@/store/engine/backoff';
 import type { Uploads } from '@/store/engine/outbox/stored-write';
+import { sessionChanged } from '@/store/engine/session/session-slice';
 import { entryItem } from '@/store/entries/entry-put';
 import { withPhotos } from '@/store/photos/upload-photos';
 import type { AppStore } from '@/store/store';
 
 import { putSealed } from './put-sealed';
-import { selectPlainEntries } from './sealing-selectors';
+import { selectPlainEntries, versionKey } from './sealing-selectors';
 
 /** Between two entries, so that the person's own writing is not kept waiting. */
 const PAUSE_MS = 50;
@@ -23,10 +24,10 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 	const { call, services } = account;
 	/** Versions that are sealed already, or that cannot be until they change or the app restarts. */
 	const passed = new Set<string>();
-	const markOf = ({ id, version }: { id: string; version?: number }): string =>
-		`${id} ${version}`;
-	/** The photos that are uploaded for the entry in hand. */
-	let inHand: { readonly id: string; readonly uploads: Uploads } | undefined;
+	/** Entries that are tried again after the others, so that one bad photo holds back no more. */
+	const deferred = new Set<string>();
+	/** The photos that have been uploaded for each entry. */
+	const uploads = new Map<string, Uploads>();
 	let failures = 0;
 	let cancel: Cancel | undefined;
 
@@ -37,8 +38,8 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 		const context = {
 			account,
 			call,
-			uploads: inHand?.id === id ? inHand.uploads : {},
-			saveUploads: async (uploads: Uploads) => void (inHand = { id, uploads }),
+			uploads: uploads.get(id) ?? {},
+			saveUploads: async (done: Uploads) => void uploads.set(id, done),
 			reportProgress: () => undefined,
 		};
 		await withPhotos({ id, photos: entry.photos, isSealed: true }, context, (photos) =>
@@ -46,19 +47,22 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 		);
 	}
 
-	function next(): { id: string; version?: number } | undefined {
+	function next(): RecordOf<'entry'> | undefined {
 		const state = store.getState();
 		const { session, copy, outbox } = state;
 		const isCalm = copy.isWhole && !copy.isCatchingUp && !session.isOffline;
 		if (!isCalm || !session.keys.some(({ isSaved }) => isSaved)) return undefined;
-		return selectPlainEntries(state).find(
-			(entry) =>
-				!passed.has(markOf(entry)) &&
-				!copy.differences.some(({ id }) => id === entry.id) &&
-				!outbox.writes.some(
-					({ item, status }) => item === entryItem(entry.id) && status !== 'refused',
-				),
-		);
+		const isDue = (entry: RecordOf<'entry'>): boolean =>
+			!passed.has(versionKey(entry)) &&
+			!copy.differences.some(({ id }) => id === entry.id) &&
+			!outbox.writes.some(
+				({ item, status }) => item === entryItem(entry.id) && status !== 'refused',
+			);
+		const plain = selectPlainEntries(state);
+		const entry = plain.find((one) => !deferred.has(one.id) && isDue(one));
+		if (entry) return entry;
+		deferred.clear();
+		return plain.find(isDue);
 	}
 
 	/** Resolves to how long to wait before the next. */
@@ -69,10 +73,19 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 			await sealOne(entry.id);
 		} catch (thrown) {
 			const error = toAppError(thrown);
-			if (!isRefusal(error) && !isOwnFault(error))
+			if (!isRefusal(error) && !isOwnFault(error)) {
+				deferred.add(entry.id);
 				return error.retryAfterMs ?? backoffMs(++failures, services.random);
+			}
+			// Otherwise it was changed or deleted meanwhile, which the next sync will show.
+			if (error.code !== 'stale' && error.code !== 'not_found') {
+				const { sealingFaults } = store.getState().session;
+				const faults = { ...sealingFaults, [versionKey(entry)]: error.message };
+				account.dispatch(sessionChanged({ sealingFaults: faults }));
+			}
 		}
-		passed.add(markOf(entry));
+		passed.add(versionKey(entry));
+		uploads.delete(entry.id);
 		failures = 0;
 		return PAUSE_MS;
 	}

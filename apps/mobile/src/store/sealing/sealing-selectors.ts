@@ -14,6 +14,18 @@ export const selectPlainEntries = createSelector([selectStoredPrivate], (entries
 	entries.filter(({ isSealed }) => !isSealed),
 );
 
+export const versionKey = ({ id, version }: { id: string; version?: number }): string =>
+	`${id} ${version}`;
+
+/** A plain entry that stays so until its author has dealt with it. */
+export const selectUnsealable = createSelector(
+	[selectPlainEntries, (state: RootState) => state.session.sealingFaults],
+	(entries, faults) => {
+		const entry = entries.find((one) => faults[versionKey(one)]);
+		return entry && { id: entry.id, reason: faults[versionKey(entry)] };
+	},
+);
+
 export interface Locked {
 	/** How many entries wait for a code, and the ids of their keys. */
 	readonly count: number;

@@ -1,7 +1,8 @@
-import type { RecordOf, SyncItem } from '@journal/core';
+import { plainPhotoPath, type RecordOf, type SyncItem } from '@journal/core';
 import { isLocked, keepReadable, keyIdIn, openEntry, type Key } from '@journal/core/sealing';
 
 import type { AccountContext } from '@/store/engine/account-context';
+import { UPDATE_NEEDED } from '@/store/engine/app-error';
 import { recordOf } from '@/store/engine/copy/months';
 
 /** Screens get a turn after this many entries. */
@@ -14,9 +15,27 @@ export interface Opener {
 	openAgain(items: () => readonly SyncItem[]): Promise<SyncItem[]>;
 }
 
+const hasCiphertext = (record: unknown): boolean => Object(record).ciphertext !== undefined;
+
 function lockedIn({ kind, record }: SyncItem): RecordOf<'entry'> | undefined {
-	const isSealed = kind === 'entry' && Object(record).ciphertext !== undefined;
+	const isSealed = kind === 'entry' && hasCiphertext(record);
 	return (isSealed && recordOf('entry', record)) || undefined;
+}
+
+function namesOnlyPlainPhotos(value: unknown): boolean {
+	if (typeof value !== 'object' || value === null) return true;
+	return Object.entries(value).every(([name, inner]) =>
+		name === 'path' ? plainPhotoPath.safeParse(inner).success : namesOnlyPlainPhotos(inner),
+	);
+}
+
+/**
+ * A server could name a private photo in a record that it can read, and then say that it has lost
+ * that record. Putting it back would upload the photo opened.
+ */
+function requirePlainPhotos({ kind, record }: SyncItem): void {
+	const isPlain = kind === 'reveal' || (kind === 'entry' && !hasCiphertext(record));
+	if (isPlain && !namesOnlyPlainPhotos(record)) throw UPDATE_NEEDED;
 }
 
 /** What the copy keeps when `item` arrives in place of `old`. */
@@ -34,6 +53,7 @@ export function createOpener({ keys, services, getState }: AccountContext): Open
 		let held: Key[] | undefined;
 		let count = 0;
 		for (const item of items) {
+			requirePlainPhotos(item);
 			const sealed = lockedIn(item);
 			if (!sealed) {
 				opened.push(item);

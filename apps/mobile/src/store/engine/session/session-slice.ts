@@ -46,6 +46,8 @@ export interface SessionState {
 	/** The keys of Just for me that this device has, without their secrets. */
 	readonly keys: readonly { readonly id: string; readonly isSaved: boolean }[];
 	readonly isCodeShown: boolean;
+	/** Why a plain private entry could not be sealed, by its id and version. */
+	readonly sealingFaults: Readonly<Record<string, string>>;
 }
 
 export const NO_ACCOUNT = {
@@ -56,6 +58,7 @@ export const NO_ACCOUNT = {
 	unreadableCount: 0,
 	keys: [],
 	isCodeShown: false,
+	sealingFaults: {},
 } as const;
 
 const initialState: SessionState = {
