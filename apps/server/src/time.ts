@@ -41,3 +41,6 @@ export function timesWithin(stored: string, now: Date, windowMs: number): number
 		.map(Number)
 		.filter((time) => isWithin(new Date(time).toISOString(), theLast(windowMs, now)));
 }
+
+/** UTC+14, where each day begins first. */
+export const EARLIEST_ZONE = 'Etc/GMT-14';

@@ -19,9 +19,9 @@ import { feed } from './migrations/0013-feed';
 import { browsers } from './migrations/0014-browsers';
 import { promptsAndSearch } from './migrations/0015-prompts-and-search';
 import { sealing } from './migrations/0016-sealing';
-import { replies } from './migrations/0018-replies';
-import { sidePhotos } from './migrations/0019-side-photos';
-import { memoryDays } from './migrations/0030-memory-days';
+import { replies } from './migrations/0017-replies';
+import { sidePhotos } from './migrations/0018-side-photos';
+import { memoryDays } from './migrations/0019-memory-days';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -42,9 +42,9 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0014-browsers': browsers,
 	'0015-prompts-and-search': promptsAndSearch,
 	'0016-sealing': sealing,
-	'0018-replies': replies,
-	'0019-side-photos': sidePhotos,
-	'0030-memory-days': memoryDays,
+	'0017-replies': replies,
+	'0018-side-photos': sidePhotos,
+	'0019-memory-days': memoryDays,
 };
 
 /** Up to and including `lastStep`, if one is named. */

@@ -13,7 +13,7 @@ import {
 import type { Context } from '../../context';
 import type { CircleRow, Db, MoodRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { MINUTE_MS } from '../../time';
+import { EARLIEST_ZONE, MINUTE_MS } from '../../time';
 import { isPremium, readersOf } from '../circles/access';
 import { findCircle, findUsers, lockCircle } from '../circles/circle-queries';
 import { moodsBetween } from '../moods/mood-queries';
@@ -32,8 +32,6 @@ import {
 import { duePeriods, setPending, settlePending, type CirclePeriod } from './period-queries';
 import type { PeriodKey } from './tables';
 
-/** Where every day starts first. */
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
 const BATCH = 10;
 const RETRY_MS = MINUTE_MS;
 

@@ -19,6 +19,7 @@ import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
+import { EARLIEST_ZONE } from '../../time';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
 import type { Erasure } from '../feature';
 import { notify } from '../notices/notify';
@@ -29,9 +30,6 @@ import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
 import { addPair, changePair, committedTexts, eraseOwnWords, findPairs } from './reveal-queries';
-
-/** Where each day begins first. */
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
