@@ -13,11 +13,11 @@ export function watchOtherTabs(_listener: (key: string) => void): Cancel {
 }
 
 /** Calls back when the network comes, goes or changes. */
-export function watchNetwork(listener: () => void): Cancel {
+export function watchNetwork(listener: (isConnected: boolean) => void): Cancel {
 	let last: string | undefined;
 	return NetInfo.addEventListener(({ type, isConnected }) => {
 		const network = `${type} ${isConnected}`;
-		if (last !== undefined && last !== network) listener();
+		if (last !== undefined && last !== network) listener(isConnected !== false);
 		last = network;
 	});
 }

@@ -14,8 +14,8 @@ export function watchOtherTabs(listener: (key: string) => void): Cancel {
 	return listen(['storage'], ({ key }) => key !== null && listener(key));
 }
 
-export function watchNetwork(listener: () => void): Cancel {
-	return listen(['online', 'offline'], listener);
+export function watchNetwork(listener: (isConnected: boolean) => void): Cancel {
+	return listen(['online', 'offline'], ({ type }) => listener(type === 'online'));
 }
 
 export function watchForeground(listener: (isInFront: boolean) => void): Cancel {

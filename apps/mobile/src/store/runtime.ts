@@ -61,7 +61,8 @@ export interface Runtime {
 	/** Throws an AppError while nobody is signed in. */
 	account(): Account;
 	start(): Promise<void>;
-	wake(): void;
+	/** Without a network the app is offline at once, until a request gets through. */
+	wake(isConnected?: boolean): void;
 	/** The app may be about to end. */
 	sleep(): Promise<void>;
 }
@@ -261,7 +262,8 @@ export function createRuntime(services: DeviceServices): Runtime {
 					show({ status: 'signed-out' });
 					reportStorageFailure(error);
 				}),
-		wake() {
+		wake(isConnected = true) {
+			if (account && !isConnected) show({ isOffline: true });
 			show({ timeZone: services.clock.timeZone() });
 			account?.wake();
 			void inTurn(async () => signOuts.send());
