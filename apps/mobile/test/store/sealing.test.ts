@@ -496,3 +496,26 @@ test('the API limits a ciphertext, keeps the two kinds of photo apart, and hides
 	const body = { text: 'Over it', ...PRIVATE, dayKey: '2027-03-10', baseVersion };
 	expect(await a.outcome('putEntry', { params, body })).toBe('409 conflict');
 });
+
+test('a crossed edit of an old entry keeps its photo, also when it is settled before the next sync', async () => {
+	const { a } = await server.pair();
+	const body = { ...PRIVATE, text: 'First', photoPaths: [await uploadSample(a)] };
+	const { id } = await a.write(body);
+	const phone = await deviceOf(server, a);
+	const { network } = phone;
+	phone.network = (request, deliver) =>
+		request.url.includes('/sync') ? Promise.reject(new Error('Lost')) : deliver();
+	await a.write({ ...body, text: 'First\nElsewhere', baseVersion: 1 }, id);
+	await edit(phone, shown(phone, 'private')[0]!, { text: 'Here\nFirst' });
+
+	for (const isLast of [false, true]) {
+		await phone.settle(120_000);
+		await selectRefused(stateOf(phone))[0]!.resend!.run(phone.runtime);
+		if (!isLast) phone.network = network;
+	}
+	await settle(phone);
+
+	const [entry] = await onServer(a, 'private');
+	expect(entry?.text).toBe('Here\nFirst\nElsewhere');
+	expect(entry?.photos).toHaveLength(1);
+});

@@ -38,7 +38,7 @@ export interface UnsentEntry {
 
 export function unsentEntry(state: RootState, write: Write<EntryPayload>): UnsentEntry {
 	const { openCircleId, isPremium } = selectCouple(state);
-	const { payload, notes: uploads } = write;
+	const { payload } = write;
 	const shown = selectEntries(state).get(payload.id);
 	const visibility = visibilityOf(
 		narrowestAudience(
@@ -57,7 +57,11 @@ export function unsentEntry(state: RootState, write: Write<EntryPayload>): Unsen
 
 	const current = editable(shown);
 	const theirs = contentOf(current);
-	const before = write.base === current.base ? theirs : beforeOf(write.before, write.notes);
+	// A photo that was uploaded again to be sealed or shared is still the one that the entry has.
+	const uploads = Object.fromEntries(
+		Object.entries(write.notes).filter(([path]) => !current.photoPaths.includes(path)),
+	);
+	const before = write.base === current.base ? theirs : beforeOf(write.before, uploads);
 	const merged = mergeEntry(before, asUploaded(payload, uploads), theirs);
 	// The server removes uploads that no entry has, so mine go back to the files on this device.
 	const photos = merged.photos.flatMap((photo) =>
