@@ -500,12 +500,12 @@ test('the API limits a ciphertext, keeps the two kinds of photo apart, and hides
 test('a crossed edit of an old entry keeps its photo, also when it is settled before the next sync', async () => {
 	const { a } = await server.pair();
 	const body = { ...PRIVATE, text: 'First', photoPaths: [await uploadSample(a)] };
-	const { id } = await a.write(body);
+	const { id, version } = await a.write(body);
 	const phone = await deviceOf(server, a);
 	const { network } = phone;
 	phone.network = (request, deliver) =>
 		request.url.includes('/sync') ? Promise.reject(new Error('Lost')) : deliver();
-	await a.write({ ...body, text: 'First\nElsewhere', baseVersion: 1 }, id);
+	await a.write({ ...body, text: 'First\nElsewhere', baseVersion: version }, id);
 	await edit(phone, shown(phone, 'private')[0]!, { text: 'Here\nFirst' });
 
 	for (const isLast of [false, true]) {
