@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, review, test } from './support';
 import { addEvent, DATES, inDays } from './support/dates';
+import { pressEscape } from './support/escape';
 import { button, entryField, pickPhotos, saveEntry, shown, utcToday } from './support/journal';
 import { jpegFile } from './support/photo-files';
 
@@ -51,7 +52,7 @@ async function raise(page: Page, opener: string | RegExp, title: string | RegExp
 
 async function peek(page: Page, opener: string | RegExp, title: string | RegExp, name: string) {
 	await raise(page, opener, title, name);
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	await expect(page.getByRole('dialog', { name: title })).toBeHidden();
 }
 
@@ -149,7 +150,7 @@ tour(['(tabs)/together', 'memory/[id]'], async ({ couple: { a, b } }) => {
 	await see(page, 'One moment, two sides', 'd2-memories-empty');
 	await raise(page, 'New memory', 'New memory', 'd3-new-memory');
 	await peek(page, /^Date:/, 'When was it?', 'd4-memory-date');
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	const memory = await startMemory(a.api, TITLE);
 	await see(page, 'Waiting for you', 'd5-memories');
 	await button(page, /Waiting for you/).click();
@@ -190,7 +191,7 @@ tour(['event/[id]', 'roulette'], async ({ couple: { a, b } }) => {
 	await raise(page, 'New date', 'New plan', 'f2-new-plan');
 	await peek(page, /^Date:/, 'Which day?', 'f3-plan-day');
 	await peek(page, /^Time:/, 'What time?', 'f4-plan-time');
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	const plan = await addEvent(b, { title: TITLE, notes: OTHER_SCRIPTS });
 	const start = { kind: 'anniversary', recursYearly: true, isStart: true } as const;
 	await addEvent(b, { ...start, title: TITLE, date: inDays(-1800) });

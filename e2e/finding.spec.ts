@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, shots } from './support';
 import { button, openTab, shown, test, utcToday } from './support/journal';
+import { expectInOrder } from './support/order';
 
 const LONG = `${'We walked and talked about nothing much. '.repeat(120)}At last, the lighthouse.`;
 
@@ -73,16 +74,16 @@ test('offline, one search finds memories, plans and a day, by person and by kind
 
 	await context.setOffline(true);
 	await page.getByRole('searchbox').fill('ferry?');
-	await expect(page.getByTestId('match')).toHaveText(['Ferry', 'ferry', 'ferry']);
+	await expectInOrder(page.getByTestId('match'), [/^Ferry$/, /^ferry$/, /^ferry$/]);
 	await expectAccessible(page);
 	await shots(page, 'search-everything');
 	await button(page, 'Written by Sam').click();
-	await expect(results(page)).toHaveText([/Ferry and chips/, /Harris/]);
+	await expectInOrder(results(page), [/Ferry and chips/, /Harris/]);
 	await button(page, 'Entries').click();
 	await expect(results(page)).toHaveText([/Harris/]);
 
 	await page.getByRole('searchbox').fill('19 March 2024');
-	await expect(results(page)).toHaveText([/Tuesday, 19 March 2024/, /Harris/]);
+	await expectInOrder(results(page), [/Tuesday, 19 March 2024/, /Harris/]);
 	await shots(page, 'search-date');
 	await results(page).first().click();
 	await expect(page).toHaveURL(/day\/2024-03-19$/);

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { expect, expectAccessible, review, shots, stored, test } from './support';
+import { pressEscape } from './support/escape';
 import { button } from './support/journal';
 
 const dayKey = '2026-12-24';
@@ -118,7 +119,7 @@ test('settings: the appearance is kept, an offline export says what it lacks, an
 	await button(page, /^Sign out/).click();
 	await expect(seen(page, 'Some writing is only on this device')).toBeVisible();
 	await shots(page, 'sign-out');
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	await expect(page.getByRole('dialog')).toHaveCount(0);
 
 	await button(page, /^Sign out/).click();

@@ -4,6 +4,7 @@ import { answer, ask, finish, startMemory } from '../apps/server/src/test/reveal
 
 import { expect, expectAccessible, openedEntries, shots, test } from './support';
 import { button, openTab, pickPhotos, shown } from './support/journal';
+import { expectInOrder } from './support/order';
 import { jpegFile } from './support/photo-files';
 
 const inDialog = (page: Page, name: string) =>
@@ -429,7 +430,7 @@ solo(
 		await expect(button(page, 'Date: Mon 4 May 2026')).toBeVisible();
 		await button(page, 'Close').click();
 		await expect(page.getByRole('tab', { name: 'Memories, 2 waiting' })).toBeVisible();
-		await expect(button(page, /August 2026/)).toContainText([
+		await expectInOrder(button(page, /August 2026/), [
 			titles[1],
 			titles[3],
 			titles[2],

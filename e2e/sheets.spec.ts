@@ -1,5 +1,6 @@
 import { expect } from './support';
 import { DATES } from './support/dates';
+import { pressEscape } from './support/escape';
 import { button, test } from './support/journal';
 
 test('a sheet over a sheet is the only dialog, and gives the focus back', async ({ me }) => {
@@ -9,7 +10,7 @@ test('a sheet over a sheet is the only dialog, and gives the focus back', async 
 	await button(page, /^Date:/).click();
 	await expect(page.getByRole('dialog')).toHaveAccessibleName('Which day?');
 	await expect(button(page, 'Save')).toHaveCount(0);
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	await expect(page.getByRole('dialog')).toHaveAccessibleName('New plan');
 	await expect(button(page, /^Date:/)).toBeFocused();
 });

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, review, shots } from './support';
 import { DATES } from './support/dates';
+import { pressEscape } from './support/escape';
 import { button, entryField, sharedEntries, shown, startEntry, test } from './support/journal';
 
 /** Two taps on one spot, with time for the screen to change between them. */
@@ -97,7 +98,7 @@ test('an American device, two names that start alike, and writing in two directi
 			.getByText(/^(Su|Mo)$/)
 			.first(),
 	).toHaveText('Su');
-	await page.keyboard.press('Escape');
+	await pressEscape(page);
 	await button(page, /^Time:/).click();
 	await page.getByRole('radio', { name: 'Hour 12' }).click();
 	await page.getByRole('tab', { name: 'AM' }).click();
