@@ -1,4 +1,4 @@
-// The settings of a build, which docs/phone.md describes.
+// The settings of a build, which docs/hosting/phone.md describes.
 const { APP_ID, APPLE_PUSH, APPLE_TEAM_ID, GOOGLE_SERVICES_FILE, ROUTES_FOLDER } = process.env;
 
 if (APPLE_PUSH && !['true', 'false'].includes(APPLE_PUSH))

@@ -21,7 +21,7 @@ android {
 tasks.matching { it.name == 'preReleaseBuild' }.configureEach {
     doFirst {
         if (!keystorePath || !password) {
-            throw new GradleException('A release needs your own key. Set ANDROID_KEYSTORE_FILE and ANDROID_KEYSTORE_PASSWORD, as docs/phone.md says.')
+            throw new GradleException('A release needs your own key. Set ANDROID_KEYSTORE_FILE and ANDROID_KEYSTORE_PASSWORD, as docs/hosting/phone.md says.')
         }
     }
 }

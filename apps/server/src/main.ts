@@ -20,7 +20,7 @@ Settings are environment variables:
   BACKUP_DIR     Where to put a backup each night
   DATABASE_URL   Use this PostgreSQL instead of the embedded database
 
-The rest are in docs/self-hosting.md.`;
+The rest are in docs/hosting/self-hosting.md.`;
 
 // Whatever any command writes is its owner's alone.
 process.umask(0o077);

@@ -15,7 +15,7 @@ function contactLine(email: string | undefined): string {
 	return `Write to <a href="mailto:${text}">${text}</a>.`;
 }
 
-// The short form of docs/privacy.md. Change the two together.
+// The short form of docs/guide/privacy.md. Change the two together.
 function privacyPage(contact: string | undefined): string {
 	return `<!doctype html>
 <html lang="en-GB">

@@ -1,4 +1,4 @@
-// The whole of the cryptography of Just for me. docs/privacy.md describes the format.
+// The whole of the cryptography of Just for me. docs/developing/formats.md describes the format.
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';

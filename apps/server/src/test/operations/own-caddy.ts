@@ -5,7 +5,7 @@ import { launch } from './command';
 import { freePorts } from './ports';
 import { eventually, scratchFolder } from './scratch';
 
-const GUIDE = new URL('../../../../../docs/household-server.md', import.meta.url);
+const GUIDE = new URL('../../../../../docs/hosting/household-server.md', import.meta.url);
 
 /** Keeps Caddy on loopback, with certificates of its own that it installs nowhere. */
 const CONFINED = `{
