@@ -1,4 +1,5 @@
 export * from './edits';
 export * from './milestones';
 export * from './occurrences';
+export * from './plan-days';
 export * from './roulette';

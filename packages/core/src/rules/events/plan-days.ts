@@ -1,0 +1,26 @@
+import { isDayKey, shiftDay, weekdayOf } from '../day-keys';
+
+export type AgainIn = 'week' | 'month';
+
+/** Weeks begin on Monday here whatever the region, so that both partners mean the same days. */
+function dayOfWeek(today: string, weeksAhead: number, weekday: number): string {
+	return shiftDay(today, 7 * weeksAhead + weekday - weekdayOf(today));
+}
+
+/** Saturday and Sunday. */
+export function thisWeekend(today: string): [string, string] {
+	return [dayOfWeek(today, 0, 5), dayOfWeek(today, 0, 6)];
+}
+
+export function nextWeeksFriday(today: string): string {
+	return dayOfWeek(today, 1, 4);
+}
+
+/** The same weekday in the week after today's, or the same date in the month after, or its last. */
+export function dayAgain(past: string, again: AgainIn, today: string): string {
+	if (again === 'week') return dayOfWeek(today, 1, weekdayOf(past));
+	const month = shiftDay(`${today.slice(0, 8)}01`, 31).slice(0, 8);
+	const sameDate = month + past.slice(8);
+	if (isDayKey(sameDate)) return sameDate;
+	return shiftDay(`${shiftDay(`${month}01`, 31).slice(0, 8)}01`, -1);
+}
