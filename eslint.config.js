@@ -19,6 +19,7 @@ const SERVER_FEATURES = [
 	'timeline',
 	'premium',
 	'insights',
+	'letters',
 	'entries',
 	'sealing',
 	'events',

@@ -2,6 +2,7 @@ import { meHealer } from './circles/circle-healing';
 import type { Healers } from './engine/healing/healer';
 import { entryHealer } from './entries/entry-healing';
 import { eventHealer } from './events/event-healing';
+import { letterHealer } from './letters/letter-healing';
 import { moodHealer } from './moods/mood-healing';
 import { replyHealer } from './replies/reply-healing';
 import { revealHealer } from './reveals/reveal-healing';
@@ -13,6 +14,7 @@ export const HEALERS: Healers = {
 	mood: moodHealer,
 	reveal: revealHealer,
 	reply: replyHealer,
+	letter: letterHealer,
 	event: eventHealer,
 	notices: null,
 	billing: null,

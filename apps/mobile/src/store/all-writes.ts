@@ -8,6 +8,7 @@ import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
 import { upgradePrivateSave } from './entries/upgrade-private-save';
 import { eventWrites } from './events/event-writes';
+import { letterWrites } from './letters/letter-writes';
 import { moodWrites } from './moods/mood-writes';
 import { replyWrites } from './replies/reply-writes';
 import { upgradeNoteWrite } from './replies/upgrade-notes';
@@ -22,6 +23,7 @@ const KINDS: readonly AnyWriteKind[] = [
 	...revealWrites,
 	...revealRepeats,
 	...replyWrites,
+	...letterWrites,
 	circleLeave,
 	takenBack,
 	...eventWrites,

@@ -11,6 +11,7 @@ export const FILING_DAYS: {
 	mood: ({ dayKey }) => dayKey,
 	reveal: ({ stage, revealedOn }) => (stage === 'done' ? revealedOn : null),
 	reply: ({ isNew, createdAt }) => (isNew ? null : createdAt),
+	letter: ({ isNew, openedAt, opensOn }) => (isNew || !openedAt ? null : opensOn),
 	event: ({ recursYearly, isStart, date }) => (recursYearly || isStart ? null : date),
 	spin: ({ isSeen, spunAt }) => (isSeen ? spunAt : null),
 	insight: ({ periodStart }) => periodStart,

@@ -22,6 +22,7 @@ import { sealing } from './migrations/0016-sealing';
 import { replies } from './migrations/0017-replies';
 import { sidePhotos } from './migrations/0018-side-photos';
 import { memoryDays } from './migrations/0019-memory-days';
+import { letters } from './migrations/0020-letters';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -45,6 +46,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0017-replies': replies,
 	'0018-side-photos': sidePhotos,
 	'0019-memory-days': memoryDays,
+	'0020-letters': letters,
 };
 
 /** Up to and including `lastStep`, if one is named. */

@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { AuthTables } from '../features/auth/tables';
 import type { EventTables } from '../features/events/tables';
 import type { InsightTables } from '../features/insights/tables';
+import type { LetterRow } from '../features/letters/tables';
 import type { NoticeTables } from '../features/notices/tables';
 import type { PremiumTables } from '../features/premium/tables';
 import type { ReplyRow } from '../features/replies/tables';
@@ -143,6 +144,7 @@ export interface Tables
 	photos: PhotoRow;
 	entry_photos: { entry_id: string; path: string };
 	replies: ReplyRow;
+	letters: LetterRow;
 	moods: MoodRow;
 	writes: WriteRow;
 	changes: ChangeRow;

@@ -24,6 +24,7 @@ const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
 	mood: ['moods'],
 	reveal: ['memories', 'questions'],
 	reply: ['replies'],
+	letter: ['letters'],
 	event: ['events'],
 	spin: ['events'],
 	insight: ['insights'],

@@ -47,7 +47,7 @@ export interface Erasure {
 	untilNone(remove: (tx: Tx) => Promise<readonly unknown[]>): Promise<void>;
 	/** Goes through the ids of all of the circle's rows in a table, whoever wrote them. */
 	inBatches(
-		table: 'entries' | 'reveals' | 'replies' | 'events' | 'insights',
+		table: 'entries' | 'reveals' | 'replies' | 'letters' | 'events' | 'insights',
 		work: (tx: Tx, ids: readonly string[]) => Promise<void>,
 	): Promise<void>;
 }
@@ -65,6 +65,8 @@ export interface Listeners {
 		circle: CircleRow,
 		entry: { id: string; isShared: boolean },
 	): Promise<void>;
+	/** An event was made or edited. */
+	eventSaved?(tx: Tx, circle: CircleRow, eventId: string): Promise<void>;
 	/** The viewer deleted a record that a restore has lost. No other device may bring it back. */
 	deletionLost?(tx: Tx, viewer: Viewer, record: { kind: string; id: string }): Promise<void>;
 	moodChanged?(tx: Tx, circleId: string, dayKey: string): Promise<void>;

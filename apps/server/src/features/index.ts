@@ -6,6 +6,7 @@ import { entriesFeature } from './entries';
 import { eventsFeature } from './events';
 import type { Feature } from './feature';
 import { insightsFeature } from './insights';
+import { lettersFeature } from './letters';
 import { moodsFeature } from './moods';
 import { noticesFeature } from './notices';
 import { photosFeature } from './photos';
@@ -26,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
 	revealsFeature,
 	repliesFeature,
 	eventsFeature,
+	lettersFeature,
 	moodsFeature,
 	insightsFeature,
 	premiumFeature,

@@ -44,6 +44,7 @@ export async function readRecords(client: Client): Promise<Map<string, unknown>>
 		for (const { id: to } of [...entries, ...reveals])
 			for (const reply of await everyPage(client, 'listReplies', { to }))
 				records.set(`reply ${reply.id}`, reply);
+		for (const letter of await list('listLetters')) records.set(`letter ${letter.id}`, letter);
 		for (const spin of await list('listSpins')) records.set(`spin ${spin.eventId}`, spin);
 		for (const insight of await list('listInsights'))
 			records.set(`insight ${insight.id}`, insight);

@@ -6,6 +6,7 @@ export const LIMITS = {
 	sealedText: 10_000,
 	questionText: 300,
 	replyText: 10_000,
+	letterText: 10_000,
 	title: 80,
 	eventNotes: 10_000,
 	displayName: 40,

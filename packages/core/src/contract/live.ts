@@ -11,6 +11,7 @@ export const changeKindField = z.enum([
 	'memories',
 	'questions',
 	'replies',
+	'letters',
 	'events',
 	'insights',
 ]);

@@ -8,13 +8,14 @@ export const noticeKindField = z.enum([
 	'revealed',
 	'nudge',
 	'reply',
+	'letter',
 	'roulette',
 	'sign_in',
 ]);
 
 /** What a tap on a notice or a reminder opens. */
 export const noticeTargetSchema = z.object({
-	subject: z.enum(['entry', 'memory', 'question', 'event', 'session', 'evening']),
+	subject: z.enum(['entry', 'memory', 'question', 'letter', 'event', 'session', 'evening']),
 	subjectId: z.string(),
 });
 

@@ -6,6 +6,7 @@ import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
 import { exportRoutes } from './export';
 import { insightRoutes } from './insights';
+import { letterRoutes } from './letters';
 import { moodRoutes } from './moods';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
@@ -38,6 +39,7 @@ export const ROUTES = {
 	...promptRoutes,
 	...replyRoutes,
 	...eventRoutes,
+	...letterRoutes,
 	...moodRoutes,
 	...insightRoutes,
 	...premiumRoutes,

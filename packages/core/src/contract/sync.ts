@@ -5,6 +5,7 @@ import { entrySchema } from './entries';
 import { eventSchema, spinRecordSchema } from './events';
 import { idField } from './fields';
 import { insightSchema } from './insights';
+import { letterSchema } from './letters';
 import { moodLogSchema, type MoodLog } from './moods';
 import { noticeTogglesSchema } from './notices';
 import { photoFileSchema } from './photos';
@@ -34,6 +35,7 @@ export const RECORD_SCHEMAS = {
 	mood: moodLogSchema,
 	reveal: z.discriminatedUnion('kind', [memorySchema, questionSchema]),
 	reply: replySchema,
+	letter: letterSchema,
 	event: eventSchema,
 	spin: spinRecordSchema,
 	insight: insightSchema,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { entrySchema } from './entries';
 import { eventKindField, occurrenceSchema } from './events';
 import { circleScope, dayKeyField, dayParams, pageOf, pageQuery } from './fields';
+import { letterSchema } from './letters';
 import { moodLogSchema } from './moods';
 import { memorySchema, questionSchema } from './reveals';
 import { bare, type RouteTable } from './route';
@@ -28,6 +29,8 @@ export const timelineDaySchema = z.object({
 	/** Those revealed on this day. */
 	questions: z.array(z.object({ id: z.string(), text: z.string() })),
 	events: z.array(z.object({ id: z.string(), title: z.string(), kind: eventKindField })),
+	/** Those that have opened. */
+	letters: z.array(letterSchema.pick({ id: true, authorId: true })),
 });
 
 export const daySchema = z.object({
@@ -38,6 +41,8 @@ export const daySchema = z.object({
 	memories: z.array(memorySchema),
 	questions: z.array(questionSchema),
 	events: z.array(occurrenceSchema),
+	/** Those that have opened. */
+	letters: z.array(letterSchema),
 });
 
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

@@ -8,6 +8,7 @@ export const EXPORT_SECTIONS = {
 	memories: 'Memories',
 	questions: 'Questions',
 	replies: 'Replies',
+	letters: 'Letters',
 	events: 'Dates and anniversaries',
 	roulette: 'Whose turn it was',
 	moods: 'Moods',

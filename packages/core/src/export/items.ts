@@ -1,6 +1,7 @@
 import type { CoupleEvent, SpinRecord } from '../contract/events';
 import type { ExportItem } from '../contract/export';
 import type { Insight } from '../contract/insights';
+import type { Letter } from '../contract/letters';
 import type { MoodLog } from '../contract/moods';
 import type { Reply } from '../contract/replies';
 import type { Reveal } from '../contract/reveals';
@@ -64,6 +65,17 @@ export function replyItem(reply: Reply, reader: ExportReader, heading?: string):
 		`## ${detailLine(reader.dayOf(reply.createdAt), reader.nameOf(reply.authorId))}`,
 		`In reply to ${subject}${heading ? `: “${markdownLine(heading)}”` : ''}`,
 		markdownText(reply.text),
+	]);
+}
+
+export function letterItem(letter: Letter, reader: ExportReader): ExportItem {
+	return exportItem(letter, [
+		`## ${detailLine(letter.opensOn, reader.nameOf(letter.authorId))}`,
+		detailLine(
+			`${letter.isSurprise ? 'A surprise' : 'A letter'} written on ${reader.dayOf(letter.createdAt)}`,
+			!letter.openedAt && 'has not opened',
+		),
+		markdownText(letter.text),
 	]);
 }
 

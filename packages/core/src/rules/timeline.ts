@@ -1,5 +1,6 @@
 import type { Entry } from '../contract/entries';
 import type { Occurrence } from '../contract/events';
+import type { Letter } from '../contract/letters';
 import type { MoodLog } from '../contract/moods';
 import type { Reveal } from '../contract/reveals';
 
@@ -9,10 +10,11 @@ export type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedA
 	/** The day that a memory tells of. */
 	readonly date?: string | null;
 };
+type DatedLetter = Pick<Letter, 'id' | 'opensOn' | 'createdAt'>;
 type DatedEvent = Pick<Occurrence, 'occursOn' | 'recursYearly'>;
 
 /** All that one day of a circle holds. The app keeps whole records in it, the server less. */
-export interface DayOf<AnEntry, AMood, AReveal, AnEvent> {
+export interface DayOf<AnEntry, AMood, AReveal, AnEvent, ALetter> {
 	readonly dayKey: string;
 	/** Newest first. */
 	readonly entries: AnEntry[];
@@ -22,6 +24,8 @@ export interface DayOf<AnEntry, AMood, AReveal, AnEvent> {
 	readonly questions: AReveal[];
 	/** In the order in which they were given. */
 	readonly events: AnEvent[];
+	/** Those that have opened, in the order in which they were written. */
+	readonly letters: ALetter[];
 }
 
 function compare(one: string, other: string): number {
@@ -40,6 +44,13 @@ export function firstRevealedFirst(one: DatedReveal, other: DatedReveal): number
 	return compare(one.revealedAt ?? '', other.revealedAt ?? '') || compare(one.id, other.id);
 }
 
+export function firstLetterFirst(one: DatedLetter, other: DatedLetter): number {
+	return compare(
+		one.opensOn + one.createdAt + one.id,
+		other.opensOn + other.createdAt + other.id,
+	);
+}
+
 /** The day of the reveal, and the earlier day that a memory tells of. None before the reveal. */
 export function daysShowing({ revealedOn, date }: DatedReveal): string[] {
 	if (!revealedOn) return [];
@@ -51,8 +62,8 @@ export function predatesJournal({ recursYearly, occursOn }: DatedEvent, began: s
 	return recursYearly && occursOn < began;
 }
 
-export function emptyDay(dayKey: string): DayOf<never, never, never, never> {
-	return { dayKey, entries: [], moods: [], memories: [], questions: [], events: [] };
+export function emptyDay(dayKey: string): DayOf<never, never, never, never, never> {
+	return { dayKey, entries: [], moods: [], memories: [], questions: [], events: [], letters: [] };
 }
 
 /**
@@ -64,17 +75,19 @@ export function daysOf<
 	AMood extends DatedMood,
 	AReveal extends DatedReveal,
 	AnEvent extends DatedEvent,
+	ALetter extends DatedLetter,
 >(
 	things: {
 		readonly entries: Iterable<AnEntry>;
 		readonly moods: Iterable<AMood>;
 		readonly reveals: Iterable<AReveal>;
 		readonly events: readonly AnEvent[];
+		readonly letters: readonly ALetter[];
 	},
 	began: string,
-): DayOf<AnEntry, AMood, AReveal, AnEvent>[] {
-	const days = new Map<string, DayOf<AnEntry, AMood, AReveal, AnEvent>>();
-	function dayOf(dayKey: string): DayOf<AnEntry, AMood, AReveal, AnEvent> {
+): DayOf<AnEntry, AMood, AReveal, AnEvent, ALetter>[] {
+	const days = new Map<string, DayOf<AnEntry, AMood, AReveal, AnEvent, ALetter>>();
+	function dayOf(dayKey: string): DayOf<AnEntry, AMood, AReveal, AnEvent, ALetter> {
 		const known = days.get(dayKey);
 		if (known) return known;
 		const day = emptyDay(dayKey);
@@ -88,6 +101,8 @@ export function daysOf<
 		const list = reveal.kind === 'memory' ? 'memories' : 'questions';
 		for (const dayKey of daysShowing(reveal)) dayOf(dayKey)[list].push(reveal);
 	}
+	for (const letter of [...things.letters].sort(firstLetterFirst))
+		dayOf(letter.opensOn).letters.push(letter);
 	for (const event of things.events) if (!predatesJournal(event, began)) dayOf(event.occursOn);
 	for (const event of things.events) days.get(event.occursOn)?.events.push(event);
 	for (const { entries, moods, memories, questions } of days.values()) {

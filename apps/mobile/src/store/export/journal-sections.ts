@@ -3,6 +3,7 @@ import {
 	eventItem,
 	excerptOf,
 	insightItem,
+	letterItem,
 	LIMITS,
 	moodItem,
 	replyItem,
@@ -16,6 +17,7 @@ import {
 
 import { tableSelector } from '@/store/engine/copy/table-selector';
 import { selectEntries } from '@/store/entries/entry-selectors';
+import { selectLetters } from '@/store/letters/letter-selectors';
 import { selectReplies } from '@/store/replies/reply-selectors';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
@@ -79,6 +81,7 @@ export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
 		when: ({ createdAt }) => createdAt,
 		format: (reply, reader, state) => replyItem(reply, reader, headingOf(state, reply.to)),
 	}),
+	letters: section({ table: selectLetters, when: ({ opensOn }) => opensOn, format: letterItem }),
 	events: section({ table: tableSelector('event'), when: ({ date }) => date, format: eventItem }),
 	roulette: section({
 		table: tableSelector('spin'),

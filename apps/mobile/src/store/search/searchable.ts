@@ -9,6 +9,7 @@ export const SEARCH_KINDS = [
 	{ kind: 'memory', one: 'Memory', many: 'Memories' },
 	{ kind: 'question', one: 'Question', many: 'Questions' },
 	{ kind: 'reply', one: 'Reply', many: 'Replies' },
+	{ kind: 'letter', one: 'Letter', many: 'Letters' },
 	{ kind: 'event', one: 'Date', many: 'Dates' },
 ] as const;
 

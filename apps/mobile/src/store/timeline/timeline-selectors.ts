@@ -5,11 +5,12 @@ import { selectCouple } from '@/store/circles/couple';
 import type { Shown } from '@/store/engine/outbox/write-kind';
 import { selectSharedEntries, type ShownEntry } from '@/store/entries/entry-selectors';
 import { selectOccurrencesSoFar, type OccurrenceView } from '@/store/events/event-selectors';
+import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
 import { selectCircleMoods } from '@/store/moods/mood-selectors';
 import { selectCircleReveals, type ShownReveal } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 
-export type ShownDay = DayOf<ShownEntry, Shown<'mood'>, ShownReveal, OccurrenceView>;
+export type ShownDay = DayOf<ShownEntry, Shown<'mood'>, ShownReveal, OccurrenceView, ShownLetter>;
 
 /** The day on which the circle on screen was made. Takes today and the zone. */
 export const selectBegan = createSelector(
@@ -27,10 +28,11 @@ export const selectDays = createSelector(
 		selectCircleMoods,
 		selectCircleReveals,
 		selectOccurrencesSoFar,
+		selectOpenLetters,
 		selectBegan,
 	],
-	(entries, moods, reveals, events, began): ShownDay[] =>
-		daysOf({ entries, moods, reveals, events }, began),
+	(entries, moods, reveals, events, letters, began): ShownDay[] =>
+		daysOf({ entries, moods, reveals, events, letters }, began),
 );
 
 export interface EarlierItem {

@@ -25,6 +25,7 @@ const COUNTED: readonly Counted[] = [
 	{ table: 'deleted_entries', by: 'author_id', texts: [] },
 	{ table: 'reveal_sides', by: 'user_id', texts: ['text'] },
 	{ table: 'replies', by: 'author_id', texts: ['text'] },
+	{ table: 'letters', by: 'author_id', texts: ['text'] },
 	{ table: 'moods', by: 'user_id', texts: [] },
 	{ table: 'circles', by: 'creator_id', texts: [] },
 	// Editing one item without end grows these.

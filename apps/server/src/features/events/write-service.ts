@@ -13,6 +13,7 @@ import {
 	type Couple,
 } from '../circles/access';
 import { findCircle } from '../circles/circle-queries';
+import { tellFeatures } from '../feature';
 import { recordWrite } from '../writes/write-log-service';
 
 import { announceEvent } from './event-feed';
@@ -163,6 +164,7 @@ export function putEvent(
 		else if (!(await addEvent(tx.db, { ...change, ...origin, is_deleted: 0 })))
 			throw notFound('date');
 		await recordWrite(tx, viewer, body.writeId, version);
+		await tellFeatures(tx, (on) => on.eventSaved?.(tx, circle, id));
 		if (old) announceEvent(tx, bothIds, old);
 		else tx.changed(bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);

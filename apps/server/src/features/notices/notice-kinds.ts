@@ -27,6 +27,7 @@ export const NOTICE_KINDS: Record<NoticeKind, NoticeRule> = {
 		text: (subject) =>
 			subject === 'memory' ? 'Both sides of your memory are in.' : 'Both answers are in.',
 	},
+	letter: { toggle: 'reveals', text: () => 'An envelope has arrived from your partner.' },
 	roulette: {
 		toggle: 'roulette',
 		text: () => 'The roulette has been spun. See whose turn it is.',

@@ -116,6 +116,7 @@ const SUBJECT_TABLES = {
 	entry: 'entries',
 	memory: 'reveals',
 	question: 'reveals',
+	letter: 'letters',
 	event: 'events',
 } as const;
 

@@ -22,6 +22,8 @@ export function reportTakenBack(
 		if (!isRecordKind(kind)) throw new Refusal('invalid', 'That is no kind of record.');
 		const open = await lockWriter(tx, viewer);
 		if (isDeleted) await tellFeatures(tx, (on) => on.deletionLost?.(tx, viewer, { kind, id }));
+		// Only a waiting letter can be taken back, and the partner must not learn that there was one.
+		if (kind === 'letter') return;
 		const circle = circleId ? await findCircle(tx.db, circleId) : open;
 		if (!circle || ![circle.creator_id, circle.joiner_id].includes(viewer.id)) return;
 		// Naming it twice would show that a private entry has been edited since.

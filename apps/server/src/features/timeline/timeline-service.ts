@@ -19,6 +19,7 @@ import { circleToRead } from '../circles/access';
 import { findCircle } from '../circles/circle-queries';
 import { entryDays } from '../entries/read-service';
 import { eventDays } from '../events/event-days';
+import { letterDays } from '../letters/letter-days';
 import { moodDays } from '../moods/mood-days';
 import { revealDays } from '../reveals/reveal-days';
 
@@ -50,15 +51,16 @@ export async function readTimeline(
 		until: after ? shiftDay(after[0], -1) : (query.until ?? LAST_DAY),
 		days: query.limit + 1,
 	};
-	const [circle, entries, moods, reveals] = await Promise.all([
+	const [circle, entries, moods, reveals, letters] = await Promise.all([
 		findCircle(ctx.db, circleId),
 		entryDays.inWindow(scope, window),
 		moodDays.inWindow(scope, window),
 		revealDays.inWindow(scope, window),
+		letterDays.inWindow(scope, window),
 	]);
 	const began = dayKeyAt(new Date(circle?.created_at ?? 0), viewer.timeZone);
 	const daysWith = (events: readonly Occurrence[]) =>
-		daysOf({ entries, moods, reveals, events }, began).filter(
+		daysOf({ entries, moods, reveals, events, letters }, began).filter(
 			({ dayKey }) => dayKey <= window.until,
 		);
 
@@ -79,6 +81,7 @@ export async function readTimeline(
 				memories: day.memories.map(({ id, topic }) => ({ id, title: topic })),
 				questions: day.questions.map(({ id, topic }) => ({ id, text: topic })),
 				events: day.events.map(({ id, title, kind }) => ({ id, title, kind })),
+				letters: day.letters.map(({ id, authorId }) => ({ id, authorId })),
 			};
 		},
 	);
@@ -92,14 +95,15 @@ export async function readDay(
 	const circleId = await circleToRead(ctx.db, viewer, asked);
 	if (!circleId) return emptyDay(dayKey);
 	const scope = { ctx, viewer, circleId };
-	const [entries, moods, reveals, events] = await Promise.all([
+	const [entries, moods, reveals, events, letters] = await Promise.all([
 		entryDays.onDay(scope, dayKey),
 		moodDays.onDay(scope, dayKey),
 		revealDays.onDay(scope, dayKey),
 		eventDays.onDay(scope, dayKey),
+		letterDays.onDay(scope, dayKey),
 	]);
 	reveals.sort(firstRevealedFirst);
 	const memories = reveals.filter((reveal) => reveal.kind === 'memory');
 	const questions = reveals.filter((reveal) => reveal.kind === 'question');
-	return { dayKey, entries, moods, memories, questions, events };
+	return { dayKey, entries, moods, memories, questions, events, letters };
 }
