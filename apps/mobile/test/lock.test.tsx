@@ -203,14 +203,14 @@ test('a shared draft of an entry that has since become private meets the lock', 
 	const { a, id } = await withSecret();
 	const body = { text: 'For both of us', dayKey: '2026-05-01' };
 	const put = (fields) => a.call('putEntry', { params: { id }, body: { ...body, ...fields } });
-	await put({ visibility: 'shared', baseVersion: 1 });
+	const { version } = await put({ visibility: 'shared', baseVersion: 1 });
 	const device = await openApp({ as: a, route: `/write?id=${id}` });
 	await type('Your entry', 'For both of us, and more');
 	await device.runtime.account().drafts.flush();
 	device.kill();
 	screen.unmount();
 
-	await put({ text: SECRET, visibility: 'private', baseVersion: 2 });
+	await put({ text: SECRET, visibility: 'private', baseVersion: version });
 	refuse();
 	const disk = device.disk;
 	for (const key of disk.records.keys()) if (key.includes('/copy/')) disk.records.delete(key);

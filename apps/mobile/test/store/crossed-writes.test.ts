@@ -110,7 +110,8 @@ test('a save that got through unheard is not merged a second time', async () => 
 	await phone.settle(0);
 	phone.setOnline(false);
 	await editEntry(phone, { text: 'One', mood: 5 });
-	await a.write({ text: 'Top\nOne\nSlip', mood: 7, baseVersion: 2 }, id);
+	const { version } = await a.call('getEntry', { params: { id } });
+	await a.write({ text: 'Top\nOne\nSlip', mood: 7, baseVersion: version }, id);
 	await saveBoth(phone);
 	expect(await onServer(a)).toMatchObject([{ text: 'Top\nOne', mood: 5 }]);
 });

@@ -63,7 +63,8 @@ test('an edit whose reply was lost counts as sent, also after another device bui
 	once(phone, 'PUT', loseReply);
 	await write(phone, { id, text: 'From the phone' }, { base: 1 });
 	await phone.settle(0);
-	await a.write({ text: 'From the phone, and the tablet', baseVersion: 2 }, id);
+	const { version } = await a.call('getEntry', { params: { id } });
+	await a.write({ text: 'From the phone, and the tablet', baseVersion: version }, id);
 	await phone.settle(60_000);
 	expect(queueOf(phone)).toEqual([]);
 	expect(textsOf(await onServer(a))).toEqual(['From the phone, and the tablet']);

@@ -28,7 +28,7 @@ const COUNTED: readonly Counted[] = [
 	{ table: 'letters', by: 'author_id', texts: ['text'] },
 	{ table: 'moods', by: 'user_id', texts: [] },
 	{ table: 'circles', by: 'creator_id', texts: [] },
-	// Editing one item without end grows these.
+	// Editing one item without end grows these, until they are pruned.
 	{ table: 'changes', by: 'user_id', texts: [], rowBytes: LOG_BYTES },
 	WRITE_LOG,
 	{ table: 'reveals', by: 'circle_id', texts: ['topic'] },

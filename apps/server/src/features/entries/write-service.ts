@@ -121,7 +121,7 @@ function nextRow({ ctx, now }: Tx, identity: Identity, body: Saved, old?: ShownE
 		day_key: body.ciphertext === undefined ? body.dayKey : created_at.slice(0, 10),
 		created_at,
 		updated_at: now.toISOString(),
-		version: nextVersion(ctx, old?.version),
+		version: nextVersion(ctx, old?.version, body.baseVersion),
 		mood: body.mood ?? null,
 		link_key: old && stays ? old.link_key : randomUUID(),
 		tags: old && stays && old.text === body.text ? old.tags : '[]',

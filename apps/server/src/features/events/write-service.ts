@@ -148,7 +148,7 @@ export function putEvent(
 		if (content.is_start) tx.changed(bothIds, 'event', await clearStart(tx.db, circle.id));
 
 		const now = tx.now.toISOString();
-		const version = nextVersion(ctx, old?.version);
+		const version = nextVersion(ctx, old?.version, body.baseVersion);
 		const keepsOrganiser = content.organiser_id === (old?.organiser_id ?? null);
 		const change = {
 			...content,

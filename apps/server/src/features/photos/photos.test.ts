@@ -129,9 +129,9 @@ describe('uploading', () => {
 			id,
 		);
 		expect(edited.photos).toHaveLength(4);
-		await expect(b.write({ photoPaths: paths.slice(2), baseVersion: 2 }, id)).rejects.toThrow(
-			'403',
-		);
+		await expect(
+			b.write({ photoPaths: paths.slice(2), baseVersion: edited.version }, id),
+		).rejects.toThrow('403');
 	});
 });
 

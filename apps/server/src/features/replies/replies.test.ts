@@ -66,7 +66,7 @@ test('its author edits and deletes it, and a replay changes nothing', async () =
 	expect(await b.outcome('deleteReply', { ...item, query: { baseVersion: 1 } })).toBe(
 		'409 stale',
 	);
-	expect(await listed(a, entry)).toEqual([expect.not.objectContaining({ version: 2 })]);
+	expect((await listed(a, entry)).map(({ version }) => version)).toEqual([undefined]);
 	expect([await b.outcome('deleteReply', item), await b.outcome('deleteReply', item)]).toEqual([
 		'204',
 		'204',

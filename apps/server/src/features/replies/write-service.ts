@@ -83,7 +83,7 @@ async function create(
 		subject_id: body.to,
 		state: 'open',
 		seen: 0,
-		version: nextVersion(tx.ctx),
+		version: nextVersion(tx.ctx, undefined, body.baseVersion),
 		created_at: createdAt,
 		updated_at: tx.now.toISOString(),
 		text: body.text,

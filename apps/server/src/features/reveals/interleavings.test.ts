@@ -89,6 +89,8 @@ test.each(['memory', 'question'] as const)(
 			const side = () => ({ text: '', version: 0, isIn: false });
 			const model = { kind, state: 'open', sides: [side(), side()] };
 			const sent: { who: number; action: string; text: string; baseVersion: number }[] = [];
+			// The model counts a side's versions, and the server gives each its number.
+			const numbers = [[0], [0]];
 			let seen = [await observe(a, kind, item), await observe(b, kind, item)];
 
 			for (const [index, { who, choice, earlier }] of steps.entries()) {
@@ -105,13 +107,17 @@ test.each(['memory', 'question'] as const)(
 				sent.push(request);
 
 				const { ok, isSeen } = play(model, request);
-				const { text, baseVersion } = request;
+				const { text } = request;
+				const baseVersion = numbers[request.who][request.baseVersion];
 				const response = await people[request.who].send(ROUTE[kind][request.action], {
 					...item,
 					body: request.action === 'write' ? { text, baseVersion } : undefined,
 				});
 				expect(response.statusCode < 300, response.body).toBe(ok);
 				expect(response.statusCode).toBeLessThan(500);
+				if (ok && request.action !== 'remove')
+					numbers[request.who][model.sides[request.who].version] ??=
+						response.json().ownVersion;
 
 				const before = seen;
 				seen = [await observe(a, kind, item), await observe(b, kind, item)];

@@ -21,9 +21,9 @@ describe('a memory', () => {
 		expect(waiting.perspectives).toEqual({ [a.id]: { finishedAt: expect.any(String) } });
 
 		await finish(b, item, 'Chips at midnight');
-		const { state, perspectives } = await a.call('getMemory', item);
+		const { state, perspectives, ownVersion: version } = await a.call('getMemory', item);
 		expect(state).toBe('revealed');
-		expect(perspectives[a.id]).toMatchObject({ text: 'Rain on the deck', version: 1 });
+		expect(perspectives[a.id]).toMatchObject({ text: 'Rain on the deck', version });
 		expect(perspectives[b.id]).toEqual({
 			text: 'Chips at midnight',
 			finishedAt: expect.any(String),
@@ -36,14 +36,15 @@ describe('a memory', () => {
 		const item = await startMemory(a);
 		await draft(a, item, 'From the phone', { baseVersion: 0 });
 		const tablet = await server.signIn(a.email);
-		expect((await tablet.call('getMemory', item)).perspectives[a.id]).toEqual({
+		const { perspectives, ownVersion: baseVersion } = await tablet.call('getMemory', item);
+		expect(perspectives[a.id]).toEqual({
 			text: 'From the phone',
-			version: 1,
+			version: baseVersion,
 			finishedAt: null,
 		});
-		expect(await draft(tablet, item, 'From the tablet', { baseVersion: 1 })).toBe('200');
-		expect(await draft(a, item, 'From the phone again', { baseVersion: 1 })).toBe('409 stale');
-		expect(await a.outcome('finishMemory', { ...item, body: { baseVersion: 1 } })).toBe(
+		expect(await draft(tablet, item, 'From the tablet', { baseVersion })).toBe('200');
+		expect(await draft(a, item, 'From the phone again', { baseVersion })).toBe('409 stale');
+		expect(await a.outcome('finishMemory', { ...item, body: { baseVersion } })).toBe(
 			'409 stale',
 		);
 	});

@@ -2,6 +2,7 @@ import { ERASED_PARTNER, ROUTES } from '@journal/core';
 
 import type { Feature } from '../feature';
 
+import { pruneChangesJob } from './history';
 import { readFeed } from './sync-service';
 import { reportTakenBack } from './taken-back-service';
 
@@ -10,6 +11,7 @@ export const syncFeature: Feature = {
 		signedIn(ROUTES.sync, ({ viewer, query }) => readFeed(ctx, viewer, query));
 		signedIn(ROUTES.reportTakenBack, ({ viewer, body }) => reportTakenBack(ctx, viewer, body));
 	},
+	jobs: [pruneChangesJob],
 	// The partner's device may hold words that a restore lost, which no other change names.
 	erase: ({ circleId, keeperIds, untilNone }) =>
 		untilNone(async (tx) => {

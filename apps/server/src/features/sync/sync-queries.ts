@@ -15,18 +15,32 @@ const LOGGED = ['position', 'stamp', 'kind', 'record_id'] as const;
 export function latestChange(
 	db: Db,
 	userId: string,
-	upTo?: { position: number; time: number },
+	upTo?: { position: number; time?: number },
 ): Promise<LoggedChange | undefined> {
 	const latest = changesOf(db, userId).select(LOGGED).orderBy('position', 'desc').limit(1);
 	if (!upTo) return latest.executeTakeFirst();
+	const earlier = latest.where('position', '<=', upTo.position);
+	if (upTo.time === undefined) return earlier.executeTakeFirst();
 	// A stamp begins with its time, so stamps sort by time.
-	return latest
-		.where('position', '<=', upTo.position)
-		.where('stamp', '<', `${upTo.time + 1}`)
-		.executeTakeFirst();
+	return earlier.where('stamp', '<', `${upTo.time + 1}`).executeTakeFirst();
 }
 
-/** Starts with the change at `position` itself. */
+export async function userIdsAfter(db: Db, after: string): Promise<string[]> {
+	const users = db.selectFrom('users').select('id').where('id', '>', after);
+	return (await users.orderBy('id').limit(1000).execute()).map(({ id }) => id);
+}
+
+/** Removes the changes from before `time` whose record a later change names too. */
+export async function removeSuperseded(db: Db, userId: string, time: number): Promise<void> {
+	await sql`delete from changes where user_id = ${userId} and position in (
+		select position from (
+			select position, stamp, max(position) over (partition by kind, record_id) as latest
+			from changes where user_id = ${userId}
+		) as own where position < latest and stamp < ${String(time)}
+	)`.execute(db);
+}
+
+/** Starts with the change at `position` itself, unless that has been pruned. */
 export function changesFrom(
 	db: Db,
 	userId: string,

@@ -1,8 +1,6 @@
-import type { LostSpan, QueryOf, ROUTES, SyncItem, SyncPage } from '@journal/core';
+import type { QueryOf, ROUTES, SyncItem, SyncPage } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
-import { timeOfStamp } from '../../db/change-log';
-import { raiseVersionFloor } from '../../db/versions';
 import { Refusal } from '../../refusal';
 import { readableCircles } from '../circles/circle-queries';
 import { releaseHeldTexts } from '../restores/restore-service';
@@ -10,6 +8,7 @@ import { releaseHeldTexts } from '../restores/restore-service';
 import { formatCursor, parseCursor, type Cursor } from './cursor';
 import type { Reader } from './feed-kind';
 import { placesBelow, START, urgentKeys } from './first-sync';
+import { noteLoss, wasPruned } from './history';
 import { startPage } from './page';
 import { changesFrom, latestChange, type LoggedChange } from './sync-queries';
 
@@ -33,20 +32,16 @@ async function firstCursor(ctx: Context, viewer: Viewer): Promise<Cursor> {
 /** A stamp is random, so it differs if the database went back and then passed here again. */
 async function changesAfter(ctx: Context, viewer: Viewer, from: Cursor): Promise<LoggedChange[]> {
 	const changes = await changesFrom(ctx.db, viewer.id, from.position, from.place ? 2 : PAGE + 1);
-	const known = from.position === 0 ? origin(ctx, viewer) : changes.shift();
-	if (known?.position === from.position && known.stamp === from.stamp) return changes;
+	const [first] = changes;
+	if (from.position === 0) {
+		if (from.stamp === origin(ctx, viewer).stamp) return changes;
+	} else if (first?.position === from.position) {
+		if (first.stamp === from.stamp) return changes.slice(1);
+	} else if (await wasPruned(ctx, viewer, from, first)) return changes;
 	throw new Refusal(
 		'rewound',
 		'The server has gone back to an earlier time. Sync from the start.',
 	);
-}
-
-/** Whatever was written after the restore is later than the cursor, whichever position it has. */
-async function lostSpan({ db }: Context, viewer: Viewer, lost: Cursor): Promise<LostSpan> {
-	const until = timeOfStamp(lost.stamp);
-	const kept = await latestChange(db, viewer.id, { position: lost.position, time: until });
-	const after = kept ? timeOfStamp(kept.stamp) : 0;
-	return { after: new Date(after).toISOString(), until: new Date(until).toISOString() };
 }
 
 async function readerOf({ db }: Context, { id }: Viewer): Promise<Reader> {
@@ -76,9 +71,7 @@ export async function readFeed(
 	query: QueryOf<typeof ROUTES.sync>,
 ): Promise<SyncPage> {
 	const [given, lostCursor] = [parseCursor(query.cursor), parseCursor(query.lostCursor)];
-	const lost = lostCursor ? await lostSpan(ctx, viewer, lostCursor) : undefined;
-	// The operator may not have run `after-restore`, and this device holds versions that were lost.
-	if (lost) ctx.versionFloor = await raiseVersionFloor(ctx.db, ctx.clock());
+	const lost = lostCursor ? await noteLoss(ctx, viewer, lostCursor) : undefined;
 	const from = given ?? (await firstCursor(ctx, viewer));
 	let changes = await changesAfter(ctx, viewer, from);
 	if (!query.keepSealed && (await releaseHeldTexts(ctx, viewer)))

@@ -15,9 +15,9 @@ async function settle(person: Person, ...writeIds: string[]): Promise<number | n
 test('settling tells the version that a write led to, and only its author', async () => {
 	const { a, b } = await server.pair();
 	const { id } = await a.write({ writeId: 'first' });
-	await a.write({ text: 'Edited', baseVersion: 1, writeId: 'second' }, id);
+	const edited = await a.write({ text: 'Edited', baseVersion: 1, writeId: 'second' }, id);
 	expect(await settle(a, 'first')).toBe(1);
-	expect(await settle(a, 'first', 'second', 'second', 'never-sent')).toBe(2);
+	expect(await settle(a, 'first', 'second', 'second', 'never-sent')).toBe(edited.version);
 	expect(await settle(b, 'first', 'second')).toBeNull();
 });
 
