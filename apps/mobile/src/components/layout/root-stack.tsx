@@ -25,6 +25,9 @@ const JOURNAL_SCREENS = [
 	'ask',
 	'event/[id]',
 	'roulette',
+	'letters',
+	'letter/[id]',
+	'write-letter',
 	'insight/[id]',
 ];
 

@@ -29,7 +29,7 @@ const TOGGLES: { name: keyof NoticeToggles; icon: LucideIcon; title: string; det
 		name: 'reveals',
 		icon: MailOpen,
 		title: 'Reveals',
-		detail: 'Your turn, or both sides are in',
+		detail: 'Your turn, or an envelope to open',
 	},
 	{ name: 'roulette', icon: Dices, title: 'Roulette', detail: 'When your partner spins' },
 ];

@@ -33,8 +33,8 @@ const HINGED: ViewStyle = { position: 'absolute', top: 0, left: 0, height: PAPER
 
 interface HalfProps {
 	readonly progress: SharedValue<number>;
-	/** -1 for the left of the two, 1 for the right. */
-	readonly side: -1 | 1;
+	/** -1 for the left of the two, 1 for the right, 0 for one alone. */
+	readonly side: -1 | 0 | 1;
 	readonly children: ReactNode;
 }
 
@@ -73,12 +73,12 @@ interface Props {
 	/** `waiting` is open, with only my letter in it. */
 	readonly state: 'waiting' | 'sealed' | 'opening';
 	readonly seed: string;
-	readonly me: Person;
-	readonly partner: Person;
+	/** Me and then my partner, or the author of a single letter. */
+	readonly authors: readonly [Person, Person?];
 }
 
 /** Reanimated's springs jump straight to their end when the system asks for reduced motion. */
-export function Envelope({ state, seed, me, partner }: Props): ReactNode {
+export function Envelope({ state, seed, authors: [first, second] }: Props): ReactNode {
 	const atFirst = state === 'waiting' ? 1 : 0;
 	const seal = useSharedValue(atFirst);
 	const flap = useSharedValue(atFirst);
@@ -121,12 +121,14 @@ export function Envelope({ state, seed, me, partner }: Props): ReactNode {
 				<Animated.View style={[HINGED, { top: 3 }, inside]}>
 					<RaisedFlap seed={seed} />
 				</Animated.View>
-				<Rising progress={letters} side={-1}>
-					<Letter author={me} />
+				<Rising progress={letters} side={second ? -1 : 0}>
+					<Letter author={first} />
 				</Rising>
-				<Rising progress={letters} side={1}>
-					<Letter author={partner} isMissing={state === 'waiting'} />
-				</Rising>
+				{second && (
+					<Rising progress={letters} side={1}>
+						<Letter author={second} isMissing={state === 'waiting'} />
+					</Rising>
+				)}
 				<View style={BODY}>
 					<Pocket />
 				</View>
@@ -134,10 +136,10 @@ export function Envelope({ state, seed, me, partner }: Props): ReactNode {
 					<Flap />
 				</Animated.View>
 				<Breaking progress={seal} side={-1}>
-					<SealHalf role={me.role} isLeft />
+					<SealHalf role={first.role} isLeft />
 				</Breaking>
 				<Breaking progress={seal} side={1}>
-					<SealHalf role={partner.role} isLeft={false} />
+					<SealHalf role={(second ?? first).role} isLeft={false} />
 				</Breaking>
 			</Animated.View>
 		</View>

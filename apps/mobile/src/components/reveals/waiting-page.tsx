@@ -44,7 +44,7 @@ export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNod
 				<HeldNotice item={revealItem(reveal)} />
 			</View>
 			<View className="items-center gap-3">
-				<Envelope state="waiting" seed={reveal.id} me={couple.me} partner={partner} />
+				<Envelope state="waiting" seed={reveal.id} authors={[couple.me, partner]} />
 				<Text tone="muted" className="max-w-80 text-center">
 					{mine.isPending
 						? 'Saved on this device. It opens as soon as both are in.'

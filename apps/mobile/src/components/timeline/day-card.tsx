@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { DayLetter } from '@/components/letters/letter-card';
 import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
 import { DayReveal } from '@/components/timeline/day-reveal';
@@ -73,6 +74,9 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 			))}
 			{[...day.memories, ...day.questions].map((reveal, index) => (
 				<DayReveal key={index} reveal={reveal} />
+			))}
+			{day.letters.map((letter, index) => (
+				<DayLetter key={index} letter={letter} />
 			))}
 			{day.events.length > 0 && (
 				<View className="flex-row flex-wrap gap-1.5">

@@ -10,6 +10,7 @@ import { OccurrenceCard } from '@/components/events/occurrence-card';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { TitledGroup } from '@/components/layout/titled-group';
+import { DayLetters } from '@/components/letters/letter-card';
 import { DayColumn } from '@/components/timeline/day-column';
 import { RevealCard } from '@/components/timeline/day-reveal';
 import { IconButton } from '@/components/ui/icon-button';
@@ -50,6 +51,7 @@ function DayContent({ dayKey }: { readonly dayKey: string }): ReactNode {
 					<DayColumn key={author.id} author={author} day={day} />
 				))}
 			</View>
+			<DayLetters dayKey={dayKey} />
 			<RevealGroup
 				title="Remembered"
 				reveals={day.memories.filter(({ revealedOn }) => revealedOn !== dayKey)}

@@ -1,5 +1,7 @@
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
+import { selectNewLetters } from '@/store/letters/letter-selectors';
+import { selectPlanChanges } from '@/store/letters/plan-changes';
 import { selectWaitingCounts } from '@/store/reveals/waiting';
 
 export interface TogetherBadge {
@@ -12,7 +14,12 @@ export interface TogetherBadge {
 export function useTogetherBadge(): TogetherBadge {
 	const counts = {
 		...useAppSelector(selectWaitingCounts),
-		dates: useAppSelector((state) => selectSpinsToWatch(state).length),
+		dates: useAppSelector(
+			(state) =>
+				selectSpinsToWatch(state).length +
+				selectNewLetters(state).length +
+				selectPlanChanges(state).size,
+		),
 	};
 	return {
 		count: Object.values(counts).reduce((sum, count) => sum + count),

@@ -20,6 +20,7 @@ import type { RootState } from '@/store/store';
 
 import { entryCrossing, saveOver, unsentEntry } from './entry-review';
 import { eventCrossing } from './event-review';
+import { letterCrossing } from './letter-review';
 import type { Crossing, Resend } from './outline';
 import { replyCrossing } from './reply-review';
 import { revealCrossing } from './reveal-review';
@@ -71,6 +72,7 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 		entryCrossing(state, write) ??
 		eventCrossing(state, write) ??
 		revealCrossing(state, write) ??
+		letterCrossing(state, write) ??
 		replyCrossing(state, write);
 	const ownPhotos = unsent.photos?.filter(({ path }) => keptFileOf(path)) ?? [];
 	const stays = whatStays(write);

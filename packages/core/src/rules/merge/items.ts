@@ -1,5 +1,6 @@
 import type { Place, Visibility } from '../../contract/entries';
 import type { EventFields } from '../../contract/events';
+import type { Letter } from '../../contract/letters';
 
 import { mergeText } from './lines';
 
@@ -109,4 +110,16 @@ export const mergeSide: Merge<string> = (before, mine, theirs) =>
 export const mergeWording: Merge<{ title: string; date: string }> = (before, mine, theirs) => ({
 	title: mergeTitle(before?.title, mine.title, theirs.title),
 	date: mergeField(before?.date, mine.date, theirs.date),
+});
+
+/** When it opens, and with which event, is one field. */
+export const mergeLetter: Merge<
+	Pick<Letter, 'text' | 'opensOn' | 'opensAt' | 'eventId' | 'isSurprise'>
+> = (before, mine, theirs) => ({
+	...mergeField(
+		before && { ...before, text: '' },
+		{ ...mine, text: '' },
+		{ ...theirs, text: '' },
+	),
+	text: mergeText(before?.text, mine.text, theirs.text),
 });

@@ -1,0 +1,1 @@
+export { LettersScreen as default } from '@/components/letters/letters-screen';

@@ -1,0 +1,1 @@
+export { LetterEditor as default } from '@/components/letters/letter-editor';

@@ -1,0 +1,53 @@
+import { instantOfMoment } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { InlineError } from '@/components/ui/inline-error';
+import { Text } from '@/components/ui/text';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import { useTimeZone, useToday } from '@/hooks/use-today';
+import type { ShownLetter } from '@/store/letters/letter-selectors';
+import type { LetterContent } from '@/store/letters/letter-writes';
+import { selectPlanChanges } from '@/store/letters/plan-changes';
+import { editLetter } from '@/store/letters/save-letter';
+import { letterNoun, momentLabel } from '@/utils/letter-labels';
+
+/** A letter never comes forward by itself, so its author is asked when its plan has moved or gone. */
+export function PlanChangeNotice({ letter }: { readonly letter: ShownLetter }): ReactNode {
+	const [runtime, today, zone] = [useRuntime(), useToday(), useTimeZone()];
+	const change = useAppSelector(selectPlanChanges).get(letter.id);
+	const { run, error } = useAttempt();
+	if (!change) return null;
+
+	const save = (content: Partial<LetterContent>) => () =>
+		void run(() => editLetter(runtime, letter, content));
+	const start = change.kind === 'earlier' ? change.start : undefined;
+	const hasStarted =
+		start && Date.parse(instantOfMoment(start, zone)) <= runtime.services.clock.now();
+	const subject = letter.isSurprise ? 'plan' : 'anniversary';
+	const news = start ? `has moved to ${momentLabel(start, today, zone)}` : 'was deleted';
+	return (
+		<View className="gap-3 rounded-3xl bg-default p-4">
+			<Text>
+				The {subject} {news}. Your {letterNoun(letter)} still opens{' '}
+				{momentLabel(letter, today, zone)}.
+			</Text>
+			<InlineError message={error} />
+			{start && (
+				<Button
+					size="sm"
+					label={hasStarted ? 'Open it now' : `Open it with the ${subject}`}
+					onPress={save(start)}
+				/>
+			)}
+			<Button
+				size="sm"
+				variant={start ? 'ghost' : 'primary'}
+				label="Keep its time"
+				onPress={save({ eventId: null })}
+			/>
+		</View>
+	);
+}
