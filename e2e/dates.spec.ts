@@ -60,12 +60,18 @@ test('Dates leads with today’s anniversary, and a past date becomes a memory',
 	await expect(page.getByTestId('next-up')).toContainText(/Today.*The day we met.*4 years/);
 	await expectAccessible(page);
 	await shots(page, 'dates');
-	await page
-		.getByRole('heading', { name: 'Calendar' })
-		.evaluate((title) => title.scrollIntoView());
+	await button(page, 'Calendar').click();
+	await expect(page.getByRole('dialog')).toContainText('The day we met4 years');
+	await expectAccessible(page);
 	await shots(page, 'dates-calendar');
+	await button(page, 'Close').click();
 
+	await api.write({ dayKey: past.date, text: 'Still finding popcorn in my coat.' });
+	await page.getByTestId('next-up').hover();
+	await page.mouse.wheel(0, 2000);
 	await button(page, /Late film/).click();
+	await expect(button(page, /Still finding popcorn/)).toBeVisible();
+	await expect(button(page, /^Again next week/)).toBeVisible();
 	await expect(page.getByText('Vinegar on both.')).toBeVisible();
 	await expectAccessible(page);
 	await shots(page, 'event-past');
@@ -85,6 +91,10 @@ test('Dates leads with today’s anniversary, and a past date becomes a memory',
 	await expect
 		.poll(async () => (await api.call('listMemories')).items)
 		.toMatchObject([{ title: past.title, date: past.date }]);
+	await button(page, 'Back').click();
+	await expect(page.getByRole('heading', { name: 'How you remember it' })).toBeVisible();
+	await expect(button(page, 'Write it as a memory')).toBeHidden();
+	await shots(page, 'event-remembered');
 });
 
 test('two zones: each partner sees their own time', async ({ server, newAccount, onPhone }) => {
@@ -185,10 +195,11 @@ test('2,000 dates are all there offline, in a list that recycles its rows', asyn
 	await expect.poll(() => stored(page)).toMatch(/isWhole\W+true/);
 	await cutOffApi(me);
 	await me.open(DATES);
-	await button(page, 'Show 995 more').scrollIntoViewIfNeeded();
+	await page.getByTestId('next-up').hover();
+	await page.mouse.wheel(0, 400);
 	await shots(page, 'dates-many');
-	await button(page, 'Show 995 more').click();
-	await expect(page.getByText('Sample plan 5.')).toBeVisible();
+	await button(page, 'Show all upcoming').click();
+	await expect(page.getByText('Sample plan 4.')).toBeVisible();
 	await shots(page, 'dates-all');
 	await page.mouse.move(120, 400);
 	await expect(async () => {

@@ -32,6 +32,17 @@ test.each([
 	expect(relativeDay(day, '2027-03-10')).toBe(label);
 });
 
+test.each([
+	['2025-01-07', '2027-01-06', '1 year ago'],
+	['2024-01-07', '2027-01-06', '2 years ago'],
+	['2024-01-06', '2027-01-06', '3 years ago'],
+	['2024-02-29', '2027-02-28', '3 years ago'],
+	['2027-03-02', '2028-03-01', '11 months ago'],
+	['2030-01-05', '2027-01-06', 'In 2 years'],
+])('a year counts once its date has come round: %s on %s is "%s"', (day, today, label) => {
+	expect(relativeDay(day, today)).toBe(label);
+});
+
 test('a short label names the year only when it is another', () => {
 	expect(dayLabel('2027-01-02', '2027-03-10')).toBe('2 Jan');
 	expect(dayLabel('2026-01-02', '2027-03-10')).toBe('2 Jan 2026');

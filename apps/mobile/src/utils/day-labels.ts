@@ -1,4 +1,4 @@
-import { daysBetween, twelveHourTime } from '@journal/core';
+import { daysBetween, twelveHourTime, yearsBetween } from '@journal/core';
 import { format } from 'date-fns/format';
 
 import { region } from '@/utils/region';
@@ -35,13 +35,15 @@ export function shortDay(dayKey: string, today: string): string {
 	return formatDay(dayKey, dayKey.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 }
 
-function span(days: number): string {
+/** Always rounded down, so a year is counted only once its date has come round. */
+function span(from: string, to: string): string {
 	const count = (amount: number, unit: string): string =>
 		`${amount} ${unit}${amount === 1 ? '' : 's'}`;
+	const [days, years] = [daysBetween(from, to), yearsBetween(from, to)];
+	if (years > 0) return count(years, 'year');
 	if (days < 14) return count(days, 'day');
 	if (days < 61) return count(Math.floor(days / 7), 'week');
-	if (days < 365) return count(Math.floor(days / 30.4), 'month');
-	return count(Math.floor((days + 1) / 365.25), 'year');
+	return count(Math.min(11, Math.floor(days / 30.4)), 'month');
 }
 
 /** "Today", "Yesterday", "3 days ago", "In 2 weeks" */
@@ -50,7 +52,7 @@ export function relativeDay(dayKey: string, today: string): string {
 	if (days === 0) return 'Today';
 	if (days === -1) return 'Yesterday';
 	if (days === 1) return 'Tomorrow';
-	return days < 0 ? `${span(-days)} ago` : `In ${span(days)}`;
+	return days < 0 ? `${span(dayKey, today)} ago` : `In ${span(today, dayKey)}`;
 }
 
 /** "Today", "Yesterday" or "Tomorrow", and otherwise the short date. */

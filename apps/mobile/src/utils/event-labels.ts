@@ -1,5 +1,6 @@
-import { daysBetween, type Occurrence } from '@journal/core';
+import { daysBetween, milestoneOf, type Occurrence } from '@journal/core';
 
+import { formatDay } from '@/utils/day-labels';
 import { shortName } from '@/utils/names';
 
 export function counted(amount: number, unit: string): string {
@@ -13,9 +14,30 @@ export function countdownTo(dayKey: string, today: string): string {
 	return days === 1 ? 'Tomorrow' : `In ${counted(days, 'day')}`;
 }
 
-/** Which anniversary it is: "5 years". Null for a plan, and for the day itself. */
-export function yearsLabel({ kind, years }: Pick<Occurrence, 'kind' | 'years'>): string | null {
+type Counted = Pick<Occurrence, 'kind' | 'years' | 'date' | 'isStart' | 'occursOn'>;
+
+/** Which occasion it is: "5 years" or "1,000 days". Null for a plan, and for the day itself. */
+export function yearsLabel(occurrence: Counted): string | null {
+	const { kind, years } = occurrence;
+	const days = milestoneOf(occurrence);
+	if (days) return counted(days, 'day');
 	return kind === 'anniversary' && years > 0 ? counted(years, 'year') : null;
+}
+
+const IN_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
+
+/** "Five years today" or "1,000 days today". On another day: "Five years". */
+export function occasionHeadline(occasion: Counted, today: string): string | null {
+	const label = yearsLabel(occasion)?.replace(/^\d+ /, (n) => `${IN_WORDS[+n - 1] ?? +n} `);
+	if (occasion.occursOn !== today) return label ?? null;
+	return label ? `${label} today` : 'Today’s the day';
+}
+
+/** A milestone has no title of its own, and is named by the start that it counts from. */
+export function occasionTitle(occurrence: Counted & Pick<Occurrence, 'title'>): string {
+	return milestoneOf(occurrence)
+		? `Together since ${formatDay(occurrence.date, 'd MMMM yyyy')}`
+		: occurrence.title;
 }
 
 /** "Los Angeles" for America/Los_Angeles. */

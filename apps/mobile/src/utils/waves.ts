@@ -1,7 +1,7 @@
 export const WAVE_BOX = { width: 360, height: 100 } as const;
 
 /** A number from 0 to 1 that is the same for the same text, on both phones. */
-function chance(text: string): number {
+export function chance(text: string): number {
 	let hash = 2166136261;
 	for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), 16777619);
 	return (Math.imul(hash ^ (hash >>> 15), 2246822507) >>> 0) / 2 ** 32;

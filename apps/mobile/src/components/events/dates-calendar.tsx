@@ -1,24 +1,33 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Heart from 'lucide-react-native/icons/heart';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { OccurrenceCard } from '@/components/events/occurrence-card';
-import { TitledGroup } from '@/components/layout/titled-group';
+import { openOccurrence } from '@/components/events/event-links';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { MonthCalendar } from '@/components/ui/month-calendar';
+import { Row } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useMonthOccurrences } from '@/hooks/events/use-events';
 import { useAppSelector } from '@/hooks/use-runtime';
 import type { Tone } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
-import { shortDay } from '@/utils/day-labels';
+import { clockTime, shortDay } from '@/utils/day-labels';
+import { dotted, yearsLabel } from '@/utils/event-labels';
 
-export function DatesCalendar({ onAdd }: { readonly onAdd: (date: string) => void }): ReactNode {
+interface Props {
+	readonly onAdd: (date: string) => void;
+	readonly onClose: () => void;
+}
+
+export function DatesCalendar({ onAdd, onClose }: Props): ReactNode {
 	const today = useToday();
 	const { circle, isReadOnly } = useCouple();
 	const [month, setMonth] = useState(`${today.slice(0, 8)}01`);
-	const [picked, setPicked] = useState<string | null>(null);
+	const [picked, setPicked] = useState(today);
 	const occurrences = useMonthOccurrences(month);
 	const unseen = useAppSelector(selectSpinsToWatch);
 
@@ -33,31 +42,48 @@ export function DatesCalendar({ onAdd }: { readonly onAdd: (date: string) => voi
 	}, [occurrences, unseen, circle]);
 
 	return (
-		<TitledGroup title="Calendar">
-			<Card className="p-2">
+		<Sheet isOpen title="Calendar" onClose={onClose}>
+			{/* As tall as a month of six weeks, so the arrows stay under the thumb. */}
+			<View className="-mx-2 -my-2 min-h-84">
 				<MonthCalendar
 					value={picked}
 					marks={marks}
-					onChange={(day) => setPicked(day === picked ? null : day)}
+					onChange={setPicked}
 					onMonthChange={(firstDay) => {
 						setMonth(firstDay);
-						setPicked(null);
+						setPicked(firstDay);
 					}}
 				/>
-			</Card>
+			</View>
 			{occurrences
 				.filter(({ occursOn }) => occursOn === picked)
 				.map((occurrence) => (
-					<OccurrenceCard key={occurrence.id} occurrence={occurrence} />
+					<View key={occurrence.id} className="-mx-4 -my-2">
+						<Row
+							icon={occurrence.kind === 'anniversary' ? Heart : CalendarHeart}
+							title={occurrence.title}
+							detail={dotted(
+								yearsLabel(occurrence),
+								occurrence.localTime && clockTime(occurrence.localTime),
+							)}
+							onPress={() => {
+								onClose();
+								openOccurrence(occurrence);
+							}}
+						/>
+					</View>
 				))}
-			{picked && !isReadOnly && (
+			{!isReadOnly && (
 				<Button
 					variant="secondary"
 					icon={Plus}
 					label={`Add a date on ${shortDay(picked, today)}`}
-					onPress={() => onAdd(picked)}
+					onPress={() => {
+						onClose();
+						onAdd(picked);
+					}}
 				/>
 			)}
-		</TitledGroup>
+		</Sheet>
 	);
 }

@@ -1,13 +1,14 @@
 import type { EventFields } from '@journal/core';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DatesCalendar } from '@/components/events/dates-calendar';
-import { DatesOverview, SHOWN_AT_FIRST } from '@/components/events/dates-overview';
+import { DatesOverview } from '@/components/events/dates-overview';
 import { EventSheet } from '@/components/events/event-sheet';
 import { OccurrenceCard } from '@/components/events/occurrence-card';
 import { TitledGroup } from '@/components/layout/titled-group';
+import { Button } from '@/components/ui/button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { RoundAction } from '@/components/ui/round-action';
 import { LIST_PADDING } from '@/constants/layout';
@@ -18,34 +19,51 @@ import { useReadState } from '@/hooks/use-read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectCircleEvents, type OccurrenceView } from '@/store/events/event-selectors';
 
-/** The calendar stands between what is coming and what has been. */
-const CALENDAR = 'calendar';
-type Row = OccurrenceView | typeof CALENDAR;
+/** The next one, and four under it. */
+const UPCOMING_AT_FIRST = 5;
+/** Rows are drawn this far beyond the screen, once it has been scrolled. */
+const DRAW_AHEAD = 600;
+/** The header changes height, and what is on screen must not shift to follow a row. */
+const HOLD_NO_ROW = { disabled: true };
+
+type Row = OccurrenceView | 'Upcoming' | 'show-all' | 'Past';
 
 export function DatesPane(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
 	const read = useReadState(useAppSelector(selectCircleEvents).length > 0 ? null : 'list');
-	const past = usePastOccurrences();
 	const [preset, setPreset] = useState<Partial<EventFields> | null>(null);
+	const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 	const [showsAll, setShowsAll] = useState(false);
-	const upcoming = useUpcoming();
+	const [hasScrolled, setHasScrolled] = useState(false);
+	// One more than is shown tells whether there are more.
+	const upcoming = useUpcoming(showsAll ? Infinity : UPCOMING_AT_FIRST + 1);
+	const past = usePastOccurrences();
 	// A closed circle counts down to nothing.
 	const next = isReadOnly ? undefined : upcoming[0];
-	const later = upcoming.slice(next ? 1 : 0);
-	const rows: readonly Row[] = showsAll
-		? [...later.slice(SHOWN_AT_FIRST), CALENDAR, ...past]
-		: past;
 
-	const calendar = (
-		<View className="gap-6 pt-6">
-			<DatesCalendar onAdd={(date) => setPreset({ date })} />
-			{past.length > 0 && <TitledGroup title="Past" />}
-		</View>
-	);
+	const rows = useMemo(() => {
+		const later: Row[] = upcoming.slice(next ? 1 : 0, showsAll ? undefined : UPCOMING_AT_FIRST);
+		if (later.length > 0) later.unshift('Upcoming');
+		if (!showsAll && upcoming.length > UPCOMING_AT_FIRST) later.push('show-all');
+		return past.length > 0 ? later.concat('Past', past) : later;
+	}, [upcoming, next, past, showsAll]);
 
-	function renderRow({ item }: { readonly item: Row }): ReactElement {
-		if (item === CALENDAR) return calendar;
-		return (
+	function draw({ item }: { readonly item: Row }): ReactElement {
+		if (item === 'show-all') {
+			return (
+				<Button
+					variant="ghost"
+					size="sm"
+					label="Show all upcoming"
+					onPress={() => setShowsAll(true)}
+				/>
+			);
+		}
+		return typeof item === 'string' ? (
+			<View className="pt-6">
+				<TitledGroup title={item} />
+			</View>
+		) : (
 			<View className="pt-2">
 				<OccurrenceCard occurrence={item} />
 			</View>
@@ -56,27 +74,31 @@ export function DatesPane(): ReactNode {
 		<View className="flex-1">
 			<ReadFallback read={read}>
 				<FlashList
+					testID="long-list"
 					data={rows}
-					keyExtractor={(row) => (row === CALENDAR ? row : `${row.id}:${row.occursOn}`)}
-					getItemType={(row) => (row === CALENDAR ? row : row.kind)}
-					renderItem={renderRow}
-					// The header changes height, and what is on screen must not shift to follow a past row.
-					maintainVisibleContentPosition={{ disabled: true }}
+					keyExtractor={keyOf}
+					getItemType={typeOf}
+					renderItem={draw}
+					drawDistance={hasScrolled ? DRAW_AHEAD : 0}
+					onScroll={() => setHasScrolled(true)}
+					maintainVisibleContentPosition={HOLD_NO_ROW}
 					contentContainerStyle={LIST_PADDING}
 					ListHeaderComponent={
-						<>
-							<DatesOverview
-								next={next}
-								later={later}
-								onShowAll={showsAll ? undefined : () => setShowsAll(true)}
-								onAdd={setPreset}
-							/>
-							{!showsAll && calendar}
-						</>
+						<DatesOverview
+							next={next}
+							onAdd={setPreset}
+							onCalendar={() => setIsCalendarOpen(true)}
+						/>
 					}
 				/>
 			</ReadFallback>
 			{!isReadOnly && <RoundAction label="New date" onPress={() => setPreset({})} />}
+			{isCalendarOpen && (
+				<DatesCalendar
+					onAdd={(date) => setPreset({ date })}
+					onClose={() => setIsCalendarOpen(false)}
+				/>
+			)}
 			{preset && (
 				<EventSheet
 					draftKey={eventDraftKey(`${circleId}:${preset.isStart ? 'start' : 'new'}`)}
@@ -86,4 +108,12 @@ export function DatesPane(): ReactNode {
 			)}
 		</View>
 	);
+}
+
+function keyOf(row: Row): string {
+	return typeof row === 'string' ? row : `${row.id}:${row.occursOn}`;
+}
+
+function typeOf(row: Row): string {
+	return typeof row === 'string' ? row : row.kind;
 }

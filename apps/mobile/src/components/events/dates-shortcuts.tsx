@@ -1,34 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Dices from 'lucide-react-native/icons/dices';
-import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 
 import { openRoulette } from '@/components/events/event-links';
-import { Row, RowGroup } from '@/components/ui/rows';
-import { useCouple } from '@/hooks/circles/use-couple';
+import type { Action } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 
-interface Props {
-	/** Offered until the couple have marked their start. */
-	readonly onMarkStart?: () => void;
+function Shortcut({ icon, label, onPress }: Action & { readonly icon: LucideIcon }): ReactNode {
+	return (
+		<Touchable onPress={() => onPress()} className="flex-1 items-center gap-1 py-3">
+			<Icon icon={icon} size={22} />
+			<Text variant="caption" tone="foreground" maxFontSizeMultiplier={1.2}>
+				{label}
+			</Text>
+		</Touchable>
+	);
 }
 
-export function DatesShortcuts({ onMarkStart }: Props): ReactNode {
-	const { isReadOnly } = useCouple();
+export function DatesShortcuts({ onCalendar }: { readonly onCalendar: () => void }): ReactNode {
 	return (
-		<RowGroup>
-			<Row
-				icon={Dices}
-				title="Roulette"
-				detail={isReadOnly ? 'Whose turn it was' : 'Let the wheel say whose turn it is'}
-				onPress={openRoulette}
-			/>
-			{onMarkStart && (
-				<Row
-					icon={Heart}
-					title="When did it all begin?"
-					detail="Mark your start to count your days together"
-					onPress={onMarkStart}
-				/>
-			)}
-		</RowGroup>
+		<Card className="flex-row px-1 py-0">
+			<Shortcut icon={Dices} label="Roulette" onPress={openRoulette} />
+			<Shortcut icon={CalendarDays} label="Calendar" onPress={onCalendar} />
+		</Card>
 	);
 }

@@ -10,10 +10,6 @@ export function openRoulette(eventId?: string): void {
 	router.push({ pathname: '/roulette', params: eventId ? { event: eventId } : {} });
 }
 
-export function startMemory({ title, occursOn }: Pick<Occurrence, 'title' | 'occursOn'>): void {
-	router.dismissTo({ pathname: '/together', params: { tab: 'memories', title, date: occursOn } });
-}
-
 /** With a plan's id, the idea that is picked becomes that plan. */
 export function ideasPath(planId?: string): string {
 	return planId ? `/ideas?plan=${planId}` : '/ideas';

@@ -1,5 +1,7 @@
 import {
 	isDayKey,
+	milestoneOf,
+	milestonesOf,
 	nextOccurrence,
 	occurrenceAfter,
 	occurrencesOf,
@@ -8,14 +10,16 @@ import {
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Dices from 'lucide-react-native/icons/dices';
-import Feather from 'lucide-react-native/icons/feather';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { EventDetails } from '@/components/events/event-details';
-import { openRoulette, startMemory } from '@/components/events/event-links';
+import { openRoulette } from '@/components/events/event-links';
 import { EventSheet } from '@/components/events/event-sheet';
+import { Afterwards, WriteMemoryButton } from '@/components/events/occasions/afterwards';
+import { LookBack } from '@/components/events/occasions/look-back';
+import { PlanAgain } from '@/components/events/plan-again';
 import { InnerPage } from '@/components/layout/inner-page';
 import { HeldNotice } from '@/components/outbox/held-notice';
 import { Button } from '@/components/ui/button';
@@ -37,30 +41,52 @@ import type { EventView } from '@/store/events/event-selectors';
 import { eventItem, eventPut } from '@/store/events/event-writes';
 import { deleteEvent } from '@/store/events/save-event';
 
-/** The occurrence that was tapped; after an edit has moved it, the next one or else the first. */
+/**
+ * The occurrence or milestone that was tapped. After an edit has moved it, the next occurrence or
+ * else the first.
+ */
 function useOccurrence(event: EventView | undefined, on = ''): Occurrence | undefined {
 	const [today, zone] = [useToday(), useTimeZone()];
-	if (!event) return undefined;
-	const [tapped] = isDayKey(on) ? occurrencesOf(event, { from: on, to: on }, zone) : [];
+	return useMemo(() => {
+		if (!event) return undefined;
+		const day = { from: on, to: on };
+		const [tapped] = isDayKey(on)
+			? [...occurrencesOf(event, day, zone), ...milestonesOf(event, day)]
+			: [];
+		return (
+			tapped ??
+			nextOccurrence(event, today, zone) ?? { ...event, ...occurrenceAfter(event, 0, zone) }
+		);
+	}, [event, on, today, zone]);
+}
+
+function hasPassed({ startsAt, occursOn }: Occurrence, today: string): boolean {
+	return startsAt ? Date.parse(startsAt) <= Date.now() : occursOn < today;
+}
+
+interface StoryProps {
+	readonly occurrence: Occurrence;
+	readonly canEdit: boolean;
+}
+
+/** What the journal holds about the day, once it has come. */
+function Story({ occurrence, canEdit }: StoryProps): ReactNode {
+	const { kind, occursOn } = occurrence;
+	const today = useToday();
+	const isOver = hasPassed(occurrence, today);
 	return (
-		tapped ??
-		nextOccurrence(event, today, zone) ?? { ...event, ...occurrenceAfter(event, 0, zone) }
+		<>
+			{isOver && <Afterwards occurrence={occurrence} />}
+			{isOver && kind === 'date_plan' && canEdit && <PlanAgain occurrence={occurrence} />}
+			{kind === 'anniversary' && occursOn <= today && <LookBack dayKey={occursOn} />}
+		</>
 	);
 }
 
 function NextStep({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
-	const { id, kind, organiserId, spin, occursOn, startsAt } = occurrence;
+	const { id, kind, organiserId, spin } = occurrence;
 	const today = useToday();
-	const hasPassed = startsAt ? Date.parse(startsAt) <= Date.now() : occursOn < today;
-	if (hasPassed) {
-		return (
-			<Button
-				icon={Feather}
-				label="Write it as a memory"
-				onPress={() => startMemory(occurrence)}
-			/>
-		);
-	}
+	if (hasPassed(occurrence, today)) return <WriteMemoryButton occurrence={occurrence} />;
 	if (kind !== 'date_plan' || organiserId || spin) return null;
 	return <Button icon={Dices} label="Let the wheel decide" onPress={() => openRoulette(id)} />;
 }
@@ -113,12 +139,16 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 
 	return (
 		<InnerPage
-			actions={canEdit && actions}
+			actions={canEdit && occurrence && !milestoneOf(occurrence) && actions}
 			footer={canEdit && occurrence && <NextStep occurrence={occurrence} />}
 		>
 			<HeldNotice item={eventItem(id)} />
 			<InlineError message={deleting.error} />
-			{occurrence && <EventDetails occurrence={occurrence} />}
+			{occurrence && (
+				<EventDetails occurrence={occurrence}>
+					<Story occurrence={occurrence} canEdit={canEdit} />
+				</EventDetails>
+			)}
 			{isGone && (
 				<NothingHere
 					icon={CalendarX}

@@ -1,5 +1,5 @@
 import type { Occurrence } from '@journal/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openOccurrence } from '@/components/events/event-links';
@@ -9,10 +9,14 @@ import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useToday } from '@/hooks/use-today';
 import { clockTime, formatDay, relativeDay } from '@/utils/day-labels';
-import { dotted } from '@/utils/event-labels';
+import { dotted, occasionTitle } from '@/utils/event-labels';
 
-export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
-	const { id, kind, title, occursOn, localTime } = occurrence;
+interface Props {
+	readonly occurrence: Occurrence;
+}
+
+export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: Props): ReactNode {
+	const { id, kind, occursOn, localTime } = occurrence;
 	const today = useToday();
 	const isThisYear = occursOn.slice(0, 4) === today.slice(0, 4);
 	const when = dotted(
@@ -22,7 +26,7 @@ export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence
 	);
 
 	return (
-		<Card className="p-0" onPress={() => openOccurrence(occurrence)}>
+		<Card testID="occurrence" className="p-0" onPress={() => openOccurrence(occurrence)}>
 			{kind === 'anniversary' && <WaveBanner seed={id} height={28} />}
 			<View className="flex-row items-center gap-4 p-4">
 				<View className="min-w-11 items-center">
@@ -36,7 +40,7 @@ export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence
 				</View>
 				<View className="flex-1 gap-0.5">
 					<Text variant="writing" numberOfLines={2} className="leading-[24px]">
-						{title}
+						{occasionTitle(occurrence)}
 					</Text>
 					<Text variant="caption">{when}</Text>
 					<OccurrenceBadges occurrence={occurrence} />
@@ -44,4 +48,4 @@ export function OccurrenceCard({ occurrence }: { readonly occurrence: Occurrence
 			</View>
 		</Card>
 	);
-}
+});

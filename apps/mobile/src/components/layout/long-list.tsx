@@ -31,6 +31,7 @@ interface Props<Item> extends Pick<
 	readonly searchKey?: string;
 	/** Whenever this changes, the list returns to its first row. */
 	readonly topKey?: number;
+	readonly onScroll?: (offset: number) => void;
 }
 
 function Gap(): ReactNode {
@@ -44,6 +45,7 @@ export function LongList<Item>({
 	empty,
 	searchKey,
 	topKey,
+	onScroll,
 	...rows
 }: Props<Item>): ReactNode {
 	const runtime = useRuntime();
@@ -93,9 +95,10 @@ export function LongList<Item>({
 			ItemSeparatorComponent={Gap}
 			contentContainerStyle={LIST_PADDING}
 			drawDistance={scrolledKey === searchKey ? drawDistance : 0}
-			onScroll={({ nativeEvent }) =>
-				nativeEvent.contentOffset.y > 0 && setScrolledKey(searchKey)
-			}
+			onScroll={({ nativeEvent: { contentOffset } }) => {
+				onScroll?.(contentOffset.y);
+				if (contentOffset.y > 0) setScrolledKey(searchKey);
+			}}
 			maintainVisibleContentPosition={searchKey === undefined ? STAY_AT_TOP : HOLD_NO_ROW}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"

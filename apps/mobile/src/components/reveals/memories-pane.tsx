@@ -1,5 +1,4 @@
-import { dayKeyField } from '@journal/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Mails from 'lucide-react-native/icons/mails';
 import { useState, type ReactNode } from 'react';
 
@@ -13,18 +12,11 @@ import { useToday } from '@/hooks/use-today';
 import { selectRevealList } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
-/** With `title` and `date` in the address, it opens New memory with them filled in. */
 export function MemoriesPane(): ReactNode {
 	const { isReadOnly } = useCouple();
 	const isEmpty = useAppSelector((state) => selectRevealList(state, 'memory').length === 0);
 	const today = useToday();
-	const { title, date } = useLocalSearchParams<{ title?: string; date?: string }>();
 	const [isAdding, setIsAdding] = useState(false);
-
-	function close(): void {
-		setIsAdding(false);
-		if (title) router.setParams({ title: undefined, date: undefined });
-	}
 
 	const invitation = {
 		message:
@@ -46,15 +38,12 @@ export function MemoriesPane(): ReactNode {
 			{!isReadOnly && !isEmpty && (
 				<RoundAction label="New memory" onPress={() => setIsAdding(true)} />
 			)}
-			{!isReadOnly && (isAdding || Boolean(title)) && (
+			{!isReadOnly && isAdding && (
 				<MemorySheet
-					start={{
-						title: String(title ?? ''),
-						date: dayKeyField.catch(today).parse(date),
-					}}
-					onClose={close}
+					start={{ title: '', date: today }}
+					onClose={() => setIsAdding(false)}
 					onSaved={(id) => {
-						close();
+						setIsAdding(false);
 						router.push(revealPath('memory', id));
 					}}
 				/>

@@ -1,6 +1,4 @@
 import { daysBetween } from '@journal/core';
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -8,9 +6,9 @@ import { shallowEqual } from 'react-redux';
 import { DayLetter } from '@/components/letters/letter-card';
 import { PendingMoodBadge } from '@/components/moods/pending-mood-badge';
 import { AuthorEntries } from '@/components/timeline/author-entries';
+import { DayEvents } from '@/components/timeline/day-events';
 import { DayReveal } from '@/components/timeline/day-reveal';
 import { MoodDot } from '@/components/timeline/mood-dot';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAuthors } from '@/hooks/circles/use-authors';
@@ -78,18 +76,7 @@ export const DayCard = memo(function DayCard({ day, newIds, onOpen }: Props): Re
 			{day.letters.map((letter, index) => (
 				<DayLetter key={index} letter={letter} />
 			))}
-			{day.events.length > 0 && (
-				<View className="flex-row flex-wrap gap-1.5">
-					{day.events.map(({ id, title: name, kind }) => (
-						<Badge
-							key={id}
-							icon={kind === 'anniversary' ? Heart : CalendarHeart}
-							tone="foreground"
-							label={name}
-						/>
-					))}
-				</View>
-			)}
+			<DayEvents events={day.events} />
 		</Card>
 	);
 }, isSame);

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { FirstStepsCard } from '@/components/circles/first-steps-card';
 import { DraftCards } from '@/components/entries/editor/draft-cards';
+import { OccasionToday } from '@/components/events/occasions/occasion-today';
 import { LongList } from '@/components/layout/long-list';
 import { DayCard } from '@/components/timeline/day-card';
 import { OnThisDay } from '@/components/timeline/on-this-day';
@@ -12,8 +13,10 @@ import { Today } from '@/components/timeline/today';
 import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useFirstSteps } from '@/hooks/circles/use-first-steps';
+import { useNearOccasions } from '@/hooks/events/use-events';
 import { useNewEntries } from '@/hooks/timeline/use-new-entries';
 import { useOnThisDay, useTimeline } from '@/hooks/timeline/use-timeline';
+import { useTopInView } from '@/hooks/timeline/use-top-in-view';
 import { useReadState } from '@/hooks/use-read-state';
 import { useToday } from '@/hooks/use-today';
 import type { ShownDay } from '@/store/timeline/timeline-selectors';
@@ -21,13 +24,17 @@ import type { ShownDay } from '@/store/timeline/timeline-selectors';
 /** The list holds its first visible row still. As a header, the top would give way to a new day. */
 type Row = 'top' | 'on-this-day' | ShownDay;
 
-function Top(): ReactNode {
+function Top({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode {
 	// A new couple is offered one question, not two.
 	const [firstSteps] = useFirstSteps();
+	const today = useToday();
+	const occasions = useNearOccasions().filter(({ occursOn }) => occursOn === today);
+	const leading = occasions.find(({ isStart }) => isStart) ?? occasions[0];
 	return (
-		<View className="-mb-3">
+		<View className="-mb-3" onLayout={onLayout}>
+			{leading && <OccasionToday occasion={leading} />}
 			<FirstStepsCard />
-			{!firstSteps.includes('question') && <Today />}
+			{!firstSteps.includes('question') && <Today leadingId={leading?.id} />}
 			<DraftCards visibility="shared" />
 		</View>
 	);
@@ -72,6 +79,7 @@ export function TimelineList({ until, topKey }: Props): ReactNode {
 	);
 
 	const today = useToday();
+	const top = useTopInView();
 	const isCurrent = !until && !isReadOnly;
 	const hasEarlierYears = useOnThisDay().length > 0;
 	const rows = useMemo((): readonly Row[] => {
@@ -83,7 +91,7 @@ export function TimelineList({ until, topKey }: Props): ReactNode {
 	}, [days, isCurrent, hasEarlierYears, today]);
 
 	function draw({ item }: { readonly item: Row }): ReactElement {
-		if (item === 'top') return <Top />;
+		if (item === 'top') return <Top onLayout={top.onLayout} />;
 		if (item === 'on-this-day') return <OnThisDay />;
 		return <DayCard day={item} newIds={ids} onOpen={open} />;
 	}
@@ -91,7 +99,8 @@ export function TimelineList({ until, topKey }: Props): ReactNode {
 	return (
 		<LongList
 			items={rows}
-			topKey={topKey}
+			topKey={topKey + top.returns}
+			onScroll={top.onScroll}
 			header={isCurrent && days.length === 0 ? <Top /> : undefined}
 			empty={<NoDays until={until} />}
 			keyExtractor={(row) => (typeof row === 'string' ? row : row.dayKey)}

@@ -1,4 +1,4 @@
-import { daysBetween } from '@journal/core';
+import { shiftDay } from '@journal/core';
 import { router } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Dices from 'lucide-react-native/icons/dices';
@@ -16,7 +16,7 @@ import { InlineError } from '@/components/ui/inline-error';
 import { MoodSlider } from '@/components/ui/mood-slider';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useUpcoming } from '@/hooks/events/use-events';
+import { useOccurrences } from '@/hooks/events/use-events';
 import { useMoodInput, type MoodInput } from '@/hooks/moods/use-mood-input';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
@@ -108,8 +108,13 @@ function useAsksForMood({ logged, slider }: MoodInput): boolean {
 	return isAsking;
 }
 
+interface Props {
+	/** The event that has a card of its own above this one. */
+	readonly leadingId: string | undefined;
+}
+
 /** Only what matters now. A row goes when it is done, and the card goes with the last. */
-export function Today(): ReactNode {
+export function Today({ leadingId }: Props): ReactNode {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const { height, fontScale } = useWindowDimensions();
 	const waiting = useAppSelector(selectWaitingOnMe);
@@ -117,7 +122,9 @@ export function Today(): ReactNode {
 	const hasAsked = useAppSelector((state) => selectHasAskedToday(state, today, zone));
 	const mood = useMoodInput(useCouple().circleId ?? '', today);
 	const asksForMood = useAsksForMood(mood);
-	const next = useUpcoming().find(({ occursOn }) => daysBetween(today, occursOn) <= DAYS_AHEAD);
+	const next = useOccurrences(today, shiftDay(today, DAYS_AHEAD)).find(
+		({ id }) => id !== leadingId,
+	);
 
 	const [first] = waiting;
 	const isAnyWaiting = Boolean(first ?? replyPath);

@@ -5,25 +5,27 @@ import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import {
 	selectCircleEvents,
-	selectOccurrencesSoFar,
 	selectUpcoming,
 	type OccurrenceView,
 } from '@/store/events/event-selectors';
+import { selectNearOccasions, selectPast } from '@/store/events/occasion-selectors';
 
-/** The next occurrence of each event, soonest first. */
-export function useUpcoming(): readonly OccurrenceView[] {
+/** The next occurrence of each event, soonest first, up to `limit` of them. */
+export function useUpcoming(limit = Infinity): readonly OccurrenceView[] {
 	const [today, zone] = [useToday(), useTimeZone()];
-	return useAppSelector((state) => selectUpcoming(state, today, zone));
+	return useAppSelector((state) => selectUpcoming(state, today, zone, limit));
 }
 
 /** What has been, newest first. */
 export function usePastOccurrences(): readonly OccurrenceView[] {
 	const [today, zone] = [useToday(), useTimeZone()];
-	const soFar = useAppSelector((state) => selectOccurrencesSoFar(state, today, zone));
-	return useMemo(
-		() => soFar.filter(({ occursOn }) => occursOn < today).reverse(),
-		[soFar, today],
-	);
+	return useAppSelector((state) => selectPast(state, today, zone));
+}
+
+/** The anniversaries and milestones of today and the week ahead, soonest first. */
+export function useNearOccasions(): readonly OccurrenceView[] {
+	const [today, zone] = [useToday(), useTimeZone()];
+	return useAppSelector((state) => selectNearOccasions(state, today, zone));
 }
 
 /** From one day to another, earliest first. */

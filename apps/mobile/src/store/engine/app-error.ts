@@ -66,9 +66,17 @@ export function toAppError(thrown: unknown): AppError {
 	return { ...APP_FAULT, cause: thrown };
 }
 
+const serverFaultSchema = z.object({ status: z.number().min(500) });
+
+/** For what cannot wait in the outbox. A proxy's 500 shows that the connection is not at fault. */
 export function toOnlineOnlyError(thrown: unknown): AppError {
 	const error = toAppError(thrown);
-	return error.code === 'unreachable' ? { ...error, ...NEEDS_CONNECTION } : error;
+	if (error.code !== 'unreachable') return error;
+	const status = serverFaultSchema.safeParse(error.cause).data?.status;
+	const message = status
+		? `Your server answered with an error (${status}). Try again soon.`
+		: NEEDS_CONNECTION.message;
+	return { ...error, message };
 }
 
 /** The server said no, and asking again would change nothing. */

@@ -41,10 +41,12 @@ export const selectOpenCircleEvents = createSelector(
 
 const givenToday = (_state: RootState, today: string): string => today;
 const givenZone = (_state: RootState, _today: string, zone: string): string => zone;
+const givenLimit = (_state: RootState, _today: string, _zone: string, limit: number): number =>
+	limit;
 
-/** The next occurrence of each event, soonest first. */
+/** The next occurrence of each event, soonest first. Takes today, the zone and how many. */
 export const selectUpcoming = createSelector(
-	[selectCircleEvents, givenToday, givenZone],
+	[selectCircleEvents, givenToday, givenZone, givenLimit],
 	upcomingOccurrences<EventView>,
 );
 

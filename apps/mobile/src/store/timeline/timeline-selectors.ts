@@ -40,17 +40,19 @@ export interface EarlierItem {
 	readonly item: ShownEntry | ShownReveal;
 }
 
-/** What was shared or revealed on today's date in earlier years, newest first. */
+/** What was shared or revealed on a day's date in earlier years, newest first. */
+export function earlierOn(days: readonly ShownDay[], day: string): EarlierItem[] {
+	const wanted = new Set(sameDayInEarlierYears(day, days.at(-1)?.dayKey ?? day));
+	const found = days
+		.filter(({ dayKey }) => wanted.has(dayKey))
+		.flatMap(({ dayKey, entries, memories, questions }) =>
+			[...entries, ...memories, ...questions].map((item) => ({ dayKey, item })),
+		);
+	// A memory revealed on the anniversary of its day is here twice.
+	return [...new Map(found.map((one) => [one.item.id, one])).values()];
+}
+
 export const selectOnThisDay = createSelector(
 	[selectDays, (_state: RootState, today: string) => today],
-	(days, today): EarlierItem[] => {
-		const wanted = new Set(sameDayInEarlierYears(today, days.at(-1)?.dayKey ?? today));
-		const found = days
-			.filter(({ dayKey }) => wanted.has(dayKey))
-			.flatMap(({ dayKey, entries, memories, questions }) =>
-				[...entries, ...memories, ...questions].map((item) => ({ dayKey, item })),
-			);
-		// A memory revealed on the anniversary of its day is here twice.
-		return [...new Map(found.map((one) => [one.item.id, one])).values()];
-	},
+	earlierOn,
 );

@@ -1,9 +1,9 @@
-import { instantAt, stageField, waitsOnMe } from '@journal/core';
+import { instantAt, stageField, textBy, waitsOnMe } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectCouple } from '@/store/circles/couple';
 import { selectEntries } from '@/store/entries/entry-selectors';
-import { selectUnseenReplies } from '@/store/replies/reply-selectors';
+import { selectReplies, selectUnseenReplies } from '@/store/replies/reply-selectors';
 import { selectCircleReveals, selectReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 
@@ -45,11 +45,27 @@ export const selectHasAskedToday = createSelector(
 		),
 );
 
-/** I have written an entry today, shared or private, whichever day it is about. */
+/**
+ * Today I have written an entry (shared or private, whichever day it is about), a reply or an
+ * answer, or started or finished a memory.
+ */
 export const selectHasWrittenToday = createSelector(
-	[selectEntries, (state: RootState) => selectCouple(state).me.id, selectMidnight],
-	(entries, myId, midnight) =>
-		[...entries.values()].some(
+	[
+		selectEntries,
+		selectReplies,
+		selectReveals,
+		(state: RootState) => selectCouple(state).me.id,
+		selectMidnight,
+	],
+	(entries, replies, reveals, myId, midnight) =>
+		[...entries.values(), ...replies.values()].some(
 			({ authorId, createdAt }) => authorId === myId && createdAt >= midnight,
+		) ||
+		[...reveals.values()].some(
+			(reveal) =>
+				(textBy(reveal, myId)?.committedAt ?? '') >= midnight ||
+				(reveal.kind === 'memory' &&
+					reveal.createdBy === myId &&
+					reveal.createdAt >= midnight),
 		),
 );

@@ -19,7 +19,7 @@ function yearOf(dayKey: string): number {
 /** 28 February stands in for the 29th in a year that has none. */
 export function sameDateIn(year: number, date: string): string {
 	const dayKey = `${year}${date.slice(4)}`;
-	return isDayKey(dayKey) ? dayKey : `${year}-02-28`;
+	return !date.endsWith('-02-29') || isDayKey(dayKey) ? dayKey : `${year}-02-28`;
 }
 
 /** The occurrence `years` after the original date, as someone in `viewerZone` sees it. */
@@ -35,25 +35,46 @@ export function occurrenceAfter(
 	return { occursOn: local.dayKey, localTime: local.time, startsAt: start.toISOString(), years };
 }
 
+/** The date of an occurrence in the event's own zone. */
+export function ownDateOf({ date, years }: Pick<Schedule, 'date'> & { years: number }): string {
+	return sameDateIn(yearOf(date) + years, date);
+}
+
+/** Whole years from one day to a later one. */
+export function yearsBetween(from: string, to: string): number {
+	const years = yearOf(to) - yearOf(from);
+	return sameDateIn(yearOf(to), from) > to ? years - 1 : years;
+}
+
+type Finder = <Event extends Schedule>(event: Event) => (Event & OccurrenceTime)[];
+
+/** Works out the range's edges once, since most of a journal's events lie outside it. */
+function finderOf(range: DayRange, viewerZone: string): Finder {
+	const earliest = shiftDay(range.from, -ZONE_SPREAD_DAYS);
+	const latest = shiftDay(range.to, ZONE_SPREAD_DAYS);
+	return (event) => {
+		if (event.date > latest || (event.date < earliest && !event.recursYearly)) return [];
+		const firstYear = yearOf(event.date);
+		const lastYear = event.recursYearly ? yearOf(latest) : firstYear;
+		const found = [];
+		for (let year = Math.max(firstYear, yearOf(earliest)); year <= lastYear; year += 1) {
+			const ownDate = sameDateIn(year, event.date);
+			if (ownDate < earliest || ownDate > latest) continue;
+			const when = occurrenceAfter(event, year - firstYear, viewerZone);
+			if (when.occursOn >= range.from && when.occursOn <= range.to)
+				found.push({ ...event, ...when });
+		}
+		return found;
+	};
+}
+
 /** Each time that an event falls within `range` for someone in `viewerZone`, earliest first. */
 export function occurrencesOf<Event extends Schedule>(
 	event: Event,
 	range: DayRange,
 	viewerZone: string,
 ): (Event & OccurrenceTime)[] {
-	const earliest = shiftDay(range.from, -ZONE_SPREAD_DAYS);
-	const latest = shiftDay(range.to, ZONE_SPREAD_DAYS);
-	const firstYear = yearOf(event.date);
-	const lastYear = event.recursYearly ? yearOf(latest) : firstYear;
-	const found = [];
-	for (let year = Math.max(firstYear, yearOf(earliest)); year <= lastYear; year += 1) {
-		const ownDate = sameDateIn(year, event.date);
-		if (ownDate < earliest || ownDate > latest) continue;
-		const when = occurrenceAfter(event, year - firstYear, viewerZone);
-		if (when.occursOn >= range.from && when.occursOn <= range.to)
-			found.push({ ...event, ...when });
-	}
-	return found;
+	return finderOf(range, viewerZone)(event);
 }
 
 /** The first occurrence on or after `today`: one that falls today stays until the day ends. */
@@ -71,8 +92,8 @@ type Placed = OccurrenceTime & { readonly id: string };
 
 /** By day, all-day events first, then by time. The id settles ties alike on every device. */
 export function earliestFirst(one: Placed, other: Placed): number {
-	const keyOf = ({ occursOn, startsAt, id }: Placed): string =>
-		`${occursOn} ${startsAt ?? ''} ${id}`;
+	if (one.occursOn !== other.occursOn) return one.occursOn < other.occursOn ? -1 : 1;
+	const keyOf = ({ startsAt, id }: Placed): string => `${startsAt ?? ''} ${id}`;
 	return Number(keyOf(one) > keyOf(other)) - Number(keyOf(one) < keyOf(other));
 }
 
@@ -81,16 +102,29 @@ export function occurrencesBetween<Event extends Schedule & { readonly id: strin
 	range: DayRange,
 	viewerZone: string,
 ): (Event & OccurrenceTime)[] {
-	return events.flatMap((event) => occurrencesOf(event, range, viewerZone)).sort(earliestFirst);
+	return events.flatMap(finderOf(range, viewerZone)).sort(earliestFirst);
 }
 
-/** The next occurrence of each event that has one, soonest first. */
+/**
+ * The next occurrence of each event that has one, soonest first, up to `limit` of them. It looks no
+ * further ahead than it has to, because working out a time in another zone is slow on a phone.
+ */
 export function upcomingOccurrences<Event extends Schedule & { readonly id: string }>(
 	events: readonly Event[],
 	today: string,
 	viewerZone: string,
+	limit = Infinity,
 ): (Event & OccurrenceTime)[] {
+	// No event falls twice in either span.
+	for (const days of events.length > limit ? [30, 360] : []) {
+		const range = { from: today, to: shiftDay(today, days) };
+		const near = occurrencesBetween(events, range, viewerZone);
+		if (near.length >= limit) return near.slice(0, limit);
+	}
+	const earliest = shiftDay(today, -ZONE_SPREAD_DAYS);
 	return events
+		.filter(({ date, recursYearly }) => recursYearly || date >= earliest)
 		.flatMap((event) => nextOccurrence(event, today, viewerZone) ?? [])
-		.sort(earliestFirst);
+		.sort(earliestFirst)
+		.slice(0, limit);
 }

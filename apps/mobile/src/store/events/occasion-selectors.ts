@@ -1,0 +1,126 @@
+import {
+	daysBetween,
+	daysShowing,
+	earliestFirst,
+	isOpened,
+	milestonesOf,
+	occasionsBetween,
+	ownDateOf,
+	predatesJournal,
+	sameDateIn,
+	shiftDay,
+	ZONE_SPREAD_DAYS,
+	type Memory,
+	type Occurrence,
+} from '@journal/core';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectSharedEntries, type ShownEntry } from '@/store/entries/entry-selectors';
+import { selectCircleReveals } from '@/store/reveals/reveal-selectors';
+import type { RootState } from '@/store/store';
+import { photosOf, type DayPhoto } from '@/store/timeline/photo-selectors';
+import {
+	earlierOn,
+	selectBegan,
+	selectDays,
+	type EarlierItem,
+} from '@/store/timeline/timeline-selectors';
+
+import { selectCircleEvents, selectOccurrencesSoFar, type OccurrenceView } from './event-selectors';
+
+const WEEK = 7;
+const givenToday = (_state: RootState, today: string): string => today;
+
+/** The anniversaries and milestones of today and the week ahead. Takes today and the zone. */
+export const selectNearOccasions = createSelector(
+	[selectCircleEvents, givenToday, (_state: RootState, _today: string, zone: string) => zone],
+	(events, today, zone): OccurrenceView[] =>
+		occasionsBetween(events, { from: today, to: shiftDay(today, WEEK) }, zone),
+);
+
+/** What has been, with the milestones, newest first. Takes today and the zone. */
+export const selectPast = createSelector(
+	[selectCircleEvents, selectOccurrencesSoFar, selectBegan, givenToday],
+	(events, soFar, began, today): OccurrenceView[] =>
+		soFar
+			.filter((occurrence) => !predatesJournal(occurrence, began))
+			.concat(events.flatMap((event) => milestonesOf(event, { from: began, to: today })))
+			.filter(({ occursOn }) => occursOn < today)
+			.sort((one, other) => earliestFirst(other, one)),
+);
+
+/** Each list is newest first. */
+export interface LookBack {
+	readonly photos: readonly DayPhoto[];
+	readonly memories: readonly Memory[];
+	readonly plans: readonly OccurrenceView[];
+	/** What was written on this date in earlier years. */
+	readonly earlier: readonly EarlierItem[];
+}
+
+/**
+ * The year that ends on a day. It reads the Timeline's days, which hold nothing private or
+ * unrevealed, and leaves out envelopes that I have yet to open. Takes today, the zone and that day.
+ */
+export const selectLookBack = createSelector(
+	[
+		(state: RootState, today: string, zone: string) => selectDays(state, today, zone),
+		(_state: RootState, _today: string, _zone: string, dayKey: string) => dayKey,
+	],
+	(days, lastDay): LookBack => {
+		const yearBefore = sameDateIn(Number(lastDay.slice(0, 4)) - 1, lastDay);
+		const year = days.filter(({ dayKey }) => dayKey > yearBefore && dayKey <= lastDay);
+		return {
+			photos: year.flatMap((day) =>
+				photosOf(day).map((photo) => ({ ...photo, dayKey: day.dayKey })),
+			),
+			memories: year.flatMap(({ dayKey, memories }) =>
+				memories.flatMap((one) =>
+					one.kind === 'memory' && isOpened(one) && daysShowing(one).at(-1) === dayKey
+						? [one]
+						: [],
+				),
+			),
+			plans: year.flatMap(({ dayKey, events }) =>
+				dayKey < lastDay ? events.filter(({ kind }) => kind === 'date_plan') : [],
+			),
+			earlier: earlierOn(days, lastDay).filter(
+				({ item }) => !('stage' in item) || isOpened(item),
+			),
+		};
+	},
+);
+
+export interface Afterwards {
+	/** Oldest first. */
+	readonly entries: readonly ShownEntry[];
+	readonly memories: readonly Memory[];
+}
+
+/**
+ * What was shared on the day of a plan, and the memories that tell of that day. Across zones a plan
+ * has two dates, so its own counts too, and so does a memory that has its title and a date nearby.
+ */
+export const selectAfterwards = createSelector(
+	[
+		selectSharedEntries,
+		selectCircleReveals,
+		(_state: RootState, { occursOn }: Occurrence) => occursOn,
+		(_state: RootState, occurrence: Occurrence) =>
+			occurrence.startsAt ? ownDateOf(occurrence) : occurrence.occursOn,
+		(_state: RootState, { title }: Occurrence) => title,
+	],
+	(entries, reveals, occursOn, ownDate, title): Afterwards => ({
+		entries: entries
+			.filter(({ dayKey }) => dayKey === occursOn || dayKey === ownDate)
+			.sort((one, other) => (one.createdAt < other.createdAt ? -1 : 1)),
+		memories: reveals.flatMap((reveal) => {
+			if (reveal.kind !== 'memory' || reveal.state === 'removed') return [];
+			const isAbout =
+				reveal.date === occursOn ||
+				(reveal.title === title &&
+					Math.abs(daysBetween(reveal.date, occursOn)) <= ZONE_SPREAD_DAYS);
+			return isAbout ? [reveal] : [];
+		}),
+	}),
+);
