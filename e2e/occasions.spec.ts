@@ -61,6 +61,31 @@ test('a milestone has a day and a page, and a start that lies ahead has a countd
 	await shots(page, 'dates-countdown');
 });
 
+test('a week ahead a letter is offered, until one is written or the offer is declined', async ({
+	me,
+}) => {
+	const { page, api, partner } = me;
+	const offer = button(page, /^A letter for/);
+	await addEvent(partner, { ...START, title: 'The day we met', date: inDays(3 - 500) });
+	await addEvent(partner, { kind: 'anniversary', title: 'Our wedding', date: inDays(7) });
+	await addEvent(partner, { kind: 'anniversary', title: 'Too far off', date: inDays(8) });
+	await expect(offer).toContainText('500 days together');
+	await review(page, 'letter-offer');
+	await offer.click();
+	await page.getByRole('textbox', { name: 'Your letter' }).fill('Five hundred, and counting.');
+	await button(page, 'Seal').click();
+	await expect(offer).toContainText('Our wedding');
+	await expect
+		.poll(async () => (await api.call('listLetters')).items)
+		.toMatchObject([{ opensOn: inDays(3), eventId: null }]);
+
+	await button(page, 'No letter this time').click();
+	await expect(offer).toBeHidden();
+	await me.open('/');
+	await expect(page.getByTestId('today')).toContainText('In 7 days · Our wedding');
+	await expect(offer).toBeHidden();
+});
+
 test('Today comes into view when it appears above a reader who is near the top', async ({ me }) => {
 	const { page, api, partner } = me;
 	for (let back = 0; back < 10; back++) await partner.write({ dayKey: inDays(-back) });

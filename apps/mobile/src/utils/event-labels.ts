@@ -36,7 +36,7 @@ export function occasionHeadline(occasion: Counted, today: string): string | nul
 /** A milestone has no title of its own, and is named by the start that it counts from. */
 export function occasionTitle(occurrence: Counted & Pick<Occurrence, 'title'>): string {
 	return milestoneOf(occurrence)
-		? `Together since ${formatDay(occurrence.date, 'd MMMM yyyy')}`
+		? `Together since ${formatDay(occurrence.date, 'd MMM yyyy')}`
 		: occurrence.title;
 }
 

@@ -39,6 +39,12 @@ async function addMemory(who: Person, title: string, date: string, sides: Person
 	return memory;
 }
 
+async function addLetter(who: Person, opensOn: string, text = 'Dear you') {
+	const letter = newItem();
+	await who.call('putLetter', { ...letter, body: { text, opensOn } });
+	return letter;
+}
+
 const stateOf = async (who: Person) => (await deviceOf(server, who)).runtime.store.getState();
 
 test('a start in 2019 makes no day and no past row, until a year or a milestone comes round', async () => {
@@ -78,12 +84,15 @@ test('the look back holds one year, and nothing private, unrevealed or in an env
 	await addMemory(a, 'Unrevealed', '2026-09-01', [a]);
 	await addMemory(a, 'In its envelope', '2026-10-01', [a, b]);
 	await addMemory(a, 'In an older envelope', '2024-03-10', [a, b]);
+	await a.call('markLetterSeen', await addLetter(b, '2026-03-10', 'Read'));
+	await addLetter(b, '2025-03-10', 'In its envelope');
 	for (const date of ['2026-03-10', '2026-12-24', '2027-03-11']) await addEvent(a, { date });
 
 	expect(selectLookBack(await stateOf(a), TODAY, 'UTC', TODAY)).toMatchObject({
 		photos: [{ dayKey: '2026-08-01' }, { dayKey: '2026-08-01' }, { dayKey: '2026-03-11' }],
 		memories: [{ title: 'Opened' }],
 		plans: [{ occursOn: '2026-12-24' }],
+		earlierLetters: [{ text: 'Read' }],
 		earlier: [{ item: { text: 'A year ago' } }],
 	});
 });
@@ -109,6 +118,7 @@ test('a past plan gathers its day’s shared entries and its memory, across zone
 test.each<[string, (me: Person, partner: Person) => Promise<unknown>]>([
 	['a reply', async (me, partner) => reply(me, await partner.write(), 'Yes')],
 	['an answer', async (me, partner) => answer(me, await ask(partner), 'Yes')],
+	['a letter', (me) => addLetter(me, '2027-12-24')],
 	['a memory that I start', (me) => addMemory(me, 'Ferry', TODAY)],
 	['my side of a memory', (me, partner) => addMemory(partner, 'Ferry', TODAY, [me])],
 ])('%s counts as my writing for the evening reminder, on its day alone', async (_name, write) => {
@@ -123,6 +133,7 @@ test('my partner’s writing does not stop my evening reminder', async () => {
 	const { a, b } = await server.pair();
 	await reply(b, await b.write(), 'Yes');
 	await answer(b, await ask(a), 'Yes');
+	await addLetter(b, TODAY);
 	await addMemory(b, 'Ferry', TODAY, [b]);
 	expect(selectHasWrittenToday(await stateOf(a), TODAY, 'UTC')).toBe(false);
 });

@@ -19,8 +19,10 @@ import { openRoulette } from '@/components/events/event-links';
 import { EventSheet } from '@/components/events/event-sheet';
 import { Afterwards, WriteMemoryButton } from '@/components/events/occasions/afterwards';
 import { LookBack } from '@/components/events/occasions/look-back';
+import { MilestoneLetters } from '@/components/events/occasions/milestone-letters';
 import { PlanAgain } from '@/components/events/plan-again';
 import { InnerPage } from '@/components/layout/inner-page';
+import { EventLetters } from '@/components/letters/event-letters';
 import { HeldNotice } from '@/components/outbox/held-notice';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -37,7 +39,7 @@ import { useDraftKeys } from '@/hooks/use-draft';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import type { EventView } from '@/store/events/event-selectors';
+import type { EventView, OccurrenceView } from '@/store/events/event-selectors';
 import { eventItem, eventPut } from '@/store/events/event-writes';
 import { deleteEvent } from '@/store/events/save-event';
 
@@ -45,7 +47,7 @@ import { deleteEvent } from '@/store/events/save-event';
  * The occurrence or milestone that was tapped. After an edit has moved it, the next occurrence or
  * else the first.
  */
-function useOccurrence(event: EventView | undefined, on = ''): Occurrence | undefined {
+function useOccurrence(event: EventView | undefined, on = ''): OccurrenceView | undefined {
 	const [today, zone] = [useToday(), useTimeZone()];
 	return useMemo(() => {
 		if (!event) return undefined;
@@ -65,17 +67,22 @@ function hasPassed({ startsAt, occursOn }: Occurrence, today: string): boolean {
 }
 
 interface StoryProps {
-	readonly occurrence: Occurrence;
+	readonly occurrence: OccurrenceView;
 	readonly canEdit: boolean;
 }
 
-/** What the journal holds about the day, once it has come. */
+/** The day's letters and, once it has come, what the journal holds about it. */
 function Story({ occurrence, canEdit }: StoryProps): ReactNode {
 	const { kind, occursOn } = occurrence;
 	const today = useToday();
 	const isOver = hasPassed(occurrence, today);
 	return (
 		<>
+			{milestoneOf(occurrence) ? (
+				<MilestoneLetters day={occursOn} canWrite={canEdit && occursOn > today} />
+			) : (
+				<EventLetters occurrence={occurrence} />
+			)}
 			{isOver && <Afterwards occurrence={occurrence} />}
 			{isOver && kind === 'date_plan' && canEdit && <PlanAgain occurrence={occurrence} />}
 			{kind === 'anniversary' && occursOn <= today && <LookBack dayKey={occursOn} />}

@@ -9,6 +9,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { openOccurrence, openRoulette } from '@/components/events/event-links';
+import { LetterOffer } from '@/components/events/occasions/letter-offer';
+import { NewLetterRow } from '@/components/letters/new-letter-row';
 import { TodayQuestion } from '@/components/timeline/today-question';
 import { TODAY_TEXT_SCALE, TodayRow } from '@/components/timeline/today-row';
 import { Card } from '@/components/ui/card';
@@ -17,10 +19,12 @@ import { MoodSlider } from '@/components/ui/mood-slider';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useOccurrences } from '@/hooks/events/use-events';
+import { useLetterOffer } from '@/hooks/events/use-letter-offer';
 import { useMoodInput, type MoodInput } from '@/hooks/moods/use-mood-input';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectSpinsToWatch, type OccurrenceView } from '@/store/events/event-selectors';
+import { selectNewLetters } from '@/store/letters/letter-selectors';
 import type { ShownReveal } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
 import {
@@ -119,23 +123,27 @@ export function Today({ leadingId }: Props): ReactNode {
 	const { height, fontScale } = useWindowDimensions();
 	const waiting = useAppSelector(selectWaitingOnMe);
 	const replyPath = useAppSelector(selectNewReplyPath);
+	const hasNewLetter = useAppSelector(selectNewLetters).length > 0;
+	const offer = useLetterOffer();
 	const hasAsked = useAppSelector((state) => selectHasAskedToday(state, today, zone));
 	const mood = useMoodInput(useCouple().circleId ?? '', today);
 	const asksForMood = useAsksForMood(mood);
 	const next = useOccurrences(today, shiftDay(today, DAYS_AHEAD)).find(
-		({ id }) => id !== leadingId,
+		({ id }) => id !== leadingId && id !== offer?.occasion.id,
 	);
 
 	const [first] = waiting;
-	const isAnyWaiting = Boolean(first ?? replyPath);
+	const isAnyWaiting = hasNewLetter || Boolean(first ?? replyPath);
 	const offersQuestion = !hasAsked && !(isAnyWaiting && height / fontScale < SHORT_SCREEN);
-	if (!isAnyWaiting && !offersQuestion && !next && !asksForMood) return null;
+	if (!isAnyWaiting && !offersQuestion && !next && !offer && !asksForMood) return null;
 	return (
 		<Card testID="today" className="mb-3 px-0 py-1.5">
+			<NewLetterRow />
 			{first && <Waiting reveal={first} more={waiting.length - 1} />}
 			{!first && replyPath && <NewReply path={replyPath} />}
 			{offersQuestion && <TodayQuestion />}
 			{next && <NextDate occurrence={next} />}
+			{offer && <LetterOffer {...offer} />}
 			{asksForMood && <Mood {...mood} />}
 		</Card>
 	);

@@ -16,11 +16,13 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectSharedEntries, type ShownEntry } from '@/store/entries/entry-selectors';
+import type { ShownLetter } from '@/store/letters/letter-selectors';
 import { selectCircleReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 import { photosOf, type DayPhoto } from '@/store/timeline/photo-selectors';
 import {
 	earlierOn,
+	sameDateBefore,
 	selectBegan,
 	selectDays,
 	type EarlierItem,
@@ -56,6 +58,7 @@ export interface LookBack {
 	readonly plans: readonly OccurrenceView[];
 	/** What was written on this date in earlier years. */
 	readonly earlier: readonly EarlierItem[];
+	readonly earlierLetters: readonly ShownLetter[];
 }
 
 /**
@@ -83,6 +86,9 @@ export const selectLookBack = createSelector(
 			),
 			plans: year.flatMap(({ dayKey, events }) =>
 				dayKey < lastDay ? events.filter(({ kind }) => kind === 'date_plan') : [],
+			),
+			earlierLetters: sameDateBefore(days, lastDay).flatMap(({ letters }) =>
+				letters.filter(({ isNew }) => !isNew),
 			),
 			earlier: earlierOn(days, lastDay).filter(
 				({ item }) => !('stage' in item) || isOpened(item),

@@ -40,14 +40,17 @@ export interface EarlierItem {
 	readonly item: ShownEntry | ShownReveal;
 }
 
+/** The days that have a day's date in earlier years, newest first. */
+export function sameDateBefore(days: readonly ShownDay[], day: string): ShownDay[] {
+	const wanted = new Set(sameDayInEarlierYears(day, days.at(-1)?.dayKey ?? day));
+	return days.filter(({ dayKey }) => wanted.has(dayKey));
+}
+
 /** What was shared or revealed on a day's date in earlier years, newest first. */
 export function earlierOn(days: readonly ShownDay[], day: string): EarlierItem[] {
-	const wanted = new Set(sameDayInEarlierYears(day, days.at(-1)?.dayKey ?? day));
-	const found = days
-		.filter(({ dayKey }) => wanted.has(dayKey))
-		.flatMap(({ dayKey, entries, memories, questions }) =>
-			[...entries, ...memories, ...questions].map((item) => ({ dayKey, item })),
-		);
+	const found = sameDateBefore(days, day).flatMap(({ dayKey, entries, memories, questions }) =>
+		[...entries, ...memories, ...questions].map((item) => ({ dayKey, item })),
+	);
 	// A memory revealed on the anniversary of its day is here twice.
 	return [...new Map(found.map((one) => [one.item.id, one])).values()];
 }

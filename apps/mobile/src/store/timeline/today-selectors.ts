@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectCouple } from '@/store/circles/couple';
 import { selectEntries } from '@/store/entries/entry-selectors';
+import { selectLetters } from '@/store/letters/letter-selectors';
 import { selectReplies, selectUnseenReplies } from '@/store/replies/reply-selectors';
 import { selectCircleReveals, selectReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
@@ -46,19 +47,20 @@ export const selectHasAskedToday = createSelector(
 );
 
 /**
- * Today I have written an entry (shared or private, whichever day it is about), a reply or an
- * answer, or started or finished a memory.
+ * Today I have written an entry (shared or private, whichever day it is about), a reply, a letter
+ * or an answer, or started or finished a memory.
  */
 export const selectHasWrittenToday = createSelector(
 	[
 		selectEntries,
 		selectReplies,
+		selectLetters,
 		selectReveals,
 		(state: RootState) => selectCouple(state).me.id,
 		selectMidnight,
 	],
-	(entries, replies, reveals, myId, midnight) =>
-		[...entries.values(), ...replies.values()].some(
+	(entries, replies, letters, reveals, myId, midnight) =>
+		[...entries.values(), ...replies.values(), ...letters.values()].some(
 			({ authorId, createdAt }) => authorId === myId && createdAt >= midnight,
 		) ||
 		[...reveals.values()].some(

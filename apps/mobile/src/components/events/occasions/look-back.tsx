@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FirstFew } from '@/components/events/occasions/first-few';
 import { YearInPhotos } from '@/components/events/occasions/year-in-photos';
 import { OccurrenceCard } from '@/components/events/occurrence-card';
+import { LetterCard } from '@/components/letters/letter-card';
 import { RevealCard } from '@/components/timeline/day-reveal';
 import { EarlierCard } from '@/components/timeline/on-this-day';
 import { ReadFallback } from '@/components/ui/read-fallback';
@@ -12,23 +13,23 @@ import { useReadState } from '@/hooks/use-read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectLookBack } from '@/store/events/occasion-selectors';
-import { shortDay } from '@/utils/day-labels';
+import { relativeDay, shortDay } from '@/utils/day-labels';
 
 /** The year that ends on `dayKey`. */
 export function LookBack({ dayKey }: { readonly dayKey: string }): ReactNode {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const read = useReadState('list');
-	const { photos, memories, plans, earlier } = useAppSelector((state) =>
+	const { photos, memories, plans, earlier, earlierLetters } = useAppSelector((state) =>
 		selectLookBack(state, today, zone, dayKey),
 	);
 	// The lists lie below the screen, so they wait until its top has been painted.
 	const drawsLists = useDeferredValue(true, false);
 	if (read.isLoading || read.error) return <ReadFallback read={read} />;
-	if ([photos, memories, plans, earlier].every((list) => list.length === 0)) {
+	if ([photos, memories, plans, earlier, earlierLetters].every((list) => list.length === 0)) {
 		return (
 			dayKey === today && (
 				<Text tone="muted" className="px-4 text-center">
-					Next year, the photos, memories and dates that you share will gather here.
+					The photos, memories and dates that you share gather here, ready for next time.
 				</Text>
 			)
 		);
@@ -42,6 +43,17 @@ export function LookBack({ dayKey }: { readonly dayKey: string }): ReactNode {
 						title="On this day before"
 						items={earlier}
 						draw={(one) => <EarlierCard key={one.item.id} {...one} isCompact={false} />}
+					/>
+					<FirstFew
+						title="Letters from other years"
+						items={earlierLetters}
+						draw={(letter) => (
+							<LetterCard
+								key={letter.id}
+								letter={letter}
+								caption={relativeDay(letter.opensOn, today)}
+							/>
+						)}
 					/>
 					<FirstFew
 						title="Memories of the year"

@@ -14,12 +14,12 @@ import { chance } from '@/utils/waves';
 const SKY = '-240 -80 480 160';
 const MOST_RINGS = 12;
 const EVENING = '17:00';
-const MOON = 'M104 -52a22 22 0 1 0 24 30a19 19 0 0 1 -24 -30Z';
+const MOON = 'M90 -24a22 22 0 1 0 24 30a19 19 0 0 1 -24 -30Z';
 
 function Sky({ children }: { readonly children: ReactNode }): ReactNode {
 	return (
 		<View style={StyleSheet.absoluteFill} className="items-center justify-center">
-			<Svg width={480} height={160} viewBox={SKY}>
+			<Svg width={480} height={160} viewBox={SKY} style={{ flexShrink: 0 }}>
 				{children}
 			</Svg>
 		</View>
@@ -70,7 +70,7 @@ function Face({ occurrence, height }: FaceProps): ReactNode {
 	const { creator, joiner, surface } = useThemeColours();
 	const { id, kind, years, localTime } = occurrence;
 	const days = milestoneOf(occurrence);
-	const sun = height * 0.27;
+	const sun = height * 0.25;
 	if (days) {
 		return (
 			<>
@@ -112,10 +112,10 @@ function Face({ occurrence, height }: FaceProps): ReactNode {
 			{localTime && localTime >= EVENING ? (
 				<>
 					<Dots seed={id} count={16} size={1.4} colours={[joiner]} />
-					<Path d={MOON} y={30} fill={joiner} />
+					<Path d={MOON} fill={joiner} />
 				</>
 			) : (
-				<Circle cx={104} cy={6} r={22} fill={creator} opacity={0.35} />
+				<Circle cx={96} cy={10} r={24} fill={creator} opacity={0.35} />
 			)}
 		</Sky>
 	);
