@@ -16,6 +16,7 @@ import { createTestClock } from '../device/test-clock';
 import { stateOf, type Actor, type World } from './activity';
 import { createDice } from './dice';
 import { writingEntries } from './entries';
+import { writingLetters } from './letters';
 import { loggingMoods } from './moods';
 import { createFaultyNetwork } from './network';
 import { makingPlans } from './plans';
@@ -87,6 +88,7 @@ export async function runSchedule(
 		makingPlans(world),
 		loggingMoods(world),
 		await writingReplies(world),
+		writingLetters(world),
 	];
 	// Each schedule keeps to one other kind, so that its writes meet often.
 	const activities = [entries, others[seed % others.length]!];

@@ -61,6 +61,9 @@ async function writeOneSide(me: Person, partner: Person, ids: string[]): Promise
 		await person.call('putReply', { params: fresh(), body: { ...body, to: entry.id } });
 	}
 	await me.call('putReply', { params: fresh(), body: { to: answered.id, text: seen } });
+	const surprise = { text: markOf(me, 'sealed'), opensOn: '2099-01-01', eventId: plan.id };
+	await me.call('putLetter', { params: fresh(), body: surprise });
+	await me.call('putLetter', { params: fresh(), body: { text: seen, opensOn: '2027-03-09' } });
 	await addPhoto(me, open);
 	await me.call('putPerspective', { params: open, body: { text: markOf(me, 'sealed') } });
 	await me.call('putAnswer', { params: pending, body: { text: markOf(me, 'sealed') } });
