@@ -6,7 +6,8 @@ import { addEvent } from './support/dates';
 import { button, shown } from './support/journal';
 
 const SURPRISE = 'Meet me at the boathouse at seven.\n\nBring a warm jumper, and don’t eat first.';
-const LETTER = 'Dear Sam,\n\nBy the time you read this we will have moved house. I hope the kettle turned up.';
+const LETTER =
+	'Dear Sam,\n\nBy the time you read this we will have moved house. I hope the kettle turned up.';
 
 test('a surprise and a letter wait unseen, and arrive as envelopes on their days', async ({
 	server,
@@ -49,7 +50,10 @@ test('a surprise and a letter wait unseen, and arrive as envelopes on their days
 	async function chooseDay(day: number): Promise<void> {
 		await button(page, /^Opens/).click();
 		if (day === 10) await review(page, 'letter-2-day');
-		await page.getByRole('dialog').getByRole('button', { name: new RegExp(` ${day} March`) }).click();
+		await page
+			.getByRole('dialog')
+			.getByRole('button', { name: new RegExp(` ${day} March`) })
+			.click();
 		await expect(page.getByRole('dialog')).toBeHidden();
 		await button(page, 'Seal').click();
 	}

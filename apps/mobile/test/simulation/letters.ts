@@ -28,7 +28,9 @@ export function writingLetters(world: World): Activity {
 
 	async function onServer(): Promise<Letter[]> {
 		const lists = await Promise.all(people.map(lettersOf));
-		return lists.flatMap((list, at) => list.filter(({ authorId }) => authorId === people[at]?.id));
+		return lists.flatMap((list, at) =>
+			list.filter(({ authorId }) => authorId === people[at]?.id),
+		);
 	}
 
 	return {
@@ -61,7 +63,9 @@ export function writingLetters(world: World): Activity {
 			for (const actor of actors) {
 				const textsIn = (letters: readonly Letter[]) =>
 					textsOf(letters.filter((one) => isAgreed(actor, one))).sort();
-				const visible = stored.filter((one) => one.openedAt ?? one.authorId === actor.person.id);
+				const visible = stored.filter(
+					(one) => one.openedAt ?? one.authorId === actor.person.id,
+				);
 				expect(textsIn(shownTo(actor))).toEqual(textsIn(visible));
 			}
 		},

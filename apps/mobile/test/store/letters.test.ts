@@ -68,7 +68,9 @@ test('written offline and sent too late, it opens on arrival, and search waits f
 	await settle(mine, theirs);
 
 	expect(selectNewLetters(stateOf(theirs))).toMatchObject([{ id }]);
-	expect(selectDays(stateOf(theirs), '2027-03-21', 'UTC')).toMatchObject([{ dayKey: '2027-03-20', letters: [{ id }] }]);
+	expect(selectDays(stateOf(theirs), '2027-03-21', 'UTC')).toMatchObject([
+		{ dayKey: '2027-03-20', letters: [{ id }] },
+	]);
 	expect(selectSharedSearchables(stateOf(theirs))).toEqual([]);
 	await theirs.runtime.account().enqueue(letterSeen, { id });
 	expect(selectSharedSearchables(stateOf(theirs))).toMatchObject([{ kind: 'letter', id }]);
@@ -82,14 +84,19 @@ test('two devices of its author change it, and both changes are kept', async () 
 	const tablet = await deviceOf(server, a);
 	tablet.setOnline(false);
 	await editLetter(tablet.runtime, lettersOn(tablet)[0], { text: 'Dear Sam,\nYours\nPS' });
-	await editLetter(mine.runtime, lettersOn(mine)[0], { text: 'Hello\nDear Sam,\nYours', opensOn: '2027-04-01' });
+	await editLetter(mine.runtime, lettersOn(mine)[0], {
+		text: 'Hello\nDear Sam,\nYours',
+		opensOn: '2027-04-01',
+	});
 	await settle(mine);
 	await settle(tablet);
 	const [refused] = selectRefused(stateOf(tablet));
 	expect(refused.resend?.label).toBe('Save both');
 	await refused.resend?.run(tablet.runtime);
 	await settle(tablet, theirs);
-	expect(await lettersOf(a)).toMatchObject([{ text: 'Hello\nDear Sam,\nYours\nPS', opensOn: '2027-04-01' }]);
+	expect(await lettersOf(a)).toMatchObject([
+		{ text: 'Hello\nDear Sam,\nYours\nPS', opensOn: '2027-04-01' },
+	]);
 	expect(diskText(theirs)).not.toMatch(/Dear Sam|letter/);
 });
 
@@ -98,11 +105,18 @@ test('an edit that arrives after it opened keeps its words, and can be sent as a
 	await seal('First');
 	await settle(mine);
 	mine.setOnline(false);
-	await saveLetterDraft(mine.runtime, { ...startOfEdit(lettersOn(mine)[0]).initial, text: 'Second' });
+	await saveLetterDraft(mine.runtime, {
+		...startOfEdit(lettersOn(mine)[0]).initial,
+		text: 'Second',
+	});
 	await at('2027-03-20T09:00:00Z');
 	await settle(mine);
 	const [refused] = selectRefused(stateOf(mine));
-	expect(refused).toMatchObject({ text: 'Second', canKeepPrivate: true, reason: expect.stringContaining('has opened') });
+	expect(refused).toMatchObject({
+		text: 'Second',
+		canKeepPrivate: true,
+		reason: expect.stringContaining('has opened'),
+	});
 	expect(textsOf(await lettersOf(b))).toEqual(['First']);
 	await refused.resend?.run(mine.runtime);
 	await settle(mine);
@@ -114,7 +128,11 @@ test('a surprise that was written offline follows its postponed plan, and its au
 	const dinner = await plan(a, { time: '19:00', timeZone: 'UTC' });
 	await settle(mine);
 	mine.setOnline(false);
-	const { initial } = startOfNew(circleId, dinner.date, selectEvents(stateOf(mine)).get(dinner.id));
+	const { initial } = startOfNew(
+		circleId,
+		dinner.date,
+		selectEvents(stateOf(mine)).get(dinner.id),
+	);
 	const id = await saveLetterDraft(mine.runtime, { ...initial, text: 'Sample' });
 	const later = await edit(b, dinner, { date: '2027-03-27' });
 	await settle(mine);
@@ -147,7 +165,8 @@ test('after a restore its author’s device puts letters back, and none opens th
 	await seal('New');
 	await settle(mine);
 	lostIds.push(named('Deleted').id);
-	for (const text of ['Deleted', 'Made and deleted']) await deleteLetter(mine.runtime, named(text));
+	for (const text of ['Deleted', 'Made and deleted'])
+		await deleteLetter(mine.runtime, named(text));
 	await editLetter(mine.runtime, named('Unedited'), { text: 'Edited' });
 	await edit(b, dinner, { date: '2027-05-01' });
 	await settle(mine);
@@ -160,7 +179,10 @@ test('after a restore its author’s device puts letters back, and none opens th
 	server.advance(HOUR);
 	await backup.restore();
 	await at('2027-03-21T09:00:00Z');
-	for (const [device, { email }] of [[mine, a], [theirs, b]] as const) {
+	for (const [device, { email }] of [
+		[mine, a],
+		[theirs, b],
+	] as const) {
 		await settle(device);
 		await device.signIn(email);
 		await settle(device);
@@ -171,7 +193,11 @@ test('after a restore its author’s device puts letters back, and none opens th
 	const [author, partner] = [await server.signIn(a.email), await server.signIn(b.email)];
 	const arrived = (await lettersOf(partner)).map(({ text, isNew }) => `${text} ${isNew}`);
 	expect(arrived.sort()).toEqual(['Edited true', 'New false']);
-	expect((await lettersOf(author))[0]).toMatchObject({ text: 'Postponed', opensOn: '2027-05-01', openedAt: null });
+	expect((await lettersOf(author))[0]).toMatchObject({
+		text: 'Postponed',
+		opensOn: '2027-05-01',
+		openedAt: null,
+	});
 	expect([queueOf(mine), queueOf(theirs), stateOf(mine).copy.differences]).toEqual([[], [], []]);
 	for (const id of lostIds) expect(diskText(theirs)).not.toContain(id);
 });

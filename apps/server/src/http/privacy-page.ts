@@ -29,15 +29,15 @@ function privacyPage(contact: string | undefined): string {
 <h2>What this server keeps</h2>
 <ul>
 <li>Your email address, name and time zone, and the devices that you are signed in on.</li>
-<li>What you write and add: entries, photos, moods, answers and plans.</li>
+<li>What you write and add: entries, photos, moods, answers, letters and plans.</li>
 <li>A place’s coordinates, only when you tap Add place. Photos lose their location.</li>
 <li>A device’s address for notifications if you allow them, and your subscription if you buy one.</li>
 <li>A scrambled form of your network’s address, for about a day, to limit sign-in attempts.</li>
 </ul>
 <h2>Who can read it</h2>
-<p>Your partner reads what you share. They cannot see Just for me, your coordinates, or your side of a memory or question before the reveal.</p>
+<p>Your partner reads what you share. They cannot see Just for me, your coordinates, a letter before it opens, or your side of a memory or question before the reveal.</p>
 <p><strong>Just for me is sealed on your device</strong>, with a key that is never sent. Only your recovery code opens it on another. Private entries from an older version are sealed once you have saved that code, and older backups still hold them.</p>
-<p><strong>Whoever runs this server can read everything else on it</strong>, also before a reveal. They can see that private entries exist, delete them, and change the app that this server gives to a browser.</p>
+<p><strong>Whoever runs this server can read everything else on it</strong>, including a side before its reveal and a letter that has not opened. They can see that private entries exist, delete them, and change the app that this server gives to a browser.</p>
 <h2>Other services</h2>
 <ul>
 <li>A mail service gets your address, to send you a sign-in code.</li>

@@ -11,7 +11,10 @@ export function writeLetter(
 	id: string = randomUUID(),
 ): Promise<Letter> {
 	const moment = body.opensAt ? {} : { opensOn: '2027-03-20' };
-	return who.call('putLetter', { params: { id }, body: { text: 'Sample letter', ...moment, ...body } });
+	return who.call('putLetter', {
+		params: { id },
+		body: { text: 'Sample letter', ...moment, ...body },
+	});
 }
 
 /** As the app sends it, for the event as the caller last saw it. */

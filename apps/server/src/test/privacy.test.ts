@@ -170,7 +170,13 @@ test('opening an envelope, seeing a reply and watching a spin leave the partnerâ
 	await Promise.all([own.pull(), partners.pull()]);
 	const { cursor } = partners;
 	for (const id of ids)
-		for (const name of ['openMemory', 'openQuestion', 'markReplySeen', 'markLetterSeen', 'markSpinSeen'] as const)
+		for (const name of [
+			'openMemory',
+			'openQuestion',
+			'markReplySeen',
+			'markLetterSeen',
+			'markSpinSeen',
+		] as const)
 			await a.send(name, { params: { id } });
 	expect(new Set((await own.pull()).map(({ kind }) => kind))).toEqual(
 		new Set(['reveal', 'reply', 'letter', 'spin']),

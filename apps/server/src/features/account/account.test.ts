@@ -50,7 +50,15 @@ describe('export', () => {
 			expect(files['entries.md'] + files['just-for-me.md'] + files['memories.md']).toContain(
 				`](${name})`,
 			);
-		for (const name of ['entries', 'memories', 'questions', 'replies', 'letters', 'moods', 'insights']) {
+		for (const name of [
+			'entries',
+			'memories',
+			'questions',
+			'replies',
+			'letters',
+			'moods',
+			'insights',
+		]) {
 			expect(json[`${name}.json`].length, name).toBeGreaterThan(0);
 			expect(files[`${name}.md`]).toMatch(/^# .+\n\n./);
 		}

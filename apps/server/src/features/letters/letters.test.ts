@@ -9,7 +9,12 @@ import { unzipped } from '../../test/every-read';
 import { followFeed } from '../../test/follow-feed';
 import { atStartOf, lettersOf, writeLetter } from '../../test/letters';
 import { startProcess } from '../../test/operations/command';
-import { eventually, ON_POSTGRES, scratchServer, scratchStorage } from '../../test/operations/scratch';
+import {
+	eventually,
+	ON_POSTGRES,
+	scratchServer,
+	scratchStorage,
+} from '../../test/operations/scratch';
 import { takeSnapshot } from '../../test/rewind';
 import { startTestServer, type Person, type TestServer } from '../../test/test-server';
 import { useServer } from '../../test/use-server';
@@ -31,9 +36,12 @@ function couple() {
 }
 
 const noticesOf = ({ id }: Person, on = server) =>
-	on.ctx.notifier.recorded.filter((one) => one.userId === id && JSON.stringify(one).includes('letter'));
+	on.ctx.notifier.recorded.filter(
+		(one) => one.userId === id && JSON.stringify(one).includes('letter'),
+	);
 const read = (who: Person, { id }: { id: string }) => who.call('getLetter', { params: { id } });
-const exported = async (who: Person) => unzipped((await who.send('exportMe')).rawPayload)['letters.md'];
+const exported = async (who: Person) =>
+	unzipped((await who.send('exportMe')).rawPayload)['letters.md'];
 
 test('a morning is 09:00 where the recipient was at the time of writing, and its author is not told where', async () => {
 	const { a, b } = await couple();
@@ -51,7 +59,9 @@ test('a morning is 09:00 where the recipient was at the time of writing, and its
 	expect(opened).not.toHaveProperty('version');
 	expect(noticesOf(b)).toHaveLength(1);
 	expect(JSON.stringify(noticesOf(b))).not.toContain('morning');
-	expect((await b.call('getDay', { params: { dayKey: '2027-03-20' } })).letters).toEqual([opened]);
+	expect((await b.call('getDay', { params: { dayKey: '2027-03-20' } })).letters).toEqual([
+		opened,
+	]);
 	expect((await a.call('getTimeline')).items).toMatchObject([
 		{ dayKey: '2027-03-20', letters: [{ id: letter.id }] },
 	]);
@@ -66,12 +76,18 @@ test('one that arrives after its moment opens on arrival, and then nobody can ch
 	const { a, b } = await couple();
 	const body = { text: 'Late', opensAt: '2027-03-09T10:00:00+01:00' };
 	const params = await writeLetter(a, body);
-	expect(await read(b, params)).toMatchObject({ opensAt: '2027-03-09T09:00:00.000Z', opensOn: '2027-03-09' });
+	expect(await read(b, params)).toMatchObject({
+		opensAt: '2027-03-09T09:00:00.000Z',
+		opensOn: '2027-03-09',
+	});
 	const tries = (who: Person) =>
 		Promise.all([
 			who.outcome('putLetter', { params, body }),
 			who.outcome('putLetter', { params, body: { ...body, text: 'Changed' } }),
-			who.outcome('putLetter', { params, body: { ...body, opensAt: '2030-01-01T00:00:00Z' } }),
+			who.outcome('putLetter', {
+				params,
+				body: { ...body, opensAt: '2030-01-01T00:00:00Z' },
+			}),
 			who.outcome('deleteLetter', { params }),
 		]);
 	expect(await tries(a)).toEqual(['200', '409 locked', '409 locked', '409 locked']);
@@ -102,7 +118,10 @@ test.each([
 	[{ text: 'Sample' }, 'Say when the letter opens'],
 	[{ text: 'Sample', opensAt: 'tomorrow' }, 'Use a time written like'],
 	[{ text: 'Sample', opensAt: '9999-12-31T23:00:00-11:00' }, 'Use a time in the years'],
-	[{ text: 'Sample', opensAt: '2027-04-01T09:00:00Z', opensOn: '2027-05-01' }, 'the day of opensAt'],
+	[
+		{ text: 'Sample', opensAt: '2027-04-01T09:00:00Z', opensOn: '2027-05-01' },
+		'the day of opensAt',
+	],
 	[{ text: 'Sample', opensOn: '2027-04-01', eventId: randomUUID() }, 'That date isn’t here'],
 ])('bad input %# is refused with its reason', async (body, message) => {
 	const { a } = await couple();
@@ -123,7 +142,9 @@ test('a surprise follows its plan to a later time, never to an earlier one, and 
 	expect(await writeLetter(a, offline, letter.id)).toMatchObject(postponed);
 	expect(await writeLetter(a, atStartOf(dinner))).toMatchObject(postponed);
 
-	const back = await edit(b, await edit(b, later, { date: '2027-03-11' }), { date: '2027-03-27' });
+	const back = await edit(b, await edit(b, later, { date: '2027-03-11' }), {
+		date: '2027-03-27',
+	});
 	await b.call('deleteEvent', { params: back });
 	await at('2027-03-27T18:59:59Z');
 	expect(await lettersOf(b)).toEqual([]);
@@ -187,7 +208,10 @@ test('if the circle closes first it never opens, and each author can export thei
 	await a.call('deleteMe');
 	expect((await keeper.pull()).filter(({ kind }) => kind === 'letter')).toHaveLength(1);
 	expect(await marks(b)).toEqual(['B-open', 'B-waiting']);
-	const rows = server.ctx.db.selectFrom('letters').select('author_id').where('circle_id', '=', circleId);
+	const rows = server.ctx.db
+		.selectFrom('letters')
+		.select('author_id')
+		.where('circle_id', '=', circleId);
 	expect(await rows.execute()).toEqual([{ author_id: b.id }, { author_id: b.id }]);
 });
 
@@ -222,25 +246,32 @@ test('letters that came due while the server was down open at start-up, once', a
 	expect(noticesOf(b, after)).toHaveLength(1);
 });
 
-test.runIf(ON_POSTGRES)('two processes on one PostgreSQL open each letter exactly once', async () => {
-	const env = await scratchStorage();
-	// It writes by a clock that is an hour slow, and runs no jobs, so the two find every letter due.
-	const writer = await scratchServer({ env });
-	writer.setTime(new Date(Date.now() - HOUR_MS));
-	const { a, b, circleId } = await writer.pair();
-	await Promise.all([startProcess(env), startProcess(env)]);
-	const opensAt = new Date(Date.now() - MINUTE_MS).toISOString();
-	const ids = Array.from({ length: 40 }, () => randomUUID());
-	for (const id of ids) await writeLetter(a, { opensAt }, id);
-	// As if a process had died after its work, and its job had come back for both.
-	await transact(writer.ctx, async (tx) => {
-		for (const id of [...ids, ...ids]) await openLetterJob.enqueue(tx, { circleId, id });
-	});
+test.runIf(ON_POSTGRES)(
+	'two processes on one PostgreSQL open each letter exactly once',
+	async () => {
+		const env = await scratchStorage();
+		// It writes by a clock that is an hour slow, and runs no jobs, so the two find every letter due.
+		const writer = await scratchServer({ env });
+		writer.setTime(new Date(Date.now() - HOUR_MS));
+		const { a, b, circleId } = await writer.pair();
+		await Promise.all([startProcess(env), startProcess(env)]);
+		const opensAt = new Date(Date.now() - MINUTE_MS).toISOString();
+		const ids = Array.from({ length: 40 }, () => randomUUID());
+		for (const id of ids) await writeLetter(a, { opensAt }, id);
+		// As if a process had died after its work, and its job had come back for both.
+		await transact(writer.ctx, async (tx) => {
+			for (const id of [...ids, ...ids]) await openLetterJob.enqueue(tx, { circleId, id });
+		});
 
-	const { db } = writer.ctx;
-	const jobs = db.selectFrom('jobs').select('key').where('name', '=', openLetterJob.name);
-	await eventually(async () => expect(await jobs.execute()).toEqual([]));
-	const told = db.selectFrom('changes').select('record_id').where('user_id', '=', b.id).where('kind', '=', 'letter');
-	expect((await told.execute()).map((row) => row.record_id).sort()).toEqual(ids.sort());
-	expect(await lettersOf(b)).toHaveLength(40);
-});
+		const { db } = writer.ctx;
+		const jobs = db.selectFrom('jobs').select('key').where('name', '=', openLetterJob.name);
+		await eventually(async () => expect(await jobs.execute()).toEqual([]));
+		const told = db
+			.selectFrom('changes')
+			.select('record_id')
+			.where('user_id', '=', b.id)
+			.where('kind', '=', 'letter');
+		expect((await told.execute()).map((row) => row.record_id).sort()).toEqual(ids.sort());
+		expect(await lettersOf(b)).toHaveLength(40);
+	},
+);
