@@ -27,11 +27,11 @@ const SERVER_FEATURES = [
 	'reveals',
 	'prompts',
 	'sync',
-	'restores',
 	'auth',
 	'notices',
 	'photos',
 	'writes',
+	'restores',
 	'circles',
 ];
 

@@ -6,6 +6,7 @@ import { letterHealer } from './letters/letter-healing';
 import { moodHealer } from './moods/mood-healing';
 import { replyHealer } from './replies/reply-healing';
 import { revealHealer } from './reveals/reveal-healing';
+import { billingHealer, togglesHealer } from './settings/setting-healing';
 
 /** A new kind of record has to say here how it is put back after a restore. */
 export const HEALERS: Healers = {
@@ -16,8 +17,8 @@ export const HEALERS: Healers = {
 	reply: replyHealer,
 	letter: letterHealer,
 	event: eventHealer,
-	notices: null,
-	billing: null,
+	notices: togglesHealer,
+	billing: billingHealer,
 	sessions: null,
 	spin: null,
 	insight: null,

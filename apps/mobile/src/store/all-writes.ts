@@ -14,6 +14,7 @@ import { replyWrites } from './replies/reply-writes';
 import { upgradeNoteWrite } from './replies/upgrade-notes';
 import { revealRepeats } from './reveals/reveal-repeats';
 import { revealWrites } from './reveals/reveal-writes';
+import { settingRepeats } from './settings/setting-repeats';
 
 const KINDS: readonly AnyWriteKind[] = [
 	entryPut,
@@ -25,6 +26,7 @@ const KINDS: readonly AnyWriteKind[] = [
 	...replyWrites,
 	...letterWrites,
 	circleLeave,
+	...settingRepeats,
 	takenBack,
 	...eventWrites,
 ];

@@ -11,78 +11,28 @@ import { saveSidePhoto } from '@/store/reveals/side-draft';
 import { selectRefused } from '@/store/review/refused';
 
 import { finish, reply, startMemory } from '../../../server/src/test/reveal-steps';
-import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person } from '../../../server/src/test/test-server';
 import { useServer } from '../../../server/src/test/use-server';
 import { exportOf } from '../device/export-of';
 import {
-	copyOf,
 	deviceOf,
 	diskText,
 	onServer,
 	pickPhoto,
 	queueOf,
-	recordsOnServer,
 	shown,
 	textsOf,
 	write,
 } from '../device/paired-devices';
+import { expectHealed, restoring, revealOn, settle, stateOf } from '../device/restoring';
 import type { TestDevice } from '../device/test-device';
 
 const server = await useServer();
-const HOUR = 3_600_000;
+const { backUp, comeBack, pairWithPhones } = restoring(server);
 
-const stateOf = (phone: TestDevice) => phone.runtime.store.getState();
-const revealOn = (phone: TestDevice, id: string) => stateOf(phone).copy.tables.reveal?.get(id);
 const repliesOn = async (person: Person, { id: to }: { id: string }) =>
 	textsOf((await person.call('listReplies', { query: { to } })).items);
 const newId = () => ({ id: randomUUID() });
-
-async function settle(...phones: TestDevice[]) {
-	for (let round = 0; round < 3; round++) for (const phone of phones) await phone.settle(5000);
-}
-
-/** Time passes on both sides of the backup, and the phones are away while it is put back. */
-async function backUp(...phones: TestDevice[]) {
-	server.advance(HOUR);
-	const snapshot = await takeSnapshot(server.ctx);
-	server.advance(HOUR);
-	async function goBack(how: keyof typeof snapshot) {
-		await settle(...phones);
-		phones.forEach((phone) => phone.setOnline(false));
-		server.advance(HOUR);
-		await snapshot[how]();
-	}
-	return { restore: () => goBack('restore'), rewind: () => goBack('rewind') };
-}
-
-/** Gives the person as the server now knows them. */
-async function comeBack(phone: TestDevice, { email }: Person): Promise<Person> {
-	server.advance(HOUR);
-	phone.setOnline(true);
-	await settle(phone);
-	if (stateOf(phone).session.status !== 'signed-in') await phone.signIn(email);
-	await settle(phone);
-	return server.signIn(email);
-}
-
-async function pairWithPhones() {
-	const couple = await server.pair();
-	return {
-		...couple,
-		mine: await deviceOf(server, couple.a),
-		theirs: await deviceOf(server, couple.b),
-	};
-}
-
-async function expectHealed(phone: TestDevice, person: Person) {
-	await settle(phone);
-	expect(queueOf(phone)).toEqual([]);
-	const [copy, routes] = [copyOf(phone), await recordsOnServer(person)];
-	// Each device has its own list of the account's devices.
-	for (const records of [copy, routes]) records.delete(`sessions ${person.id}`);
-	expect(copy).toEqual(routes);
-}
 
 describe.each(['restore', 'rewind'] as const)('after a %s', (how) => {
 	test('each phone puts back what its owner wrote, deleted and made private, and no more', async () => {

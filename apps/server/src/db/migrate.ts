@@ -23,6 +23,7 @@ import { replies } from './migrations/0017-replies';
 import { sidePhotos } from './migrations/0018-side-photos';
 import { memoryDays } from './migrations/0019-memory-days';
 import { letters } from './migrations/0020-letters';
+import { puttingBack } from './migrations/0025-putting-back';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -47,6 +48,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0018-side-photos': sidePhotos,
 	'0019-memory-days': memoryDays,
 	'0020-letters': letters,
+	'0025-putting-back': puttingBack,
 };
 
 /** Up to and including `lastStep`, if one is named. */

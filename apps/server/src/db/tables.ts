@@ -149,6 +149,8 @@ export interface Tables
 	writes: WriteRow;
 	changes: ChangeRow;
 	held_texts: HeldTextRow;
+	/** When each setting was last chosen, which decides between two devices that put it back. */
+	setting_times: { user_id: string; setting: string; chosen_at: string };
 	jobs: JobRow;
 }
 

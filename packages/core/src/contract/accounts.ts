@@ -6,6 +6,7 @@ import { circleSchema, pairCodeSchema } from './circles';
 import { idParams, optionalText, pageOf, requiredText, timeZoneField } from './fields';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
+import { putBackFields } from './writes';
 
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 // Letters of any script, and nothing that a mail header would read as a second address.
@@ -145,6 +146,7 @@ export const accountRoutes = {
 		body: z.object({
 			displayName: displayNameField.optional(),
 			timeZone: timeZoneField.optional(),
+			...putBackFields,
 		}),
 		result: meSchema,
 	},

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { bare, type RouteTable } from './route';
+import { putBackFields } from './writes';
 
 export const noticeKindField = z.enum([
 	'entry',
@@ -138,7 +139,7 @@ export const noticeRoutes = {
 		method: 'PATCH',
 		path: '/me/notices',
 		summary: 'Turn kinds of notices on or off, on all devices',
-		body: noticeTogglesSchema.partial(),
+		body: noticeTogglesSchema.partial().extend(putBackFields),
 		result: noticeTogglesSchema,
 	},
 } as const satisfies RouteTable;

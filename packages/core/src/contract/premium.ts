@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { circleSchema } from './circles';
 import { bare, type RouteTable } from './route';
+import { putBackFields } from './writes';
 
 /** The one subscription, by the same id in App Store Connect and the Play Console. */
 export const PREMIUM_PRODUCT_ID = 'couples_journal_premium';
@@ -23,7 +24,11 @@ export const purchaseSchema = z.discriminatedUnion(
 			/** A signed StoreKit 2 transaction, or a Play purchase token. */
 			receipt: receiptField,
 		}),
-		z.object({ store: z.literal('local'), active: z.boolean('active is true or false.') }),
+		z.object({
+			store: z.literal('local'),
+			active: z.boolean('active is true or false.'),
+			...putBackFields,
+		}),
 	],
 	'store is apple, google or local.',
 );

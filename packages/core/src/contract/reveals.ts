@@ -14,7 +14,7 @@ import {
 import { LIMITS } from './limits';
 import { photoFileSchema, photoPathField } from './photos';
 import { bare, type RouteTable } from './route';
-import { writeIdField } from './writes';
+import { putBackFields, writeIdField } from './writes';
 
 /** Where an item stands for one viewer. Lists run from the last of these to the first. */
 export const stageField = z.enum(['done', 'their_turn', 'your_turn', 'partner_ready', 'sealed']);
@@ -33,6 +33,8 @@ const revealFields = {
 	revealedAt: z.string().nullable(),
 	/** Its Timeline day: that of the reveal, in the zone of the one who finished last. */
 	revealedOn: z.string().nullable(),
+	/** It was started before a restore and written to after it, so an earlier reveal may have been lost. */
+	spansRestore: z.literal(true).optional(),
 };
 
 /** Only the author gets `version` and, before the reveal, `text`. */
@@ -77,6 +79,7 @@ export const memoryBodySchema = circleScope.extend({
 	/** What a change was made from, checked when given. With null, it only ever creates. */
 	before: z.object({ title: seenWording, date: dayKeyField }).nullish(),
 	writeId: writeIdField.optional(),
+	...putBackFields,
 });
 
 export const questionTextField = requiredText('A question', LIMITS.questionText);
@@ -90,6 +93,7 @@ export const questionBodySchema = circleScope
 		/** What a change was made from, checked when given. With null, it only ever creates. */
 		before: z.object({ text: seenWording }).nullish(),
 		writeId: writeIdField.optional(),
+		...putBackFields,
 	})
 	.refine(
 		({ promptId, text }) => Boolean(promptId) !== Boolean(text),
@@ -105,6 +109,7 @@ const committing = versioned.extend({
 	mayReveal: z.boolean().optional(),
 	/** The question or the memory's title as its author saw it. It is checked when given. */
 	wording: seenWording.nullish(),
+	...putBackFields,
 });
 
 export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { instantField } from './fields';
 import { bare, type RouteTable } from './route';
 
 const MOST_SETTLED = 100;
@@ -8,6 +9,9 @@ const MOST_SETTLED = 100;
 export const writeIdField = z
 	.string('writeId is text.')
 	.regex(/^[\w-]{1,64}$/, 'writeId is up to 64 letters, digits and dashes.');
+
+/** When it was first done, from a device that puts it back after a restore. */
+export const putBackFields = { writtenAt: instantField.optional() };
 
 export const writeRoutes = {
 	settleWrites: {

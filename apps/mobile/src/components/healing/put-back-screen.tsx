@@ -27,12 +27,17 @@ function OnlyHere({ count }: { readonly count: number }): ReactNode {
 	);
 }
 
+function countRow([label, count]: [string, number]): ReactNode {
+	return <Row key={label} title={label} trailing={<Text variant="label">{count}</Text>} />;
+}
+
 /** What this device did after the server went back in time. */
 export function PutBackScreen(): ReactNode {
 	const runtime = useRuntime();
 	const report = useAppSelector(({ copy }) => copy.report);
 	const onlyHere = useAppSelector(selectOnlyHere).length;
 	const counts = Object.entries(report?.counts ?? {});
+	const missed = Object.entries(report?.missed ?? {});
 	const isNew = report?.isSeen === false;
 	useEffect(() => {
 		if (isNew) void runtime.account().markReportSeen();
@@ -47,19 +52,18 @@ export function PutBackScreen(): ReactNode {
 				<TitledGroup title="Sent again from this device">
 					<RowGroup>
 						{counts.length === 0 && <Row title="Nothing of yours needed sending" />}
-						{counts.map(([label, count]) => (
-							<Row
-								key={label}
-								title={label}
-								trailing={<Text variant="label">{count}</Text>}
-							/>
-						))}
+						{counts.map(countRow)}
 					</RowGroup>
 				</TitledGroup>
+				{missed.length > 0 && (
+					<TitledGroup title="Not put back">
+						<RowGroup>{missed.map(countRow)}</RowGroup>
+					</TitledGroup>
+				)}
 				{onlyHere > 0 && <OnlyHere count={onlyHere} />}
 				<Text variant="caption" className="px-1">
-					Have a look at Settings too. Your name, notifications, Premium and who you’re
-					paired with are as they were back then.
+					Have a look at Settings too. If you’ve paired since the backup, you’ll need to
+					pair again.
 				</Text>
 			</View>
 		</InnerPage>

@@ -14,6 +14,11 @@ import type { Person } from '@/store/circles/couple';
 import { addReply } from '@/store/replies/save-reply';
 import type { RevealView } from '@/store/reveals/reveal-view';
 
+const AS_FIRST_SEEN =
+	'This is how you first saw it. Since your server was restored, it says something else there.';
+const SPANS_RESTORE =
+	'Part of this was sent after your server was restored. The server can’t tell whether it had already opened before then.';
+
 interface Props {
 	readonly view: RevealView;
 	readonly partner: Person;
@@ -37,11 +42,8 @@ export function ReadingPage({ view, partner, leftover, isJustOpened }: Props): R
 	return (
 		<PageWithReplies ref={page} {...thread} actions={<StatusBadges view={view} />}>
 			<TopicHeading view={view} />
-			{isChanged && (
-				<Banner
-					icon={RotateCcw}
-					message="This is how you first saw it. Since your server was restored, it says something else there."
-				/>
+			{(isChanged || view.reveal.spansRestore) && (
+				<Banner icon={RotateCcw} message={isChanged ? AS_FIRST_SEEN : SPANS_RESTORE} />
 			)}
 			<Animated.View entering={isJustOpened ? FadeInDown : undefined}>
 				<BothSides

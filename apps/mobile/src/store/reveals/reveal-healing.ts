@@ -21,10 +21,10 @@ function targetOf(reveal: Reveal) {
 }
 
 function startOf(reveal: Reveal): StartPayload {
-	const { id, circleId } = reveal;
+	const common = { id: reveal.id, circleId: reveal.circleId, writtenAt: reveal.createdAt };
 	return reveal.kind === 'memory'
-		? { id, circleId, kind: 'memory', text: reveal.title, date: reveal.date }
-		: { id, circleId, kind: 'question', text: reveal.text, promptId: reveal.promptId };
+		? { ...common, kind: 'memory', text: reveal.title, date: reveal.date }
+		: { ...common, kind: 'question', text: reveal.text, promptId: reveal.promptId };
 }
 
 function textsOf(reveal: Reveal): Record<string, string | undefined> {
@@ -38,6 +38,20 @@ function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: HealingC
 		const committedAt = id === userId ? null : textBy(served, id)?.committedAt;
 		return committedAt && committedAt <= lost.until && !textBy(held, id);
 	});
+}
+
+/**
+ * The second text in opens both, so its author is asked, also when it is second only because of a
+ * restore. Nobody is asked twice: for a reveal that they saw, or where the partner saw their text waiting.
+ */
+function mayReveal(held: Reveal, served: Reveal | undefined, userId: string): boolean {
+	return held.state === 'revealed' || Boolean(served && textBy(served, userId)?.committedAt);
+}
+
+/** A finished side goes back as a draft, since finishing it now would open both. */
+function isToFinishAgain(held: Reveal, served: Reveal | undefined, userId: string): boolean {
+	const isFinished = held.kind === 'memory' && Boolean(textBy(held, userId)?.committedAt);
+	return isFinished && served?.stage === 'partner_ready' && !mayReveal(held, served, userId);
 }
 
 function photoSteps(held: Reveal, served: Reveal | undefined, { userId }: HealingContext): Step[] {
@@ -57,12 +71,18 @@ function sideSteps(held: Reveal, served: Reveal | undefined, healing: HealingCon
 		return stored?.committedAt && isBehind ? [step(answerWithdraw, targetOf(held), how)] : [];
 
 	const side = { ...targetOf(held), userId, text: mine.text };
-	if (!mine.committedAt) return isRewritten ? [step(perspectivePut, side, how)] : [];
+	if (!mine.committedAt || isToFinishAgain(held, served, userId))
+		return isRewritten ? [step(perspectivePut, side, how)] : [];
 	if (!isRewritten && stored?.committedAt) return [];
 	if (served && showsWithdrawn(held, served, healing)) return [];
-	return held.kind === 'memory'
-		? [step(memoryFinish, side, how)]
-		: [step(answerPut, { ...side, mayReveal: true }, how)];
+	const commit = {
+		...side,
+		writtenAt: mine.committedAt,
+		mayReveal: mayReveal(held, served, userId),
+	};
+	return [
+		held.kind === 'memory' ? step(memoryFinish, commit, how) : step(answerPut, commit, how),
+	];
 }
 
 /** Up to the reveal. Only the one who started it can start it again. */
@@ -145,9 +165,12 @@ export const revealHealer: Healer<Reveal> = {
 
 		if (held.state === 'revealed') return repairRevealed(held, served ?? undefined, healing);
 		const steps = openSteps(held, served ?? undefined, healing);
+		const isUnfinished = isToFinishAgain(held, served ?? undefined, healing.userId);
+		const missed = isUnfinished ? 'Memories to finish again' : undefined;
 		// Its owner's side has been written since, and that is what they should see from now on.
 		const isOvertaken = served && served.ownVersion > held.ownVersion;
-		if (isOvertaken && steps.every(({ kind }) => healing.queued.includes(kind))) return {};
+		if (isOvertaken && steps.every(({ kind }) => healing.queued.includes(kind)))
+			return { missed };
 		const isUnderWay = steps.some(
 			({ kind }) => healing.isSending || !healing.queued.includes(kind),
 		);
@@ -155,7 +178,7 @@ export const revealHealer: Healer<Reveal> = {
 			!served ||
 			showsWithdrawn(held, served, healing) ||
 			(!healing.isOpen(held.circleId) && served.ownVersion < held.ownVersion);
-		return isUnderWay || isOnlyHere ? { steps, keep: held } : {};
+		return isUnderWay || isOnlyHere ? { steps, missed, keep: held } : { missed };
 	},
 	versions: {
 		of: ({ ownVersion }) => ownVersion,

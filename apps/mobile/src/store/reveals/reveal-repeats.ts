@@ -12,10 +12,10 @@ const target = z.object({ id: idField, circleId: idField, topic: z.string() });
 
 export const memoryFinish = defineWrite({
 	name: 'memory.finish',
-	schema: target.extend({ text: z.string() }),
+	schema: target.extend({ text: z.string(), mayReveal: z.boolean(), writtenAt: z.string() }),
 	item: revealItem,
-	async send({ id, circleId, text, topic }, { call, stamp }) {
-		const body = { circleId, text, wording: topic, ...stamp };
+	async send({ id, circleId, text, topic, mayReveal, writtenAt }, { call, stamp }) {
+		const body = { circleId, text, wording: topic, mayReveal, writtenAt, ...stamp };
 		return (await call(ROUTES.finishMemory, { params: { id }, body })).ownVersion;
 	},
 	apply: {},

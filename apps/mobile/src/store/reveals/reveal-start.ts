@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { defineWrite } from '@/store/engine/outbox/write-kind';
 import { timeOfName } from '@/store/engine/records';
 
-const target = z.object({ id: idField, circleId: idField });
+const target = z.object({ id: idField, circleId: idField, writtenAt: z.string().optional() });
 const startSchema = z.discriminatedUnion('kind', [
 	target.extend({
 		kind: z.literal('memory'),
@@ -38,7 +38,8 @@ export const revealStart = defineWrite<StartPayload>({
 	item: revealItem,
 	async send(start, { call, stamp }) {
 		const params = { id: start.id };
-		const base = { circleId: start.circleId, writeId: stamp.writeId, before: null };
+		const { circleId, writtenAt } = start;
+		const base = { circleId, writtenAt, writeId: stamp.writeId, before: null };
 		if (start.kind === 'memory') {
 			const body = { ...base, title: start.text, date: start.date };
 			await call(ROUTES.putMemory, { params, body });

@@ -94,14 +94,27 @@ export const perspectivePut = defineWrite<SidePayload>({
 	unsent: (write) => unsentSide('memory', write),
 });
 
-export const answerPut = defineWrite<SidePayload & { readonly mayReveal: boolean }>({
+export const answerPut = defineWrite<
+	SidePayload & { readonly mayReveal: boolean; readonly writtenAt?: string }
+>({
 	name: 'answer.put',
 	// `mayReveal` is true only if its author was told that it could open both, and agreed.
-	schema: side.extend({ text: answerTextField, mayReveal: z.boolean() }),
+	schema: side.extend({
+		text: answerTextField,
+		mayReveal: z.boolean(),
+		writtenAt: z.string().optional(),
+	}),
 	item: revealItem,
 	replaces: 'base',
-	async send({ id, circleId, text, topic, mayReveal }, context) {
-		const body = { circleId, text, wording: topic, mayReveal, ...sideStamp(context) };
+	async send({ id, circleId, text, topic, mayReveal, writtenAt }, context) {
+		const body = {
+			circleId,
+			text,
+			wording: topic,
+			mayReveal,
+			writtenAt,
+			...sideStamp(context),
+		};
 		return (await context.call(ROUTES.putAnswer, { params: { id }, body })).ownVersion;
 	},
 	apply: { reveal: applySide },

@@ -1,4 +1,4 @@
-import type { Me } from '@journal/core';
+import type { BodyOf, Me, ROUTES } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import { transact } from '../../db/transact';
@@ -11,6 +11,7 @@ import { unusedPairCode } from '../circles/pair-code-service';
 import { presentCircle } from '../circles/present-circle';
 import { pushTokenOf } from '../notices/notify';
 import { rescheduleReminders } from '../notices/reminder-service';
+import { recordChoice } from '../restores/setting-queries';
 
 export async function readMe({ db, clock, sign, config }: Context, viewer: Viewer): Promise<Me> {
 	const [[user], kept, pushToken] = await Promise.all([
@@ -33,11 +34,15 @@ export async function readMe({ db, clock, sign, config }: Context, viewer: Viewe
 export async function updateMe(
 	ctx: Context,
 	viewer: Viewer,
-	{ displayName, timeZone }: { displayName?: string; timeZone?: string },
+	{ displayName: name, timeZone, writtenAt }: BodyOf<typeof ROUTES.updateMe>,
 ): Promise<Me> {
-	if (!displayName && !timeZone) return readMe(ctx, viewer);
+	if (!name && !timeZone) return readMe(ctx, viewer);
 	await transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
+		const choice = { kind: 'me', setting: 'name', writtenAt } as const;
+		const displayName =
+			name && (await recordChoice(tx, [viewer.id], choice)) ? name : undefined;
+		if (!displayName && !timeZone) return;
 		await changeUser(tx.db, viewer.id, { display_name: displayName, time_zone: timeZone });
 		// Local times of events follow the zone. The partner does not learn that it changed.
 		if (timeZone && timeZone !== viewer.timeZone) {

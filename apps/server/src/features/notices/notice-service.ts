@@ -5,6 +5,7 @@ import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { Refusal, signedOut } from '../../refusal';
 import { lockViewer } from '../circles/access';
+import { recordChoice } from '../restores/setting-queries';
 
 import {
 	lockSession,
@@ -45,12 +46,14 @@ export async function readToggles(ctx: Context, viewer: Viewer): Promise<NoticeT
 export async function changeToggles(
 	ctx: Context,
 	viewer: Viewer,
-	change: Partial<NoticeToggles>,
+	{ writtenAt, ...change }: Partial<NoticeToggles> & { readonly writtenAt?: string },
 ): Promise<NoticeToggles> {
 	await inSession(ctx, viewer, async (tx) => {
 		for (const toggle of noticeTogglesSchema.keyof().options) {
 			const isOn = change[toggle];
-			if (isOn !== undefined) await setToggle(tx.db, viewer.id, toggle, isOn);
+			const choice = { kind: 'notices', setting: `notices.${toggle}`, writtenAt } as const;
+			if (isOn !== undefined && (await recordChoice(tx, [viewer.id], choice)))
+				await setToggle(tx.db, viewer.id, toggle, isOn);
 		}
 	});
 	return readToggles(ctx, viewer);

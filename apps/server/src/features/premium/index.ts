@@ -18,7 +18,7 @@ export const premiumFeature: Feature = {
 		signedIn(ROUTES.getSubscription, ({ viewer }) => readBilling(ctx, viewer));
 		signedIn(ROUTES.reportPurchase, async ({ viewer, body }) => ({
 			circle: await (body.store === 'local'
-				? switchLocalPremium(ctx, viewer, body.active)
+				? switchLocalPremium(ctx, viewer, body)
 				: acceptReceipt(ctx, viewer, body.store, body.receipt)),
 		}));
 	},

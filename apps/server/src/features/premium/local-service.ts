@@ -2,6 +2,7 @@ import type { Circle } from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
 import { Refusal } from '../../refusal';
+import { recordChoice } from '../restores/setting-queries';
 
 import { changeSubscriptions } from './payer';
 import {
@@ -17,13 +18,15 @@ const UNTIL_SWITCHED_OFF = '9999-12-31T00:00:00.000Z';
 export function switchLocalPremium(
 	ctx: Context,
 	viewer: Viewer,
-	isActive: boolean,
+	{ active, writtenAt }: { active: boolean; writtenAt?: string },
 ): Promise<Circle | null> {
 	if (ctx.config.BILLING !== 'local') {
 		throw new Refusal('forbidden', 'This server takes purchases from the app stores only.');
 	}
-	return changeSubscriptions(ctx, viewer.id, (tx, memberIds) =>
-		isActive
+	return changeSubscriptions(ctx, viewer.id, async (tx, memberIds) => {
+		const choice = { kind: 'billing', setting: 'premium', writtenAt } as const;
+		if (!(await recordChoice(tx, memberIds, choice))) return;
+		await (active
 			? saveSubscription(tx.db, {
 					id: subscriptionId('local', viewer.id),
 					payer_id: viewer.id,
@@ -34,8 +37,8 @@ export function switchLocalPremium(
 					counts_until: UNTIL_SWITCHED_OFF,
 					as_of: tx.now.toISOString(),
 				})
-			: removeLocalSubscriptions(tx.db, memberIds),
-	);
+			: removeLocalSubscriptions(tx.db, memberIds));
+	});
 }
 
 /** Local purchases stop counting when the operator goes back to the stores. */

@@ -13,7 +13,7 @@ export interface MoveCall {
 	readonly viewer: Viewer;
 	readonly params: { readonly id: string };
 	readonly query: Scoped;
-	readonly body: Scoped & { readonly writeId?: string };
+	readonly body: Scoped & { readonly writeId?: string; readonly writtenAt?: string };
 }
 
 export function moveFor(
@@ -23,6 +23,7 @@ export function moveFor(
 	move: AskedMove,
 ): Promise<Pair> {
 	const circleId = call.body.circleId ?? call.query.circleId;
-	const target = { kind, id: call.params.id, circleId, writeId: call.body.writeId };
+	const { writeId, writtenAt } = call.body;
+	const target = { kind, id: call.params.id, circleId, writeId, writtenAt };
 	return makeMove(ctx, call.viewer, target, move);
 }

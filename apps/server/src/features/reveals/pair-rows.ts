@@ -33,6 +33,7 @@ export function toRevealRow(pair: Pair): RevealRow {
 		created_at: pair.createdAt,
 		revealed_at: pair.revealedAt,
 		timeline_day: pair.revealedOn,
+		spans_restore: Number(pair.spansRestore),
 	};
 }
 
@@ -91,6 +92,7 @@ export function toPair(rows: readonly (RevealRow & StoredSide)[], viewerId: stri
 		createdAt: row.created_at,
 		revealedAt: row.revealed_at,
 		revealedOn: row.timeline_day,
+		spansRestore: row.spans_restore === 1,
 		mine: toSide(rows, viewerId),
 		theirs: toSide(rows, row.created_by === viewerId ? row.invited_id : row.created_by),
 	};

@@ -18,6 +18,7 @@ export interface RevealRow {
 	revealed_at: string | null;
 	/** The day of the reveal, in the zone of the one who finished last. */
 	timeline_day: string | null;
+	spans_restore: number;
 }
 
 /** Both partners have a row from the start, so a draft adds none that could be counted. */

@@ -17,10 +17,11 @@ import {
 
 import type { Context, Viewer } from '../../context';
 import { transact, type Tx } from '../../db/transact';
-import { nextVersion } from '../../db/versions';
+import { nextVersion, predatesRestore } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
-import { EARLIEST_ZONE } from '../../time';
+import { claimedTime, EARLIEST_ZONE } from '../../time';
 import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
+import { findUsers } from '../circles/circle-queries';
 import type { Erasure } from '../feature';
 import { notify } from '../notices/notify';
 import { setLooseSince } from '../photos/photo-queries';
@@ -35,6 +36,8 @@ export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
 	readonly circleId?: string | null;
 	readonly writeId?: string;
+	/** When it was first done, if it is being put back after a restore. */
+	readonly writtenAt?: string;
 }
 
 /** A request names a photo by its path. */
@@ -59,12 +62,15 @@ function partnersView(pair: Pair): unknown {
 	return isShown(theirs) ? viewReveal(theirs) : null;
 }
 
-function noticeOf(before: Pair, after: Pair): NoticeKind | null {
-	if (after.revealedAt !== before.revealedAt) return 'revealed';
+function noticeOf(ctx: Context, before: Pair, after: Pair): NoticeKind | null {
+	const isNews = (at: string | null): boolean => at !== null && !predatesRestore(ctx, at);
+	if (after.revealedAt !== before.revealedAt) return isNews(after.revealedAt) ? 'revealed' : null;
 	if (after.mine.nudgedAt !== before.mine.nudgedAt) return 'nudge';
 	// Answering again after a withdrawal is silent, or it would be a nudge without a limit.
 	const isFirstGo = before.kind === 'memory' || before.mine.version === 0;
-	return isFirstGo && after.mine.committedAt && !before.mine.committedAt ? 'your_turn' : null;
+	return isFirstGo && isNews(after.mine.committedAt) && !before.mine.committedAt
+		? 'your_turn'
+		: null;
 }
 
 /** The partner is signalled exactly when what they can read has changed. */
@@ -72,7 +78,7 @@ async function announce(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	const { id, kind, mine, theirs } = after;
 	const isNews = !isDeepStrictEqual(partnersView(before), partnersView(after));
 	tx.changed(isNews ? [mine.userId, theirs.userId] : [mine.userId], 'reveal', [id]);
-	const notice = noticeOf(before, after);
+	const notice = noticeOf(tx.ctx, before, after);
 	if (notice) await notify(tx, theirs.userId, { kind: notice, subject: kind, subjectId: id });
 }
 
@@ -83,9 +89,20 @@ async function complete(tx: Tx, viewer: Viewer, before: Pair, moved: Pair): Prom
 	const version = isRewritten ? nextVersion(tx.ctx, before.mine.version) : mine.version;
 	const after = { ...moved, mine: { ...mine, version } };
 	if (after.revealedAt === before.revealedAt) return after;
-	return (await isHeld(tx.db, theirs.userId, id))
-		? { ...after, state: 'open', revealedAt: null }
-		: { ...after, revealedOn: dayKeyAt(tx.now, viewer.timeZone) };
+	if (await isHeld(tx.db, theirs.userId, id))
+		return { ...after, state: 'open', revealedAt: null };
+	// After a restore the two texts can come back in either order.
+	const last = (theirs.committedAt ?? '') > (mine.committedAt ?? '') ? theirs : mine;
+	const [other] = last === theirs ? await findUsers(tx.db, [theirs.userId]) : [];
+	const at = new Date(last.committedAt ?? tx.now);
+	const revealedOn = dayKeyAt(at, other?.time_zone ?? viewer.timeZone);
+	return { ...after, revealedAt: at.toISOString(), revealedOn };
+}
+
+/** Nothing is done to an item before it was started. */
+function timeOfMove({ now }: Tx, { writtenAt }: Target, before: Pair | null | undefined): string {
+	const claimed = claimedTime(writtenAt, now);
+	return writtenAt && before && claimed < before.createdAt ? before.createdAt : claimed;
 }
 
 async function record(tx: Tx, before: Pair, after: Pair): Promise<void> {
@@ -132,7 +149,7 @@ export function makeMove(
 		// The lock may have been waited for, and the viewer may have left in the meantime.
 		const writer = { ...viewer, circleId: circle?.id ?? null };
 		const before = await readablePair(tx.db, writer, target);
-		const now = tx.now.toISOString();
+		const now = timeOfMove(tx, target, before);
 		const move = await moveOf(tx, viewer, asked);
 		refuseFutureDate(move, before, tx.now);
 
@@ -161,7 +178,10 @@ export function makeMove(
 			requireCouple(tx, viewer, circle, target.circleId);
 		}
 		if ('refused' in moved) throw new Refusal(moved.refused, moved.message);
-		const after = await complete(tx, viewer, before, moved);
+		// The restore may have lost a reveal, in which this writer read the other side.
+		const isLate = predatesRestore(ctx, moved.createdAt) && !predatesRestore(ctx, now);
+		const spansRestore = moved.spansRestore || (move.type === 'commit' && isLate);
+		const after = await complete(tx, viewer, before, { ...moved, spansRestore });
 		await recordWrite(tx, viewer, target.writeId, after.mine.version);
 		await record(tx, before, after);
 		return after;

@@ -36,6 +36,7 @@ export interface Pair {
 	readonly createdAt: string;
 	readonly revealedAt: string | null;
 	readonly revealedOn: string | null;
+	readonly spansRestore: boolean;
 	readonly mine: Side;
 	readonly theirs: Side;
 }
@@ -69,6 +70,7 @@ export function newPair(
 		createdAt: by.now,
 		revealedAt: null,
 		revealedOn: null,
+		spansRestore: false,
 		mine: emptySide(by.userId),
 		theirs: emptySide(by.partnerId),
 	};

@@ -44,6 +44,8 @@ function commonView(pair: Pair): Omit<Reveal, 'kind' | 'state'> {
 		createdAt: pair.createdAt,
 		revealedAt: pair.revealedAt,
 		revealedOn: pair.revealedOn,
+		// Before the reveal it would show that the partner has edited an answer.
+		...(pair.spansRestore && pair.state === 'revealed' && { spansRestore: true }),
 	};
 }
 

@@ -25,6 +25,8 @@ export type Difference = z.infer<typeof differenceSchema>;
 
 export const reportSchema = z.object({
 	counts: z.record(z.string(), z.number()),
+	/** What it could not. */
+	missed: z.record(z.string(), z.number()).optional(),
 	isSeen: z.boolean(),
 });
 

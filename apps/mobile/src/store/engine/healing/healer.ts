@@ -17,6 +17,8 @@ export interface HealingContext {
 	/** For a record that depends on another: all that the server has, and all that this device knows. */
 	readonly tables: { readonly served: Tables; readonly known: Tables };
 	readonly isSending: boolean;
+	/** This record has not been asked about since the restore. */
+	readonly isFirstLook: boolean;
 	/** The kinds of write that have been queued for this record already. */
 	readonly queued: readonly string[];
 	/** The circle is open, with the same two people, for the server and this device alike. */
@@ -39,6 +41,8 @@ export interface Repair<Record> {
 	readonly keep?: Record | null;
 	/** The server's record will go on saying something else, which the screen should mark. */
 	readonly isChanged?: boolean;
+	/** What the person is told could not be put back. It counts at the first look. */
+	readonly missed?: string;
 }
 
 /** How one kind of record is put back on a server that has gone back in time. */

@@ -33,6 +33,14 @@ import { takenBack } from './taken-back';
 
 const REPORT = 'put-back';
 const NO_MARKS: Marks = {};
+/** Premium goes first, since photos may need it. A circle can be left only once nothing more is to be sent to it. */
+const TURNS: Readonly<Record<string, number>> = { billing: -1, me: 1 };
+
+function countedIn(counts: Report['missed'], labels: Iterable<string>): Report['counts'] {
+	const next = { ...counts };
+	for (const label of labels) next[label] = (next[label] ?? 0) + 1;
+	return next;
+}
 
 /** What this device knows beyond a server that has gone back in time, and the putting back of it. */
 export interface Healing {
@@ -123,7 +131,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 		const healer = HEALERS[kind];
 		// What this version of the app cannot read is left for a later one.
 		if (held === undefined || !healer) return;
-		const { keep, steps = [], isChanged } = healer.repair(held, now, healing);
+		const { keep, steps = [], isChanged, missed } = healer.repair(held, now, healing);
 		const due = steps.filter((step) => !difference.queued.includes(step.kind));
 		const isAsItWas =
 			isChanged === difference.isChanged && (keep === held || isSame(keep, held));
@@ -134,10 +142,14 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 		const queued = [...difference.queued, ...due.map((step) => step.kind)];
 		if (keep === undefined) await forget(difference);
 		else await save({ ...difference, held: keep, isChanged, queued, isRebased: true });
-		const counts = { ...report?.counts };
 		const labels = new Set(due.flatMap(({ label }) => label ?? []));
-		for (const label of labels) counts[label] = (counts[label] ?? 0) + 1;
-		if (labels.size > 0) await saveReport({ counts, isSeen: false });
+		const misses = missed && healing.isFirstLook ? [missed] : [];
+		if (labels.size + misses.length === 0) return;
+		await saveReport({
+			counts: countedIn(report?.counts, labels),
+			missed: countedIn(report?.missed, misses),
+			isSeen: false,
+		});
 	}
 
 	async function followOne<Kind extends RecordKind>(
@@ -187,10 +199,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 					continue;
 				await save({ kind, id, held, wasSeen, takenFrom, lost, ...fresh });
 			}
-			await saveReport({
-				counts: report?.isSeen ? {} : { ...report?.counts },
-				isSeen: false,
-			});
+			await saveReport(report?.isSeen === false ? report : { counts: {}, isSeen: false });
 			publish();
 		},
 		async review() {
@@ -200,10 +209,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
 			const isErased = (id: string): boolean => served(ERASED_PARTNER, id) === null;
 			const tables = { served: months.tables(), known: overlay(months.tables(), listed) };
-			// The account goes last: a circle can be left only once nothing more is to be sent to it.
-			const inOrder = [...listed].sort(
-				(a, b) => Number(a.kind === 'me') - Number(b.kind === 'me'),
-			);
+			const inOrder = [...listed].sort((a, b) => (TURNS[a.kind] ?? 0) - (TURNS[b.kind] ?? 0));
 			try {
 				for (const difference of inOrder) {
 					if (!context.isOpen()) return;
@@ -219,6 +225,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 						isOpen,
 						isErased,
 						isSending,
+						isFirstLook: !difference.isRebased,
 						lost,
 						queued,
 					};
