@@ -97,18 +97,49 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		}
 	}
 
+	/**
+	 * Another browser tab may have stored words that the server has lost since. So this one never
+	 * stores over them: it goes on from where that tab is, unless it is about to be there anyway.
+	 */
+	async function takeOverFromOtherTab(nextCursor?: string): Promise<boolean> {
+		await saving;
+		if (!(await stored.isOvertaken(position.cursor, nextCursor))) return false;
+		position = await stored.loadAgain();
+		await healing.load();
+		show();
+		showMe();
+		return true;
+	}
+
+	/** The months of a damaged copy can be newer than its cursor, and the server may lack just those. */
+	async function askAboutSpareCursor(): Promise<void> {
+		const { spareCursor: cursor } = position;
+		if (cursor === undefined || cursor === position.cursor) return;
+		try {
+			await call(ROUTES.sync, { query: { cursor, keepSealed: 'true' } });
+		} catch (error) {
+			const { code } = toAppError(error);
+			if (code === 'rewound') position = { ...position, cursor };
+			else if (code !== 'invalid') throw error;
+		}
+	}
+
 	async function followFeed(): Promise<void> {
 		for (let hasMore = true; hasMore && context.isOpen();) {
+			await askAboutSpareCursor();
+			position = { ...position, spareCursor: undefined };
 			const keepSealed = mayHoldTexts && hasWork() ? 'true' : undefined;
 			const page = await call(ROUTES.sync, {
 				query: { cursor: position.cursor, keepSealed },
 			});
 			mayHoldTexts &&= keepSealed !== undefined;
-			await takeIn({ ...page, items: await opener.open(page.items) });
+			const items = await opener.open(page.items);
+			const isOvertaken = await takeOverFromOtherTab(page.nextCursor);
+			if (!isOvertaken) await takeIn({ ...page, items });
 			for (const item of page.items) sentWrites.hear(keyOf(item));
-			hasMore = page.hasMore;
+			hasMore = page.hasMore || isOvertaken;
 			// A long first sync holds back no write.
-			if (hasMore && !healing.hasDifferences()) endWait();
+			if (page.hasMore && !isOvertaken && !healing.hasDifferences()) endWait();
 		}
 		await saving;
 	}
@@ -149,20 +180,24 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		opened.forEach(months.put);
 		await healing.hold(held);
 		show();
-		saving = save(position);
+		if (!(await stored.isOvertaken(position.cursor)) && context.isOpen()) saving = save(position);
+	}
+
+	async function followAnyFeed(): Promise<void> {
+		try {
+			await followFeed();
+		} catch (error) {
+			const { code } = toAppError(error);
+			if (code === 'invalid') position = { ...position, isDamaged: true };
+			else if (code !== 'rewound') throw error;
+			else await ((await takeOverFromOtherTab()) ? followAnyFeed() : followRewoundFeed());
+		}
 	}
 
 	async function catchUp(): Promise<void> {
 		await unlock();
 		const sent = writes().filter(({ status }) => status === 'sent');
-		try {
-			await followFeed();
-		} catch (error) {
-			const { code } = toAppError(error);
-			if (code === 'rewound') await followRewoundFeed();
-			else if (code === 'invalid') position = { ...position, isDamaged: true };
-			else throw error;
-		}
+		await followAnyFeed();
 		if (position.isDamaged) {
 			position = START;
 			await followFeed();

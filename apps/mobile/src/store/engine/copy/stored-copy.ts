@@ -6,6 +6,8 @@ import type { AccountContext } from '@/store/engine/account-context';
 import { filedItemSchema, keyOf, UNSHOWN, type FiledItem, type Months } from './months';
 
 const INDEX = 'index';
+/** Written first. Without a cursor the device could not notice a restore, and would lose words to it. */
+const SPARE_CURSOR = 'spare-cursor';
 /** In UTF-16 units of JSON. Sealed, that stays under the 2 MB that Android allows one value. */
 const LARGEST_PART = 400_000;
 /** The first screen shows this many days back without waiting for the rest. */
@@ -17,6 +19,8 @@ const positionSchema = z.object({
 	isWhole: z.boolean(),
 	/** Something was lost or damaged, so everything is fetched once more. */
 	isDamaged: z.boolean(),
+	/** Of a damaged copy: how far its months may reach. The server has yet to be asked about it. */
+	spareCursor: z.string().optional(),
 });
 /** Written last, with the stamp of every part, so that a save that was cut short is noticed. */
 const indexSchema = positionSchema.extend({ stamps: z.record(z.string(), z.string()) });
@@ -32,6 +36,10 @@ export interface StoredCopy {
 	loadRecent(): Promise<void>;
 	hasOlder(): boolean;
 	loadOlder(): Promise<Position>;
+	/** Another browser tab has stored a position since, and it is none of these. */
+	isOvertaken(...cursors: (string | undefined)[]): Promise<boolean>;
+	/** Reads what that tab stored, in place of what this one holds. */
+	loadAgain(): Promise<Position>;
 	/** Stores the months that have changed, and then the position. */
 	save(position: Position): Promise<void>;
 }
@@ -80,6 +88,18 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			[month, ...touched].forEach((other) => unsaved.add(other));
 	}
 
+	const readIndex = () => records.get(INDEX, indexSchema).catch(() => undefined);
+
+	async function loadParts(names: readonly string[]): Promise<Position> {
+		// After a save that was cut short a record can be stored beside its deletion, which wins.
+		await Promise.all(names.filter(isShown).map(loadPart));
+		await Promise.all(names.filter((name) => !isShown(name)).map(loadPart));
+		const position = positionSchema.parse(index ?? START);
+		if (!isDamaged) return position;
+		const spareCursor = await records.get(SPARE_CURSOR, z.string()).catch(() => undefined);
+		return { ...position, isDamaged, spareCursor };
+	}
+
 	async function saveMonth(month: string): Promise<void> {
 		const items = months.itemsOf(month).sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
 		const parts = new Map(
@@ -104,12 +124,9 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 
 	return {
 		async loadRecent() {
-			const [stored, names] = await Promise.all([
-				records.get(INDEX, indexSchema).catch(() => undefined),
-				records.names(),
-			]);
+			const [stored, names] = await Promise.all([readIndex(), records.names()]);
 			index = stored;
-			const parts = names.filter((name) => name !== INDEX).sort();
+			const parts = names.filter((name) => name !== INDEX && name !== SPARE_CURSOR).sort();
 			isDamaged = Object.keys(index?.stamps ?? {}).some((name) => !parts.includes(name));
 			const today = dayKeyAt(new Date(clock.now()), clock.timeZone());
 			const from = shiftDay(today, -RECENT_DAYS).slice(0, 7);
@@ -117,23 +134,40 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			await Promise.all(parts.filter((name) => !older.includes(name)).map(loadPart));
 		},
 		hasOlder: () => older.some(isShown),
-		async loadOlder() {
-			// After a save that was cut short a record can be stored beside its deletion, which wins.
-			await Promise.all(older.filter(isShown).map(loadPart));
-			await Promise.all(older.filter((name) => !isShown(name)).map(loadPart));
-			const { cursor, isWhole } = index ?? START;
-			return { cursor, isWhole, isDamaged: isDamaged || (index?.isDamaged ?? false) };
+		loadOlder: () => loadParts(older),
+		async isOvertaken(...cursors) {
+			const stored = await readIndex();
+			return stored !== undefined && ![index?.cursor, ...cursors].includes(stored.cursor);
+		},
+		async loadAgain() {
+			index = (await readIndex()) ?? index;
+			const theirs = index?.stamps ?? {};
+			const names = [...new Set([...stamps.keys(), ...Object.keys(theirs)])];
+			const differing = names.filter((name) => stamps.get(name) !== theirs[name]);
+			const stale = new Set([...differing.map(monthOfPart), ...unsaved, ...months.takeChanged()]);
+			const parts = names.filter((name) => stale.has(monthOfPart(name)));
+			for (const month of stale) months.itemsOf(month).forEach(months.forget);
+			for (const name of parts) stamps.delete(name);
+			months.takeChanged();
+			unsaved.clear();
+			isDamaged = false;
+			return loadParts(parts.filter((name) => name in theirs));
 		},
 		async save(position) {
 			const names = [...new Set([...unsaved, ...months.takeChanged()])];
 			names.forEach((month) => unsaved.add(month));
+			const reach = position.spareCursor ?? position.cursor;
+			// On a full device the months still have to be stored or removed.
+			if (reach && names.length > 0) await records.set(SPARE_CURSOR, reach).catch(() => undefined);
 			const saving = names.map(async (month) => {
 				await saveMonth(month);
 				unsaved.delete(month);
 			});
 			await Promise.allSettled(saving);
 			await Promise.all(saving);
-			await records.set(INDEX, { ...position, stamps: Object.fromEntries(stamps) });
+			const next = { ...position, stamps: Object.fromEntries(stamps) };
+			await records.set(INDEX, next);
+			index = next;
 		},
 	};
 }

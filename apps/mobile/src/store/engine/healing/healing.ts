@@ -44,6 +44,7 @@ function countedIn(counts: Report['missed'], labels: Iterable<string>): Report['
 
 /** What this device knows beyond a server that has gone back in time, and the putting back of it. */
 export interface Healing {
+	/** Also reads what another browser tab has stored since. */
 	load(): Promise<void>;
 	/** Stores whatever the copy holds that the server's whole feed does not. */
 	storeDifferences(served: ReadonlyMap<string, SyncItem>, lost: LostSpan): Promise<void>;
@@ -176,6 +177,8 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 				records.list(differenceSchema),
 				context.records.get(REPORT, reportSchema).catch(() => undefined),
 			]);
+			differences.clear();
+			isReviewed = false;
 			found.forEach((difference, key) => differences.set(key, difference));
 			report = stored ?? null;
 			if (found.size > 0 || report) publish();

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+
+import { useServer } from '../../../server/src/test/use-server';
+import { deviceOf, onServer, shown, textsOf } from '../device/paired-devices';
+import { expectHealed, restoring, settle, stateOf } from '../device/restoring';
+import { backendOf } from '../device/server-backend';
+import { createTestDevice } from '../device/test-device';
+
+const server = await useServer();
+const { backUp, comeBack } = restoring(server);
+
+test.each([
+	['is gone', () => undefined],
+	['is cut off', (now: string) => now.slice(0, 40)],
+	['was not saved with its months', (_now: string, old: string) => old],
+])('a copy whose index %s still puts back its words', async (_how, damage) => {
+	const { a } = await server.pair();
+	const { id, version } = await a.write();
+	const phone = await deviceOf(server, a);
+	const { records } = phone.disk;
+	const key = [...records.keys()].find((one) => one.endsWith('/copy/index'))!;
+	const old = records.get(key)!;
+	const backup = await backUp(phone);
+	await a.write({ text: 'Edited', baseVersion: version }, id);
+	await a.write({ text: 'New' });
+	await backup.restore();
+
+	const damaged = damage(records.get(key)!, old);
+	if (damaged) records.set(key, damaged);
+	else records.delete(key);
+	await phone.launch();
+	const author = await comeBack(phone, a);
+	expect(textsOf(await onServer(author)).sort()).toEqual(['Edited', 'New']);
+	await expectHealed(phone, author);
+	expect(stateOf(phone).copy.isWhole).toBe(true);
+});
+
+test.each(['before', 'after'])(
+	'a tab that fell asleep %s the backup stores nothing over what another tab heard',
+	async (when) => {
+		const { a, b } = await server.pair();
+		const { id, version } = await a.write({ text: 'Old' });
+		const tab = await deviceOf(server, a);
+		const sleeper = createTestDevice(backendOf(server), { disk: tab.disk });
+		await sleeper.launch();
+		await settle(sleeper);
+		if (when === 'before') sleeper.setOnline(false);
+		await b.write({ text: 'In the backup' });
+		const backup = await backUp(tab);
+		await b.write({ text: 'Theirs' });
+		await settle(sleeper);
+		sleeper.setOnline(false);
+		await a.write({ text: 'Edited', baseVersion: version }, id);
+		await backup.rewind();
+		tab.kill();
+
+		await comeBack(sleeper, a);
+		expect(textsOf(await onServer(a)).sort()).toEqual(['Edited', 'In the backup']);
+		await sleeper.launch();
+		await settle(sleeper);
+		expect(textsOf(shown(sleeper)).sort()).toEqual(['Edited', 'In the backup', 'Theirs']);
+	},
+);
