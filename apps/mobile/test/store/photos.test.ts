@@ -1,6 +1,9 @@
 import type { PhotoSize } from '@journal/core';
 import { expect, test } from 'vitest';
 
+import { serverFileOf, suffixOf } from '@/store/engine/photo-names';
+import { MOST_SEEN_PHOTOS } from '@/store/photos/seen-photos';
+
 import { uploadSample } from '../../../server/src/test/sample-photo';
 import { useServer } from '../../../server/src/test/use-server';
 import { deviceOf, onServer, pickPhoto, SAMPLE_JPEG, write } from '../device/paired-devices';
@@ -52,6 +55,29 @@ test('an uploaded photo is never fetched, and can be uploaded again', async () =
 	expect(await show(phone, [photo.path])).toEqual([FILE]);
 	expect(await show(phone, [photo.path], 'full')).toEqual([FILE]);
 	expect(photoRequests(phone)).toEqual([]);
+});
+
+test('past the limit the least recently seen photo goes, and an unsent one never', async () => {
+	const { a, b } = await server.pair();
+	const paths = [await uploadSample(b), await uploadSample(b)];
+	for (const path of paths) await b.write({ photoPaths: [path] });
+	const phone = await deviceOf(server, a);
+	await show(phone, paths);
+	await phone.settle(HOUR_MS);
+	phone.setOnline(false);
+	const unsent = await pickPhoto(phone);
+	await write(phone, { photos: [unsent] });
+	await phone.launch();
+	await phone.settle(2 * HOUR_MS);
+
+	for (let count = 1; count < MOST_SEEN_PHOTOS; count++) {
+		const name = serverFileOf(`${crypto.randomUUID()}.jpg`, 'thumb', suffixOf(a.id));
+		phone.disk.files.set(name, SAMPLE_JPEG);
+	}
+	await show(phone, [paths[0]]);
+	await phone.settle(60_000);
+	expect(await show(phone, [...paths, unsent.path])).toEqual([FILE, undefined, FILE]);
+	expect(phone.disk.files.size).toBe(MOST_SEEN_PHOTOS + 1);
 });
 
 test('a device that is full drops the photos it has seen, and saves the words', async () => {

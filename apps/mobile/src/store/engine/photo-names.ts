@@ -1,6 +1,7 @@
 import type { PhotoSize } from '@journal/core';
 
 import type { PhotoFiles } from '@/services/device-services';
+import type { Records } from '@/store/engine/records';
 
 // A file's name is a stem and then its account's suffix. The stem of a picked photo is the time and
 // a random id. That of a photo which the server has is its size and its path there.
@@ -25,6 +26,9 @@ export function serverPathOf(name: string): string | undefined {
 	const [, id, ending = '.jpg'] = SERVER_STEM.exec(name) ?? [];
 	return id && id + ending;
 }
+
+/** Where the order in which an account's photos were last seen is kept. */
+export const seenListOf = (account: Records): Records => account.folder('seen-photos').copyFolder();
 
 /** Removes the photos that can be fetched again: everyone's, or those of one account's suffix. */
 export async function dropSeenPhotos(photoFiles: PhotoFiles, suffix = ''): Promise<void> {

@@ -9,6 +9,7 @@ import {
 	dropSeenPhotos,
 	keptFileOf,
 	pickedPathOf,
+	seenListOf,
 	serverFileOf,
 	serverPathOf,
 	suffixOf,
@@ -17,6 +18,7 @@ import { timedName, timeOfName } from '@/store/engine/records';
 import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
+import { createSeenPhotos } from './seen-photos';
 
 export { keptFileOf } from '@/store/engine/photo-names';
 
@@ -55,10 +57,39 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 		return { path: pickedPathOf(name), width, height };
 	}
 
+	async function sweep(inRecords?: Pick<ReadonlySet<string>, 'has'>): Promise<void> {
+		const spare = (await ownFiles()).filter((name) => {
+			const path = serverPathOf(name);
+			if (path === undefined) return timeOfName(name) < clock.now() - GRACE_MS;
+			return inRecords !== undefined && !inRecords.has(path);
+		});
+		if (spare.length === 0) return;
+		const holders = await Promise.all(
+			['drafts', 'outbox'].map((folder) => records.folder(folder).list(z.unknown())),
+		);
+		const mentions = JSON.stringify(holders.map(({ found }) => [...found.values()]));
+		// A write or draft that cannot be read may name a picked file, which is the only copy.
+		const isInDoubt = holders.some(({ unreadable }) => unreadable.length > 0);
+		const unnamed = spare.filter((name) => {
+			const path = serverPathOf(name);
+			return !mentions.includes(path ?? name) && (path !== undefined || !isInDoubt);
+		});
+		await Promise.all(unnamed.map(photoFiles.remove));
+	}
+
+	const load = createPhotoLoader(context);
+	const noteSeen = createSeenPhotos(context, {
+		names: ownFiles,
+		remove: (paths) => sweep({ has: (path) => !paths.has(path) }),
+	});
+
 	return {
 		keep: (picked) =>
 			copy(picked).catch(() => dropSeenPhotos(photoFiles).then(() => copy(picked))),
-		load: createPhotoLoader(context),
+		load(want) {
+			noteSeen(want.path);
+			return load(want);
+		},
 		readFull: (path) => photoFiles.read(keptFileOf(path) ?? serverFileOf(path, 'full', suffix)),
 		async fetchFull(path) {
 			const bytes = fileSchema.parse(
@@ -68,26 +99,11 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 			const entryId = entryIdOf(context, path) ?? '';
 			return (await openSealedPhoto(context, { entryId, size: 'full' }, bytes)) ?? null;
 		},
-		async sweep(inRecords) {
-			const spare = (await ownFiles()).filter((name) => {
-				const path = serverPathOf(name);
-				if (path === undefined) return timeOfName(name) < clock.now() - GRACE_MS;
-				return inRecords !== undefined && !inRecords.has(path);
-			});
-			if (spare.length === 0) return;
-			const holders = await Promise.all(
-				['drafts', 'outbox'].map((folder) => records.folder(folder).list(z.unknown())),
-			);
-			const mentions = JSON.stringify(holders.map(({ found }) => [...found.values()]));
-			// A write or draft that cannot be read may name a picked file, which is the only copy.
-			const isInDoubt = holders.some(({ unreadable }) => unreadable.length > 0);
-			const unnamed = spare.filter((name) => {
-				const path = serverPathOf(name);
-				return !mentions.includes(path ?? name) && (path !== undefined || !isInDoubt);
-			});
-			await Promise.all(unnamed.map(photoFiles.remove));
+		sweep,
+		async removeSeen() {
+			const list = seenListOf(records);
+			await Promise.all([dropSeenPhotos(photoFiles, suffix), list.names().then(list.remove)]);
 		},
-		removeSeen: () => dropSeenPhotos(photoFiles, suffix),
 		async removeAll() {
 			await Promise.all((await ownFiles()).map(photoFiles.remove));
 		},

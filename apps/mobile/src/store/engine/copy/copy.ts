@@ -180,7 +180,8 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		opened.forEach(months.put);
 		await healing.hold(held);
 		show();
-		if (!(await stored.isOvertaken(position.cursor)) && context.isOpen()) saving = save(position);
+		if (!(await stored.isOvertaken(position.cursor)) && context.isOpen())
+			saving = save(position);
 	}
 
 	async function followAnyFeed(): Promise<void> {

@@ -144,7 +144,11 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			const theirs = index?.stamps ?? {};
 			const names = [...new Set([...stamps.keys(), ...Object.keys(theirs)])];
 			const differing = names.filter((name) => stamps.get(name) !== theirs[name]);
-			const stale = new Set([...differing.map(monthOfPart), ...unsaved, ...months.takeChanged()]);
+			const stale = new Set([
+				...differing.map(monthOfPart),
+				...unsaved,
+				...months.takeChanged(),
+			]);
 			const parts = names.filter((name) => stale.has(monthOfPart(name)));
 			for (const month of stale) months.itemsOf(month).forEach(months.forget);
 			for (const name of parts) stamps.delete(name);
@@ -158,7 +162,8 @@ export function createStoredCopy(context: AccountContext, months: Months): Store
 			names.forEach((month) => unsaved.add(month));
 			const reach = position.spareCursor ?? position.cursor;
 			// On a full device the months still have to be stored or removed.
-			if (reach && names.length > 0) await records.set(SPARE_CURSOR, reach).catch(() => undefined);
+			if (reach && names.length > 0)
+				await records.set(SPARE_CURSOR, reach).catch(() => undefined);
 			const saving = names.map(async (month) => {
 				await saveMonth(month);
 				unsaved.delete(month);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { DeviceServices } from '@/services/device-services';
 import { recordsOf } from '@/store/engine/account-id';
 import { createKeys } from '@/store/engine/keys';
-import { suffixOf } from '@/store/engine/photo-names';
+import { seenListOf, suffixOf } from '@/store/engine/photo-names';
 import type { Records } from '@/store/engine/records';
 import type { EndedSession } from '@/store/engine/session/session-slice';
 
@@ -14,6 +14,7 @@ const FOLDERS: readonly ((account: Records) => Records)[] = [
 	(account) => account,
 	(account) => account.copyFolder(),
 	differencesOf,
+	seenListOf,
 ];
 
 /**
