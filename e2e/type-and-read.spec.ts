@@ -45,6 +45,29 @@ test('a double tap is one action, and a quick tap elsewhere still counts', async
 	await expect.poll(async () => (await me.api.call('getMe')).circle.premium).toBe(true);
 });
 
+test('a double tap on any control is one action, but each tap on an arrow counts', async ({
+	me,
+}) => {
+	const { page } = me;
+	const { id } = await me.api.write({ text: 'A walk', dayKey: '2026-03-10' });
+	await page.clock.install();
+	for (const [path, name, opens] of [
+		['/', 'New entry', /write/],
+		['/', /A walk|10 March/, /day\/2026-03-10/],
+		[`/entry/${id}`, 'Edit entry', /write/],
+		['/settings', /^Subscription/, /premium/],
+	] as const) {
+		await me.open(path);
+		await doubleTap(page, button(page, name));
+		await page.clock.resume();
+		await expect(page).toHaveURL(opens);
+	}
+
+	await me.open('/day/2026-03-10');
+	await button(page, 'Previous day').dblclick({ delay: 50 });
+	await expect(page).toHaveURL(/2026-03-08/);
+});
+
 test('an American device, two names that start alike, and writing in two directions', async ({
 	server,
 	newAccount,

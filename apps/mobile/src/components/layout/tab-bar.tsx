@@ -46,6 +46,7 @@ export function TabBar({ tabs, active, onSelect }: Props): ReactNode {
 						role="tab"
 						aria-label={withCount(title, count)}
 						aria-selected={name === active}
+						isRepeatable
 						onPress={() => onSelect(name)}
 						className="h-12 items-center justify-center"
 						style={{ width: TAB_WIDTH }}

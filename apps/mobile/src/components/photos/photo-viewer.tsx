@@ -90,6 +90,7 @@ export function PhotoViewer<Photo extends PhotoFile>({
 						<IconButton
 							icon={ChevronLeft}
 							label="Previous photo"
+							isRepeatable
 							isDisabled={index === 0}
 							onPress={() => turn(-1)}
 						/>
@@ -99,6 +100,7 @@ export function PhotoViewer<Photo extends PhotoFile>({
 						<IconButton
 							icon={ChevronRight}
 							label="Next photo"
+							isRepeatable
 							isDisabled={index === last}
 							onPress={() => turn(1)}
 						/>

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { InnerPage } from '@/components/layout/inner-page';
 import { Envelope, OPENING_MS } from '@/components/reveals/envelope';
 import { Button } from '@/components/ui/button';
+import { shielded } from '@/components/ui/tap-shield';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { haptics } from '@/services/haptics';
@@ -50,7 +51,12 @@ export function EnvelopePage(props: Props): ReactNode {
 			{children}
 			<View className="grow justify-center gap-3">
 				{/* The button below does the same for a keyboard and a screen reader. */}
-				<Pressable aria-hidden tabIndex={-1} onPress={open} className="self-center">
+				<Pressable
+					aria-hidden
+					tabIndex={-1}
+					onPress={shielded(open)}
+					className="self-center"
+				>
 					<Envelope
 						state={isOpening ? 'opening' : 'sealed'}
 						seed={seed}

@@ -85,12 +85,14 @@ function DayPage({ dayKey }: { readonly dayKey: string }): ReactNode {
 					<IconButton
 						icon={ArrowLeft}
 						label="Previous day"
+						isRepeatable
 						variant="soft"
 						onPress={() => turn(-1)}
 					/>
 					<IconButton
 						icon={ArrowRight}
 						label="Next day"
+						isRepeatable
 						variant="soft"
 						isDisabled={dayKey >= today}
 						onPress={() => turn(1)}

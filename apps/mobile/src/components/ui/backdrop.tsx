@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { shielded } from '@/components/ui/tap-shield';
 import { FADE } from '@/constants/layout';
 
 /** Dims the page behind a sheet or a dialog. A screen reader has the layer's own way out. */
@@ -14,7 +15,7 @@ export function Backdrop({ onPress }: { readonly onPress: () => void }): ReactNo
 			<Pressable
 				aria-hidden
 				tabIndex={-1}
-				onPress={() => onPress()}
+				onPress={shielded(onPress)}
 				className="flex-1 bg-backdrop"
 			/>
 		</Animated.View>

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/icon';
-import { shieldTappedSpot } from '@/components/ui/tap-shield';
+import { shielded } from '@/components/ui/tap-shield';
 import { Text } from '@/components/ui/text';
 import { useThemeColours } from '@/hooks/use-theme-colours';
 
@@ -43,10 +43,7 @@ export function Button({
 			isDisabled={isDisabled || isBusy}
 			aria-busy={isBusy}
 			aria-label={label}
-			onPress={(event) => {
-				shieldTappedSpot(event);
-				onPress();
-			}}
+			onPress={shielded(onPress)}
 			className={twMerge(
 				'h-auto rounded-full py-2',
 				size === 'md' ? 'min-h-13 px-6' : 'min-h-11 px-4',

@@ -11,6 +11,7 @@ interface Props extends Action {
 	readonly icon: LucideIcon;
 	readonly variant?: keyof typeof GROUNDS;
 	readonly isDisabled?: boolean;
+	readonly isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -19,12 +20,14 @@ export function IconButton({
 	onPress,
 	variant = 'ghost',
 	isDisabled,
+	isRepeatable,
 }: Props): ReactNode {
 	return (
 		<Touchable
 			aria-label={label}
 			disabled={isDisabled}
-			onPress={() => onPress()}
+			isRepeatable={isRepeatable}
+			onPress={onPress}
 			className={`size-11 items-center justify-center rounded-full ${GROUNDS[variant]}`}
 		>
 			<Icon icon={icon} size={22} tone={variant === 'solid' ? 'inverse' : 'foreground'} />

@@ -71,12 +71,14 @@ export function MonthCalendar({
 				<IconButton
 					icon={ChevronLeft}
 					label={`Previous ${unit}`}
+					isRepeatable
 					isDisabled={isOutside(start - span, span)}
 					onPress={() => show(month - span)}
 				/>
 				<IconButton
 					icon={ChevronRight}
 					label={`Next ${unit}`}
+					isRepeatable
 					isDisabled={isOutside(start + span, span)}
 					onPress={() => show(month + span)}
 				/>

@@ -20,11 +20,7 @@ function subscribe(listener: () => void): () => void {
 	return () => void listeners.delete(listener);
 }
 
-/**
- * A double tap on a button is one action: for a moment the spot that was tapped takes no taps,
- * whatever has appeared there. The rest of the screen stays live. A key press has no spot.
- */
-export function shieldTappedSpot(event?: GestureResponderEvent): void {
+function shieldTappedSpot(event?: GestureResponderEvent): void {
 	const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
 	if (!x || !y) return;
 	clearTimeout(timer);
@@ -32,17 +28,33 @@ export function shieldTappedSpot(event?: GestureResponderEvent): void {
 	moveTo({ x, y });
 }
 
-/** Goes last in every layer that fills the window. */
+/**
+ * Makes a double tap one action: for a moment the spot that was tapped takes no taps, whatever has
+ * appeared there. The rest of the screen stays live. A key press has no spot.
+ */
+export function shielded(onPress: () => void): (event?: GestureResponderEvent) => void {
+	return (event) => {
+		shieldTappedSpot(event);
+		onPress();
+	};
+}
+
+/** Goes last in every layer that fills the window. It stays mounted, so a tap only moves it. */
 export function TapShield(): ReactNode {
 	const at = useSyncExternalStore(subscribe, () => spot);
-	if (!at) return null;
+	const size = at ? 2 * REACH : 0;
 	return (
 		<View
 			aria-hidden
 			collapsable={false}
 			testID="tap-shield"
 			className="absolute select-none"
-			style={{ left: at.x - REACH, top: at.y - REACH, width: 2 * REACH, height: 2 * REACH }}
+			style={{
+				left: (at?.x ?? 0) - REACH,
+				top: (at?.y ?? 0) - REACH,
+				width: size,
+				height: size,
+			}}
 		/>
 	);
 }

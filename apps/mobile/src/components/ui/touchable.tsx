@@ -2,11 +2,25 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-export function Touchable({ className, ...rest }: Readonly<PressableProps>): ReactNode {
+import { shielded } from '@/components/ui/tap-shield';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+	readonly onPress: () => void;
+	/** It stays where it is and every tap counts, as on "Next". Otherwise a double tap is one. */
+	readonly isRepeatable?: boolean;
+}
+
+export function Touchable({
+	className,
+	onPress,
+	isRepeatable,
+	...rest
+}: Readonly<Props>): ReactNode {
 	return (
 		<Pressable
 			role={rest.accessibilityRole ? undefined : 'button'}
 			className={twMerge(rest.disabled ? 'opacity-40' : 'active:opacity-60', className)}
+			onPress={isRepeatable ? () => onPress() : shielded(onPress)}
 			{...rest}
 		/>
 	);
