@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, shots } from './support';
 import { button, openTab, shown, test, utcToday } from './support/journal';
-import { expectInOrder } from './support/order';
 
 const LONG = `${'We walked and talked about nothing much. '.repeat(120)}At last, the lighthouse.`;
 
@@ -74,16 +73,16 @@ test('offline, one search finds memories, plans and a day, by person and by kind
 
 	await context.setOffline(true);
 	await page.getByRole('searchbox').fill('ferry?');
-	await expectInOrder(page.getByTestId('match'), [/^Ferry$/, /^ferry$/, /^ferry$/]);
+	await expect(page.getByTestId('match')).toHaveText([/^Ferry$/, /^ferry$/, /^ferry$/]);
 	await expectAccessible(page);
 	await shots(page, 'search-everything');
 	await button(page, 'Written by Sam').click();
-	await expectInOrder(results(page), [/Ferry and chips/, /Harris/]);
+	await expect(results(page)).toHaveText([/Ferry and chips/, /Harris/]);
 	await button(page, 'Entries').click();
 	await expect(results(page)).toHaveText([/Harris/]);
 
 	await page.getByRole('searchbox').fill('19 March 2024');
-	await expectInOrder(results(page), [/Tuesday, 19 March 2024/, /Harris/]);
+	await expect(results(page)).toHaveText([/Tuesday, 19 March 2024/, /Harris/]);
 	await shots(page, 'search-date');
 	await results(page).first().click();
 	await expect(page).toHaveURL(/day\/2024-03-19$/);
@@ -228,4 +227,31 @@ test('a closed circle can be read but not written in', async ({ me }) => {
 	await shown(page, 'Mine, from before').click();
 	await expect(button(page, 'See the whole day')).toBeVisible();
 	await expect(button(page, /Edit entry|Delete entry/)).toHaveCount(0);
+});
+
+test('Tab follows the screen in a list whose rows have been reused', async ({ me }) => {
+	const { page, partner } = me;
+	const COUNT = 40;
+	for (let day = 0; day < COUNT; day++)
+		await partner.write({ text: `Walk ${day} of many`, dayKey: shiftDay('2026-06-01', -day) });
+	await button(page, 'Search').click();
+	await page.getByRole('searchbox').fill('walk');
+	await results(page).filter({ hasText: 'Walk 0 of' }).focus();
+	for (let day = 1; day < COUNT; day++) {
+		await page.keyboard.press('Tab');
+		await expect(page.locator(':focus')).toContainText(`Walk ${day} of`);
+		await expect(page.locator(':focus')).toBeInViewport();
+		// A browser scrolls to the focus at once, and the list draws the next rows a moment later.
+		if (day + 1 < COUNT) await expect(shown(page, `${day + 1} of many`).first()).toBeAttached();
+	}
+	expect(await results(page).count()).toBeLessThan(COUNT);
+
+	await results(page).last().hover();
+	await page.mouse.wheel(0, -1500);
+	await expect(results(page).filter({ hasText: 'Walk 25 of' })).toBeAttached();
+	const tops = () =>
+		results(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+	await expect
+		.poll(async () => (await tops()).every((top, at, all) => at === 0 || all[at - 1] < top))
+		.toBe(true);
 });

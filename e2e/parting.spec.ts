@@ -6,11 +6,9 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { expect, expectAccessible, review, shots, stored, test } from './support';
 import { pressEscape } from './support/escape';
-import { button } from './support/journal';
+import { button, inDialog } from './support/journal';
 
 const dayKey = '2026-12-24';
-const inDialog = (page: Page, name: string) =>
-	page.getByRole('dialog').getByRole('button', { name });
 const seen = (page: Page, text: string | RegExp) =>
 	page.getByText(text).filter({ visible: true }).first();
 

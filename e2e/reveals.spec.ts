@@ -3,12 +3,9 @@ import type { Page } from '@playwright/test';
 import { answer, ask, finish, startMemory } from '../apps/server/src/test/reveal-steps';
 
 import { expect, expectAccessible, openedEntries, shots, test } from './support';
-import { button, openTab, pickPhotos, shown } from './support/journal';
-import { expectInOrder } from './support/order';
+import { button, inDialog, openTab, pickPhotos, shown } from './support/journal';
 import { jpegFile } from './support/photo-files';
 
-const inDialog = (page: Page, name: string) =>
-	page.getByRole('dialog').getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const side = (page: Page, name: string) => page.getByRole('article', { name, exact: true });
 
@@ -429,12 +426,9 @@ solo(
 
 		await me.open('/together');
 		await expect(page.getByRole('tab', { name: 'Memories, 2 waiting' })).toBeVisible();
-		await expectInOrder(button(page, /August 2026/), [
-			titles[1],
-			titles[3],
-			titles[2],
-			titles[0],
-		]);
+		await expect(button(page, /August 2026/)).toHaveText(
+			[1, 3, 2, 0].map((at) => new RegExp(titles[at])),
+		);
 		await shots(page, 'memories');
 		await expectAccessible(page);
 

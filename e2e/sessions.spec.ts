@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, review, test as base } from './support';
-import { button, entryField, shown, startEntry, test } from './support/journal';
+import { button, entryField, inDialog, shown, startEntry, test } from './support/journal';
 
-const inDialog = (page: Page, name: string | RegExp) =>
-	page.getByRole('dialog').getByRole('button', { name });
 const storedText = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 base(

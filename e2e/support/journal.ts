@@ -15,6 +15,9 @@ export const test = base.extend<{ me: User & { partner: Person } }>({
 export const button = (page: Page, name: string | RegExp): Locator =>
 	page.getByRole('button', { name, exact: true });
 
+export const inDialog = (page: Page, name: string | RegExp): Locator =>
+	page.getByRole('dialog').getByRole('button', { name, exact: true });
+
 export const entryField = (page: Page): Locator =>
 	page.getByRole('textbox', { name: 'Your entry' });
 

@@ -1,5 +1,4 @@
 import type { EventFields } from '@journal/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { DatesCalendar } from '@/components/events/dates-calendar';
 import { DatesOverview } from '@/components/events/dates-overview';
 import { EventSheet } from '@/components/events/event-sheet';
 import { OccurrenceCard } from '@/components/events/occurrence-card';
+import { FlashList } from '@/components/layout/flash-list';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { Button } from '@/components/ui/button';
 import { ReadFallback } from '@/components/ui/read-fallback';

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import {
 	type ReactElement,
 	type ReactNode,
@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { FlashList } from '@/components/layout/flash-list';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { LIST_PADDING } from '@/constants/layout';

@@ -1,5 +1,4 @@
 import { LIMITS, promptCategoryField, promptSubjectField, type Prompt } from '@journal/core';
-import { FlashList } from '@shopify/flash-list';
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -7,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { FlashList } from '@/components/layout/flash-list';
 import { InnerPage } from '@/components/layout/inner-page';
 import { OwnQuestionSheet } from '@/components/reveals/own-question-sheet';
 import { GROUP_NAMES, PromptSheet } from '@/components/reveals/prompt-sheet';

@@ -1,8 +1,8 @@
 import type { Reveal, RevealKind } from '@journal/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FlashList } from '@/components/layout/flash-list';
 import { MemoryCard } from '@/components/reveals/memory-card';
 import { QuestionCard } from '@/components/reveals/question-card';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
