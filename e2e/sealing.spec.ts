@@ -5,11 +5,12 @@ import type { Page } from '@playwright/test';
 import vectors from '../apps/mobile/test/fixtures/sealing-vectors.json' with { type: 'json' };
 import { launchOptions } from '../scripts/lib/chromium.js';
 
-import { closeRecoveryCode, expect, openedEntries, review } from './support';
+import { closeRecoveryCode, expect, openedEntries, review, type User } from './support';
 import { pairOn } from './support/installed';
 import {
 	button,
 	chooseAudience,
+	inDialog,
 	openTab,
 	pickPhotos,
 	saveEntry,
@@ -25,6 +26,9 @@ options.args.push('--host-resolver-rules=MAP journal.lan 127.0.0.1');
 test.use({ launchOptions: options });
 
 const codeField = (page: Page) => page.getByRole('textbox', { name: 'Recovery code' });
+
+const privateCount = async (api: User['api']) =>
+	(await api.call('listEntries', { query: { visibility: 'private' } })).items.length;
 
 async function enterCode(page: Page, code: string): Promise<void> {
 	await codeField(page).fill(code);
@@ -125,4 +129,34 @@ test('a lost code is replaced, old entries are sealed, and the known entry opens
 	await expect(shown(page, 'From long ago')).toBeVisible();
 	await expect(shown(page, '1 entry can’t be read')).toBeVisible();
 	await review(page, 'sealing-damaged');
+
+	await button(page, 'Delete').click();
+	await expect(page.getByRole('dialog')).toHaveAccessibleName('Delete 1 damaged entry?');
+	await inDialog(page, 'Delete for good').click();
+	await expect(shown(page, 'can’t be read')).toHaveCount(0);
+	await expect.poll(() => privateCount(api)).toBe(2);
+});
+
+test('someone who has lost their code can delete the locked entries, after a warning', async ({
+	me: { page, api },
+}) => {
+	const { id, ciphertext } = vectors.entry;
+	await api.call('putSealedEntry', { params: { id }, body: { ciphertext } });
+	await openTab(page, 'Just for me');
+	await button(page, 'Enter code').click();
+	await button(page, 'I have lost my code').click();
+	await button(page, 'Get a new code').click();
+	await closeRecoveryCode(page);
+
+	await button(page, 'Enter code').click();
+	await review(page, 'sealing-give-up');
+	await button(page, 'Delete the locked entries').click();
+	await expect(shown(page, 'Delete 1 locked entry?')).toBeVisible();
+	await review(page, 'sealing-delete');
+	await inDialog(page, 'Cancel').click();
+	expect(await privateCount(api)).toBe(1);
+	await button(page, 'Delete the locked entries').click();
+	await inDialog(page, 'Delete for good').click();
+	await expect(shown(page, 'Private thoughts live here')).toBeVisible();
+	await expect.poll(() => privateCount(api)).toBe(0);
 });

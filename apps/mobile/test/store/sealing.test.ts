@@ -10,12 +10,18 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { createKeys } from '@/store/engine/keys';
 import { contentOf } from '@/store/entries/entry-content';
+import { draftOfEntry, followEntry } from '@/store/entries/entry-draft';
 import { privateEntrySearch } from '@/store/entries/entry-search';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, type EntryInput } from '@/store/entries/save-entry';
 import { keepAsPrivate, selectRefused } from '@/store/review/refused';
+import { deleteLocked } from '@/store/sealing/delete-locked';
 import { enterCode, keysToShow, markSaved } from '@/store/sealing/recovery-code';
-import { selectLocked, selectUnsealable } from '@/store/sealing/sealing-selectors';
+import {
+	selectLocked,
+	selectLockedEntries,
+	selectUnsealable,
+} from '@/store/sealing/sealing-selectors';
 
 import { backUp } from '../../../server/src/cli/backup';
 import { scratchFolder, scratchServer } from '../../../server/src/test/operations/scratch';
@@ -279,6 +285,75 @@ test('an edit or a deletion is not held because another device has sealed its en
 	expect(await onServer(a, 'private')).toMatchObject([{ text: 'Edited offline', photos: [{}] }]);
 });
 
+describe('sharing an old private entry with a photo', () => {
+	async function oldEntry() {
+		const { a, b } = await server.pair();
+		await a.write({ ...PRIVATE, photoPaths: [await uploadSample(a)] });
+		const phone = await deviceOf(server, a);
+		return { a, b, phone, plain: shown(phone, 'private')[0]! };
+	}
+
+	async function seal(phone: TestDevice) {
+		await saveCode(phone);
+		await settle(phone);
+		return shown(phone, 'private')[0]!;
+	}
+
+	test('is not held because the entry has just been sealed', async () => {
+		const { b, phone, plain } = await oldEntry();
+		expect(await seal(phone)).toMatchObject({ isSealed: true });
+		await edit(phone, plain, { visibility: 'shared' });
+		await settle(phone);
+		expect(queueOf(phone)).toEqual([]);
+		expect(await onServer(b)).toMatchObject([{ id: plain.id, photos: [{ width: 48 }] }]);
+	});
+
+	test('is held if another photo of the same size has taken its place', async () => {
+		const { b, phone, plain } = await oldEntry();
+		await edit(phone, await seal(phone), { photos: [await pickPhoto(phone)] });
+		await settle(phone);
+		await edit(phone, plain, { visibility: 'shared' });
+		await settle(phone);
+		expect(selectRefused(stateOf(phone))).toHaveLength(1);
+		expect(await onServer(b)).toEqual([]);
+	});
+
+	test('keeps the tap on Shared in an open editor, and says nothing of a merge', async () => {
+		const { phone, plain } = await oldEntry();
+		const typed = { text: 'Typed since', sharedIn: 'our circle' };
+		const draft = { ...draftOfEntry(plain, plain.base, null), ...typed };
+		const sealed = await seal(phone);
+		const followed = followEntry(draft, sealed);
+		expect(followed).toMatchObject({ ...typed, base: sealed.base, photos: sealed.photos });
+		expect(followed.wasMerged).toBeUndefined();
+
+		await edit(phone, sealed, { text: 'A new secret' });
+		await settle(phone);
+		const edited = shown(phone, 'private')[0]!;
+		expect(followEntry(draft, edited)).toMatchObject({ sharedIn: null, wasMerged: true });
+	});
+});
+
+test('locked entries can be deleted offline, but not one that was edited meanwhile', async () => {
+	const { a } = await server.pair();
+	const [phone, tablet] = [await newDevice(a), await newDevice(a)];
+	await write(phone, { text: 'Given up', ...PRIVATE, photos: [await pickPhoto(phone)] });
+	await write(phone, { text: 'In use', ...PRIVATE });
+	await settle(phone, tablet);
+	tablet.setOnline(false);
+	await deleteLocked(tablet.runtime, selectLockedEntries(stateOf(tablet)));
+	expect(lockedOn(tablet).count).toBe(0);
+
+	const inUse = shown(phone, 'private').find(({ text }) => text === 'In use')!;
+	await edit(phone, inUse, { text: 'Still in use' });
+	await settle(phone);
+	tablet.setOnline(true);
+	await settle(tablet, phone);
+	expect(privateOn(phone)).toEqual(['Still in use']);
+	expect(lockedOn(tablet).count).toBe(1);
+	expect(selectRefused(stateOf(tablet))).toHaveLength(1);
+});
+
 test('two devices that each made a key offline lose nothing', async () => {
 	const { a } = await server.pair();
 	const phones = [await newDevice(a), await newDevice(a)];
@@ -369,6 +444,10 @@ test('a damaged or swapped ciphertext is one unreadable entry, and is never over
 	expect(privateOn(fresh)).toEqual(['Mended', 'Whole']);
 	for (const [{ id }, ciphertext] of spoilt)
 		expect(await stored(id)).toMatchObject({ ciphertext });
+
+	await deleteLocked(fresh.runtime, selectLockedEntries(stateOf(fresh)));
+	await settle(fresh, phone);
+	expect([privateOn(phone), lockedOn(phone).damaged]).toEqual([['Mended', 'Whole'], 0]);
 });
 
 test('a key outlives a revoked session, and goes when its owner signs out', async () => {

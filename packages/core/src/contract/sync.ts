@@ -31,6 +31,8 @@ export const RECORD_SCHEMAS = {
 		lockedVersion: z.int().optional(),
 		/** Never sent. No recovery code would open it. */
 		isDamaged: z.boolean().optional(),
+		/** Never sent. It comes from inside a sealed entry. */
+		sealedFrom: z.int().optional(),
 	}),
 	mood: moodLogSchema,
 	reveal: z.discriminatedUnion('kind', [memorySchema, questionSchema]),

@@ -18,6 +18,8 @@ const sealedContentSchema = z.object({
 		.nullable(),
 	photos: z.array(photoFileSchema),
 	createdAt: z.string(),
+	/** The plain version that this says the same as, until it is next edited. */
+	sealedFrom: z.int().optional(),
 });
 
 export type SealedContent = z.infer<typeof sealedContentSchema>;
@@ -60,7 +62,14 @@ function saying(entry: Entry, content: SealedContent): Entry {
  * `version`, so that no write from this device can replace it.
  */
 export function openEntry(keys: readonly Key[], entry: Entry): Entry {
-	const { ciphertext, lockedVersion, version = lockedVersion, isDamaged: _, ...fields } = entry;
+	const {
+		ciphertext,
+		lockedVersion,
+		version = lockedVersion,
+		isDamaged: _,
+		sealedFrom: __,
+		...fields
+	} = entry;
 	if (ciphertext === undefined) return entry;
 	// Whatever the server says of it, a sealed entry is private.
 	const own = { ...fields, isSealed: true, visibility: 'private', circleId: null } as const;

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { OneFieldForm } from '@/components/ui/one-field-form';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { enterCode, showCode } from '@/store/sealing/recovery-code';
@@ -11,6 +12,7 @@ import { enterCode, showCode } from '@/store/sealing/recovery-code';
 export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
 	const runtime = useRuntime();
 	const confirm = useConfirm();
+	const removeLocked = useLockedRemoval();
 	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
 
 	async function startAfresh(): Promise<void> {
@@ -23,6 +25,10 @@ export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): R
 		if (!isSure) return;
 		onClose();
 		showCode(runtime);
+	}
+
+	async function giveUp(): Promise<void> {
+		if (await removeLocked(({ isDamaged }) => !isDamaged)) onClose();
 	}
 
 	return (
@@ -42,7 +48,9 @@ export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): R
 				spellCheck={false}
 				onSubmit={(typed) => enterCode(runtime, typed).then(onClose)}
 			/>
-			{!hasKey && (
+			{hasKey ? (
+				<Button variant="ghost" label="Delete the locked entries" onPress={giveUp} />
+			) : (
 				<Button variant="ghost" label="I have lost my code" onPress={startAfresh} />
 			)}
 		</Sheet>

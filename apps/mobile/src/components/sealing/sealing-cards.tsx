@@ -11,6 +11,7 @@ import { type Action, Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { showCode } from '@/store/sealing/recovery-code';
 import {
@@ -48,6 +49,7 @@ function Notice({ icon, title, message, action }: NoticeProps): ReactNode {
 /** What stands between the person and a sealed, readable and recoverable Just for me. */
 export function SealingCards({ onEnterCode }: { readonly onEnterCode: () => void }): ReactNode {
 	const runtime = useRuntime();
+	const removeLocked = useLockedRemoval();
 	const { count, damaged } = useAppSelector(selectLocked);
 	const plain = useAppSelector((state) => selectPlainEntries(state).length);
 	const unsealable = useAppSelector(selectUnsealable);
@@ -101,6 +103,10 @@ export function SealingCards({ onEnterCode }: { readonly onEnterCode: () => void
 				<Banner
 					icon={FileX}
 					message={`${entries(damaged)} can’t be read, because of damage on your server. A backup may help.`}
+					action={{
+						label: 'Delete',
+						onPress: () => removeLocked(({ isDamaged }) => isDamaged),
+					}}
 				/>
 			)}
 		</View>

@@ -1,3 +1,6 @@
+import { isLocked } from '@journal/core/sealing';
+
+import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
@@ -12,8 +15,10 @@ export function useEntryRemoval(): (id: string, isShared: boolean) => Promise<bo
 	const runtime = useRuntime();
 	const confirm = useConfirm();
 	const toast = useToast();
+	const removeLocked = useLockedRemoval();
 	return async (id, isShared) => {
 		const seen = selectEntries(runtime.store.getState()).get(id);
+		if (seen && isLocked(seen)) return removeLocked((entry) => entry.id === id);
 		const isSure = await confirm({
 			title: 'Delete this entry?',
 			message: isShared

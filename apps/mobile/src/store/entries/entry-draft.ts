@@ -2,9 +2,16 @@ import { isBlank, mergeEntry, photoFileSchema, placeField } from '@journal/core'
 import { z } from 'zod';
 
 import { baseSchema, hasMovedOn, type Base } from '@/store/engine/outbox/stored-write';
+import { wasOnlySealed } from '@/store/sealing/put-sealed';
 
 import type { Audience } from './audience';
-import { contentOf, entryContentSchema, saysTheSame, type Written } from './entry-content';
+import {
+	contentOf,
+	entryContentSchema,
+	saysTheSame,
+	type Content,
+	type Written,
+} from './entry-content';
 import type { EntryView } from './entry-selectors';
 
 export const ENTRY_DRAFTS = 'entry:';
@@ -61,9 +68,20 @@ export function draftOfEntry(
 	};
 }
 
+/** Sealing changed only the paths of the entry's photos, so the draft's audience stands. */
+function followSealing(draft: EntryDraft, before: Content, sealed: EntryView): EntryDraft {
+	const now = contentOf(sealed);
+	const photos = draft.photos.map(
+		(photo) => now.photos[before.photos.findIndex(({ path }) => path === photo.path)] ?? photo,
+	);
+	return { ...draft, photos, base: sealed.base, before: now };
+}
+
 /** The draft, with whatever another device has saved since it was begun. */
 export function followEntry(draft: EntryDraft, entry: EntryView | undefined): EntryDraft {
 	if (!entry || !hasMovedOn(draft.base, entry.base)) return draft;
+	if (draft.before && entry.sealedFrom === draft.base && wasOnlySealed(draft.before, entry))
+		return followSealing(draft, draft.before, entry);
 	const theirs = contentOf(entry);
 	const mine = contentOf({
 		...draft,

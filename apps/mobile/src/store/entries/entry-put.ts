@@ -65,10 +65,11 @@ async function putOverSealed(
 
 		const before = entryContentSchema.safeParse(context.before).data;
 		if (!before || !wasOnlySealed(before, now)) throw error;
-		// A new path may hide another photo, which is neither removed nor shared unseen.
+		// After an edit, a new path may hide another photo, which is neither removed nor shared unseen.
+		const isUnedited = now.sealedFrom === context.stamp.baseVersion;
 		const isKept = ({ path }: { path: string }): boolean =>
 			isSealed(payload) && payload.photos.some((photo) => photo.path === path);
-		if (!before.photos.every(isKept)) throw error;
+		if (!isUnedited && !before.photos.every(isKept)) throw error;
 		// An entry that was made private elsewhere is not shared again by an edit of the shared one.
 		if (!isSealed(payload) && (payload.staysPlain || before.visibility === 'shared'))
 			throw error;

@@ -43,7 +43,12 @@ export function sealPlainEntries(account: AccountContext, store: AppStore): Canc
 			reportProgress: () => undefined,
 		};
 		await withPhotos({ id, photos: entry.photos, isSealed: true }, context, (photos) =>
-			putSealed(id, { ...entry, photos }, { baseVersion: entry.version }, context),
+			putSealed(
+				id,
+				{ ...entry, photos, sealedFrom: entry.version },
+				{ baseVersion: entry.version },
+				context,
+			),
 		);
 	}
 

@@ -1,6 +1,7 @@
 import { isLocked, keyIdIn } from '@journal/core/sealing';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { entryDelete } from '@/store/entries/entry-delete';
 import type { RootState } from '@/store/store';
 
 const selectStoredPrivate = createSelector(
@@ -34,8 +35,22 @@ export interface Locked {
 	readonly damaged: number;
 }
 
-export const selectLocked = createSelector([selectStoredPrivate], (entries): Locked => {
-	const locked = entries.filter(isLocked);
+const selectStoredLocked = createSelector([selectStoredPrivate], (entries) =>
+	entries.filter(isLocked),
+);
+
+/** Those that this device cannot open, and is not deleting. */
+export const selectLockedEntries = createSelector(
+	[selectStoredLocked, (state: RootState) => state.outbox.writes],
+	(entries, writes) => {
+		if (entries.length === 0) return entries;
+		const going = writes.filter(({ status }) => status !== 'refused');
+		const deleted = new Set(going.map((write) => entryDelete.read(write)?.payload.id));
+		return entries.filter(({ id }) => !deleted.has(id));
+	},
+);
+
+export const selectLocked = createSelector([selectLockedEntries], (locked): Locked => {
 	const waiting = locked.filter(({ isDamaged }) => !isDamaged);
 	const keyIds = new Set(waiting.flatMap(({ ciphertext = '' }) => keyIdIn(ciphertext) ?? []));
 	return { count: waiting.length, keyIds, damaged: locked.length - waiting.length };
