@@ -2,6 +2,7 @@ import { meHealer } from './circles/circle-healing';
 import type { Healers } from './engine/healing/healer';
 import { entryHealer } from './entries/entry-healing';
 import { eventHealer } from './events/event-healing';
+import { ideaHealer } from './ideas/idea-healing';
 import { letterHealer } from './letters/letter-healing';
 import { moodHealer } from './moods/mood-healing';
 import { replyHealer } from './replies/reply-healing';
@@ -17,6 +18,7 @@ export const HEALERS: Healers = {
 	reply: replyHealer,
 	letter: letterHealer,
 	event: eventHealer,
+	idea: ideaHealer,
 	notices: togglesHealer,
 	billing: billingHealer,
 	sessions: null,

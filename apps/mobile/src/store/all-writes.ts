@@ -8,6 +8,7 @@ import { entryPrivate } from './entries/entry-private';
 import { entryPut } from './entries/entry-put';
 import { upgradePrivateSave } from './entries/upgrade-private-save';
 import { eventWrites } from './events/event-writes';
+import { ideaWrites } from './ideas/idea-writes';
 import { letterWrites } from './letters/letter-writes';
 import { moodWrites } from './moods/mood-writes';
 import { replyWrites } from './replies/reply-writes';
@@ -29,6 +30,7 @@ const KINDS: readonly AnyWriteKind[] = [
 	...settingRepeats,
 	takenBack,
 	...eventWrites,
+	...ideaWrites,
 ];
 
 /** Undefined for a write that this version of the app does not understand. */

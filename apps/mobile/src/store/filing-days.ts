@@ -14,5 +14,6 @@ export const FILING_DAYS: {
 	letter: ({ isNew, openedAt, opensOn }) => (isNew || !openedAt ? null : opensOn),
 	event: ({ recursYearly, isStart, date }) => (recursYearly || isStart ? null : date),
 	spin: ({ isSeen, spunAt }) => (isSeen ? spunAt : null),
+	idea: ({ createdAt }) => createdAt,
 	insight: ({ periodStart }) => periodStart,
 };

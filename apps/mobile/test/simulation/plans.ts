@@ -1,8 +1,10 @@
-import { fieldsOf, type CoupleEvent } from '@journal/core';
+import { fieldsOf } from '@journal/core';
 import { expect } from 'vitest';
 
-import { selectCircleEvents, type EventView } from '@/store/events/event-selectors';
+import { selectCircleEvents } from '@/store/events/event-selectors';
 import { deleteEvent, saveEvent } from '@/store/events/save-event';
+import type { Runtime } from '@/store/runtime';
+import type { RootState } from '@/store/store';
 
 import { samplePlan } from '../device/paired-devices';
 
@@ -18,46 +20,57 @@ import {
 	type World,
 } from './activity';
 
-const notesOf = (events: readonly CoupleEvent[]): string[] =>
-	events.map(({ notes }) => notes).sort();
+interface Noted {
+	readonly id: string;
+	readonly notes: string;
+}
 
-/** Plans are the one thing that all three devices may edit. */
-export function makingPlans(world: World): Activity {
-	const { dice, people, actors, circleId } = world;
-	const request = { query: { from: '2027-01-01', to: '2027-12-31' } };
+interface SharedKind<View> {
+	readonly kind: string;
+	shown(state: RootState): View[];
+	save(runtime: Runtime, notes: string, from?: View): Promise<string>;
+	remove(runtime: Runtime, seen: View): Promise<unknown>;
+	onServer(): Promise<Noted[]>;
+}
+
+const notesOf = (items: readonly Noted[]): string[] => items.map(({ notes }) => notes).sort();
+
+/** Plans and ideas are the things that all three devices may edit. */
+export function editingTogether<View extends Noted>(
+	world: World,
+	shared: SharedKind<View>,
+): Activity {
+	const { dice, actors } = world;
+	const { kind, onServer } = shared;
 	const ledger = createLedger(world);
 	const deleted = new Set<string>();
 	const reviewed = new Set<string>();
 
-	const shownOn = (actor: Actor): EventView[] => selectCircleEvents(stateOf(actor));
+	const shownOn = (actor: Actor): View[] => shared.shown(stateOf(actor));
 
-	function save({ device }: Actor, from?: EventView): Promise<void> {
+	function save({ device }: Actor, from?: View): Promise<void> {
 		const edit = ledger.edit(from?.notes ?? '');
-		const fields = { ...fieldsOf(from ?? samplePlan('', circleId)), notes: edit.text };
-		return ledger.save(edit, () => saveEvent(device.runtime, fields, from));
+		return ledger.save(edit, () => shared.save(device.runtime, edit.text, from));
 	}
-
-	const onServer = async (): Promise<CoupleEvent[]> =>
-		(await people[0].call('listEvents', request)).items;
 
 	return {
 		onServer,
 		async use(actor) {
-			const [plan, refused] = [dice.pick(shownOn(actor)), pickRefused(world, actor, 'event')];
+			const [plan, refused] = [dice.pick(shownOn(actor)), pickRefused(world, actor, kind)];
 			if (refused?.resend?.isDeletion) reviewed.add(refused.write.item);
 			if (refused) return ledger.review(actor, refused);
 			if (!plan || dice.chance(0.15)) return save(actor);
 			if (dice.chance(0.8)) return saveNowOrLater(world, actor, () => save(actor, plan));
 			ledger.giveUp(plan.notes);
-			await deleteEvent(actor.device.runtime, plan);
-			deleted.add(`event:${plan.id}`);
+			await shared.remove(actor.device.runtime, plan);
+			deleted.add(`${kind}:${plan.id}`);
 		},
 		async check() {
 			const stored = await onServer();
-			await ledger.check('plans', notesOf(stored));
+			await ledger.check(`${kind}s`, notesOf(stored));
 			for (const { write } of refusedIn(world)) reviewed.add(write.item);
 			const back = stored.filter(
-				({ id }) => deleted.has(`event:${id}`) && !reviewed.has(`event:${id}`),
+				({ id }) => deleted.has(`${kind}:${id}`) && !reviewed.has(`${kind}:${id}`),
 			);
 			expect(notesOf(back), 'deleted, and not held').toEqual([]);
 			for (const actor of actors) {
@@ -67,4 +80,20 @@ export function makingPlans(world: World): Activity {
 			}
 		},
 	};
+}
+
+export function makingPlans(world: World): Activity {
+	const request = { query: { from: '2027-01-01', to: '2027-12-31' } };
+	return editingTogether(world, {
+		kind: 'event',
+		shown: selectCircleEvents,
+		save: (runtime, notes, from) =>
+			saveEvent(
+				runtime,
+				{ ...fieldsOf(from ?? samplePlan('', world.circleId)), notes },
+				from,
+			),
+		remove: deleteEvent,
+		onServer: async () => (await world.people[0].call('listEvents', request)).items,
+	});
 }

@@ -16,6 +16,7 @@ import { createTestClock } from '../device/test-clock';
 import { stateOf, type Actor, type World } from './activity';
 import { createDice } from './dice';
 import { writingEntries } from './entries';
+import { keepingIdeas } from './ideas';
 import { writingLetters } from './letters';
 import { loggingMoods } from './moods';
 import { createFaultyNetwork } from './network';
@@ -88,6 +89,7 @@ export async function runSchedule(
 		makingPlans(world),
 		loggingMoods(world),
 		await writingReplies(world),
+		keepingIdeas(world),
 		writingLetters(world),
 	];
 	// Each schedule keeps to one other kind, so that its writes meet often.
@@ -209,7 +211,7 @@ export async function runSchedule(
 				expect(world.accepted.has(write.id), 'sent, yet “Couldn’t send”').toBe(false);
 			// A kill within a save can leave an entry made private, and its edit still to be saved.
 			const wasKilled = [...world.unfinished.values()].includes(write.item);
-			const isAlone = person === b && !write.item.startsWith('event');
+			const isAlone = person === b && !/^(event|idea):/.test(write.item);
 			if (isAlone && !wasKilled && !crossesSealing(write))
 				expect(write.refusal?.code, 'stale without a second device').not.toBe('stale');
 		}

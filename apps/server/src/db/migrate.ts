@@ -23,6 +23,8 @@ import { replies } from './migrations/0017-replies';
 import { sidePhotos } from './migrations/0018-side-photos';
 import { memoryDays } from './migrations/0019-memory-days';
 import { letters } from './migrations/0020-letters';
+import { ideas } from './migrations/0021-ideas';
+import { yearlySpins } from './migrations/0022-yearly-spins';
 import { puttingBack } from './migrations/0025-putting-back';
 import type { Step } from './migrations/step';
 
@@ -48,6 +50,8 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0018-side-photos': sidePhotos,
 	'0019-memory-days': memoryDays,
 	'0020-letters': letters,
+	'0021-ideas': ideas,
+	'0022-yearly-spins': yearlySpins,
 	'0025-putting-back': puttingBack,
 };
 

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 
 import type { AuthTables } from '../features/auth/tables';
 import type { EventTables } from '../features/events/tables';
+import type { IdeaRow } from '../features/ideas/tables';
 import type { InsightTables } from '../features/insights/tables';
 import type { LetterRow } from '../features/letters/tables';
 import type { NoticeTables } from '../features/notices/tables';
@@ -145,6 +146,7 @@ export interface Tables
 	entry_photos: { entry_id: string; path: string };
 	replies: ReplyRow;
 	letters: LetterRow;
+	ideas: IdeaRow;
 	moods: MoodRow;
 	writes: WriteRow;
 	changes: ChangeRow;

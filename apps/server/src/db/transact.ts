@@ -27,6 +27,7 @@ const SIGNALS: Readonly<Record<ChangedKind, readonly ChangeKind[]>> = {
 	letter: ['letters'],
 	event: ['events'],
 	spin: ['events'],
+	idea: ['ideas'],
 	insight: ['insights'],
 	[LEFT_CIRCLE]: changeKindField.options,
 	[ERASED_PARTNER]: changeKindField.options,

@@ -47,7 +47,7 @@ export interface Erasure {
 	untilNone(remove: (tx: Tx) => Promise<readonly unknown[]>): Promise<void>;
 	/** Goes through the ids of all of the circle's rows in a table, whoever wrote them. */
 	inBatches(
-		table: 'entries' | 'reveals' | 'replies' | 'letters' | 'events' | 'insights',
+		table: 'entries' | 'reveals' | 'replies' | 'letters' | 'events' | 'ideas' | 'insights',
 		work: (tx: Tx, ids: readonly string[]) => Promise<void>,
 	): Promise<void>;
 }

@@ -5,6 +5,7 @@ import { circlesFeature } from './circles';
 import { entriesFeature } from './entries';
 import { eventsFeature } from './events';
 import type { Feature } from './feature';
+import { ideasFeature } from './ideas';
 import { insightsFeature } from './insights';
 import { lettersFeature } from './letters';
 import { moodsFeature } from './moods';
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
 	repliesFeature,
 	eventsFeature,
 	lettersFeature,
+	ideasFeature,
 	moodsFeature,
 	insightsFeature,
 	premiumFeature,

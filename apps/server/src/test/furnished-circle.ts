@@ -49,6 +49,7 @@ async function writeOneSide(me: Person, partner: Person, ids: string[]): Promise
 		body: { kind: 'date_plan', title: seen, notes: seen, date },
 	});
 	await me.call('spinEvent', { params: plan });
+	await me.call('putIdea', { params: fresh(), body: { title: seen, notes: seen } });
 	for (const params of [told, open])
 		await me.call('putMemory', { params, body: { title: seen, date } });
 	for (const params of [answered, pending])

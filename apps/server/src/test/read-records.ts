@@ -4,7 +4,7 @@ import type { Client } from './client';
 
 const EVER = { from: '2020-01-01', to: '2029-12-31' };
 
-type Listed = Record<string, unknown> & { id: string; eventId: string; photos: object[] };
+type Listed = Record<string, unknown> & { id: string; photos: object[] };
 
 async function everyPage(client: Client, name: RouteName, query: object): Promise<Listed[]> {
 	const page: Page<Listed> = (await client.send(name, { query: { ...query } })).json();
@@ -45,7 +45,8 @@ export async function readRecords(client: Client): Promise<Map<string, unknown>>
 			for (const reply of await everyPage(client, 'listReplies', { to }))
 				records.set(`reply ${reply.id}`, reply);
 		for (const letter of await list('listLetters')) records.set(`letter ${letter.id}`, letter);
-		for (const spin of await list('listSpins')) records.set(`spin ${spin.eventId}`, spin);
+		for (const spin of await list('listSpins')) records.set(`spin ${spin.id}`, spin);
+		for (const idea of await list('listIdeas')) records.set(`idea ${idea.id}`, idea);
 		for (const insight of await list('listInsights'))
 			records.set(`insight ${insight.id}`, insight);
 		const query = { ...EVER, circleId };

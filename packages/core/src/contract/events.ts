@@ -15,6 +15,7 @@ import {
 	versionField,
 	versionQuery,
 } from './fields';
+import { ideaIdField } from './ideas';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
 import { writeIdField } from './writes';
@@ -44,6 +45,8 @@ export const eventBodySchema = circleScope
 		notes: optionalText('The note', LIMITS.eventNotes).nullish(),
 		/** Marks the day that the couple count from, in place of any other. Left out, it stays. */
 		isStart: z.boolean('isStart is true or false.').optional(),
+		/** The idea that it was made from. Left out, it stays. */
+		ideaId: ideaIdField.optional(),
 		baseVersion: versionField.nullish(),
 		writeId: writeIdField.optional(),
 	})
@@ -65,9 +68,13 @@ export const spinSchema = z.object({
 	/** Where the wheel stopped, from 0 up to 1, so that both partners watch the same spin. */
 	draw: z.number(),
 	spunAt: z.string(),
+	/** The year of the date that it was spun for. A yearly plan has a spin for each. */
+	year: z.int().optional(),
 });
 
 export const spinRecordSchema = spinSchema.extend({
+	/** A plan's first spin has the plan's id. */
+	id: z.string(),
 	eventId: z.string(),
 	circleId: z.string(),
 	/** Empty when its author has deleted their account. */
@@ -91,6 +98,7 @@ export const eventSchema = z.object({
 	organiserChangedBy: z.string().nullable(),
 	notes: z.string(),
 	isStart: z.boolean(),
+	ideaId: z.string().optional(),
 	spin: spinSchema.nullable(),
 	createdBy: z.string(),
 	/** Who saved it last. After a restore, it is their device that puts it back. */
@@ -111,6 +119,7 @@ export const eventFieldsSchema = eventSchema.pick({
 	organiserId: true,
 	notes: true,
 	isStart: true,
+	ideaId: true,
 });
 
 const occurrenceTimeSchema = z.object({
@@ -192,22 +201,25 @@ export const eventRoutes = {
 		...byId,
 		method: 'POST',
 		path: '/events/:id/spin',
-		summary: 'Let the roulette choose a plan’s organiser, once',
-		body: circleScope,
+		summary: 'Let the roulette choose a plan’s organiser: once, or once a year',
+		body: circleScope.extend({
+			/** An organiser who was chosen by hand. Unless they are named, the spin is refused. */
+			replaces: idField.nullish(),
+		}),
 		result: eventSchema,
 	},
 	getSpin: {
 		...byId,
 		method: 'GET',
 		path: '/events/:id/spin',
-		summary: 'A plan’s spin, also after the plan was deleted',
+		summary: 'A plan’s latest spin, also after the plan was deleted',
 		result: spinRecordSchema,
 	},
 	markSpinSeen: {
 		...byId,
 		method: 'POST',
 		path: '/events/:id/spin/seen',
-		summary: 'Note that the caller has watched a spin',
+		summary: 'Note that the caller has watched a plan’s spins',
 	},
 	listSpins: {
 		...bare,

@@ -9,6 +9,7 @@ export const LIMITS = {
 	letterText: 10_000,
 	title: 80,
 	eventNotes: 10_000,
+	ideaNotes: 2_000,
 	displayName: 40,
 	deviceName: 80,
 	placeLabel: 80,

@@ -13,6 +13,7 @@ export const changeKindField = z.enum([
 	'replies',
 	'letters',
 	'events',
+	'ideas',
 	'insights',
 ]);
 

@@ -5,6 +5,7 @@ import { circleRoutes } from './circles';
 import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
 import { exportRoutes } from './export';
+import { ideaRoutes } from './ideas';
 import { insightRoutes } from './insights';
 import { letterRoutes } from './letters';
 import { moodRoutes } from './moods';
@@ -40,6 +41,7 @@ export const ROUTES = {
 	...replyRoutes,
 	...eventRoutes,
 	...letterRoutes,
+	...ideaRoutes,
 	...moodRoutes,
 	...insightRoutes,
 	...premiumRoutes,

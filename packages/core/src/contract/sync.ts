@@ -4,6 +4,7 @@ import { meSchema, sessionsRecordSchema } from './accounts';
 import { entrySchema } from './entries';
 import { eventSchema, spinRecordSchema } from './events';
 import { idField } from './fields';
+import { ideaSchema } from './ideas';
 import { insightSchema } from './insights';
 import { letterSchema } from './letters';
 import { moodLogSchema, type MoodLog } from './moods';
@@ -40,6 +41,7 @@ export const RECORD_SCHEMAS = {
 	letter: letterSchema,
 	event: eventSchema,
 	spin: spinRecordSchema,
+	idea: ideaSchema,
 	insight: insightSchema,
 } as const;
 

@@ -11,6 +11,7 @@ export const EXPORT_SECTIONS = {
 	letters: 'Letters',
 	events: 'Dates and anniversaries',
 	roulette: 'Whose turn it was',
+	ideas: 'Ideas for some day',
 	moods: 'Moods',
 	insights: 'Insights',
 } as const;

@@ -1,11 +1,13 @@
 import type { CoupleEvent, SpinRecord } from '../contract/events';
 import type { ExportItem } from '../contract/export';
+import type { Idea } from '../contract/ideas';
 import type { Insight } from '../contract/insights';
 import type { Letter } from '../contract/letters';
 import type { MoodLog } from '../contract/moods';
 import type { Reply } from '../contract/replies';
 import type { Reveal } from '../contract/reveals';
 import type { RecordOf } from '../contract/sync';
+import { tagLabelsOf } from '../rules/ideas';
 import { themeVerdict } from '../rules/insights';
 import { sidePhotosOf, textBy, topicOf } from '../rules/reveals';
 
@@ -96,6 +98,14 @@ export function eventItem(event: CoupleEvent, reader: ExportReader): ExportItem 
 export function spinItem(spin: SpinRecord, reader: ExportReader): ExportItem {
 	const line = detailLine(reader.dayOf(spin.spunAt), spin.title, reader.nameOf(spin.organiserId));
 	return exportItem(spin, [`- ${line}`]);
+}
+
+export function ideaItem(idea: Idea): ExportItem {
+	return exportItem(idea, [
+		`## ${markdownLine(idea.title)}`,
+		detailLine(...tagLabelsOf(idea)),
+		markdownText(idea.notes),
+	]);
 }
 
 export function moodItem(mood: MoodLog, reader: ExportReader): ExportItem {

@@ -70,3 +70,8 @@ export const selectSpinsToWatch = createSelector(
 	[selectSpinHistory, (state: RootState) => selectCouple(state).isReadOnly],
 	(spins, isReadOnly) => (isReadOnly ? [] : spins.filter(({ isSeen }) => !isSeen)),
 );
+
+/** Until it has been watched or skipped, nothing may say who organises the plan. */
+export function selectIsSpinHidden(state: RootState, eventId: string): boolean {
+	return selectSpinsToWatch(state).some((spin) => spin.eventId === eventId);
+}

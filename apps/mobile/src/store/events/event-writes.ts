@@ -9,6 +9,8 @@ import {
 import { z } from 'zod';
 
 import { takeBack } from '@/store/engine/healing/taken-back';
+import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import {
 	defineWrite,
 	deletionQuery,
@@ -17,8 +19,10 @@ import {
 	type AnyWriteKind,
 } from '@/store/engine/outbox/write-kind';
 
-/** After these refusals the circle is gone, and its plans must not move into the next one. */
-const CIRCLE_GONE = ['circle_changed', 'not_paired', 'not_found'];
+/** After these refusals the circle is gone, and what was written for it must not move into the next one. */
+export function isCircleGone(refusal: StoredWrite['refusal']): boolean {
+	return ['circle_changed', 'not_paired', 'not_found'].includes(refusal?.code ?? '');
+}
 
 const eventEditSchema = z.object({
 	/** The event as it shows until the server has it. */
@@ -41,7 +45,7 @@ export function beforeOf(
 	return eventFieldsSchema.safeParse(write.before ?? payload.before).data;
 }
 
-export function wordsOf({ title, notes }: EventFields): string {
+export function wordsOf({ title, notes }: Pick<EventFields, 'title' | 'notes'>): string {
 	return [title, notes].filter(Boolean).join('\n\n');
 }
 
@@ -54,7 +58,7 @@ function withEdit(event: CoupleEvent, before?: EventFields, shown?: CoupleEvent)
 		organiserId: organised.organiserId,
 		organiserChangedBy: organised.organiserChangedBy,
 		isStart: event.isStart === before?.isStart ? shown.isStart && event.isStart : event.isStart,
-		spin: shown.spin,
+		spin: organised.spin,
 	};
 }
 
@@ -79,7 +83,7 @@ export const eventPut = defineWrite({
 	unsent: ({ id, payload: { event }, refusal }) => ({
 		title: `${event.kind === 'anniversary' ? 'Anniversary' : 'Plan'}: ${event.title}`,
 		text: wordsOf(event),
-		edit: CIRCLE_GONE.includes(refusal?.code ?? '')
+		edit: isCircleGone(refusal)
 			? undefined
 			: { label: 'Edit', href: `/event/${event.id}?unsent=${id}` },
 	}),
@@ -112,4 +116,20 @@ export const eventDelete = defineWrite({
 	apply: { event: (events, { payload }) => events.delete(payload.id) },
 });
 
-export const eventWrites: readonly AnyWriteKind[] = [eventPut, eventDelete];
+/** The plan's spins have been watched, or skipped. */
+export const spinSeen = defineWrite({
+	name: 'spin.seen',
+	schema: z.object({ id: z.string() }),
+	item: ({ id }) => `spin:${id}`,
+	replaces: 'all',
+	send: (params, { call }) => ignoreMissing(call(ROUTES.markSpinSeen, { params })),
+	unsent: () => ({ title: 'A spin that you have watched', text: '' }),
+	apply: {
+		spin(spins, { payload }) {
+			for (const spin of spins.values())
+				if (spin.eventId === payload.id) spins.set(spin.id, { ...spin, isSeen: true });
+		},
+	},
+});
+
+export const eventWrites: readonly AnyWriteKind[] = [eventPut, eventDelete, spinSeen];

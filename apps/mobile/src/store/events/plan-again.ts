@@ -1,4 +1,4 @@
-import { dayAgain, fieldsOf, sameDateIn, type AgainIn, type Occurrence } from '@journal/core';
+import { dayAgain, fieldsOf, ownDateOf, type AgainIn, type Occurrence } from '@journal/core';
 
 import type { Runtime } from '@/store/runtime';
 
@@ -6,8 +6,8 @@ import { selectCircleEvents } from './event-selectors';
 import { saveEvent } from './save-event';
 
 /** In the plan's own zone, like the time that it keeps. */
-export function dateAgain({ date, years }: Occurrence, again: AgainIn, today: string): string {
-	return dayAgain(sameDateIn(Number(date.slice(0, 4)) + years, date), again, today);
+export function dateAgain(past: Occurrence, again: AgainIn, today: string): string {
+	return dayAgain(ownDateOf(past), again, today);
 }
 
 /** Queues a copy of a past plan with no organiser, unless there is one already. Resolves to its id. */

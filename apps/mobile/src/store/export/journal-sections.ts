@@ -2,6 +2,7 @@ import {
 	entryItem,
 	eventItem,
 	excerptOf,
+	ideaItem,
 	insightItem,
 	letterItem,
 	LIMITS,
@@ -87,6 +88,11 @@ export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
 		table: tableSelector('spin'),
 		when: ({ spunAt }) => spunAt,
 		format: spinItem,
+	}),
+	ideas: section({
+		table: tableSelector('idea'),
+		when: ({ createdAt }) => createdAt,
+		format: ideaItem,
 	}),
 	moods: section({
 		table: tableSelector('mood'),

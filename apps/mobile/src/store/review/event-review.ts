@@ -1,9 +1,9 @@
 import { eventBodySchema, fieldsOf, mergeEvent, type EventFields } from '@journal/core';
 
-import { selectCouple, type Couple } from '@/store/circles/couple';
+import { selectCouple } from '@/store/circles/couple';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Write } from '@/store/engine/outbox/write-kind';
-import { eventView, selectEvents } from '@/store/events/event-selectors';
+import { eventView, selectEvents, selectIsSpinHidden } from '@/store/events/event-selectors';
 import {
 	beforeOf,
 	eventDelete,
@@ -34,7 +34,9 @@ export function unsentFields(write: Write<EventEdit>, current?: EventFields): Ev
 	return current ? mergeEvent(beforeOf(write.payload, write), mine, fieldsOf(current)) : mine;
 }
 
-function outlineOf(fields: EventFields, { me, partner }: Couple): Outline {
+function outlineOf(state: RootState, id: string, fields: EventFields): Outline {
+	const { me, partner } = selectCouple(state);
+	const isHidden = selectIsSpinHidden(state, id);
 	const { kind, date, time, timeZone, recursYearly, organiserId, isStart } = fields;
 	const organiser = { isMe: organiserId === me.id, name: partner?.name ?? '' };
 	const details = [
@@ -44,16 +46,15 @@ function outlineOf(fields: EventFields, { me, partner }: Couple): Outline {
 			time && clockTime(time) + (timeZone ? ` in ${zoneLabel(timeZone)}` : ''),
 		),
 		recursYearly ? 'Every year' : 'Just once',
-		organiserId ? organiserLabel(organiser) : 'No organiser',
+		isHidden ? '' : organiserId ? organiserLabel(organiser) : 'No organiser',
 		isStart ? 'Our start' : 'Not our start',
 	];
 	return { text: wordsOf(fields), photos: [], details };
 }
 
 function editCrossing(state: RootState, write: Write<EventEdit>): Crossing | undefined {
-	const couple = selectCouple(state);
 	const { id, circleId } = write.payload.event;
-	if (circleId !== couple.openCircleId) return undefined;
+	if (circleId !== selectCouple(state).openCircleId) return undefined;
 	const shown = selectEvents(state).get(id);
 	const current = shown && eventView(shown);
 	const fields = unsentFields(write, current);
@@ -66,23 +67,22 @@ function editCrossing(state: RootState, write: Write<EventEdit>): Crossing | und
 	const canResend = write.refusal?.code === 'stale' && eventBodySchema.safeParse(fields).success;
 	return {
 		...crossingOf(
-			before && outlineOf(before, couple),
-			outlineOf(current, couple),
-			outlineOf(fields, couple),
+			before && outlineOf(state, id, before),
+			outlineOf(state, id, current),
+			outlineOf(state, id, fields),
 		),
 		resend: canResend ? { ...SAVE_BOTH, run } : undefined,
 	};
 }
 
 function deletionCrossing(state: RootState, write: Write<{ id: string }>): Crossing | undefined {
-	const couple = selectCouple(state);
 	const shown = selectEvents(state).get(write.payload.id);
 	if (!shown || write.refusal?.code !== 'stale') return undefined;
-	const [before, theirs] = [beforeOf({}, write), outlineOf(shown, couple)];
+	const [before, theirs] = [beforeOf({}, write), outlineOf(state, shown.id, shown)];
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteEvent(runtime, eventView(shown), { resolves: write.id });
 	return {
-		changes: changesBetween(before && outlineOf(before, couple), theirs),
+		changes: changesBetween(before && outlineOf(state, shown.id, before), theirs),
 		result: { ...theirs, details: [] },
 		resend: { ...DELETE_ANYWAY, run },
 	};

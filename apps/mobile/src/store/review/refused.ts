@@ -14,12 +14,14 @@ import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 import { eventDelete } from '@/store/events/event-writes';
+import { ideaDelete } from '@/store/ideas/idea-writes';
 import { replyDelete } from '@/store/replies/reply-writes';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
 import { entryCrossing, saveOver, unsentEntry } from './entry-review';
 import { eventCrossing } from './event-review';
+import { ideaCrossing } from './idea-review';
 import { letterCrossing } from './letter-review';
 import type { Crossing, Resend } from './outline';
 import { replyCrossing } from './reply-review';
@@ -61,6 +63,7 @@ function whatStays(write: StoredWrite): string | undefined {
 	if (isLeftShared(write)) return 'The entry stays there as it was shared.';
 	if (write.refusal?.code !== 'circle_changed') return undefined;
 	if (eventDelete.read(write)) return 'The date stays there as it was.';
+	if (ideaDelete.read(write)) return 'The idea stays there as it was.';
 	return replyDelete.read(write) && 'The reply stays there as it was.';
 }
 
@@ -71,6 +74,7 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 	const crossing =
 		entryCrossing(state, write) ??
 		eventCrossing(state, write) ??
+		ideaCrossing(state, write) ??
 		revealCrossing(state, write) ??
 		letterCrossing(state, write) ??
 		replyCrossing(state, write);

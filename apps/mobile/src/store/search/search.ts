@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { privateEntrySearch, sharedEntrySearch } from '@/store/entries/entry-search';
 import { eventSearch } from '@/store/events/event-search';
+import { ideaSearch } from '@/store/ideas/idea-search';
 import { letterSearch } from '@/store/letters/letter-search';
 import { replySearch } from '@/store/replies/reply-search';
 import { revealSearch } from '@/store/reveals/reveal-search';
@@ -19,6 +20,7 @@ export const selectSharedSearchables = allOf([
 	replySearch,
 	letterSearch,
 	eventSearch,
+	ideaSearch,
 ]);
 export const selectPrivateSearchables = allOf([privateEntrySearch]);
 

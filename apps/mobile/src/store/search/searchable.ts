@@ -11,6 +11,7 @@ export const SEARCH_KINDS = [
 	{ kind: 'reply', one: 'Reply', many: 'Replies' },
 	{ kind: 'letter', one: 'Letter', many: 'Letters' },
 	{ kind: 'event', one: 'Date', many: 'Dates' },
+	{ kind: 'idea', one: 'Idea', many: 'Ideas' },
 ] as const;
 
 export type SearchKind = (typeof SEARCH_KINDS)[number]['kind'];

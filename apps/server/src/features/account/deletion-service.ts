@@ -86,7 +86,7 @@ async function eraseFromCircle(ctx: Context, userId: string, circleId: string): 
 
 	const members = await findUsers(ctx.db, [circle.creator_id, circle.joiner_id ?? '']);
 	if (members.some((member) => !member.deleted_at)) return;
-	for (const table of ['reveals', 'events', 'insights'] as const) {
+	for (const table of ['reveals', 'events', 'ideas', 'insights'] as const) {
 		await erasure.untilNone((tx) => deleteSome(tx.db, table, ['id'], { circle_id: circleId }));
 	}
 }

@@ -33,6 +33,7 @@ const COUNTED: readonly Counted[] = [
 	WRITE_LOG,
 	{ table: 'reveals', by: 'circle_id', texts: ['topic'] },
 	{ table: 'events', by: 'circle_id', texts: ['title', 'notes'] },
+	{ table: 'ideas', by: 'circle_id', texts: ['title', 'notes'] },
 ];
 
 function bytesIn(counted: Counted, userId: string): RawBuilder<number> {

@@ -18,10 +18,10 @@ export function eraseEventWords({ userId, keeperIds, inBatches }: Erasure): Prom
 				tx.db,
 				row.id,
 				row.is_deleted || wasAllTheirs
-					? tombstoneOf({ ...row, ...words })
+					? await tombstoneOf(tx.db, { ...row, ...words })
 					: { ...words, title: words.title || PLAIN_TITLES[row.kind] },
 			);
-			announceEvent(tx, keeperIds, row);
+			await announceEvent(tx, keeperIds, row.id);
 		}
 	});
 }

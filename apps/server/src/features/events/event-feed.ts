@@ -4,16 +4,16 @@ import type { Tx } from '../../db/transact';
 import { mayReadCircle } from '../circles/access';
 import { recordsById, type FeedKind } from '../sync/feed-kind';
 
-import { comingEventIds, eventsOf, findEvents, type FullEvent } from './event-queries';
-import { presentEvent, presentSpinRecord, wasSpun } from './present-event';
-import { findSpins, unseenSpins } from './spin-queries';
+import { comingEventIds, eventsOf, findEvents } from './event-queries';
+import { presentEvent, presentSpinRecord } from './present-event';
+import { findSpins, spinsOfPlan, unseenSpins } from './spin-queries';
 
 export const eventFeed: FeedKind = {
 	kind: 'event',
 	list: (db, { circleIds }) =>
 		circleIds.flatMap((circleId) =>
 			([0, 1] as const).map((yearly) =>
-				eventsOf(db, circleId, yearly).clearSelect().select(['id', 'date as at']),
+				eventsOf(db, circleId, yearly).clearSelect().select(['events.id', 'date as at']),
 			),
 		),
 	async urgent({ db, clock }, { circleId }, limit) {
@@ -34,12 +34,12 @@ export const spinFeed: FeedKind = {
 		circleIds.map((circleId) =>
 			db
 				.selectFrom('spins')
-				.select(['event_id as id', 'spun_at as at'])
+				.select(['id', 'spun_at as at'])
 				.where('circle_id', '=', circleId),
 		),
 	async urgent({ db }, { id, circleId }, limit) {
 		const unseen = circleId ? await unseenSpins(db, circleId, id) : [];
-		return unseen.slice(0, limit).map((spin) => ({ id: spin.event_id }));
+		return unseen.slice(0, limit).map((spin) => ({ id: spin.id }));
 	},
 	find: async (db, reader, ids) =>
 		recordsById(await findSpins(db, ids), async (row) =>
@@ -50,7 +50,8 @@ export const spinFeed: FeedKind = {
 };
 
 /** A spin shows its plan's title, and whether the plan was deleted, so it changes with it. */
-export function announceEvent(tx: Tx, userIds: readonly string[], event: FullEvent): void {
-	tx.changed(userIds, 'event', [event.id]);
-	if (wasSpun(event)) tx.changed(userIds, 'spin', [event.id]);
+export async function announceEvent(tx: Tx, userIds: readonly string[], id: string): Promise<void> {
+	const spinIds = (await spinsOfPlan(tx.db, id)).map((spin) => spin.id);
+	tx.changed(userIds, 'event', [id]);
+	tx.changed(userIds, 'spin', spinIds);
 }

@@ -5,7 +5,7 @@ import type { Db, Tables } from '../../db/tables';
 
 import type { EventRow, SpinRow } from './tables';
 
-const SPIN_COLUMNS = ['spun_by', 'chosen_id', 'odds', 'draw', 'spun_at'] as const;
+const SPIN_COLUMNS = ['spun_by', 'chosen_id', 'odds', 'draw', 'spun_at', 'year'] as const;
 
 export type SpinColumns = Pick<SpinRow, (typeof SPIN_COLUMNS)[number]>;
 /** An event, with its spin if it has had one. */
@@ -20,7 +20,7 @@ type Select = SelectQueryBuilder<
 function allEvents(db: Db): Select {
 	return db
 		.selectFrom('events')
-		.leftJoin('spins', 'spins.event_id', 'events.id')
+		.leftJoin('spins', 'spins.id', 'events.spin_id')
 		.selectAll('events')
 		.select(SPIN_COLUMNS);
 }
@@ -34,11 +34,11 @@ export function eventsOf(db: Db, circleId: string, yearly: 0 | 1): Select {
 
 /** Also finds a deleted event. */
 export function findEvent(db: Db, id: string): Promise<FullEvent | undefined> {
-	return allEvents(db).where('id', '=', id).executeTakeFirst();
+	return allEvents(db).where('events.id', '=', id).executeTakeFirst();
 }
 
 export function findEvents(db: Db, ids: readonly string[]): Promise<FullEvent[]> {
-	return allEvents(db).where('id', 'in', ids).execute();
+	return allEvents(db).where('events.id', 'in', ids).execute();
 }
 
 /** The start, the yearly events, and then the soonest of the others. */
@@ -63,7 +63,7 @@ export function comingEventIds(
 
 /** At least those whose date comes round within the range. */
 export function yearlyEvents(db: Db, circleId: string, range: DayRange): Promise<FullEvent[]> {
-	const all = eventsOf(db, circleId, 1).orderBy('date').orderBy('id');
+	const all = eventsOf(db, circleId, 1).orderBy('date').orderBy('events.id');
 	if (daysBetween(range.from, range.to) > 360) return all.execute();
 	// A day more, since 29 February is kept on the 28th in most years.
 	const [from, to] = [range.from.slice(5), shiftDay(range.to, 1).slice(5)];
@@ -80,7 +80,7 @@ export function singleEvents(db: Db, circleId: string, range: DayRange): Promise
 		.where('date', '>=', range.from)
 		.where('date', '<=', range.to)
 		.orderBy('date')
-		.orderBy('id')
+		.orderBy('events.id')
 		.execute();
 }
 
@@ -126,9 +126,11 @@ export async function* everyEvent(db: Db, circleId: string): AsyncIterable<FullE
 		const { date = '', id = '' } = last ?? {};
 		const rows = await allEvents(db)
 			.where('events.circle_id', '=', circleId)
-			.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'id'), '>', tuple(date, id)))
+			.where(({ eb, refTuple, tuple }) =>
+				eb(refTuple('date', 'events.id'), '>', tuple(date, id)),
+			)
 			.orderBy('date')
-			.orderBy('id')
+			.orderBy('events.id')
 			.limit(200)
 			.execute();
 		yield* rows;

@@ -30,7 +30,7 @@ export const eventsFeature: Feature = {
 		signedIn(ROUTES.listPastEvents, ({ viewer, query }) => listPastEvents(ctx, viewer, query));
 
 		signedIn(ROUTES.spinEvent, ({ viewer, params, body }) =>
-			spinEvent(ctx, viewer, params.id, body.circleId),
+			spinEvent(ctx, viewer, params.id, body),
 		);
 		signedIn(ROUTES.getSpin, ({ viewer, params }) => readSpin(ctx.db, viewer, params.id));
 		signedIn(ROUTES.markSpinSeen, ({ viewer, params }) => markSpinSeen(ctx, viewer, params.id));

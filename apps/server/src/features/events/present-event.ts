@@ -3,7 +3,7 @@ import { oddsSchema, type CoupleEvent, type Spin, type SpinRecord } from '@journ
 import type { FullEvent, SpinColumns } from './event-queries';
 import type { TitledSpin } from './spin-queries';
 
-export function wasSpun(row: FullEvent): row is FullEvent & SpinColumns {
+function wasSpun(row: FullEvent): row is FullEvent & SpinColumns {
 	return row.spun_at !== null;
 }
 
@@ -14,12 +14,14 @@ function presentSpin(row: SpinColumns): Spin {
 		odds: oddsSchema.parse(JSON.parse(row.odds)),
 		draw: row.draw,
 		spunAt: row.spun_at,
+		year: row.year,
 	};
 }
 
 export function presentSpinRecord(row: TitledSpin, viewerId: string): SpinRecord {
 	return {
 		...presentSpin(row),
+		id: row.id,
 		eventId: row.event_id,
 		circleId: row.circle_id,
 		title: row.title,
@@ -42,6 +44,7 @@ export function presentEvent(row: FullEvent): CoupleEvent {
 		organiserChangedBy: row.organiser_changed_by,
 		notes: row.notes,
 		isStart: row.is_start === 1,
+		ideaId: row.idea_id ?? undefined,
 		spin: wasSpun(row) ? presentSpin(row) : null,
 		createdBy: row.created_by,
 		editedBy: row.edited_by ?? row.created_by,

@@ -1,7 +1,7 @@
 import { drawnOrganiser } from '@journal/core';
 import { expect, test } from 'vitest';
 
-import { edit, plan, spin, YEARLY } from '../../test/events';
+import { between, edit, plan, spin, YEARLY } from '../../test/events';
 import { useServer } from '../../test/use-server';
 
 const server = await useServer();
@@ -130,4 +130,51 @@ test('a spin is new to the partner until they watch it, which the spinner never 
 	await b.call('markSpinSeen', { params: after });
 	expect((await b.call('getAgenda')).unseenSpins).toEqual([]);
 	expect(a.signals).toHaveLength(signals);
+});
+
+test('a spin replaces an organiser chosen by hand only when it names them', async () => {
+	const { a, b } = await server.pair();
+	const params = await edit(b, await plan(a), { organiserId: b.id });
+	for (const body of [{}, { replaces: a.id }])
+		expect(await a.outcome('spinEvent', { params, body })).toBe('409 conflict');
+	expect(await a.call('getEvent', { params })).toEqual(params);
+	const spun = await a.call('spinEvent', { params, body: { replaces: b.id } });
+	expect(spun.spin?.organiserId).toBe(spun.organiserId);
+});
+
+/** Spun for its date in 2027, which was yesterday. */
+async function lastYearsSpin() {
+	server.setTime('2027-03-19T12:00:00Z');
+	const { a, b } = await server.pair();
+	const first = await spin(a, await plan(a, { recursYearly: true }));
+	server.setTime('2027-03-20T23:00:00Z');
+	expect(await spin(b, first)).toEqual(first);
+	server.setTime('2027-03-21T12:00:00Z');
+	const organisers = async () =>
+		(await between(a, '2027-01-01', '2029-12-31')).map(({ organiserId }) => organiserId);
+	return { a, b, first, organisers };
+}
+
+test('a yearly plan is spun afresh each year, and the history keeps every spin', async () => {
+	const { a, b, first, organisers } = await lastYearsSpin();
+	expect(await organisers()).toEqual([first.organiserId, null, null]);
+	const second = await spin(b, first);
+	expect(second.spin?.odds).toContainEqual({ userId: first.organiserId, percent: 30 });
+	expect(await spin(a, first)).toEqual(second);
+	expect((await organisers()).slice(1)).toEqual([second.organiserId, null]);
+	await a.call('deleteEvent', { params: first });
+	expect((await a.call('listSpins')).items).toMatchObject([
+		{ year: 2028, title: 'Dinner', isPlanDeleted: true, isSeen: false },
+		{ year: 2027, title: 'Dinner', isPlanDeleted: true, isSeen: true },
+	]);
+});
+
+test('last year’s organiser can be chosen again by hand, but no other edit does that', async () => {
+	const { a, b, first, organisers } = await lastYearsSpin();
+	const noted = await edit(b, first, { notes: 'Wear boots' });
+	expect(await organisers()).toEqual([first.organiserId, null, null]);
+	const chosen = await edit(b, noted, { organiserId: first.organiserId });
+	expect(chosen).toMatchObject({ spin: null, organiserChangedBy: b.id });
+	expect((await organisers())[1]).toBe(first.organiserId);
+	expect(await a.outcome('spinEvent', { params: first })).toBe('409 conflict');
 });

@@ -15,15 +15,13 @@ function newestSpins(db: Db): SelectQueryBuilder<Tables, 'spins' | 'events', Tit
 		.orderBy('turn', 'desc');
 }
 
-export function findSpin(db: Db, eventId: string): Promise<TitledSpin | undefined> {
-	return newestSpins(db).where('event_id', '=', eventId).executeTakeFirst();
+/** Newest first. */
+export function spinsOfPlan(db: Db, eventId: string): Promise<TitledSpin[]> {
+	return newestSpins(db).where('event_id', '=', eventId).execute();
 }
 
-export function findSpins(
-	db: Db,
-	eventIds: readonly string[],
-): Promise<(TitledSpin & { id: string })[]> {
-	return newestSpins(db).select('id').where('event_id', 'in', eventIds).execute();
+export function findSpins(db: Db, ids: readonly string[]): Promise<TitledSpin[]> {
+	return newestSpins(db).where('spins.id', 'in', ids).execute();
 }
 
 export function latestSpins(
@@ -49,10 +47,6 @@ export async function addSpin(db: Db, spin: SpinRow): Promise<void> {
 	await db.insertInto('spins').values(spin).execute();
 }
 
-export async function markSeen(db: Db, eventId: string): Promise<void> {
-	await db
-		.updateTable('spins')
-		.set({ unseen_by: null })
-		.where('event_id', '=', eventId)
-		.execute();
+export async function markSeen(db: Db, ids: readonly string[]): Promise<void> {
+	await db.updateTable('spins').set({ unseen_by: null }).where('id', 'in', ids).execute();
 }

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
 	drawnOrganiser,
@@ -23,55 +23,71 @@ import { notify } from '../notices/notify';
 import { changeEvent } from './event-queries';
 import { presentSpinRecord } from './present-event';
 import { readEvent } from './read-service';
-import { addSpin, findSpin, latestSpins, markSeen } from './spin-queries';
-import { openEvent } from './write-service';
+import { addSpin, latestSpins, markSeen, spinsOfPlan, type TitledSpin } from './spin-queries';
+import type { SpinRow } from './tables';
+import { asNextDue, openEvent } from './write-service';
 
 const DRAW_STEPS = 1_000_000;
 const turnCursor = z.tuple([z.coerce.number().pipe(z.int32())]);
 
-/** Makes the one draw that a plan gets, and returns whom it chose. */
-async function drawFor(tx: Tx, eventId: string, spunBy: string, couple: Couple): Promise<string> {
+async function drawFor(
+	tx: Tx,
+	couple: Couple,
+	what: Pick<SpinRow, 'id' | 'event_id' | 'year' | 'spun_by'>,
+): Promise<SpinRow> {
 	const { circle, bothIds, partnerId } = couple;
 	const odds = rouletteOdds(bothIds, circle.last_organiser_id);
 	const draw = randomInt(DRAW_STEPS) / DRAW_STEPS;
-	const chosenId = drawnOrganiser(odds, draw);
 	const [latest] = await latestSpins(tx.db, circle.id, { limit: 1 });
-	await addSpin(tx.db, {
-		event_id: eventId,
+	const spin: SpinRow = {
+		...what,
 		circle_id: circle.id,
 		turn: (latest?.turn ?? 0) + 1,
-		spun_by: spunBy,
-		chosen_id: chosenId,
+		chosen_id: drawnOrganiser(odds, draw),
 		odds: JSON.stringify(odds),
 		draw,
 		spun_at: tx.now.toISOString(),
 		unseen_by: partnerId,
-	});
-	await changeCircle(tx.db, circle.id, { last_organiser_id: chosenId });
-	await notify(tx, partnerId, { kind: 'roulette', subject: 'event', subjectId: eventId });
-	tx.changed(bothIds, 'spin', [eventId]);
+	};
+	await addSpin(tx.db, spin);
+	await changeCircle(tx.db, circle.id, { last_organiser_id: spin.chosen_id });
+	await notify(tx, partnerId, { kind: 'roulette', subject: 'event', subjectId: spin.event_id });
+	tx.changed(bothIds, 'spin', [spin.id]);
 	tx.signal(bothIds, 'me');
-	return chosenId;
+	return spin;
 }
 
 export function spinEvent(
 	ctx: Context,
 	viewer: Viewer,
 	id: string,
-	writtenFor?: string | null,
+	{ circleId, replaces }: { circleId?: string | null; replaces?: string | null },
 ): Promise<CoupleEvent> {
 	return transact(ctx, async (tx) => {
-		const opened = await openEvent(tx, viewer, id, writtenFor);
-		const { old } = opened;
-		if (!old || old.is_deleted) throw notFound('date');
+		const opened = await openEvent(tx, viewer, id, circleId);
+		if (!opened.old || opened.old.is_deleted) throw notFound('date');
+		const { row: old, year } = asNextDue(ctx, viewer, opened.old);
 		if (old.kind !== 'date_plan')
 			throw new Refusal('conflict', 'The roulette is for date plans, not anniversaries.');
-		if (old.chosen_id && old.organiser_id) return readEvent(tx.db, viewer, id);
+		if (old.spin_id && old.organiser_id) return readEvent(tx.db, viewer, id);
+		const couple = opened.couple();
+		if (old.organiser_id && old.organiser_id !== replaces)
+			throw new Refusal('conflict', 'An organiser has been chosen by hand for this plan.');
 
 		// Clearing the organiser buys no second draw: the first one is put back.
-		const couple = opened.couple();
+		const earlier = await spinsOfPlan(tx.db, id);
+		const spin =
+			earlier.find((one) => one.id === old.spin_id) ??
+			earlier.find((one) => one.year === year) ??
+			(await drawFor(tx, couple, {
+				id: earlier.length === 0 ? id : randomUUID(),
+				event_id: id,
+				year,
+				spun_by: viewer.id,
+			}));
 		await changeEvent(tx.db, id, {
-			organiser_id: old.chosen_id ?? (await drawFor(tx, id, viewer.id, couple)),
+			spin_id: spin.id,
+			organiser_id: spin.chosen_id,
 			organiser_changed_by: null,
 			updated_at: tx.now.toISOString(),
 			version: nextVersion(ctx, old.version),
@@ -81,19 +97,30 @@ export function spinEvent(
 	});
 }
 
-export async function readSpin(db: Db, viewer: Viewer, eventId: string): Promise<SpinRecord> {
-	const spin = await findSpin(db, eventId);
-	if (spin && (await mayReadCircle(db, viewer, spin.circle_id)))
-		return presentSpinRecord(spin, viewer.id);
+/** Newest first. */
+async function readSpins(
+	db: Db,
+	viewer: Viewer,
+	eventId: string,
+): Promise<[TitledSpin, ...TitledSpin[]]> {
+	const [latest, ...earlier] = await spinsOfPlan(db, eventId);
+	if (latest && (await mayReadCircle(db, viewer, latest.circle_id))) return [latest, ...earlier];
 	throw notFound('spin');
+}
+
+export async function readSpin(db: Db, viewer: Viewer, eventId: string): Promise<SpinRecord> {
+	const [latest] = await readSpins(db, viewer, eventId);
+	return presentSpinRecord(latest, viewer.id);
 }
 
 /** Only the watcher's own devices hear of it: the partner gets no read receipt. */
 export function markSpinSeen(ctx: Context, viewer: Viewer, eventId: string): Promise<void> {
 	return transact(ctx, async (tx) => {
-		if ((await readSpin(tx.db, viewer, eventId)).isSeen) return;
-		await markSeen(tx.db, eventId);
-		tx.changed([viewer.id], 'spin', [eventId]);
+		const spins = await readSpins(tx.db, viewer, eventId);
+		const ids = spins.filter((spin) => spin.unseen_by === viewer.id).map(({ id }) => id);
+		if (ids.length === 0) return;
+		await markSeen(tx.db, ids);
+		tx.changed([viewer.id], 'spin', ids);
 	});
 }
 

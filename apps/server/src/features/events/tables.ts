@@ -13,6 +13,9 @@ export interface EventRow {
 	is_start: number;
 	organiser_id: string | null;
 	organiser_changed_by: string | null;
+	/** The spin that goes with the organiser. */
+	spin_id: string | null;
+	idea_id: string | null;
 	created_by: string;
 	created_at: string;
 	updated_at: string;
@@ -30,8 +33,11 @@ export interface EventRow {
 }
 
 export interface SpinRow {
-	/** The key: a plan is spun once. */
+	/** A plan's first spin has the plan's id. */
+	id: string;
 	event_id: string;
+	/** Of the date that it was spun for. */
+	year: number;
 	circle_id: string;
 	/** 1 for the circle's first spin. */
 	turn: number;

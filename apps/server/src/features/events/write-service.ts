@@ -1,6 +1,13 @@
-import { MAX_YEARLY_EVENTS, type CoupleEvent, type EventBody } from '@journal/core';
+import {
+	MAX_YEARLY_EVENTS,
+	organisedIn,
+	yearToSpin,
+	type CoupleEvent,
+	type EventBody,
+} from '@journal/core';
 
 import type { Context, Viewer } from '../../context';
+import type { Db } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
@@ -26,8 +33,9 @@ import {
 	type FullEvent,
 } from './event-queries';
 import { deletedWords, editedWords, NO_WORDS } from './event-words';
-import { wasSpun } from './present-event';
-import { readEvent } from './read-service';
+import { presentEvent } from './present-event';
+import { readEvent, todayOf } from './read-service';
+import { spinsOfPlan } from './spin-queries';
 import type { EventRow } from './tables';
 
 type Content = Pick<
@@ -41,6 +49,7 @@ type Content = Pick<
 	| 'is_start'
 	| 'organiser_id'
 	| 'notes'
+	| 'idea_id'
 >;
 
 interface Opened {
@@ -69,6 +78,18 @@ export async function openEvent(
 			return requireCouple(tx, viewer, circle, writtenFor);
 		},
 	};
+}
+
+/** The row as it stands for the plan's next date, which is `year`'s. Another year's spin is gone from it. */
+export function asNextDue(
+	ctx: Context,
+	viewer: Viewer,
+	row: FullEvent,
+): { row: FullEvent; year: number } {
+	const event = presentEvent(row);
+	const year = yearToSpin(event, todayOf(ctx, viewer), viewer.timeZone);
+	const unspun = { ...row, organiser_id: null, organiser_changed_by: null, spin_id: null };
+	return { year, row: organisedIn(event, year).spin === event.spin ? row : unspun };
 }
 
 /** True for an edit that is current but for the spin, which its writer cannot have seen. */
@@ -103,6 +124,7 @@ function contentOf(body: EventBody, viewer: Viewer, old: EventRow | undefined): 
 		is_start: Number(isStart),
 		organiser_id: organiserOf(body, old),
 		notes: body.notes ?? '',
+		idea_id: body.ideaId ?? old?.idea_id ?? null,
 	};
 }
 
@@ -135,7 +157,10 @@ export function putEvent(
 	body: EventBody,
 ): Promise<CoupleEvent> {
 	return transact(ctx, async (tx) => {
-		const { old, couple } = await openEvent(tx, viewer, id, body.circleId);
+		const { old: stored, couple } = await openEvent(tx, viewer, id, body.circleId);
+		// Naming last year's organiser again is a new choice, made by hand.
+		const namesOrganiser = stored && body.organiserId && body.baseVersion === stored.version;
+		const old = namesOrganiser ? asNextDue(ctx, viewer, stored).row : stored;
 		if (old?.is_deleted) throw new Refusal('deleted', 'This date was deleted.');
 		const content = contentOf(body, viewer, old);
 		if (old && alreadySays(old, content)) return readEvent(tx.db, viewer, id);
@@ -154,6 +179,7 @@ export function putEvent(
 			...content,
 			...editedWords(old ?? NO_WORDS, content, viewer.id),
 			organiser_changed_by: keepsOrganiser ? (old?.organiser_changed_by ?? null) : viewer.id,
+			spin_id: old?.spin_id ?? null,
 			updated_at: now,
 			version,
 			edited_version: version,
@@ -165,14 +191,15 @@ export function putEvent(
 			throw notFound('date');
 		await recordWrite(tx, viewer, body.writeId, version);
 		await tellFeatures(tx, (on) => on.eventSaved?.(tx, circle, id));
-		if (old) announceEvent(tx, bothIds, old);
+		if (old) await announceEvent(tx, bothIds, id);
 		else tx.changed(bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);
 	});
 }
 
-export function tombstoneOf(row: FullEvent): Partial<EventRow> {
-	return { ...deletedWords(row, wasSpun(row)), is_deleted: 1, is_start: 0 };
+export async function tombstoneOf(db: Db, row: EventRow): Promise<Partial<EventRow>> {
+	const isInHistory = (await spinsOfPlan(db, row.id)).length > 0;
+	return { ...deletedWords(row, isInHistory), is_deleted: 1, is_start: 0 };
 }
 
 /** Someone who has left is told that the date stays there: "not found" would read as done. */
@@ -197,8 +224,8 @@ export function deleteEvent(
 		});
 		if (!old) throw notFound('date');
 		if (old.is_deleted) return;
-		announceEvent(tx, couple().bothIds, old);
+		await announceEvent(tx, couple().bothIds, id);
 		if (baseVersion !== undefined && baseVersion !== old.version) throw stale();
-		await changeEvent(tx.db, id, tombstoneOf(old));
+		await changeEvent(tx.db, id, await tombstoneOf(tx.db, old));
 	});
 }

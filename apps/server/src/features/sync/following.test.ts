@@ -43,6 +43,8 @@ const WRITES: [RouteName, string, Body][] = [
 	['deleteEvent', 'event', none],
 	['spinEvent', 'event', none],
 	['markSpinSeen', 'spin', none],
+	['putIdea', 'idea', (pick) => ({ title: `Sample ${pick}` })],
+	['deleteIdea', 'idea', none],
 	['putMemory', 'memory', (pick) => ({ title: `Sample ${pick}`, date: DAYS[0] })],
 	['putPerspective', 'memory', text],
 	['finishMemory', 'memory', text],

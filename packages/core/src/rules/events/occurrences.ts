@@ -1,6 +1,8 @@
 import type { CoupleEvent, OccurrenceTime } from '../../contract/events';
 import { instantAt, isDayKey, shiftDay, wallClockAt } from '../day-keys';
 
+import { organisedIn } from './roulette';
+
 export type Schedule = Pick<CoupleEvent, 'date' | 'time' | 'timeZone' | 'recursYearly'>;
 
 /** Inclusive, in the viewer's own days. */
@@ -62,7 +64,7 @@ function finderOf(range: DayRange, viewerZone: string): Finder {
 			if (ownDate < earliest || ownDate > latest) continue;
 			const when = occurrenceAfter(event, year - firstYear, viewerZone);
 			if (when.occursOn >= range.from && when.occursOn <= range.to)
-				found.push({ ...event, ...when });
+				found.push({ ...organisedIn(event, year), ...when });
 		}
 		return found;
 	};
@@ -75,6 +77,11 @@ export function occurrencesOf<Event extends Schedule>(
 	viewerZone: string,
 ): (Event & OccurrenceTime)[] {
 	return finderOf(range, viewerZone)(event);
+}
+
+/** The year that a spin made today is for, by the plan's own date. */
+export function yearToSpin(plan: Schedule, today: string, viewerZone: string): number {
+	return yearOf(plan.date) + (nextOccurrence(plan, today, viewerZone)?.years ?? 0);
 }
 
 /** The first occurrence on or after `today`: one that falls today stays until the day ends. */

@@ -1,4 +1,4 @@
-import type { Odds } from '../../contract/events';
+import type { CoupleEvent, Odds } from '../../contract/events';
 
 const FAVOURED_PERCENT = 70;
 
@@ -13,6 +13,14 @@ export function rouletteOdds(
 		return { userId, percent: wentLast ? 100 - FAVOURED_PERCENT : FAVOURED_PERCENT };
 	}
 	return [sliceOf(creatorId), sliceOf(joinerId)];
+}
+
+type Spun = Pick<CoupleEvent, 'recursYearly'> & Partial<Pick<CoupleEvent, 'spin'>>;
+
+/** A yearly plan's spin, and the organiser who goes with it, hold only in the year of that spin. */
+export function organisedIn<Plan extends Spun>(plan: Plan, year: number): Plan {
+	if (!plan.recursYearly || (plan.spin?.year ?? year) === year) return plan;
+	return { ...plan, organiserId: null, organiserChangedBy: null, spin: null };
 }
 
 /** `draw` is uniform from 0 up to 1: a point on a wheel that holds the two slices in order. */

@@ -1,5 +1,6 @@
 import type { Place, Visibility } from '../../contract/entries';
 import type { EventFields } from '../../contract/events';
+import type { IdeaFields } from '../../contract/ideas';
 import type { Letter } from '../../contract/letters';
 
 import { mergeText } from './lines';
@@ -99,8 +100,17 @@ export const mergeEvent: Merge<EventFields> = (before, mine, theirs) => {
 		organiserId: mergeField(before?.organiserId, mine.organiserId, theirs.organiserId),
 		notes: mergeText(before?.notes, mine.notes, theirs.notes),
 		isStart: isStart && kind === 'anniversary',
+		ideaId: mine.ideaId ?? theirs.ideaId,
 	};
 };
+
+export const mergeIdea: Merge<IdeaFields> = (before, mine, theirs) => ({
+	title: mergeTitle(before?.title, mine.title, theirs.title),
+	notes: mergeText(before?.notes, mine.notes, theirs.notes),
+	setting: mergeField(before?.setting, mine.setting, theirs.setting),
+	cost: mergeField(before?.cost, mine.cost, theirs.cost),
+	duration: mergeField(before?.duration, mine.duration, theirs.duration),
+});
 
 /** A side that was withdrawn or emptied takes no line out of my edit. */
 export const mergeSide: Merge<string> = (before, mine, theirs) =>
