@@ -21,6 +21,7 @@ export * from './contract/route';
 export * from './contract/routes';
 export * from './contract/sync';
 export * from './contract/timeline';
+export * from './contract/writes';
 export * from './export';
 export * from './rules/clock';
 export * from './rules/direction';

@@ -6,6 +6,10 @@ export interface KeyValueStorage {
 	keys(): Promise<readonly string[]>;
 	get(key: string): Promise<string | null>;
 	set(key: string, value: string): Promise<void>;
+	/** Leaves out the keys that hold nothing. */
+	getMany(keys: readonly string[]): Promise<ReadonlyMap<string, string>>;
+	/** After a failure, some of them may be stored. */
+	setMany(pairs: [key: string, value: string][]): Promise<void>;
 	remove(keys: readonly string[]): Promise<void>;
 	/** Reports the keys that another browser tab changes. */
 	watch(listener: (key: string) => void): Cancel;

@@ -12,12 +12,13 @@ import { createCopy } from './engine/copy/copy';
 import { copyChanged, EMPTY_COPY } from './engine/copy/copy-slice';
 import { waitForCopy } from './engine/copy/wait-for-copy';
 import { createDrafts, type Drafts } from './engine/drafts';
-import { differencesOf } from './engine/healing/differences';
 import { createKeys, type Keys } from './engine/keys';
 import { createLive } from './engine/live';
 import { outboxClosed } from './engine/outbox/outbox-slice';
 import { createQueue, type Queue } from './engine/outbox/queue';
 import { createSender, type Sender } from './engine/outbox/sender';
+import { writeFolderOf } from './engine/outbox/write-folder';
+import { eraseRecords } from './engine/session/erase-records';
 import { preferenceSet, sessionChanged } from './engine/session/session-slice';
 import { createKeptPhotos, type KeptPhotos } from './photos/kept-photos';
 import { sweepWithCopy } from './photos/sweep-photos';
@@ -41,10 +42,14 @@ export interface Account {
 	readonly photos: KeptPhotos;
 	readonly keepPhoto: KeptPhotos['keep'];
 	readonly enqueue: Queue['add'];
+	/** For an import and its undoing. Other writes overtake these, but wait while they are stored. */
+	readonly enqueueMany: Queue['addMany'];
 	/** Removes a write from "Couldn't send". */
 	discard(writeId: string): Promise<void>;
+	readonly discardMany: Queue['remove'];
 	/** Sends a write under "Couldn't send" again, as it is. */
 	retry(writeId: string): Promise<void>;
+	readonly retryMany: Queue['retry'];
 	/** Resolves once the copy has caught up with the server, or failed to. */
 	sync(): Promise<void>;
 	/** The person has seen what was put back after a restore. */
@@ -155,6 +160,17 @@ export function createAccount(
 		if (write?.status === 'sent') copy.syncWithin(AFTER_WRITE_MS);
 	}
 
+	async function thenSend<Result>(queueing: Promise<Result>): Promise<Result> {
+		const result = await queueing.catch((error: unknown) => Promise.reject(toAppError(error)));
+		sender.pump();
+		return result;
+	}
+
+	function countUnreadable(count: number): void {
+		const unreadableCount = store.getState().session.unreadableCount + count;
+		if (count > 0) dispatch(sessionChanged({ unreadableCount }));
+	}
+
 	async function clearCopy(): Promise<void> {
 		const months = records.copyFolder();
 		await Promise.all([months.names().then(months.remove), photos.removeSeen()]);
@@ -182,22 +198,20 @@ export function createAccount(
 		markReportSeen: copy.markReportSeen,
 		clearCopy,
 		wake,
-		async enqueue(kind, payload, how) {
-			const id = await queue.add(kind, payload, how).catch((error: unknown) => {
-				throw toAppError(error);
-			});
-			sender.pump();
-			return id;
-		},
+		enqueue: (kind, payload, how) => thenSend(queue.add(kind, payload, how)),
+		enqueueMany: (kind, changes) => thenSend(queue.addMany(kind, changes)),
+		discardMany: queue.remove,
 		discard: (writeId) => queue.remove([writeId]),
-		retry: (writeId) => queue.retry(writeId).then(sender.pump),
+		retry: (writeId) => thenSend(queue.retry([writeId])),
+		retryMany: (writeIds) => thenSend(queue.retry(writeIds)),
 		async setPreference(name, value) {
 			dispatch(preferenceSet({ name, value }));
 			await preferences.set(name, value).catch(context.reportStorageFailure);
 		},
 		async open(me) {
 			const queued = queue.load();
-			const recentMonths = copy.load(queued);
+			const queuedInBackground = queued.then(queue.loadBackground);
+			const recentMonths = copy.load(queuedInBackground);
 			const { found } = await preferences.list(z.unknown());
 			// The queue goes first: it removes the drafts that its writes have saved.
 			const unreadableCount = (await queued) + (await drafts.load());
@@ -212,6 +226,7 @@ export function createAccount(
 					unreadableCount,
 				}),
 			);
+			queuedInBackground.then(countUnreadable, context.reportStorageFailure);
 			wake();
 			if (!store.getState().copy.tables.notices) void copy.sync();
 			stops.push(
@@ -221,7 +236,7 @@ export function createAccount(
 				),
 				sealPlainEntries(context, store),
 				drafts.followOtherTabs(),
-				records.folder('outbox').watch((writeId) => void followOtherTab(writeId)),
+				writeFolderOf(records, 'outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
 			// Format 1 kept replies of the server here.
 			const cache = records.folder('cache');
@@ -240,9 +255,7 @@ export function createAccount(
 			await drafts.drop();
 			await photos.removeAll();
 			await clearCopy();
-			const differences = differencesOf(records);
-			await differences.remove(await differences.names());
-			await records.remove(await records.names());
+			await eraseRecords(records);
 			await keys.erase();
 		},
 	};

@@ -1,13 +1,13 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 
 import { copyReducer } from './engine/copy/copy-slice';
-import { outboxSlice } from './engine/outbox/outbox-slice';
+import { outboxReducer } from './engine/outbox/outbox-slice';
 import { sessionSlice } from './engine/session/session-slice';
 
 const reducer = combineReducers({
 	session: sessionSlice.reducer,
 	copy: copyReducer,
-	outbox: outboxSlice.reducer,
+	outbox: outboxReducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

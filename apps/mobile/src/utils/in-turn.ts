@@ -9,3 +9,20 @@ export function createTurns(): InTurn {
 		return result;
 	};
 }
+
+/** The calls that are made while a turn is awaited share that turn, and its result or failure. */
+export function gatherInTurn<Item, Result>(
+	inTurn: InTurn,
+	task: (items: readonly Item[]) => Promise<Result>,
+): (item: Item) => Promise<Result> {
+	let items: Item[] = [];
+	let next: Promise<Result> | undefined;
+	return (item) => {
+		items.push(item);
+		return (next ??= inTurn(() => {
+			const gathered = items;
+			[items, next] = [[], undefined];
+			return task(gathered);
+		}));
+	};
+}

@@ -103,9 +103,9 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			return body instanceof Uint8Array ? body : null;
 		}
 
-		let ownWatcher: unknown;
+		const ownWatchers = new Set<unknown>();
 		const tellTabs = (key: string): void =>
-			disk.watchers.forEach((watcher) => watcher !== ownWatcher && watcher(key));
+			disk.watchers.forEach((watcher) => ownWatchers.has(watcher) || watcher(key));
 
 		function ending(cancel: Cancel): Cancel {
 			own.endings.add(cancel);
@@ -117,17 +117,26 @@ export function createTestDevice(backend: Backend, options: TestDeviceOptions = 
 			get: (key) => act(() => disk.records.get(key) ?? null),
 			set: (key, value) =>
 				act(() => {
-					const others = [...disk.records].filter(([other]) => other !== key);
+					const limited = device.capacity < Infinity ? [...disk.records] : [];
+					const others = limited.filter(([other]) => other !== key);
 					const used = others.reduce((sum, [, text]) => sum + text.length, 0);
 					if (used + value.length > device.capacity) throw new Error('Storage is full');
 					disk.records.set(key, value);
 					tellTabs(key);
 				}),
+			getMany: (keys) =>
+				act(() => {
+					const held = keys.filter((key) => disk.records.has(key));
+					return new Map(held.map((key) => [key, disk.records.get(key)!]));
+				}),
+			setMany: async (pairs) => {
+				for (const [key, value] of pairs) await storage.set(key, value);
+			},
 			remove: async (keys) => {
 				for (const key of keys) await act(() => disk.records.delete(key) && tellTabs(key));
 			},
 			watch(listener) {
-				ownWatcher = listener;
+				ownWatchers.add(listener);
 				disk.watchers.add(listener);
 				return ending(() => disk.watchers.delete(listener));
 			},

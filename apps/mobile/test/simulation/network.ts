@@ -1,4 +1,4 @@
-import type { Entry } from '@journal/core';
+import { ROUTES, type BatchedReply, type Entry } from '@journal/core';
 import { z } from 'zod';
 
 import { opened } from '../device/sealed';
@@ -17,25 +17,40 @@ export interface FaultyNetwork {
 	readonly everShared: ReadonlySet<string>;
 }
 
-const bodySchema = z.object({ writeId: z.string().default(''), visibility: z.string().optional() });
+const bodySchema = z.object({
+	writeId: z.string().default(''),
+	visibility: z.string().optional(),
+	ciphertext: z.string().optional(),
+});
 
 export function createFaultyNetwork(world: World, isStormy: () => boolean): FaultyNetwork {
 	const { dice } = world;
 	const late: (() => Promise<unknown>)[] = [];
 	const everShared = new Set<string>();
 
+	function notePut(body: unknown, reply: BatchedReply | undefined): void {
+		if (reply?.status !== 200) return;
+		const { writeId, visibility, ciphertext } = bodySchema.parse(body);
+		const words = ciphertext ? opened(reply.body as Entry).text : body;
+		for (const each of [writeId, ...linesIn(words)]) world.accepted.add(each);
+		if (visibility === 'shared') linesIn(body).forEach((line) => everShared.add(line));
+	}
+
 	return {
 		async carry({ method, url, body }, deliver) {
+			const isBatch = url.endsWith(ROUTES.batchWrites.path);
+			if (isBatch) world.count('batch');
 			async function arrive(): ReturnType<typeof deliver> {
 				const reply = await deliver();
-				if (method !== 'PUT' || reply.status !== 200) return reply;
-				const { writeId, visibility } = bodySchema.parse(body);
-				const words = url.endsWith('/sealed') ? opened(reply.body as Entry).text : body;
-				for (const each of [writeId, ...linesIn(words)]) world.accepted.add(each);
-				if (visibility === 'shared') linesIn(body).forEach((line) => everShared.add(line));
+				if (method === 'PUT') notePut(body, reply);
+				if (!isBatch || reply.status !== 200) return reply;
+				const { replies } = ROUTES.batchWrites.result.parse(reply.body);
+				const { writes } = ROUTES.batchWrites.body.parse(body);
+				writes.forEach((write, at) => notePut(write.body, replies[at]));
 				return reply;
 			}
-			const isWrite = method === 'PUT' || method === 'DELETE' || url.endsWith('/private');
+			const isWrite =
+				isBatch || method === 'PUT' || method === 'DELETE' || url.endsWith('/private');
 			const fault =
 				isStormy() &&
 				dice.chance(isWrite ? 0.5 : 0.2) &&

@@ -25,6 +25,7 @@ import { memoryDays } from './migrations/0019-memory-days';
 import { letters } from './migrations/0020-letters';
 import { ideas } from './migrations/0021-ideas';
 import { yearlySpins } from './migrations/0022-yearly-spins';
+import { noticeRuns } from './migrations/0023-notice-runs';
 import { puttingBack } from './migrations/0025-putting-back';
 import type { Step } from './migrations/step';
 
@@ -52,6 +53,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0020-letters': letters,
 	'0021-ideas': ideas,
 	'0022-yearly-spins': yearlySpins,
+	'0023-notice-runs': noticeRuns,
 	'0025-putting-back': puttingBack,
 };
 

@@ -4,7 +4,12 @@ import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { LIMITS, ROUTES } from '@journal/core';
-import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
+import Fastify, {
+	errorCodes,
+	type FastifyInstance,
+	type FastifyReply,
+	type FastifyRequest,
+} from 'fastify';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
@@ -13,7 +18,7 @@ import { Refusal } from '../refusal';
 import { MINUTE_MS } from '../time';
 
 import { drainOnClose } from './draining';
-import { errorHandler, sendRefusal } from './errors';
+import { createRefusalFor, sendRefusal } from './errors';
 import { createGate } from './gate';
 import { serveOpenApi } from './openapi';
 import { servePrivacyPage } from './privacy-page';
@@ -48,7 +53,9 @@ function acceptEmptyBodies(app: FastifyInstance): void {
 
 export async function createApp(ctx: Context, options: AppOptions): Promise<FastifyInstance> {
 	const room = createRoom(ctx);
-	const onError = errorHandler(ctx.log, room);
+	const refusalFor = createRefusalFor(ctx.log, room);
+	const onError = (error: unknown, request: FastifyRequest, reply: FastifyReply): void =>
+		void sendRefusal(reply, refusalFor(error, request));
 	const app = Fastify({
 		bodyLimit: LIMITS.bodyBytes,
 		trustProxy: ctx.config.TRUST_PROXY,
@@ -78,7 +85,7 @@ export async function createApp(ctx: Context, options: AppOptions): Promise<Fast
 	await serveOpenApi(app);
 	await serveLiveSocket(app, ctx, gate);
 
-	const router = createRouter(app, gate, room, options.checkResult);
+	const router = createRouter(app, gate, room, refusalFor, options.checkResult);
 	router.anyone(ROUTES.health, async () => {
 		await sql`select 1`.execute(ctx.db);
 		if (room.isFull()) throw new Refusal('storage_full', 'The server’s storage is full.');

@@ -42,20 +42,25 @@ function serverFault(error: unknown): Refusal {
 	return new Refusal('internal', 'Something went wrong on the server. Please try again.');
 }
 
-export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
-	const body: ErrorBody = { error: { code: refusal.code, message: refusal.message } };
-	if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
-	return reply.code(ERROR_STATUS[refusal.code]).type('application/json').send(body);
+export function replyOf({ code, message }: Refusal): { status: number; body: ErrorBody } {
+	return { status: ERROR_STATUS[code], body: { error: { code, message } } };
 }
 
-type ErrorHandler = (error: unknown, request: FastifyRequest, reply: FastifyReply) => void;
+export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
+	const { status, body } = replyOf(refusal);
+	if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
+	return reply.code(status).type('application/json').send(body);
+}
 
-export function errorHandler(log: Log, room: Room): ErrorHandler {
-	return (error, request, reply) => {
+/** What the caller is told of anything that was thrown. A fault of the server is logged. */
+export type RefusalFor = (error: unknown, request: FastifyRequest) => Refusal;
+
+export function createRefusalFor(log: Log, room: Room): RefusalFor {
+	return (error, request) => {
 		const refusal = error instanceof Refusal ? error : requestFault(error);
 		// The route's pattern, not the URL: a URL can hold a search or a signature.
 		if (!refusal) log.failure(`${request.method} ${request.routeOptions.url}`, error);
 		if (DISK_FULL.test(errorCodeOf(error))) room.markFull();
-		sendRefusal(reply, refusal ?? serverFault(error));
+		return refusal ?? serverFault(error);
 	};
 }

@@ -14,6 +14,8 @@ import { createRequestLimit } from './request-limit';
 export interface Gate {
 	admit(request: FastifyRequest, authorization?: string): Promise<Viewer>;
 	admitAnyone(request: FastifyRequest): void;
+	/** For a request that does the work of several. */
+	countMore(viewer: Viewer, requests: number): void;
 }
 
 export function createGate(ctx: Context): Gate {
@@ -21,6 +23,7 @@ export function createGate(ctx: Context): Gate {
 	const admitAnyone: Gate['admitAnyone'] = (request) => count(`network ${networkOf(request)}`);
 	return {
 		admitAnyone,
+		countMore: (viewer, requests) => count(viewer.id, requests),
 		async admit(request, authorization = request.headers.authorization) {
 			const viewer = await authenticate(ctx, authorization).catch((error: unknown) => {
 				if (error instanceof Refusal) admitAnyone(request);

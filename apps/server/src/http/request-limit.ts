@@ -2,7 +2,7 @@ import { tooMany } from '../refusal';
 import { MINUTE_MS, type Clock } from '../time';
 
 /** Counts a request against an account or a network, and throws when that has had too many. */
-export type RequestLimit = (key: string) => void;
+export type RequestLimit = (key: string, requests?: number) => void;
 
 /** Each key's minute starts with its first request. A limit of 0 allows everything. */
 export function createRequestLimit(perMinute: number, clock: Clock): RequestLimit {
@@ -21,11 +21,12 @@ export function createRequestLimit(perMinute: number, clock: Clock): RequestLimi
 		}
 	}
 
-	return (key) => {
+	return (key, requests = 1) => {
 		const now = clock().getTime();
 		forgetEnded(now);
 		const minute = minutes.get(key) ?? { start: now, count: 0 };
 		minutes.set(key, minute);
-		if (++minute.count > perMinute) throw tooMany('requests', minute.start + MINUTE_MS - now);
+		if (minute.count >= perMinute) throw tooMany('requests', minute.start + MINUTE_MS - now);
+		minute.count += requests;
 	};
 }

@@ -25,10 +25,13 @@ const SETTLE_BYTES = 50_000;
 /** Beside every DELETE, these take something back or keep a device working, and add next to nothing. */
 const ALWAYS_ALLOWED = /^\/(auth|me)(\/|$)|\/(private|leave|premium|seen|open)$/;
 
+/** A request, or one write of a batch. */
+type Sent = Pick<FastifyRequest, 'params' | 'body' | 'headers'>;
+
 /** Keeps one account from filling the server, and a full server able to take things back. */
 export interface Room {
 	/** Throws if the request would add to an account or a disk that has no room. */
-	check(route: Route, request: FastifyRequest, viewer: Viewer): Promise<void>;
+	check(route: Route, request: Sent, viewer: Viewer): Promise<void>;
 	/** Records that the database or the photo store refused a write for lack of room. */
 	markFull(): void;
 	isFull(): boolean;
@@ -60,14 +63,14 @@ export function createRoom({ config, env, db, clock }: Context): Room {
 	let fullAt = '';
 
 	/** Making an entry private by saving it whole, which is as good as its own route. */
-	async function onlyMakesPrivate(request: FastifyRequest, viewer: Viewer): Promise<boolean> {
+	async function onlyMakesPrivate(request: Sent, viewer: Viewer): Promise<boolean> {
 		const { id } = ROUTES.putEntry.params.parse(request.params);
 		const { visibility, text } = ROUTES.putEntry.body.parse(request.body);
 		const shared = await sharedTextLength(db, viewer.id, id);
 		return visibility === 'private' && shared !== undefined && text.length <= shared;
 	}
 
-	async function refusalOfText(request: FastifyRequest, userId: string): Promise<Refusal | null> {
+	async function refusalOfText(request: Sent, userId: string): Promise<Refusal | null> {
 		if (!hasDiskForText()) return storageFull();
 		const bodyBytes = Number(request.headers['content-length'] ?? LIMITS.bodyBytes);
 		// A memory or a question is three rows.
@@ -78,6 +81,8 @@ export function createRoom({ config, env, db, clock }: Context): Room {
 	return {
 		async check(route, request, viewer) {
 			if (route.method === 'GET' || route.method === 'DELETE') return;
+			// Each of its writes is checked by itself.
+			if (route === ROUTES.batchWrites) return;
 			if (route.consumes) {
 				if (!hasDiskForPhotos()) throw storageFull();
 				if (await photoQuota(viewer.id, LIMITS.photoBytes)) return;

@@ -37,6 +37,7 @@ const privateWrite = fc.record({
 	dayKey: fc.constantFrom('2027-03-10', '2027-03-09', '2027-03-03', '2027-02-08', '2026-03-09'),
 	mood: fc.option(fc.integer({ min: 1, max: 10 })),
 	hasPhoto: fc.boolean(),
+	isBatched: fc.boolean(),
 });
 
 test('promise 1: after any private writes by A, every read by B is unchanged and B’s socket is silent', async () => {
@@ -44,9 +45,19 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 	const socket = await openLiveSocket(address, b.token);
 	const outcomes = new Set();
 
-	async function perform({ action, slot, text, dayKey, mood, hasPhoto }, slots) {
+	async function inBatch(route, input) {
+		const sealed = { params: { id: randomUUID() }, body: { ciphertext: 'AAAA' } };
+		const writes = [
+			{ route, ...input },
+			{ route: 'putSealedEntry', ...sealed },
+		];
+		return `${(await a.call('batchWrites', { body: { writes } })).replies[0].status} in a batch`;
+	}
+
+	async function perform({ action, slot, text, dayKey, mood, hasPhoto, isBatched }, slots) {
 		const params = { id: slots[slot] };
-		if (action === 'delete') return a.outcome('deleteEntry', { params });
+		const send = isBatched ? inBatch : a.outcome;
+		if (action === 'delete') return send('deleteEntry', { params });
 		if (action === 'draft')
 			return a.outcome('putPerspective', { params: { id: openMemoryId }, body: { text } });
 		if (action === 'side photo') {
@@ -67,7 +78,7 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 			baseVersion,
 			circleId,
 		};
-		return a.outcome('putEntry', { params, body });
+		return send('putEntry', { params, body });
 	}
 
 	const property = fc.asyncProperty(
@@ -108,6 +119,7 @@ test('promise 1: after any private writes by A, every read by B is unchanged and
 	expect([...outcomes]).toEqual(
 		expect.arrayContaining([
 			'put 200',
+			'put 200 in a batch',
 			'delete 204',
 			'draft 200',
 			'side photo 200',

@@ -23,6 +23,8 @@ export const LIMITS = {
 	photoBytes: 25 * 1024 * 1024,
 	photoPixels: 100_000_000,
 	bodyBytes: 256 * 1024,
+	/** Writes in one batch, which is also held to `bodyBytes`. */
+	batch: 100,
 	page: 100,
 	defaultPage: 50,
 	rangeYears: 10,

@@ -27,6 +27,8 @@ export interface RequestParts {
 	readonly query?: unknown;
 	readonly body?: unknown;
 	readonly upload?: Upload;
+	/** The size of a large body, which gets time like an upload. */
+	readonly bytes?: number;
 	readonly onProgress?: (fraction: number) => void;
 }
 
@@ -73,7 +75,7 @@ function isFromJournal(route: Route, { status, body }: HttpReply): boolean {
 	return typeof body === 'object' && body !== null;
 }
 
-function resultOf<R extends Route>(route: R, reply: HttpReply, now: number): ResultOf<R> {
+export function resultOf<R extends Route>(route: R, reply: HttpReply, now: number): ResultOf<R> {
 	if (reply.status < 200 || reply.status > 299) throw errorOf(reply, now);
 	if (!isFromJournal(route, reply)) throw { ...UNREACHABLE, cause: { status: reply.status } };
 	const result = z.safeParse<R['result']>(route.result, reply.body);
@@ -88,7 +90,7 @@ export function createCall(
 	token?: string,
 ): UncheckedCall {
 	return async <R extends Route>(route: R, request: RequestParts) => {
-		const { params, query, body, upload, onProgress } = request;
+		const { params, query, body, upload, bytes = 0, onProgress } = request;
 		return http({
 			method: route.method,
 			url: server + fillPath(route.path, Object(params)),
@@ -98,7 +100,7 @@ export function createCall(
 			fileType: route.produces,
 			timeoutMs:
 				(route.produces ? FILE_TIMEOUT_MS : TIMEOUT_MS) +
-				Math.round((upload?.bytes ?? 0) / UPLOAD_BYTES_PER_MS),
+				Math.round((upload?.bytes ?? bytes) / UPLOAD_BYTES_PER_MS),
 			onProgress,
 		})
 			.catch(failWith(UNREACHABLE))

@@ -5,7 +5,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { DeviceServices } from '@/services/device-services';
 import type { AccountId } from '@/store/engine/account-id';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
-import { createTurns } from '@/utils/in-turn';
+import { createTurns, gatherInTurn } from '@/utils/in-turn';
 
 /** Follows the code of a key that its owner has saved. */
 const SAVED = '+';
@@ -82,7 +82,8 @@ export function createKeys(
 
 	return {
 		all: () => inTurn(read),
-		forSealing: () => inTurn(forSealing),
+		// A batch asks for each of its entries, and a phone's secure store is slow.
+		forSealing: gatherInTurn<void, HeldKey>(inTurn, forSealing),
 		add: (keys) => inTurn(async () => void (await add(keys).then(read))),
 		erase: () => inTurn(secret.clear),
 	};

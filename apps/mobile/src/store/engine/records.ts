@@ -22,9 +22,12 @@ export interface Listing<Value> {
 export interface Records {
 	/** Undefined if there is none. Rejects if it cannot be read. */
 	get<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
+	/** In one call to the storage. Rejects if that fails. */
+	getMany<Value>(names: readonly string[], schema: z.ZodType<Value>): Promise<Listing<Value>>;
 	list<Value>(schema: z.ZodType<Value>): Promise<Listing<Value>>;
 	names(): Promise<string[]>;
 	set(name: string, value: unknown): Promise<void>;
+	setMany(values: readonly (readonly [name: string, value: unknown])[]): Promise<void>;
 	remove(names: readonly string[]): Promise<void>;
 	watch(listener: (name: string) => void): Cancel;
 	folder(name: string): Records;
@@ -40,48 +43,72 @@ export function openRecords(
 	const { cipher, copyStorage } = services;
 
 	/** What can be fetched again gives its room to the user's words: photos, then old months. */
-	async function store(key: string, text: string): Promise<void> {
+	async function withRoom(store: () => Promise<void>): Promise<void> {
 		try {
-			await storage.set(key, text);
+			await store();
 		} catch (error) {
 			// A browser's `localStorage` has a limit of its own, which nothing else can raise.
-			if (COPY_KEY.test(key) || storage !== copyStorage) throw error;
+			if (COPY_KEY.test(prefix) || storage !== copyStorage) throw error;
 			await dropSeenPhotos(services.photoFiles);
 			const [oldest] = (await copyStorage.keys())
 				.filter((other) => COPY_KEY.test(other))
 				.sort();
 			if (oldest === undefined) throw error;
 			await copyStorage.remove([oldest]);
-			await store(key, text);
+			await withRoom(store);
 		}
+	}
+
+	const seal = (value: unknown): Promise<string> =>
+		cipher.seal(JSON.stringify({ format: FORMAT, value }));
+
+	async function open<Value>(text: string, schema: z.ZodType<Value>): Promise<Value> {
+		return schema.parse(envelopeSchema.parse(JSON.parse(await cipher.open(text))).value);
 	}
 
 	const records: Records = {
 		async get(name, schema) {
 			const text = await storage.get(prefix + name).catch(failWith(DEVICE_STORAGE));
-			if (text === null) return undefined;
-			return schema.parse(envelopeSchema.parse(JSON.parse(await cipher.open(text))).value);
+			return text === null ? undefined : open(text, schema);
 		},
-		async list<Value>(schema: z.ZodType<Value>) {
+		async getMany<Value>(names: readonly string[], schema: z.ZodType<Value>) {
 			const found = new Map<string, Value>();
 			const unreadable: string[] = [];
-			const read = (name: string): Promise<unknown> =>
-				records.get(name, schema).then(
-					(value) => value !== undefined && found.set(name, value),
-					() => unreadable.push(name),
+			if (names.length === 0) return { found, unreadable };
+			const keys = names.map((name) => prefix + name);
+			const texts = await storage.getMany(keys).catch(failWith(DEVICE_STORAGE));
+			const read = ([key, text]: [string, string]): Promise<unknown> =>
+				open(text, schema).then(
+					(value) => found.set(key.slice(prefix.length), value),
+					() => unreadable.push(key.slice(prefix.length)),
 				);
-			await Promise.all((await records.names()).map(read));
+			await Promise.all([...texts].map(read));
 			return { found, unreadable };
+		},
+		async list(schema) {
+			const names = await records.names();
+			return records
+				.getMany(names, schema)
+				.catch(() => ({ found: new Map(), unreadable: names }));
 		},
 		names: async () =>
 			(await storage.keys())
 				.filter((key) => key.startsWith(prefix))
 				.map((key) => key.slice(prefix.length)),
 		set: (name, value) =>
-			cipher
-				.seal(JSON.stringify({ format: FORMAT, value }))
-				.then((text) => store(prefix + name, text))
+			seal(value)
+				.then((text) => withRoom(() => storage.set(prefix + name, text)))
 				.catch(failWith(DEVICE_STORAGE)),
+		async setMany(values) {
+			if (values.length === 0) return;
+			const sealing = values.map(async ([name, value]): Promise<[string, string]> => [
+				prefix + name,
+				await seal(value),
+			]);
+			await Promise.all(sealing)
+				.then((pairs) => withRoom(() => storage.setMany(pairs)))
+				.catch(failWith(DEVICE_STORAGE));
+		},
 		remove: (names) =>
 			storage.remove(names.map((name) => prefix + name)).catch(failWith(DEVICE_STORAGE)),
 		watch: (listener) =>

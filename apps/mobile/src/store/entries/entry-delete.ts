@@ -1,6 +1,7 @@
 import { ROUTES } from '@journal/core';
 import { z } from 'zod';
 
+import { toAppError } from '@/store/engine/app-error';
 import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import { defineWrite, deletionQuery, type SendContext } from '@/store/engine/outbox/write-kind';
@@ -25,11 +26,18 @@ async function deleteOverSealed(id: string, context: SendContext): Promise<void>
 
 export const entryDelete = defineWrite({
 	name: 'entry.delete',
-	schema: z.object({ id: z.string() }),
+	schema: z.object({
+		id: z.string(),
+		/** An entry that has changed meanwhile stays, and nobody is asked. */
+		onlyIfUnchanged: z.boolean().optional(),
+	}),
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
-	send({ id }, context) {
-		const request = deleteOverSealed(id, context);
+	batch: ({ before, notes }) => beforeOf(before, notes)?.visibility ?? 'private',
+	send({ id, onlyIfUnchanged }, context) {
+		const request = deleteOverSealed(id, context).catch((error: unknown) => {
+			if (!onlyIfUnchanged || toAppError(error).code !== 'stale') throw error;
+		});
 		const before = beforeOf(context.before, context.uploads);
 		if (before?.visibility !== 'shared') return ignoreMissing(request);
 		return takeBack(request, context, { kind: 'entry', id, isDeleted: true });

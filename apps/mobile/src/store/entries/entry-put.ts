@@ -93,6 +93,7 @@ export const entryPut = defineWrite<EntryPayload>({
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
 	isSlow: (payload) => payload.photos.some(({ path }) => needsUpload(path, isSealed(payload))),
+	batch: ({ payload }) => payload.visibility,
 	async send(payload, context) {
 		try {
 			return await putOverSealed(payload, context);

@@ -5,6 +5,7 @@ import type { PickedPhoto } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { DEVICE_STORAGE, failWith } from '@/store/engine/app-error';
 import { fileSchema } from '@/store/engine/call';
+import { writeFolderOf } from '@/store/engine/outbox/write-folder';
 import {
 	dropSeenPhotos,
 	keptFileOf,
@@ -24,6 +25,8 @@ export { keptFileOf } from '@/store/engine/photo-names';
 
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;
+/** The first in a file's name is the photo's own, and is also in its path. */
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** One account's photos on this device: those picked here, and those seen. */
 export interface KeptPhotos {
@@ -64,15 +67,15 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 			return inRecords !== undefined && !inRecords.has(path);
 		});
 		if (spare.length === 0) return;
-		const holders = await Promise.all(
-			['drafts', 'outbox'].map((folder) => records.folder(folder).list(z.unknown())),
-		);
-		const mentions = JSON.stringify(holders.map(({ found }) => [...found.values()]));
+		const folders = [records.folder('drafts'), writeFolderOf(records, 'outbox')];
+		const holders = await Promise.all(folders.map((folder) => folder.list(z.unknown())));
+		const held = JSON.stringify(holders.map(({ found }) => [...found.values()]));
+		const mentioned = new Set(held.match(UUID));
 		// A write or draft that cannot be read may name a picked file, which is the only copy.
 		const isInDoubt = holders.some(({ unreadable }) => unreadable.length > 0);
 		const unnamed = spare.filter((name) => {
-			const path = serverPathOf(name);
-			return !mentions.includes(path ?? name) && (path !== undefined || !isInDoubt);
+			const [id] = name.match(UUID) ?? [];
+			return id && !mentioned.has(id) && (serverPathOf(name) !== undefined || !isInDoubt);
 		});
 		await Promise.all(unnamed.map(photoFiles.remove));
 	}

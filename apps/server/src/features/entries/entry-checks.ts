@@ -5,7 +5,7 @@ import { Refusal } from '../../refusal';
 import type { ShownEntry } from './entry-queries';
 
 /** A sealed entry is saved as a private one that says nothing, with its ciphertext. */
-export type Saved = EntryBody & { readonly ciphertext?: string };
+export type Saved = EntryBody & { readonly ciphertext?: string; readonly isBatched?: boolean };
 
 /** An entry keeps the photos that it got under premium, but gains none beyond the allowance. */
 export function requirePhotoRoom(

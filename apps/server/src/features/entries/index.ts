@@ -13,8 +13,8 @@ import { deleteEntry, makeEntryPrivate, putEntry, putSealedEntry } from './write
 
 export const entriesFeature: Feature = {
 	routes({ signedIn }, ctx) {
-		signedIn(ROUTES.putEntry, ({ viewer, params, body }) =>
-			putEntry(ctx, viewer, params.id, body),
+		signedIn(ROUTES.putEntry, ({ viewer, params, body, isBatched }) =>
+			putEntry(ctx, viewer, params.id, { ...body, isBatched }),
 		);
 		signedIn(ROUTES.putSealedEntry, ({ viewer, params, body }) =>
 			putSealedEntry(ctx, viewer, params.id, body),

@@ -8,7 +8,7 @@ import type { CircleRow, EntryRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { nextVersion, predatesRestore } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
-import { claimedTime } from '../../time';
+import { claimedTime, isoAfter, MINUTE_MS } from '../../time';
 import {
 	circleChanged,
 	isForAnother,
@@ -18,7 +18,7 @@ import {
 	requireCouple,
 } from '../circles/access';
 import { tellFeatures } from '../feature';
-import { notify } from '../notices/notify';
+import { notify, notifyOfRun } from '../notices/notify';
 import { linkReaderOf, storedPhotos } from '../photos/photo-links';
 import { attachPhotos, ownPhotos } from '../photos/photo-service';
 import { removePlainTraces } from '../sealing/plain-traces';
@@ -93,6 +93,7 @@ async function announce(
 	circle: CircleRow | null,
 	{ id, author_id, created_at }: ShownEntry,
 	shared: { before: boolean; after: boolean },
+	isBatched = false,
 ): Promise<void> {
 	if (!circle || (!shared.before && !shared.after)) return tx.changed([author_id], 'entry', [id]);
 	const readers = readersOf(circle);
@@ -100,11 +101,13 @@ async function announce(
 	const isNews = !shared.before && !predatesRestore(tx.ctx, created_at);
 	const partners = isNews ? readers.filter((reader) => reader !== author_id) : [];
 	const notice = { kind: 'entry', subject: 'entry', subjectId: id } as const;
+	// An imported or queued entry that has photos comes by itself, well after it was written.
+	const tell = isBatched || created_at < isoAfter(tx.now, -MINUTE_MS) ? notifyOfRun : notify;
 	await pipelined([
 		tellFeatures(tx, (on) =>
 			on.sharedEntryChanged?.(tx, circle, { id, isShared: shared.after }),
 		),
-		...partners.map((partnerId) => notify(tx, partnerId, notice)),
+		...partners.map((partnerId) => tell(tx, partnerId, notice)),
 	]);
 }
 
@@ -163,7 +166,13 @@ export async function putEntry(
 		const [isSaved] = await pipelined([
 			old ? replaceEntry(tx.db, row, old.version) : addEntry(tx.db, row),
 			recordWrite(tx, viewer, body.writeId, row.version),
-			announce(tx, circle, row, { before: Boolean(old?.circle_id), after: couple !== null }),
+			announce(
+				tx,
+				circle,
+				row,
+				{ before: Boolean(old?.circle_id), after: couple !== null },
+				body.isBatched,
+			),
 		]);
 		if (!isSaved) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });

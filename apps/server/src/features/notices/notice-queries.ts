@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { compiledOnce, type Arg } from '../../db/compiled';
+import { pipelined } from '../../db/pipelined';
 import type { Db, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
-import type { DeviceRow } from './tables';
+import type { DeviceRow, NoticeTables } from './tables';
 
 const storedBrowser = browserSchema.pick({ keys: true, reminders: true });
 
@@ -95,6 +96,28 @@ export async function forgetSentReminders(db: Db, session: string, before: strin
 		.where('session', '=', session)
 		.where('sent_at', '<', before)
 		.execute();
+}
+
+const lastOfRun = compiledOnce((db, arg: Arg<{ user_id: string }>) =>
+	db.selectFrom('notice_runs').select('last_at').where('user_id', '=', arg('user_id')),
+);
+
+const saveRun = compiledOnce((db, arg: Arg<NoticeTables['notice_runs']>) =>
+	db
+		.insertInto('notice_runs')
+		.values({ user_id: arg('user_id'), last_at: arg('last_at') })
+		.onConflict((conflict) =>
+			conflict.column('user_id').doUpdateSet({ last_at: arg('last_at') }),
+		),
+);
+
+/** Records that one more of a run has arrived. Resolves to when the one before it did. */
+export async function extendRun({ db, now }: Tx, user_id: string): Promise<string | undefined> {
+	const [{ rows }] = await pipelined([
+		lastOfRun(db, { user_id }),
+		saveRun(db, { user_id, last_at: now.toISOString() }),
+	]);
+	return rows[0]?.last_at;
 }
 
 export async function setToggle(

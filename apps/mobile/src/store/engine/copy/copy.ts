@@ -205,7 +205,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		}
 		if (!context.isOpen()) return;
 
-		const last = writes();
+		const last = new Set(writes());
 		await healing.follow(sent);
 		await sentWrites.settle(sent);
 		if (healing.hasDifferences()) {
@@ -214,8 +214,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 			showMe();
 			await profile.save();
 		}
-		if (writes().some((write) => write.status === 'pending' && !last.includes(write)))
-			onMaySend();
+		if (writes().some((write) => write.status === 'pending' && !last.has(write))) onMaySend();
 		endWait();
 		if (mayHoldTexts && !hasWork()) syncWithin(0);
 		await profile.tellZone();

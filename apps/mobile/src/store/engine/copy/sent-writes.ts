@@ -14,23 +14,35 @@ export interface SentWrites {
 }
 
 export function createSentWrites({ getState }: AccountContext, queue: Queue): SentWrites {
-	const unheard = new Map<string, string>();
+	/** The ids of the writes that the feed has yet to name, by item. */
+	const unheard = new Map<string, Set<string>>();
+	/** An item is a record's key, or the start of one. */
+	const itemLengths = new Set<number>();
 
-	function isFollowed({ item }: StoredWrite): boolean {
-		const { writes } = getState().outbox;
-		return writes.some((one) => one.item === item && one.status === 'pending' && one.wasTried);
+	const isUnheard = ({ id, item }: StoredWrite): boolean => unheard.get(item)?.has(id) ?? false;
+
+	async function resend({ id, item }: StoredWrite): Promise<void> {
+		await queue.resend(id);
+		unheard.get(item)?.delete(id);
 	}
 
 	return {
-		expect: ({ id, item }) => void unheard.set(id, item),
+		expect({ id, item }) {
+			unheard.set(item, new Set(unheard.get(item)).add(id));
+			itemLengths.add(item.length);
+		},
 		hear(key) {
-			for (const [id, item] of unheard) if (key.startsWith(item)) unheard.delete(id);
+			for (const length of itemLengths) unheard.delete(key.slice(0, length));
 		},
 		async settle(sent) {
-			const heard = sent.filter(({ id }) => !unheard.has(id));
+			const heard = sent.filter((write) => !isUnheard(write));
+			const onTheirWay = getState().outbox.writes.filter(
+				({ status, wasTried }) => status === 'pending' && wasTried,
+			);
 			// Behind a later write that is on its way, it would arrive out of order.
-			const lost = sent.filter((write) => unheard.has(write.id) && !isFollowed(write));
-			for (const { id } of lost) await queue.resend(id).then(() => unheard.delete(id));
+			const followed = new Set(onTheirWay.map(({ item }) => item));
+			const lost = sent.filter((write) => isUnheard(write) && !followed.has(write.item));
+			await Promise.all(lost.map(resend));
 			if (heard.length > 0) await queue.remove(heard.map(({ id }) => id));
 		},
 	};

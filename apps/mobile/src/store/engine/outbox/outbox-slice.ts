@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, lruMemoize, type Action } from '@reduxjs/toolkit';
 
 import type { StoredWrite } from './stored-write';
 
@@ -9,29 +9,40 @@ export interface OutboxState {
 	readonly progress: Readonly<Record<string, number | undefined>>;
 }
 
-const initialState: OutboxState = { writes: [], progress: {} };
+const EMPTY: OutboxState = { writes: [], progress: {} };
 
 interface WritesChange {
 	readonly put?: readonly StoredWrite[];
 	readonly removed?: readonly string[];
 }
 
-export const outboxSlice = createSlice({
-	name: 'outbox',
-	initialState,
-	reducers: {
-		writesChanged(state, { payload: { put = [], removed = [] } }: PayloadAction<WritesChange>) {
-			const gone = new Set([...removed, ...put.map(({ id }) => id)]);
-			state.writes = [...state.writes.filter(({ id }) => !gone.has(id)), ...put].sort(
-				(a, b) => a.position - b.position || (a.id < b.id ? -1 : 1),
-			);
-		},
-		progressed(state, { payload }: PayloadAction<{ item: string; fraction?: number }>) {
-			if (payload.fraction === undefined) delete state.progress[payload.item];
-			else state.progress[payload.item] = payload.fraction;
-		},
-		outboxClosed: () => initialState,
-	},
-});
+export const writesChanged = createAction<WritesChange>('outbox/writesChanged');
+export const progressed = createAction<{ item: string; fraction?: number }>('outbox/progressed');
+export const outboxClosed = createAction('outbox/closed');
 
-export const { writesChanged, progressed, outboxClosed } = outboxSlice.actions;
+/** A plain reducer, because Immer would wrap every write of a long queue at each change. */
+export function outboxReducer(state = EMPTY, action: Action): OutboxState {
+	if (writesChanged.match(action)) {
+		const { put = [], removed = [] } = action.payload;
+		const gone = new Set([...removed, ...put.map(({ id }) => id)]);
+		if (gone.size === 0) return state;
+		const writes = [...state.writes.filter(({ id }) => !gone.has(id)), ...put].sort(
+			(a, b) => a.position - b.position || (a.id < b.id ? -1 : 1),
+		);
+		return { ...state, writes };
+	}
+	if (progressed.match(action)) {
+		const { item, fraction } = action.payload;
+		const { [item]: _, ...others } = state.progress;
+		return {
+			...state,
+			progress: fraction === undefined ? others : { ...others, [item]: fraction },
+		};
+	}
+	return outboxClosed.match(action) ? EMPTY : state;
+}
+
+export const writesById = lruMemoize(
+	(writes: OutboxState['writes']): ReadonlyMap<string, StoredWrite> =>
+		new Map(writes.map((write) => [write.id, write])),
+);

@@ -1,26 +1,27 @@
-import { bindWrite, upgradeWrite } from '@/store/all-writes';
+import { bindWrite } from '@/store/all-writes';
 import type { AccountContext } from '@/store/engine/account-context';
-import { DEVICE_STORAGE, SIGNED_OUT, toAppError, type AppError } from '@/store/engine/app-error';
+import { SIGNED_OUT, type AppError } from '@/store/engine/app-error';
 import type { Drafts } from '@/store/engine/drafts';
-import { timedName } from '@/store/engine/records';
-import { createTurns } from '@/utils/in-turn';
+import { timedName, type Listing } from '@/store/engine/records';
+import { createTurns, gatherInTurn } from '@/utils/in-turn';
 
-import { writesChanged } from './outbox-slice';
+import { byItem, newWrite, type Change } from './new-write';
+import { writesById, writesChanged } from './outbox-slice';
+import { createReceipts } from './receipts';
+import { reopenWrites } from './reopen-writes';
 import {
-	receiptSchema,
+	BACKGROUND_MARK,
+	isBackground,
+	replacedBy,
 	storedWriteSchema,
 	type Base,
 	type Receipt,
 	type StoredWrite,
 } from './stored-write';
+import { writeFolderOf } from './write-folder';
 import type { WriteKind } from './write-kind';
 
-const MOST_RECEIPTS = 300;
-
-export interface EnqueueOptions {
-	readonly base?: Base;
-	/** What the item said at `base`. */
-	readonly before?: unknown;
+export interface EnqueueOptions extends Omit<Change<unknown>, 'payload'> {
 	/** A write to the same item that goes ahead and becomes this one's base. Nothing replaces it. */
 	readonly first?: Pick<StoredWrite, 'kind' | 'payload'>;
 	/** The key of the draft that this write saves. It is cleared with it. */
@@ -29,12 +30,28 @@ export interface EnqueueOptions {
 	readonly resolves?: string;
 }
 
-/** The stored queue. Every change reaches the disk before it reaches the screen. */
+interface Update {
+	readonly id: string;
+	readonly change: Partial<StoredWrite>;
+	readonly receipt?: Receipt;
+}
+
+/**
+ * The stored queue. Every change reaches the disk before it reaches the screen. Calls of `amend`,
+ * `finish`, `resend` or `mirror` that come together share one storage call and one redraw.
+ */
 export interface Queue {
 	/** Resolves to the number of records that cannot be read. */
 	load(): Promise<number>;
+	/** The same for background writes, after `load`. The app opens without waiting for them. */
+	loadBackground(): Promise<number>;
 	/** Resolves to the write's id, which is the base for the next edit of that item. */
 	add<Payload>(kind: WriteKind<Payload>, payload: Payload, how?: EnqueueOptions): Promise<string>;
+	/** Queues background writes, each to another item: all of them, or none. Resolves to their ids. */
+	addMany<Payload>(
+		kind: WriteKind<Payload>,
+		changes: readonly Change<Payload>[],
+	): Promise<string[]>;
 	/** Queues a write as it is given, ahead of another or last. It cancels nothing. */
 	insert(
 		write: Pick<StoredWrite, 'kind' | 'item' | 'payload' | 'base' | 'before'>,
@@ -42,8 +59,8 @@ export interface Queue {
 	): Promise<string>;
 	/** Makes a sent write pending again, as if its reply had been lost. */
 	resend(id: string): Promise<void>;
-	/** Queues a refused write again as it is, in its old place. */
-	retry(id: string): Promise<void>;
+	/** Queues refused writes again as they are, in their old places. */
+	retry(ids: readonly string[]): Promise<void>;
 	/** Changes a write that is still pending. False if it has been replaced or finished. */
 	amend(id: string, change: Partial<StoredWrite>): Promise<boolean>;
 	finish(id: string, receipt: Receipt, refusal?: AppError): Promise<void>;
@@ -56,183 +73,182 @@ export interface Queue {
 }
 
 export function createQueue(context: AccountContext, drafts: Drafts): Queue {
-	const { services, dispatch, getState } = context;
-	const records = context.records.folder('outbox');
-	const receipts = context.records.folder('receipts');
+	const { services, dispatch, getState, reportStorageFailure } = context;
+	const records = writeFolderOf(context.records, 'outbox');
+	const receipts = createReceipts(context, drafts);
 	const inTurn = createTurns();
 
-	async function put(write: StoredWrite, removed: readonly string[] = []): Promise<void> {
-		await records.set(write.id, write);
-		dispatch(writesChanged({ put: [write], removed }));
+	const queued = (): readonly StoredWrite[] => getState().outbox.writes;
+	const nextPosition = (): number => (queued().at(-1)?.position ?? 0) + 1;
+	const newId = (inBackground = false): string =>
+		timedName(services) + (inBackground ? BACKGROUND_MARK : '');
+	const reopen = (stored: Listing<StoredWrite>): Promise<number> =>
+		reopenWrites(context, drafts, stored);
+
+	async function put(writes: readonly StoredWrite[], removed?: readonly string[]): Promise<void> {
+		await records.setMany(writes.map((write) => [write.id, write]));
+		dispatch(writesChanged({ put: writes, removed }));
 	}
 
-	/** The write, if it still has this status. Asks the disk, because another tab may have moved it on. */
+	async function removeReplaced(writes: readonly StoredWrite[]): Promise<void> {
+		await records.remove(replacedBy(writes));
+		for (const { draft } of writes) if (draft) await drafts.removeStored(draft);
+	}
+
+	async function putNew(writes: readonly StoredWrite[]): Promise<void> {
+		await put(writes, replacedBy(writes));
+		await removeReplaced(writes).catch(reportStorageFailure);
+	}
+
+	/** The writes that still have this status. Asks the disk, because another tab may have moved them on. */
 	async function ifStill(
 		status: StoredWrite['status'],
-		id: string,
-	): Promise<StoredWrite | undefined> {
-		const known = getState().outbox.writes.find((write) => write.id === id);
-		if (!known) return undefined;
-		const write = await records.get(id, storedWriteSchema).catch((error: unknown) => {
-			if (toAppError(error).code === DEVICE_STORAGE.code) throw error;
-			// The record has been damaged since it was read. The next change stores it whole again.
-			return known;
+		ids: readonly string[],
+	): Promise<Map<string, StoredWrite>> {
+		const known = writesById(queued());
+		const asked = ids.filter((id) => known.has(id));
+		const { found, unreadable } = await records.getMany(asked, storedWriteSchema);
+		// A record that has been damaged since it was read is stored whole again by this change.
+		const stored = [...found.values(), ...unreadable.flatMap((id) => known.get(id) ?? [])];
+		const still = new Map(
+			stored.flatMap((one) => (one.status === status ? [[one.id, one]] : [])),
+		);
+		const removed = asked.filter((id) => !still.has(id));
+		if (removed.length > 0)
+			dispatch(writesChanged({ put: stored.filter(({ id }) => !still.has(id)), removed }));
+		return still;
+	}
+
+	/** Changes writes that have this status. Resolves to those that had. */
+	function updater(
+		status: StoredWrite['status'],
+	): (update: Update) => Promise<ReadonlyMap<string, StoredWrite>> {
+		return gatherInTurn(inTurn, async (updates: readonly Update[]) => {
+			const writes = await ifStill(
+				status,
+				updates.map(({ id }) => id),
+			);
+			const due: [string, Receipt][] = [];
+			for (const { id, change, receipt } of updates) {
+				const write = writes.get(id);
+				if (write) writes.set(id, { ...write, ...change });
+				if (write && receipt) due.push([id, receipt]);
+			}
+			await receipts.setMany(due);
+			if (writes.size > 0) await put([...writes.values()]);
+			return writes;
 		});
-		if (write?.status === status) return write;
-		dispatch(writesChanged({ put: write && [write], removed: [id] }));
-		return undefined;
 	}
 
-	async function upgrade(stored: StoredWrite): Promise<StoredWrite[]> {
-		const writes = upgradeWrite(stored, context.userId);
-		for (const write of writes ?? [])
-			await records.set(write.id, write).catch(context.reportStorageFailure);
-		return writes ?? [stored];
-	}
+	const [updatePending, updateSent] = [updater('pending'), updater('sent')];
 
-	async function removeReplaced(write: StoredWrite): Promise<void> {
-		await records.remove(write.replaces);
-		if (write.draft) await drafts.removeStored(write.draft);
-	}
+	const mirrorAll = gatherInTurn(inTurn, async (ids: readonly string[]) => {
+		const listing = await records.getMany(ids, storedWriteSchema).catch(() => undefined);
+		const known = [...(listing?.found.values() ?? [])].filter((write) => bindWrite(write));
+		const replaced = new Set(replacedBy(known));
+		const current = known.filter(({ id }) => !replaced.has(id));
+		dispatch(writesChanged({ put: current, removed: [...ids, ...replaced] }));
+		return listing?.found;
+	});
 
 	return {
-		async load() {
-			const { found, unreadable } = await records.list(storedWriteSchema);
-			const writes = (await Promise.all([...found.values()].map(upgrade))).flat();
-			const replaced = new Set(writes.flatMap((write) => write.replaces));
-			const current = writes.filter(({ id }) => !replaced.has(id));
-			const known = current.filter((write) => bindWrite(write));
-			await Promise.all(writes.map(removeReplaced)).catch(context.reportStorageFailure);
-			dispatch(writesChanged({ put: known }));
-			const old = (await receipts.names()).sort().slice(0, -MOST_RECEIPTS);
-			await receipts.remove(old).catch(context.reportStorageFailure);
-			return unreadable.length + current.length - known.length;
+		load: () => records.ordinary.list(storedWriteSchema).then(reopen),
+
+		async loadBackground() {
+			const ids = await records.background.names();
+			if (ids.length > 0) await services.firstPaint();
+			const unreadableCount =
+				ids.length > 0
+					? await inTurn(() => records.getMany(ids, storedWriteSchema).then(reopen))
+					: 0;
+			void services.firstPaint().then(receipts.removeOld).catch(reportStorageFailure);
+			return unreadableCount;
 		},
 
-		add: (kind, input, { base = null, before, first, draftKey, resolves } = {}) =>
+		add: (kind, payload, { first, draftKey, resolves, ...origin } = {}) =>
 			inTurn(async () => {
 				// A closed account no longer sees its queue. The words stay in their draft.
 				if (!context.isOpen()) throw SIGNED_OUT;
-				const payload = kind.schema.parse(input);
-				const item = kind.item(payload);
-				const { writes } = getState().outbox;
-				// Several unsent saves are one change, also if the earlier was refused meanwhile.
-				const cancelled = writes.filter(
-					({ id, status, ...write }) =>
-						write.item === item &&
-						((kind.replaces === 'all' && status === 'pending') ||
-							(kind.replaces === 'base' && status !== 'sent' && id === base)),
-				);
-				const origin = cancelled.find(({ id }) => id === base);
-				const position = (writes.at(-1)?.position ?? 0) + 1;
-				const unsent: StoredWrite = {
-					id: timedName(services),
-					position,
-					kind: kind.name,
-					item,
-					payload,
-					base: origin ? origin.base : base,
-					before: origin ? origin.before : before,
-					beforeIfConfirmed: origin?.wasTried ? before : origin?.beforeIfConfirmed,
-					status: 'pending',
-					wasTried: false,
-					notes: origin?.notes ?? {},
-					replaces: [],
-					unconfirmed: cancelled.flatMap(({ id, wasTried, unconfirmed }) =>
-						wasTried ? [id] : unconfirmed,
-					),
-				};
-				if (first) await put({ ...unsent, ...first });
+				const place = { id: newId(), position: nextPosition() };
+				const unsent = newWrite(kind, { ...origin, payload }, place, byItem(queued()));
+				if (first) await put([{ ...unsent, ...first, replaces: [] }]);
 				const write: StoredWrite = {
 					...unsent,
-					...(first && {
-						id: timedName(services),
-						position: position + 1,
-						base: unsent.id,
-					}),
-					replaces: [...cancelled.map(({ id }) => id), ...(resolves ? [resolves] : [])],
+					...(first && { id: newId(), position: place.position + 1, base: place.id }),
+					replaces: [...unsent.replaces, ...(resolves ? [resolves] : [])],
 					draft: draftKey === undefined ? undefined : await drafts.hold(draftKey),
 				};
-				await put(write, write.replaces);
-				await removeReplaced(write).catch(context.reportStorageFailure);
+				await putNew([write]);
 				return write.id;
+			}),
+
+		addMany: (kind, changes) =>
+			inTurn(async () => {
+				if (!context.isOpen()) throw SIGNED_OUT;
+				const [position, writesTo] = [nextPosition(), byItem(queued())];
+				const writes = changes.map((change, at) =>
+					newWrite(kind, change, { id: newId(true), position: position + at }, writesTo),
+				);
+				const ids = writes.map(({ id }) => id);
+				await putNew(writes).catch(async (error: unknown) => {
+					await records.remove(ids).catch(reportStorageFailure);
+					throw error;
+				});
+				return ids;
 			}),
 
 		insert: ({ kind, item, payload, base, before }, aheadOf) =>
 			inTurn(async () => {
-				const { writes } = getState().outbox;
+				const writes = queued();
 				const at = writes.findIndex(({ id }) => id === aheadOf);
 				const next = writes[at]?.position ?? (writes.at(-1)?.position ?? 0) + 2;
 				const position = (next + (writes[at - 1]?.position ?? next - 2)) / 2;
 				const id = timedName(services);
 				const fresh = { wasTried: false, notes: {}, replaces: [], unconfirmed: [] };
-				await put({
-					id,
-					position,
-					kind,
-					item,
-					payload,
-					base,
-					before,
-					status: 'pending',
-					...fresh,
-				});
+				await put([
+					{
+						id,
+						position,
+						kind,
+						item,
+						payload,
+						base,
+						before,
+						status: 'pending',
+						...fresh,
+					},
+				]);
 				return id;
 			}),
 
-		resend: (id) =>
-			inTurn(async () => {
-				const write = await ifStill('sent', id);
-				if (write) await put({ ...write, status: 'pending' });
-			}),
+		resend: async (id) => void (await updateSent({ id, change: { status: 'pending' } })),
 
-		retry: (id) =>
+		retry: (ids) =>
 			inTurn(async () => {
-				const refused = await ifStill('refused', id);
-				if (!refused) return;
+				const refused = [...(await ifStill('refused', ids)).values()];
 				// The server refuses an id that it has settled.
-				const write: StoredWrite = {
-					...refused,
-					id: timedName(services),
+				const again = (write: StoredWrite): StoredWrite => ({
+					...write,
+					id: newId(isBackground(write.id)),
 					status: 'pending',
 					refusal: undefined,
 					wasTried: false,
-					replaces: [id],
+					replaces: [write.id],
 					draft: undefined,
-				};
-				await put(write, write.replaces);
-				await removeReplaced(write).catch(context.reportStorageFailure);
-			}),
-
-		amend: (id, change) =>
-			inTurn(async () => {
-				const write = await ifStill('pending', id);
-				if (write) await put({ ...write, ...change });
-				return write !== undefined;
-			}),
-
-		finish: (id, receipt, refusal) =>
-			inTurn(async () => {
-				const write = await ifStill('pending', id);
-				if (!write) return;
-				await receipts.set(id, receipt);
-				await put({
-					...write,
-					...(refusal
-						? {
-								status: 'refused',
-								refusal: { code: refusal.code, message: refusal.message },
-							}
-						: { status: 'sent', version: receipt.version ?? undefined }),
 				});
+				await putNew(refused.map(again));
 			}),
 
-		async receiptFor(base) {
-			if (typeof base !== 'string') return { version: base, notes: {} };
-			// With no version the server refuses an edit as stale, and the words are kept.
-			const receipt = await receipts.get(base, receiptSchema).catch(() => undefined);
-			return receipt ?? { version: null, notes: {} };
+		amend: async (id, change) => (await updatePending({ id, change })).has(id),
+
+		async finish(id, receipt, refusal) {
+			const change: Partial<StoredWrite> = refusal
+				? { status: 'refused', refusal: { code: refusal.code, message: refusal.message } }
+				: { status: 'sent', version: receipt.version ?? undefined };
+			await updatePending({ id, change, receipt });
 		},
+
+		receiptFor: receipts.get,
 
 		remove: (ids) =>
 			inTurn(async () => {
@@ -243,12 +259,6 @@ export function createQueue(context: AccountContext, drafts: Drafts): Queue {
 
 		drain: () => inTurn(async () => undefined),
 
-		mirror: (id) =>
-			inTurn(async () => {
-				const write = await records.get(id, storedWriteSchema).catch(() => undefined);
-				if (!write || !bindWrite(write)) dispatch(writesChanged({ removed: [id] }));
-				else dispatch(writesChanged({ put: [write], removed: write.replaces }));
-				return write;
-			}),
+		mirror: async (id) => (await mirrorAll(id))?.get(id),
 	};
 }

@@ -45,6 +45,18 @@ export const storedWriteSchema = z.object({
 
 export type StoredWrite = z.infer<typeof storedWriteSchema>;
 
+export function replacedBy(writes: readonly StoredWrite[]): string[] {
+	return writes.flatMap(({ replaces }) => replaces);
+}
+
+/** Ends the id of a write that was queued with many others, such as an imported entry. */
+export const BACKGROUND_MARK = '-background';
+
+/** Other writes overtake it. Its id says so, because the id alone must tell where it is stored. */
+export function isBackground(writeId: string): boolean {
+	return writeId.endsWith(BACKGROUND_MARK);
+}
+
 /** What is left of a finished write, for edits that name it as their base. */
 export const receiptSchema = z.object({ version: z.number().nullable(), notes: uploadsSchema });
 export type Receipt = z.infer<typeof receiptSchema>;

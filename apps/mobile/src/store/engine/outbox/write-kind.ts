@@ -1,4 +1,4 @@
-import type { PhotoFile, RecordKind, RecordOf } from '@journal/core';
+import type { PhotoFile, RecordKind, RecordOf, Visibility } from '@journal/core';
 import type { z } from 'zod';
 
 import type { AccountContext } from '@/store/engine/account-context';
@@ -66,6 +66,8 @@ export interface WriteSpec<Payload> {
 	readonly after?: (payload: Payload) => string;
 	/** Slow writes have a lane of their own. */
 	readonly isSlow?: (payload: Payload) => boolean;
+	/** For a write whose request may go in a batch: who sees it. A batch has one audience. */
+	readonly batch?: (write: Write<Payload>) => Visibility;
 	/** Resolves to the item's new version, if it has versions. Must be safe to repeat. */
 	readonly send: (payload: Payload, context: SendContext) => Promise<number | void>;
 	readonly unsent: (write: Write<Payload>) => Unsent;
@@ -76,6 +78,7 @@ export interface WriteSpec<Payload> {
 /** A stored write together with what its kind can do with it. */
 export interface BoundWrite {
 	readonly isSlow: boolean;
+	readonly batch: Visibility | undefined;
 	readonly after: string | undefined;
 	send(context: SendContext): Promise<number | void>;
 	unsent(): Unsent;
@@ -94,6 +97,7 @@ export interface WriteKind<Payload> extends AnyWriteKind, WriteSpec<Payload> {
 
 export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payload> {
 	const parsed = new WeakMap<StoredWrite, Write<Payload>>();
+	const bound = new WeakMap<Write<Payload>, BoundWrite>();
 
 	function read(stored: StoredWrite): Write<Payload> | undefined {
 		if (stored.kind !== spec.name) return undefined;
@@ -104,17 +108,23 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 		return parsed.get(stored);
 	}
 
-	function bind(stored: StoredWrite): BoundWrite | undefined {
-		const write = read(stored);
-		if (!write) return undefined;
+	function toBound(write: Write<Payload>): BoundWrite {
+		const isSlow = spec.isSlow?.(write.payload) ?? false;
 		return {
-			isSlow: spec.isSlow?.(write.payload) ?? false,
+			isSlow,
+			batch: isSlow ? undefined : spec.batch?.(write),
 			after: spec.after?.(write.payload),
 			send: (context) => spec.send(write.payload, context),
 			unsent: () => spec.unsent(write),
 			changes: (kind) => kind in spec.apply,
 			apply: (kind, table, userId) => spec.apply[kind]?.(table, write, userId),
 		};
+	}
+
+	function bind(stored: StoredWrite): BoundWrite | undefined {
+		const write = read(stored);
+		if (write && !bound.has(write)) bound.set(write, toBound(write));
+		return write && bound.get(write);
 	}
 
 	return { ...spec, read, bind };

@@ -1,5 +1,6 @@
 import { differenceSchema, differencesOf } from '@/store/engine/healing/differences';
 import { storedWriteSchema } from '@/store/engine/outbox/stored-write';
+import { writeFolderOf } from '@/store/engine/outbox/write-folder';
 import type { Records } from '@/store/engine/records';
 
 /**
@@ -9,7 +10,7 @@ import type { Records } from '@/store/engine/records';
  */
 export async function countUnsent(account: Records, openDrafts = 0): Promise<number> {
 	const drafts = await account.folder('drafts').names();
-	const { found, unreadable } = await account.folder('outbox').list(storedWriteSchema);
+	const { found, unreadable } = await writeFolderOf(account, 'outbox').list(storedWriteSchema);
 	const writes = [...found.values()].filter(({ status }) => status !== 'sent');
 	const { found: differences } = await differencesOf(account).list(differenceSchema);
 	const held = [...differences.values()].filter(({ kind, held }) => held && kind !== 'me');
