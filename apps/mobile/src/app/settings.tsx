@@ -6,6 +6,7 @@ import { DevicesSection } from '@/components/account/devices-section';
 import { PrivacyLink } from '@/components/account/privacy-link';
 import { ProfileSection } from '@/components/account/profile-section';
 import { ThemeChoice } from '@/components/account/theme-choice';
+import { BelowScreen } from '@/components/layout/below-screen';
 import { InnerPage } from '@/components/layout/inner-page';
 import { NoticeSettings } from '@/components/notices/notice-settings';
 
@@ -15,10 +16,10 @@ export default function SettingsScreen(): ReactNode {
 			<ProfileSection />
 			<ThemeChoice />
 			<NoticeSettings />
-			<CircleSection />
+<BelowScreen>			<CircleSection />
 			<DevicesSection />
 			<AccountSection />
-			<PrivacyLink />
+			<PrivacyLink /></BelowScreen>
 		</InnerPage>
 	);
 }

@@ -51,6 +51,7 @@ export function standingInsight(
 	isStillShared: (entryId: string) => boolean,
 ): Insight | null {
 	const written = Object.entries(insight.entryIdsByAuthor);
+	if (written.every(([, entryIds]) => entryIds.every(isStillShared))) return insight;
 	const entryIdsByAuthor = Object.fromEntries(
 		written.map(([authorId, entryIds]) => [authorId, entryIds.filter(isStillShared)]),
 	);

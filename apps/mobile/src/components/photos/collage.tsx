@@ -1,6 +1,6 @@
 import type { PhotoFile } from '@journal/core';
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/photos/thumbnail';
@@ -10,13 +10,12 @@ const LINGER_MS = 700;
 
 /** A thumbnail is soft at a card's width. The whole photo is fetched unless it only scrolls past. */
 function useIsLingeredOn(path: string | undefined): boolean {
-	const isFocused = useIsFocused();
 	const [lingeredOn, setLingeredOn] = useState<string | null>(null);
-	useEffect(() => {
-		if (!path || !isFocused) return undefined;
+	useFocusEffect(useCallback(() => {
+		if (!path) return undefined;
 		const timer = setTimeout(() => setLingeredOn(path), LINGER_MS);
 		return () => clearTimeout(timer);
-	}, [path, isFocused]);
+	}, [path]));
 	return lingeredOn === path;
 }
 

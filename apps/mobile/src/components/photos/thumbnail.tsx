@@ -8,6 +8,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePhotoUri } from '@/hooks/photos/use-photo-uri';
+import { useAppSelector } from '@/hooks/use-runtime';
 
 interface Props {
 	readonly path: string | null | undefined;
@@ -19,9 +20,14 @@ interface Props {
 	readonly style?: ViewStyle;
 }
 
+function Absent(): ReactNode {
+	return <Icon icon={ImageIcon} tone="muted" />;
+}
+
 function Layer({ path, size }: { readonly path: string; readonly size: PhotoSize }): ReactNode {
 	const uri = usePhotoUri(path, size);
-	if (!uri) return null;
+	const isOffline = useAppSelector(({ session }) => session.isOffline);
+	if (!uri) return isOffline && size === 'thumb' ? <Absent /> : null;
 	return (
 		<Image
 			testID="photo"
@@ -35,7 +41,7 @@ function Layer({ path, size }: { readonly path: string; readonly size: PhotoSize
 	);
 }
 
-/** Fills its box. Until a photo has loaded, the box shows that one belongs there. */
+/** Fills its box. While a photo is out of reach, the box shows that one belongs there. */
 export function Thumbnail({ path, size = 'thumb', count = 1, className, style }: Props): ReactNode {
 	return (
 		<View
@@ -47,8 +53,7 @@ export function Thumbnail({ path, size = 'thumb', count = 1, className, style }:
 			)}
 			style={style}
 		>
-			<Icon icon={ImageIcon} tone="muted" />
-			{path ? <Layer path={path} size="thumb" /> : null}
+			{path ? <Layer path={path} size="thumb" /> : <Absent />}
 			{path && size === 'full' ? <Layer path={path} size="full" /> : null}
 			{count > 1 && (
 				<View className="absolute right-1 bottom-1 rounded-full bg-surface px-1.5">

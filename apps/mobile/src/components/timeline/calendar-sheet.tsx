@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/photos/thumbnail';
@@ -14,6 +14,7 @@ import { useAuthors, type Author } from '@/hooks/circles/use-authors';
 import { useTimeline } from '@/hooks/timeline/use-timeline';
 import { useToday } from '@/hooks/use-today';
 import { photosOf } from '@/store/timeline/photo-selectors';
+import { findDay } from '@/store/timeline/timeline-selectors';
 
 interface TileProps {
 	readonly dayKey: string;
@@ -57,10 +58,9 @@ interface Props {
 /** The journal by month: who wrote on each day, over one of its photos. */
 export function CalendarSheet({ value, onChange, onClose }: Props): ReactNode {
 	const [today, authors, days] = [useToday(), useAuthors(), useTimeline()];
-	const byKey = useMemo(() => new Map(days.map((day) => [day.dayKey, day])), [days]);
 
 	function faceOf(dayKey: string): DayFace | undefined {
-		const day = byKey.get(dayKey);
+		const day = findDay(days, dayKey);
 		if (!day) return undefined;
 		const hasReveal = day.memories.length + day.questions.length > 0;
 		const writers = authors.filter(

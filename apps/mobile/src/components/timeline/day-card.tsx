@@ -30,7 +30,7 @@ interface Props {
 	readonly onOpen: (day: ShownDay) => void;
 }
 
-/** Any change builds every day anew, but from the same records. */
+/** A change builds each day of its month anew, but from the same records. */
 function isSame({ day, ...props }: Props, { day: next, ...nextProps }: Props): boolean {
 	const nextParts = Object.values(next);
 	return (

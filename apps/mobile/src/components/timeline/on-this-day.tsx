@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/entry-row';
@@ -26,7 +26,7 @@ export function EarlierCard({ dayKey, item, isCompact }: CardProps): ReactNode {
 	);
 }
 
-export function OnThisDay(): ReactNode {
+export const OnThisDay = memo(function OnThisDay(): ReactNode {
 	const items = useOnThisDay();
 	const drawn = Math.max(IN_VIEW, useDeferredValue(items.length, 0));
 	if (items.length === 0) return null;
@@ -56,4 +56,4 @@ export function OnThisDay(): ReactNode {
 			</TitledGroup>
 		</View>
 	);
-}
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { FirstStepsCard } from '@/components/circles/first-steps-card';
@@ -24,7 +24,7 @@ import type { ShownDay } from '@/store/timeline/timeline-selectors';
 /** The list holds its first visible row still. As a header, the top would give way to a new day. */
 type Row = 'top' | 'on-this-day' | ShownDay;
 
-function Top({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode {
+const Top = memo(function Top({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode {
 	// A new couple is offered one question, not two.
 	const [firstSteps] = useFirstSteps();
 	const today = useToday();
@@ -38,7 +38,7 @@ function Top({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode {
 			<DraftCards visibility="shared" />
 		</View>
 	);
-}
+});
 
 function NoDays({ until }: { readonly until: string | undefined }): ReactNode {
 	const { partner, isReadOnly } = useCouple();

@@ -1,10 +1,9 @@
-import { createContext, type ReactNode } from 'react';
+import { shiftDay, weekdayOf } from '@journal/core';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Calendar from 'react-native-calendars/src/calendar';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useProvided } from '@/hooks/use-provided';
 import { type Tone, useThemeColours } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { fullDay } from '@/utils/day-labels';
@@ -26,14 +25,6 @@ export interface DayChoice {
 	readonly faceOf?: (dayKey: string) => DayFace | undefined;
 }
 
-// The library memoises its days, so they learn of a change through context.
-const ChoiceContext = createContext<DayChoice | null>(null);
-
-const THEME = {
-	calendarBackground: 'transparent',
-	weekVerticalMargin: 0,
-};
-
 const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
 
 function Weekdays(): ReactNode {
@@ -54,13 +45,9 @@ function Weekdays(): ReactNode {
 	);
 }
 
-function Day({ date }: { readonly date?: { dateString: string; day: number } }): ReactNode {
-	const { value, onChange, min, max, marks, faceOf } = useProvided(ChoiceContext);
+function Day({ dayKey, value, onChange, min, max, marks, faceOf }: DayChoice & { readonly dayKey: string }): ReactNode {
 	const colours = useThemeColours();
 	const today = useToday();
-	if (!date) return null;
-
-	const dayKey = date.dateString;
 	const isChosen = dayKey === value;
 	const dots = marks?.[dayKey]?.slice(0, 3) ?? [];
 	const face = faceOf?.(dayKey);
@@ -72,7 +59,7 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 			accessibilityState={{ selected: isChosen }}
 			disabled={dayKey < min || dayKey > max}
 			onPress={() => onChange(dayKey)}
-			className="h-11 w-full items-center justify-center"
+			className="h-11 flex-1 items-center justify-center"
 		>
 			{face?.drawing ?? (
 				<View
@@ -83,9 +70,9 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 						maxFontSizeMultiplier={1.3}
 						className="text-[15px]"
 					>
-						{date.day}
+						{Number(dayKey.slice(8))}
 					</Text>
-					<View className="absolute bottom-[3px] flex-row gap-0.5">
+					{dots.length > 0 && <View className="absolute bottom-[3px] flex-row gap-0.5">
 						{dots.map((tone, index) => (
 							<View
 								key={index}
@@ -93,11 +80,23 @@ function Day({ date }: { readonly date?: { dateString: string; day: number } }):
 								style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }}
 							/>
 						))}
-					</View>
+					</View>}
 				</View>
 			)}
 		</Touchable>
 	);
+}
+
+/** Each week that has a day of the month, in the region's order. */
+function weeksOf(month: string): string[][] {
+	const lead = (weekdayOf(month) + 8 - region().firstWeekday) % 7;
+	return [0, 1, 2, 3, 4, 5]
+		.map((week) => WEEKDAYS.map((_, at) => shiftDay(month, 7 * week + at - lead)))
+		.filter((days) => days.some((dayKey) => isIn(month, dayKey)));
+}
+
+function isIn(month: string, dayKey: string): boolean {
+	return dayKey.slice(0, 7) === month.slice(0, 7);
 }
 
 /** The grid of one month, given by its first day. */
@@ -106,16 +105,19 @@ export function CalendarDays({
 	...choice
 }: DayChoice & { readonly month: string }): ReactNode {
 	return (
-		<ChoiceContext value={choice}>
-			<Calendar
-				key={month}
-				current={month}
-				firstDay={region().firstWeekday}
-				hideExtraDays
-				theme={THEME}
-				customHeader={Weekdays}
-				dayComponent={Day}
-			/>
-		</ChoiceContext>
+		<View className="px-[5px]">
+			<Weekdays />
+			{weeksOf(month).map((days, week) => (
+				<View key={week} className="flex-row">
+					{days.map((dayKey) =>
+						isIn(month, dayKey) ? (
+							<Day key={dayKey} dayKey={dayKey} {...choice} />
+						) : (
+							<View key={dayKey} className="flex-1" />
+						),
+					)}
+				</View>
+			))}
+		</View>
 	);
 }

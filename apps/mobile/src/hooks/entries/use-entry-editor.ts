@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
 import {
-	type DraftAudience,
 	type Narrowing,
 	useDraftAudience,
 } from '@/hooks/entries/use-draft-audience';
@@ -41,6 +40,8 @@ export interface EntryEditor {
 	readonly isRestored: boolean;
 	/** There is something that only Save would put in the journal. */
 	readonly isUnsaved: boolean;
+	/** From the tap on Save until the page closes, unless that fails. */
+	readonly isSaving: boolean;
 	readonly problem: string | null;
 	readonly photos: PhotoAttachment;
 	change(fields: Partial<Content>): void;
@@ -65,12 +66,10 @@ export function useEntryEditor(
 	const [problem, setProblem] = useState<string | null>(null);
 	const isFinishing = useRef(false);
 
-	// Saving takes away an unsent write that the page was made from, which must not relabel it.
-	const [savedFor, setSavedFor] = useState<DraftAudience>();
+	const [isSaving, setIsSaving] = useState(false);
 	const { entry: saved } = useEntry(stored.value.base === null ? undefined : stored.value.id);
 	const followed = followEntry(stored.value, saved);
-	const current = useDraftAudience(followed);
-	const { audience, narrowing } = savedFor ?? current;
+	const { audience, narrowing } = useDraftAudience(followed);
 	const draft = withAudience(followed, audience);
 	const isUnsaved = stored.isChanged && !isEmptyDraft(draft);
 
@@ -112,7 +111,7 @@ export function useEntryEditor(
 	async function save(): Promise<void> {
 		if (isFinishing.current) return;
 		isFinishing.current = true;
-		setSavedFor(current);
+		setIsSaving(true);
 		try {
 			const isUntouched = !stored.isChanged && draft.base !== null && !draft.resolves;
 			if (!isUntouched) await stored.save(enqueue);
@@ -120,7 +119,7 @@ export function useEntryEditor(
 			goBack();
 		} catch (error) {
 			isFinishing.current = false;
-			setSavedFor(undefined);
+			setIsSaving(false);
 			setProblem(toAppError(error).message);
 		}
 	}
@@ -147,6 +146,7 @@ export function useEntryEditor(
 		narrowing: narrowing === 'source-gone' && !isUnsaved ? null : narrowing,
 		isRestored: stored.isRestored && isUnsaved,
 		isUnsaved,
+		isSaving,
 		problem,
 		photos: {
 			...photos,

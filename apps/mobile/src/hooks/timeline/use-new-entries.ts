@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 
@@ -27,16 +27,16 @@ export function useNewEntries(days: readonly ShownDay[] | undefined): NewEntries
 	const { me, circleId } = useCouple();
 	const [seen, setSeen] = usePreference(`seen-entries:${circleId}`, seenSchema, null);
 	const [ids, setIds] = useState(NONE);
-	const [isFocused, away] = [useIsFocused(), useAwayState()];
-	const isLookedAt = isFocused && away === null;
+	const isAway = useAwayState() !== null;
 
 	useEffect(() => onLeavingApp(() => setIds(NONE)), []);
 
-	useEffect(() => {
-		if (!days || !isLookedAt) return;
+	const noteSeen = useCallback(() => {
+		if (!days || isAway) return;
 		const oldestWatched = days[WATCHED_DAYS - 1]?.dayKey ?? '';
 		const since = [oldestWatched, seen?.since ?? ''].reduce((a, b) => (a > b ? a : b));
 		const theirs = days
+			.slice(0, WATCHED_DAYS)
 			.filter(({ dayKey }) => dayKey >= since)
 			.flatMap(({ entries }) => entries.filter(({ authorId }) => authorId !== me.id))
 			.map(({ id }) => id);
@@ -45,10 +45,14 @@ export function useNewEntries(days: readonly ShownDay[] | undefined): NewEntries
 		// On a new device everything is unseen, and none of it is news.
 		if (seen) setIds((before) => new Set([...before, ...unseen]));
 		setSeen({ since, ids: theirs });
-	}, [days, isLookedAt, me.id, seen, setSeen]);
+	}, [days, isAway, me.id, seen, setSeen]);
+	useFocusEffect(noteSeen);
 
 	const markRead = useCallback(({ entries }: ShownDay) => {
-		setIds((before) => new Set([...before].filter((id) => !entries.some((e) => e.id === id))));
+		setIds((before) => {
+			const left = [...before].filter((id) => !entries.some((entry) => entry.id === id));
+			return left.length === before.size ? before : new Set(left);
+		});
 	}, []);
 
 	return { ids, markRead };

@@ -3,10 +3,10 @@ import { useFocusEffect, useScrollToTop } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/use-runtime';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectCouple } from '@/store/circles/couple';
-import { selectSharedEntries } from '@/store/entries/entry-selectors';
 import type { RootState } from '@/store/store';
+import { placeOfDay, selectDays } from '@/store/timeline/timeline-selectors';
 
 export interface TimelinePlace {
 	/** The day that the list starts at, unless that is today. */
@@ -17,17 +17,17 @@ export interface TimelinePlace {
 }
 
 /** Yesterday counts too, for a page that was begun before midnight. */
-function countOwnRecent(state: RootState, today: string): number {
-	const [{ me }, yesterday] = [selectCouple(state), shiftDay(today, -1)];
-	return selectSharedEntries(state).filter(
-		({ authorId, dayKey }) => authorId === me.id && dayKey >= yesterday,
-	).length;
+function countOwnRecent(state: RootState, today: string, zone: string): number {
+	const [{ me }, days] = [selectCouple(state), selectDays(state, today, zone)];
+	return days
+		.slice(0, placeOfDay(days, shiftDay(today, -2)))
+		.flatMap(({ entries }) => entries.filter(({ authorId }) => authorId === me.id)).length;
 }
 
 /** Where the Timeline is. A press on its open tab, or a new entry for today, brings it to today. */
 export function useTimelinePlace(): TimelinePlace {
 	const { store } = useRuntime();
-	const today = useToday();
+	const [today, zone] = [useToday(), useTimeZone()];
 	const [place, setPlace] = useState<Omit<TimelinePlace, 'jumpTo'>>({
 		until: undefined,
 		topKey: 0,
@@ -48,10 +48,10 @@ export function useTimelinePlace(): TimelinePlace {
 	const countOnLeaving = useRef(Infinity);
 	useFocusEffect(
 		useCallback(() => {
-			const count = (): number => countOwnRecent(store.getState(), today);
+			const count = (): number => countOwnRecent(store.getState(), today, zone);
 			if (count() > countOnLeaving.current) jumpTo(today);
 			return () => void (countOnLeaving.current = count());
-		}, [store, jumpTo, today]),
+		}, [store, jumpTo, today, zone]),
 	);
 
 	return { ...place, jumpTo };

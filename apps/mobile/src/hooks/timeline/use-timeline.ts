@@ -5,6 +5,8 @@ import { useOccurrences } from '@/hooks/events/use-events';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import {
+	findDay,
+	placeOfDay,
 	selectDays,
 	selectOnThisDay,
 	type EarlierItem,
@@ -16,14 +18,14 @@ export function useTimeline(until?: string): readonly ShownDay[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const days = useAppSelector((state) => selectDays(state, today, zone));
 	return useMemo(
-		() => (until ? days.filter(({ dayKey }) => dayKey <= until) : days),
+		() => (until ? days.slice(placeOfDay(days, until)) : days),
 		[days, until],
 	);
 }
 
 /** Unlike the Timeline, a day also shows plans that are still to come. */
 export function useDay(dayKey: string): ShownDay {
-	const day = useTimeline().find((other) => other.dayKey === dayKey) ?? emptyDay(dayKey);
+	const day = findDay(useTimeline(), dayKey) ?? emptyDay(dayKey);
 	return { ...day, events: [...useOccurrences(dayKey, dayKey)] };
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 /** A reader this close to an edge of the top counts as being at it. */
@@ -19,7 +19,7 @@ export function useTopInView(): TopInView {
 	const [returns, setReturns] = useState(0);
 	const last = useRef({ offset: 0, height: 0 });
 
-	function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+	const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
 		// In a browser, a screen behind another has no size.
 		if (layout.width === 0) return;
 		const { offset, height } = last.current;
@@ -30,7 +30,7 @@ export function useTopInView(): TopInView {
 				? offset <= layout.height + NEAR
 				: offset + NEAR < height && offset + NEAR > layout.height;
 		if (isLost && offset > 0 && layout.height > 0) setReturns((count) => count + 1);
-	}
+	}, []);
 
 	return { returns, onLayout, onScroll: (offset) => void (last.current.offset = offset) };
 }

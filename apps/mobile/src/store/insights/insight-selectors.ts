@@ -1,5 +1,6 @@
 import { entriesNeededForInsights, standingInsight, type Insight } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectCircleId } from '@/store/circles/couple';
 import { tableSelector } from '@/store/engine/copy/table-selector';
@@ -25,4 +26,5 @@ export const selectInsights = createSelector(
 					standingInsight(insight, (id) => entries.get(id)?.circleId === circleId) ?? [],
 			)
 			.sort((a, b) => (placeOf(a) < placeOf(b) ? 1 : -1)),
+	{ memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

@@ -6,6 +6,7 @@ import {
 	type WaitingCounts,
 } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectCouple } from '@/store/circles/couple';
 import { selectUnseenReplies } from '@/store/replies/reply-selectors';
@@ -33,4 +34,5 @@ export const selectWaitingCounts = createSelector(
 				.filter(Boolean).length;
 		return { memories: count('memory'), questions: count('question') };
 	},
+	{ memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { EditorPage } from '@/components/entries/editor/editor-page';
 import { MissingEntry } from '@/components/entries/missing-entry';
@@ -13,6 +13,9 @@ import {
 import { useEntryEditor } from '@/hooks/entries/use-entry-editor';
 import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { isEmptyDraft, isSafeToShow, type NamedDraft } from '@/store/entries/entry-draft';
+
+/** Saving takes away an unsent write that the page was made from, which must not relabel it. */
+const StillWhileSaving = memo(EditorPage, (_, { editor }) => editor.isSaving);
 
 interface Props {
 	readonly start: NamedDraft;
@@ -36,7 +39,7 @@ function GuardedEditor({ start, restart }: Props): ReactNode {
 	if (guard.departures !== departures) setGuard({ departures, isOn: holdsSecrets });
 	useLockHold(!editor.isShared);
 
-	const page = <EditorPage editor={editor} />;
+	const page = <StillWhileSaving editor={editor} />;
 	return guard.isOn ? <LockGate isPage>{page}</LockGate> : page;
 }
 
