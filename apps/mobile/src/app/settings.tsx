@@ -16,10 +16,13 @@ export default function SettingsScreen(): ReactNode {
 			<ProfileSection />
 			<ThemeChoice />
 			<NoticeSettings />
-<BelowScreen>			<CircleSection />
-			<DevicesSection />
-			<AccountSection />
-			<PrivacyLink /></BelowScreen>
+			<BelowScreen>
+				{' '}
+				<CircleSection />
+				<DevicesSection />
+				<AccountSection />
+				<PrivacyLink />
+			</BelowScreen>
 		</InnerPage>
 	);
 }

@@ -11,11 +11,13 @@ const LINGER_MS = 700;
 /** A thumbnail is soft at a card's width. The whole photo is fetched unless it only scrolls past. */
 function useIsLingeredOn(path: string | undefined): boolean {
 	const [lingeredOn, setLingeredOn] = useState<string | null>(null);
-	useFocusEffect(useCallback(() => {
-		if (!path) return undefined;
-		const timer = setTimeout(() => setLingeredOn(path), LINGER_MS);
-		return () => clearTimeout(timer);
-	}, [path]));
+	useFocusEffect(
+		useCallback(() => {
+			if (!path) return undefined;
+			const timer = setTimeout(() => setLingeredOn(path), LINGER_MS);
+			return () => clearTimeout(timer);
+		}, [path]),
+	);
 	return lingeredOn === path;
 }
 

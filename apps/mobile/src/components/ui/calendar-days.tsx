@@ -45,7 +45,15 @@ function Weekdays(): ReactNode {
 	);
 }
 
-function Day({ dayKey, value, onChange, min, max, marks, faceOf }: DayChoice & { readonly dayKey: string }): ReactNode {
+function Day({
+	dayKey,
+	value,
+	onChange,
+	min,
+	max,
+	marks,
+	faceOf,
+}: DayChoice & { readonly dayKey: string }): ReactNode {
 	const colours = useThemeColours();
 	const today = useToday();
 	const isChosen = dayKey === value;
@@ -72,15 +80,19 @@ function Day({ dayKey, value, onChange, min, max, marks, faceOf }: DayChoice & {
 					>
 						{Number(dayKey.slice(8))}
 					</Text>
-					{dots.length > 0 && <View className="absolute bottom-[3px] flex-row gap-0.5">
-						{dots.map((tone, index) => (
-							<View
-								key={index}
-								className="size-1 rounded-full"
-								style={{ backgroundColor: colours[isChosen ? 'inverse' : tone] }}
-							/>
-						))}
-					</View>}
+					{dots.length > 0 && (
+						<View className="absolute bottom-[3px] flex-row gap-0.5">
+							{dots.map((tone, index) => (
+								<View
+									key={index}
+									className="size-1 rounded-full"
+									style={{
+										backgroundColor: colours[isChosen ? 'inverse' : tone],
+									}}
+								/>
+							))}
+						</View>
+					)}
 				</View>
 			)}
 		</Touchable>

@@ -11,7 +11,11 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export const Icon = memo(function Icon({ icon: Glyph, size = 20, tone = 'foreground' }: Props): ReactNode {
+export const Icon = memo(function Icon({
+	icon: Glyph,
+	size = 20,
+	tone = 'foreground',
+}: Props): ReactNode {
 	const colours = useThemeColours();
 	return (
 		<View aria-hidden>

@@ -2,10 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import {
-	type Narrowing,
-	useDraftAudience,
-} from '@/hooks/entries/use-draft-audience';
+import { type Narrowing, useDraftAudience } from '@/hooks/entries/use-draft-audience';
 import { useEntry, useEntryWrites } from '@/hooks/entries/use-entry';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useNoticePermission } from '@/hooks/notices/use-notice-permission';

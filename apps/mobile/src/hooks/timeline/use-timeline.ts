@@ -17,10 +17,7 @@ import {
 export function useTimeline(until?: string): readonly ShownDay[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const days = useAppSelector((state) => selectDays(state, today, zone));
-	return useMemo(
-		() => (until ? days.slice(placeOfDay(days, until)) : days),
-		[days, until],
-	);
+	return useMemo(() => (until ? days.slice(placeOfDay(days, until)) : days), [days, until]);
 }
 
 /** Unlike the Timeline, a day also shows plans that are still to come. */

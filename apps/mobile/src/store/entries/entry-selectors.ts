@@ -37,7 +37,8 @@ export const selectEntries = createSelector(
 /** Those of the circle on screen, in no order. */
 export const selectSharedEntries = createSelector(
 	[selectEntryGroups, selectCircleId],
-	(groups, circleId) => NONE.concat(...monthsIn(groups, circleId).map((name) => groups.get(name) ?? [])),
+	(groups, circleId) =>
+		NONE.concat(...monthsIn(groups, circleId).map((name) => groups.get(name) ?? [])),
 );
 
 export const selectPrivateEntries = createSelector(

@@ -12,7 +12,7 @@ import { backoffMs } from '@/store/engine/backoff';
 import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
 import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
-import { pathsIn } from './sweep-photos';
+import { selectPhotoPaths } from './sweep-photos';
 
 /** Photos that come into view within this time share one request for their links. */
 const GATHER_MS = 30;
@@ -57,8 +57,11 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 		if (isSealedPhoto(want.path)) await downloadSealed(want, name, url);
 		else await photoFiles.download(name, url);
 		// Meanwhile the account may have been signed out, or the photo taken back and its files swept.
-		const { isWhole, tables } = context.getState().copy;
-		if (!context.isOpen() || (isWhole && !pathsIn(tables).has(serverPathOf(name) ?? '')))
+		const state = context.getState();
+		if (
+			!context.isOpen() ||
+			(state.copy.isWhole && !selectPhotoPaths(state).has(serverPathOf(name) ?? ''))
+		)
 			await photoFiles.remove(name);
 		return (await photoFiles.uriOf(name)) ?? url;
 	}

@@ -1,25 +1,34 @@
 import { sidePhotosOf } from '@journal/core';
+import { createSelector } from '@reduxjs/toolkit';
 
 import type { Cancel } from '@/services/device-services';
-import type { Tables } from '@/store/engine/copy/copy-slice';
+import { storedWhere } from '@/store/engine/copy/group-selector';
 import type { AppStore } from '@/store/store';
 
-export function pathsIn({ entry, reveal }: Tables): Set<string> {
-	return new Set([
-		...[...(entry?.values() ?? [])].flatMap(({ photoPaths }) => photoPaths),
-		...[...(reveal?.values() ?? [])].flatMap(sidePhotosOf).map(({ path }) => path),
-	]);
-}
+/** The path of every photo in the copy. */
+export const selectPhotoPaths = createSelector(
+	[
+		storedWhere('entry', ({ photoPaths }) => photoPaths.length > 0),
+		storedWhere('reveal', (reveal) => sidePhotosOf(reveal).length > 0),
+	],
+	(entries, reveals): ReadonlySet<string> =>
+		new Set([
+			...entries.flatMap(({ photoPaths }) => photoPaths),
+			...reveals.flatMap(sidePhotosOf).map(({ path }) => path),
+		]),
+);
 
 /** Sweeps once the whole copy is there, and again whenever a photo leaves it. */
-export function sweepWithCopy(store: AppStore, sweep: (inRecords: Set<string>) => void): Cancel {
-	let last: { tables: Tables; paths: Set<string> } | undefined;
+export function sweepWithCopy(
+	store: AppStore,
+	sweep: (inRecords: ReadonlySet<string>) => void,
+): Cancel {
+	let last: ReadonlySet<string> | undefined;
 	return store.subscribe(() => {
-		const { tables, isWhole } = store.getState().copy;
-		const isSame = tables.entry === last?.tables.entry && tables.reveal === last?.tables.reveal;
-		if (!isWhole || (last && isSame)) return;
-		const paths = pathsIn(tables);
-		if (!last || [...last.paths].some((path) => !paths.has(path))) sweep(paths);
-		last = { tables, paths };
+		if (!store.getState().copy.isWhole) return;
+		const paths = selectPhotoPaths(store.getState());
+		if (paths === last) return;
+		if (!last || [...last].some((path) => !paths.has(path))) sweep(paths);
+		last = paths;
 	});
 }

@@ -1,19 +1,11 @@
-import type { RecordOf } from '@journal/core';
 import { isLocked, keyIdIn } from '@journal/core/sealing';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { groupSelector } from '@/store/engine/copy/group-selector';
+import { storedWhere } from '@/store/engine/copy/group-selector';
 import { entryDelete } from '@/store/entries/entry-delete';
 import type { RootState } from '@/store/store';
 
-const NONE: readonly never[] = [];
-
-const selectByVisibility = groupSelector(
-	(state) => state.copy.tables.entry ?? NONE,
-	(entry: RecordOf<'entry'>) => (entry.visibility === 'private' ? ['private'] : []),
-);
-const selectStoredPrivate = (state: RootState): readonly RecordOf<'entry'>[] =>
-	selectByVisibility(state).get('private') ?? NONE;
+const selectStoredPrivate = storedWhere('entry', ({ visibility }) => visibility === 'private');
 
 /** Private entries that the server can read: those of 0.1.0, and those of other programs. */
 export const selectPlainEntries = createSelector([selectStoredPrivate], (entries) =>

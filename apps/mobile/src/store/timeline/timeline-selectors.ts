@@ -1,4 +1,11 @@
-import { dayKeyAt, daysOf, daysShowing, earliestFirst, sameDayInEarlierYears, type DayOf } from '@journal/core';
+import {
+	dayKeyAt,
+	daysOf,
+	daysShowing,
+	earliestFirst,
+	sameDayInEarlierYears,
+	type DayOf,
+} from '@journal/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 

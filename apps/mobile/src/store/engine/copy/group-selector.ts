@@ -1,6 +1,11 @@
+import type { RecordKind, RecordOf } from '@journal/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/store/store';
+
+interface Source<Item> {
+	values(): Iterable<Item>;
+}
 
 export type Groups<Item> = ReadonlyMap<string, readonly Item[]>;
 
@@ -18,12 +23,12 @@ function middlesOf<Item>(old: readonly Item[], next: readonly Item[]): [Item[], 
  * around it, and the other groups stay the same arrays, so what is built on them can be kept too.
  */
 export function groupSelector<Item, Params extends unknown[]>(
-	selectItems: (state: RootState, ...params: Params) => { values(): Iterable<Item> },
+	selectItems: (state: RootState, ...params: Params) => Source<Item>,
 	namesOf: (item: Item) => readonly string[],
 ): (state: RootState, ...params: Params) => Groups<Item> {
 	let last: { items: readonly Item[]; groups: Groups<Item> } = { items: [], groups: new Map() };
 
-	function regroup(source: { values(): Iterable<Item> }): Groups<Item> {
+	function regroup(source: Source<Item>): Groups<Item> {
 		const items = [...source.values()];
 		const [gone, come] = middlesOf(last.items, items);
 		const isGone = new Set(gone);
@@ -43,4 +48,17 @@ export function groupSelector<Item, Params extends unknown[]>(
 
 	const groupsOf = weakMapMemoize(regroup);
 	return (state, ...params) => groupsOf(selectItems(state, ...params));
+}
+
+/** The stored records of a kind that pass a test. It is the same array until one of them changes. */
+export function storedWhere<Kind extends RecordKind>(
+	kind: Kind,
+	isWanted: (record: RecordOf<Kind>) => boolean,
+): (state: RootState) => readonly RecordOf<Kind>[] {
+	const none: RecordOf<Kind>[] = [];
+	const selectGroups = groupSelector(
+		(state): Source<RecordOf<Kind>> => state.copy.tables[kind] ?? none,
+		(record) => (isWanted(record) ? ['wanted'] : []),
+	);
+	return (state) => selectGroups(state).get('wanted') ?? none;
 }
