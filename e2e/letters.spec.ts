@@ -73,7 +73,7 @@ test('a surprise and a letter wait unseen, and arrive as envelopes on their days
 	await b.open('/letters');
 	await expect(shown(b.page, 'Words for a day to come')).toBeVisible();
 	await review(b.page, 'letter-4-empty');
-	await button(page, 'Open it with the plan').click();
+	await button(page, 'Move it too').click();
 	await button(page, /^Your surprise/).click();
 	await expect(shown(page, 'boathouse')).toBeVisible();
 	await review(page, 'letter-5-waiting');

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAuthors } from '@/hooks/circles/use-authors';
+import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
@@ -32,10 +33,11 @@ export function useLetterTitle(letter: ShownLetter): string {
 
 function Opens({ letter }: Props): ReactNode {
 	const when = momentLabel(letter, useToday(), useTimeZone());
-	return <Text variant="caption">Opens {when}</Text>;
+	const isClosed = useCouple().openCircleId !== letter.circleId;
+	return <Text variant="caption">{isClosed ? 'It never opened' : `Opens ${when}`}</Text>;
 }
 
-/** It shows no words until the envelope is opened, to its author either: they may be showing the screen. */
+/** It shows no words of a letter that is still in its envelope, or that waits: the partner may be looking. */
 function LetterFace({ letter, caption }: Props): ReactNode {
 	const { authorId, openedAt, isNew, isPending, text } = letter;
 	const tone = useAuthors().find(({ id }) => id === authorId)?.role;

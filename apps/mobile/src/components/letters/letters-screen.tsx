@@ -40,7 +40,12 @@ function Drafts(): ReactNode {
 				icon={PenLine}
 				title={`Continue your ${letterNoun(draft)}`}
 				detail="A draft, not sealed yet"
-				onPress={() => router.push({ pathname: '/write-letter', params: { draft: key } })}
+				onPress={() =>
+					router.push({
+						pathname: '/write-letter',
+						params: { draft: key.slice(LETTER_DRAFTS.length) },
+					})
+				}
 			/>
 		);
 	});

@@ -31,7 +31,7 @@ export function OpeningDaySheet({ value, onChange, onClose }: Props): ReactNode 
 	}
 
 	return (
-		<Sheet isOpen onClose={onClose} title="When does it open?">
+		<Sheet isOpen onClose={onClose} title="Which morning?">
 			{anniversaries.length > 0 && (
 				<View className="flex-row flex-wrap gap-x-2">
 					{anniversaries.map((one) => (

@@ -38,7 +38,7 @@ export function PlanChangeNotice({ letter }: { readonly letter: ShownLetter }): 
 			{start && (
 				<Button
 					size="sm"
-					label={hasStarted ? 'Open it now' : `Open it with the ${subject}`}
+					label={hasStarted ? 'Open it now' : 'Move it too'}
 					onPress={save(start)}
 				/>
 			)}

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useEvent } from '@/hooks/events/use-event';
 import { useReadState, type ReadState } from '@/hooks/use-read-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
-import { selectEvents } from '@/store/events/event-selectors';
 import {
 	LETTER_DRAFTS,
 	letterDraftSchema,
@@ -23,13 +23,13 @@ export function useLetterStart(): { start: LetterStart | undefined; read: ReadSt
 	const { id, day, event: eventId, draft } = useLocalSearchParams<Params>();
 	const [runtime, today, { openCircleId }] = [useRuntime(), useToday(), useCouple()];
 	const letter = useAppSelector((state) => selectLetters(state).get(id ?? ''));
-	const event = useAppSelector((state) => selectEvents(state).get(eventId ?? ''));
+	const { event } = useEvent(eventId ?? '');
 	const read = useReadState((id && !letter) || (eventId && !event) ? 'item' : null);
 
 	function find(): LetterStart | undefined {
 		if (letter) return startOfEdit(letter);
 		if (id ?? draft) {
-			const key = draft ?? LETTER_DRAFTS + id;
+			const key = LETTER_DRAFTS + (draft ?? id);
 			const stored = runtime.account().drafts.get(key, letterDraftSchema);
 			return stored && { key, initial: { ...stored, text: '' } };
 		}

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { invalid } from '@/store/engine/app-error';
 import { baseSchema } from '@/store/engine/outbox/stored-write';
 import { editable } from '@/store/engine/outbox/write-kind';
-import { selectEvents } from '@/store/events/event-selectors';
+import { eventView, selectEvents } from '@/store/events/event-selectors';
 import type { Runtime } from '@/store/runtime';
 
 import { selectLetters, type ShownLetter } from './letter-selectors';
@@ -84,7 +84,8 @@ export async function saveLetterDraft(
 	const state = store.getState();
 	const found = draft.edit && selectLetters(state).get(draft.edit.id);
 	const letter = found?.openedAt === null ? found : undefined;
-	const content = currentContent(draft, letter, selectEvents(state).get(draft.eventId ?? ''));
+	const event = selectEvents(state).get(draft.eventId ?? '');
+	const content = currentContent(draft, letter, event && eventView(event));
 	const opensAt = Date.parse(instantOfMoment(content, state.session.timeZone));
 	if (opensAt <= services.clock.now() && !(letter && keepsOccasion(draft)))
 		throw invalid('That time has passed. Choose a later day.');

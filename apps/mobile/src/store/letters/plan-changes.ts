@@ -2,7 +2,7 @@ import { instantOfMoment, startOfEvent, type Moment } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectCouple } from '@/store/circles/couple';
-import { selectEvents } from '@/store/events/event-selectors';
+import { eventView, selectEvents } from '@/store/events/event-selectors';
 import type { RootState } from '@/store/store';
 
 import { selectWaitingLetters } from './letter-selectors';
@@ -25,7 +25,7 @@ export const selectPlanChanges = createSelector(
 		for (const letter of isKnown ? letters : []) {
 			if (letter.eventId === null) continue;
 			const event = events.get(letter.eventId);
-			const start = event && startOfEvent(event, letter.opensOn);
+			const start = event && startOfEvent(eventView(event), letter.opensOn);
 			if (!start) changes.set(letter.id, { kind: 'deleted' });
 			else if (instantOfMoment(start, zone) < instantOfMoment(letter, zone))
 				changes.set(letter.id, { kind: 'earlier', start });
