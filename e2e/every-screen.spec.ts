@@ -205,6 +205,16 @@ tour(['event/[id]', 'roulette'], async ({ couple: { a, b } }) => {
 	await review(page, 'f8-verdict');
 });
 
+tour(['ideas'], async ({ couple: { a, b } }) => {
+	const { page } = a;
+	const body = { title: TITLE, notes: OTHER_SCRIPTS };
+	await b.call('putIdea', { params: { id: crypto.randomUUID() }, body });
+	await a.open('/ideas');
+	await see(page, TITLE, 'f9-ideas');
+	await peek(page, 'Add an idea', 'New idea', 'f9-new-idea');
+	await peek(page, 'Draw one', 'How about…', 'f9-drawn-idea');
+});
+
 tour(['(tabs)/mood', '(tabs)/insights', 'insight/[id]', 'premium'], async ({ couple, server }) => {
 	const { a, b } = couple;
 	const { page } = a;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { shiftDay, type CoupleEvent, type EventBody } from '@journal/core';
 import type { Person } from '@journal/server/test/test-server';
+import type { Locator, Page } from '@playwright/test';
 
 import { utcToday } from './journal';
 
@@ -16,4 +17,8 @@ export function addEvent(who: Person, body: Partial<EventBody>): Promise<CoupleE
 		params: { id: randomUUID() },
 		body: { kind: 'date_plan', title: 'Sample plan', date: inDays(5), ...body },
 	});
+}
+
+export function verdict(page: Page): Locator {
+	return page.getByRole('alert').filter({ hasText: /organises?!/ });
 }

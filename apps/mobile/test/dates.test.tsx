@@ -66,7 +66,7 @@ test('an edit made offline survives the partner’s spin, and the spin survives 
 	const { organiserId } = await b.call('spinEvent', { params: plan });
 
 	device.setOnline(true);
-	await screen.findByText('Chosen by the wheel');
+	await screen.findByText('The wheel has spun');
 	await waitFor(async () =>
 		expect(await agendaOf(b)).toMatchObject([{ notes: 'Wear boots', organiserId }]),
 	);

@@ -1,11 +1,13 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Dices from 'lucide-react-native/icons/dices';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openRoulette } from '@/components/events/event-links';
+import { ideasPath, openRoulette } from '@/components/events/event-links';
 import { openLetters } from '@/components/letters/letter-links';
 import { CountBadge, withCount } from '@/components/ui/badge';
 import type { Action } from '@/components/ui/button';
@@ -50,6 +52,7 @@ export function DatesShortcuts({ onCalendar }: { readonly onCalendar: () => void
 	return (
 		<Card className="flex-row px-1 py-0">
 			<Shortcut icon={Dices} label="Roulette" onPress={openRoulette} />
+			<Shortcut icon={Lightbulb} label="Ideas" onPress={() => router.push(ideasPath())} />
 			<Shortcut icon={Mail} label="Letters" count={letters} onPress={openLetters} />
 			<Shortcut icon={CalendarDays} label="Calendar" onPress={onCalendar} />
 		</Card>

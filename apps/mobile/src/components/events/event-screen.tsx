@@ -20,6 +20,7 @@ import { EventSheet } from '@/components/events/event-sheet';
 import { Afterwards, WriteMemoryButton } from '@/components/events/occasions/afterwards';
 import { LookBack } from '@/components/events/occasions/look-back';
 import { MilestoneLetters } from '@/components/events/occasions/milestone-letters';
+import { BlankPlanCard } from '@/components/events/organiser-steps';
 import { PlanAgain } from '@/components/events/plan-again';
 import { InnerPage } from '@/components/layout/inner-page';
 import { EventLetters } from '@/components/letters/event-letters';
@@ -83,6 +84,7 @@ function Story({ occurrence, canEdit }: StoryProps): ReactNode {
 			) : (
 				<EventLetters occurrence={occurrence} />
 			)}
+			{!isOver && canEdit && <BlankPlanCard plan={occurrence} />}
 			{isOver && <Afterwards occurrence={occurrence} />}
 			{isOver && kind === 'date_plan' && canEdit && <PlanAgain occurrence={occurrence} />}
 			{kind === 'anniversary' && occursOn <= today && <LookBack dayKey={occursOn} />}
@@ -92,9 +94,11 @@ function Story({ occurrence, canEdit }: StoryProps): ReactNode {
 
 function NextStep({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { id, kind, organiserId, spin } = occurrence;
-	const today = useToday();
+	const [today, zone] = [useToday(), useTimeZone()];
 	if (hasPassed(occurrence, today)) return <WriteMemoryButton occurrence={occurrence} />;
 	if (kind !== 'date_plan' || organiserId || spin) return null;
+	// A yearly plan is spun for its next date only.
+	if (nextOccurrence(occurrence, today, zone)?.years !== occurrence.years) return null;
 	return <Button icon={Dices} label="Let the wheel decide" onPress={() => openRoulette(id)} />;
 }
 

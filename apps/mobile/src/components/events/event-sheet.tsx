@@ -11,8 +11,10 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useIsSpinHidden } from '@/hooks/events/use-event';
 import { useEventForm, type EventForm, type FormSource } from '@/hooks/events/use-event-form';
 import { haptics } from '@/services/haptics';
+import { isBlankPlan } from '@/store/events/spin-first';
 
 const KINDS = [
 	{ value: 'date_plan', label: 'Plan' },
@@ -26,16 +28,15 @@ function DraftNote({ form }: { readonly form: EventForm }): ReactNode {
 }
 
 interface Props extends FormSource {
-	/** A plan for the wheel: it asks for neither a kind nor an organiser. */
-	readonly isForRoulette?: boolean;
 	readonly onSaved?: (id: string) => void;
 	/** Closing keeps the draft, so it needs no question. */
 	readonly onClose: () => void;
 }
 
-export function EventSheet({ isForRoulette, onSaved, onClose, ...source }: Props): ReactNode {
+export function EventSheet({ onSaved, onClose, ...source }: Props): ReactNode {
 	const form = useEventForm(source);
 	const { fields, errors, change } = form;
+	const isSpinHidden = useIsSpinHidden(source.event?.id ?? '');
 	const isAnniversary = fields.kind === 'anniversary';
 
 	function changeKind(kind: EventKind): void {
@@ -62,26 +63,24 @@ export function EventSheet({ isForRoulette, onSaved, onClose, ...source }: Props
 			onClose={onClose}
 		>
 			<DraftNote form={form} />
-			{!isForRoulette && (
-				<Segmented label="Kind" options={KINDS} value={fields.kind} onChange={changeKind} />
-			)}
+			<Segmented label="Kind" options={KINDS} value={fields.kind} onChange={changeKind} />
 			<TextField
 				label="Title"
 				placeholder={isAnniversary ? 'The day we met' : 'Dinner somewhere new'}
 				value={fields.title}
 				error={errors.title}
 				onChangeText={(title) => change({ title })}
+				selectTextOnFocus={isBlankPlan(fields)}
 				returnKeyType="done"
 				className="font-writing"
 			/>
 			<WhenFields fields={fields} onChange={change} />
-			{!isForRoulette && (
-				<KindFields
-					fields={fields}
-					onChange={change}
-					wasSpun={Boolean(source.event?.spin)}
-				/>
-			)}
+			<KindFields
+				fields={fields}
+				onChange={change}
+				wasSpun={form.wasSpun}
+				isSpinHidden={isSpinHidden}
+			/>
 			<TextField
 				multiline
 				label="Notes"

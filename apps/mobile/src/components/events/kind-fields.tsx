@@ -9,9 +9,10 @@ import { useCouple } from '@/hooks/circles/use-couple';
 
 interface Props extends FieldsProps {
 	readonly wasSpun: boolean;
+	readonly isSpinHidden: boolean;
 }
 
-function OrganiserField({ fields, onChange, wasSpun }: Props): ReactNode {
+function OrganiserField({ fields, onChange, wasSpun, isSpinHidden }: Props): ReactNode {
 	const { me, partner } = useCouple();
 	const choices = [
 		...(wasSpun ? [] : [{ id: null, name: 'Decide later' }]),
@@ -24,7 +25,7 @@ function OrganiserField({ fields, onChange, wasSpun }: Props): ReactNode {
 				Organiser
 			</Text>
 			<View className="flex-row flex-wrap gap-x-2">
-				{choices.map(({ id, name }) => (
+				{(isSpinHidden ? [] : choices).map(({ id, name }) => (
 					<Chip
 						key={id ?? name}
 						label={name}
@@ -35,7 +36,9 @@ function OrganiserField({ fields, onChange, wasSpun }: Props): ReactNode {
 			</View>
 			{wasSpun && (
 				<Text variant="caption" className="px-1">
-					The wheel has chosen. If you change it, the plan will say so.
+					{isSpinHidden
+						? 'The wheel has spun. Watch it to see who.'
+						: 'The wheel has chosen. If you change it, the plan will say so.'}
 				</Text>
 			)}
 		</View>

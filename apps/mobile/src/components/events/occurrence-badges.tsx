@@ -6,17 +6,14 @@ import { View } from 'react-native';
 
 import { Badge, PendingMark } from '@/components/ui/badge';
 import { useMember } from '@/hooks/circles/use-member';
-import { useIsEventPending } from '@/hooks/events/use-event';
-import { useAppSelector } from '@/hooks/use-runtime';
-import { selectSpinsToWatch } from '@/store/events/event-selectors';
+import { useIsEventPending, useIsSpinHidden } from '@/hooks/events/use-event';
 import { organiserLabel, yearsLabel } from '@/utils/event-labels';
 
 export function OccurrenceBadges({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { id, kind, organiserId } = occurrence;
 	const member = useMember();
 	const isPending = useIsEventPending(id);
-	// The partner's spin is not given away before it has been watched.
-	const isUnseen = useAppSelector(selectSpinsToWatch).some(({ eventId }) => eventId === id);
+	const isUnseen = useIsSpinHidden(id);
 	const organiser = organiserId && !isUnseen ? member(organiserId) : null;
 	if (kind === 'date_plan' && !organiser && !isUnseen && !isPending) return null;
 

@@ -1,7 +1,8 @@
+import type { SpinRecord } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openRoulette } from '@/components/events/event-links';
+import { watchSpin } from '@/components/events/event-links';
 import { WheelFace } from '@/components/events/roulette/wheel-face';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -10,14 +11,10 @@ import { useMember } from '@/hooks/circles/use-member';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
 
-/** The oldest spin that waits to be watched. The others follow it in turn. */
-export function UnseenSpin(): ReactNode {
+export function SpinToWatch({ spin }: { readonly spin: SpinRecord }): ReactNode {
 	const member = useMember();
-	const spin = useAppSelector(selectSpinsToWatch).at(-1);
-	if (!spin) return null;
-
 	return (
-		<Card className="flex-row items-center gap-3" onPress={() => openRoulette(spin.eventId)}>
+		<Card className="flex-row items-center gap-3" onPress={() => watchSpin(spin)}>
 			<WheelFace odds={spin.odds} size={44} isPlain />
 			<View className="flex-1">
 				<Text variant="label">{member(spin.spunBy).name} spun the wheel</Text>
@@ -30,4 +27,10 @@ export function UnseenSpin(): ReactNode {
 			</View>
 		</Card>
 	);
+}
+
+/** The oldest spin that waits to be watched. The others follow it in turn. */
+export function UnseenSpin(): ReactNode {
+	const spin = useAppSelector(selectSpinsToWatch).at(-1);
+	return spin ? <SpinToWatch spin={spin} /> : null;
 }

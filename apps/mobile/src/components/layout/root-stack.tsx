@@ -25,6 +25,7 @@ const JOURNAL_SCREENS = [
 	'ask',
 	'event/[id]',
 	'roulette',
+	'ideas',
 	'letters',
 	'letter/[id]',
 	'write-letter',

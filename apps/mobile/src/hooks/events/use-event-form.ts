@@ -4,6 +4,8 @@ import {
 	fieldsOf,
 	isSame,
 	mergeEvent,
+	organisedIn,
+	yearToSpin,
 	type EventFields,
 } from '@journal/core';
 import { useState } from 'react';
@@ -12,7 +14,7 @@ import { z } from 'zod';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useDraft } from '@/hooks/use-draft';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import type { Write } from '@/store/engine/outbox/write-kind';
 import type { EventView } from '@/store/events/event-selectors';
 import type { EventEdit } from '@/store/events/event-writes';
@@ -35,12 +37,14 @@ export interface FormSource {
 	readonly event?: EventView;
 	/** A refused edit to take up again. */
 	readonly refused?: Write<EventEdit>;
+	/** For a new event. Its date also takes the place of a draft's. */
 	readonly preset?: Partial<EventFields>;
 }
 
 export interface EventForm extends Pick<FormValue, 'fields' | 'wasMerged'> {
 	/** The event was deleted during this edit, so saving makes a new one. */
 	readonly wasDeleted: boolean;
+	readonly wasSpun: boolean;
 	readonly errors: Readonly<Partial<Record<keyof EventFields, string>>>;
 	readonly saveError: string | null;
 	readonly isRestored: boolean;
@@ -85,12 +89,16 @@ function followEvent(value: FormValue, event: EventView | undefined): FormValue 
 }
 
 export function useEventForm(source: FormSource): EventForm {
-	const { draftKey, event, refused } = source;
-	const runtime = useRuntime();
-	const draft = useDraft(draftKey, formSchema, startingValue(source, useToday()));
+	const { draftKey, refused, preset } = source;
+	const [runtime, today, zone] = [useRuntime(), useToday(), useTimeZone()];
+	const event = source.event && organisedIn(source.event, yearToSpin(source.event, today, zone));
+	const draft = useDraft(draftKey, formSchema, startingValue({ ...source, event }, today));
+	// Until the first change, which stores it with the draft.
+	const [askedDay, setAskedDay] = useState(preset?.date ? { date: preset.date } : undefined);
 	const { run, isBusy, error } = useAttempt();
 	const [wasTried, setWasTried] = useState(false);
-	const { fields, before, wasMerged } = followEvent(draft.value, event);
+	const { before, wasMerged, ...value } = followEvent(draft.value, event);
+	const fields = { ...value.fields, ...askedDay };
 
 	function save(onSaved: (id: string) => void): void {
 		setWasTried(true);
@@ -110,16 +118,19 @@ export function useEventForm(source: FormSource): EventForm {
 		fields,
 		wasMerged,
 		wasDeleted: !event && (before !== null || refused?.refusal?.code === 'deleted'),
+		wasSpun: Boolean(event?.spin),
 		errors,
 		// The title can be scrolled out of view, where its error would make Save seem dead.
 		saveError: error ?? (errors.title ? 'Check the title above.' : null),
 		isRestored: draft.isRestored,
 		isSaving: isBusy,
-		change: (next) =>
-			draft.setValue((value) => {
-				const now = followEvent(value, event);
-				return { ...now, fields: { ...now.fields, ...next } };
-			}),
+		change(next) {
+			setAskedDay(undefined);
+			draft.setValue((stored) => {
+				const now = followEvent(stored, event);
+				return { ...now, fields: { ...now.fields, ...askedDay, ...next } };
+			});
+		},
 		discard: draft.discard,
 		save,
 	};

@@ -1,18 +1,27 @@
-import { rouletteOdds, ROUTES, type Odds, type Spin } from '@journal/core';
+import {
+	nextOccurrence,
+	rouletteOdds,
+	ROUTES,
+	type Occurrence,
+	type Odds,
+	type Spin,
+	type SpinRecord,
+} from '@journal/core';
 import { useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useSendNow } from '@/hooks/outbox/use-send-now';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
-import { selectSpins } from '@/store/events/event-selectors';
-import { eventItem } from '@/store/events/event-writes';
+import { selectEvents, selectSpins, selectSpinsToWatch } from '@/store/events/event-selectors';
+import { eventItem, spinSeen } from '@/store/events/event-writes';
+import { planForSlot, type Slot } from '@/store/events/spin-first';
 
 import { useEvent } from './use-event';
 
 /** The odds of the circle's next spin. */
-export function useNextOdds(): Odds {
+function useNextOdds(): Odds {
 	const { circle } = useCouple();
 	const [creator, joiner] = circle?.members ?? [];
 	return rouletteOdds(
@@ -21,9 +30,28 @@ export function useNextOdds(): Odds {
 	);
 }
 
+/** A spin that cannot be noted as watched merely waits to be watched again. */
+export function useMarkSpinSeen(): (eventId: string) => void {
+	const runtime = useRuntime();
+	return (id) =>
+		void runtime
+			.account()
+			.enqueue(spinSeen, { id })
+			.catch(() => undefined);
+}
+
+/** What is on the wheel: a plan, perhaps with one of its past spins, or only roughly when. */
+export interface SpinTarget {
+	readonly eventId?: string;
+	readonly spinId?: string;
+	readonly slot?: Slot;
+}
+
 export interface PlanSpin {
-	/** Undefined while the plan loads. */
+	/** Undefined while the plan loads, and before a slot has one. */
 	readonly title: string | undefined;
+	/** The plan's next date, unless the spin is for an earlier one. */
+	readonly coming: Occurrence | undefined;
 	/** Why there is nothing to spin for or to watch. */
 	readonly problem: string | null;
 	readonly odds: Odds;
@@ -31,54 +59,74 @@ export interface PlanSpin {
 	readonly spin: Spin | undefined;
 	/** Who organises it now, which a change by hand may have made someone else. */
 	readonly organiserId: string | null;
+	/** An earlier spin, whose result these odds would give away. */
+	readonly toWatchFirst: SpinRecord | undefined;
+	/** The slot turned out to have had its spin. */
+	readonly isRepeat: boolean;
 	readonly isAsking: boolean;
 	readonly error: string | null;
+	/** Replaces `organiserId`, and is refused if that has changed. */
 	ask(): void;
 	markSeen(): void;
 }
 
-export function usePlanSpin(id: string): PlanSpin {
-	const runtime = useRuntime();
+export function usePlanSpin({ eventId, spinId, slot }: SpinTarget): PlanSpin {
+	const [runtime, today, zone] = [useRuntime(), useToday(), useTimeZone()];
 	const { openCircleId } = useCouple();
-	const { event, isGone, error: readError } = useEvent(id);
-	const record = useAppSelector((state) => selectSpins(state).get(id));
-	const sendNow = useSendNow();
+	const [found, setFound] = useState<{ id: string; isRepeat: boolean }>();
+	const id = eventId ?? found?.id ?? '';
+	const { event, error: readError } = useEvent(id);
+	const record = useAppSelector((state) => selectSpins(state).get(spinId ?? id));
+	const toWatch = useAppSelector(selectSpinsToWatch);
+	const markSpinSeen = useMarkSpinSeen();
 	const { run, isBusy, error } = useAttempt();
 	const nextOdds = useNextOdds();
 	// The circle's odds turn over as soon as the server has spun, maybe before its answer is here.
 	const [askedOdds, setAskedOdds] = useState(nextOdds);
-	const spin = event?.spin ?? record;
+	const next = event && nextOccurrence(event, today, zone);
+	const plan = next ?? event;
+	const spin = spinId || !plan ? record : (plan.spin ?? undefined);
+	const isCurrent = plan !== undefined && plan.spin?.year === spin?.year;
+	const organiserId = (isCurrent ? plan : spin)?.organiserId ?? null;
+	const isEarlier = ({ spunAt }: Spin): boolean => !spin || spunAt < spin.spunAt;
 
 	function problem(): string | null {
-		if (spin) return null;
-		if (isGone) return 'That plan isn’t here any more.';
+		if (spin || !id) return null;
 		if (event?.kind === 'anniversary') return 'The roulette is for plans, not anniversaries.';
 		return readError?.code === 'unreachable'
 			? 'Needs a connection'
 			: (readError?.message ?? null);
 	}
 
+	async function planToSpin(): Promise<string> {
+		if (!slot) return id;
+		const planId = await planForSlot(runtime, openCircleId ?? '', slot);
+		const made = selectEvents(runtime.store.getState()).get(planId);
+		setFound({ id: planId, isRepeat: Boolean(made?.spin) });
+		return planId;
+	}
+
 	return {
 		title: event?.title ?? record?.title,
+		coming: isCurrent ? next : undefined,
 		problem: problem(),
 		odds: spin?.odds ?? (isBusy ? askedOdds : nextOdds),
 		spin,
-		organiserId: event?.spin ? event.organiserId : (spin?.organiserId ?? null),
+		organiserId,
+		toWatchFirst: isBusy || (found && spin) ? undefined : toWatch.filter(isEarlier).at(-1),
+		isRepeat: found?.isRepeat ?? false,
 		isAsking: isBusy,
 		error: spin ? null : error,
 		ask: () =>
 			void run(async () => {
 				setAskedOdds(nextOdds);
-				await whenItemSent(runtime, eventItem(id));
-				await sendNow(ROUTES.spinEvent, {
-					params: { id },
-					body: { circleId: openCircleId },
-				});
+				const params = { id: await planToSpin() };
+				await whenItemSent(runtime, eventItem(params.id));
+				const body = { circleId: openCircleId, replaces: organiserId };
+				await runtime.account().sendNow(ROUTES.spinEvent, { params, body });
 			}),
 		markSeen() {
-			if (record?.isSeen !== false) return;
-			// Offline, it merely waits to be watched again.
-			sendNow(ROUTES.markSpinSeen, { params: { id } }).catch(() => undefined);
+			if (toWatch.some((unseen) => unseen.eventId === id)) markSpinSeen(id);
 		},
 	};
 }

@@ -33,12 +33,14 @@ export interface WheelCue {
 	readonly isWaiting: boolean;
 	/** The server's answer, as the point of the wheel to stop on. */
 	readonly angle: number | undefined;
+	/** Goes straight to the answer. */
+	readonly isSkipped: boolean;
 	readonly onStopped: () => void;
 }
 
 /** Turns while it waits, then slows onto the answer. Frames run on the UI thread, without React. */
-export function useWheelMotion({ isWaiting, angle, onStopped }: WheelCue): WheelMotion {
-	const isReduced = useReducedMotion();
+export function useWheelMotion({ isWaiting, angle, isSkipped, onStopped }: WheelCue): WheelMotion {
+	const isReduced = useReducedMotion() || isSkipped;
 	const rotation = useSharedValue(0);
 	const direction = useSharedValue(1);
 	const flap = useSharedValue(0);

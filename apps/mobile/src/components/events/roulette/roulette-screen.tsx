@@ -1,61 +1,46 @@
-import { excerptOf } from '@journal/core';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 
-import { EventSheet } from '@/components/events/event-sheet';
-import { OddsLegend } from '@/components/events/roulette/odds-legend';
 import { SpinHistory } from '@/components/events/roulette/spin-history';
 import { SpinView } from '@/components/events/roulette/spin-view';
-import { Wheel } from '@/components/events/roulette/wheel';
+import { TargetChips, weekendSlot } from '@/components/events/roulette/target-chips';
 import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Banner } from '@/components/ui/banner';
 import { LoadingState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { eventDraftKey } from '@/hooks/events/use-event-form';
+import { useEvent } from '@/hooks/events/use-event';
 import { useUpcoming } from '@/hooks/events/use-events';
-import { useNextOdds } from '@/hooks/events/use-roulette';
+import type { SpinTarget } from '@/hooks/events/use-roulette';
 import { useReadState } from '@/hooks/use-read-state';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { useToday } from '@/hooks/use-today';
+import { selectSpins } from '@/store/events/event-selectors';
+import { isBlankPlan } from '@/store/events/spin-first';
 
-const CHIP_LETTERS = 24;
+/** How many of the soonest dates are looked through for plans to spin for. */
+const DATES_AHEAD = 30;
 
-function NothingToSpin({ onPlan }: { readonly onPlan: () => void }): ReactNode {
-	const odds = useNextOdds();
-	return (
-		<View className="gap-4">
-			<Text tone="muted" className="text-center">
-				Make a plan, and the wheel picks who organises.
-			</Text>
-			<Wheel
-				odds={odds}
-				isWaiting={false}
-				angle={undefined}
-				isStopped={false}
-				onSpin={onPlan}
-				onStopped={onPlan}
-			/>
-			<OddsLegend odds={odds} />
-			<Button label="Make a plan" onPress={onPlan} />
-		</View>
-	);
-}
-
-export function RouletteScreen({ eventId }: { readonly eventId?: string }): ReactNode {
+export function RouletteScreen(asked: Omit<SpinTarget, 'slot'>): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
 	const { isLoading } = useReadState('list');
-	const [chosenId, setChosenId] = useState(eventId);
-	const [revealedId, setRevealedId] = useState<string>();
-	const [isPlanning, setIsPlanning] = useState(false);
-	const plans = useUpcoming().filter(
-		({ id, kind, organiserId, spin }) =>
-			id === chosenId || (kind === 'date_plan' && !organiserId && !spin),
+	const today = useToday();
+	const [chosen, setChosen] = useState<SpinTarget | undefined>(asked.eventId ? asked : undefined);
+	const [isFixed, setIsFixed] = useState(asked.eventId !== undefined);
+	const chosenId = chosen?.eventId ?? '';
+	const hasSpin = useAppSelector((state) => selectSpins(state).has(chosenId));
+	const isGone = useEvent(chosenId).isGone && chosenId !== '' && !hasSpin;
+	const plans = useUpcoming(DATES_AHEAD).filter(
+		(plan) =>
+			plan.id === chosenId ||
+			(plan.kind === 'date_plan' && !plan.organiserId && !plan.spin && !isBlankPlan(plan)),
 	);
-	const canChoose = !isReadOnly && eventId === undefined;
+	const weekend: SpinTarget | undefined = isReadOnly ? undefined : { slot: weekendSlot(today) };
 	// The soonest plan is chosen once, and stays on the wheel after it has its organiser.
-	if (canChoose && chosenId === undefined && plans[0]) setChosenId(plans[0].id);
+	if (!chosen && weekend && (plans[0] || !isLoading))
+		setChosen(plans[0] ? { eventId: plans[0].id } : weekend);
+	if (isGone && isFixed) setIsFixed(false);
+	const target = isGone ? weekend : chosen;
 
 	if (circleId === null) {
 		return (
@@ -67,43 +52,15 @@ export function RouletteScreen({ eventId }: { readonly eventId?: string }): Reac
 
 	return (
 		<InnerPage barTitle="Whose turn?">
-			{canChoose && plans.length > 0 && (
-				<ScrollView
-					horizontal
-					showsHorizontalScrollIndicator={false}
-					className="-mx-4 -mt-1 -mb-2 grow-0"
-					contentContainerClassName="gap-2 px-4"
-				>
-					<Chip icon={Plus} label="New plan" onPress={() => setIsPlanning(true)} />
-					{plans.map(({ id, title }) => (
-						<Chip
-							key={id}
-							label={excerptOf(title, CHIP_LETTERS)}
-							isSelected={id === chosenId}
-							onPress={() => setChosenId(id)}
-						/>
-					))}
-				</ScrollView>
+			{isGone && <Banner icon={CalendarX} message="That plan isn’t here any more." />}
+			{target && !isFixed && !isReadOnly && (
+				<TargetChips plans={plans} target={target} onChange={setChosen} />
 			)}
-			{chosenId && (
-				<SpinView
-					key={chosenId}
-					eventId={chosenId}
-					onRevealed={() => setRevealedId(chosenId)}
-				/>
-			)}
-			{!chosenId && isLoading && <LoadingState />}
-			{!chosenId && !isLoading && canChoose && (
-				<NothingToSpin onPlan={() => setIsPlanning(true)} />
-			)}
-			<SpinHistory hiddenId={revealedId === chosenId ? undefined : chosenId} />
-			{isPlanning && (
-				<EventSheet
-					isForRoulette
-					draftKey={eventDraftKey(`${circleId}:roulette`)}
-					onSaved={setChosenId}
-					onClose={() => setIsPlanning(false)}
-				/>
+			{!target && isLoading && <LoadingState />}
+			{target ? (
+				<SpinView key={target.eventId ?? target.slot?.key} {...target} />
+			) : (
+				<SpinHistory />
 			)}
 		</InnerPage>
 	);

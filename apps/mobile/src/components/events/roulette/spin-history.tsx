@@ -3,7 +3,7 @@ import Dices from 'lucide-react-native/icons/dices';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openRoulette } from '@/components/events/event-links';
+import { watchSpin } from '@/components/events/event-links';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -26,7 +26,7 @@ function SpinRow({ spin }: { readonly spin: SpinRecord }): ReactNode {
 	const turn = chosen.isMe ? 'Your turn' : `${chosen.name}’s turn`;
 	return (
 		<Touchable
-			onPress={() => openRoulette(spin.eventId)}
+			onPress={() => watchSpin(spin)}
 			className="flex-row items-center gap-3 px-4 py-3"
 		>
 			{spin.isSeen ? (
@@ -52,10 +52,10 @@ function SpinRow({ spin }: { readonly spin: SpinRecord }): ReactNode {
 	);
 }
 
-/** `hiddenId` is the plan on the wheel, whose result must not show before the wheel stops. */
-export function SpinHistory({ hiddenId }: { readonly hiddenId?: string }): ReactNode {
+/** `hiddenAt` is the time of the spin on the wheel, whose result must not show before the wheel stops. */
+export function SpinHistory({ hiddenAt }: { readonly hiddenAt?: string }): ReactNode {
 	const [count, setCount] = useState(SHOWN_A_STEP);
-	const spins = useAppSelector(selectSpinHistory).filter(({ eventId }) => eventId !== hiddenId);
+	const spins = useAppSelector(selectSpinHistory).filter(({ spunAt }) => spunAt !== hiddenAt);
 	const shown = spins.slice(0, count);
 
 	return (
@@ -63,7 +63,7 @@ export function SpinHistory({ hiddenId }: { readonly hiddenId?: string }): React
 			{shown.length > 0 ? (
 				<RowGroup>
 					{shown.map((spin) => (
-						<SpinRow key={spin.eventId} spin={spin} />
+						<SpinRow key={spin.id} spin={spin} />
 					))}
 				</RowGroup>
 			) : (
