@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { forEachShape, mergeable, type Arg } from './compiled';
 import type { ChangeRow, Db } from './tables';
 
 export type Change = Pick<ChangeRow, 'user_id' | 'kind' | 'record_id'>;
 
-const CHANGES_PER_INSERT = 500;
+const CHANGES_PER_INSERT = 50;
 
 /** In epoch milliseconds. */
 export function timeOfStamp(stamp: string): number {
@@ -17,22 +18,38 @@ export function keyOfChange({ user_id, kind, record_id }: Change): string {
 	return `${user_id} ${kind} ${record_id}`;
 }
 
+interface Insert {
+	/** A user's first change is one step past their latest position, the second two, and so on. */
+	readonly changes: readonly (Change & { readonly step: number })[];
+	readonly stamp: string;
+}
+
+const insertChanges = forEachShape((length: number) =>
+	mergeable((_, arg: Arg<Insert>) => {
+		const values = Array.from({ length }, (_, at) => {
+			const of = (name: keyof Change | 'step') => arg(({ changes }) => changes[at]?.[name]);
+			return sql`(${sql.lit(at)}, cast(${of('step')} as integer),
+				${of('user_id')}, ${of('kind')}, ${of('record_id')})`;
+		});
+		return sql<Change>`
+			with added (at, step, owner, kind, record_id) as (values ${sql.join(values)})
+			insert into changes (user_id, position, stamp, kind, record_id)
+			select owner, (select coalesce(max(position), 0) from changes where user_id = owner) + step,
+				${arg('stamp')}, kind, record_id
+			from added where exists (select 1 from users where id = owner) order by at
+			on conflict do nothing returning user_id, kind, record_id`;
+	}),
+);
+
 /** Returns those that it added. It leaves out any whose position was taken, or whose user is gone. */
-async function insertNext(db: Db, changes: readonly Change[], stamp: string): Promise<Change[]> {
+function insertNext(db: Db, changes: readonly Change[], stamp: string): Promise<Change[]> {
 	const counts = new Map<string, number>();
-	const values = changes.map(({ user_id, kind, record_id }, at) => {
+	const stepped = changes.map(({ user_id, kind, record_id }) => {
 		const step = (counts.get(user_id) ?? 0) + 1;
 		counts.set(user_id, step);
-		return sql`(${sql.lit(at)}, ${sql.lit(step)}, ${user_id}, ${kind}, ${record_id})`;
+		return { user_id, kind, record_id, step };
 	});
-	const { rows } = await sql<Change>`
-		with added (at, step, owner, kind, record_id) as (values ${sql.join(values)})
-		insert into changes (user_id, position, stamp, kind, record_id)
-		select owner, (select coalesce(max(position), 0) from changes where user_id = owner) + step,
-			${stamp}, kind, record_id
-		from added where exists (select 1 from users where id = owner) order by at
-		on conflict do nothing returning user_id, kind, record_id`.execute(db);
-	return rows;
+	return insertChanges(changes.length)(db, { changes: stepped, stamp });
 }
 
 /**
@@ -51,6 +68,7 @@ async function append(db: Db, changes: readonly Change[], stamp: string): Promis
 
 /** The last step of a transaction, in the order of user ids, so that it cannot deadlock. */
 export async function appendChanges(db: Db, changes: readonly Change[], now: Date): Promise<void> {
+	if (changes.length === 0) return;
 	const stamp = `${now.getTime()}.${randomUUID().slice(-10)}`;
 	const inOrder = changes.toSorted((left, right) => left.user_id.localeCompare(right.user_id));
 	for (let from = 0; from < inOrder.length; from += CHANGES_PER_INSERT)

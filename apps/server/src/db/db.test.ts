@@ -10,6 +10,7 @@ import { eventually, ON_POSTGRES } from '../test/operations/scratch';
 import { useServer } from '../test/use-server';
 
 import { batched } from './batched';
+import { mergeable, type Arg } from './compiled';
 import { pipelined } from './pipelined';
 import type { Db } from './tables';
 import { transact } from './transact';
@@ -21,6 +22,19 @@ const addSecret = (db: Db, name: string) =>
 	db.insertInto('secrets').values({ name, value: '' }).execute();
 const secretsNamed = (db: Db, names: readonly string[]) =>
 	db.selectFrom('secrets').select('name').where('name', 'in', names).execute();
+
+async function entriesInFeed(userId: string): Promise<string[]> {
+	const feed = ctx.db.selectFrom('changes').select('record_id').where('user_id', '=', userId);
+	const rows = await feed.where('kind', '=', 'entry').orderBy('position').execute();
+	return rows.map((row) => row.record_id);
+}
+
+const untilOneWaitsForALock = () =>
+	eventually(async () => {
+		const { rows } = await sql`select 1 from pg_stat_activity
+			where datname = current_database() and wait_event_type = 'Lock'`.execute(ctx.db);
+		expect(rows).toHaveLength(1);
+	});
 
 test('when one of several steps fails, none is kept, not even a slower one', async () => {
 	const [early, late] = [randomUUID(), randomUUID()];
@@ -34,6 +48,50 @@ test('when one of several steps fails, none is kept, not even a slower one', asy
 	await expect(attempt).rejects.toThrow('Refused');
 	await delay(40);
 	expect(await secretsNamed(ctx.db, [early, late])).toEqual([]);
+});
+
+const addIfNew = mergeable((db, arg: Arg<{ name: string; value: string }>) =>
+	db
+		.insertInto('secrets')
+		.values({ name: arg('name'), value: arg('value') })
+		.onConflict((conflict) => conflict.doNothing())
+		.returningAll(),
+);
+
+test('writes that are started together each get their own rows, whatever they say', async () => {
+	const rows = Array.from({ length: 13 }, (_, at) => ({
+		name: at === 2 ? 'signing' : randomUUID(),
+		value: `$${at} "quoted" \\ 💌\n`,
+	}));
+	const added = await transact(ctx, ({ db }) => pipelined(rows.map((row) => addIfNew(db, row))));
+	expect(added).toEqual(rows.map((row, at) => (at === 2 ? [] : [row])));
+});
+
+test('feeds that are filled early get later changes too, and nothing of a refused write', async () => {
+	const { a } = await server.pair();
+	const write = (ids: readonly string[], isRefused: boolean) =>
+		transact(ctx, async (tx) => {
+			tx.changed([a.id], 'entry', ids.slice(0, 1));
+			await pipelined([addIfNew(tx.db, { name: randomUUID(), value: '' }), tx.fillFeeds()]);
+			if (isRefused) throw new Error('Refused');
+			tx.changed([a.id], 'entry', ids.slice(1));
+		});
+	await expect(write(['refused'], true)).rejects.toThrow('Refused');
+	await write(['early', 'late'], false);
+	expect(await entriesInFeed(a.id)).toEqual(['early', 'late']);
+});
+
+test.runIf(ON_POSTGRES)('a new entry whose place in a feed is taken gets the next', async () => {
+	const { a, b } = await server.pair();
+	const { writing } = await transact(ctx, async (holder) => {
+		holder.changed([b.id], 'entry', ['first']);
+		await holder.fillFeeds();
+		const writing = a.write();
+		await untilOneWaitsForALock();
+		return { writing };
+	});
+	const { id } = await writing;
+	expect([await entriesInFeed(a.id), await entriesInFeed(b.id)]).toEqual([[id], ['first', id]]);
 });
 
 test('look-ups of one moment share a query, and a later one is never answered from it', async () => {
@@ -74,11 +132,7 @@ test.runIf(ON_POSTGRES)(
 			const waiter = transact(ctx, (tx) =>
 				lockAndRead(tx, viewer, () => secretsNamed(tx.db, [name])),
 			);
-			await eventually(async () => {
-				const { rows } = await sql`select 1 from pg_stat_activity
-				where datname = current_database() and wait_event_type = 'Lock'`.execute(ctx.db);
-				expect(rows).toHaveLength(1);
-			});
+			await untilOneWaitsForALock();
 			await addSecret(holder.db, name);
 			return { waiter };
 		});

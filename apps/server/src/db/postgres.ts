@@ -3,7 +3,6 @@ import {
 	PostgresDialect,
 	sql,
 	type PostgresCursor,
-	type PostgresPool,
 	type PostgresPoolClient,
 	type PostgresQueryResult,
 } from 'kysely';
@@ -13,17 +12,21 @@ import { SettingError } from '../config';
 import { errorCodeOf, type Log } from '../log';
 
 import type { Database } from './database';
+import { GatheringSocket } from './gathering-socket';
+import { MergingTransaction } from './merging-transaction';
 import { pipelined } from './pipelined';
 import type { Db, Tables } from './tables';
 
 // A list in a query makes a new text for each length, so long ones are not worth keeping.
-const MAX_PREPARED_PARAMETERS = 24;
+const MAX_PREPARED_PARAMETERS = 40;
 /** A migration has changed the columns that a prepared statement returns. */
 const STALE_STATEMENT = '0A000';
 
 const names = new Map<string, string>();
 
 function nameOf(text: string, values: readonly unknown[]): string | undefined {
+	// Without a name, `begin` would leave by itself, ahead of the statements that follow it.
+	if (text === 'begin') return text;
 	if (values.length === 0 || values.length > MAX_PREPARED_PARAMETERS) return undefined;
 	if (!names.has(text)) names.set(text, `s${names.size}`);
 	return names.get(text);
@@ -43,19 +46,16 @@ async function borrowClient(pool: pg.Pool): Promise<PostgresPoolClient> {
 		if (typeof text !== 'string') throw new Error('Read long results a page at a time.');
 		// With pg's own promise, rows outlive young collections, and a page costs up to twice the CPU.
 		return new Promise((resolve, reject) => {
-			const statement = { text, name: nameOf(text, values), values: [...values] };
-			client.query(statement, (error, result) => {
+			const statement = new pg.Query(text, [...values], (error, result) => {
 				if (errorCodeOf(error) === STALE_STATEMENT) isStale = true;
 				if (error) reject(error);
 				else resolve(result);
 			});
+			// Given the name in a config object, pg would copy that object, which is slow.
+			client.query(Object.assign(statement, { name: nameOf(text, values) }));
 		});
 	}
 	return { query, release: (isBroken) => client.release(isBroken || isStale) };
-}
-
-function kyselyOver(pool: PostgresPool): Db {
-	return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
 /** Kysely's own transaction waits for each reply before it sends the next statement. */
@@ -66,11 +66,12 @@ async function pipelinedTransaction<Result>(
 	let hasEnded = false;
 	let isBroken = false;
 	const shared = { query: client.query, release: () => undefined };
-	const db = kyselyOver({
+	const pool = {
 		connect: async () =>
 			hasEnded ? Promise.reject(new Error('The transaction has ended.')) : shared,
 		end: async () => undefined,
-	});
+	};
+	const db = new MergingTransaction({ dialect: new PostgresDialect({ pool }) });
 	try {
 		const [, result] = await pipelined([client.query('begin', []), work(db)]).finally(() => {
 			hasEnded = true;
@@ -96,12 +97,14 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
 		idleTimeoutMillis: 600_000,
 		keepAlive: true,
 		pipeline: true,
+		stream: () => new GatheringSocket(),
 	});
 	// Without listeners, a dropped connection would end the process. A query in flight on it
 	// rejects by itself, and the pool replaces it.
 	pool.on('connect', (client) => client.on('error', () => undefined));
 	pool.on('error', (error) => log.failure('An idle database connection', error));
-	const db = kyselyOver({ connect: () => borrowClient(pool), end: () => pool.end() });
+	const lender = { connect: () => borrowClient(pool), end: () => pool.end() };
+	const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: lender }) });
 	try {
 		await sql`select 1`.execute(db);
 	} catch (error) {

@@ -43,6 +43,11 @@ export interface Tx {
 	 * signals their sockets after the commit. Name exactly the users who can see the difference.
 	 */
 	changed(userIds: readonly string[], kind: ChangedKind, ids: readonly string[]): void;
+	/**
+	 * Adds what has changed so far to the feeds now, in the round trip of steps started with it. That
+	 * is otherwise the last step. After it, wait for no row that another transaction may hold.
+	 */
+	fillFeeds(): Promise<void>;
 	/** Only signals the sockets. That is enough for `me`, which the feed compares by itself. */
 	signal(userIds: readonly string[], ...kinds: ChangeKind[]): void;
 	afterCommit(action: () => void): void;
@@ -77,16 +82,22 @@ export async function transact<Result>(
 	};
 
 	const result = await ctx.database.transaction(async (db) => {
+		function fillFeeds(): Promise<void> {
+			const named = [...changes.values()];
+			changes.clear();
+			return appendChanges(db, named, ctx.clock());
+		}
 		const value = await work({
 			ctx,
 			db,
 			now: ctx.clock(),
 			changed,
+			fillFeeds,
 			signal,
 			afterCommit: (action) => actions.push(action),
 			locking: (query) => lockingOn(ctx.database.kind, query),
 		});
-		await appendChanges(db, [...changes.values()], ctx.clock());
+		await fillFeeds();
 		return value;
 	});
 	// One message each, in a fixed order, which tells nothing of how the change came about.

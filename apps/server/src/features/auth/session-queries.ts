@@ -1,4 +1,5 @@
 import { batched } from '../../db/batched';
+import { argList, compiledOnce, forEachShape, type Arg } from '../../db/compiled';
 import type { Db, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 
@@ -20,8 +21,8 @@ export async function addSession(db: Db, session: SessionRow): Promise<void> {
 type SessionUser = Pick<UserRow, 'id' | 'circle_id' | 'time_zone'> &
 	Pick<SessionRow, 'token_hash' | 'last_used_at'>;
 
-export const findSession = batched<SessionUser>(
-	(db, tokenHashes) =>
+const sessionsByHash = forEachShape((length: number) =>
+	compiledOnce((db, arg: Arg<readonly string[]>) =>
 		db
 			.selectFrom('sessions')
 			.innerJoin('users', 'users.id', 'sessions.user_id')
@@ -32,8 +33,16 @@ export const findSession = batched<SessionUser>(
 				'token_hash',
 				'last_used_at',
 			])
-			.where('token_hash', 'in', tokenHashes)
-			.execute(),
+			.where(
+				'token_hash',
+				'in',
+				argList(arg, length, (hashes) => hashes),
+			),
+	),
+);
+
+export const findSession = batched<SessionUser>(
+	async (db, tokenHashes) => (await sessionsByHash(tokenHashes.length)(db, tokenHashes)).rows,
 	(session) => session.token_hash,
 );
 

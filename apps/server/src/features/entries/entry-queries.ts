@@ -1,6 +1,6 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 
-import { compiledOnce, type Arg } from '../../db/compiled';
+import { argList, compiledOnce, forEachShape, mergeable, type Arg } from '../../db/compiled';
 import type { Db, EntryRow, Tables } from '../../db/tables';
 import type { DayWindow } from '../day-source';
 
@@ -39,9 +39,12 @@ export type PreviewedEntry = Pick<EntryRow, (typeof PREVIEWED)[number]>;
 export type EntryKey = readonly [dayKey: string, createdAt: string, id: string];
 
 /** The only two places that a list of entries can come from. */
-export type EntryList = { readonly sharedIn: string } | { readonly privateTo: string };
+export type EntryList<Id = string> = { readonly sharedIn: Id } | { readonly privateTo: Id };
 
-export function entriesIn(db: Db, list: EntryList): SelectQueryBuilder<Tables, 'entries', object> {
+export function entriesIn(
+	db: Db,
+	list: EntryList<string | Expression<string>>,
+): SelectQueryBuilder<Tables, 'entries', object> {
 	const entries = db.selectFrom('entries');
 	return 'sharedIn' in list
 		? entries.where('circle_id', '=', list.sharedIn)
@@ -61,31 +64,78 @@ interface ListOptions {
 	readonly authorId?: string;
 }
 
-export function readEntryList(
+interface ListArgs extends Pick<ListOptions, 'limit' | 'after' | 'days' | 'authorId'> {
+	readonly ownerId: string;
+	readonly patterns: readonly string[];
+}
+
+/** All that the text of a list's query depends on. */
+interface ListShape {
+	readonly isShared: boolean;
+	readonly oldestFirst: boolean;
+	readonly hasAfter: boolean;
+	readonly hasAuthor: boolean;
+	readonly days: number | undefined;
+	readonly patterns: number;
+}
+
+function buildList(shape: ListShape) {
+	return compiledOnce((db, arg: Arg<ListArgs>) => {
+		const order = shape.oldestFirst ? 'asc' : 'desc';
+		const list = shape.isShared ? { sharedIn: arg('ownerId') } : { privateTo: arg('ownerId') };
+		let query = entriesIn(db, list).select(SHOWN);
+		if (shape.hasAfter) {
+			const beyond = sql.raw(shape.oldestFirst ? '>' : '<');
+			const key = sql.join(argList(arg, 3, ({ after }) => after));
+			query = query.where(sql<boolean>`(day_key, created_at, id) ${beyond} (${key})`);
+		}
+		if (shape.days !== undefined)
+			query = query.where(
+				'day_key',
+				'in',
+				argList(arg, shape.days, ({ days }) => days),
+			);
+		if (shape.hasAuthor)
+			query = query.where(
+				'author_id',
+				'=',
+				arg(({ authorId }) => authorId),
+			);
+		for (const pattern of argList(arg, shape.patterns, ({ patterns }) => patterns))
+			query = query.where(sql<boolean>`search_text like ${pattern} escape '!'`);
+		return query
+			.orderBy('day_key', order)
+			.orderBy('created_at', order)
+			.orderBy('id', order)
+			.limit(arg('limit'));
+	});
+}
+
+const keptList = forEachShape(buildList);
+/** Lists of more days or terms than this come in too many lengths to keep. */
+const KEPT_LENGTH = 4;
+
+export async function readEntryList(
 	db: Db,
 	list: EntryList,
-	options: ListOptions,
+	{ limit, after, oldestFirst = false, terms = [], days, authorId }: ListOptions,
 ): Promise<ShownEntry[]> {
-	const { limit, after, oldestFirst, terms = [], days, authorId } = options;
-	const order = oldestFirst ? 'asc' : 'desc';
-	let query = entriesIn(db, list).select(SHOWN);
-	if (after) {
-		const beyond = sql.raw(oldestFirst ? '>' : '<');
-		query = query.where(sql<boolean>`(day_key, created_at, id) ${beyond} (${sql.join(after)})`);
-	}
-	if (days) query = query.where('day_key', 'in', days);
-	if (authorId) query = query.where('author_id', '=', authorId);
 	// The longest term is the likeliest to rule an entry out, and each term reads the text anew.
-	for (const term of terms.toSorted((left, right) => right.length - left.length)) {
-		const pattern = `%${term.replace(/[!%_]/g, '!$&')}%`;
-		query = query.where(sql<boolean>`search_text like ${pattern} escape '!'`);
-	}
-	return query
-		.orderBy('day_key', order)
-		.orderBy('created_at', order)
-		.orderBy('id', order)
-		.limit(limit)
-		.execute();
+	const patterns = terms
+		.toSorted((left, right) => right.length - left.length)
+		.map((term) => `%${term.replace(/[!%_]/g, '!$&')}%`);
+	const isShared = 'sharedIn' in list;
+	const isKept = (days?.length ?? 0) + patterns.length <= KEPT_LENGTH;
+	const query = (isKept ? keptList : buildList)({
+		isShared,
+		oldestFirst,
+		hasAfter: Boolean(after),
+		hasAuthor: Boolean(authorId),
+		days: days?.length,
+		patterns: patterns.length,
+	});
+	const ownerId = isShared ? list.sharedIn : list.privateTo;
+	return (await query(db, { ownerId, limit, after, days, authorId, patterns })).rows;
 }
 
 export function previewDays(
@@ -129,17 +179,18 @@ export async function authorOfId(db: Db, id: string): Promise<string | undefined
 	return (await authorById(db, { id })).rows[0]?.author_id;
 }
 
-const insertEntry = compiledOnce((db, arg: Arg<EntryRow>) =>
+const insertEntry = mergeable((db, arg: Arg<EntryRow>) =>
 	db
 		.insertInto('entries')
 		.columns(STORED)
-		.expression(sql`values (${sql.join(STORED.map(arg))})`)
-		.onConflict((conflict) => conflict.column('id').doNothing()),
+		.expression(sql`values (${sql.join(STORED.map((name) => arg(name)))})`)
+		.onConflict((conflict) => conflict.column('id').doNothing())
+		.returning('id'),
 );
 
 /** False when the id is taken. */
 export async function addEntry(db: Db, row: EntryRow): Promise<boolean> {
-	return (await insertEntry(db, row)).numAffectedRows === 1n;
+	return (await insertEntry(db, row)).length === 1;
 }
 
 /** False when the entry is no longer at `baseVersion`. */

@@ -1,6 +1,6 @@
 import type { Entry, RecordOf, TimelineEntry } from '@journal/core';
 
-import { photoLinks, storedPhotos, type LinkReader } from '../photos/photo-links';
+import { photoLinks, storedPhotos, type LinkReader, type StoredPhoto } from '../photos/photo-links';
 
 import type { PreviewedEntry, ShownEntry } from './entry-queries';
 
@@ -10,9 +10,9 @@ function placeOf(row: ShownEntry, isAuthor: boolean): Entry['place'] {
 	return isAuthor && lat !== null && lng !== null ? { lat, lng, label } : { label };
 }
 
-export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'> {
+function entryWith<Photo extends StoredPhoto>(row: ShownEntry, viewerId: string, photos: Photo[]) {
 	const isAuthor = row.author_id === viewerId;
-	const photos = storedPhotos(row);
+	const isSealed = row.ciphertext !== null;
 	return {
 		id: row.id,
 		circleId: row.circle_id,
@@ -21,24 +21,28 @@ export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'
 		mood: row.mood,
 		photoPaths: photos.map((photo) => photo.path),
 		photos,
-		visibility: row.circle_id === null ? 'private' : 'shared',
+		visibility: row.circle_id === null ? ('private' as const) : ('shared' as const),
 		place: placeOf(row, isAuthor),
 		tags: JSON.parse(row.tags),
 		dayKey: row.day_key,
 		createdAt: row.created_at,
 		updatedAt: row.updated_at,
 		version: isAuthor ? row.version : undefined,
-		...(row.ciphertext !== null && { isSealed: true, ciphertext: row.ciphertext }),
+		isSealed: isSealed || undefined,
+		ciphertext: row.ciphertext ?? undefined,
 	};
 }
 
+export function entryRecord(row: ShownEntry, viewerId: string): RecordOf<'entry'> {
+	return entryWith(row, viewerId, storedPhotos(row));
+}
+
 export function presentEntry(row: ShownEntry, reader: LinkReader): Entry {
-	const record = entryRecord(row, reader.viewerId);
-	const photos = record.photos.map((photo) => ({
+	const photos = storedPhotos(row).map((photo) => ({
 		...photo,
 		...photoLinks(reader, row, photo.path),
 	}));
-	return { ...record, photos };
+	return entryWith(row, reader.viewerId, photos);
 }
 
 export function previewEntry(row: PreviewedEntry, reader: LinkReader): TimelineEntry {

@@ -173,6 +173,8 @@ export async function putEntry(
 				{ before: Boolean(old?.circle_id), after: couple !== null },
 				body.isBatched,
 			),
+			// What follows a new entry touches only its own rows, and photos that are locked already.
+			old ? undefined : tx.fillFeeds(),
 		]);
 		if (!isSaved) throw stale();
 		await attachPhotos(tx, id, { before: pathsOf(old), after: paths });

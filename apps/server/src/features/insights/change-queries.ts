@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { compiledOnce, type Arg } from '../../db/compiled';
-import type { Db, EntryRow } from '../../db/tables';
+import { LIMITS } from '@journal/core';
+import { sql } from 'kysely';
+
+import { mergeable, type Arg } from '../../db/compiled';
+import type { CircleRow, Db, EntryRow } from '../../db/tables';
 
 import type { ChangedEntryRow } from './tables';
 
 export type SharedEntry = Pick<EntryRow, 'id' | 'version' | 'day_key' | 'text' | 'tags'>;
 
-const upsertChange = compiledOnce((db, arg: Arg<ChangedEntryRow>) =>
+const upsertChange = mergeable((db, arg: Arg<ChangedEntryRow>) =>
 	db
 		.insertInto('changed_entries')
 		.values({ entry_id: arg('entry_id'), stamp: arg('stamp') })
-		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp: arg('stamp') })),
+		.onConflict((conflict) => conflict.column('entry_id').doUpdateSet({ stamp: arg('stamp') }))
+		.returning('entry_id'),
 );
 
 /** Runs inside every shared write, so it only marks the entry for `followChanges`. */
@@ -43,6 +47,20 @@ export function sharedAmong(
 		.select(['entries.id', 'version', 'day_key', 'text', 'tags'])
 		.select(['circles.id as circleId', 'premium_until'])
 		.where('entries.id', 'in', ids)
+		.execute();
+}
+
+/** Those that have too few entries for insights, not counting the ones that have just changed. */
+export async function circlesNearMinimum(db: Db, ids: readonly string[]): Promise<CircleRow[]> {
+	if (ids.length === 0) return [];
+	const lastNeeded = sql`(select entries.id from entries where circle_id = circles.id
+		and (select entry_id from changed_entries where entry_id = entries.id) is null
+		order by day_key limit 1 offset ${sql.lit(LIMITS.insightEntries - 1)})`;
+	return db
+		.selectFrom('circles')
+		.selectAll()
+		.where('id', 'in', ids)
+		.where(lastNeeded, 'is', null)
 		.execute();
 }
 

@@ -3,7 +3,6 @@ import { periodField, periodOf } from '@journal/core';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { isPremium } from '../circles/access';
-import { findCircle } from '../circles/circle-queries';
 
 import { clearChanges, sharedAmong, waitingChanges } from './change-queries';
 import { announceNearMinimum } from './insight-feed';
@@ -43,10 +42,7 @@ export async function followChanges(ctx: Context): Promise<void> {
 	);
 	await transact(ctx, async (tx) => {
 		await schedulePeriod(tx, ...distinct.values());
-		for (const circleId of new Set(entries.map((entry) => entry.circleId))) {
-			const circle = await findCircle(tx.db, circleId);
-			if (circle) await announceNearMinimum(tx, circle);
-		}
+		await announceNearMinimum(tx, [...new Set(entries.map((entry) => entry.circleId))]);
 		await clearChanges(tx.db, changes);
 	});
 }

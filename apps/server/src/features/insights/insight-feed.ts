@@ -1,11 +1,9 @@
-import { LIMITS } from '@journal/core';
-
 import type { CircleRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { readersOf } from '../circles/access';
-import { entriesIn } from '../entries/entry-queries';
 import { recordsById, type FeedKind } from '../sync/feed-kind';
 
+import { circlesNearMinimum } from './change-queries';
 import { goneSources, insightsThatRead } from './insight-queries';
 import { presentInsight, showsInsights } from './insight-service';
 
@@ -29,27 +27,15 @@ export const insightFeed: FeedKind = {
 };
 
 /** Insights show only while a circle has enough entries, so near that minimum all may change. */
-export async function announceNearMinimum(tx: Tx, circle: CircleRow): Promise<void> {
-	const settled = await entriesIn(tx.db, { sharedIn: circle.id })
-		.select('id')
-		.where(({ not, exists, selectFrom }) =>
-			not(
-				exists(
-					selectFrom('changed_entries')
-						.select('entry_id')
-						.whereRef('entry_id', '=', 'entries.id'),
-				),
-			),
-		)
-		.limit(LIMITS.insightEntries)
-		.execute();
-	if (settled.length === LIMITS.insightEntries) return;
-	const all = tx.db.selectFrom('insights').select('id').where('circle_id', '=', circle.id);
-	tx.changed(
-		readersOf(circle),
-		'insight',
-		(await all.execute()).map(({ id }) => id),
-	);
+export async function announceNearMinimum(tx: Tx, circleIds: readonly string[]): Promise<void> {
+	for (const circle of await circlesNearMinimum(tx.db, circleIds)) {
+		const all = tx.db.selectFrom('insights').select('id').where('circle_id', '=', circle.id);
+		tx.changed(
+			readersOf(circle),
+			'insight',
+			(await all.execute()).map(({ id }) => id),
+		);
+	}
 }
 
 /** An insight leaves out an entry as soon as it is no longer shared, before it is made again. */
@@ -60,5 +46,5 @@ export async function announceLostEntry(tx: Tx, circle: CircleRow, entryId: stri
 		'insight',
 		insights.map(({ id }) => id),
 	);
-	await announceNearMinimum(tx, circle);
+	await announceNearMinimum(tx, [circle.id]);
 }

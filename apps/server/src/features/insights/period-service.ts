@@ -13,7 +13,7 @@ import {
 import type { Context } from '../../context';
 import type { CircleRow, Db, MoodRow } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { EARLIEST_ZONE, MINUTE_MS } from '../../time';
+import { MINUTE_MS } from '../../time';
 import { isPremium, readersOf } from '../circles/access';
 import { findCircle, findUsers, lockCircle } from '../circles/circle-queries';
 import { moodsBetween } from '../moods/mood-queries';
@@ -34,6 +34,8 @@ import type { PeriodKey } from './tables';
 
 const BATCH = 10;
 const RETRY_MS = MINUTE_MS;
+/** Of the zone where each day begins first. */
+const EARLIEST_OFFSET = '+14:00';
 
 export function targetOf(row: PeriodKey): CirclePeriod {
 	return { circleId: row.circle_id, period: row.period, periodStart: row.period_start };
@@ -54,7 +56,7 @@ export async function creatorZone(db: Db, circle: CircleRow): Promise<string> {
  */
 export function schedulePeriod({ db, now }: Tx, ...targets: CirclePeriod[]): Promise<void> {
 	const timed = targets.map((target) => {
-		const earliestEnd = endOf(target, EARLIEST_ZONE);
+		const earliestEnd = new Date(`${dayAfterPeriod(target)}T00:00${EARLIEST_OFFSET}`);
 		return { ...target, dueAt: earliestEnd > now ? earliestEnd : now };
 	});
 	return setPending(db, timed);

@@ -2,7 +2,7 @@ import { browserSchema, type NoticeTarget, type NoticeToggles } from '@journal/c
 import { sql } from 'kysely';
 import type { z } from 'zod';
 
-import { compiledOnce, type Arg } from '../../db/compiled';
+import { compiledOnce, mergeable, type Arg } from '../../db/compiled';
 import { pipelined } from '../../db/pipelined';
 import type { Db, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
@@ -31,16 +31,16 @@ export interface NoticeSettings {
 type SettingRow = NoticeSettings['devices'][number] & { muted: keyof NoticeToggles | null };
 
 // One statement for both, since every shared write asks.
-const settingsBy = compiledOnce((db, arg: Arg<{ userId: string }>) => ({
-	compile: () =>
+const settingsBy = mergeable(
+	(_, arg: Arg<{ userId: string }>) =>
 		sql<SettingRow>`select session, service, null as muted
 			from sessions join devices on session = token_hash where user_id = ${arg('userId')}
 			union all select null, null, toggle from muted_notices where user_id = ${arg('userId')}
-		`.compile(db),
-}));
+		`,
+);
 
 export async function noticeSettingsOf(db: Db, userId: string): Promise<NoticeSettings> {
-	const { rows } = await settingsBy(db, { userId });
+	const rows = await settingsBy(db, { userId });
 	const toggles = { entries: true, reveals: true, roulette: true };
 	for (const { muted } of rows) if (muted) toggles[muted] = false;
 	return { toggles, devices: rows.filter(({ muted }) => !muted) };

@@ -26,7 +26,7 @@ export function linkReaderOf({ sign, clock }: Context, viewer: Viewer): LinkRead
 }
 
 export function storedPhotos(row: Pick<EntryRow, 'photos'>): StoredPhoto[] {
-	return JSON.parse(row.photos);
+	return row.photos === '[]' ? [] : JSON.parse(row.photos);
 }
 
 export function linkSignature(reader: LinkReader, holder: Holder, path: string): string {

@@ -1,7 +1,7 @@
-import { compiledOnce, type Arg } from '../../db/compiled';
+import { mergeable, type Arg } from '../../db/compiled';
 import type { Db, WriteRow } from '../../db/tables';
 
-const insertWrite = compiledOnce((db, arg: Arg<WriteRow>) =>
+const insertWrite = mergeable((db, arg: Arg<WriteRow>) =>
 	db
 		.insertInto('writes')
 		.values({
@@ -10,12 +10,13 @@ const insertWrite = compiledOnce((db, arg: Arg<WriteRow>) =>
 			version: arg('version'),
 			created_at: arg('created_at'),
 		})
-		.onConflict((conflict) => conflict.doNothing()),
+		.onConflict((conflict) => conflict.doNothing())
+		.returning('id'),
 );
 
 /** False when it is there already. */
 export async function addWrite(db: Db, row: WriteRow): Promise<boolean> {
-	return (await insertWrite(db, row)).numAffectedRows === 1n;
+	return (await insertWrite(db, row)).length === 1;
 }
 
 export async function highestVersion(
