@@ -31,10 +31,9 @@ sealed texts opens, and their partner can read what they shared as of the backup
 What this cannot undo:
 - An account that was deleted since the backup is back. Its owner has to delete it again.
 - Whoever paired since the backup has to pair again. Their phones keep that circle's words.
-- Writing that is on no phone any more, and spins made since the backup, are lost.
-- Names, notice choices and Premium are as they were at the backup.
-- A reveal since the backup gets the day on which it is put back.
-- In a plan that both edited since the backup, those lines count as its last editor's.
+- Writing that is on no phone any more is lost, and so are nudges since the backup.
+- So is the spin of a plan that was both made and deleted since the backup.
+- A plan that is spun again before a phone has sent its old spin back keeps the new one.
 - If no phone of an author remembers that they took something back, it stays shared.
 
 You can start the server now.`;
