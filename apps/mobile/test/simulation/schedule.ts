@@ -142,9 +142,10 @@ export async function runSchedule(
 
 	async function backUpOrRestore(): Promise<void> {
 		if (!backup || dice.chance(0.2)) return void (backup = await takeSnapshot(server.ctx));
-		count('restore');
+		const how = dice.chance(0.7) ? 'restore' : 'rewind';
+		count(how);
 		server.advance(3_600_000);
-		await backup.restore();
+		await backup[how]();
 		// A restored server has been restarted, which ends every socket.
 		for (const person of [a, b]) {
 			server.ctx.live.signOut(person.id);
