@@ -1,7 +1,7 @@
 import { meHealer } from './circles/circle-healing';
 import type { Healers } from './engine/healing/healer';
 import { entryHealer } from './entries/entry-healing';
-import { eventHealer } from './events/event-healing';
+import { eventHealer, spinHealer } from './events/event-healing';
 import { ideaHealer } from './ideas/idea-healing';
 import { letterHealer } from './letters/letter-healing';
 import { moodHealer } from './moods/mood-healing';
@@ -22,6 +22,6 @@ export const HEALERS: Healers = {
 	notices: togglesHealer,
 	billing: billingHealer,
 	sessions: null,
-	spin: null,
+	spin: spinHealer,
 	insight: null,
 };

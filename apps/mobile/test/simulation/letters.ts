@@ -53,7 +53,9 @@ export function writingLetters(world: World): Activity {
 			}
 			const edit = ledger.edit(waiting.text);
 			return saveNowOrLater(world, actor, () =>
-				ledger.save(edit, () => editLetter(runtime, waiting, { text: edit.text, opensOn })),
+				ledger.save(edit, () =>
+					editLetter(actor.device.runtime, waiting, { text: edit.text, opensOn }),
+				),
 			);
 		},
 		async check() {

@@ -13,6 +13,8 @@ export interface FaultyNetwork {
 	readonly carry: TestDevice['network'];
 	/** Lets a request arrive that its device has given up on. False if there is none. */
 	deliverOneLate(): Promise<boolean>;
+	/** Ends the requests that are still on their way, as a restart of the server does. */
+	dropLate(): void;
 	/** Every line that was in a shared entry on the server, if only for a moment. */
 	readonly everShared: ReadonlySet<string>;
 }
@@ -67,6 +69,7 @@ export function createFaultyNetwork(world: World, isStormy: () => boolean): Faul
 			await arrive?.();
 			return arrive !== undefined;
 		},
+		dropLate: () => void (late.length = 0),
 		everShared,
 	};
 }

@@ -146,7 +146,8 @@ export async function runSchedule(
 		count(how);
 		server.advance(3_600_000);
 		await backup[how]();
-		// A restored server has been restarted, which ends every socket.
+		// A restored server has been restarted, which ends every request and socket.
+		network.dropLate();
 		for (const person of [a, b]) {
 			server.ctx.live.signOut(person.id);
 			Object.assign(person, await server.signIn(person.email));

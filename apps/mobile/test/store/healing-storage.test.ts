@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, onServer, shown, textsOf } from '../device/paired-devices';
+import { deviceOf, onServer, shown, textsOf, uploadSample, write } from '../device/paired-devices';
 import { expectHealed, restoring, settle, stateOf } from '../device/restoring';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice } from '../device/test-device';
@@ -61,3 +61,16 @@ test.each(['before', 'after'])(
 		expect(textsOf(shown(sleeper)).sort()).toEqual(['Edited', 'In the backup', 'Theirs']);
 	},
 );
+
+test('a photo that was sealed since the backup survives a device that never fetched it', async () => {
+	const { a } = await server.pair();
+	const { id } = await a.write({ visibility: 'private', photoPaths: [await uploadSample(a)] });
+	const [phone, tablet] = [await deviceOf(server, a), await deviceOf(server, a)];
+	const backup = await backUp(phone, tablet);
+	const [{ photos, base }] = shown(phone, 'private');
+	await write(phone, { id, text: 'Sealed', visibility: 'private', photos }, { base });
+	await backup.restore();
+	expect(await onServer(await comeBack(tablet, a), 'private')).toMatchObject([
+		{ text: 'Sealed', isSealed: true, photos: [{ width: 48 }] },
+	]);
+});

@@ -74,9 +74,8 @@ test('editing one entry without end fills an account too', async () => {
 	const { a } = await server.pair();
 	const { id } = await a.write();
 	async function edit() {
-		for (let baseVersion = 1; baseVersion < 100; baseVersion++) {
-			await a.write({ text: `Sample ${baseVersion}`, baseVersion }, id);
-		}
+		for (let count = 0, baseVersion: number | undefined = 1; count < 100; count++)
+			baseVersion = (await a.write({ text: `Sample ${count}`, baseVersion }, id)).version;
 	}
 	await expect(edit()).rejects.toThrow('account_full');
 	await a.call('settleWrites', { body: { writeIds: [randomUUID()] } });

@@ -18,7 +18,7 @@ import {
 import { ideaIdField } from './ideas';
 import { LIMITS } from './limits';
 import { bare, file, type RouteTable } from './route';
-import { writeIdField } from './writes';
+import { proofField, writeIdField } from './writes';
 
 /** Every read of a range expands each yearly event, so a circle's are capped. */
 export const MAX_YEARLY_EVENTS = 500;
@@ -49,6 +49,8 @@ export const eventBodySchema = circleScope
 		ideaId: ideaIdField.optional(),
 		baseVersion: versionField.nullish(),
 		writeId: writeIdField.optional(),
+		/** After a restore: the lost record's, which says who wrote each line and who chose the organiser. */
+		proof: proofField.optional(),
 	})
 	.refine(({ kind, isStart }) => !isStart || kind === 'anniversary', {
 		path: ['isStart'],
@@ -82,6 +84,7 @@ export const spinRecordSchema = spinSchema.extend({
 	isPlanDeleted: z.boolean(),
 	/** Whether the caller has watched it. */
 	isSeen: z.boolean(),
+	proof: z.string().optional(),
 });
 
 export const eventSchema = z.object({
@@ -106,6 +109,7 @@ export const eventSchema = z.object({
 	createdAt: z.string(),
 	updatedAt: z.string(),
 	version: z.int(),
+	proof: z.string().optional(),
 });
 
 /** What a form holds. It accepts unfinished input: `eventBodySchema` has the rules. */
@@ -220,6 +224,19 @@ export const eventRoutes = {
 		method: 'POST',
 		path: '/events/:id/spin/seen',
 		summary: 'Note that the caller has watched a plan’s spins',
+	},
+	putSpinBack: {
+		...byId,
+		method: 'PUT',
+		path: '/spins/:id',
+		summary: 'After a restore: hand back a spin that this server made, with its proof',
+		body: spinSchema.extend({
+			...circleScope.shape,
+			eventId: idField,
+			odds: z.array(sliceSchema).max(2, 'A spin has two slices.'),
+			year: z.int('year is a whole number.'),
+			proof: proofField,
+		}),
 	},
 	listSpins: {
 		...bare,

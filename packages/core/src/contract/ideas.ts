@@ -12,7 +12,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { bare, type RouteTable } from './route';
-import { writeIdField } from './writes';
+import { proofField, writeIdField } from './writes';
 
 const ID_MESSAGE = 'ideaId is the id of one of your ideas, or of a suggestion.';
 export const ideaIdField = z.string(ID_MESSAGE).regex(/^[a-z\d-]{1,40}$/, ID_MESSAGE);
@@ -34,6 +34,8 @@ export const ideaBodySchema = circleScope.extend({
 	/** Checked when given. Null says that the idea is new. */
 	baseVersion: versionField.nullish(),
 	writeId: writeIdField.optional(),
+	/** After a restore: the lost record's, which says who wrote each line. */
+	proof: proofField.optional(),
 });
 
 /** What a form holds. It accepts unfinished input: `ideaBodySchema` has the rules. */
@@ -54,6 +56,7 @@ export const ideaSchema = ideaFieldsSchema.extend({
 	createdAt: z.string(),
 	updatedAt: z.string(),
 	version: z.int(),
+	proof: z.string().optional(),
 });
 
 export type Idea = z.infer<typeof ideaSchema>;

@@ -14,7 +14,7 @@ import {
 import { LIMITS } from './limits';
 import { photoFileSchema, photoPathField } from './photos';
 import { bare, type RouteTable } from './route';
-import { putBackFields, writeIdField } from './writes';
+import { proofField, putBackFields, writeIdField } from './writes';
 
 /** Where an item stands for one viewer. Lists run from the last of these to the first. */
 export const stageField = z.enum(['done', 'their_turn', 'your_turn', 'partner_ready', 'sealed']);
@@ -46,6 +46,8 @@ export const memorySchema = z.object({
 	title: z.string(),
 	date: z.string(),
 	createdBy: z.string(),
+	/** Given while the title is the words of the one who did not start it. */
+	proof: z.string().optional(),
 	/** A removed memory is shown only to a partner who had a draft in it. */
 	state: z.enum(['open', 'revealed', 'removed']),
 	perspectives: z.record(
@@ -80,6 +82,8 @@ export const memoryBodySchema = circleScope.extend({
 	before: z.object({ title: seenWording, date: dayKeyField }).nullish(),
 	writeId: writeIdField.optional(),
 	...putBackFields,
+	/** After a restore: the lost record's, which says that the title is the partner's. */
+	proof: proofField.optional(),
 });
 
 export const questionTextField = requiredText('A question', LIMITS.questionText);

@@ -33,6 +33,9 @@ const batchedReplySchema = z.object({ status: z.int(), body: z.unknown().optiona
 export type BatchedWrite = z.infer<typeof batchedWriteSchema>;
 export type BatchedReply = z.infer<typeof batchedReplySchema>;
 
+/** The server's signature on a record, with which a device puts back what is not its owner's to say. */
+export const proofField = z.string('proof is text.').max(20_000, 'That proof is not valid.');
+
 export const writeRoutes = {
 	batchWrites: {
 		...bare,

@@ -1,4 +1,4 @@
-import { entryBodySchema, idField, photoFileSchema, ROUTES } from '@journal/core';
+import { entryBodySchema, idField, isSealedPhoto, photoFileSchema, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
 import { isRefusal, toAppError } from '@/store/engine/app-error';
@@ -9,7 +9,12 @@ import {
 	type SendContext,
 } from '@/store/engine/outbox/write-kind';
 import { needsUpload, withPhotos } from '@/store/photos/upload-photos';
-import { putSealed, sealedEntryBehind, wasOnlySealed } from '@/store/sealing/put-sealed';
+import {
+	mayBeSealOf,
+	putSealed,
+	sealedEntryBehind,
+	wasOnlySealed,
+} from '@/store/sealing/put-sealed';
 
 import { asUploaded, beforeOf, contentOf, entryContentSchema, saysTheSame } from './entry-content';
 
@@ -31,9 +36,25 @@ function isSealed({ visibility, staysPlain }: EntryPayload): boolean {
 	return visibility === 'private' && !staysPlain;
 }
 
+function originalsOf(payload: EntryPayload, { before }: SendContext): (string | undefined)[] {
+	const earlier = isSealed(payload) ? entryContentSchema.safeParse(before).data?.photos : [];
+	return payload.photos.map((photo, at) => {
+		const plain = earlier?.[at];
+		return plain && isSealedPhoto(photo.path) && mayBeSealOf(plain, photo)
+			? plain.path
+			: undefined;
+	});
+}
+
 function put(payload: EntryPayload, context: SendContext): Promise<number | undefined> {
 	const { id, photos, staysPlain: _, ...fields } = payload;
-	return withPhotos({ id, photos, isSealed: isSealed(payload) }, context, async (uploaded) => {
+	const holder = {
+		id,
+		photos,
+		isSealed: isSealed(payload),
+		originals: originalsOf(payload, context),
+	};
+	return withPhotos(holder, context, async (uploaded) => {
 		if (isSealed(payload)) {
 			const content = {
 				...contentOf(payload),

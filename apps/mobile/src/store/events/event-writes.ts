@@ -29,6 +29,8 @@ const eventEditSchema = z.object({
 	event: eventSchema,
 	/** Where 0.1.0 kept the write's `before`. */
 	before: eventFieldsSchema.nullish(),
+	/** Given only when it is put back after a restore. */
+	proof: z.string().optional(),
 });
 
 export type EventEdit = z.infer<typeof eventEditSchema>;
@@ -76,6 +78,7 @@ export const eventPut = defineWrite({
 			organiserId: event.organiserId === before?.organiserId ? undefined : event.organiserId,
 			isStart: event.isStart === before?.isStart ? undefined : event.isStart,
 			circleId: event.circleId,
+			proof: payload.proof,
 			...stamp,
 		};
 		return (await call(ROUTES.putEvent, { params: { id: event.id }, body })).version;
@@ -132,4 +135,14 @@ export const spinSeen = defineWrite({
 	},
 });
 
-export const eventWrites: readonly AnyWriteKind[] = [eventPut, eventDelete, spinSeen];
+export const spinPutBack = defineWrite({
+	name: 'spin.put-back',
+	schema: ROUTES.putSpinBack.body.extend({ id: z.string() }),
+	item: ({ id }) => `spin:${id}`,
+	send: ({ id, ...body }, { call }) =>
+		ignoreMissing(call(ROUTES.putSpinBack, { params: { id }, body })),
+	unsent: () => ({ title: 'A spin of the roulette', text: '' }),
+	apply: {},
+});
+
+export const eventWrites: readonly AnyWriteKind[] = [spinPutBack, eventPut, eventDelete, spinSeen];

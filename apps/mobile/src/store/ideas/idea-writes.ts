@@ -27,7 +27,12 @@ export const ideaPut = defineWrite({
 	item: ({ id }) => ideaItem(id),
 	replaces: 'base',
 	async send(idea, { call, stamp }) {
-		const body = { ...ideaFieldsOf(idea), circleId: idea.circleId, ...stamp };
+		const body = {
+			...ideaFieldsOf(idea),
+			circleId: idea.circleId,
+			proof: idea.proof,
+			...stamp,
+		};
 		return (await call(ROUTES.putIdea, { params: { id: idea.id }, body })).version;
 	},
 	unsent: ({ id, payload, refusal }) => ({

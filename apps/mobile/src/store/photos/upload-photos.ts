@@ -21,6 +21,8 @@ interface Holder {
 	readonly id: string;
 	readonly photos: readonly PhotoFile[];
 	readonly isSealed: boolean;
+	/** For each photo, the plain one that it was sealed from. A restored server may have only that. */
+	readonly originals?: readonly (string | undefined)[];
 }
 
 /** It is only on this device, or the server has it in the other form. */
@@ -107,7 +109,10 @@ export async function withPhotos<Result>(
 				!uploaded[path] &&
 				entryIdOf(context.account, path) !== holder.id;
 			if (needsUpload(current, holder.isSealed) || isAnothers || lost.includes(current)) {
-				const file = await findFile(path, current, holder.id, context);
+				const original = holder.originals?.[index];
+				const file =
+					(await findFile(path, current, holder.id, context)) ??
+					(original && (await findFile(original, original, holder.id, context)));
 				if (!file) continue;
 				const onProgress = (part: number): void =>
 					context.reportProgress((index + part) / holder.photos.length);

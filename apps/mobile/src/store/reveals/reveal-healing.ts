@@ -23,7 +23,7 @@ function targetOf(reveal: Reveal) {
 function startOf(reveal: Reveal): StartPayload {
 	const common = { id: reveal.id, circleId: reveal.circleId, writtenAt: reveal.createdAt };
 	return reveal.kind === 'memory'
-		? { ...common, kind: 'memory', text: reveal.title, date: reveal.date }
+		? { ...common, kind: 'memory', text: reveal.title, date: reveal.date, proof: reveal.proof }
 		: { ...common, kind: 'question', text: reveal.text, promptId: reveal.promptId };
 }
 
@@ -90,6 +90,7 @@ function openSteps(held: Reveal, served: Reveal | undefined, healing: HealingCon
 	const isStarter = starterOf(held) === healing.userId;
 	if (!healing.isOpen(held.circleId) || (!served && !isStarter)) return [];
 	const isReworded = served && !served.isFrozen && !isSame(wordingOf(held), wordingOf(served));
+	const proof = held.kind === 'memory' ? held.proof : undefined;
 	const isPassed = held.state === 'passed' && (!served || served.state === 'pending');
 	return [
 		...(served ? [] : [step(revealStart, startOf(held), { label })]),
@@ -97,7 +98,7 @@ function openSteps(held: Reveal, served: Reveal | undefined, healing: HealingCon
 			? [
 					step(
 						revealReword,
-						{ ...targetOf(held), ...wordingOf(held) },
+						{ ...targetOf(held), ...wordingOf(held), proof },
 						{ label, before: wordingOf(served) },
 					),
 				]

@@ -23,13 +23,21 @@ export const revealReword = defineWrite({
 		id: idField,
 		circleId: idField,
 		kind: z.enum(['memory', 'question']),
+		/** Given only when it is put back after a restore. */
+		proof: z.string().optional(),
 	}),
 	item: revealItem,
 	replaces: 'base',
-	async send({ id, circleId, kind, title, date }, { call, stamp: { writeId }, ...context }) {
+	async send(
+		{ id, circleId, kind, title, date, proof },
+		{ call, stamp: { writeId }, ...context },
+	) {
 		const [params, before] = [{ id }, wordingSchema.parse(context.before)];
 		await (kind === 'memory'
-			? call(ROUTES.putMemory, { params, body: { circleId, writeId, title, date, before } })
+			? call(ROUTES.putMemory, {
+					params,
+					body: { circleId, writeId, title, date, before, proof },
+				})
 			: call(ROUTES.putQuestion, {
 					params,
 					body: { circleId, writeId, text: title, before: { text: before.title } },

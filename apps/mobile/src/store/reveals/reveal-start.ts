@@ -18,6 +18,7 @@ const startSchema = z.discriminatedUnion('kind', [
 		kind: z.literal('memory'),
 		text: memoryBodySchema.shape.title,
 		date: dayKeyField,
+		proof: z.string().optional(),
 	}),
 	target.extend({
 		kind: z.literal('question'),
@@ -41,7 +42,7 @@ export const revealStart = defineWrite<StartPayload>({
 		const { circleId, writtenAt } = start;
 		const base = { circleId, writtenAt, writeId: stamp.writeId, before: null };
 		if (start.kind === 'memory') {
-			const body = { ...base, title: start.text, date: start.date };
+			const body = { ...base, title: start.text, date: start.date, proof: start.proof };
 			await call(ROUTES.putMemory, { params, body });
 		} else {
 			const { promptId, text } = start;

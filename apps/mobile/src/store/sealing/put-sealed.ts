@@ -1,4 +1,4 @@
-import { ROUTES, type RecordOf } from '@journal/core';
+import { ROUTES, type PhotoFile, type RecordOf } from '@journal/core';
 import {
 	isLocked,
 	NONCE_BYTES,
@@ -42,13 +42,16 @@ export async function sealedEntryBehind(
 	return { ...entry, version };
 }
 
+/** Sealing keeps a photo's size and its place in the entry. Nothing else links the two. */
+export function mayBeSealOf(plain: PhotoFile, { width, height }: PhotoFile): boolean {
+	return plain.path.endsWith('.jpg') && width === plain.width && height === plain.height;
+}
+
 /** It has been sealed since `before`, which gave its photos new paths, and nothing else changed. */
 export function wasOnlySealed(before: Written, now: Written): boolean {
 	const photos = before.photos.map((photo, at) => {
-		const { path = '', width, height } = now.photos[at] ?? {};
-		const isItsSeal =
-			photo.path.endsWith('.jpg') && width === photo.width && height === photo.height;
-		return isItsSeal ? { ...photo, path } : photo;
+		const sealed = now.photos[at];
+		return sealed && mayBeSealOf(photo, sealed) ? { ...photo, path: sealed.path } : photo;
 	});
 	return saysTheSame({ ...before, photos }, now);
 }

@@ -12,4 +12,6 @@ export const puttingBack: Step = async ({ schema }, { key }) => {
 		.alterTable('reveals')
 		.addColumn('spans_restore', 'integer', (column) => column.notNull().defaultTo(0))
 		.execute();
+	for (const table of ['events', 'ideas', 'spins', 'reveals'])
+		await schema.alterTable(table).addColumn('proof', 'text').execute();
 };

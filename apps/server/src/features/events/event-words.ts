@@ -13,7 +13,7 @@ export const NO_WORDS: Words = { title: '', title_by: null, notes: '', notes_by:
 
 const ownersSchema = z.array(z.string());
 
-function ownersOf({ notes_by }: Words): string[] {
+export function ownersOf({ notes_by }: Pick<Words, 'notes_by'>): string[] {
 	return ownersSchema.parse(JSON.parse(notes_by));
 }
 

@@ -8,7 +8,7 @@ import { eraseEventWords } from './erase-service';
 import { eventSections } from './event-export';
 import { eventFeed, spinFeed } from './event-feed';
 import { listEvents, listPastEvents, readAgenda, readEvent } from './read-service';
-import { listSpins, markSpinSeen, readSpin, spinEvent } from './spin-service';
+import { listSpins, markSpinSeen, putSpinBack, readSpin, spinEvent } from './spin-service';
 import { deleteEvent, putEvent } from './write-service';
 
 export const eventsFeature: Feature = {
@@ -31,6 +31,9 @@ export const eventsFeature: Feature = {
 
 		signedIn(ROUTES.spinEvent, ({ viewer, params, body }) =>
 			spinEvent(ctx, viewer, params.id, body),
+		);
+		signedIn(ROUTES.putSpinBack, ({ viewer, params, body }) =>
+			putSpinBack(ctx, viewer, params.id, body),
 		);
 		signedIn(ROUTES.getSpin, ({ viewer, params }) => readSpin(ctx.db, viewer, params.id));
 		signedIn(ROUTES.markSpinSeen, ({ viewer, params }) => markSpinSeen(ctx, viewer, params.id));

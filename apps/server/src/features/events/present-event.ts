@@ -27,6 +27,7 @@ export function presentSpinRecord(row: TitledSpin, viewerId: string): SpinRecord
 		title: row.title,
 		isPlanDeleted: row.is_deleted === 1,
 		isSeen: row.unseen_by !== viewerId,
+		proof: row.proof ?? undefined,
 	};
 }
 
@@ -51,5 +52,6 @@ export function presentEvent(row: FullEvent): CoupleEvent {
 		createdAt: row.created_at,
 		updatedAt: row.updated_at,
 		version: row.version,
+		proof: row.proof ?? undefined,
 	};
 }

@@ -47,6 +47,25 @@ export async function addSpin(db: Db, spin: SpinRow): Promise<void> {
 	await db.insertInto('spins').values(spin).execute();
 }
 
+/** Frees the turn of a spin that was made at this instant, by moving the later ones on. */
+export async function makeRoomAt(
+	db: Db,
+	circleId: string,
+	spunAt: string,
+): Promise<{ turn: number; isLatest: boolean }> {
+	const spins = db.selectFrom('spins').select(['id', 'turn']).where('circle_id', '=', circleId);
+	const before = spins.where('spun_at', '<=', spunAt).orderBy('turn', 'desc').limit(1);
+	const turn = ((await before.executeTakeFirst())?.turn ?? 0) + 1;
+	const later = await spins.where('turn', '>=', turn).orderBy('turn', 'desc').execute();
+	for (const one of later)
+		await db
+			.updateTable('spins')
+			.set({ turn: one.turn + 1 })
+			.where('id', '=', one.id)
+			.execute();
+	return { turn, isLatest: later.length === 0 };
+}
+
 export async function markSeen(db: Db, ids: readonly string[]): Promise<void> {
 	await db.updateTable('spins').set({ unseen_by: null }).where('id', 'in', ids).execute();
 }

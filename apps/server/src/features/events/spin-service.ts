@@ -3,10 +3,12 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
 	drawnOrganiser,
 	rouletteOdds,
+	type BodyOf,
 	type CoupleEvent,
 	type Page,
 	type SpinRecord,
 	type PageQuery,
+	type ROUTES,
 } from '@journal/core';
 import { z } from 'zod';
 
@@ -19,16 +21,32 @@ import { notFound, Refusal } from '../../refusal';
 import { circleToRead, mayReadCircle, type Couple } from '../circles/access';
 import { changeCircle } from '../circles/circle-queries';
 import { notify } from '../notices/notify';
+import { prove, readProof } from '../restores/proofs';
 
+import { proveCredits } from './credits';
 import { changeEvent } from './event-queries';
 import { presentSpinRecord } from './present-event';
 import { readEvent } from './read-service';
-import { addSpin, latestSpins, markSeen, spinsOfPlan, type TitledSpin } from './spin-queries';
+import {
+	addSpin,
+	makeRoomAt,
+	latestSpins,
+	markSeen,
+	spinsOfPlan,
+	type TitledSpin,
+} from './spin-queries';
 import type { SpinRow } from './tables';
 import { asNextDue, openEvent } from './write-service';
 
 const DRAW_STEPS = 1_000_000;
 const turnCursor = z.tuple([z.coerce.number().pipe(z.int32())]);
+
+type Drawn = Omit<SpinRow, 'turn' | 'unseen_by' | 'proof'>;
+
+function factsOf(spin: Drawn, { bothIds }: Couple): unknown[] {
+	const { id, event_id, circle_id, year, spun_by, chosen_id, odds, draw, spun_at } = spin;
+	return [id, event_id, circle_id, bothIds, year, spun_by, chosen_id, odds, draw, spun_at];
+}
 
 async function drawFor(
 	tx: Tx,
@@ -39,7 +57,7 @@ async function drawFor(
 	const odds = rouletteOdds(bothIds, circle.last_organiser_id);
 	const draw = randomInt(DRAW_STEPS) / DRAW_STEPS;
 	const [latest] = await latestSpins(tx.db, circle.id, { limit: 1 });
-	const spin: SpinRow = {
+	const drawn = {
 		...what,
 		circle_id: circle.id,
 		turn: (latest?.turn ?? 0) + 1,
@@ -49,6 +67,7 @@ async function drawFor(
 		spun_at: tx.now.toISOString(),
 		unseen_by: partnerId,
 	};
+	const spin = { ...drawn, proof: prove(tx.ctx, 'spin', factsOf(drawn, couple)) };
 	await addSpin(tx.db, spin);
 	await changeCircle(tx.db, circle.id, { last_organiser_id: spin.chosen_id });
 	await notify(tx, partnerId, { kind: 'roulette', subject: 'event', subjectId: spin.event_id });
@@ -85,15 +104,55 @@ export function spinEvent(
 				year,
 				spun_by: viewer.id,
 			}));
-		await changeEvent(tx.db, id, {
+		const change = {
 			spin_id: spin.id,
 			organiser_id: spin.chosen_id,
 			organiser_changed_by: null,
 			updated_at: tx.now.toISOString(),
 			version: nextVersion(ctx, old.version),
-		});
+		};
+		const proof = proveCredits(ctx, { ...old, ...change }, couple);
+		await changeEvent(tx.db, id, { ...change, proof });
 		tx.changed(couple.bothIds, 'event', [id]);
 		return readEvent(tx.db, viewer, id);
+	});
+}
+
+/** Returns a spin that a restore has lost to the history. One that was made since stands. */
+export function putSpinBack(
+	ctx: Context,
+	viewer: Viewer,
+	id: string,
+	body: BodyOf<typeof ROUTES.putSpinBack>,
+): Promise<void> {
+	return transact(ctx, async (tx) => {
+		const opened = await openEvent(tx, viewer, body.eventId, body.circleId);
+		if (!opened.old) throw notFound('date');
+		const couple = opened.couple();
+		const { circle, bothIds } = couple;
+		const spin: Drawn = {
+			id,
+			event_id: body.eventId,
+			circle_id: circle.id,
+			year: body.year,
+			spun_by: body.spunBy,
+			chosen_id: body.organiserId,
+			odds: JSON.stringify(body.odds),
+			draw: body.draw,
+			spun_at: body.spunAt,
+		};
+		if (!readProof(ctx, 'spin', factsOf(spin, couple), body.proof))
+			throw new Refusal('forbidden', 'This server made no such spin.');
+		const earlier = await spinsOfPlan(tx.db, spin.event_id);
+		if (earlier.some((one) => one.id === id || one.year === spin.year)) return;
+
+		const { turn, isLatest } = await makeRoomAt(tx.db, circle.id, spin.spun_at);
+		const unseen_by = bothIds.find((userId) => userId !== spin.spun_by) ?? null;
+		await addSpin(tx.db, { ...spin, turn, unseen_by, proof: body.proof });
+		if (isLatest) await changeCircle(tx.db, circle.id, { last_organiser_id: spin.chosen_id });
+		tx.changed(bothIds, 'spin', [id]);
+		tx.changed(bothIds, 'event', [spin.event_id]);
+		tx.signal(bothIds, 'me');
 	});
 }
 

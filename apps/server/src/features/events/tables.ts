@@ -30,6 +30,8 @@ export interface EventRow {
 	notes: string;
 	/** JSON: who last changed each line. */
 	notes_by: string;
+	/** See `proveCredits`. Null if it was last saved before these were made. */
+	proof: string | null;
 }
 
 export interface SpinRow {
@@ -49,6 +51,7 @@ export interface SpinRow {
 	spun_at: string;
 	/** The partner, until they have watched it. */
 	unseen_by: string | null;
+	proof: string | null;
 }
 
 export interface EventTables {

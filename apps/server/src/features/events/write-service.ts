@@ -23,6 +23,7 @@ import { findCircle } from '../circles/circle-queries';
 import { tellFeatures } from '../feature';
 import { recordWrite } from '../writes/write-log-service';
 
+import { provenCredits, proveCredits } from './credits';
 import { announceEvent } from './event-feed';
 import {
 	addEvent,
@@ -163,7 +164,10 @@ export function putEvent(
 		const old = namesOrganiser ? asNextDue(ctx, viewer, stored).row : stored;
 		if (old?.is_deleted) throw new Refusal('deleted', 'This date was deleted.');
 		const content = contentOf(body, viewer, old);
-		if (old && alreadySays(old, content)) return readEvent(tx.db, viewer, id);
+		const credits = body.proof
+			? provenCredits(ctx, { ...content, id, proof: body.proof }, old, couple())
+			: undefined;
+		if (old && !credits && alreadySays(old, content)) return readEvent(tx.db, viewer, id);
 
 		const { circle, bothIds } = couple();
 		if (content.organiser_id !== null && !bothIds.includes(content.organiser_id))
@@ -175,8 +179,10 @@ export function putEvent(
 		const now = tx.now.toISOString();
 		const version = nextVersion(ctx, old?.version, body.baseVersion);
 		const keepsOrganiser = content.organiser_id === (old?.organiser_id ?? null);
-		const change = {
+		const saved = {
 			...content,
+			created_by: old?.created_by ?? viewer.id,
+			created_at: old?.created_at ?? now,
 			...editedWords(old ?? NO_WORDS, content, viewer.id),
 			organiser_changed_by: keepsOrganiser ? (old?.organiser_changed_by ?? null) : viewer.id,
 			spin_id: old?.spin_id ?? null,
@@ -184,8 +190,11 @@ export function putEvent(
 			version,
 			edited_version: version,
 			edited_by: viewer.id,
+			...credits?.authors,
+			...credits?.organising,
 		};
-		const origin = { id, circle_id: circle.id, created_by: viewer.id, created_at: now };
+		const change = { ...saved, proof: proveCredits(ctx, { ...saved, id }, couple()) };
+		const origin = { id, circle_id: circle.id };
 		if (old) await changeEvent(tx.db, id, change);
 		else if (!(await addEvent(tx.db, { ...change, ...origin, is_deleted: 0 })))
 			throw notFound('date');

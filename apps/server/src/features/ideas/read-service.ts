@@ -24,6 +24,7 @@ export function presentIdea(row: IdeaRow): Idea {
 		createdAt: row.created_at,
 		updatedAt: row.updated_at,
 		version: row.version,
+		proof: row.proof ?? undefined,
 	};
 }
 

@@ -13,4 +13,6 @@ export interface IdeaRow extends IdeaTags, Words {
 	created_at: string;
 	updated_at: string;
 	version: number;
+	/** See `proveCredits`. */
+	proof: string | null;
 }

@@ -13,6 +13,7 @@ import { nextVersion } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { circleChanged, lockAndRead, requireCouple, type Couple } from '../circles/access';
 import { findCircle } from '../circles/circle-queries';
+import { proveCredits, provenCredits } from '../events/credits';
 import { editedWords, NO_WORDS } from '../events/event-words';
 import { recordWrite } from '../writes/write-log-service';
 
@@ -58,17 +59,24 @@ export function putIdea(ctx: Context, viewer: Viewer, id: string, body: IdeaBody
 		const fields = fieldsIn(body, old);
 		if (old && isSame(ideaFieldsOf(old), fields)) return presentIdea(old);
 
-		const { circle, bothIds } = couple(body.circleId);
+		const pair = couple(body.circleId);
+		const { circle, bothIds } = pair;
+		const { proof } = body;
+		const credits = proof ? provenCredits(ctx, { ...fields, id, proof }, old, pair) : undefined;
 		if (old) requireCurrent(old, body.baseVersion);
 		const now = tx.now.toISOString();
-		const change = {
+		const saved = {
 			...fields,
+			created_by: old?.created_by ?? viewer.id,
+			created_at: old?.created_at ?? now,
 			...editedWords(old ?? NO_WORDS, fields, viewer.id),
 			edited_by: viewer.id,
 			updated_at: now,
-			version: nextVersion(ctx, old?.version),
+			version: nextVersion(ctx, old?.version, body.baseVersion),
+			...credits?.authors,
 		};
-		const origin = { id, circle_id: circle.id, created_by: viewer.id, created_at: now };
+		const change = { ...saved, proof: proveCredits(ctx, { ...saved, id }, pair) };
+		const origin = { id, circle_id: circle.id };
 		const row = { ...origin, is_deleted: 0, ...old, ...change };
 		if (old) await changeIdea(tx.db, id, change);
 		else if (!(await addIdea(tx.db, row))) throw notFound('idea');

@@ -125,7 +125,7 @@ export function putLetter(
 			chosen: chosenOf(moment),
 			opened_at: null,
 			seen: 0,
-			version: nextVersion(ctx, old?.version),
+			version: nextVersion(ctx, old?.version, body.baseVersion),
 			created_at: old?.created_at ?? claimedTime(body.writtenAt, tx.now),
 			updated_at: tx.now.toISOString(),
 			text: body.text,

@@ -13,7 +13,11 @@ export interface MoveCall {
 	readonly viewer: Viewer;
 	readonly params: { readonly id: string };
 	readonly query: Scoped;
-	readonly body: Scoped & { readonly writeId?: string; readonly writtenAt?: string };
+	readonly body: Scoped & {
+		readonly writeId?: string;
+		readonly writtenAt?: string;
+		readonly proof?: string;
+	};
 }
 
 export function moveFor(
@@ -23,7 +27,7 @@ export function moveFor(
 	move: AskedMove,
 ): Promise<Pair> {
 	const circleId = call.body.circleId ?? call.query.circleId;
-	const { writeId, writtenAt } = call.body;
-	const target = { kind, id: call.params.id, circleId, writeId, writtenAt };
+	const { writeId, writtenAt, proof } = call.body;
+	const target = { kind, id: call.params.id, circleId, writeId, writtenAt, proof };
 	return makeMove(ctx, call.viewer, target, move);
 }

@@ -13,6 +13,7 @@ export interface RevealRow {
 	/** The partner who did not create it. */
 	invited_id: string;
 	worded_by: string;
+	proof: string | null;
 	frozen: number;
 	created_at: string;
 	revealed_at: string | null;

@@ -27,6 +27,7 @@ import { notify } from '../notices/notify';
 import { setLooseSince } from '../photos/photo-queries';
 import { ownPhotos } from '../photos/photo-service';
 import { isHeld } from '../restores/held-queries';
+import { prove, readProof } from '../restores/proofs';
 import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
@@ -38,6 +39,7 @@ export interface Target extends Address {
 	readonly writeId?: string;
 	/** When it was first done, if it is being put back after a restore. */
 	readonly writtenAt?: string;
+	readonly proof?: string;
 }
 
 /** A request names a photo by its path. */
@@ -114,6 +116,15 @@ async function record(tx: Tx, before: Pair, after: Pair): Promise<void> {
 	await announce(tx, before, after);
 }
 
+/** A title belongs to whoever worded it, also when the starter's device puts it back. */
+function credited(ctx: Context, pair: Pair, { proof }: Target): Pair {
+	const { id, topic, createdBy, theirs } = pair;
+	const isTheirs = readProof(ctx, 'topic', [id, topic.text, theirs.userId], proof);
+	const wordedBy = isTheirs ? theirs.userId : pair.wordedBy;
+	const facts = [id, topic.text, wordedBy];
+	return { ...pair, wordedBy, proof: wordedBy === createdBy ? null : prove(ctx, 'topic', facts) };
+}
+
 async function start(tx: Tx, pair: Pair): Promise<Pair> {
 	if (!(await addPair(tx.db, pair))) throw notFound(pair.kind);
 	tx.changed([pair.mine.userId, pair.theirs.userId], 'reveal', [pair.id]);
@@ -159,7 +170,7 @@ export function makeMove(
 			const couple = requireCouple(tx, viewer, circle);
 			const by = { ...couple, circleId: couple.circle.id, userId: viewer.id, now };
 			await recordWrite(tx, viewer, target.writeId, 0);
-			return start(tx, newPair(target, move.topic, by));
+			return start(tx, credited(ctx, newPair(target, move.topic, by), target));
 		}
 
 		const { circleId, mine, theirs } = before;
@@ -181,7 +192,8 @@ export function makeMove(
 		// The restore may have lost a reveal, in which this writer read the other side.
 		const isLate = predatesRestore(ctx, moved.createdAt) && !predatesRestore(ctx, now);
 		const spansRestore = moved.spansRestore || (move.type === 'commit' && isLate);
-		const after = await complete(tx, viewer, before, { ...moved, spansRestore });
+		const worded = move.type === 'reword' ? credited(ctx, moved, target) : moved;
+		const after = await complete(tx, viewer, before, { ...worded, spansRestore });
 		await recordWrite(tx, viewer, target.writeId, after.mine.version);
 		await record(tx, before, after);
 		return after;

@@ -32,6 +32,8 @@ export interface Pair {
 	readonly createdBy: string;
 	/** Whose words the topic is, and so whose account deletion takes them. */
 	readonly wordedBy: string;
+	/** The server's proof of that, if they are not the starter's. */
+	readonly proof: string | null;
 	readonly isFrozen: boolean;
 	readonly createdAt: string;
 	readonly revealedAt: string | null;
@@ -66,6 +68,7 @@ export function newPair(
 		state: 'open',
 		createdBy: by.userId,
 		wordedBy: by.userId,
+		proof: null,
 		isFrozen: false,
 		createdAt: by.now,
 		revealedAt: null,

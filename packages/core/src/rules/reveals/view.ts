@@ -56,6 +56,7 @@ export function viewMemory(pair: Pair): Memory {
 		title: shownTopic(pair.kind, pair.topic.text),
 		date: pair.topic.date ?? '',
 		createdBy: pair.createdBy,
+		...(pair.proof && { proof: pair.proof }),
 		state: pair.state === 'passed' ? 'open' : pair.state,
 		perspectives: Object.fromEntries(
 			seenTexts(pair).map(([userId, { committedAt, ...seen }]) => [
