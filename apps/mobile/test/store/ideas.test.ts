@@ -13,14 +13,15 @@ import { search, selectSharedSearchables } from '@/store/search/search';
 
 import { between, edit, plan, spin } from '../../../server/src/test/events';
 import { useServer } from '../../../server/src/test/use-server';
+import { exportOf } from '../device/export-of';
 import { deviceOf } from '../device/paired-devices';
+import { expectHealed, restoring, stateOf } from '../device/restoring';
 import type { TestDevice } from '../device/test-device';
 
 const server = await useServer();
 const KITE = { ...NO_TAGS, title: 'Fly a kite', notes: 'On the hill' };
 const WEEKEND = { key: '2027-03-13', days: ['2027-03-13', '2027-03-14'] };
 
-const stateOf = (device: TestDevice) => device.runtime.store.getState();
 const ideasOn = (device: TestDevice) => selectCircleIdeas(stateOf(device));
 
 async function reconnect(device: TestDevice) {
@@ -44,7 +45,7 @@ async function offlineWithIdea() {
 	return { a, params, phone, seen: ideasOn(phone)[0]!, review };
 }
 
-test('an idea added offline shows at once, can be found, and reaches the partner', async () => {
+test('an idea added offline shows at once, can be found and exported, and reaches the partner', async () => {
 	const { a, phone } = await offlineWithIdea();
 	const id = await saveIdea(phone.runtime, { ...KITE, title: 'Crêpes at midnight' });
 	await phone.launch();
@@ -56,6 +57,7 @@ test('an idea added offline shows at once, can be found, and reaches the partner
 		'2027-03-10',
 	);
 	expect(found).toMatchObject([{ item: { kind: 'idea', href: `/ideas?idea=${id}` } }]);
+	expect((await exportOf(phone)).texts['ideas.md']).toContain('## Crêpes at midnight');
 	await reconnect(phone);
 	expect((await a.call('listIdeas')).items).toHaveLength(2);
 });
@@ -145,4 +147,24 @@ test('a review does not name the organiser before the spin is watched, offline t
 	expect(details()).toMatch(/organise/);
 	await reconnect(phone);
 	expect((await b.call('getAgenda')).unseenSpins).toEqual([]);
+});
+
+test('after a restore, the phone puts back the ideas that its owner added, changed and deleted', async () => {
+	const { backUp, comeBack, pairWithPhones } = restoring(server);
+	const { a, b, mine } = await pairWithPhones();
+	const add = (who: typeof a, title: string) =>
+		who.call('putIdea', { params: { id: crypto.randomUUID() }, body: { title } });
+	const [changed, deleted] = [await add(b, 'Old'), await add(b, 'Deleted')];
+	const backup = await backUp(mine);
+	await a.call('putIdea', { params: changed, body: { title: 'Changed', cost: 'free' } });
+	await a.call('deleteIdea', { params: deleted });
+	await add(a, 'New');
+	await backup.restore();
+
+	const author = await comeBack(mine, a);
+	expect((await author.call('listIdeas')).items).toMatchObject([
+		{ title: 'New' },
+		{ title: 'Changed', cost: 'free' },
+	]);
+	await expectHealed(mine, author);
 });

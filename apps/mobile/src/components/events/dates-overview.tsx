@@ -22,7 +22,8 @@ const START = { kind: 'anniversary', recursYearly: true, isStart: true } as cons
 function NothingPlanned(): ReactNode {
 	const { circle } = useCouple();
 	const [creator = '', joiner = ''] = circle?.members.map(({ id }) => id) ?? [];
-	const odds = rouletteOdds([creator, joiner], circle?.roulette.lastOrganiserId ?? null);
+	// Always even, since the real odds would give away a spin that has not been watched.
+	const odds = rouletteOdds([creator, joiner], null);
 	return (
 		<Card className="gap-4 p-5">
 			<View className="flex-row items-center gap-3">

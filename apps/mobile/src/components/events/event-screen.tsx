@@ -79,12 +79,12 @@ function Story({ occurrence, canEdit }: StoryProps): ReactNode {
 	const isOver = hasPassed(occurrence, today);
 	return (
 		<>
+			{!isOver && canEdit && <BlankPlanCard plan={occurrence} />}
 			{milestoneOf(occurrence) ? (
 				<MilestoneLetters day={occursOn} canWrite={canEdit && occursOn > today} />
 			) : (
 				<EventLetters occurrence={occurrence} />
 			)}
-			{!isOver && canEdit && <BlankPlanCard plan={occurrence} />}
 			{isOver && <Afterwards occurrence={occurrence} />}
 			{isOver && kind === 'date_plan' && canEdit && <PlanAgain occurrence={occurrence} />}
 			{kind === 'anniversary' && occursOn <= today && <LookBack dayKey={occursOn} />}

@@ -19,7 +19,8 @@ import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectPlansOfIdea } from '@/store/ideas/idea-selectors';
 import { shortDay } from '@/utils/day-labels';
-import { dotted, whoLabel } from '@/utils/event-labels';
+import { dotted } from '@/utils/event-labels';
+import { shortName } from '@/utils/names';
 
 /** One of the couple's own, or a suggestion, which nobody added. */
 export interface AnyIdea extends IdeaFields {
@@ -42,7 +43,12 @@ export function IdeaFacts({ idea }: Props): ReactNode {
 	const adder = idea.createdBy ? member(idea.createdBy) : undefined;
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-			{adder && <NameTag person={adder} label={whoLabel(adder)} />}
+			{adder && (
+				<NameTag
+					person={adder}
+					label={`${adder.isMe ? 'Your' : `${shortName(adder.name)}’s`} idea`}
+				/>
+			)}
 			<Text variant="caption" className="shrink">
 				{dotted(...tagLabelsOf(idea))}
 			</Text>

@@ -1,5 +1,4 @@
 import { excerptOf, nextWeeksFriday, thisWeekend, type Occurrence } from '@journal/core';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -44,7 +43,7 @@ export function TargetChips({ plans, target: { slot, eventId }, onChange }: Prop
 			<View
 				role="group"
 				aria-label="When"
-				className="flex-row flex-wrap justify-center gap-x-2"
+				className="-mx-3 flex-row flex-wrap justify-center gap-x-2"
 			>
 				{slots.map((one) => (
 					<Chip
@@ -55,8 +54,7 @@ export function TargetChips({ plans, target: { slot, eventId }, onChange }: Prop
 					/>
 				))}
 				<Chip
-					icon={Calendar}
-					label={picked ? shortDay(picked, today) : 'A day'}
+					label={picked ? shortDay(picked, today) : 'A day…'}
 					isSelected={picked !== undefined}
 					onPress={() => setIsPicking(true)}
 				/>
