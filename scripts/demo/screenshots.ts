@@ -16,7 +16,8 @@ import { PARTNERS, startDemo } from './start-demo';
 const FOLDER = join(ROOT, 'docs/screenshots');
 const TIME_ZONE = 'Europe/London';
 const SETTLE_MS = 1500;
-const IN_STRIP = ['timeline', 'replies', 'memory', 'photos', 'dates'];
+/** They follow the Timeline. */
+const IN_STRIP = ['replies', 'memory', 'anniversary', 'dates'];
 const GAP = 24;
 const RADIUS = 28;
 
@@ -36,6 +37,15 @@ async function whenDrawn(page: Page): Promise<Buffer> {
 
 async function capture(page: Page, url: string): Promise<Buffer> {
 	await page.goto(url);
+	return whenDrawn(page);
+}
+
+/** The demo's Timeline is led by an anniversary, so this scrolls on to its days. */
+async function captureDays(page: Page, url: string): Promise<Buffer> {
+	await page.goto(url);
+	await page
+		.getByTestId(`day-${dayKeyAt(new Date(), TIME_ZONE)}`)
+		.evaluate((card) => card.scrollIntoView());
 	return whenDrawn(page);
 }
 
@@ -71,12 +81,13 @@ try {
 	const memory = (await alex.call('listMemories')).items.findLast(isOpened);
 	const entry = (await alex.call('listEntries')).items.find(({ text }) => text === APOLOGY);
 	if (!question || !memory || !entry) throw new Error('The demo lacks a reveal or a reply.');
+	const start = (await alex.call('getAgenda')).events.find(({ isStart }) => isStart);
 	const routes = {
-		timeline: '/',
 		day: `/day/${dayKeyAt(new Date(), TIME_ZONE)}`,
 		replies: `/entry/${entry.id}`,
 		memory: `/memory/${memory.id}`,
 		question: `/question/${question.id}`,
+		anniversary: `/event/${start?.id}`,
 		dates: '/together?tab=dates',
 		photos: '/photos',
 		mood: '/mood',
@@ -87,7 +98,9 @@ try {
 	await page.goto(`${app}/welcome`);
 	await signInThroughWelcome(page, alex.email, (email) => server.codes.get(email) ?? '');
 	await page.getByTestId('today').waitFor();
-	const forStrip: Buffer[] = [];
+	const timeline = await captureDays(page, app);
+	await save(sharp(timeline), 'timeline');
+	const forStrip = [timeline];
 	for (const [name, route] of Object.entries(routes)) {
 		const screen = await capture(page, app + route);
 		await save(sharp(screen), name);
