@@ -116,7 +116,9 @@ test('two people in two zones go from a spin to an idea, a surprise, the day its
 		await expect(shown(a.page, ENTRY)).toBeVisible();
 		await button(a.page, 'Write it as a memory').click();
 		await button(a.page, 'Start writing').click();
-		await a.page.getByRole('textbox', { name: 'Your side' }).fill('I pretended not to be cold.');
+		await a.page
+			.getByRole('textbox', { name: 'Your side' })
+			.fill('I pretended not to be cold.');
 		await button(a.page, 'Finish').click();
 		await inDialog(a.page, 'Finish').click();
 

@@ -18,7 +18,8 @@ export const seedLetters: Seed = async ({ a, b, day, travel, timeZone }) => {
 	const start = events.find(({ isStart }) => isStart);
 	const plan = events.find(({ spin, date }) => spin && date > day(0));
 	if (!start || !plan) throw new Error('Letters need the sample start and a plan.');
-	const inYears = (years: number): string => sameDateIn(Number(day(0).slice(0, 4)) + years, day(0));
+	const inYears = (years: number): string =>
+		sameDateIn(Number(day(0).slice(0, 4)) + years, day(0));
 
 	async function write(who: Person, body: LetterBody): Promise<{ id: string }> {
 		return who.call('putLetter', { params: { id: randomUUID() }, body });
@@ -31,7 +32,11 @@ export const seedLetters: Seed = async ({ a, b, day, travel, timeZone }) => {
 
 	// At midnight, so that it has arrived whenever the demo is started.
 	await travel(7, '21:30');
-	await write(b, { text: THIS_YEAR, opensOn: day(0), opensAt: instantAt(day(0), '00:00', timeZone).toISOString() });
+	await write(b, {
+		text: THIS_YEAR,
+		opensOn: day(0),
+		opensAt: instantAt(day(0), '00:00', timeZone).toISOString(),
+	});
 	await travel(1, '22:05');
 	await write(a, { text: NEXT_YEAR, opensOn: inYears(1), eventId: start.id });
 	await write(plan.organiserId === a.id ? a : b, {

@@ -7,4 +7,11 @@ import { seedReplies } from './seed-replies';
 import { seedReveals } from './seed-reveals';
 
 /** Run in this order, each starting at the present. The jobs that are due run after the last. */
-export const SEEDS: readonly Seed[] = [seedEntries, seedMoods, seedDates, seedLetters, seedReveals, seedReplies];
+export const SEEDS: readonly Seed[] = [
+	seedEntries,
+	seedMoods,
+	seedDates,
+	seedLetters,
+	seedReveals,
+	seedReplies,
+];

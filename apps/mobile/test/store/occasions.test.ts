@@ -110,7 +110,7 @@ test('a past plan gathers its day’s shared entries and its memory, across zone
 	await addMemory(a, 'Picnic', '2027-02-05');
 
 	const [seen] = occurrencesOf(plan, { from: '2027-03-06', to: TODAY }, 'Pacific/Auckland');
-	const { entries, memories } = selectAfterwards(await stateOf(b), seen!);
+	const { entries, memories } = selectAfterwards(await stateOf(b), TODAY, 'UTC', seen!);
 	expect(textsOf(entries)).toEqual(['In Los Angeles', 'In Auckland']);
 	expect(memories).toMatchObject([{ date: '2027-03-05' }]);
 });

@@ -1,4 +1,4 @@
-import { occurrencesBetween, shiftDay } from '@journal/core';
+import { occurrencesBetween, shiftDay, type Occurrence } from '@journal/core';
 import { useMemo } from 'react';
 
 import { useAppSelector } from '@/hooks/use-runtime';
@@ -8,7 +8,12 @@ import {
 	selectUpcoming,
 	type OccurrenceView,
 } from '@/store/events/event-selectors';
-import { selectNearOccasions, selectPast } from '@/store/events/occasion-selectors';
+import {
+	selectAfterwards,
+	selectNearOccasions,
+	selectPast,
+	type Afterwards,
+} from '@/store/events/occasion-selectors';
 
 /** The next occurrence of each event, soonest first, up to `limit` of them. */
 export function useUpcoming(limit = Infinity): readonly OccurrenceView[] {
@@ -26,6 +31,11 @@ export function usePastOccurrences(): readonly OccurrenceView[] {
 export function useNearOccasions(): readonly OccurrenceView[] {
 	const [today, zone] = [useToday(), useTimeZone()];
 	return useAppSelector((state) => selectNearOccasions(state, today, zone));
+}
+
+export function useAfterwards(occurrence: Occurrence): Afterwards {
+	const [today, zone] = [useToday(), useTimeZone()];
+	return useAppSelector((state) => selectAfterwards(state, today, zone, occurrence));
 }
 
 /** From one day to another, earliest first. */

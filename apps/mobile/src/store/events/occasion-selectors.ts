@@ -15,23 +15,28 @@ import {
 } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectSharedEntries, type ShownEntry } from '@/store/entries/entry-selectors';
+import type { ShownEntry } from '@/store/entries/entry-selectors';
 import type { ShownLetter } from '@/store/letters/letter-selectors';
 import { selectCircleReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 import { photosOf, type DayPhoto } from '@/store/timeline/photo-selectors';
 import {
 	earlierOn,
+	findDay,
 	sameDateBefore,
 	selectBegan,
 	selectDays,
 	type EarlierItem,
+	type ShownDay,
 } from '@/store/timeline/timeline-selectors';
 
 import { selectCircleEvents, selectOccurrencesSoFar, type OccurrenceView } from './event-selectors';
 
 const WEEK = 7;
 const givenToday = (_state: RootState, today: string): string => today;
+/** The same days, whatever further arguments a selector is given. */
+const selectShownDays = (state: RootState, today: string, zone: string): ShownDay[] =>
+	selectDays(state, today, zone);
 
 /** The anniversaries and milestones of today and the week ahead. Takes today and the zone. */
 export const selectNearOccasions = createSelector(
@@ -66,10 +71,7 @@ export interface LookBack {
  * unrevealed, and leaves out envelopes that I have yet to open. Takes today, the zone and that day.
  */
 export const selectLookBack = createSelector(
-	[
-		(state: RootState, today: string, zone: string) => selectDays(state, today, zone),
-		(_state: RootState, _today: string, _zone: string, dayKey: string) => dayKey,
-	],
+	[selectShownDays, (_state: RootState, _today: string, _zone: string, dayKey: string) => dayKey],
 	(days, lastDay): LookBack => {
 		const yearBefore = sameDateIn(Number(lastDay.slice(0, 4)) - 1, lastDay);
 		const year = days.filter(({ dayKey }) => dayKey > yearBefore && dayKey <= lastDay);
@@ -106,19 +108,17 @@ export interface Afterwards {
 /**
  * What was shared on the day of a plan, and the memories that tell of that day. Across zones a plan
  * has two dates, so its own counts too, and so does a memory that has its title and a date nearby.
+ * Takes today, the zone and the plan.
  */
 export const selectAfterwards = createSelector(
 	[
-		selectSharedEntries,
+		selectShownDays,
 		selectCircleReveals,
-		(_state: RootState, { occursOn }: Occurrence) => occursOn,
-		(_state: RootState, occurrence: Occurrence) =>
-			occurrence.startsAt ? ownDateOf(occurrence) : occurrence.occursOn,
-		(_state: RootState, { title }: Occurrence) => title,
+		(_state: RootState, _today: string, _zone: string, occurrence: Occurrence) => occurrence,
 	],
-	(entries, reveals, occursOn, ownDate, title): Afterwards => ({
-		entries: entries
-			.filter(({ dayKey }) => dayKey === occursOn || dayKey === ownDate)
+	(days, reveals, { occursOn, title, startsAt, ...plan }): Afterwards => ({
+		entries: [...new Set([occursOn, startsAt ? ownDateOf(plan) : occursOn])]
+			.flatMap((dayKey) => findDay(days, dayKey)?.entries ?? [])
 			.sort((one, other) => (one.createdAt < other.createdAt ? -1 : 1)),
 		memories: reveals.flatMap((reveal) => {
 			if (reveal.kind !== 'memory' || reveal.state === 'removed') return [];

@@ -8,8 +8,7 @@ import { FirstFew } from '@/components/events/occasions/first-few';
 import { MemoryCard } from '@/components/reveals/memory-card';
 import { MemorySheet } from '@/components/reveals/memory-sheet';
 import { Button } from '@/components/ui/button';
-import { useAppSelector } from '@/hooks/use-runtime';
-import { selectAfterwards } from '@/store/events/occasion-selectors';
+import { useAfterwards } from '@/hooks/events/use-events';
 import { revealPath } from '@/store/reveals/reveal-writes';
 
 interface Props {
@@ -18,7 +17,7 @@ interface Props {
 
 /** What a day that has come left in the journal. */
 export function Afterwards({ occurrence }: Props): ReactNode {
-	const { entries, memories } = useAppSelector((state) => selectAfterwards(state, occurrence));
+	const { entries, memories } = useAfterwards(occurrence);
 	return (
 		<>
 			<FirstFew
@@ -37,9 +36,7 @@ export function Afterwards({ occurrence }: Props): ReactNode {
 
 /** Offered until one of the two has started a memory of that day. */
 export function WriteMemoryButton({ occurrence }: Props): ReactNode {
-	const hasMemory = useAppSelector(
-		(state) => selectAfterwards(state, occurrence).memories.length > 0,
-	);
+	const hasMemory = useAfterwards(occurrence).memories.length > 0;
 	const [isNaming, setIsNaming] = useState(false);
 	return (
 		<>

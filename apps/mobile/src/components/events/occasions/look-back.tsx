@@ -1,9 +1,10 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FirstFew } from '@/components/events/occasions/first-few';
 import { YearInPhotos } from '@/components/events/occasions/year-in-photos';
 import { OccurrenceCard } from '@/components/events/occurrence-card';
+import { BelowScreen } from '@/components/layout/below-screen';
 import { LetterCard } from '@/components/letters/letter-card';
 import { RevealCard } from '@/components/timeline/day-reveal';
 import { EarlierCard } from '@/components/timeline/on-this-day';
@@ -22,8 +23,6 @@ export function LookBack({ dayKey }: { readonly dayKey: string }): ReactNode {
 	const { photos, memories, plans, earlier, earlierLetters } = useAppSelector((state) =>
 		selectLookBack(state, today, zone, dayKey),
 	);
-	// The lists lie below the screen, so they wait until its top has been painted.
-	const drawsLists = useDeferredValue(true, false);
 	if (read.isLoading || read.error) return <ReadFallback read={read} />;
 	if ([photos, memories, plans, earlier, earlierLetters].every((list) => list.length === 0)) {
 		return (
@@ -37,44 +36,42 @@ export function LookBack({ dayKey }: { readonly dayKey: string }): ReactNode {
 	return (
 		<View testID="look-back" className="gap-6">
 			<YearInPhotos photos={photos} />
-			{drawsLists && (
-				<>
-					<FirstFew
-						title="On this day before"
-						items={earlier}
-						draw={(one) => <EarlierCard key={one.item.id} {...one} isCompact={false} />}
-					/>
-					<FirstFew
-						title="Letters from other years"
-						items={earlierLetters}
-						draw={(letter) => (
-							<LetterCard
-								key={letter.id}
-								letter={letter}
-								caption={relativeDay(letter.opensOn, today)}
-							/>
-						)}
-					/>
-					<FirstFew
-						title="Memories of the year"
-						items={memories}
-						draw={(memory) => (
-							<RevealCard
-								key={memory.id}
-								reveal={memory}
-								when={shortDay(memory.date, today)}
-							/>
-						)}
-					/>
-					<FirstFew
-						title="Dates you went on"
-						items={plans}
-						draw={(plan) => (
-							<OccurrenceCard key={plan.id + plan.occursOn} occurrence={plan} />
-						)}
-					/>
-				</>
-			)}
+			<BelowScreen>
+				<FirstFew
+					title="On this day before"
+					items={earlier}
+					draw={(one) => <EarlierCard key={one.item.id} {...one} isCompact={false} />}
+				/>
+				<FirstFew
+					title="Letters from other years"
+					items={earlierLetters}
+					draw={(letter) => (
+						<LetterCard
+							key={letter.id}
+							letter={letter}
+							caption={relativeDay(letter.opensOn, today)}
+						/>
+					)}
+				/>
+				<FirstFew
+					title="Memories of the year"
+					items={memories}
+					draw={(memory) => (
+						<RevealCard
+							key={memory.id}
+							reveal={memory}
+							when={shortDay(memory.date, today)}
+						/>
+					)}
+				/>
+				<FirstFew
+					title="Dates you went on"
+					items={plans}
+					draw={(plan) => (
+						<OccurrenceCard key={plan.id + plan.occursOn} occurrence={plan} />
+					)}
+				/>
+			</BelowScreen>
 		</View>
 	);
 }
