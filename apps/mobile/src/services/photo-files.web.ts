@@ -4,13 +4,20 @@ import { bytesOfReply, thumbnailAt } from './photo-bytes';
 const STORE = 'photos';
 const objectUrls = new Map<string, string>();
 
+let connection: Promise<IDBDatabase> | undefined;
+
+/** One connection serves every photo. One that fails, or that the browser closes, is made anew. */
 function openDatabase(): Promise<IDBDatabase> {
-	return new Promise((resolve, reject) => {
+	const forget = (): void => (connection = undefined);
+	return (connection ??= new Promise((resolve, reject) => {
 		const request = indexedDB.open('journal', 1);
 		request.onupgradeneeded = () => request.result.createObjectStore(STORE);
-		request.onsuccess = () => resolve(request.result);
-		request.onerror = () => reject(request.error);
-	});
+		request.onsuccess = () => resolve(Object.assign(request.result, { onclose: forget }));
+		request.onerror = () => {
+			forget();
+			reject(request.error);
+		};
+	}));
 }
 
 /** Resolves once the transaction has committed, not when its request succeeds. */
@@ -26,7 +33,7 @@ async function transact<Result>(
 		transaction.onabort = () => reject(transaction.error);
 		// Otherwise a page that Safari freezes now would block the next one.
 		transaction.commit();
-	}).finally(() => database.close());
+	});
 }
 
 async function blobOf(name: string): Promise<Blob | null> {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
@@ -30,7 +31,15 @@ const text = tv({
 	},
 });
 
-type Props = Readonly<TextProps & VariantProps<typeof text>>;
+type Look = VariantProps<typeof text>;
+
+/** A screen has hundreds of texts in a few looks, and merging classes is slow. */
+const classesOf = weakMapMemoize(
+	(variant: Look['variant'], tone: Look['tone'], className?: string) =>
+		text({ variant, tone, className }),
+);
+
+type Props = Readonly<TextProps & Look>;
 
 export function Text({ variant = 'body', tone, className, ...rest }: Props): ReactNode {
 	const isTitle = variant === 'display' || variant === 'title';
@@ -39,7 +48,7 @@ export function Text({ variant = 'body', tone, className, ...rest }: Props): Rea
 		<Shown
 			// Titles start large, so they grow less with the system's text size.
 			maxFontSizeMultiplier={isTitle ? 1.3 : undefined}
-			className={text({ variant, tone, className })}
+			className={classesOf(variant, tone, className)}
 			{...rest}
 		/>
 	);
