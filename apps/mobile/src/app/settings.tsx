@@ -17,7 +17,7 @@ export default function SettingsScreen(): ReactNode {
 			<ThemeChoice />
 			<NoticeSettings />
 			<BelowScreen>
-				{' '}
+				
 				<CircleSection />
 				<DevicesSection />
 				<AccountSection />
