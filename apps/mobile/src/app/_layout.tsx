@@ -8,7 +8,7 @@ import { RootStack } from '@/components/layout/root-stack';
 import { SwitcherCover } from '@/components/lock/switcher-cover';
 import { CodeSheet } from '@/components/sealing/code-sheet';
 import { LockProvider } from '@/providers/lock-provider';
-import { NoticesProvider } from '@/providers/notices-provider';
+import { AccountWatchers } from '@/components/layout/account-watchers';
 import { StoreProvider } from '@/providers/store-provider';
 import { followRegion } from '@/services/follow-region';
 
@@ -21,9 +21,8 @@ export default function RootLayout(): ReactNode {
 		<StoreProvider>
 			<AppFrame>
 				<LockProvider>
-					<NoticesProvider>
-						<RootStack />
-					</NoticesProvider>
+					<RootStack />
+<AccountWatchers />
 					<CodeSheet />
 				</LockProvider>
 				<SwitcherCover />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { NameForm } from '@/components/account/name-form';
-import { Doorstep } from '@/components/auth/doorstep';
+import { WelcomePage } from '@/components/auth/welcome-page';
 import { Button } from '@/components/ui/button';
 import { useSession } from '@/hooks/account/use-session';
 
 export default function NameScreen(): ReactNode {
 	const { signOut } = useSession();
 	return (
-		<Doorstep
+		<WelcomePage
 			title="What’s your name?"
 			message="A first name or a pet name. Only your partner sees it."
 		>
@@ -20,6 +20,6 @@ export default function NameScreen(): ReactNode {
 				onPress={signOut}
 				className="-my-2"
 			/>
-		</Doorstep>
+		</WelcomePage>
 	);
 }

@@ -7,3 +7,6 @@ export const LIST_PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBotto
 export const SPRING = { damping: 22, stiffness: 260, mass: 0.8 } as const;
 
 export const FADE = { duration: 220 } as const;
+
+/** For `maintainVisibleContentPosition`: the list does not scroll to follow a row that has moved. */
+export const FOLLOW_NO_ROW = { disabled: true } as const;

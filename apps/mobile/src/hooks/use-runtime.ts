@@ -1,18 +1,17 @@
 import type { RecordKind, RecordOf } from '@journal/core';
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useSelector } from 'react-redux';
 
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
+import { useProvided } from '@/hooks/use-provided';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 export function useRuntime(): Runtime {
-	const runtime = useContext(RuntimeContext);
-	if (!runtime) throw new Error('Mount StoreProvider above this screen.');
-	return runtime;
+	return useProvided(RuntimeContext);
 }
 
 /** A record of which the account has one, such as its choice of notices. */

@@ -1,6 +1,6 @@
 import type { Odds } from '@journal/core';
 
-export const SLICES = 10;
+const SLICES = 10;
 export const SLICE_DEGREES = 360 / SLICES;
 /** The share of a slice, at each edge, in which the wheel never rests: the answer stays plain. */
 const EDGE = 0.15;

@@ -105,7 +105,7 @@ export function pickPhoto(device: TestDevice, bytes: Uint8Array = SAMPLE_JPEG): 
 	device.gallery.set('file:///cache/picked.jpg', bytes);
 	return device.runtime
 		.account()
-		.keepPhoto({ uri: 'file:///cache/picked.jpg', width: 48, height: 48 });
+		.photos.keep({ uri: 'file:///cache/picked.jpg', width: 48, height: 48 });
 }
 
 /** The entries that the device's lists show now. */

@@ -20,7 +20,7 @@ import { reword } from '@/store/reveals/reveal-reword';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
 import { draftOfSide, saveSide } from '@/store/reveals/side-draft';
-import { discardRefused, keepAsPrivate, selectRefused } from '@/store/review/refused';
+import { discardRefused,  selectRefused } from '@/store/review/refused';
 
 import { edit, plan } from '../../../server/src/test/events';
 import { useServer } from '../../../server/src/test/use-server';
@@ -35,6 +35,7 @@ import {
 	write,
 } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
+import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import type { HttpReply } from '@/services/device-services';
 import { entryDelete } from '@/store/entries/entry-delete';
-import { keepAsPrivate, selectRefused } from '@/store/review/refused';
+import {  selectRefused } from '@/store/review/refused';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { loseReply, once } from '../device/faults';
@@ -18,6 +18,7 @@ import {
 } from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
+import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 const MINUTES = 120_000;

@@ -14,7 +14,7 @@ import { draftOfEntry, followEntry } from '@/store/entries/entry-draft';
 import { privateEntrySearch } from '@/store/entries/entry-search';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, type EntryInput } from '@/store/entries/save-entry';
-import { keepAsPrivate, selectRefused } from '@/store/review/refused';
+import {  selectRefused } from '@/store/review/refused';
 import { deleteLocked } from '@/store/sealing/delete-locked';
 import { enterCode, keysToShow, markSaved } from '@/store/sealing/recovery-code';
 import {
@@ -41,6 +41,7 @@ import {
 	write,
 } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
+import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 const PLACE = { lat: 48.858372, lng: 2.294481, label: 'Quince orchard' };

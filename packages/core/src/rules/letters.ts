@@ -4,7 +4,7 @@ import type { Letter } from '../contract/letters';
 import { daysBetween, instantAt } from './day-keys';
 import { sameDateIn, type Schedule } from './events/occurrences';
 
-export const LETTER_MORNING = '09:00';
+const LETTER_MORNING = '09:00';
 
 /** When a letter opens: at an instant or, without one, on the morning of its day. */
 export type Moment = Pick<Letter, 'opensOn' | 'opensAt'>;

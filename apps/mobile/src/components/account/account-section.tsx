@@ -16,6 +16,7 @@ import { useShowCode } from '@/hooks/sealing/use-show-code';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { selectOnlyHere } from '@/store/engine/healing/only-here';
+import { selectHasKey } from '@/store/sealing/sealing-selectors';
 
 const DELETING = [
 	'Everything you wrote is removed, shared or private, with your photos and moods.',
@@ -27,7 +28,7 @@ export function AccountSection(): ReactNode {
 	const { me, endedSessions, deleteAccount } = useSession();
 	const { signOut, clearEnded } = useClearing();
 	const onlyHere = useAppSelector(selectOnlyHere).length;
-	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
+	const hasKey = useAppSelector(selectHasKey);
 	const showCode = useShowCode();
 	const toast = useToast();
 	const [isDeleting, setIsDeleting] = useState(false);

@@ -2,7 +2,7 @@ import { signInCodeField } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Doorstep } from '@/components/auth/doorstep';
+import { WelcomePage } from '@/components/auth/welcome-page';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { CODE_FIELD, OneFieldForm } from '@/components/ui/one-field-form';
@@ -47,7 +47,7 @@ export function CodeStep({ awaited, onBack }: Props): ReactNode {
 	}
 
 	return (
-		<Doorstep {...wordingOf(awaited)}>
+		<WelcomePage {...wordingOf(awaited)}>
 			<OneFieldForm
 				key={attempt}
 				{...CODE_FIELD}
@@ -70,6 +70,6 @@ export function CodeStep({ awaited, onBack }: Props): ReactNode {
 					onPress={() => resending.run(resend)}
 				/>
 			</View>
-		</Doorstep>
+		</WelcomePage>
 	);
 }

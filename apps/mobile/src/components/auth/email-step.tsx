@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PrivacyLink } from '@/components/account/privacy-link';
-import { Doorstep } from '@/components/auth/doorstep';
+import { WelcomePage } from '@/components/auth/welcome-page';
 import { InvitationNotice } from '@/components/auth/invitation-notice';
 import { WelcomeNotices } from '@/components/installation/welcome-notices';
 import { Button } from '@/components/ui/button';
@@ -59,7 +59,7 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 	}
 
 	return (
-		<Doorstep {...greetingOf(ended)}>
+		<WelcomePage {...greetingOf(ended)}>
 			{ended && (
 				<Button
 					variant="secondary"
@@ -113,6 +113,6 @@ export function EmailStep({ email, ended }: Props): ReactNode {
 					onSubmit={chooseServer}
 				/>
 			</Sheet>
-		</Doorstep>
+		</WelcomePage>
 	);
 }

@@ -20,7 +20,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Avatar } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
-import { useAuthors } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useTimeZone, useToday } from '@/hooks/use-today';
@@ -28,13 +27,14 @@ import { entryItem } from '@/store/entries/entry-put';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { fullDay, relativeDay } from '@/utils/day-labels';
 import { timeOfEntry } from '@/utils/entry-time';
+import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly entry: EntryView;
 }
 
 function Byline({ entry }: Props): ReactNode {
-	const author = useAuthors().find(({ id }) => id === entry.authorId);
+	const author = useAuthor(entry.authorId);
 	return (
 		<View className="flex-row flex-wrap items-center gap-2 px-1">
 			{entry.visibility === 'private' && (

@@ -10,10 +10,10 @@ import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
-import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { dayLabel } from '@/utils/day-labels';
+import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly entry: ShownEntry;
@@ -35,7 +35,7 @@ export const EntryRow = memo(function EntryRow({
 	className,
 }: Props): ReactNode {
 	const today = useToday();
-	const author = useAuthors().find(({ id }) => id === entry.authorId);
+	const author = useAuthor(entry.authorId);
 	const [photo] = entry.photos;
 	const facts = [
 		when ?? dayLabel(entry.dayKey, today),

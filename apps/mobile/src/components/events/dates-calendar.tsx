@@ -43,8 +43,7 @@ export function DatesCalendar({ onAdd, onClose }: Props): ReactNode {
 
 	return (
 		<Sheet isOpen title="Calendar" onClose={onClose}>
-			{/* As tall as a month of six weeks, so the arrows stay under the thumb. */}
-			<View className="-mx-2 -my-2 min-h-84">
+			<View className="-mx-2 -my-2">
 				<MonthCalendar
 					value={picked}
 					marks={marks}

@@ -11,7 +11,7 @@ import { TitledGroup } from '@/components/layout/titled-group';
 import { Button } from '@/components/ui/button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { RoundAction } from '@/components/ui/round-action';
-import { LIST_PADDING } from '@/constants/layout';
+import { FOLLOW_NO_ROW, LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
 import { usePastOccurrences, useUpcoming } from '@/hooks/events/use-events';
@@ -23,8 +23,7 @@ import { selectCircleEvents, type OccurrenceView } from '@/store/events/event-se
 const UPCOMING_AT_FIRST = 5;
 /** Rows are drawn this far beyond the screen, once it has been scrolled. */
 const DRAW_AHEAD = 600;
-/** The header changes height, and what is on screen must not shift to follow a row. */
-const HOLD_NO_ROW = { disabled: true };
+
 
 type Row = OccurrenceView | 'Upcoming' | 'show-all' | 'Past';
 
@@ -81,7 +80,7 @@ export function DatesPane(): ReactNode {
 					renderItem={draw}
 					drawDistance={hasScrolled ? DRAW_AHEAD : 0}
 					onScroll={() => setHasScrolled(true)}
-					maintainVisibleContentPosition={HOLD_NO_ROW}
+					maintainVisibleContentPosition={FOLLOW_NO_ROW}
 					contentContainerStyle={LIST_PADDING}
 					ListHeaderComponent={
 						<DatesOverview

@@ -22,7 +22,7 @@ import { Button } from '@/components/ui/button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { Segmented } from '@/components/ui/segmented';
 import { NothingHere } from '@/components/ui/states';
-import { LIST_PADDING } from '@/constants/layout';
+import { FOLLOW_NO_ROW, LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
@@ -159,7 +159,7 @@ export function IdeasScreen({ planId = '', ideaId, unsent }: Props): ReactNode {
 					key={[list, ...Object.values(filter)].join()}
 					data={ideas}
 					keyExtractor={({ id }) => id}
-					maintainVisibleContentPosition={{ disabled: true }}
+					maintainVisibleContentPosition={FOLLOW_NO_ROW}
 					contentContainerStyle={{ ...LIST_PADDING, paddingBottom: 8 }}
 					renderItem={({ item }) => (
 						<IdeaRow

@@ -12,14 +12,14 @@ import { View } from 'react-native';
 import { FlashList } from '@/components/layout/flash-list';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { ReadFallback } from '@/components/ui/read-fallback';
-import { LIST_PADDING } from '@/constants/layout';
+import { FOLLOW_NO_ROW, LIST_PADDING } from '@/constants/layout';
 import { useReadState } from '@/hooks/use-read-state';
 import { useRuntime } from '@/hooks/use-runtime';
 
 /** Rows are drawn this far beyond the screen. */
 const DRAW_AHEAD = 900;
 const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: false };
-const HOLD_NO_ROW = { disabled: true };
+
 
 interface Props<Item> extends Pick<
 	FlashListProps<Item>,
@@ -100,7 +100,7 @@ export function LongList<Item>({
 				onScroll?.(contentOffset.y);
 				if (contentOffset.y > 0) setScrolledKey(searchKey);
 			}}
-			maintainVisibleContentPosition={searchKey === undefined ? STAY_AT_TOP : HOLD_NO_ROW}
+			maintainVisibleContentPosition={searchKey === undefined ? STAY_AT_TOP : FOLLOW_NO_ROW}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			refreshing={isRefreshing}

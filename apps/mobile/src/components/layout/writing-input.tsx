@@ -1,5 +1,5 @@
 import { countCodePoints } from '@journal/core';
-import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -12,7 +12,7 @@ interface Props extends Readonly<TextInputProps> {
 	readonly value: string;
 	/** In code points. Longer text is kept and flagged, never cut: a paste loses nothing. */
 	readonly limit: number;
-	readonly ref?: Ref<TextInput>;
+	
 }
 
 export function WritingInput({ label, limit, ...input }: Props): ReactNode {

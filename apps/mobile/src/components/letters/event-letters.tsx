@@ -9,8 +9,9 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { isLetterFor, useSurprise } from '@/hooks/letters/use-surprise';
 import { useAppSelector } from '@/hooks/use-runtime';
-import { selectSpinsToWatch, type OccurrenceView } from '@/store/events/event-selectors';
+import type { OccurrenceView } from '@/store/events/event-selectors';
 import { selectCircleLetters } from '@/store/letters/letter-selectors';
+import { useIsSpinHidden } from '@/hooks/events/use-event';
 
 const OFFERS = {
 	date_plan: { icon: Gift, title: 'Keep a surprise', detail: 'It opens when the plan starts' },
@@ -23,7 +24,7 @@ export function EventLetters({ occurrence }: { readonly occurrence: OccurrenceVi
 	const { me } = useCouple();
 	const surprise = useSurprise(occurrence);
 	// The offer would give away a spin that I have yet to watch.
-	const isUnwatched = useAppSelector(selectSpinsToWatch).some(({ eventId }) => eventId === id);
+	const isUnwatched = useIsSpinHidden(id);
 	const isAnniversary = kind === 'anniversary';
 	const letters = useAppSelector(selectCircleLetters).filter(
 		(one) =>

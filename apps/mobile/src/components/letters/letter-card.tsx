@@ -11,13 +11,13 @@ import { Badge, PendingMark } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAuthors } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
+import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly letter: ShownLetter;
@@ -26,7 +26,7 @@ interface Props {
 
 /** "Your surprise" or "A letter from Sam" */
 export function useLetterTitle(letter: ShownLetter): string {
-	const author = useAuthors().find(({ id }) => id === letter.authorId);
+	const author = useAuthor(letter.authorId);
 	const noun = letterNoun(letter);
 	return author?.isMe ? `Your ${noun}` : `A ${noun} from ${shortName(author?.name ?? '')}`;
 }
@@ -40,7 +40,7 @@ function Opens({ letter }: Props): ReactNode {
 /** It shows no words of a letter that is still in its envelope, or that waits: the partner may be looking. */
 function LetterFace({ letter, caption }: Props): ReactNode {
 	const { authorId, openedAt, isNew, isPending, text } = letter;
-	const tone = useAuthors().find(({ id }) => id === authorId)?.role;
+	const tone = useAuthor(authorId)?.role;
 	return (
 		<View className="gap-1.5">
 			<View className="flex-row items-center gap-2">

@@ -35,9 +35,10 @@ import {
 	type LetterStart,
 } from '@/store/letters/letter-draft';
 import { selectLetters } from '@/store/letters/letter-selectors';
-import { savePrivately } from '@/store/review/refused';
+import {  } from '@/store/review/refused';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
+import { savePrivately } from '@/store/review/keep-private';
 
 const CLOSED = 'The circle that this was written for has closed, so it can’t be sent.';
 const OPENED =
@@ -59,7 +60,7 @@ function Editor({ start }: { readonly start: LetterStart }): ReactNode {
 	const when = momentLabel(content, today, zone);
 	const name = shortName(partner?.name ?? '');
 	const isClosed = circleId !== openCircleId;
-	const setback = isClosed ? CLOSED : edit && !waiting && (letter ? OPENED : DELETED);
+	const warning = isClosed ? CLOSED : edit && !waiting && (letter ? OPENED : DELETED);
 
 	async function seal(): Promise<void> {
 		letterTextField.parse(text);
@@ -144,7 +145,7 @@ function Editor({ start }: { readonly start: LetterStart }): ReactNode {
 					/>
 				</View>
 			)}
-			{setback && <Banner message={setback} />}
+			{warning && <Banner message={warning} />}
 			<WritingInput
 				autoFocus
 				label={`Your ${letterNoun(content)}`}

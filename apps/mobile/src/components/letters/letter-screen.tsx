@@ -22,7 +22,6 @@ import { InlineError } from '@/components/ui/inline-error';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
-import { useAuthors } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
@@ -38,6 +37,7 @@ import { letterItem, letterSeen } from '@/store/letters/letter-writes';
 import { deleteLetter } from '@/store/letters/save-letter';
 import { formatDay, fullDay } from '@/utils/day-labels';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
+import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly letter: ShownLetter;
@@ -129,7 +129,7 @@ function WaitingPage({ letter }: Props): ReactNode {
 function OpenPage({ letter }: Props): ReactNode {
 	const outbox = useOutbox();
 	const [title, writtenOn] = [useLetterTitle(letter), useWrittenOn(letter)];
-	const author = useAuthors().find(({ id }) => id === letter.authorId);
+	const author = useAuthor(letter.authorId);
 	const [isJustOpened, setIsJustOpened] = useState(false);
 
 	function markSeen(): void {

@@ -44,7 +44,7 @@ export function OpeningDaySheet({ value, onChange, onClose }: Props): ReactNode 
 					))}
 				</View>
 			)}
-			<View className="-mx-2 min-h-84">
+			<View className="-mx-2">
 				<MonthCalendar
 					value={value < today ? shiftDay(today, 1) : value}
 					min={today}

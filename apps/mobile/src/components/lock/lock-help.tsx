@@ -16,7 +16,7 @@ interface Props {
 	readonly onRetry: () => void;
 }
 
-function Ways({ onRetry }: Props): ReactNode {
+function RepairChoices({ onRetry }: Props): ReactNode {
 	const { email, sent, send, check } = useMailedProof();
 	const sending = useAttempt();
 
@@ -88,7 +88,7 @@ export function LockHelp({ onRetry }: Props): ReactNode {
 				onPress={() => setIsOpen(true)}
 			/>
 			<Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Can’t unlock?">
-				<Ways onRetry={retry} />
+				<RepairChoices onRetry={retry} />
 			</Sheet>
 		</View>
 	);

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { TitledGroup } from '@/components/layout/titled-group';
 import { MoodChart } from '@/components/moods/mood-chart';
-import { TodayCard } from '@/components/moods/today-card';
+import { TodaysMoodCard } from '@/components/moods/todays-mood-card';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/circles/use-couple';
@@ -22,7 +22,7 @@ export function MoodPane(): ReactNode {
 	const [span, setSpan] = useState<MoodSpan>(MOOD_SPANS[0]);
 	return (
 		<PageScroll contentContainerStyle={{ paddingBottom: 32 }}>
-			{openCircleId && !isReadOnly && <TodayCard circleId={openCircleId} today={today} />}
+			{openCircleId && !isReadOnly && <TodaysMoodCard circleId={openCircleId} today={today} />}
 			<TitledGroup title="Over time">
 				<Segmented label="Days shown" options={SPANS} value={span} onChange={setSpan} />
 				<ReadFallback read={read}>

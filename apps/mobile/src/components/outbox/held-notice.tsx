@@ -3,7 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { useIsHeld } from '@/hooks/outbox/use-refused';
+import { selectHasRefusedWrite } from '@/store/review/refused';
+import { useAppSelector } from '@/hooks/use-runtime';
 
 interface Props {
 	readonly item: string;
@@ -14,7 +15,8 @@ interface Props {
 /** On an item's own page: what it shows lacks a change that is under "Couldn't send". */
 export function HeldNotice({ item, exceptId }: Props): ReactNode {
 	const router = useRouter();
-	if (!useIsHeld(item, exceptId)) return null;
+	const isRefused = useAppSelector((state) => selectHasRefusedWrite(state, item, exceptId));
+if (!isRefused) return null;
 	const review = (): void => router.push({ pathname: '/unsent', params: { item } });
 	return (
 		<Banner

@@ -6,18 +6,19 @@ import { View } from 'react-native';
 import { InnerPage } from '@/components/layout/inner-page';
 import { NothingHere } from '@/components/ui/states';
 import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
-import { useRefused } from '@/hooks/outbox/use-refused';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { LockedCard } from './locked-card';
 import { UnsentCard } from './unsent-card';
+import { selectRefused } from '@/store/review/refused';
+import { useAppSelector } from '@/hooks/use-runtime';
 
 const TITLE = "Couldn't send";
 
 /** The one review of whatever the server refused. With `?item=`, of one item only. */
 export function UnsentScreen(): ReactNode {
 	const { item } = useLocalSearchParams<{ item?: string }>();
-	const refused = useRefused().filter(({ write }) => !item || write.item === item);
+	const refused = useAppSelector(selectRefused).filter(({ write }) => !item || write.item === item);
 	const goBack = useGoBack();
 	const { isOpen, unlock } = useDeviceLock();
 	const privateCount = refused.filter(({ isPrivate }) => isPrivate).length;

@@ -10,7 +10,7 @@ export function ManagePanel({ billing }: { readonly billing: Billing }): ReactNo
 	const { busy, error, run } = useBillingActions(billing);
 	return (
 		<View className="gap-2">
-			{error && <InlineError message={error} />}
+			<InlineError message={error} />
 			<Button
 				label={billing.store === 'local' ? 'Turn off Premium' : 'Manage subscription'}
 				variant="secondary"

@@ -25,21 +25,21 @@ interface Props {
 export function ReplyList({ to, couple, isInSight }: Props): ReactNode {
 	const { me, partner, isReadOnly } = couple;
 	const replies = useAppSelector((state) => selectRepliesTo(state, to), shallowEqual);
-	const heldItems = useAppSelector(({ outbox }) => {
-		const held = outbox.writes.filter(
+	const refusedItems = useAppSelector(({ outbox }) => {
+		const refused = outbox.writes.filter(
 			(write) =>
 				write.status === 'refused' &&
 				(replyPut.read(write)?.payload.to === to ||
 					replies.some((reply) => replyItem(reply) === write.item)),
 		);
-		return [...new Set(held.map(({ item }) => item))];
+		return [...new Set(refused.map(({ item }) => item))];
 	}, shallowEqual);
 	const [shownCount, setShownCount] = useState(PAGE);
 	const [editedId, setEditedId] = useState<string>();
 	const shown = replies.slice(-shownCount);
 	const newIds = useSeenReplies(replies, isInSight);
 	const edited = !isReadOnly && replies.find(({ id }) => id === editedId);
-	if (!partner || replies.length + heldItems.length === 0) return null;
+	if (!partner || replies.length + refusedItems.length === 0) return null;
 
 	return (
 		<TitledGroup title="Replies">
@@ -65,7 +65,7 @@ export function ReplyList({ to, couple, isInSight }: Props): ReactNode {
 						/>
 					);
 				})}
-				{heldItems.map((item) => (
+				{refusedItems.map((item) => (
 					<HeldNotice key={item} item={item} />
 				))}
 			</View>

@@ -89,7 +89,7 @@ interface LetterProps {
 	readonly isMissing?: boolean;
 }
 
-export function Letter({ author, isMissing = false }: LetterProps): ReactNode {
+export function LetterPaper({ author, isMissing = false }: LetterProps): ReactNode {
 	const colours = useThemeColours();
 	const ink = colours[author.role];
 

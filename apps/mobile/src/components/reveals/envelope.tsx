@@ -11,7 +11,7 @@ import Animated, {
 import {
 	Back,
 	Flap,
-	Letter,
+	LetterPaper,
 	LETTER,
 	PAPER,
 	Pocket,
@@ -122,11 +122,11 @@ export function Envelope({ state, seed, authors: [first, second] }: Props): Reac
 					<RaisedFlap seed={seed} />
 				</Animated.View>
 				<Rising progress={letters} side={second ? -1 : 0}>
-					<Letter author={first} />
+					<LetterPaper author={first} />
 				</Rising>
 				{second && (
 					<Rising progress={letters} side={1}>
-						<Letter author={second} isMissing={state === 'waiting'} />
+						<LetterPaper author={second} isMissing={state === 'waiting'} />
 					</Rising>
 				)}
 				<View style={BODY}>

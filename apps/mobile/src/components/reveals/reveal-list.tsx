@@ -8,7 +8,7 @@ import { QuestionCard } from '@/components/reveals/question-card';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { Text } from '@/components/ui/text';
-import { LIST_PADDING } from '@/constants/layout';
+import { FOLLOW_NO_ROW, LIST_PADDING } from '@/constants/layout';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useReadState } from '@/hooks/use-read-state';
 import { useAppSelector } from '@/hooks/use-runtime';
@@ -16,8 +16,7 @@ import { selectUnseenReplies } from '@/store/replies/reply-selectors';
 import { withHeadings } from '@/store/reveals/reveal-groups';
 import { selectRevealList } from '@/store/reveals/reveal-selectors';
 
-/** New items belong at the top, in sight, and not above a row that the list holds in place. */
-const FOLLOW_TOP = { disabled: true };
+
 
 interface Props {
 	readonly kind: RevealKind;
@@ -59,7 +58,7 @@ export function RevealList({ kind, empty, header, todaysId }: Props): ReactNode 
 			getItemType={(row) => typeof row}
 			renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
 			contentContainerStyle={LIST_PADDING}
-			maintainVisibleContentPosition={FOLLOW_TOP}
+			maintainVisibleContentPosition={FOLLOW_NO_ROW}
 			ListHeaderComponent={
 				<View className="gap-3 pb-1">
 					{header}

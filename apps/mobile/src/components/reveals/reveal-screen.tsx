@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { ClosedPage } from '@/components/reveals/closed-page';
-import { EditorPage } from '@/components/reveals/editor-page';
+import { SideEditorPage } from '@/components/reveals/side-editor-page';
 import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { ReadingPage } from '@/components/reveals/reading-page';
 import { SealedPage } from '@/components/reveals/sealed-page';
@@ -49,16 +49,16 @@ function Loaded({ reveal, draft }: LoadedProps): ReactNode {
 	// Refused words come back into the editor from the review, and by themselves into an empty one.
 	const router = useRouter();
 	const { unsent } = useLocalSearchParams<{ unsent?: string }>();
-	const takeBack = useEffectEvent(() => {
+	const reopenRefused = useEffectEvent(() => {
 		const isEmpty = !draft.value && isBlank(mine.text);
 		const write = unsent
-			? draft.held.find(({ id }) => id === unsent)
-			: isEmpty && draft.held.at(-1);
+			? draft.refused.find(({ id }) => id === unsent)
+			: isEmpty && draft.refused.at(-1);
 		if (unsent) router.setParams({ unsent: undefined });
 		if (!write || isLocked) return;
 		setValue((now) => withRefused(now ? followSide(now, view) : draftOfSide(view), write));
 	});
-	useEffect(() => takeBack(), [unsent, draft.held.length]);
+	useEffect(() => reopenRefused(), [unsent, draft.refused.length]);
 
 	function markOpened(): void {
 		const { kind, id, circleId } = reveal;
@@ -69,7 +69,7 @@ function Loaded({ reveal, draft }: LoadedProps): ReactNode {
 
 	const { partner } = couple;
 	if (!partner) return null;
-	if (isEditing) return <EditorPage view={view} draft={draft} />;
+	if (isEditing) return <SideEditorPage view={view} draft={draft} />;
 	const page = { view, partner, draft, leftover };
 	if (isWritable) return <WaitingPage {...page} />;
 	if (reveal.state !== 'revealed') return <ClosedPage {...page} />;

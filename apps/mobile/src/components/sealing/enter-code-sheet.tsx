@@ -8,12 +8,13 @@ import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { enterCode, showCode } from '@/store/sealing/recovery-code';
+import { selectHasKey } from '@/store/sealing/sealing-selectors';
 
 export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
 	const runtime = useRuntime();
 	const confirm = useConfirm();
 	const removeLocked = useLockedRemoval();
-	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
+	const hasKey = useAppSelector(selectHasKey);
 
 	async function startAfresh(): Promise<void> {
 		const isSure = await confirm({

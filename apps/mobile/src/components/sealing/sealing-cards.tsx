@@ -14,12 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { showCode } from '@/store/sealing/recovery-code';
-import {
-	selectHasUnsavedCode,
-	selectLocked,
-	selectPlainEntries,
-	selectUnsealable,
-} from '@/store/sealing/sealing-selectors';
+import { selectHasKey, selectHasUnsavedCode, selectLocked, selectPlainEntries, selectUnsealable } from '@/store/sealing/sealing-selectors';
 
 const entries = (count: number): string =>
 	count === 1 ? '1 entry' : `${count.toLocaleString('en')} entries`;
@@ -53,7 +48,7 @@ export function SealingCards({ onEnterCode }: { readonly onEnterCode: () => void
 	const { count, damaged } = useAppSelector(selectLocked);
 	const plain = useAppSelector((state) => selectPlainEntries(state).length);
 	const unsealable = useAppSelector(selectUnsealable);
-	const hasKey = useAppSelector(({ session }) => session.keys.length > 0);
+	const hasKey = useAppSelector(selectHasKey);
 	const isUnsaved = useAppSelector(selectHasUnsavedCode);
 	const needsFirstKey = !hasKey && plain > 0 && count === 0;
 	const isSealing = hasKey && !isUnsaved && plain > 0;

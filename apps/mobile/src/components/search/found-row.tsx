@@ -8,11 +8,11 @@ import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
-import { useAuthors } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { Found } from '@/store/search/search';
 import { SEARCH_KINDS } from '@/store/search/searchable';
 import { dayLabel } from '@/utils/day-labels';
+import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props extends Found {
 	readonly query: string;
@@ -20,7 +20,7 @@ interface Props extends Found {
 
 function TitledRow({ item, writing, query }: Props): ReactNode {
 	const today = useToday();
-	const author = useAuthors().find(({ id }) => id === writing?.authorId);
+	const author = useAuthor(writing?.authorId);
 	const name = SEARCH_KINDS.find(({ kind }) => kind === item.kind)?.one;
 	return (
 		<Card onPress={() => router.push(item.href)} className="gap-2.5">

@@ -84,8 +84,7 @@ export function CalendarSheet({ value, onChange, onClose }: Props): ReactNode {
 
 	return (
 		<Sheet isOpen title="Jump to a date" onClose={onClose}>
-			{/* As tall as a month of six weeks, so the arrows stay under the thumb. */}
-			<View className="-mx-2 -my-2 min-h-84">
+			<View className="-mx-2 -my-2">
 				<MonthCalendar
 					value={value}
 					max={today}

@@ -17,8 +17,7 @@ interface Props {
 export function DatePickerSheet({ isOpen, onClose, title, onChange, ...range }: Props): ReactNode {
 	return (
 		<Sheet isOpen={isOpen} onClose={onClose} title={title}>
-			{/* As tall as a month of six weeks, so the arrows stay under the thumb. */}
-			<View className="-mx-2 min-h-84">
+			<View className="-mx-2">
 				<MonthCalendar
 					{...range}
 					onChange={(dayKey) => {

@@ -56,8 +56,9 @@ export function MonthCalendar({
 	}
 
 	return (
-		<View>
-			<View className="flex-row items-center">
+// As tall as a month of six weeks, so the arrows stay under the thumb.
+<View className="min-h-84">
+<View className="flex-row items-center">
 				<Touchable
 					aria-label={`${title}, ${isYears ? 'back to days' : 'choose a year'}`}
 					onPress={() => setView(isYears ? 'days' : 'years')}

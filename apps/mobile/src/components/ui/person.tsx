@@ -1,30 +1,24 @@
-import type { Member } from '@journal/core';
 import { Avatar as HeroAvatar } from 'heroui-native/avatar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
-import type { Person as Partner } from '@/store/circles/couple';
+import type { Person } from '@/store/circles/couple';
 
-/** One of `useCouple`'s people, or a member of a circle as the server sends it. */
-export type Person = Pick<Partner, 'name' | 'role'> | Pick<Member, 'displayName' | 'role'>;
 
-function nameOf(person: Person): string {
-	return 'name' in person ? person.name : person.displayName;
-}
 
 export function Avatar({
 	person,
 	size = 36,
 }: {
-	readonly person: Pick<Partner, 'mark' | 'role'>;
+	readonly person: Pick<Person, 'mark' | 'role'>;
 	readonly size?: number;
 }): ReactNode {
 	return (
 		<HeroAvatar
 			aria-hidden
-			className={`rounded-full  ${SOFT_GROUND[person.role]}`}
+			className={`rounded-full ${SOFT_GROUND[person.role]}`}
 			style={{ width: size, height: size }}
 		>
 			<Text
@@ -49,7 +43,7 @@ export function NameTag({
 	person,
 	label,
 }: {
-	readonly person: Person;
+	readonly person: Pick<Person, 'name' | 'role'>;
 	readonly label?: string;
 }): ReactNode {
 	return (
@@ -61,7 +55,7 @@ export function NameTag({
 				numberOfLines={1}
 				className="shrink text-[14px]"
 			>
-				{label ?? nameOf(person)}
+				{label ?? person.name}
 			</Text>
 		</View>
 	);

@@ -1,7 +1,13 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { ErrorState, LoadingState, OfflineState } from '@/components/ui/states';
+import { LoadingState, NothingHere } from '@/components/ui/states';
 import type { ReadState } from '@/hooks/use-read-state';
+
+const FAILED = { icon: CircleAlert, title: 'That didn’t load' };
+const OFFLINE = {
+icon: CloudOff, title: 'You’re offline', message: 'This will load when you’re back online. What you write is safe on this device.' };
 
 interface Props {
 	readonly read: Pick<ReadState, 'isLoading' | 'error' | 'retry'>;
@@ -13,6 +19,6 @@ interface Props {
 export function ReadFallback({ read: { isLoading, error, retry }, children }: Props): ReactNode {
 	if (isLoading) return <LoadingState />;
 	if (!error) return children;
-	if (error.code === 'unreachable') return <OfflineState onRetry={retry} />;
-	return <ErrorState message={error.message} onRetry={retry} />;
+	const failure = error.code === 'unreachable' ? OFFLINE : { ...FAILED, message: error.message };
+return <NothingHere {...failure} action={{ label: 'Try again', onPress: retry }} />;
 }

@@ -1,6 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -44,36 +42,4 @@ export function LoadingState(): ReactNode {
 	);
 }
 
-interface FailureProps {
-	readonly message?: string;
-	readonly onRetry?: () => void;
-}
 
-function retry(onRetry?: () => void): Action | undefined {
-	return onRetry && { label: 'Try again', onPress: onRetry };
-}
-
-export function ErrorState({ message, onRetry }: FailureProps): ReactNode {
-	return (
-		<NothingHere
-			icon={CircleAlert}
-			title="That didn’t load"
-			message={message}
-			action={retry(onRetry)}
-		/>
-	);
-}
-
-export function OfflineState({
-	message = 'This will load when you’re back online. What you write is safe on this device.',
-	onRetry,
-}: FailureProps): ReactNode {
-	return (
-		<NothingHere
-			icon={CloudOff}
-			title="You’re offline"
-			message={message}
-			action={retry(onRetry)}
-		/>
-	);
-}

@@ -1,6 +1,6 @@
 import { Input } from 'heroui-native/input';
-import type { ReactNode, Ref } from 'react';
-import { type TextInput, type TextInputProps, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { InlineError } from '@/components/ui/inline-error';
@@ -10,7 +10,7 @@ interface Props extends Readonly<TextInputProps> {
 	readonly label: string;
 	readonly error?: string | null;
 	readonly hint?: string;
-	readonly ref?: Ref<TextInput>;
+	
 }
 
 export function TextField({ label, error, hint, className, ...rest }: Props): ReactNode {

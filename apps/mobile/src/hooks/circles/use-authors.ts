@@ -13,3 +13,7 @@ export function useAuthors(): Author[] {
 	const self = { ...me, isMe: true, label: 'You' };
 	return partner ? [self, { ...partner, isMe: false, label: partner.name }] : [self];
 }
+
+export function useAuthor(userId: string | undefined): Author | undefined {
+return useAuthors().find(({ id }) => id === userId);
+}

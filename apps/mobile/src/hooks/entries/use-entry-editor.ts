@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
 import { type Narrowing, useDraftAudience } from '@/hooks/entries/use-draft-audience';
-import { useEntry, useEntryWrites } from '@/hooks/entries/use-entry';
+import { useEntry } from '@/hooks/entries/use-entry';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useNoticePermission } from '@/hooks/notices/use-notice-permission';
 import { type PhotoAttachment, usePhotoAttachment } from '@/hooks/photos/use-photo-attachment';
@@ -25,6 +25,8 @@ import {
 	type NamedDraft,
 	withAudience,
 } from '@/store/entries/entry-draft';
+import { useRuntime } from '@/hooks/use-runtime';
+import { saveEntry } from '@/store/entries/save-entry';
 
 type Content = Pick<EntryDraft, 'text' | 'dayKey' | 'mood' | 'place' | 'photos'>;
 
@@ -56,7 +58,7 @@ export function useEntryEditor(
 ): EntryEditor {
 	const stored = useDraft(ENTRY_DRAFTS + start.name, entryDraftSchema, start.draft);
 	const { openCircleId } = useCouple();
-	const actions = useEntryWrites();
+	const runtime = useRuntime();
 	const askForNotices = useNoticePermission();
 	const deleteEntry = useEntryRemoval();
 	const [confirm, toast, goBack, today] = [useConfirm(), useToast(), useGoBack(), useToday()];
@@ -100,7 +102,7 @@ export function useEntryEditor(
 		const { base, before, resolves, sharedIn, dayKey, ...fields } = followEntry(value, saved);
 		const visibility = visibilityOf(narrowestAudience(openCircleId, audience, sharedIn));
 		const entry = { ...fields, dayKey: dayKey ?? today, visibility } as const;
-		await actions.save(entry, { base, before, draftKey, resolves });
+		await saveEntry(runtime, entry, { base, before, draftKey, resolves });
 		if (visibility === 'private') toast('Saved to Just for me');
 		else askForNotices();
 	}

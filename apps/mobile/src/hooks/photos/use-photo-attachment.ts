@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useEntryWrites } from '@/hooks/entries/use-entry';
 import { useConfirm } from '@/hooks/use-confirm';
 import { dropPicked } from '@/services/photo-decoder';
 import { choosePhotos, preparePhoto } from '@/services/photo-picker';
 import { toAppError } from '@/store/engine/app-error';
+import { useRuntime } from '@/hooks/use-runtime';
+import type { PickedPhoto } from '@/services/device-services';
 
 interface Options {
 	readonly count: number;
@@ -25,13 +26,15 @@ export interface PhotoAttachment {
 
 export function usePhotoAttachment({ count, limit, onAdd, onProblem }: Options): PhotoAttachment {
 	const { isPremium } = useCouple();
-	const { keepPhoto } = useEntryWrites();
+	const runtime = useRuntime();
 	const confirm = useConfirm();
 	const [preparing, setPreparing] = useState(0);
 	const isAdding = useRef(false);
 	const room = (limit ?? photoAllowance(isPremium)) - count;
 
-	async function explainLimit(): Promise<void> {
+	const keep = async (photo: PickedPhoto): Promise<PhotoFile> => runtime.account().photos.keep(photo);
+
+async function explainLimit(): Promise<void> {
 		if (limit !== undefined) return onProblem(`There is room for ${limit} here.`);
 		if (isPremium) return onProblem(`An entry holds at most ${LIMITS.premiumPhotos} photos.`);
 		const isCurious = await confirm({
@@ -53,7 +56,7 @@ export function usePhotoAttachment({ count, limit, onAdd, onProblem }: Options):
 			setPreparing(fitting.length - done);
 			const photo = await preparePhoto(asset);
 			if (typeof photo === 'string') onProblem(PHOTO_FAULTS[photo]);
-			else onAdd(await keepPhoto(photo).finally(() => dropPicked(photo.uri)));
+			else onAdd(await keep(photo).finally(() => dropPicked(photo.uri)));
 		}
 		if (chosen.length > room) await explainLimit();
 	}

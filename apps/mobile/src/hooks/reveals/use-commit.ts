@@ -13,6 +13,7 @@ import type { RevealView } from '@/store/reveals/reveal-view';
 import { useRevealActions } from './use-reveal-actions';
 import type { SideDraft } from './use-side-draft';
 import type { SideEditor } from './use-side-editor';
+import { selectHasRefusedWrite } from '@/store/review/refused';
 
 const KEEP_WRITING = 'Keep writing';
 
@@ -35,7 +36,7 @@ function askToFinish(name: string): Confirmation {
 	};
 }
 
-const ASK_ABOUT_HELD: Confirmation = {
+const ASK_ABOUT_REFUSED: Confirmation = {
 	title: 'Go on without your other change?',
 	message:
 		'A change you made here isn’t saved, and won’t be part of this. To add it, go back and tap Review.',
@@ -72,16 +73,10 @@ export function useCommit(
 	const isOffline = (): boolean => runtime.store.getState().session.isOffline;
 	const mayReveal = (): Promise<boolean> => confirm(askToReveal(reveal.kind, name));
 
-	async function mayLeaveHeldOut(): Promise<boolean> {
-		const isHeld = runtime.store
-			.getState()
-			.outbox.writes.some(
-				({ id, item, status }) =>
-					item === revealItem(reveal) &&
-					status === 'refused' &&
-					id !== draft.takenBack?.id,
-			);
-		return !isHeld || confirm(ASK_ABOUT_HELD);
+	async function mayLeaveRefusedOut(): Promise<boolean> {
+		const state = runtime.store.getState();
+const isRefused = selectHasRefusedWrite(state, revealItem(reveal), draft.inDraft?.id);
+return !isRefused || confirm(ASK_ABOUT_REFUSED);
 	}
 
 	async function finish(): Promise<boolean> {
@@ -89,7 +84,7 @@ export function useCommit(
 		perspectiveTextField.parse(text);
 		const saved = await editor.queue();
 		const baseVersion = await whenWriteSent(runtime, saved);
-		if (!(await mayLeaveHeldOut())) return false;
+		if (!(await mayLeaveRefusedOut())) return false;
 		const send = (isAgreed: boolean): Promise<unknown> =>
 			actions.commit(reveal, { text, baseVersion, wording, mayReveal: isAgreed });
 
@@ -106,7 +101,7 @@ export function useCommit(
 
 	async function answer(): Promise<boolean> {
 		answerTextField.parse(text);
-		if (!(await mayLeaveHeldOut())) return false;
+		if (!(await mayLeaveRefusedOut())) return false;
 		if (theirs.isCommitted && !mine.isCommitted) {
 			if (isOffline()) throw NEEDS_CONNECTION;
 			if (!(await mayReveal())) return false;
@@ -122,8 +117,8 @@ export function useCommit(
 		}
 		// An edit of an answer that the server holds can reveal nothing.
 		const stored = runtime.store.getState().copy.tables.reveal?.get(reveal.id);
-		const isHeld = stored?.stage === 'their_turn' || (mine.isCommitted && !mine.isPending);
-		const isBlind = isOffline() && !isHeld;
+		const isOnServer = stored?.stage === 'their_turn' || (mine.isCommitted && !mine.isPending);
+		const isBlind = isOffline() && !isOnServer;
 		if (isBlind && !(await confirm(askToQueue(name)))) return false;
 		await editor.queue(isBlind);
 		return true;

@@ -7,16 +7,16 @@ import { useAppSelector } from '@/hooks/use-runtime';
 import type { Write } from '@/store/engine/outbox/write-kind';
 import { sideWritesOf } from '@/store/reveals/reveal-view';
 import type { SidePayload } from '@/store/reveals/reveal-writes';
-import { sideDraftPrefix, typedSchema, type Typed } from '@/store/reveals/side-draft';
+import { sideDraftPrefix, typedSideSchema, type TypedSide } from '@/store/reveals/side-draft';
 
-const draftSchema = typedSchema.nullable();
+const draftSchema = typedSideSchema.nullable();
 
 /** Words that only this device has. With null, the editor follows the server and the outbox. */
-export interface SideDraft extends Draft<Typed | null> {
-	/** The refused writes to this item that have not been taken back, oldest first. */
-	readonly held: readonly Write<SidePayload>[];
+export interface SideDraft extends Draft<TypedSide | null> {
+	/** The refused writes to this item whose words are not in the draft, oldest first. */
+	readonly refused: readonly Write<SidePayload>[];
 	/** The refused write whose words are in the draft. */
-	readonly takenBack: Write<SidePayload> | undefined;
+	readonly inDraft: Write<SidePayload> | undefined;
 }
 
 export function useSideDraft(kind: RevealKind, id: string): SideDraft {
@@ -26,8 +26,8 @@ export function useSideDraft(kind: RevealKind, id: string): SideDraft {
 	const refusals = useMemo(() => {
 		const all = sideWritesOf(writes, id).filter(({ status }) => status === 'refused');
 		return {
-			held: all.filter((write) => write.id !== resolves),
-			takenBack: all.find((write) => write.id === resolves),
+			refused: all.filter((write) => write.id !== resolves),
+			inDraft: all.find((write) => write.id === resolves),
 		};
 	}, [writes, id, resolves]);
 	return { ...draft, ...refusals };
@@ -41,15 +41,15 @@ export interface Leftover {
 	clear(): Promise<void>;
 }
 
-export function saysMore({ text }: Typed, storedText: string): boolean {
+export function saysMore({ text }: TypedSide, storedText: string): boolean {
 	return !isBlank(text) && text !== storedText;
 }
 
 /** Words that can no longer become my side, because it was locked, closed or removed first. */
 export function useLeftover(draft: SideDraft, storedText: string): Leftover | null {
 	const outbox = useOutbox();
-	const { value, held } = draft;
-	const refused = held.at(-1);
+	const { value } = draft;
+const refused = draft.refused.at(-1);
 	if (value && saysMore(value, storedText)) {
 		return {
 			text: value.text,

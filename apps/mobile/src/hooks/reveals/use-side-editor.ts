@@ -8,7 +8,7 @@ import {
 	followSide,
 	saveSide,
 	sideDraftPrefix,
-	type Typed,
+	type TypedSide,
 } from '@/store/reveals/side-draft';
 
 import type { SideDraft } from './use-side-draft';
@@ -16,7 +16,7 @@ import type { SideDraft } from './use-side-draft';
 /** A perspective goes to the server after this long without a keystroke. */
 const PAUSE_MS = 1200;
 
-export interface SideEditor extends Pick<Typed, 'text' | 'topic' | 'wasMerged'> {
+export interface SideEditor extends Pick<TypedSide, 'text' | 'topic' | 'wasMerged'> {
 	setText(text: string): void;
 	/** Hands what is on screen to the outbox. Resolves to the write's id. */
 	queue(mayReveal?: boolean): Promise<string>;
@@ -25,7 +25,7 @@ export interface SideEditor extends Pick<Typed, 'text' | 'topic' | 'wasMerged'> 
 export function useSideEditor(view: RevealView, { value, setValue }: SideDraft): SideEditor {
 	const runtime = useRuntime();
 	const { kind, id } = view.reveal;
-	const follow = (typed: Typed | null): Typed =>
+	const follow = (typed: TypedSide | null): TypedSide =>
 		typed ? followSide(typed, view) : draftOfSide(view);
 	const shown = follow(value);
 	const isQueuing = useRef(false);

@@ -20,7 +20,7 @@ function groupOf(entry: ShownEntry): string {
 	return isLocked(entry) && entry.text === '' ? 'unread' : 'private';
 }
 
-export const selectEntryTable = tableSelector('entry');
+const selectEntryTable = tableSelector('entry');
 export const selectEntryGroups = groupSelector(selectEntryTable, (entry) => [groupOf(entry)]);
 
 /** Sealed entries are opened, and unread ones left out. */

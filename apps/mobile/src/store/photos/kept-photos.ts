@@ -21,7 +21,6 @@ import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
 import { createSeenPhotos } from './seen-photos';
 
-export { keptFileOf } from '@/store/engine/photo-names';
 
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;

@@ -11,7 +11,7 @@ export const replyDraftSchema = z.object({
 	before: z.string().optional(),
 });
 
-export type ReplyDraft = z.infer<typeof replyDraftSchema>;
+
 
 /** For a new reply or, with its id, for an edit of one. */
 export function replyDraftKey(to: string, id?: string): string {

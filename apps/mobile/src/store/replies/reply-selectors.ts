@@ -21,7 +21,7 @@ const selectSubjects = createSelector([selectEntries, selectReveals], (entry, re
 }));
 
 /** Nothing for what is private or gone, or is in an envelope that I have yet to open. */
-export function threadIn(
+function threadIn(
 	{ entry, reveal }: Pick<Tables, 'entry' | 'reveal'>,
 	to: string,
 ): Thread | undefined {

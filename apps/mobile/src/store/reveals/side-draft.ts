@@ -10,7 +10,7 @@ import type { RevealView } from './reveal-view';
 import { answerPut, perspectivePut, sidePhotoPut, type SidePayload } from './reveal-writes';
 
 /** A side or an answer while it is being typed. */
-export const typedSchema = z.object({
+export const typedSideSchema = z.object({
 	text: z.string(),
 	base: baseSchema,
 	/** The text that `base` stands for. */
@@ -25,16 +25,16 @@ export const typedSchema = z.object({
 	isSpare: z.boolean().optional(),
 });
 
-export type Typed = z.infer<typeof typedSchema>;
+export type TypedSide = z.infer<typeof typedSideSchema>;
 
 export const sideDraftPrefix = (kind: RevealKind): string => `side:${kind}:`;
 
-export function draftOfSide({ mine, topic }: RevealView): Typed {
+export function draftOfSide({ mine, topic }: RevealView): TypedSide {
 	return { text: mine.text, base: mine.base, before: mine.text, topic };
 }
 
 /** The draft, with whatever another device has saved since it was begun. */
-export function followSide(draft: Typed, { mine }: RevealView): Typed {
+export function followSide(draft: TypedSide, { mine }: RevealView): TypedSide {
 	if (!hasMovedOn(draft.base, mine.base)) return draft;
 	const text = mergeSide(draft.before, draft.text, mine.text);
 	const wasMerged = draft.wasMerged || text !== draft.text;
@@ -42,7 +42,7 @@ export function followSide(draft: Typed, { mine }: RevealView): Typed {
 }
 
 /** The draft, with the words of a refused write. Saving it takes that write's place. */
-export function withRefused(draft: Typed, { id, payload, before }: Write<SidePayload>): Typed {
+export function withRefused(draft: TypedSide, { id, payload, before }: Write<SidePayload>): TypedSide {
 	const text = mergeSide(z.string().safeParse(before).data, payload.text, draft.text);
 	return { ...draft, text, topic: payload.topic, resolves: id };
 }
@@ -55,7 +55,7 @@ interface How extends Pick<EnqueueOptions, 'draftKey'> {
 export async function saveSide(
 	runtime: Runtime,
 	{ reveal: { id, circleId, kind }, couple, topic }: RevealView,
-	{ text, base, before, resolves }: Typed,
+	{ text, base, before, resolves }: TypedSide,
 	{ draftKey, mayReveal = false }: How = {},
 ): Promise<string> {
 	const { enqueue } = runtime.account();

@@ -1,4 +1,4 @@
-import { dayKeyAt, isBlank, LIMITS, photoAllowance } from '@journal/core';
+import { dayKeyAt, isBlank, photoAllowance } from '@journal/core';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -12,14 +12,13 @@ import { beforeOf } from '@/store/entries/entry-content';
 import { entryDelete } from '@/store/entries/entry-delete';
 import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
-import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
 import { eventDelete } from '@/store/events/event-writes';
 import { ideaDelete } from '@/store/ideas/idea-writes';
 import { replyDelete } from '@/store/replies/reply-writes';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
-import { entryCrossing, saveOver, unsentEntry } from './entry-review';
+import { entryCrossing } from './entry-review';
 import { eventCrossing } from './event-review';
 import { ideaCrossing } from './idea-review';
 import { letterCrossing } from './letter-review';
@@ -101,57 +100,18 @@ export const selectRefused = lruMemoize((state: RootState): Refused[] =>
 	state.outbox.writes.flatMap((write) => reviewOf(state, write) ?? []),
 );
 
-/** Saves words under Just for me, in as many entries as their length needs. */
-export async function savePrivately(
-	runtime: Runtime,
-	{ text, photos, ...fields }: Omit<EntryInput, 'id' | 'visibility'>,
-	resolves?: string,
-): Promise<void> {
-	const points = Array.from(text);
-	for (let start = 0; start < points.length; start += LIMITS.entryText) {
-		const part = points.slice(start, start + LIMITS.entryText).join('');
-		const isLast = isBlank(points.slice(start + LIMITS.entryText).join(''));
-		if (isBlank(part)) continue;
-		const entry = { ...fields, id: runtime.services.random.uuid(), text: part, photos };
-		await saveEntry(
-			runtime,
-			{ ...entry, visibility: 'private' },
-			{ resolves: isLast ? resolves : undefined },
-		);
-	}
-}
-
-/**
- * An entry that is still there becomes private itself, with both changes. Any other words become a
- * new private entry, as do an entry's when the two changes together would pass a limit.
- */
-export async function keepAsPrivate(runtime: Runtime, refused: Refused): Promise<void> {
-	const { write, text, photos = [] } = refused;
-	const edit = entryPut.read(write);
-	const unsent = edit && unsentEntry(runtime.store.getState(), edit);
-	if (unsent?.current && unsent.fits) {
-		await saveOver(
-			runtime,
-			unsent.current,
-			{ ...unsent.content, visibility: 'private' },
-			write.id,
-		);
-		return;
-	}
-	if (unsent?.current?.visibility === 'shared')
-		await runtime.account().enqueue(entryPrivate, { id: unsent.current.id });
-	const { dayKey = refused.dayKey, mood, place } = edit?.payload ?? {};
-	const ownPhotos = photos.filter(({ path }) => keptFileOf(path));
-	await savePrivately(runtime, { text, dayKey, mood, place, photos: ownPhotos }, write.id);
+/** Whether a write to this item is under "Couldn't send", other than the one named. */
+export function selectHasRefusedWrite({ outbox }: RootState, item: string, exceptId?: string): boolean {
+return outbox.writes.some((write) => write.item === item && write.status === 'refused' && write.id !== exceptId);
 }
 
 /** Discards a refused write, and any draft that its words were taken back into. */
 export async function discardRefused(runtime: Runtime, { write }: Refused): Promise<void> {
 	const { drafts, discard } = runtime.account();
-	const takenBack = z.object({ resolves: z.literal(write.id) });
+	const fromRefused = z.object({ resolves: z.literal(write.id) });
 	const keys = drafts
 		.keys()
-		.filter((key) => takenBack.safeParse(drafts.get(key, z.unknown())).success);
+		.filter((key) => fromRefused.safeParse(drafts.get(key, z.unknown())).success);
 	await Promise.all(keys.map(drafts.discard));
 	await discard(write.id);
 }

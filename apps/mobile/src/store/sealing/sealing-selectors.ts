@@ -53,5 +53,7 @@ export const selectLocked = createSelector([selectLockedEntries], (locked): Lock
 	return { count: waiting.length, keyIds, damaged: locked.length - waiting.length };
 });
 
+export const selectHasKey = (state: RootState): boolean => state.session.keys.length > 0;
+
 export const selectHasUnsavedCode = (state: RootState): boolean =>
 	state.session.keys.some(({ isSaved }) => !isSaved);

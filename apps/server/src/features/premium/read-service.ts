@@ -8,7 +8,7 @@ import { findCircle } from '../circles/circle-queries';
 import { subscriptionsOf } from './subscription-queries';
 
 /** The viewer's own comes first, so that they can manage it even when both pay. */
-export async function readSubscription(
+async function readSubscription(
 	{ db, clock }: Context,
 	viewer: Viewer,
 ): Promise<Subscription | null> {
@@ -25,7 +25,7 @@ export async function readSubscription(
 	};
 }
 
-export function acceptedStores({ env, config }: Context): StoreName[] {
+function acceptedStores({ env, config }: Context): StoreName[] {
 	return storeField.options.filter((name) =>
 		name === 'local' ? config.BILLING === 'local' : storesOf(env)[name],
 	);

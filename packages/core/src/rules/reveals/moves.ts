@@ -37,7 +37,7 @@ export interface RefusedMove {
 type Outcome = Pair | RefusedMove;
 type MoveOf<Type> = Extract<Move, { type: Type }>;
 
-export const NO_TOPIC: Topic = { text: '', date: null, promptId: null };
+const NO_TOPIC: Topic = { text: '', date: null, promptId: null };
 
 function refuse(refused: ErrorCode, message: string): RefusedMove {
 	return { refused, message };

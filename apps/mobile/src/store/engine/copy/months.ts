@@ -12,7 +12,7 @@ import { FILING_DAYS } from '@/store/filing-days';
 import type { Tables } from './copy-slice';
 
 /** Records that belong to no past month. They are read before the first screen. */
-export const CURRENT = 'current';
+const CURRENT = 'current';
 /** Deletions, and records that this version of the app does not understand. */
 export const UNSHOWN = 'unshown';
 

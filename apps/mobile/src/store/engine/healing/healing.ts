@@ -34,7 +34,7 @@ import { takenBack } from './taken-back';
 const REPORT = 'put-back';
 const NO_MARKS: Marks = {};
 /** Premium goes first, since photos may need it. A circle can be left only once nothing more is to be sent to it. */
-const TURNS: Readonly<Record<string, number>> = { billing: -1, me: 1 };
+const REVIEW_ORDER: Readonly<Record<string, number>> = { billing: -1, me: 1 };
 
 function countedIn(counts: Report['missed'], labels: Iterable<string>): Report['counts'] {
 	const next = { ...counts };
@@ -212,7 +212,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
 			const isErased = (id: string): boolean => served(ERASED_PARTNER, id) === null;
 			const tables = { served: months.tables(), known: overlay(months.tables(), listed) };
-			const inOrder = [...listed].sort((a, b) => (TURNS[a.kind] ?? 0) - (TURNS[b.kind] ?? 0));
+			const inOrder = [...listed].sort((a, b) => (REVIEW_ORDER[a.kind] ?? 0) - (REVIEW_ORDER[b.kind] ?? 0));
 			try {
 				for (const difference of inOrder) {
 					if (!context.isOpen()) return;

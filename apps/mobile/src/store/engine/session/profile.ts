@@ -22,8 +22,8 @@ export function createProfile({ call, dispatch, getState, records }: AccountCont
 		show(record) {
 			const me = meSchema.parse(record);
 			if (isSame(me, getState().session.me)) return;
-			const hasPaired = me.circle?.id !== getState().session.me?.circle?.id;
-			dispatch(sessionChanged(hasPaired ? { me, viewedCircleId: null } : { me }));
+			const isOtherCircle = me.circle?.id !== getState().session.me?.circle?.id;
+			dispatch(sessionChanged(isOtherCircle ? { me, viewedCircleId: null } : { me }));
 			isSaved = false;
 		},
 		async save() {

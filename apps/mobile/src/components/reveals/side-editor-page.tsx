@@ -48,7 +48,7 @@ interface Props {
 	readonly draft: SideDraft;
 }
 
-export function EditorPage({ view, draft }: Props): ReactNode {
+export function SideEditorPage({ view, draft }: Props): ReactNode {
 	const editor = useSideEditor(view, draft);
 	const commit = useCommit(view, draft, editor);
 	const photo = useSidePhoto(view);
@@ -57,7 +57,7 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 	const isMemory = view.reveal.kind === 'memory';
 	const isRevising = view.mine.isCommitted;
 	const isReworded = !isMemory && editor.topic !== view.topic;
-	const setback = isMemory || isReworded ? undefined : draft.takenBack?.refusal;
+	const refusal = isMemory || isReworded ? undefined : draft.inDraft?.refusal;
 	// A side is saved as it is typed, and the notice has to outlast that draft.
 	const [wasMerged, setWasMerged] = useState(false);
 	if (editor.wasMerged && !wasMerged) setWasMerged(true);
@@ -128,19 +128,19 @@ export function EditorPage({ view, draft }: Props): ReactNode {
 				<TopicHeading view={view} isCompact />
 				{!isRevising && <StatusBadges view={view} />}
 			</ScrollView>
-			<HeldNotice item={revealItem(view.reveal)} exceptId={draft.takenBack?.id} />
+			<HeldNotice item={revealItem(view.reveal)} exceptId={draft.inDraft?.id} />
 			{wasMerged && <MergeNotice />}
 			{isReworded && (
 				<MergeNotice
 					message={`The question was reworded after you began. It was “${editor.topic}”`}
 				/>
 			)}
-			{setback && (
+			{refusal && (
 				<Banner
 					message={
-						setback.code === 'would_reveal'
+						refusal.code === 'would_reveal'
 							? `Not sent yet: ${view.couple.partner?.name} answered just before you.`
-							: `Not sent yet. ${setback.message}`
+							: `Not sent yet. ${refusal.message}`
 					}
 				/>
 			)}

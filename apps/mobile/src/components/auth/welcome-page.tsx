@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The page of the first steps. The picture gives way to the keyboard, and the form stays in view. */
-export function Doorstep({ title, message, children }: Props): ReactNode {
+export function WelcomePage({ title, message, children }: Props): ReactNode {
 	const scroll = useRef<ScrollView>(null);
 	return (
 		<PageFrame>

@@ -7,7 +7,7 @@ import { useUnfinishedPurchases } from '@/hooks/premium/use-billing';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { notifier } from '@/services/notifier';
 
-function AccountWatchers(): ReactNode {
+function WhileSignedIn(): ReactNode {
 	useDeviceNotices();
 	useReminders();
 	useUnfinishedPurchases();
@@ -15,7 +15,7 @@ function AccountWatchers(): ReactNode {
 }
 
 /** Runs what the phone's own services need while someone is signed in, and clears up after. */
-export function NoticesProvider({ children }: { readonly children?: ReactNode }): ReactNode {
+export function AccountWatchers(): ReactNode {
 	const userId = useAppSelector(({ session }) =>
 		session.status === 'signed-in' ? session.me?.user.id : undefined,
 	);
@@ -28,10 +28,5 @@ export function NoticesProvider({ children }: { readonly children?: ReactNode })
 		lastUserId.current = userId;
 	}, [userId]);
 
-	return (
-		<>
-			{children}
-			{userId ? <AccountWatchers key={userId} /> : null}
-		</>
-	);
+	return userId ? <WhileSignedIn key={userId} /> : null;
 }

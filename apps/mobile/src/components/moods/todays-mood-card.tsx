@@ -14,7 +14,7 @@ interface Props {
 	readonly today: string;
 }
 
-export function TodayCard({ circleId, today }: Props): ReactNode {
+export function TodaysMoodCard({ circleId, today }: Props): ReactNode {
 	const { me, partner } = useCouple();
 	const { logged, error, slider } = useMoodInput(circleId, today);
 	return (
