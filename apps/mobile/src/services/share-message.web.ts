@@ -1,7 +1,9 @@
+import { copyText } from './copy-text';
+
 /** Most desktop browsers have no share sheet, so there the message is copied. */
 export async function shareMessage(message: string): Promise<'shared' | 'copied'> {
 	if (!navigator.share) {
-		await navigator.clipboard.writeText(message);
+		if (!(await copyText(message))) throw new Error('The browser would not copy.');
 		return 'copied';
 	}
 	await navigator.share({ text: message }).catch((error: unknown) => {
