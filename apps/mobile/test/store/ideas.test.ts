@@ -17,6 +17,7 @@ import { exportOf } from '../device/export-of';
 import { deviceOf } from '../device/paired-devices';
 import { expectHealed, restoring, stateOf } from '../device/restoring';
 import type { TestDevice } from '../device/test-device';
+import { leaveCircle } from '@/store/circles/leave-circle';
 
 const server = await useServer();
 const KITE = { ...NO_TAGS, title: 'Fly a kite', notes: 'On the hill' };
@@ -167,4 +168,16 @@ test('after a restore, the phone puts back the ideas that its owner added, chang
 		{ title: 'Changed', cost: 'free' },
 	]);
 	await expectHealed(mine, author);
+});
+
+test('leaving waits for the deletion of an idea', async () => {
+const { a, phone, seen } = await offlineWithIdea();
+await reconnect(phone);
+const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
+let refusals = 2;
+phone.network = async ({ method }, deliver) => method === 'DELETE' && refusals-- > 0 ? { status: 503, body } : deliver();
+await deleteIdea(phone.runtime, seen);
+await phone.settle(0);
+await Promise.all([leaveCircle(phone.runtime, seen.circleId), phone.settle(5000)]);
+expect((await a.call('listIdeas', { query: { circleId: seen.circleId } })).items).toEqual([]);
 });
