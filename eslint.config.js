@@ -136,12 +136,17 @@ export default tseslint.config(
 		files: [`${APP}/**/*.{ts,tsx}`],
 		plugins: { 'react-hooks': reactHooks },
 		rules: {
-'react-hooks/rules-of-hooks': 'error',
-'react-hooks/exhaustive-deps': 'error',
-'no-restricted-syntax': ['error', {
-selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
-message: 'A phone cannot draw text, even a space, outside a Text.' }],
-},
+			'react-hooks/rules-of-hooks': 'error',
+			'react-hooks/exhaustive-deps': 'error',
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+					message: 'A phone cannot draw text, even a space, outside a Text.',
+				},
+			],
+		},
 	},
 	{ files: [`${APP}/app/**`], rules: { 'import/no-default-export': 'off' } },
 	APP_LAYERS.map(appLayer),

@@ -36,9 +36,11 @@ test('over plain HTTP the journal works, and says what needs https', async ({
 });
 
 test('over plain HTTP an invitation can be copied', async ({ server, newAccount, newPhone }) => {
-const { page, signIn } = await newPhone({ baseURL: server.url.replace('127.0.0.1', 'journal.lan') });
-await signIn((await newAccount('Alex')).email);
-await button(page, 'Create circle').click();
-await button(page, 'Share code').click();
-await expect(shown(page, 'Invitation copied')).toBeVisible();
+	const { page, signIn } = await newPhone({
+		baseURL: server.url.replace('127.0.0.1', 'journal.lan'),
+	});
+	await signIn((await newAccount('Alex')).email);
+	await button(page, 'Create circle').click();
+	await button(page, 'Share code').click();
+	await expect(shown(page, 'Invitation copied')).toBeVisible();
 });

@@ -3,12 +3,12 @@ import '@/services/intl';
 
 import type { ReactNode } from 'react';
 
+import { AccountWatchers } from '@/components/layout/account-watchers';
 import { AppFrame } from '@/components/layout/app-frame';
 import { RootStack } from '@/components/layout/root-stack';
 import { SwitcherCover } from '@/components/lock/switcher-cover';
 import { CodeSheet } from '@/components/sealing/code-sheet';
 import { LockProvider } from '@/providers/lock-provider';
-import { AccountWatchers } from '@/components/layout/account-watchers';
 import { StoreProvider } from '@/providers/store-provider';
 import { followRegion } from '@/services/follow-region';
 
@@ -22,7 +22,7 @@ export default function RootLayout(): ReactNode {
 			<AppFrame>
 				<LockProvider>
 					<RootStack />
-<AccountWatchers />
+					<AccountWatchers />
 					<CodeSheet />
 				</LockProvider>
 				<SwitcherCover />

@@ -17,7 +17,6 @@ export default function SettingsScreen(): ReactNode {
 			<ThemeChoice />
 			<NoticeSettings />
 			<BelowScreen>
-				
 				<CircleSection />
 				<DevicesSection />
 				<AccountSection />

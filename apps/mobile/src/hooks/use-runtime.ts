@@ -2,9 +2,9 @@ import type { RecordKind, RecordOf } from '@journal/core';
 import { createContext } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useProvided } from '@/hooks/use-provided';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
-import { useProvided } from '@/hooks/use-provided';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

@@ -2,10 +2,7 @@ import { daysBetween, milestoneOf, type Occurrence } from '@journal/core';
 
 import { formatDay } from '@/utils/day-labels';
 import { shortName } from '@/utils/names';
-
-export function counted(amount: number, unit: string): string {
-	return `${amount.toLocaleString('en')} ${unit}${amount === 1 ? '' : 's'}`;
-}
+import { counted } from '@/utils/wording';
 
 /** "Today", "Tomorrow", "In 128 days": a countdown stays in days. */
 export function countdownTo(dayKey: string, today: string): string {
@@ -54,8 +51,4 @@ export function whoLabel({ isMe, name }: { isMe: boolean; name: string }): strin
 /** "You organise" or "Sam organises" */
 export function organiserLabel(person: { isMe: boolean; name: string }): string {
 	return `${shortName(whoLabel(person))} organise${person.isMe ? '' : 's'}`;
-}
-
-export function dotted(...parts: readonly (string | null | false | undefined)[]): string {
-	return parts.filter(Boolean).join(' · ');
 }

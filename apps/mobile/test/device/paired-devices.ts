@@ -19,6 +19,8 @@ import {
 	type EntryView,
 } from '@/store/entries/entry-selectors';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
+import { selectRefused, type Refused } from '@/store/review/refused';
+import type { RootState } from '@/store/store';
 
 import type { Client } from '../../../server/src/test/client';
 import { readRecords } from '../../../server/src/test/read-records';
@@ -55,6 +57,22 @@ export async function deviceOf(
 	await device.signIn(person.email);
 	await device.settle();
 	return device;
+}
+
+/** A new couple, with a device on which `a` has signed in. */
+export async function pairWithPhone(server: TestServer) {
+	const couple = await server.pair();
+	return { ...couple, phone: await deviceOf(server, couple.a) };
+}
+
+export const stateOf = (device: TestDevice): RootState => device.runtime.store.getState();
+export const refusedOf = (device: TestDevice): Refused[] => selectRefused(stateOf(device));
+
+/** Goes online, and gives what the server then refused. */
+export async function reconnect(device: TestDevice, ms = 5000): Promise<Refused[]> {
+	device.setOnline(true);
+	await device.settle(ms);
+	return refusedOf(device);
 }
 
 export async function write(

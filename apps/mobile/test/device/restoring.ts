@@ -3,12 +3,13 @@ import { expect } from 'vitest';
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import type { Person, TestServer } from '../../../server/src/test/test-server';
 
-import { copyOf, deviceOf, queueOf, recordsOnServer } from './paired-devices';
+import { copyOf, deviceOf, queueOf, recordsOnServer, stateOf } from './paired-devices';
 import type { TestDevice } from './test-device';
+
+export { stateOf };
 
 const HOUR = 3_600_000;
 
-export const stateOf = (phone: TestDevice) => phone.runtime.store.getState();
 export const revealOn = (phone: TestDevice, id: string) =>
 	stateOf(phone).copy.tables.reveal?.get(id);
 

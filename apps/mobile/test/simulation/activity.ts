@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
-import { discardRefused,  selectRefused, type Refused } from '@/store/review/refused';
+import { keepAsPrivate } from '@/store/review/keep-private';
+import { discardRefused, selectRefused, type Refused } from '@/store/review/refused';
 import type { RootState } from '@/store/store';
 
 import type { Person } from '../../../server/src/test/test-server';
@@ -8,7 +9,6 @@ import { onServer } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
 
 import type { Dice } from './dice';
-import { keepAsPrivate } from '@/store/review/keep-private';
 
 export interface Actor {
 	readonly person: Person;

@@ -9,7 +9,6 @@ import { countUnsent } from '@/store/engine/session/unsent-count';
 import { contentOf } from '@/store/entries/entry-content';
 import { entryDelete } from '@/store/entries/entry-delete';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
-import { selectRefused } from '@/store/review/refused';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { holdBack, loseReply, once } from '../device/faults';
@@ -17,8 +16,10 @@ import {
 	deviceOf,
 	diskText,
 	onServer,
+	pairWithPhone,
 	pickPhoto,
 	queueOf,
+	refusedOf,
 	shown,
 	textsOf,
 	write,
@@ -30,15 +31,9 @@ const server = await useServer();
 const MINUTES = 120_000;
 const LONG_AGO = '2016-05-04T08:30:00.000Z';
 
-async function couple() {
-	const { a, b } = await server.pair();
-	return { a, b, phone: await deviceOf(server, a) };
-}
-
 const isBatch = ({ url }: HttpRequest) => url.endsWith('/writes/batch');
 const batchesOf = (phone: TestDevice) =>
 	phone.requests.filter(isBatch).map(({ body }) => ROUTES.batchWrites.body.parse(body).writes);
-const refusedOf = (phone: TestDevice) => selectRefused(phone.runtime.store.getState());
 
 function bring(
 	phone: TestDevice,
@@ -73,7 +68,7 @@ function undo(phone: TestDevice) {
 const mixed = (at: number) => ({ visibility: at % 2 ? 'shared' : 'private' }) as const;
 
 test('many entries keep their time, go in batches of one audience, and give one notice', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	let updates = 0;
 	phone.runtime.store.subscribe(() => (updates += 1));
 	await bring(phone, 240, mixed);
@@ -95,7 +90,7 @@ test('many entries keep their time, go in batches of one audience, and give one 
 });
 
 test('a queue that was written offline is one batch, in which a refusal and a photo stand alone', async () => {
-	const { a, b, phone } = await couple();
+	const { a, b, phone } = await pairWithPhone(server);
 	const [edited, deleted] = [await a.write({ text: 'First' }), await a.write()];
 	phone.setOnline(false);
 	await write(phone, { text: 'With a photo', photos: [await pickPhoto(phone)] });
@@ -117,7 +112,7 @@ test('a queue that was written offline is one batch, in which a refusal and a ph
 });
 
 test('a new entry, and an edit of a waiting one, overtake a stalled import', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	phone.network = (request, deliver) =>
 		isBatch(request) ? new Promise(() => undefined) : deliver();
 	await bring(phone, 150);
@@ -135,7 +130,7 @@ test('a new entry, and an edit of a waiting one, overtake a stalled import', asy
 });
 
 test('long entries are split over requests that fit, and each gets time for its size', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	await bring(phone, 20, () => ({ text: '語'.repeat(LIMITS.entryText) }));
 	await phone.settle();
 	expect(batchesOf(phone).map(({ length }) => length)).toEqual([6, 6, 6, 2]);
@@ -149,7 +144,7 @@ test.each([
 	['a proxy’s 413', async () => ({ status: 413, body: '' })],
 	['too few replies', async () => ({ status: 200, body: { replies: [{ status: 204 }] } })],
 ])('after %s, each entry of a batch arrives once', async (_, network) => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	once(phone, 'POST', network);
 	await bring(phone, 5);
 	await phone.settle(MINUTES);
@@ -158,7 +153,7 @@ test.each([
 });
 
 test('a 429 for a batch holds the queue, and a 401 keeps it for the next sign-in', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const error = (code: string) => ({ error: { code, message: '' } });
 	once(phone, 'POST', async () => ({
 		status: 429,
@@ -178,7 +173,7 @@ test('a 429 for a batch holds the queue, and a 401 keeps it for the next sign-in
 });
 
 test('an entry that is made private after its batch timed out is not shared by the late batch', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const arrive = holdBack(phone, 'POST');
 	await bring(phone, 2, () => ({ visibility: 'shared' }));
 	await phone.settle(0);
@@ -190,7 +185,7 @@ test('an entry that is made private after its batch timed out is not shared by t
 });
 
 test('writes that are discarded while an earlier part of their batch is out are not sent', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	once(phone, 'POST', async (_request, deliver) => {
 		await phone.runtime.account().discardMany(ids.slice(6));
 		return deliver();
@@ -201,7 +196,7 @@ test('writes that are discarded while an earlier part of their batch is out are 
 });
 
 test('undoing removes what was sent, what is on its way and what waits, but no edited entry', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	await bring(phone, 3);
 	await phone.settle();
 	const tablet = await deviceOf(server, a);
@@ -224,7 +219,7 @@ test('undoing removes what was sent, what is on its way and what waits, but no e
 });
 
 test('a full device, or one bad entry, queues none of them', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	await expect(bring(phone, 3, (at) => ({ text: 'x'.repeat(at) }))).rejects.toMatchObject({
 		code: 'invalid',
@@ -236,7 +231,7 @@ test('a full device, or one bad entry, queues none of them', async () => {
 });
 
 test('a waiting import keeps its photos, counts as unsent, and goes with a sign-out', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	const photos = [await pickPhoto(phone)];
 	await bring(phone, 1, () => ({ photos }));
@@ -252,7 +247,7 @@ test('a waiting import keeps its photos, counts as unsent, and goes with a sign-
 });
 
 test('a draft that was begun from an imported entry can be saved after a restart', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const [base] = await bring(phone, 3);
 	const { id } = shown(phone, 'private').find((entry) => entry.base === base)!;
 	phone.runtime.account().drafts.set('sample', { base });
@@ -268,7 +263,7 @@ test('a draft that was begun from an imported entry can be saved after a restart
 });
 
 test('two tabs show one import, and both sending it doubles nothing', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const tab = createTestDevice(backendOf(server), { disk: phone.disk, clock: phone.clock });
 	await tab.launch();
 	[phone, tab].forEach((each) => each.setOnline(false));
@@ -284,7 +279,7 @@ test('two tabs show one import, and both sending it doubles nothing', async () =
 test.each(['replaces an unanswered one', 'is refused when it is tried again'])(
 	'if settling can’t be read, a write that %s moves to “Couldn’t send” with its words',
 	async (which) => {
-		const { a, phone } = await couple();
+		const { a, phone } = await pairWithPhone(server);
 		holdBack(phone, 'PUT');
 		const { id, writeId } = await write(phone, { text: 'Mine' });
 		await phone.settle(0);

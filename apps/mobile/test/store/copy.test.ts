@@ -6,14 +6,21 @@ import { selectCircleEvents } from '@/store/events/event-selectors';
 import { selectDays, selectOnThisDay } from '@/store/timeline/timeline-selectors';
 
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, diskText, queueOf, shown, textsOf, write } from '../device/paired-devices';
+import {
+	deviceOf,
+	diskText,
+	queueOf,
+	shown,
+	stateOf,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
 
 const server = await useServer();
 const TODAY = '2027-03-10';
 
-const stateOf = (phone: TestDevice) => phone.runtime.store.getState();
 const daysOn = (phone: TestDevice) => selectDays(stateOf(phone), TODAY, 'UTC');
 const partKeys = (phone: TestDevice, month = '') =>
 	[...phone.disk.records.keys()].filter((key) => key.includes(`/copy/${month}`));

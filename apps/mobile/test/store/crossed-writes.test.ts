@@ -20,7 +20,8 @@ import { reword } from '@/store/reveals/reveal-reword';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import { revealView } from '@/store/reveals/reveal-view';
 import { draftOfSide, saveSide } from '@/store/reveals/side-draft';
-import { discardRefused,  selectRefused } from '@/store/review/refused';
+import { keepAsPrivate } from '@/store/review/keep-private';
+import { discardRefused, selectRefused } from '@/store/review/refused';
 
 import { edit, plan } from '../../../server/src/test/events';
 import { useServer } from '../../../server/src/test/use-server';
@@ -31,15 +32,14 @@ import {
 	pickPhoto,
 	queueOf,
 	shown,
+	stateOf,
 	textsOf,
 	write,
 } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
-import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 
-const stateOf = (device: TestDevice) => device.runtime.store.getState();
 const entryOn = (device: TestDevice) => [...shown(device), ...shown(device, 'private')][0]!;
 const planOn = (device: TestDevice) => selectCircleEvents(stateOf(device))[0]!;
 

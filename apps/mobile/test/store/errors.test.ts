@@ -8,7 +8,15 @@ import { selectRefused } from '@/store/review/refused';
 import { scratchServer } from '../../../server/src/test/operations/scratch';
 import { useServer } from '../../../server/src/test/use-server';
 import { once } from '../device/faults';
-import { deviceOf, onServer, pickPhoto, queueOf, textsOf, write } from '../device/paired-devices';
+import {
+	deviceOf,
+	onServer,
+	pairWithPhone,
+	pickPhoto,
+	queueOf,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 
 const server = await useServer();
 const SECRET = 'The ring is in the blue sock';
@@ -17,13 +25,8 @@ const MINUTES = 600_000;
 const printed = vi.spyOn(console, 'error').mockImplementation(() => undefined);
 beforeEach(() => void printed.mockClear());
 
-async function couple() {
-	const { a, b, circleId } = await server.pair();
-	return { a, b, circleId, phone: await deviceOf(server, a) };
-}
-
 test.each([undefined, { ok: true }])('a proxy’s 200 with %o is not a deletion', async (body) => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const { id, writeId } = await write(phone);
 	await phone.settle();
 	once(phone, 'DELETE', async () => ({ status: 200, body }));
@@ -33,7 +36,7 @@ test.each([undefined, { ok: true }])('a proxy’s 200 with %o is not a deletion'
 });
 
 test('a write that fails through a bug is shown, and logged without its words', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const upload = vi.spyOn(phone.runtime.services.photoFiles, 'uploadOf');
 	upload.mockRejectedValue(new TypeError(`Cannot read "${SECRET}"`));
 	await write(phone, { text: SECRET, photos: [await pickPhoto(phone)] });
@@ -49,7 +52,7 @@ test('a write that fails through a bug is shown, and logged without its words', 
 });
 
 test('a fault that passes costs only a retry', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	vi.spyOn(phone.runtime.services.photoFiles, 'uploadOf').mockRejectedValueOnce(
 		new Error('Busy'),
 	);
@@ -59,7 +62,7 @@ test('a fault that passes costs only a retry', async () => {
 });
 
 test('a write that arrived is not called unsent because its reply was unreadable', async () => {
-	const { b, phone, circleId } = await couple();
+	const { b, phone, circleId } = await pairWithPhone(server);
 	phone.network = async (request, deliver) => {
 		const reply = await deliver();
 		const isSaved = request.method === 'PUT' && reply.status === 200;
@@ -75,7 +78,7 @@ test('a write that arrived is not called unsent because its reply was unreadable
 });
 
 test('a reply that does not match asks for an update, and a lost one carries its cause', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	const getMe = () => phone.runtime.account().call(ROUTES.getMe, {});
 	phone.network = async () => ({ status: 200, body: { user: 'of a later shape' } });
 	await expect(getMe()).rejects.toMatchObject({
@@ -93,7 +96,7 @@ test('a reply that does not match asks for an update, and a lost one carries its
 });
 
 test('a queued write whose record is damaged is sent from memory', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	const { writeId } = await write(phone, { text: SECRET });
 	await phone.settle();

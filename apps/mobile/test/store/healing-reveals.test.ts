@@ -5,8 +5,8 @@ import { selectRefused } from '@/store/review/refused';
 
 import { answer, ask, finish, startMemory } from '../../../server/src/test/reveal-steps';
 import { useServer } from '../../../server/src/test/use-server';
-import { queueOf } from '../device/paired-devices';
-import { restoring, revealOn, settle, stateOf } from '../device/restoring';
+import { queueOf, stateOf } from '../device/paired-devices';
+import { restoring, revealOn, settle } from '../device/restoring';
 
 const server = await useServer();
 const { backUp, comeBack, pairWithPhones } = restoring(server);

@@ -1,8 +1,16 @@
 import { expect, test } from 'vitest';
 
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, onServer, shown, textsOf, uploadSample, write } from '../device/paired-devices';
-import { expectHealed, restoring, settle, stateOf } from '../device/restoring';
+import {
+	deviceOf,
+	onServer,
+	shown,
+	stateOf,
+	textsOf,
+	uploadSample,
+	write,
+} from '../device/paired-devices';
+import { expectHealed, restoring, settle } from '../device/restoring';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice } from '../device/test-device';
 

@@ -21,10 +21,11 @@ import {
 	pickPhoto,
 	queueOf,
 	shown,
+	stateOf,
 	textsOf,
 	write,
 } from '../device/paired-devices';
-import { expectHealed, restoring, revealOn, settle, stateOf } from '../device/restoring';
+import { expectHealed, restoring, revealOn, settle } from '../device/restoring';
 import type { TestDevice } from '../device/test-device';
 
 const server = await useServer();

@@ -1,6 +1,7 @@
 import { NO_TAGS, ROUTES } from '@journal/core';
 import { expect, test } from 'vitest';
 
+import { leaveCircle } from '@/store/circles/leave-circle';
 import { selectCircleEvents, selectIsSpinHidden } from '@/store/events/event-selectors';
 import { spinSeen } from '@/store/events/event-writes';
 import { planAgain } from '@/store/events/plan-again';
@@ -14,21 +15,15 @@ import { search, selectSharedSearchables } from '@/store/search/search';
 import { between, edit, plan, spin } from '../../../server/src/test/events';
 import { useServer } from '../../../server/src/test/use-server';
 import { exportOf } from '../device/export-of';
-import { deviceOf } from '../device/paired-devices';
-import { expectHealed, restoring, stateOf } from '../device/restoring';
+import { deviceOf, reconnect, stateOf } from '../device/paired-devices';
+import { expectHealed, restoring } from '../device/restoring';
 import type { TestDevice } from '../device/test-device';
-import { leaveCircle } from '@/store/circles/leave-circle';
 
 const server = await useServer();
 const KITE = { ...NO_TAGS, title: 'Fly a kite', notes: 'On the hill' };
 const WEEKEND = { key: '2027-03-13', days: ['2027-03-13', '2027-03-14'] };
 
 const ideasOn = (device: TestDevice) => selectCircleIdeas(stateOf(device));
-
-async function reconnect(device: TestDevice) {
-	device.setOnline(true);
-	await device.settle(5000);
-}
 
 /** B's phone has A's idea, and is offline. */
 async function offlineWithIdea() {
@@ -171,13 +166,14 @@ test('after a restore, the phone puts back the ideas that its owner added, chang
 });
 
 test('leaving waits for the deletion of an idea', async () => {
-const { a, phone, seen } = await offlineWithIdea();
-await reconnect(phone);
-const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
-let refusals = 2;
-phone.network = async ({ method }, deliver) => method === 'DELETE' && refusals-- > 0 ? { status: 503, body } : deliver();
-await deleteIdea(phone.runtime, seen);
-await phone.settle(0);
-await Promise.all([leaveCircle(phone.runtime, seen.circleId), phone.settle(5000)]);
-expect((await a.call('listIdeas', { query: { circleId: seen.circleId } })).items).toEqual([]);
+	const { a, phone, seen } = await offlineWithIdea();
+	await reconnect(phone);
+	const body = { error: { code: 'unavailable', message: 'Try again soon.' } };
+	let refusals = 2;
+	phone.network = async ({ method }, deliver) =>
+		method === 'DELETE' && refusals-- > 0 ? { status: 503, body } : deliver();
+	await deleteIdea(phone.runtime, seen);
+	await phone.settle(0);
+	await Promise.all([leaveCircle(phone.runtime, seen.circleId), phone.settle(5000)]);
+	expect((await a.call('listIdeas', { query: { circleId: seen.circleId } })).items).toEqual([]);
 });

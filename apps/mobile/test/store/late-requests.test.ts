@@ -10,17 +10,19 @@ import { perspectivePut } from '@/store/reveals/reveal-writes';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { holdBack, loseReply, once } from '../device/faults';
-import { deviceOf, onServer, queueOf, samplePlan, textsOf, write } from '../device/paired-devices';
+import {
+	onServer,
+	pairWithPhone,
+	queueOf,
+	samplePlan,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 
 const server = await useServer();
 
-async function couple() {
-	const pair = await server.pair();
-	return { ...pair, phone: await deviceOf(server, pair.a) };
-}
-
 test('a new entry that arrives after its own deletion never reaches the partner', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const arrive = holdBack(phone, 'PUT');
 	const { id, writeId } = await write(phone);
 	await phone.settle(0);
@@ -31,7 +33,7 @@ test('a new entry that arrives after its own deletion never reaches the partner'
 });
 
 test('sharing that arrives after it was taken back leaves the entry private', async () => {
-	const { a, b, phone } = await couple();
+	const { a, b, phone } = await pairWithPhone(server);
 	const { id, writeId } = await write(phone, { visibility: 'private' });
 	await phone.settle();
 	const arrive = holdBack(phone, 'PUT');
@@ -45,7 +47,7 @@ test('sharing that arrives after it was taken back leaves the entry private', as
 });
 
 test('a new plan that arrives after its own deletion stays deleted', async () => {
-	const { b, circleId, phone } = await couple();
+	const { b, circleId, phone } = await pairWithPhone(server);
 	const { enqueue } = phone.runtime.account();
 	const event = samplePlan(randomUUID(), circleId);
 	const arrive = holdBack(phone, 'PUT');
@@ -58,7 +60,7 @@ test('a new plan that arrives after its own deletion stays deleted', async () =>
 });
 
 test('an edit whose reply was lost counts as sent, also after another device built on it', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const { id } = await a.write();
 	once(phone, 'PUT', loseReply);
 	await write(phone, { id, text: 'From the phone' }, { base: 1 });
@@ -71,7 +73,7 @@ test('an edit whose reply was lost counts as sent, also after another device bui
 });
 
 test('a perspective that goes on for many autosaves after a lost reply is not stale', async () => {
-	const { a, circleId, phone } = await couple();
+	const { a, circleId, phone } = await pairWithPhone(server);
 	const params = { id: randomUUID() };
 	await a.call('putMemory', { params, body: { title: 'Sample', date: '2027-03-01' } });
 	const side = { ...params, circleId, userId: a.id, topic: 'Sample' };
@@ -89,7 +91,7 @@ test('a perspective that goes on for many autosaves after a lost reply is not st
 });
 
 test('a withdrawal that arrives after a newer answer leaves that answer alone', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const params = { id: randomUUID() };
 	await a.call('putQuestion', { params, body: { text: 'Sample question' } });
 	const seen = await a.call('putAnswer', { params, body: { text: 'First' } });

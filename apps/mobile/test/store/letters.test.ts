@@ -16,11 +16,10 @@ import { atStartOf, lettersOf, writeLetter } from '../../../server/src/test/lett
 import { scratchServer } from '../../../server/src/test/operations/scratch';
 import { takeSnapshot } from '../../../server/src/test/rewind';
 import { exportOf } from '../device/export-of';
-import { deviceOf, diskText, queueOf, textsOf } from '../device/paired-devices';
+import { deviceOf, diskText, queueOf, stateOf, textsOf } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
 
 const HOUR = 3_600_000;
-const stateOf = (device: TestDevice) => device.runtime.store.getState();
 const lettersOn = (device: TestDevice) => selectCircleLetters(stateOf(device));
 
 async function settle(...devices: TestDevice[]) {

@@ -2,41 +2,35 @@ import { expect, test } from 'vitest';
 
 import type { HttpReply } from '@/services/device-services';
 import { entryDelete } from '@/store/entries/entry-delete';
-import {  selectRefused } from '@/store/review/refused';
+import { keepAsPrivate } from '@/store/review/keep-private';
 
 import { useServer } from '../../../server/src/test/use-server';
 import { loseReply, once } from '../device/faults';
 import {
-	deviceOf,
 	diskText,
 	onServer,
+	pairWithPhone,
 	pickPhoto,
 	queueOf,
+	refusedOf,
 	shown,
 	textsOf,
 	write,
 } from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
-import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 const MINUTES = 120_000;
 
-async function couple() {
-	const { a, b } = await server.pair();
-	return { a, b, phone: await deviceOf(server, a) };
-}
-
 const putsOf = (phone: TestDevice) => phone.requests.filter(({ method }) => method === 'PUT');
-const refusedOf = (phone: TestDevice) => selectRefused(phone.runtime.store.getState());
 const failure = (status: number, code: string): HttpReply => ({
 	status,
 	body: { error: { code, message: 'Sample reason' } },
 });
 
 test('an entry saved offline is stored, pending, and sent after a restart', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	await write(phone, { text: 'On the train' });
 	expect(diskText(phone)).toContain('On the train');
@@ -53,7 +47,7 @@ test('an entry saved offline is stored, pending, and sent after a restart', asyn
 });
 
 test('duplicate: a lost reply and a retry make one entry', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	once(phone, 'PUT', loseReply);
 	await write(phone);
 	await phone.settle(MINUTES);
@@ -63,7 +57,7 @@ test('duplicate: a lost reply and a retry make one entry', async () => {
 });
 
 test('duplicate: saving the same entry twice makes one entry', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const { id } = await write(phone, { photos: [] });
 	await write(phone, { id });
 	await phone.settle();
@@ -72,7 +66,7 @@ test('duplicate: saving the same entry twice makes one entry', async () => {
 });
 
 test('an edit begun on a pending entry is rebased on its acknowledged version', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const { id, writeId } = await write(phone, { text: 'First', photos: [await pickPhoto(phone)] });
 	const { photos } = shown(phone)[0]!;
 	await phone.settle();
@@ -85,7 +79,7 @@ test('an edit begun on a pending entry is rebased on its acknowledged version', 
 });
 
 test('an edit follows a write whose reply was lost', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	once(phone, 'PUT', loseReply);
 	const { id, writeId } = await write(phone, { text: 'First' });
 	await phone.settle(0);
@@ -98,7 +92,7 @@ test('an edit follows a write whose reply was lost', async () => {
 test.each(['made private', 'deleted'])(
 	'a pending entry that is %s never reaches the partner',
 	async (how) => {
-		const { b, phone } = await couple();
+		const { b, phone } = await pairWithPhone(server);
 		b.signals.length = 0;
 		phone.setOnline(false);
 		const { id, writeId } = await write(phone);
@@ -114,7 +108,7 @@ test.each(['made private', 'deleted'])(
 );
 
 test('an entry made private during its upload never reaches the partner', async () => {
-	const { a, b, phone } = await couple();
+	const { a, b, phone } = await pairWithPhone(server);
 	b.signals.length = 0;
 	const photos = [await pickPhoto(phone)];
 	once(phone, 'POST', async (_request, deliver) => {
@@ -129,7 +123,7 @@ test('an entry made private during its upload never reaches the partner', async 
 });
 
 test('an acknowledged entry stays on screen although the refetch fails and the app restarts', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	phone.network = (request, deliver) =>
 		request.method === 'GET' ? Promise.reject(new Error('Lost')) : deliver();
 	await write(phone, { text: 'Here' });
@@ -140,7 +134,7 @@ test('an acknowledged entry stays on screen although the refetch fails and the a
 });
 
 test('a saved entry is on screen in every state from the save to the end of the sync', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	await write(phone);
 	const counts = new Set<number>();
 	phone.runtime.store.subscribe(() => counts.add(shown(phone).length));
@@ -150,7 +144,7 @@ test('a saved entry is on screen in every state from the save to the end of the 
 });
 
 test('5xx backs off without ever giving up, and each request has 15 seconds', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	const times: number[] = [];
 	phone.network = async (request, deliver) => {
 		if (request.method !== 'PUT') return deliver();
@@ -166,7 +160,7 @@ test('5xx backs off without ever giving up, and each request has 15 seconds', as
 });
 
 test('Retry-After holds the queue, also when the app returns', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	once(phone, 'PUT', async () => ({ ...failure(429, 'rate_limited'), retryAfter: '30' }));
 	await write(phone);
 	await phone.settle(10_000);
@@ -180,7 +174,7 @@ test('Retry-After holds the queue, also when the app returns', async () => {
 test.each([200, 401, 403, 404])(
 	'a Wi-Fi sign-in page that answers %i decides nothing',
 	async (status) => {
-		const { phone } = await couple();
+		const { phone } = await pairWithPhone(server);
 		phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
 		await write(phone);
 		await phone.settle(MINUTES);
@@ -193,7 +187,7 @@ test.each([200, 401, 403, 404])(
 );
 
 test('a stalled photo holds back only its own entry, and survives a restart', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	phone.network = (request, deliver) =>
 		request.url.endsWith('/photos') ? new Promise(() => undefined) : deliver();
 	await write(phone, { text: 'With a photo', photos: [await pickPhoto(phone)] });
@@ -213,7 +207,7 @@ test('a stalled photo holds back only its own entry, and survives a restart', as
 });
 
 test('a photo that the server has lost is uploaded again', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	once(phone, 'PUT', async () => failure(400, 'photo_missing'));
 	await write(phone, { photos: [await pickPhoto(phone)] });
 	await phone.settle();
@@ -222,7 +216,7 @@ test('a photo that the server has lost is uploaded again', async () => {
 });
 
 test('a refused photo keeps the text and the file, with the reason', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	await write(phone, { text: 'Look', photos: [await pickPhoto(phone, new Uint8Array(9))] });
 	await phone.settle(86_400_000);
 	await phone.launch();
@@ -234,7 +228,7 @@ test('a refused photo keeps the text and the file, with the reason', async () =>
 });
 
 test('the later of two devices’ edits is refused, and can be kept as private', async () => {
-	const { a, phone } = await couple();
+	const { a, phone } = await pairWithPhone(server);
 	const { id } = await a.write({ text: 'First' });
 	phone.setOnline(false);
 	await write(phone, { id, text: 'From the phone', mood: 7 }, { base: 1 });
@@ -255,7 +249,7 @@ test('the later of two devices’ edits is refused, and can be kept as private',
 });
 
 test('a shared write stays bound to its circle, so a new partner never gets it', async () => {
-	const { a, b, phone } = await couple();
+	const { a, b, phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	await write(phone, { text: 'For Sam', photos: [await pickPhoto(phone)] });
 	await b.call('leaveCircle', { body: {} });
@@ -270,7 +264,7 @@ test('a shared write stays bound to its circle, so a new partner never gets it',
 });
 
 test('a full device gives the copy’s room to the queue, and then says that it is full', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	await b.write({ text: 'x'.repeat(9000) });
 	await phone.settle();
 	phone.setOnline(false);
@@ -284,7 +278,7 @@ test('a full device gives the copy’s room to the queue, and then says that it 
 });
 
 test('text that the server would refuse is refused before it is queued', async () => {
-	const { phone } = await couple();
+	const { phone } = await pairWithPhone(server);
 	await expect(write(phone, { text: ' \n' })).rejects.toMatchObject({
 		message: 'An entry can’t be empty.',
 	});
@@ -292,7 +286,7 @@ test('text that the server would refuse is refused before it is queued', async (
 });
 
 test('two browser tabs keep each other’s writes, and send each once', async () => {
-	const { b, phone } = await couple();
+	const { b, phone } = await pairWithPhone(server);
 	const tab = createTestDevice(backendOf(server), { disk: phone.disk, clock: phone.clock });
 	await tab.launch();
 	[phone, tab].forEach((each) => each.setOnline(false));

@@ -14,20 +14,23 @@ import { selectRefused } from '@/store/review/refused';
 
 import { answer, ask, reply } from '../../../server/src/test/reveal-steps';
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, diskText, pickPhoto, queueOf, textsOf, write } from '../device/paired-devices';
+import {
+	deviceOf,
+	diskText,
+	pickPhoto,
+	queueOf,
+	reconnect,
+	stateOf,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
 
 const server = await useServer();
 
-const stateOf = (device: TestDevice) => device.runtime.store.getState();
 const repliesOn = (device: TestDevice, to: string) => selectRepliesTo(stateOf(device), to);
 const stored = async (person, to: string) =>
 	textsOf((await person.call('listReplies', { query: { to } })).items);
-
-async function reconnect(device: TestDevice) {
-	device.setOnline(true);
-	await device.settle(5000);
-}
 
 async function underAnEntry() {
 	const { a, b, circleId } = await server.pair();

@@ -14,7 +14,8 @@ import { draftOfEntry, followEntry } from '@/store/entries/entry-draft';
 import { privateEntrySearch } from '@/store/entries/entry-search';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { deleteEntry, type EntryInput } from '@/store/entries/save-entry';
-import {  selectRefused } from '@/store/review/refused';
+import { keepAsPrivate } from '@/store/review/keep-private';
+import { selectRefused } from '@/store/review/refused';
 import { deleteLocked } from '@/store/sealing/delete-locked';
 import { enterCode, keysToShow, markSaved } from '@/store/sealing/recovery-code';
 import {
@@ -36,12 +37,12 @@ import {
 	queueOf,
 	SAMPLE_JPEG,
 	shown,
+	stateOf,
 	textsOf,
 	uploadSample,
 	write,
 } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
-import { keepAsPrivate } from '@/store/review/keep-private';
 
 const server = await useServer();
 const PLACE = { lat: 48.858372, lng: 2.294481, label: 'Quince orchard' };
@@ -51,7 +52,6 @@ const PRIVATE = { visibility: 'private' } as const;
 const JPEG = Buffer.from('ffd8ffdb', 'hex').toString('latin1');
 const TRACES = ['marzipan', 'uince', '1999-12-31', '48.858', JPEG];
 
-const stateOf = (phone: TestDevice) => phone.runtime.store.getState();
 const lockedOn = (phone: TestDevice) => selectLocked(stateOf(phone));
 const privateOn = (phone: TestDevice) => textsOf(shown(phone, 'private')).sort();
 const newDevice = (person: Person, on = server) => deviceOf(on, person, { isNew: true });

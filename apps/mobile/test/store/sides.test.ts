@@ -16,12 +16,10 @@ import { finish, startMemory } from '../../../server/src/test/reveal-steps';
 import { samplePicture } from '../../../server/src/test/sample-photo';
 import { useServer } from '../../../server/src/test/use-server';
 import { loseReply, once } from '../device/faults';
-import { deviceOf, pickPhoto, queueOf } from '../device/paired-devices';
+import { deviceOf, pickPhoto, queueOf, stateOf } from '../device/paired-devices';
 import type { TestDevice } from '../device/test-device';
 
 const server = await useServer();
-
-const stateOf = (device: TestDevice) => device.runtime.store.getState();
 
 function viewOn(device: TestDevice, id: string) {
 	const reveal = selectReveals(stateOf(device)).get(id)!;

@@ -12,6 +12,10 @@ function fromCounter(counter: number): string {
 	return new Date(counter).toISOString().slice(0, 10);
 }
 
+export function yearOf(dayKey: string): number {
+	return Number(dayKey.slice(0, 4));
+}
+
 export function isDayKey(value: string): boolean {
 	if (!/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
 	const counter = toCounter(value);
@@ -47,6 +51,14 @@ export function shiftDay(dayKey: string, days: number): string {
 	return fromCounter(toCounter(dayKey) + days * DAY_MS);
 }
 
+export function firstOfMonth(dayKey: string): string {
+	return `${dayKey.slice(0, 8)}01`;
+}
+
+export function lastOfMonth(dayKey: string): string {
+	return shiftDay(firstOfMonth(shiftDay(firstOfMonth(dayKey), 31)), -1);
+}
+
 /** Positive when `to` is later. */
 export function daysBetween(from: string, to: string): number {
 	return (toCounter(to) - toCounter(from)) / DAY_MS;
@@ -69,12 +81,9 @@ export function isTimeZone(name: string): boolean {
 
 /** This date in each earlier year back to `firstDay`'s. 28 February stands in for a missing 29th. */
 export function sameDayInEarlierYears(dayKey: string, firstDay: string): string[] {
-	const year = Number(dayKey.slice(0, 4));
+	const year = yearOf(dayKey);
 	const coversLeapDay = dayKey.endsWith('-02-28') && !isDayKey(`${year}-02-29`);
 	const dates = coversLeapDay ? ['-02-29', '-02-28'] : [dayKey.slice(4)];
-	const years = Array.from(
-		{ length: year - Number(firstDay.slice(0, 4)) },
-		(_, back) => year - back - 1,
-	);
+	const years = Array.from({ length: year - yearOf(firstDay) }, (_, back) => year - back - 1);
 	return years.flatMap((earlier) => dates.map((date) => `${earlier}${date}`)).filter(isDayKey);
 }

@@ -1,7 +1,7 @@
 import type { Insight, PeriodKind, Theme } from '../contract/insights';
 import { LIMITS } from '../contract/limits';
 
-import { shiftDay, weekdayOf } from './day-keys';
+import { firstOfMonth, shiftDay, weekdayOf } from './day-keys';
 
 /** A theme needs this many entries of its period behind it. */
 export const THEME_EVIDENCE = 2;
@@ -28,7 +28,7 @@ export type Period = Pick<Insight, 'period' | 'periodStart'>;
 /** The calendar month, or the week from Monday, that holds a day. */
 export function periodOf(period: PeriodKind, dayKey: string): Period {
 	const periodStart =
-		period === 'month' ? `${dayKey.slice(0, 7)}-01` : shiftDay(dayKey, -weekdayOf(dayKey));
+		period === 'month' ? firstOfMonth(dayKey) : shiftDay(dayKey, -weekdayOf(dayKey));
 	return { period, periodStart };
 }
 

@@ -1,7 +1,7 @@
 import type { CoupleEvent } from '../contract/events';
 import type { Letter } from '../contract/letters';
 
-import { daysBetween, instantAt } from './day-keys';
+import { daysBetween, instantAt, yearOf } from './day-keys';
 import { sameDateIn, type Schedule } from './events/occurrences';
 
 const LETTER_MORNING = '09:00';
@@ -24,7 +24,7 @@ export function isSameMoment(one: Moment, other: Moment): boolean {
 
 function dateNearest({ date, recursYearly }: Schedule, dayKey: string): string {
 	if (!recursYearly) return date;
-	const year = Number(dayKey.slice(0, 4));
+	const year = yearOf(dayKey);
 	const distance = (one: string): number => Math.abs(daysBetween(one, dayKey));
 	return [year - 1, year, year + 1]
 		.map((one) => sameDateIn(one, date))

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY_MS, dayKeyAt, daysBetween, instantAt, shiftDay } from './day-keys';
+import { DAY_MS, dayKeyAt, daysBetween, instantAt, shiftDay, yearOf } from './day-keys';
 import { occurrencesOf, sameDateIn, type Schedule } from './events';
 
 export const REMINDER_HOUR = 9;
@@ -34,7 +34,7 @@ export interface ReminderPlan<Event> {
 	readonly marks: ReminderMark[];
 }
 
-interface Moment {
+interface Present {
 	readonly today: string;
 	readonly timeZone: string;
 	readonly rung: ReadonlySet<string>;
@@ -47,9 +47,9 @@ interface Moment {
  */
 function remindersOf<Event extends Dated>(
 	event: Event,
-	moment: Moment,
+	present: Present,
 ): Omit<Reminder<Event>, 'at'>[] {
-	const { today, timeZone, rung } = moment;
+	const { today, timeZone, rung } = present;
 	const to = shiftDay(event.date > today ? event.date : today, HORIZON_DAYS);
 	const coming = occurrencesOf(event, { from: today, to }, timeZone)
 		.map(({ occursOn, localTime }) => ({
@@ -59,7 +59,7 @@ function remindersOf<Event extends Dated>(
 			localTime,
 			repeatsYearly: false,
 		}))
-		.filter(({ key, dayKey }) => !rung.has(key) && !moment.hasPassed(dayKey));
+		.filter(({ key, dayKey }) => !rung.has(key) && !present.hasPassed(dayKey));
 
 	const [first] = coming;
 	if (!first || !event.recursYearly) return coming;
@@ -67,8 +67,8 @@ function remindersOf<Event extends Dated>(
 		({ dayKey, localTime }) =>
 			dayKey.slice(4) === first.dayKey.slice(4) && localTime === first.localTime,
 	);
-	const yearBefore = sameDateIn(Number(first.dayKey.slice(0, 4)) - 1, first.dayKey);
-	return isAlikeEachYear && moment.hasPassed(yearBefore)
+	const yearBefore = sameDateIn(yearOf(first.dayKey) - 1, first.dayKey);
+	return isAlikeEachYear && present.hasPassed(yearBefore)
 		? [{ ...first, repeatsYearly: true }]
 		: coming;
 }
@@ -86,7 +86,7 @@ export function planReminders<Event extends Dated>(
 	const rung = earlierMarks.filter(
 		({ at }) => at <= now.getTime() && at > now.getTime() - 2 * DAY_MS,
 	);
-	const moment: Moment = {
+	const present: Present = {
 		today,
 		timeZone,
 		rung: new Set(rung.map(({ key }) => key)),
@@ -97,7 +97,7 @@ export function planReminders<Event extends Dated>(
 				: ringsAt(dayKey) <= now.getTime(),
 	};
 	const reminders = events
-		.flatMap((event) => remindersOf(event, moment))
+		.flatMap((event) => remindersOf(event, present))
 		.sort(
 			(one, other) => daysBetween(other.dayKey, one.dayKey) || (one.key < other.key ? -1 : 1),
 		)

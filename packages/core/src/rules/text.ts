@@ -42,3 +42,8 @@ export function tidyCode(typed: string): string {
 		.replace(/[\s\p{Pd}\p{Cf}]/gu, '')
 		.toUpperCase();
 }
+
+/** By code unit, which is the same order on every device. For ids, day keys and instants. */
+export function compareText(one: string, other: string): number {
+	return Number(one > other) - Number(one < other);
+}

@@ -4,6 +4,8 @@ import type { Letter } from '../contract/letters';
 import type { MoodLog } from '../contract/moods';
 import type { Reveal } from '../contract/reveals';
 
+import { compareText } from './text';
+
 export type DatedEntry = Pick<Entry, 'id' | 'dayKey' | 'createdAt'>;
 type DatedMood = Pick<MoodLog, 'userId' | 'dayKey'>;
 export type DatedReveal = Pick<Reveal, 'id' | 'kind' | 'revealedOn' | 'revealedAt'> & {
@@ -28,24 +30,22 @@ export interface DayOf<AnEntry, AMood, AReveal, AnEvent, ALetter> {
 	readonly letters: ALetter[];
 }
 
-function compare(one: string, other: string): number {
-	return Number(one > other) - Number(one < other);
-}
-
 export function newestEntryFirst(one: DatedEntry, other: DatedEntry): number {
 	return (
-		compare(other.dayKey, one.dayKey) ||
-		compare(other.createdAt, one.createdAt) ||
-		compare(other.id, one.id)
+		compareText(other.dayKey, one.dayKey) ||
+		compareText(other.createdAt, one.createdAt) ||
+		compareText(other.id, one.id)
 	);
 }
 
 export function firstRevealedFirst(one: DatedReveal, other: DatedReveal): number {
-	return compare(one.revealedAt ?? '', other.revealedAt ?? '') || compare(one.id, other.id);
+	return (
+		compareText(one.revealedAt ?? '', other.revealedAt ?? '') || compareText(one.id, other.id)
+	);
 }
 
 export function firstLetterFirst(one: DatedLetter, other: DatedLetter): number {
-	return compare(
+	return compareText(
 		one.opensOn + one.createdAt + one.id,
 		other.opensOn + other.createdAt + other.id,
 	);
@@ -107,9 +107,9 @@ export function daysOf<
 	for (const event of things.events) days.get(event.occursOn)?.events.push(event);
 	for (const { entries, moods, memories, questions } of days.values()) {
 		if (entries.length > 1) entries.sort(newestEntryFirst);
-		if (moods.length > 1) moods.sort((one, other) => compare(one.userId, other.userId));
+		if (moods.length > 1) moods.sort((one, other) => compareText(one.userId, other.userId));
 		if (memories.length > 1) memories.sort(firstRevealedFirst);
 		if (questions.length > 1) questions.sort(firstRevealedFirst);
 	}
-	return [...days.values()].sort((one, other) => compare(other.dayKey, one.dayKey));
+	return [...days.values()].sort((one, other) => compareText(other.dayKey, one.dayKey));
 }

@@ -1,4 +1,4 @@
-import { isDayKey } from './day-keys';
+import { isDayKey, yearOf } from './day-keys';
 import { foldForSearch } from './search';
 
 const MONTHS =
@@ -25,7 +25,7 @@ function readings(words: readonly string[], today: string): string[] {
 	}
 	const day = (monthOf(first) ? second : first).replace(/(?:st|nd|rd|th)$/, '');
 	if (third !== undefined) return [dayKeyOf(third, month, day)];
-	const thisYear = Number(today.slice(0, 4));
+	const thisYear = yearOf(today);
 	return Array.from({ length: YEARS_BACK + 1 }, (_, back) =>
 		dayKeyOf(thisYear - back, month, day),
 	)

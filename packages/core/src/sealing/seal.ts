@@ -36,7 +36,7 @@ export function keyFromSecret(secret: Uint8Array): Key {
 }
 
 /** A code as typed, without its spaces and dashes, and with look-alike letters read as digits. */
-export function tidyCode(typed: string): string {
+export function tidyRecoveryCode(typed: string): string {
 	const characters = typed
 		.normalize('NFKC')
 		.toUpperCase()
@@ -46,10 +46,10 @@ export function tidyCode(typed: string): string {
 
 /** Undefined if a character is missing or wrong. */
 export function keyFromCode(typed: string): Key | undefined {
-	const code = tidyCode(typed);
+	const code = tidyRecoveryCode(typed);
 	if (code.length !== CODE_LENGTH) return undefined;
 	const key = keyFromSecret(base32crockford.decode(code).subarray(0, SECRET_BYTES));
-	return tidyCode(key.code) === code ? key : undefined;
+	return tidyRecoveryCode(key.code) === code ? key : undefined;
 }
 
 function cipherOf(key: Key, header: Uint8Array, nonce: Uint8Array, subject: string) {

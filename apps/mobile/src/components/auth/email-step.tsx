@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PrivacyLink } from '@/components/account/privacy-link';
-import { WelcomePage } from '@/components/auth/welcome-page';
 import { InvitationNotice } from '@/components/auth/invitation-notice';
+import { WelcomePage } from '@/components/auth/welcome-page';
 import { WelcomeNotices } from '@/components/installation/welcome-notices';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';

@@ -20,6 +20,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Avatar } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
+import { useAuthor } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useTimeZone, useToday } from '@/hooks/use-today';
@@ -27,7 +28,6 @@ import { entryItem } from '@/store/entries/entry-put';
 import type { EntryView } from '@/store/entries/entry-selectors';
 import { fullDay, relativeDay } from '@/utils/day-labels';
 import { timeOfEntry } from '@/utils/entry-time';
-import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly entry: EntryView;

@@ -10,10 +10,11 @@ import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
+import { useAuthor } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { dayLabel } from '@/utils/day-labels';
-import { useAuthor } from '@/hooks/circles/use-authors';
+import { dotted } from '@/utils/wording';
 
 interface Props {
 	readonly entry: ShownEntry;
@@ -65,7 +66,7 @@ export const EntryRow = memo(function EntryRow({
 					</View>
 				)}
 				<Text variant="caption" numberOfLines={1} className="flex-1">
-					{facts.filter(Boolean).join(' · ')}
+					{dotted(...facts)}
 				</Text>
 				{entry.isPending && <PendingBadge entryId={entry.id} />}
 			</View>

@@ -1,3 +1,4 @@
+import { firstOfMonth } from '@journal/core';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Heart from 'lucide-react-native/icons/heart';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,7 +17,8 @@ import type { Tone } from '@/hooks/use-theme-colours';
 import { useToday } from '@/hooks/use-today';
 import { selectSpinsToWatch } from '@/store/events/event-selectors';
 import { clockTime, shortDay } from '@/utils/day-labels';
-import { dotted, yearsLabel } from '@/utils/event-labels';
+import { yearsLabel } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 interface Props {
 	readonly onAdd: (date: string) => void;
@@ -26,7 +28,7 @@ interface Props {
 export function DatesCalendar({ onAdd, onClose }: Props): ReactNode {
 	const today = useToday();
 	const { circle, isReadOnly } = useCouple();
-	const [month, setMonth] = useState(`${today.slice(0, 8)}01`);
+	const [month, setMonth] = useState(firstOfMonth(today));
 	const [picked, setPicked] = useState(today);
 	const occurrences = useMonthOccurrences(month);
 	const unseen = useAppSelector(selectSpinsToWatch);

@@ -24,7 +24,6 @@ const UPCOMING_AT_FIRST = 5;
 /** Rows are drawn this far beyond the screen, once it has been scrolled. */
 const DRAW_AHEAD = 600;
 
-
 type Row = OccurrenceView | 'Upcoming' | 'show-all' | 'Past';
 
 export function DatesPane(): ReactNode {

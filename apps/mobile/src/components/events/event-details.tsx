@@ -19,13 +19,8 @@ import { useAddToCalendar } from '@/hooks/events/use-add-to-calendar';
 import { useIsEventPending } from '@/hooks/events/use-event';
 import { useToday } from '@/hooks/use-today';
 import { clockTime, formatDay, fullDay, relativeDay } from '@/utils/day-labels';
-import {
-	countdownTo,
-	dotted,
-	occasionHeadline,
-	occasionTitle,
-	zoneLabel,
-} from '@/utils/event-labels';
+import { countdownTo, occasionHeadline, occasionTitle, zoneLabel } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 interface Props {
 	readonly occurrence: Occurrence;

@@ -9,7 +9,8 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
 import { clockTime, fullDay } from '@/utils/day-labels';
-import { countdownTo, dotted } from '@/utils/event-labels';
+import { countdownTo } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 export function NextUpCard({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { title, occursOn, localTime } = occurrence;

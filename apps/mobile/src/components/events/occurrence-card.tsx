@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
 import { useToday } from '@/hooks/use-today';
 import { clockTime, formatDay, relativeDay } from '@/utils/day-labels';
-import { dotted, occasionTitle } from '@/utils/event-labels';
+import { occasionTitle } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 interface Props {
 	readonly occurrence: Occurrence;

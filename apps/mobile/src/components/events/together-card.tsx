@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
 import { fullDay, shortDay } from '@/utils/day-labels';
-import { counted } from '@/utils/event-labels';
+import { counted } from '@/utils/wording';
 
 /** Days together and the way to the next milestone, or a countdown to a start that lies ahead. */
 export function TogetherCard({ start }: { readonly start: CoupleEvent }): ReactNode {

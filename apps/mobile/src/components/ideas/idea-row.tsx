@@ -19,8 +19,8 @@ import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectPlansOfIdea } from '@/store/ideas/idea-selectors';
 import { shortDay } from '@/utils/day-labels';
-import { dotted } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
+import { dotted } from '@/utils/wording';
 
 /** One of the couple's own, or a suggestion, which nobody added. */
 export interface AnyIdea extends IdeaFields {

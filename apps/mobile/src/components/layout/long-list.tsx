@@ -20,7 +20,6 @@ import { useRuntime } from '@/hooks/use-runtime';
 const DRAW_AHEAD = 900;
 const STAY_AT_TOP = { autoscrollToTopThreshold: 80, animateAutoScrollToBottom: false };
 
-
 interface Props<Item> extends Pick<
 	FlashListProps<Item>,
 	'renderItem' | 'keyExtractor' | 'getItemType'

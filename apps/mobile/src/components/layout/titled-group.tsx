@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 
 interface Props {
 	readonly title: string;
-	
+
 	readonly children?: ReactNode;
 }
 
@@ -16,7 +16,6 @@ export function TitledGroup({ title, children }: Props): ReactNode {
 				<Text role="heading" aria-level={2} variant="overline" className="shrink">
 					{title}
 				</Text>
-				
 			</View>
 			{children}
 		</View>

@@ -12,7 +12,6 @@ interface Props extends Readonly<TextInputProps> {
 	readonly value: string;
 	/** In code points. Longer text is kept and flagged, never cut: a paste loses nothing. */
 	readonly limit: number;
-	
 }
 
 export function WritingInput({ label, limit, ...input }: Props): ReactNode {

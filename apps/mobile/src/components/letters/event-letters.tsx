@@ -7,11 +7,11 @@ import { LetterCard } from '@/components/letters/letter-card';
 import { PlanChangeNotice } from '@/components/letters/plan-change-notice';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useIsSpinHidden } from '@/hooks/events/use-event';
 import { isLetterFor, useSurprise } from '@/hooks/letters/use-surprise';
 import { useAppSelector } from '@/hooks/use-runtime';
 import type { OccurrenceView } from '@/store/events/event-selectors';
 import { selectCircleLetters } from '@/store/letters/letter-selectors';
-import { useIsSpinHidden } from '@/hooks/events/use-event';
 
 const OFFERS = {
 	date_plan: { icon: Gift, title: 'Keep a surprise', detail: 'It opens when the plan starts' },

@@ -11,13 +11,13 @@ import { Badge, PendingMark } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAuthor } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
-import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly letter: ShownLetter;

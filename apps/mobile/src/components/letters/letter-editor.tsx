@@ -35,10 +35,10 @@ import {
 	type LetterStart,
 } from '@/store/letters/letter-draft';
 import { selectLetters } from '@/store/letters/letter-selectors';
-import {  } from '@/store/review/refused';
+import {} from '@/store/review/refused';
+import { savePrivately } from '@/store/review/keep-private';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
-import { savePrivately } from '@/store/review/keep-private';
 
 const CLOSED = 'The circle that this was written for has closed, so it can’t be sent.';
 const OPENED =

@@ -22,6 +22,7 @@ import { InlineError } from '@/components/ui/inline-error';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
+import { useAuthor } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
@@ -37,7 +38,6 @@ import { letterItem, letterSeen } from '@/store/letters/letter-writes';
 import { deleteLetter } from '@/store/letters/save-letter';
 import { formatDay, fullDay } from '@/utils/day-labels';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
-import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props {
 	readonly letter: ShownLetter;

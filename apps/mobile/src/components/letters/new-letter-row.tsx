@@ -6,9 +6,9 @@ import { TodayRow } from '@/components/timeline/today-row';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { selectNewLetters } from '@/store/letters/letter-selectors';
-import { dotted } from '@/utils/event-labels';
 import { letterNoun } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
+import { dotted } from '@/utils/wording';
 
 export function NewLetterRow(): ReactNode {
 	const { partner } = useCouple();

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useUpcoming } from '@/hooks/events/use-events';
 import { useToday } from '@/hooks/use-today';
 import { shortDay } from '@/utils/day-labels';
-import { dotted } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 const ANNIVERSARIES = 2;
 

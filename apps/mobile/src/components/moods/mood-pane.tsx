@@ -22,7 +22,9 @@ export function MoodPane(): ReactNode {
 	const [span, setSpan] = useState<MoodSpan>(MOOD_SPANS[0]);
 	return (
 		<PageScroll contentContainerStyle={{ paddingBottom: 32 }}>
-			{openCircleId && !isReadOnly && <TodaysMoodCard circleId={openCircleId} today={today} />}
+			{openCircleId && !isReadOnly && (
+				<TodaysMoodCard circleId={openCircleId} today={today} />
+			)}
 			<TitledGroup title="Over time">
 				<Segmented label="Days shown" options={SPANS} value={span} onChange={setSpan} />
 				<ReadFallback read={read}>

@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { selectHasRefusedWrite } from '@/store/review/refused';
 import { useAppSelector } from '@/hooks/use-runtime';
+import { selectHasRefusedWrite } from '@/store/review/refused';
 
 interface Props {
 	readonly item: string;
@@ -16,7 +16,7 @@ interface Props {
 export function HeldNotice({ item, exceptId }: Props): ReactNode {
 	const router = useRouter();
 	const isRefused = useAppSelector((state) => selectHasRefusedWrite(state, item, exceptId));
-if (!isRefused) return null;
+	if (!isRefused) return null;
 	const review = (): void => router.push({ pathname: '/unsent', params: { item } });
 	return (
 		<Banner

@@ -8,8 +8,8 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
-import { discardRefused,  type Refused } from '@/store/review/refused';
 import { keepAsPrivate } from '@/store/review/keep-private';
+import { discardRefused, type Refused } from '@/store/review/refused';
 
 export function UnsentActions({ refused }: { readonly refused: Refused }): ReactNode {
 	const [router, runtime, confirm, toast] = [useRouter(), useRuntime(), useConfirm(), useToast()];

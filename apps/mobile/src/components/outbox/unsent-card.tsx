@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-today';
 import type { Changes, Outline } from '@/store/review/outline';
 import type { Refused } from '@/store/review/refused';
 import { relativeDay } from '@/utils/day-labels';
-import { counted } from '@/utils/event-labels';
+import { counted } from '@/utils/wording';
 
 import { UnsentActions } from './unsent-actions';
 

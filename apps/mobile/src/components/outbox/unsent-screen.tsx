@@ -7,18 +7,20 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { NothingHere } from '@/components/ui/states';
 import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useAppSelector } from '@/hooks/use-runtime';
+import { selectRefused } from '@/store/review/refused';
 
 import { LockedCard } from './locked-card';
 import { UnsentCard } from './unsent-card';
-import { selectRefused } from '@/store/review/refused';
-import { useAppSelector } from '@/hooks/use-runtime';
 
 const TITLE = "Couldn't send";
 
 /** The one review of whatever the server refused. With `?item=`, of one item only. */
 export function UnsentScreen(): ReactNode {
 	const { item } = useLocalSearchParams<{ item?: string }>();
-	const refused = useAppSelector(selectRefused).filter(({ write }) => !item || write.item === item);
+	const refused = useAppSelector(selectRefused).filter(
+		({ write }) => !item || write.item === item,
+	);
 	const goBack = useGoBack();
 	const { isOpen, unlock } = useDeviceLock();
 	const privateCount = refused.filter(({ isPrivate }) => isPrivate).length;

@@ -13,7 +13,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
-import {  } from '@/store/review/refused';
+import {} from '@/store/review/refused';
 import { savePrivately } from '@/store/review/keep-private';
 
 interface Props {

@@ -16,8 +16,6 @@ import { selectUnseenReplies } from '@/store/replies/reply-selectors';
 import { withHeadings } from '@/store/reveals/reveal-groups';
 import { selectRevealList } from '@/store/reveals/reveal-selectors';
 
-
-
 interface Props {
 	readonly kind: RevealKind;
 	readonly empty: ReactElement;

@@ -5,10 +5,10 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
 import { ClosedPage } from '@/components/reveals/closed-page';
-import { SideEditorPage } from '@/components/reveals/side-editor-page';
 import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { ReadingPage } from '@/components/reveals/reading-page';
 import { SealedPage } from '@/components/reveals/sealed-page';
+import { SideEditorPage } from '@/components/reveals/side-editor-page';
 import { WaitingPage } from '@/components/reveals/waiting-page';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';

@@ -14,10 +14,16 @@ import { Text } from '@/components/ui/text';
 import { useLockedRemoval } from '@/hooks/sealing/use-locked-removal';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { showCode } from '@/store/sealing/recovery-code';
-import { selectHasKey, selectHasUnsavedCode, selectLocked, selectPlainEntries, selectUnsealable } from '@/store/sealing/sealing-selectors';
+import {
+	selectHasKey,
+	selectHasUnsavedCode,
+	selectLocked,
+	selectPlainEntries,
+	selectUnsealable,
+} from '@/store/sealing/sealing-selectors';
+import { counted } from '@/utils/wording';
 
-const entries = (count: number): string =>
-	count === 1 ? '1 entry' : `${count.toLocaleString('en')} entries`;
+const entries = (count: number): string => counted(count, 'entry', 'entries');
 
 interface NoticeProps {
 	readonly icon: LucideIcon;

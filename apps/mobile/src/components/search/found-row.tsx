@@ -8,11 +8,11 @@ import { MarkedText } from '@/components/search/marked-text';
 import { Card } from '@/components/ui/card';
 import { NameTag } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
+import { useAuthor } from '@/hooks/circles/use-authors';
 import { useToday } from '@/hooks/use-today';
 import type { Found } from '@/store/search/search';
 import { SEARCH_KINDS } from '@/store/search/searchable';
 import { dayLabel } from '@/utils/day-labels';
-import { useAuthor } from '@/hooks/circles/use-authors';
 
 interface Props extends Found {
 	readonly query: string;

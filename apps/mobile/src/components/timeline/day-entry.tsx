@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/use-today';
 import type { ShownEntry } from '@/store/entries/entry-selectors';
 import { timeOfEntry } from '@/utils/entry-time';
+import { dotted } from '@/utils/wording';
 
 /** As much as reads well in half a phone's width. The rest is on the entry's own page. */
 const COLUMN_LETTERS = 280;
@@ -19,11 +20,11 @@ const COLUMN_LINES = 12;
 export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
 	const text = entry.text.trim();
 	const isLong = text.length > COLUMN_LETTERS || text.split('\n').length > COLUMN_LINES;
-	const facts = [
+	const facts = dotted(
 		timeOfEntry(entry, useTimeZone()),
 		entry.mood && `Mood ${entry.mood}`,
 		entry.place?.label,
-	].filter(Boolean);
+	);
 	return (
 		<Card onPress={() => router.push(`/entry/${entry.id}`)} className="gap-2 p-3">
 			<Collage photos={entry.photos} aspectRatio={1} />
@@ -33,7 +34,7 @@ export function DayEntry({ entry }: { readonly entry: ShownEntry }): ReactNode {
 					Read in full
 				</Text>
 			)}
-			{facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
+			{facts !== '' && <Text variant="caption">{facts}</Text>}
 			<NewReplyMark to={[entry.id]} />
 			{entry.isPending && <PendingBadge entryId={entry.id} />}
 		</Card>

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { WaveBanner } from '@/components/ui/wave-banner';
-import { dotted, yearsLabel } from '@/utils/event-labels';
+import { yearsLabel } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 /** The anniversaries and plans inside a day's card. */
 export function DayEvents({ events }: { readonly events: readonly Occurrence[] }): ReactNode {

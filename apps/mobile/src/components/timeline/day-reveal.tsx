@@ -13,8 +13,8 @@ import { WaveBanner } from '@/components/ui/wave-banner';
 import { useAuthors } from '@/hooks/circles/use-authors';
 import type { ShownReveal } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
-import { dotted } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
+import { dotted } from '@/utils/wording';
 
 interface Props {
 	readonly reveal: ShownReveal;

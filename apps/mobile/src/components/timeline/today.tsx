@@ -32,8 +32,9 @@ import {
 	selectNewReplyPath,
 	selectWaitingOnMe,
 } from '@/store/timeline/today-selectors';
-import { countdownTo, dotted } from '@/utils/event-labels';
+import { countdownTo } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
+import { dotted } from '@/utils/wording';
 
 const DAYS_AHEAD = 14;
 /** Below this height, today's question gives way to whatever waits. */

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 interface Props {
 	readonly children: ReactNode;
 	readonly onPress?: () => void;
-	
+
 	readonly className?: string;
 	readonly testID?: string;
 }
@@ -16,7 +16,7 @@ export function Card({ onPress, className, ...rest }: Props): ReactNode {
 
 	return (
 		<Surface asChild className={className}>
-			<Touchable  onPress={() => onPress()} {...rest} />
+			<Touchable onPress={() => onPress()} {...rest} />
 		</Surface>
 	);
 }

@@ -1,3 +1,4 @@
+import { yearOf } from '@journal/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -20,7 +21,7 @@ const VIEWS = {
 } as const;
 
 function monthOf(dayKey: string): number {
-	return Number(dayKey.slice(0, 4)) * 12 + Number(dayKey.slice(5, 7)) - 1;
+	return yearOf(dayKey) * 12 + Number(dayKey.slice(5, 7)) - 1;
 }
 
 function firstDayOf(month: number): string {
@@ -56,9 +57,9 @@ export function MonthCalendar({
 	}
 
 	return (
-// As tall as a month of six weeks, so the arrows stay under the thumb.
-<View className="min-h-84">
-<View className="flex-row items-center">
+		// As tall as a month of six weeks, so the arrows stay under the thumb.
+		<View className="min-h-84">
+			<View className="flex-row items-center">
 				<Touchable
 					aria-label={`${title}, ${isYears ? 'back to days' : 'choose a year'}`}
 					onPress={() => setView(isYears ? 'days' : 'years')}

@@ -6,8 +6,6 @@ import { Text } from '@/components/ui/text';
 import { SOFT_GROUND, SOLID_GROUND } from '@/constants/grounds';
 import type { Person } from '@/store/circles/couple';
 
-
-
 export function Avatar({
 	person,
 	size = 36,

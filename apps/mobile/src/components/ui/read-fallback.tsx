@@ -1,5 +1,5 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { LoadingState, NothingHere } from '@/components/ui/states';
@@ -7,7 +7,10 @@ import type { ReadState } from '@/hooks/use-read-state';
 
 const FAILED = { icon: CircleAlert, title: 'That didn’t load' };
 const OFFLINE = {
-icon: CloudOff, title: 'You’re offline', message: 'This will load when you’re back online. What you write is safe on this device.' };
+	icon: CloudOff,
+	title: 'You’re offline',
+	message: 'This will load when you’re back online. What you write is safe on this device.',
+};
 
 interface Props {
 	readonly read: Pick<ReadState, 'isLoading' | 'error' | 'retry'>;
@@ -20,5 +23,5 @@ export function ReadFallback({ read: { isLoading, error, retry }, children }: Pr
 	if (isLoading) return <LoadingState />;
 	if (!error) return children;
 	const failure = error.code === 'unreachable' ? OFFLINE : { ...FAILED, message: error.message };
-return <NothingHere {...failure} action={{ label: 'Try again', onPress: retry }} />;
+	return <NothingHere {...failure} action={{ label: 'Try again', onPress: retry }} />;
 }

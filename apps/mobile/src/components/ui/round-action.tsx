@@ -5,8 +5,6 @@ import type { Action } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 
-
-
 /** The round "+": a page's main action, at the bottom right of its parent. */
 export function RoundAction({ label, onPress }: Action): ReactNode {
 	return (

@@ -41,5 +41,3 @@ export function LoadingState(): ReactNode {
 		</View>
 	);
 }
-
-

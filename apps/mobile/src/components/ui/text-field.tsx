@@ -10,7 +10,6 @@ interface Props extends Readonly<TextInputProps> {
 	readonly label: string;
 	readonly error?: string | null;
 	readonly hint?: string;
-	
 }
 
 export function TextField({ label, error, hint, className, ...rest }: Props): ReactNode {

@@ -15,5 +15,5 @@ export function useAuthors(): Author[] {
 }
 
 export function useAuthor(userId: string | undefined): Author | undefined {
-return useAuthors().find(({ id }) => id === userId);
+	return useAuthors().find(({ id }) => id === userId);
 }

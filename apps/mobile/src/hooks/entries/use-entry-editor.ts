@@ -10,6 +10,7 @@ import { type PhotoAttachment, usePhotoAttachment } from '@/hooks/photos/use-pho
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDraft } from '@/hooks/use-draft';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
@@ -25,7 +26,6 @@ import {
 	type NamedDraft,
 	withAudience,
 } from '@/store/entries/entry-draft';
-import { useRuntime } from '@/hooks/use-runtime';
 import { saveEntry } from '@/store/entries/save-entry';
 
 type Content = Pick<EntryDraft, 'text' | 'dayKey' | 'mood' | 'place' | 'photos'>;

@@ -16,8 +16,6 @@ export function useEntry(id: string | undefined): OneEntry {
 	return { ...useItemState(id === undefined ? {} : entry), entry };
 }
 
-
-
 /** From 0 to 1 while the entry's photos are being sent. */
 export function useUploadProgress(entryId: string): number | undefined {
 	return useAppSelector(({ outbox }) => outbox.progress[entryItem(entryId)]);

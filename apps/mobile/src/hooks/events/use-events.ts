@@ -1,4 +1,4 @@
-import { occurrencesBetween, shiftDay, type Occurrence } from '@journal/core';
+import { lastOfMonth, occurrencesBetween, type Occurrence } from '@journal/core';
 import { useMemo } from 'react';
 
 import { useAppSelector } from '@/hooks/use-runtime';
@@ -46,5 +46,5 @@ export function useOccurrences(from: string, to: string): readonly OccurrenceVie
 }
 
 export function useMonthOccurrences(firstDay: string): readonly OccurrenceView[] {
-	return useOccurrences(firstDay, shiftDay(`${shiftDay(firstDay, 31).slice(0, 8)}01`, -1));
+	return useOccurrences(firstDay, lastOfMonth(firstDay));
 }

@@ -4,11 +4,11 @@ import { useRef, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useRuntime } from '@/hooks/use-runtime';
+import type { PickedPhoto } from '@/services/device-services';
 import { dropPicked } from '@/services/photo-decoder';
 import { choosePhotos, preparePhoto } from '@/services/photo-picker';
 import { toAppError } from '@/store/engine/app-error';
-import { useRuntime } from '@/hooks/use-runtime';
-import type { PickedPhoto } from '@/services/device-services';
 
 interface Options {
 	readonly count: number;
@@ -32,9 +32,10 @@ export function usePhotoAttachment({ count, limit, onAdd, onProblem }: Options):
 	const isAdding = useRef(false);
 	const room = (limit ?? photoAllowance(isPremium)) - count;
 
-	const keep = async (photo: PickedPhoto): Promise<PhotoFile> => runtime.account().photos.keep(photo);
+	const keep = async (photo: PickedPhoto): Promise<PhotoFile> =>
+		runtime.account().photos.keep(photo);
 
-async function explainLimit(): Promise<void> {
+	async function explainLimit(): Promise<void> {
 		if (limit !== undefined) return onProblem(`There is room for ${limit} here.`);
 		if (isPremium) return onProblem(`An entry holds at most ${LIMITS.premiumPhotos} photos.`);
 		const isCurious = await confirm({

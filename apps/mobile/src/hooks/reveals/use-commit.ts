@@ -9,11 +9,11 @@ import { invalid, NEEDS_CONNECTION, toAppError } from '@/store/engine/app-error'
 import { whenWriteSent } from '@/store/engine/outbox/when-sent';
 import { revealItem } from '@/store/reveals/reveal-start';
 import type { RevealView } from '@/store/reveals/reveal-view';
+import { selectHasRefusedWrite } from '@/store/review/refused';
 
 import { useRevealActions } from './use-reveal-actions';
 import type { SideDraft } from './use-side-draft';
 import type { SideEditor } from './use-side-editor';
-import { selectHasRefusedWrite } from '@/store/review/refused';
 
 const KEEP_WRITING = 'Keep writing';
 
@@ -75,8 +75,8 @@ export function useCommit(
 
 	async function mayLeaveRefusedOut(): Promise<boolean> {
 		const state = runtime.store.getState();
-const isRefused = selectHasRefusedWrite(state, revealItem(reveal), draft.inDraft?.id);
-return !isRefused || confirm(ASK_ABOUT_REFUSED);
+		const isRefused = selectHasRefusedWrite(state, revealItem(reveal), draft.inDraft?.id);
+		return !isRefused || confirm(ASK_ABOUT_REFUSED);
 	}
 
 	async function finish(): Promise<boolean> {

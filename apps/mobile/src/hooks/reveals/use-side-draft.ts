@@ -49,7 +49,7 @@ export function saysMore({ text }: TypedSide, storedText: string): boolean {
 export function useLeftover(draft: SideDraft, storedText: string): Leftover | null {
 	const outbox = useOutbox();
 	const { value } = draft;
-const refused = draft.refused.at(-1);
+	const refused = draft.refused.at(-1);
 	if (value && saysMore(value, storedText)) {
 		return {
 			text: value.text,

@@ -6,6 +6,7 @@ import { useToast } from '@/hooks/use-toast';
 import { toAppError } from '@/store/engine/app-error';
 import { deleteLocked } from '@/store/sealing/delete-locked';
 import { selectLockedEntries } from '@/store/sealing/sealing-selectors';
+import { counted } from '@/utils/wording';
 
 const WARNINGS = {
 	locked: 'Another device, or the old code, may still open what was written. Deleting takes it from all your devices, for good.',
@@ -21,9 +22,9 @@ export function useLockedRemoval(): (
 	return async (isChosen) => {
 		const entries = selectLockedEntries(runtime.store.getState()).filter(isChosen);
 		const why = entries.every(({ isDamaged }) => isDamaged) ? 'damaged' : 'locked';
-		const noun = entries.length === 1 ? 'entry' : 'entries';
+
 		const isSure = await confirm({
-			title: `Delete ${entries.length.toLocaleString('en')} ${why} ${noun}?`,
+			title: `Delete ${counted(entries.length, `${why} entry`, `${why} entries`)}?`,
 			message: WARNINGS[why],
 			confirmLabel: 'Delete for good',
 			isDestructive: true,

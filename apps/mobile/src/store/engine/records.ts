@@ -127,3 +127,7 @@ export function timedName({ clock, random }: DeviceServices): string {
 export function timeOfName(name: string): number {
 	return Number(name.slice(0, 14));
 }
+
+export function instantOfName(name: string): string {
+	return new Date(timeOfName(name)).toISOString();
+}

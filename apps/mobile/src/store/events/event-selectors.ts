@@ -10,6 +10,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectCircleId, selectCouple } from '@/store/circles/couple';
 import { tableSelector } from '@/store/engine/copy/table-selector';
 import { editable, type Editable, type Shown } from '@/store/engine/outbox/write-kind';
+import { givenToday, givenZone } from '@/store/given-day';
 import type { RootState } from '@/store/store';
 
 export type EventView = Editable<Shown<'event'>>;
@@ -39,8 +40,6 @@ export const selectOpenCircleEvents = createSelector(
 	eventsOf,
 );
 
-const givenToday = (_state: RootState, today: string): string => today;
-const givenZone = (_state: RootState, _today: string, zone: string): string => zone;
 const givenLimit = (_state: RootState, _today: string, _zone: string, limit: number): number =>
 	limit;
 

@@ -5,7 +5,7 @@ import { isRefusal, toAppError } from '@/store/engine/app-error';
 import { keptFileOf } from '@/store/engine/photo-names';
 import type { Runtime } from '@/store/runtime';
 
-import { counted, gather, type Gathered } from './gather';
+import { sentenceFor, gather, type Gathered } from './gather';
 
 const ITEMS_AT_ONCE = 100;
 const PHOTOS_AT_ONCE = 4;
@@ -146,7 +146,7 @@ export async function exportJournal(runtime: Runtime, job: ExportJob): Promise<s
 	const paths = await addWords(archive, gathered);
 	const lacking = await addPhotos(archive, runtime, paths, gathered.isServerThere);
 	const why = 'that this device doesn’t have and couldn’t get.';
-	const photos = counted(lacking.length, `photo ${why}`, `photos ${why}`);
+	const photos = sentenceFor(lacking.length, `photo ${why}`, `photos ${why}`);
 	const missing = [...gathered.missing, ...(photos ? [photos] : [])];
 	if (missing.length > 0) {
 		const lines = [

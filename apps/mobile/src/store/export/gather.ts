@@ -28,7 +28,8 @@ const NOT_SYNCED = 'Anything that this device hasn’t received, as it couldn’
 const ONLY_ON_SERVER =
 	'Any words of yours that only your server keeps, such as those in a circle that you left.';
 
-export function counted(count: number, one: string, many: string): string | false {
+/** False for none. */
+export function sentenceFor(count: number, one: string, many: string): string | false {
 	return count > 0 && (count === 1 ? `1 ${one}` : `${count} ${many}`);
 }
 
@@ -41,13 +42,13 @@ function missingOnDevice(state: RootState): (string | false)[] {
 	const enterCode = 'Enter your recovery code in Just for me.';
 	return [
 		(state.copy.error !== null || !state.copy.isWhole) && NOT_SYNCED,
-		counted(
+		sentenceFor(
 			count,
 			`locked private entry. ${enterCode}`,
 			`locked private entries. ${enterCode}`,
 		),
-		counted(damaged, 'private entry that is damaged.', 'private entries that are damaged.'),
-		counted(
+		sentenceFor(damaged, 'private entry that is damaged.', 'private entries that are damaged.'),
+		sentenceFor(
 			state.session.unreadableCount,
 			'draft or change that this app can’t read.',
 			'drafts or changes that this app can’t read.',

@@ -1,4 +1,5 @@
 import {
+	compareText,
 	entryItem,
 	eventItem,
 	excerptOf,
@@ -41,7 +42,7 @@ function section<Item>({ table, only = () => true, when, format }: Section<Item>
 		[...table(state).values()]
 			.filter(only)
 			.map((item) => ({ item, at: when(item) }))
-			.sort((one, other) => Number(one.at > other.at) - Number(one.at < other.at))
+			.sort((one, other) => compareText(one.at, other.at))
 			.map(
 				({ item }) =>
 					() =>

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import { bindWrite } from '@/store/all-writes';
-import { timeOfName } from '@/store/engine/records';
+import { instantOfName } from '@/store/engine/records';
 import type { RootState } from '@/store/store';
 
 /** Writing that is pending, or under "Couldn't send". */
@@ -20,7 +20,7 @@ export function unsentItems({ outbox }: RootState, reader: ExportReader): Export
 		if (!unsent || (isBlank(unsent.text) && !unsent.photos?.length)) return [];
 		const { title, text, photos = [] } = unsent;
 		const { kind, status, refusal, payload } = write;
-		const writtenAt = new Date(timeOfName(write.id)).toISOString();
+		const writtenAt = instantOfName(write.id);
 		return exportItem(
 			{ kind, status, reason: refusal?.message, writtenAt, content: payload },
 			[

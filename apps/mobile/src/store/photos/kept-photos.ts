@@ -21,7 +21,6 @@ import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
 import { createSeenPhotos } from './seen-photos';
 
-
 /** A younger file may belong to an editor in another browser tab that has stored no draft yet. */
 const GRACE_MS = 3_600_000;
 /** The first in a file's name is the photo's own, and is also in its path. */

@@ -11,8 +11,6 @@ export const replyDraftSchema = z.object({
 	before: z.string().optional(),
 });
 
-
-
 /** For a new reply or, with its id, for an edit of one. */
 export function replyDraftKey(to: string, id?: string): string {
 	return REPLY_DRAFTS + (id ? `${to}:${id}` : to);

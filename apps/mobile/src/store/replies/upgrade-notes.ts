@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Drafts } from '@/store/engine/drafts';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
-import { timeOfName } from '@/store/engine/records';
+import { instantOfName } from '@/store/engine/records';
 
 import { replyDraftKey, replyDraftSchema } from './reply-draft';
 import { replyItem, replyPut } from './reply-writes';
@@ -22,7 +22,7 @@ export function upgradeNoteWrite(stored: StoredWrite, userId: string): StoredWri
 	const note = stored.kind === 'reveal.note' && noteSchema.safeParse(stored.payload).data;
 	if (!note) return undefined;
 	const { id: to, kind: subject, circleId, text } = note;
-	const writtenAt = new Date(timeOfName(stored.id)).toISOString();
+	const writtenAt = instantOfName(stored.id);
 	const payload = { id: replyIdOfNote(to, userId), to, subject, circleId, text, writtenAt };
 	return { ...stored, kind: replyPut.name, item: replyItem(payload), payload };
 }

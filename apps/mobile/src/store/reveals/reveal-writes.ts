@@ -20,7 +20,7 @@ import {
 	type Unsent,
 	type Write,
 } from '@/store/engine/outbox/write-kind';
-import { timeOfName } from '@/store/engine/records';
+import { instantOfName } from '@/store/engine/records';
 import { withPhotos } from '@/store/photos/upload-photos';
 
 import { revealReword } from './reveal-reword';
@@ -67,7 +67,7 @@ function applySide(reveals: ShownTable<'reveal'>, write: Write<SidePayload>, use
 	if (!isUnderWay(old) && old.state !== 'removed') return;
 	const marks = { ...markOf(write), ownVersion: write.version ?? old.ownVersion };
 	if (old.kind === 'question') {
-		const answeredAt = old.answers[userId]?.answeredAt ?? timeOfWrite(write);
+		const answeredAt = old.answers[userId]?.answeredAt ?? instantOfName(write.id);
 		const answers = { ...old.answers, [userId]: { text, answeredAt } };
 		reveals.set(id, { ...old, ...marks, answers, stage: 'their_turn' });
 	} else if (!old.perspectives[userId]?.finishedAt) {
@@ -75,10 +75,6 @@ function applySide(reveals: ShownTable<'reveal'>, write: Write<SidePayload>, use
 		const perspectives = { ...old.perspectives, [userId]: mine };
 		reveals.set(id, { ...old, ...marks, perspectives });
 	}
-}
-
-function timeOfWrite({ id }: Write<unknown>): string {
-	return new Date(timeOfName(id)).toISOString();
 }
 
 export const perspectivePut = defineWrite<SidePayload>({

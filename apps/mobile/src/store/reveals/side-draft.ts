@@ -42,7 +42,10 @@ export function followSide(draft: TypedSide, { mine }: RevealView): TypedSide {
 }
 
 /** The draft, with the words of a refused write. Saving it takes that write's place. */
-export function withRefused(draft: TypedSide, { id, payload, before }: Write<SidePayload>): TypedSide {
+export function withRefused(
+	draft: TypedSide,
+	{ id, payload, before }: Write<SidePayload>,
+): TypedSide {
 	const text = mergeSide(z.string().safeParse(before).data, payload.text, draft.text);
 	return { ...draft, text, topic: payload.topic, resolves: id };
 }

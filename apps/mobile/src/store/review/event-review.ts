@@ -15,7 +15,8 @@ import { deleteEvent, saveEvent } from '@/store/events/save-event';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { clockTime, fullDay } from '@/utils/day-labels';
-import { dotted, organiserLabel, zoneLabel } from '@/utils/event-labels';
+import { organiserLabel, zoneLabel } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 import {
 	changesBetween,

@@ -1,11 +1,13 @@
 import { isBlank, LIMITS } from '@journal/core';
+
 import { keptFileOf } from '@/store/engine/photo-names';
 import { entryPrivate } from '@/store/entries/entry-private';
 import { entryPut } from '@/store/entries/entry-put';
 import { saveEntry, type EntryInput } from '@/store/entries/save-entry';
-import type { Runtime } from '@/store/runtime';
-import { saveOver, unsentEntry } from './entry-review';
 import type { Refused } from '@/store/review/refused';
+import type { Runtime } from '@/store/runtime';
+
+import { saveOver, unsentEntry } from './entry-review';
 
 /** Saves words under Just for me, in as many entries as their length needs. */
 export async function savePrivately(
@@ -50,4 +52,3 @@ export async function keepAsPrivate(runtime: Runtime, refused: Refused): Promise
 	const ownPhotos = photos.filter(({ path }) => keptFileOf(path));
 	await savePrivately(runtime, { text, dayKey, mood, place, photos: ownPhotos }, write.id);
 }
-

@@ -101,8 +101,14 @@ export const selectRefused = lruMemoize((state: RootState): Refused[] =>
 );
 
 /** Whether a write to this item is under "Couldn't send", other than the one named. */
-export function selectHasRefusedWrite({ outbox }: RootState, item: string, exceptId?: string): boolean {
-return outbox.writes.some((write) => write.item === item && write.status === 'refused' && write.id !== exceptId);
+export function selectHasRefusedWrite(
+	{ outbox }: RootState,
+	item: string,
+	exceptId?: string,
+): boolean {
+	return outbox.writes.some(
+		(write) => write.item === item && write.status === 'refused' && write.id !== exceptId,
+	);
 }
 
 /** Discards a refused write, and any draft that its words were taken back into. */

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, keyFromCode, tidyCode } from '@journal/core/sealing';
+import { CODE_LENGTH, keyFromCode, tidyRecoveryCode } from '@journal/core/sealing';
 
 import { invalid } from '@/store/engine/app-error';
 import type { HeldKey } from '@/store/engine/keys';
@@ -41,7 +41,7 @@ export function markSaved(runtime: Runtime, shown: readonly HeldKey[]): Promise<
 
 /** A code that opens nothing is not kept: it may be someone else's, and must seal nothing here. */
 export async function enterCode(runtime: Runtime, typed: string): Promise<void> {
-	const { length } = tidyCode(typed);
+	const { length } = tidyRecoveryCode(typed);
 	if (length !== CODE_LENGTH)
 		throw invalid(`A recovery code has ${CODE_LENGTH} letters and digits. This has ${length}.`);
 	const key = keyFromCode(typed);

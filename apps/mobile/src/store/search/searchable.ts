@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { dayKeyAt } from '@journal/core';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { ShownEntry } from '@/store/entries/entry-selectors';
 import type { RootState } from '@/store/store';
@@ -53,4 +54,19 @@ export function searchSource<Item extends object>(
 			return described.get(item) ?? [];
 		}),
 	);
+}
+
+/** For things that have no day of their own: each is listed under the day on which it was made. */
+export function searchSourceByCreation<Item extends { readonly createdAt: string }>(
+	selectItems: (state: RootState) => readonly Item[],
+	describe: (item: Item) => Omit<Searchable, 'dayKey' | 'createdAt'>,
+): SearchSource {
+	const sourceIn = lruMemoize((timeZone: string) =>
+		searchSource(selectItems, (item) => ({
+			...describe(item),
+			createdAt: item.createdAt,
+			dayKey: dayKeyAt(new Date(item.createdAt), timeZone),
+		})),
+	);
+	return (state) => sourceIn(state.session.timeZone)(state);
 }

@@ -1,4 +1,4 @@
-import { daysShowing, isOpened, sidePhotosOf, type PhotoFile } from '@journal/core';
+import { daysShowing, firstOfMonth, isOpened, sidePhotosOf, type PhotoFile } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectDays, type ShownDay } from '@/store/timeline/timeline-selectors';
@@ -34,7 +34,7 @@ export const selectPhotoGrid = createSelector([selectPhotos], (photos) => {
 	const rows: GridRow[] = [];
 	let month = '';
 	photos.forEach((photo, start) => {
-		const itsMonth = `${photo.dayKey.slice(0, 8)}01`;
+		const itsMonth = firstOfMonth(photo.dayKey);
 		if (itsMonth !== month) rows.push((month = itsMonth));
 		const row = rows.at(-1);
 		if (typeof row === 'object' && row.photos.length < PHOTOS_IN_ROW) row.photos.push(photo);

@@ -15,6 +15,7 @@ import { groupSelector } from '@/store/engine/copy/group-selector';
 import type { Shown } from '@/store/engine/outbox/write-kind';
 import { selectEntryGroups, type ShownEntry } from '@/store/entries/entry-selectors';
 import { selectOccurrencesSoFar, type OccurrenceView } from '@/store/events/event-selectors';
+import { givenToday, givenZone } from '@/store/given-day';
 import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
 import { selectMoods } from '@/store/moods/mood-selectors';
 import { selectReveals, type ShownReveal } from '@/store/reveals/reveal-selectors';
@@ -24,10 +25,7 @@ export type ShownDay = DayOf<ShownEntry, Shown<'mood'>, ShownReveal, OccurrenceV
 
 /** The day on which the circle on screen was made. Takes today and the zone. */
 export const selectBegan = createSelector(
-	[
-		(state: RootState) => selectCouple(state).circle?.createdAt,
-		(_state: RootState, _today: string, zone: string) => zone,
-	],
+	[(state: RootState) => selectCouple(state).circle?.createdAt, givenZone],
 	(createdAt, zone) => dayKeyAt(new Date(createdAt ?? 0), zone),
 );
 
@@ -135,8 +133,6 @@ function isSameItems(one: readonly EarlierItem[], other: readonly EarlierItem[])
 	return one.length === other.length && one.every((item, at) => shallowEqual(item, other[at]));
 }
 
-export const selectOnThisDay = createSelector(
-	[selectDays, (_state: RootState, today: string) => today],
-	earlierOn,
-	{ memoizeOptions: { resultEqualityCheck: isSameItems } },
-);
+export const selectOnThisDay = createSelector([selectDays, givenToday], earlierOn, {
+	memoizeOptions: { resultEqualityCheck: isSameItems },
+});

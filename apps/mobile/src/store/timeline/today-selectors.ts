@@ -3,17 +3,14 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectCouple } from '@/store/circles/couple';
 import { selectEntries } from '@/store/entries/entry-selectors';
+import { givenToday, givenZone } from '@/store/given-day';
 import { selectLetters } from '@/store/letters/letter-selectors';
 import { selectReplies, selectUnseenReplies } from '@/store/replies/reply-selectors';
 import { selectCircleReveals, selectReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 
-const selectMidnight = createSelector(
-	[
-		(_state: RootState, today: string) => today,
-		(_state: RootState, _today: string, zone: string) => zone,
-	],
-	(today, zone) => instantAt(today, '00:00', zone).toISOString(),
+const selectMidnight = createSelector([givenToday, givenZone], (today, zone) =>
+	instantAt(today, '00:00', zone).toISOString(),
 );
 
 /** Envelopes first, then what my partner has written for, then the rest. Each newest first. */

@@ -1,4 +1,4 @@
-import { instantAt, shiftDay, type CoupleEvent } from '@journal/core';
+import { instantAt, shiftDay, yearOf, type CoupleEvent } from '@journal/core';
 import ical, { type ICalEventData } from 'ical-generator';
 
 import { HOUR_MS } from '../../time';
@@ -28,8 +28,8 @@ function timingOf({ date, time, timeZone, recursYearly }: CoupleEvent): ICalEven
  * server's own, in which it may not exist.
  */
 function inZone(file: string, event: CoupleEvent, timeZone: string): string {
-	const firstYear = Number(event.date.slice(0, 4));
-	const lastYear = Math.max(firstYear, Number(event.updatedAt.slice(0, 4))) + LISTED_YEARS;
+	const firstYear = yearOf(event.date);
+	const lastYear = Math.max(firstYear, yearOf(event.updatedAt)) + LISTED_YEARS;
 	const { name, block } = calendarZone(timeZone, { firstYear, lastYear });
 	return file
 		.replace(/\r\n(DTSTART|DTEND):/g, `\r\n$1;TZID=${name}:`)

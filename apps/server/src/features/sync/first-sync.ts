@@ -1,4 +1,4 @@
-import { ERASED_PARTNER, LEFT_CIRCLE } from '@journal/core';
+import { compareText, ERASED_PARTNER, LEFT_CIRCLE } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
@@ -24,7 +24,7 @@ export function collectionsOf({ features }: Context): CollectionKind[] {
 
 function highestFirst(left: Place, right: Place): number {
 	const part = left.at !== right.at ? 'at' : left.kind !== right.kind ? 'kind' : 'id';
-	return Number(left[part] < right[part]) - Number(left[part] > right[part]);
+	return compareText(right[part], left[part]);
 }
 
 async function listedBelow(

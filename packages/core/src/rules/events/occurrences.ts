@@ -1,5 +1,6 @@
 import type { CoupleEvent, OccurrenceTime } from '../../contract/events';
-import { instantAt, isDayKey, shiftDay, wallClockAt } from '../day-keys';
+import { instantAt, isDayKey, shiftDay, wallClockAt, yearOf } from '../day-keys';
+import { compareText } from '../text';
 
 import { organisedIn } from './roulette';
 
@@ -13,10 +14,6 @@ export interface DayRange {
 
 /** Zones lie up to 26 hours apart, so a viewer's date is at most this far from an event's own. */
 export const ZONE_SPREAD_DAYS = 2;
-
-function yearOf(dayKey: string): number {
-	return Number(dayKey.slice(0, 4));
-}
 
 /** 28 February stands in for the 29th in a year that has none. */
 export function sameDateIn(year: number, date: string): string {
@@ -101,7 +98,7 @@ type Placed = OccurrenceTime & { readonly id: string };
 export function earliestFirst(one: Placed, other: Placed): number {
 	if (one.occursOn !== other.occursOn) return one.occursOn < other.occursOn ? -1 : 1;
 	const keyOf = ({ startsAt, id }: Placed): string => `${startsAt ?? ''} ${id}`;
-	return Number(keyOf(one) > keyOf(other)) - Number(keyOf(one) < keyOf(other));
+	return compareText(keyOf(one), keyOf(other));
 }
 
 export function occurrencesBetween<Event extends Schedule & { readonly id: string }>(

@@ -1,4 +1,4 @@
-import { isDayKey, shiftDay, weekdayOf } from '../day-keys';
+import { isDayKey, lastOfMonth, shiftDay, weekdayOf } from '../day-keys';
 
 export type AgainIn = 'week' | 'month';
 
@@ -19,8 +19,7 @@ export function nextWeeksFriday(today: string): string {
 /** The same weekday in the week after today's, or the same date in the month after, or its last. */
 export function dayAgain(past: string, again: AgainIn, today: string): string {
 	if (again === 'week') return dayOfWeek(today, 1, weekdayOf(past));
-	const month = shiftDay(`${today.slice(0, 8)}01`, 31).slice(0, 8);
-	const sameDate = month + past.slice(8);
-	if (isDayKey(sameDate)) return sameDate;
-	return shiftDay(`${shiftDay(`${month}01`, 31).slice(0, 8)}01`, -1);
+	const nextMonth = shiftDay(lastOfMonth(today), 1);
+	const sameDate = nextMonth.slice(0, 8) + past.slice(8);
+	return isDayKey(sameDate) ? sameDate : lastOfMonth(nextMonth);
 }

@@ -79,10 +79,10 @@ function isWorded({ kind, topic }: Pair, text: string): boolean {
 
 function reword(pair: Pair, { topic, before }: MoveOf<'reword'>): Outcome {
 	const old = pair.topic;
-	const isSame = topic.promptId
+	const isSameTopic = topic.promptId
 		? topic.promptId === old.promptId
 		: !old.promptId && topic.text === old.text && topic.date === old.date;
-	if (isSame || (before === null && pair.createdBy === pair.mine.userId)) return pair;
+	if (isSameTopic || (before === null && pair.createdBy === pair.mine.userId)) return pair;
 	if (pair.isFrozen)
 		return refuse('locked', 'One of you has written to this, so it stays as it is.');
 	if (pair.kind === 'question' && pair.createdBy !== pair.mine.userId)

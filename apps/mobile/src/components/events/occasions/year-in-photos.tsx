@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useToday } from '@/hooks/use-today';
 import type { DayPhoto } from '@/store/timeline/photo-selectors';
 import { shortDay } from '@/utils/day-labels';
-import { counted } from '@/utils/event-labels';
+import { counted } from '@/utils/wording';
 
 const MOST_SHOWN = 6;
 

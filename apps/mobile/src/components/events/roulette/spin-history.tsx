@@ -16,7 +16,7 @@ import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectSpinHistory } from '@/store/events/event-selectors';
 import { dayLabel } from '@/utils/day-labels';
-import { dotted } from '@/utils/event-labels';
+import { dotted } from '@/utils/wording';
 
 const SHOWN_A_STEP = 10;
 

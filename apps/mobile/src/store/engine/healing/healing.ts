@@ -212,7 +212,9 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 			const isOpen = (id: string): boolean => !left.has(id) && isOpenForBoth(id, now, before);
 			const isErased = (id: string): boolean => served(ERASED_PARTNER, id) === null;
 			const tables = { served: months.tables(), known: overlay(months.tables(), listed) };
-			const inOrder = [...listed].sort((a, b) => (REVIEW_ORDER[a.kind] ?? 0) - (REVIEW_ORDER[b.kind] ?? 0));
+			const inOrder = [...listed].sort(
+				(a, b) => (REVIEW_ORDER[a.kind] ?? 0) - (REVIEW_ORDER[b.kind] ?? 0),
+			);
 			try {
 				for (const difference of inOrder) {
 					if (!context.isOpen()) return;
