@@ -109,6 +109,25 @@ export async function writingEntries(world: World): Promise<Activity> {
 		world.count('drafts discarded');
 	}
 
+	/** What an import does. Its entries are then edited and deleted like any others. */
+	async function bringIn({ device, person }: Actor): Promise<void> {
+		const edits = [ledger.edit(''), ledger.edit(''), ledger.edit('')];
+		const visibility = dice.chance(0.5) ? 'shared' : 'private';
+		const fields = { visibility, circleId, dayKey: DAY, photos: [] } as const;
+		const writtenAt = new Date(device.clock.now()).toISOString();
+		const changes = edits.map(({ text, added }) => {
+			const id = dice.uuid();
+			authors.set(added, person);
+			world.unfinished.set(added, entryItem(id));
+			if (visibility === 'shared') shareable.add(added);
+			return { payload: { ...fields, id, text, writtenAt } };
+		});
+		const queued = device.runtime.account().enqueueMany(entryPut, changes);
+		await Promise.all(edits.map((edit) => ledger.save(edit, () => queued)));
+		for (const { added } of edits) world.unfinished.delete(added);
+		world.count('imports');
+	}
+
 	async function use(actor: Actor): Promise<void> {
 		const { device, person } = actor;
 		// From here on the device seals the old entries, among the kills and the edits.
@@ -119,6 +138,7 @@ export async function writingEntries(world: World): Promise<Activity> {
 		if (unsent && dice.chance(0.3)) return type(actor, draftOfUnsent(device.runtime, unsent));
 		if (refused) return ledger.review(actor, refused);
 
+		if (dice.chance(0.06)) return bringIn(actor);
 		const all = [...shown(device), ...shown(device, 'private')];
 		// Few entries, so that two devices often meet in one.
 		const own = dice.pick(all.filter(({ authorId }) => authorId === person.id));
