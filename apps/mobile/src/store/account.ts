@@ -10,6 +10,7 @@ import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './engi
 import { createCall, type Call, type RequestParts, type UncheckedCall } from './engine/call';
 import { createCopy } from './engine/copy/copy';
 import { copyChanged, EMPTY_COPY } from './engine/copy/copy-slice';
+import { AFTER_WRITE_MS, GATHER_MS, selectGatherMs } from './engine/copy/sync-delay';
 import { waitForCopy } from './engine/copy/wait-for-copy';
 import { createDrafts, type Drafts } from './engine/drafts';
 import { createKeys, type Keys } from './engine/keys';
@@ -25,11 +26,6 @@ import { sweepWithCopy } from './photos/sweep-photos';
 import { upgradeNoteDrafts } from './replies/upgrade-notes';
 import { sealPlainEntries } from './sealing/seal-plain-entries';
 import type { AppStore } from './store';
-
-/** While writes are going out, or the socket is opening, a sync waits this long to share a request. */
-const GATHER_MS = 500;
-/** The socket's word of a write comes at about the same time as the write's own reply. */
-const AFTER_WRITE_MS = 20;
 
 /** Everything that runs for one signed-in account on one server. */
 export interface Account {
@@ -125,14 +121,13 @@ export function createAccount(
 	const photos = createKeptPhotos(context);
 	const queue = createQueue(context, drafts);
 	const copy = createCopy(context, queue, () => sender.pump());
-	const isSending = (): boolean =>
-		store.getState().outbox.writes.some(({ status }) => status === 'pending');
 	const sender: Sender = createSender(context, queue, copy, () =>
-		copy.syncWithin(isSending() ? GATHER_MS : AFTER_WRITE_MS),
+		copy.syncWithin(selectGatherMs(store.getState()) ?? AFTER_WRITE_MS),
 	);
 	const live = createLive(services, credentials, {
 		onMessage({ type }) {
-			if (type === 'changed' && isSending()) return copy.syncWithin(GATHER_MS);
+			const waitMs = selectGatherMs(store.getState());
+			if (type === 'changed' && waitMs) return copy.syncWithin(waitMs);
 			if (type === 'ready') sender.retryNow();
 			void copy.sync();
 		},

@@ -33,11 +33,17 @@ const KINDS: readonly AnyWriteKind[] = [
 	...ideaWrites,
 ];
 
+const boundWrites = new WeakMap<StoredWrite, BoundWrite>();
+
 /** Undefined for a write that this version of the app does not understand. */
 export function bindWrite(stored: StoredWrite): BoundWrite | undefined {
+	const known = boundWrites.get(stored);
+	if (known) return known;
 	for (const kind of KINDS) {
 		const bound = kind.bind(stored);
-		if (bound) return bound;
+		if (!bound) continue;
+		boundWrites.set(stored, bound);
+		return bound;
 	}
 	return undefined;
 }

@@ -7,6 +7,8 @@ import {
 	isOvertaken,
 	markOf,
 	type SendContext,
+	type Shown,
+	type Write,
 } from '@/store/engine/outbox/write-kind';
 import { needsUpload, withPhotos } from '@/store/photos/upload-photos';
 import {
@@ -108,6 +110,39 @@ function isOnlyHiding(payload: EntryPayload, context: SendContext): boolean {
 	return isHiding && saysTheSame(before, asUploaded(payload, context.uploads));
 }
 
+function entryAfter(
+	write: Write<EntryPayload>,
+	old: Shown<'entry'> | undefined,
+	authorId: string,
+): Shown<'entry'> {
+	const {
+		writtenAt,
+		circleId,
+		mood = null,
+		place = null,
+		staysPlain: _,
+		...fields
+	} = write.payload;
+	const kept = old?.visibility === fields.visibility ? old : undefined;
+	return {
+		...fields,
+		...markOf(write),
+		authorId,
+		...(isSealed(write.payload) && { isSealed: true }),
+		mood,
+		place,
+		circleId: fields.visibility === 'shared' ? (circleId ?? null) : null,
+		photoPaths: fields.photos.map(({ path }) => path),
+		tags: kept?.text === fields.text ? kept.tags : [],
+		createdAt: kept?.createdAt ?? writtenAt,
+		updatedAt: writtenAt,
+		version: write.version ?? old?.version,
+	};
+}
+
+/** An import's entries are applied at every change of the queue, so each is made only once. */
+const newEntries = new WeakMap<Write<EntryPayload>, Shown<'entry'>>();
+
 export const entryPut = defineWrite<EntryPayload>({
 	name: 'entry.put',
 	schema: entryPayloadSchema,
@@ -126,31 +161,11 @@ export const entryPut = defineWrite<EntryPayload>({
 	},
 	apply: {
 		entry(entries, write, authorId) {
-			const {
-				writtenAt,
-				circleId,
-				mood = null,
-				place = null,
-				staysPlain: _,
-				...fields
-			} = write.payload;
-			const old = entries.get(fields.id);
+			const old = entries.get(write.payload.id);
 			if (isOvertaken(write, old?.version)) return;
-			const kept = old?.visibility === fields.visibility ? old : undefined;
-			entries.set(fields.id, {
-				...fields,
-				...markOf(write),
-				authorId,
-				...(isSealed(write.payload) && { isSealed: true }),
-				mood,
-				place,
-				circleId: fields.visibility === 'shared' ? (circleId ?? null) : null,
-				photoPaths: fields.photos.map(({ path }) => path),
-				tags: kept?.text === fields.text ? kept.tags : [],
-				createdAt: kept?.createdAt ?? writtenAt,
-				updatedAt: writtenAt,
-				version: write.version ?? old?.version,
-			});
+			const shown = (!old && newEntries.get(write)) || entryAfter(write, old, authorId);
+			if (!old) newEntries.set(write, shown);
+			entries.set(shown.id, shown);
 		},
 	},
 	unsent: ({ id, payload: { text, photos, visibility } }) => ({

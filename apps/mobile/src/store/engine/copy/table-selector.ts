@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { bindWrite } from '@/store/all-writes';
-import type { Marks, Shown, ShownTable } from '@/store/engine/outbox/write-kind';
+import type { BoundWrite, Marks, Shown, ShownTable } from '@/store/engine/outbox/write-kind';
 import type { RootState } from '@/store/store';
 
 type Selector<Result> = (state: RootState) => Result;
@@ -16,16 +16,26 @@ function unmarked<Item extends object>(
 	return table;
 }
 
+/** One pass over the queue serves every table. */
+const selectWritesByTable = createSelector(
+	[(state: RootState) => state.outbox.writes],
+	(writes) => {
+		const byTable: Record<string, BoundWrite[] | undefined> = {};
+		for (const write of writes) {
+			const bound = write.status === 'refused' ? undefined : bindWrite(write);
+			if (bound) for (const table of bound.tables) (byTable[table] ??= []).push(bound);
+		}
+		return byTable;
+	},
+);
+
 /** One table as screens see it: what the server said, with this device's writes applied. */
 export function tableSelector<Kind extends RecordKind>(
 	kind: Kind,
 ): Selector<ReadonlyMap<string, Shown<Kind>>> {
-	const selectWrites = createSelector(
-		[(state: RootState) => state.outbox.writes],
-		(writes) =>
-			writes.filter((write) => write.status !== 'refused' && bindWrite(write)?.changes(kind)),
-		{ memoizeOptions: { resultEqualityCheck: shallowEqual } },
-	);
+	const selectWrites = createSelector([selectWritesByTable], (byTable) => byTable[kind] ?? [], {
+		memoizeOptions: { resultEqualityCheck: shallowEqual },
+	});
 	const selectStored: Selector<ReadonlyMap<string, Shown<Kind>>> = (state) =>
 		unmarked(state.copy.tables[kind] ?? NONE);
 	return createSelector(
@@ -33,7 +43,7 @@ export function tableSelector<Kind extends RecordKind>(
 		(stored, writes, userId): ReadonlyMap<string, Shown<Kind>> => {
 			if (writes.length === 0) return stored;
 			const table: ShownTable<Kind> = new Map(stored);
-			for (const write of writes) bindWrite(write)?.apply(kind, table, userId);
+			for (const write of writes) write.apply(kind, table, userId);
 			return table;
 		},
 	);

@@ -80,9 +80,10 @@ export interface BoundWrite {
 	readonly isSlow: boolean;
 	readonly batch: Visibility | undefined;
 	readonly after: string | undefined;
+	/** The kinds of record that it changes. */
+	readonly tables: readonly string[];
 	send(context: SendContext): Promise<number | void>;
 	unsent(): Unsent;
-	changes(kind: RecordKind): boolean;
 	apply<Kind extends RecordKind>(kind: Kind, table: ShownTable<Kind>, userId: string): void;
 }
 
@@ -97,7 +98,7 @@ export interface WriteKind<Payload> extends AnyWriteKind, WriteSpec<Payload> {
 
 export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payload> {
 	const parsed = new WeakMap<StoredWrite, Write<Payload>>();
-	const bound = new WeakMap<Write<Payload>, BoundWrite>();
+	const tables = Object.keys(spec.apply);
 
 	function read(stored: StoredWrite): Write<Payload> | undefined {
 		if (stored.kind !== spec.name) return undefined;
@@ -108,7 +109,9 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 		return parsed.get(stored);
 	}
 
-	function toBound(write: Write<Payload>): BoundWrite {
+	function bind(stored: StoredWrite): BoundWrite | undefined {
+		const write = read(stored);
+		if (!write) return undefined;
 		const isSlow = spec.isSlow?.(write.payload) ?? false;
 		return {
 			isSlow,
@@ -116,15 +119,9 @@ export function defineWrite<Payload>(spec: WriteSpec<Payload>): WriteKind<Payloa
 			after: spec.after?.(write.payload),
 			send: (context) => spec.send(write.payload, context),
 			unsent: () => spec.unsent(write),
-			changes: (kind) => kind in spec.apply,
+			tables,
 			apply: (kind, table, userId) => spec.apply[kind]?.(table, write, userId),
 		};
-	}
-
-	function bind(stored: StoredWrite): BoundWrite | undefined {
-		const write = read(stored);
-		if (write && !bound.has(write)) bound.set(write, toBound(write));
-		return write && bound.get(write);
 	}
 
 	return { ...spec, read, bind };
