@@ -34,6 +34,8 @@ const photoPaths = [await uploadSample(a)];
 const deleted = await a.write({ dayKey: today, photoPaths, writeId: randomUUID() });
 await a.call('deleteEntry', { params: { id: deleted.id } });
 await b.write({ dayKey: today, text: 'Sample: блины, café, 日本語 👨‍👩‍👧' });
+const writtenAt = new Date(clock().getTime() - 3_600_000).toISOString();
+await b.write({ dayKey: today, text: 'Sample: sent late', writtenAt });
 
 const sealed = { id: randomUUID() };
 const ciphertext = sealEntry(
