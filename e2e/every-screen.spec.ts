@@ -17,8 +17,8 @@ const LONG = `${TITLE}, when we missed the last train and walked home along the 
 const OTHER_SCRIPTS =
 	'مشينا على الشاطئ حتى غابت الشمس.\n今日は二人で海まで歩いた。Это был хороший день.';
 
-/** These take a restored server or a moved clock, so restore.spec.ts and letters.spec.ts review them. */
-const toured = new Set(['put-back', 'letters', 'letter/[id]', 'write-letter']);
+/** These take a restored server, a file or a moved clock, so their features' own specs review them. */
+const toured = new Set(['put-back', 'import', 'letters', 'letter/[id]', 'write-letter']);
 
 /** A test that reviews the screens of these route files, with their sheets and dialogs. */
 function tour(routes: string[], body: Parameters<typeof awkward>[2]): void {

@@ -10,6 +10,10 @@ export async function readPicked(uri: string): Promise<Uint8Array> {
 	return new Uint8Array(await (await blobAt(uri)).arrayBuffer());
 }
 
+export function uriOfBytes(bytes: Uint8Array): string {
+	return URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
+}
+
 /**
  * The manipulator's browser build resamples in JavaScript, which freezes the page, and turns what
  * is transparent black. The browser's own decoder does neither.

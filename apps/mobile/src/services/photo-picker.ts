@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 
 import { duringSystemDialog } from '@/services/app-presence';
 import type { PickedPhoto } from '@/services/device-services';
-import { dropPicked, readPicked, toJpeg } from '@/services/photo-decoder';
+import { dropPicked, readPicked, toJpeg, uriOfBytes } from '@/services/photo-decoder';
 
 const JPEG_QUALITY = 0.85;
 
@@ -34,7 +34,9 @@ export function choosePhotos(limit: number): Promise<ImagePickerAsset[] | PhotoF
 	});
 }
 
-async function checkAndConvert(asset: ImagePickerAsset): Promise<PickedPhoto | PhotoFault> {
+type Source = Pick<ImagePickerAsset, 'uri' | 'width' | 'height' | 'fileSize'>;
+
+async function checkAndConvert(asset: Source): Promise<PickedPhoto | PhotoFault> {
 	if ((asset.fileSize ?? 0) > LIMITS.photoBytes) return 'heavy';
 	const bytes = await readPicked(asset.uri);
 	const undecodable = Platform.OS === 'web' && fileKind(bytes) === 'heic' ? 'heic' : 'damaged';
@@ -42,10 +44,15 @@ async function checkAndConvert(asset: ImagePickerAsset): Promise<PickedPhoto | P
 }
 
 /** A chosen file as the JPEG that the journal keeps, or what is wrong with it. */
-export async function preparePhoto(asset: ImagePickerAsset): Promise<PickedPhoto | PhotoFault> {
+export async function preparePhoto(asset: Source): Promise<PickedPhoto | PhotoFault> {
 	try {
 		return await checkAndConvert(asset);
 	} finally {
 		dropPicked(asset.uri);
 	}
+}
+
+/** The same for a photo out of an archive, whose size only its own header tells. */
+export async function preparePhotoBytes(bytes: Uint8Array): Promise<PickedPhoto | PhotoFault> {
+	return preparePhoto({ uri: uriOfBytes(bytes), width: 0, height: 0 });
 }

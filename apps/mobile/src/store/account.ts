@@ -21,6 +21,7 @@ import { createSender, type Sender } from './engine/outbox/sender';
 import { writeFolderOf } from './engine/outbox/write-folder';
 import { eraseRecords } from './engine/session/erase-records';
 import { preferenceSet, sessionChanged } from './engine/session/session-slice';
+import { watchImports } from './import/watch-imports';
 import { createKeptPhotos, type KeptPhotos } from './photos/kept-photos';
 import { sweepWithCopy } from './photos/sweep-photos';
 import { upgradeNoteDrafts } from './replies/upgrade-notes';
@@ -230,6 +231,7 @@ export function createAccount(
 					(paths) => void photos.sweep(paths).catch(context.reportStorageFailure),
 				),
 				sealPlainEntries(context, store),
+				watchImports(context, store, { drafts, discardMany: queue.remove }),
 				drafts.followOtherTabs(),
 				writeFolderOf(records, 'outbox').watch((writeId) => void followOtherTab(writeId)),
 			);

@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import { type ReactNode, useState } from 'react';
 
 import { PartingSheet } from '@/components/account/parting-sheet';
@@ -42,6 +43,12 @@ export function AccountSection(): ReactNode {
 		<TitledGroup title="Account">
 			<RowGroup>
 				<ExportRow />
+				<Row
+					icon={Upload}
+					title="Import"
+					detail="From Day One, or from an export"
+					onPress={() => router.push('/import')}
+				/>
 				{onlyHere > 0 && (
 					<Row
 						icon={RotateCcw}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { Export } from '@/hooks/export/use-export';
 
@@ -16,22 +17,11 @@ export function ExportStatus({
 	const { step, done, total } = progress;
 	const label =
 		step === 'photos' ? `Adding photos: ${done} of ${total}` : 'Gathering your writing';
-	const percent = Math.round((100 * done) / total);
 	return (
 		<View className="flex-row items-center gap-3">
 			<View className="flex-1 gap-2">
 				<Text variant="label">{label}</Text>
-				<View
-					accessible
-					role="progressbar"
-					aria-label="Export"
-					aria-valuemin={0}
-					aria-valuemax={100}
-					aria-valuenow={percent}
-					className="h-1.5 overflow-hidden rounded-full bg-border"
-				>
-					<View className="h-full bg-accent" style={{ width: `${percent}%` }} />
-				</View>
+				<ProgressBar label="Export" fraction={done / total} />
 				<Text variant="caption">Keep this screen open.</Text>
 			</View>
 			<Button variant="secondary" size="sm" label="Stop" onPress={stop} />

@@ -9,6 +9,7 @@ import { useOnboardingStep } from '@/hooks/account/use-onboarding-step';
 import { useSession } from '@/hooks/account/use-session';
 import { usePairingMoment } from '@/hooks/circles/use-pairing-moment';
 import { useThemeColours } from '@/hooks/use-theme-colours';
+import { forgetPickedFiles } from '@/services/file-picker';
 import { forgetSharedFiles } from '@/services/share-file';
 
 /** A route that is missing here would open without signing in; a test holds the list complete. */
@@ -47,8 +48,9 @@ export function RootStack(): ReactNode {
 	usePairingMoment();
 	useLayoutEffect(() => Uniwind.setTheme(appearance), [appearance]);
 	useEffect(() => void setBackgroundColorAsync(background), [background]);
-	// An export stays on the device no longer than the next launch or sign-out.
+	// An export, or a file to import, stays no longer than the next launch or sign-out.
 	useEffect(forgetSharedFiles, [status]);
+	useEffect(forgetPickedFiles, [status]);
 	useEffect(() => {
 		if (isReady) void SplashScreen.hideAsync();
 	}, [isReady]);
@@ -74,6 +76,7 @@ export function RootStack(): ReactNode {
 				<Stack.Screen name="settings" />
 				<Stack.Screen name="premium" />
 				<Stack.Screen name="put-back" />
+				<Stack.Screen name="import" />
 			</Stack.Protected>
 			<Stack.Screen name="join" />
 		</Stack>

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, keyFromCode, tidyRecoveryCode } from '@journal/core/sealing';
+import { CODE_LENGTH, keyFromCode, tidyRecoveryCode, type Key } from '@journal/core/sealing';
 
 import { invalid } from '@/store/engine/app-error';
 import type { HeldKey } from '@/store/engine/keys';
@@ -39,13 +39,19 @@ export function markSaved(runtime: Runtime, shown: readonly HeldKey[]): Promise<
 	return runtime.account().keys.add(shown.map((key) => ({ ...key, isSaved: true })));
 }
 
-/** A code that opens nothing is not kept: it may be someone else's, and must seal nothing here. */
-export async function enterCode(runtime: Runtime, typed: string): Promise<void> {
+/** Throws what is wrong with how the code was typed. */
+export function keyOfCode(typed: string): Key {
 	const { length } = tidyRecoveryCode(typed);
 	if (length !== CODE_LENGTH)
 		throw invalid(`A recovery code has ${CODE_LENGTH} letters and digits. This has ${length}.`);
 	const key = keyFromCode(typed);
 	if (!key) throw MISTYPED;
+	return key;
+}
+
+/** A code that opens nothing is not kept: it may be someone else's, and must seal nothing here. */
+export async function enterCode(runtime: Runtime, typed: string): Promise<void> {
+	const key = keyOfCode(typed);
 	if (!selectLocked(runtime.store.getState()).keyIds.has(key.id)) throw WRONG;
 	const account = runtime.account();
 	await account.keys.add([{ ...key, isSaved: true }]);

@@ -8,7 +8,7 @@ import type { Call } from '@/store/engine/call';
 import { suffixOf } from '@/store/engine/photo-names';
 import { timedName } from '@/store/engine/records';
 
-const subjectOf = (size: PhotoSize, entryId: string): string => `${size} ${entryId}`;
+export const subjectOf = (size: PhotoSize, entryId: string): string => `${size} ${entryId}`;
 
 /** The entry whose own content names a sealed photo. It opens as a photo of that entry alone. */
 export function entryIdOf({ getState }: AccountContext, path: string): string | undefined {

@@ -1,0 +1,3 @@
+export type { FoundEntry, FoundPhoto, Omission } from './findings';
+export * from './limits';
+export * from './read-journal';
