@@ -68,6 +68,27 @@ test('a double tap on any control is one action, but each tap on an arrow counts
 	await expect(page).toHaveURL(/2026-03-08/);
 });
 
+test('Back, a switch and a filter take every tap, and a double tap leaves the focus', async ({
+	me,
+}) => {
+	const { page } = me;
+	await button(page, 'Settings').click();
+	const roulette = page.getByRole('switch', { name: 'Roulette' });
+	await roulette.dblclick({ delay: 150 });
+	await expect(roulette).toBeChecked();
+	await button(page, /^Subscription/).click();
+	await button(page, 'Back').dblclick({ delay: 150 });
+	await button(page, 'Search').click();
+	await button(page, 'Entries').dblclick({ delay: 150 });
+	await expect(button(page, 'Entries')).toHaveAttribute('aria-pressed', 'false');
+
+	await page.clock.install();
+	await me.open('/');
+	await doubleTap(page, button(page, 'New entry'));
+	await page.clock.resume();
+	await expect(entryField(page)).toBeFocused();
+});
+
 test('an American device, two names that start alike, and writing in two directions', async ({
 	server,
 	newAccount,
@@ -102,6 +123,9 @@ test('an American device, two names that start alike, and writing in two directi
 	expect(englishStop).toBeGreaterThan(english);
 	expect(english).toBeLessThan(hebrewStop);
 	await shots(page, 'two-directions');
+	await page.getByRole('textbox', { name: 'Reply' }).fill('Noted.');
+	await button(page, 'Send reply').click();
+	await expect(page.getByRole('article', { name: 'Your reply' })).toContainText(/:\d\d [AP]M/);
 
 	const id = crypto.randomUUID();
 	const when = { date: '2047-01-09', time: '19:30', timeZone: 'UTC' };

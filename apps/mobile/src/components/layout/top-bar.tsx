@@ -26,7 +26,14 @@ export function TopBar({
 	const goBack = useGoBack();
 	return (
 		<View className="min-h-15 flex-row items-center gap-1 py-2 pr-3 pl-1">
-			{hasBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />}
+			{hasBack && (
+				<IconButton
+					icon={ChevronLeft}
+					label="Back"
+					isRepeatable
+					onPress={onBack ?? goBack}
+				/>
+			)}
 			<View className="flex-1 flex-row items-center gap-2">
 				{barTitle ? (
 					<Text role="heading" variant="title" numberOfLines={1} className="shrink">

@@ -14,7 +14,7 @@ import { SOFT_GROUND } from '@/constants/grounds';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import type { Person } from '@/store/circles/couple';
 import type { ShownReply } from '@/store/replies/reply-selectors';
-import { dayLabel } from '@/utils/day-labels';
+import { clockTime, dayLabel } from '@/utils/day-labels';
 
 interface Props {
 	readonly reply: ShownReply;
@@ -44,7 +44,7 @@ export const ReplyCard = memo(function ReplyCard({
 				<NameTag person={author} label={isMine ? 'You' : undefined} />
 				<Text variant="caption" tone={author.role}>
 					{isNew && 'New · '}
-					{day}, {format(written, 'HH:mm')}
+					{day}, {clockTime(format(written, 'HH:mm'))}
 				</Text>
 			</View>
 			<Text selectable variant="writing" className="text-[15px] leading-[25px]">

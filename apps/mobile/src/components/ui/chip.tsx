@@ -33,6 +33,7 @@ export function Chip({ label, icon, isSelected, onPress, accessibilityLabel }: P
 			aria-label={accessibilityLabel}
 			aria-pressed={isSelected}
 			accessibilityState={{ selected: isSelected }}
+			isRepeatable={isSelected !== undefined}
 			onPress={() => onPress()}
 			className="min-h-11 max-w-full justify-center"
 		>

@@ -92,6 +92,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
 			accessibilityHint={content.detail}
 			aria-checked={value}
 			disabled={content.isDisabled}
+			isRepeatable
 			onPress={() => onChange(!value)}
 			className={ROW}
 		>

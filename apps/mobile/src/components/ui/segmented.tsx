@@ -28,6 +28,7 @@ export function Segmented<Value extends string | number>({
 						role="tab"
 						aria-label={withCount(option.label, count)}
 						aria-selected={isSelected}
+						isRepeatable
 						onPress={() => onChange(option.value)}
 						className="min-w-16 shrink grow py-1"
 					>

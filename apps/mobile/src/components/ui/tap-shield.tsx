@@ -5,6 +5,8 @@ import { type GestureResponderEvent, View } from 'react-native';
 const DOUBLE_TAP_MS = 500;
 /** How far from the first tap a thumb's second one lands. */
 const REACH = 28;
+/** A browser would take the focus from a field that the first tap has just opened. */
+const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
 
 const listeners = new Set<() => void>();
 let spot: { readonly x: number; readonly y: number } | null = null;
@@ -45,6 +47,7 @@ export function TapShield(): ReactNode {
 	const size = at ? 2 * REACH : 0;
 	return (
 		<View
+			{...KEEP_FOCUS}
 			aria-hidden
 			collapsable={false}
 			testID="tap-shield"

@@ -6,7 +6,7 @@ import { shielded } from '@/components/ui/tap-shield';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
 	readonly onPress: () => void;
-	/** It stays where it is and every tap counts, as on "Next". Otherwise a double tap is one. */
+	/** Every tap counts, as on "Next", "Back" or a switch. Otherwise a double tap is one. */
 	readonly isRepeatable?: boolean;
 }
 
