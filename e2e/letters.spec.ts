@@ -80,6 +80,8 @@ test('a surprise and a letter wait unseen, and arrive as envelopes on their days
 	await expect.poll(async () => (await lettersOf(a.api))[1].opensOn).toBe('2027-03-12');
 
 	await moveTo('2027-03-12T19:00:00Z');
+	await b.open('/together');
+	await expect(b.page.getByRole('tab', { name: 'Dates, 1 waiting' })).toBeVisible();
 	await b.open('/');
 	await expect(b.page.getByTestId('day-2027-03-12')).toContainText('Still sealed');
 	await expect(shown(b.page, 'boathouse')).toHaveCount(0);

@@ -11,17 +11,14 @@ import { QuestionsPane } from '@/components/reveals/questions-pane';
 import { StrayDrafts } from '@/components/reveals/stray-drafts';
 import { Segmented } from '@/components/ui/segmented';
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useAppSelector } from '@/hooks/use-runtime';
-import { selectSpinsToWatch } from '@/store/events/event-selectors';
-import { selectWaitingCounts } from '@/store/reveals/waiting';
+import { useTogetherBadge } from '@/hooks/reveals/use-together-badge';
 
 const PANES = { memories: MemoriesPane, questions: QuestionsPane, dates: DatesPane };
 const tabField = z.enum(['memories', 'questions', 'dates']).catch('memories');
 
 export function TogetherScreen(): ReactNode {
 	const tab = tabField.parse(useLocalSearchParams().tab);
-	const { memories, questions } = useAppSelector(selectWaitingCounts);
-	const spins = useAppSelector(selectSpinsToWatch).length;
+	const { memories, questions, dates } = useTogetherBadge().counts;
 	const isAlone = useCouple().circleId === null;
 	const Pane = PANES[tab];
 	return (
@@ -41,7 +38,7 @@ export function TogetherScreen(): ReactNode {
 						options={[
 							{ value: 'memories', label: 'Memories', count: memories },
 							{ value: 'questions', label: 'Questions', count: questions },
-							{ value: 'dates', label: 'Dates', count: spins },
+							{ value: 'dates', label: 'Dates', count: dates },
 						]}
 					/>
 				</View>

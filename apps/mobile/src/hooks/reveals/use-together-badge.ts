@@ -7,6 +7,8 @@ import { selectWaitingCounts } from '@/store/reveals/waiting';
 export interface TogetherBadge {
 	/** How many things in the Together tab wait on me. */
 	readonly count: number;
+	/** The same for each of its panes. */
+	readonly counts: Readonly<Record<'memories' | 'questions' | 'dates', number>>;
 	/** The first pane in which something does. */
 	readonly pane: string | undefined;
 }
@@ -22,6 +24,7 @@ export function useTogetherBadge(): TogetherBadge {
 		),
 	};
 	return {
+		counts,
 		count: Object.values(counts).reduce((sum, count) => sum + count),
 		pane: Object.entries(counts).find(([, count]) => count > 0)?.[0],
 	};
