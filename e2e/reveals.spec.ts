@@ -99,6 +99,7 @@ test('acceptance 5: a memory is revealed once both have finished', async ({ coup
 
 	await b.page.reload();
 	await expectSideBySide(b.page, SAM, ['Alex', ALEX]);
+	expect((await button(b.page, 'Photo 1 of 1').boundingBox()).width).toBeGreaterThan(300);
 	await b.open('/together');
 	await expect(
 		button(b.page, /The night ferry/)
@@ -252,7 +253,7 @@ solo(
 			await button(page, action).click();
 			await expect(shown(page, 'Needs a connection')).toBeVisible();
 			await me.context.setOffline(false);
-			await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(true);
+			await expect(shown(page, 'Needs a connection')).toBeHidden();
 			await expect(field(page, label)).toHaveValue('In the tunnel');
 		}
 		expect(await stateOf(sam, question)).toBe('pending');

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { TitledGroup } from '@/components/layout/titled-group';
+import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { SideCard } from '@/components/reveals/side-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -46,7 +47,7 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 	const column = (side: Side): ReactNode => (
 		<SideCard
 			{...sides[side]}
-			photo={hasLetter && side === letter ? undefined : sides[side].photo}
+			photo={hasLetter && side !== letter ? sides[side].photo : undefined}
 			isNarrow={isNarrow}
 			lines={isLong(side) ? OPENING_LINES : undefined}
 		>
@@ -73,7 +74,14 @@ export function BothSides({ view, partner, isJustOpened, onTurn }: Props): React
 			{column('theirs')}
 		</View>
 	);
-	if (!hasLetter) return columns;
+	if (!hasLetter) {
+		return (
+			<View className="gap-2">
+				<PhotoGallery photos={[theirs.photo, mine.photo].flatMap((photo) => photo ?? [])} />
+				{columns}
+			</View>
+		);
+	}
 
 	return (
 		<View className="gap-6">

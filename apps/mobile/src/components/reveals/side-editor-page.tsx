@@ -1,7 +1,7 @@
 import { LIMITS } from '@journal/core';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AttachedPhotos } from '@/components/entries/editor/attached-photos';
@@ -24,6 +24,7 @@ import { useSideEditor } from '@/hooks/reveals/use-side-editor';
 import { useSidePhoto } from '@/hooks/reveals/use-side-photo';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useAppSelector } from '@/hooks/use-runtime';
 import { revealItem } from '@/store/reveals/reveal-start';
 import type { RevealView } from '@/store/reveals/reveal-view';
 
@@ -61,6 +62,11 @@ export function SideEditorPage({ view, draft }: Props): ReactNode {
 	// A side is saved as it is typed, and the notice has to outlast that draft.
 	const [wasMerged, setWasMerged] = useState(false);
 	if (editor.wasMerged && !wasMerged) setWasMerged(true);
+
+	// "Needs a connection" goes once there is one.
+	const isOffline = useAppSelector(({ session }) => session.isOffline);
+	const onOnline = useEffectEvent(clearError);
+	useEffect(() => (isOffline ? undefined : onOnline()), [isOffline]);
 
 	async function stopRevising(): Promise<void> {
 		const mayDrop =
