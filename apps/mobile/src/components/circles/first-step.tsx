@@ -37,7 +37,9 @@ export function FirstStep({
 	if (!isOffered || isDone) return null;
 	return (
 		<View className="gap-1 border-t border-border pt-4">
-			<Text variant="label">{title}</Text>
+			<Text variant="title" className="text-[18px] leading-[24px]">
+				{title}
+			</Text>
 			<Text tone="muted">{message}</Text>
 			<InlineError message={error} />
 			<View className="mt-2 flex-row flex-wrap gap-1">

@@ -25,12 +25,18 @@ import { revealPath } from '@/store/reveals/reveal-writes';
 /** Light, and any couple can answer it. Today's question could be a hard one. */
 const FIRST_PROMPT = 'memories-002';
 
-const ANSWER_LABELS = {
-	your_turn: 'Write my answer',
-	partner_ready: 'Write my answer',
-	their_turn: 'Sealed, and waiting',
-	sealed: 'See both answers',
-	done: 'See both answers',
+const READY = { action: 'See both answers', state: 'You have both answered.' };
+
+/** By stage: the button, and where the envelope stands. */
+const QUESTION_WORDS = {
+	your_turn: {
+		action: 'Write my answer',
+		state: 'It stays sealed until you have both answered.',
+	},
+	partner_ready: { action: 'Write my answer', state: 'Their answer is in, and yours opens it.' },
+	their_turn: { action: 'See my answer', state: 'Yours is in, and it opens once theirs is.' },
+	sealed: READY,
+	done: READY,
 };
 
 function StartStep({ circleId }: { readonly circleId: string }): ReactNode {
@@ -83,6 +89,7 @@ function QuestionStep(): ReactNode {
 	const { askPrompt } = useRevealStart();
 	const { run, isBusy, error } = useAttempt();
 	if (!prompt) return null;
+	const words = QUESTION_WORDS[stage ?? 'your_turn'];
 
 	const open = async (): Promise<void> => {
 		if (!prompt.questionId) await askPrompt(prompt.askAs, prompt);
@@ -93,14 +100,14 @@ function QuestionStep(): ReactNode {
 			name="question"
 			isDone={stage === 'done'}
 			title={prompt.text}
-			message="Your first envelope. It stays sealed until you have both answered."
+			message={`Your first envelope. ${words.state}`}
 			skipLabel={stage === 'their_turn' || stage === 'sealed' ? 'Hide this' : 'Skip it'}
 			error={error}
 		>
 			<Button
 				size="sm"
 				variant={stage === 'their_turn' ? 'secondary' : 'primary'}
-				label={ANSWER_LABELS[stage ?? 'your_turn']}
+				label={words.action}
 				isBusy={isBusy}
 				onPress={() => void run(open)}
 			/>

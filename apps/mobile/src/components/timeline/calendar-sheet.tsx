@@ -25,7 +25,7 @@ interface TileProps {
 
 function DayTile({ dayKey, writers, photoPath, isChosen }: TileProps): ReactNode {
 	return (
-		<View className="size-10 items-center overflow-hidden rounded-xl bg-default pt-1">
+		<View className="h-10 w-[90%] max-w-10 items-center overflow-hidden rounded-xl bg-default pt-0.5">
 			{photoPath && (
 				<>
 					<Thumbnail path={photoPath} className="absolute inset-0" />
@@ -39,7 +39,7 @@ function DayTile({ dayKey, writers, photoPath, isChosen }: TileProps): ReactNode
 				{Number(dayKey.slice(8))}
 			</Text>
 			<View
-				className={`absolute bottom-[3px] flex-row gap-0.5 rounded-full p-0.5 ${photoPath ? 'bg-surface' : ''}`}
+				className={`absolute bottom-1 flex-row gap-0.5 rounded-full p-px ${photoPath ? 'bg-surface' : ''}`}
 			>
 				{writers.map(({ id, role }) => (
 					<PersonDot key={id} role={role} />
