@@ -2,9 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
+import { HeldNotice } from '@/components/outbox/held-notice';
 import { StrayReplyCards } from '@/components/replies/stray-replies';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
+import { useRefusedReplies } from '@/hooks/replies/use-refused-replies';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { ReadState } from '@/hooks/use-read-state';
 
@@ -15,8 +17,9 @@ interface Props {
 }
 
 /** It reads the same for an entry that was deleted, made private or never written. */
-export function MissingEntry({ read, id }: Props): ReactNode {
+export function MissingEntry({ read, id = '' }: Props): ReactNode {
 	const goBack = useGoBack();
+	const refusedItems = useRefusedReplies(id);
 	return (
 		<InnerPage>
 			<ReadFallback read={read}>
@@ -27,7 +30,10 @@ export function MissingEntry({ read, id }: Props): ReactNode {
 					action={{ label: 'Go back', onPress: goBack }}
 				/>
 			</ReadFallback>
-			{id ? <StrayReplyCards to={id} /> : null}
+			{refusedItems.map((item) => (
+				<HeldNotice key={item} item={item} />
+			))}
+			<StrayReplyCards to={id} />
 		</InnerPage>
 	);
 }

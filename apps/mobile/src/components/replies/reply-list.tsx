@@ -7,11 +7,11 @@ import { HeldNotice } from '@/components/outbox/held-notice';
 import { EditReplySheet } from '@/components/replies/edit-reply-sheet';
 import { ReplyCard } from '@/components/replies/reply-card';
 import { Button } from '@/components/ui/button';
+import { useRefusedReplies } from '@/hooks/replies/use-refused-replies';
 import { useSeenReplies } from '@/hooks/replies/use-seen-replies';
 import { useAppSelector } from '@/hooks/use-runtime';
 import type { Couple } from '@/store/circles/couple';
 import { selectRepliesTo } from '@/store/replies/reply-selectors';
-import { replyItem, replyPut } from '@/store/replies/reply-writes';
 
 /** A long conversation shows its latest replies, and this many more with each tap. */
 const PAGE = 30;
@@ -25,15 +25,7 @@ interface Props {
 export function ReplyList({ to, couple, isInSight }: Props): ReactNode {
 	const { me, partner, isReadOnly } = couple;
 	const replies = useAppSelector((state) => selectRepliesTo(state, to), shallowEqual);
-	const refusedItems = useAppSelector(({ outbox }) => {
-		const refused = outbox.writes.filter(
-			(write) =>
-				write.status === 'refused' &&
-				(replyPut.read(write)?.payload.to === to ||
-					replies.some((reply) => replyItem(reply) === write.item)),
-		);
-		return [...new Set(refused.map(({ item }) => item))];
-	}, shallowEqual);
+	const refusedItems = useRefusedReplies(to);
 	const [shownCount, setShownCount] = useState(PAGE);
 	const [editedId, setEditedId] = useState<string>();
 	const shown = replies.slice(-shownCount);

@@ -15,13 +15,13 @@ function Wording(): ReactNode {
 }
 
 /** It opens the whole question in Together, so that a stray tap asks nobody anything. */
-export function TodayQuestion(): ReactNode {
+export function TodayQuestion({ lines }: { readonly lines: number }): ReactNode {
 	const isWhole = useAppSelector(({ copy }) => copy.isWhole);
 	const isKnown = useDeferredValue(isWhole, false);
 	return (
 		<TodayRow
 			icon={MessagesSquare}
-			lines={2}
+			lines={lines}
 			onPress={() => router.navigate('/together?tab=questions')}
 		>
 			{isKnown ? <Wording /> : UNTIL_KNOWN}

@@ -14,7 +14,7 @@ interface Props {
 	readonly icon: LucideIcon;
 	readonly tone?: Tone;
 	readonly children: ReactNode;
-	readonly lines?: 1 | 2;
+	readonly lines?: number;
 	readonly onPress: () => void;
 }
 

@@ -135,14 +135,19 @@ export function Today({ leadingId }: Props): ReactNode {
 
 	const [first] = waiting;
 	const isAnyWaiting = hasNewLetter || Boolean(first ?? replyPath);
-	const offersQuestion = !hasAsked && !(isAnyWaiting && height / fontScale < SHORT_SCREEN);
+	const isShort = height / fontScale < SHORT_SCREEN;
+	const offersQuestion = !hasAsked && !(isAnyWaiting && isShort);
+	// A turn may wait for weeks, so where only one row fits, a reply comes before it.
+	const showsReply = replyPath !== undefined && !(isShort && first?.stage === 'sealed');
 	if (!isAnyWaiting && !offersQuestion && !next && !offer && !asksForMood) return null;
 	return (
 		<Card testID="today" className="mb-3 px-0 py-1.5">
 			<NewLetterRow />
-			{first && <Waiting reveal={first} more={waiting.length - 1} />}
-			{!first && replyPath && <NewReply path={replyPath} />}
-			{offersQuestion && <TodayQuestion />}
+			{first && !(isShort && showsReply) && (
+				<Waiting reveal={first} more={waiting.length - 1} />
+			)}
+			{showsReply && <NewReply path={replyPath} />}
+			{offersQuestion && <TodayQuestion lines={isShort ? 2 : 3} />}
 			{next && <NextDate occurrence={next} />}
 			{offer && <LetterOffer {...offer} />}
 			{asksForMood && <Mood {...mood} />}

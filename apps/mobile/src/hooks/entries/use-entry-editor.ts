@@ -7,7 +7,7 @@ import { useEntry } from '@/hooks/entries/use-entry';
 import { useEntryRemoval } from '@/hooks/entries/use-entry-removal';
 import { useNoticePermission } from '@/hooks/notices/use-notice-permission';
 import { type PhotoAttachment, usePhotoAttachment } from '@/hooks/photos/use-photo-attachment';
-import { useConfirm } from '@/hooks/use-confirm';
+import { type Confirmation, useConfirm } from '@/hooks/use-confirm';
 import { useDraft } from '@/hooks/use-draft';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -27,6 +27,14 @@ import {
 	withAudience,
 } from '@/store/entries/entry-draft';
 import { saveEntry } from '@/store/entries/save-entry';
+import { selectRepliesTo } from '@/store/replies/reply-selectors';
+
+const ASK_ABOUT_REPLIES: Confirmation = {
+	title: 'Make it just for you?',
+	message: 'Its replies go for both of you, even if you share it again.',
+	confirmLabel: 'Make it private',
+	isDestructive: true,
+};
 
 type Content = Pick<EntryDraft, 'text' | 'dayKey' | 'mood' | 'place' | 'photos'>;
 
@@ -108,7 +116,11 @@ export function useEntryEditor(
 	}
 
 	async function save(): Promise<void> {
-		if (isFinishing.current) return;
+		const closesReplies =
+			saved?.visibility === 'shared' &&
+			audience === null &&
+			selectRepliesTo(runtime.store.getState(), saved.id).length > 0;
+		if (isFinishing.current || (closesReplies && !(await confirm(ASK_ABOUT_REPLIES)))) return;
 		isFinishing.current = true;
 		setIsSaving(true);
 		try {
