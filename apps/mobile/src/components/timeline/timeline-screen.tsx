@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PairGate } from '@/components/layout/pair-gate';
@@ -16,20 +16,25 @@ import { useTimelinePlace } from '@/hooks/timeline/use-timeline-place';
 import { useToday } from '@/hooks/use-today';
 import { shortDay } from '@/utils/day-labels';
 
+function CalendarButton(choice: Omit<ComponentProps<typeof CalendarSheet>, 'onClose'>): ReactNode {
+	const [isOpen, setIsOpen] = useState(false);
+	return (
+		<>
+			<IconButton icon={CalendarDays} label="Jump to a date" onPress={() => setIsOpen(true)} />
+			{isOpen && <CalendarSheet {...choice} onClose={() => setIsOpen(false)} />}
+		</>
+	);
+}
+
 export function TimelineScreen(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
 	const today = useToday();
 	const { until, topKey, jumpTo } = useTimelinePlace();
-	const [isPicking, setIsPicking] = useState(false);
 
 	const actions = (
 		<>
 			<IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
-			<IconButton
-				icon={CalendarDays}
-				label="Jump to a date"
-				onPress={() => setIsPicking(true)}
-			/>
+			<CalendarButton value={until ?? today} onChange={jumpTo} />
 		</>
 	);
 	return (
@@ -49,13 +54,6 @@ export function TimelineScreen(): ReactNode {
 					<RoundAction label="New entry" onPress={() => router.push('/write')} />
 				)}
 			</PairGate>
-			{isPicking && (
-				<CalendarSheet
-					value={until ?? today}
-					onChange={jumpTo}
-					onClose={() => setIsPicking(false)}
-				/>
-			)}
 		</TabPage>
 	);
 }
