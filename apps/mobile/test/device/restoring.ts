@@ -6,8 +6,6 @@ import type { Person, TestServer } from '../../../server/src/test/test-server';
 import { copyOf, deviceOf, queueOf, recordsOnServer, stateOf } from './paired-devices';
 import type { TestDevice } from './test-device';
 
-export { stateOf };
-
 const HOUR = 3_600_000;
 
 export const revealOn = (phone: TestDevice, id: string) =>

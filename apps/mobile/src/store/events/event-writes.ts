@@ -8,16 +8,10 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 
-import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
-import {
-	defineWrite,
-	deletionQuery,
-	isOvertaken,
-	markOf,
-	type AnyWriteKind,
-} from '@/store/engine/outbox/write-kind';
+import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 
 /** After these refusals the circle is gone, and what was written for it must not move into the next one. */
 export function isCircleGone(refusal: StoredWrite['refusal']): boolean {
@@ -104,20 +98,7 @@ export const eventPut = defineWrite({
 	},
 });
 
-export const eventDelete = defineWrite({
-	name: 'event.delete',
-	schema: z.object({ id: z.string() }),
-	item: ({ id }) => eventItem(id),
-	replaces: 'base',
-	send: (params, context) =>
-		takeBack(
-			context.call(ROUTES.deleteEvent, { params, query: deletionQuery(context.stamp) }),
-			context,
-			{ kind: 'event', id: params.id, isDeleted: true },
-		),
-	unsent: () => ({ title: 'Deleting a date', text: '' }),
-	apply: { event: (events, { payload }) => events.delete(payload.id) },
-});
+export const eventDelete = defineDeletion('event', ROUTES.deleteEvent, 'Deleting a date');
 
 /** The plan's spins have been watched, or skipped. */
 export const spinSeen = defineWrite({

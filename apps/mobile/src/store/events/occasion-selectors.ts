@@ -1,18 +1,4 @@
-import {
-	daysBetween,
-	daysShowing,
-	earliestFirst,
-	isOpened,
-	milestonesOf,
-	occasionsBetween,
-	ownDateOf,
-	predatesJournal,
-	sameDateIn,
-	shiftDay,
-	ZONE_SPREAD_DAYS,
-	type Memory,
-	type Occurrence,
-} from '@journal/core';
+import { daysBetween, daysShowing, earliestFirst, isOpened, milestonesOf, occasionsBetween, ownDateOf, predatesJournal, sameDateIn, shiftDay, yearOf, ZONE_SPREAD_DAYS, type Memory, type Occurrence } from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ShownEntry } from '@/store/entries/entry-selectors';
@@ -31,16 +17,16 @@ import {
 } from '@/store/timeline/timeline-selectors';
 
 import { selectCircleEvents, selectOccurrencesSoFar, type OccurrenceView } from './event-selectors';
+import { givenToday, givenZone } from '@/store/given-day';
 
 const WEEK = 7;
-const givenToday = (_state: RootState, today: string): string => today;
 /** The same days, whatever further arguments a selector is given. */
 const selectShownDays = (state: RootState, today: string, zone: string): ShownDay[] =>
 	selectDays(state, today, zone);
 
 /** The anniversaries and milestones of today and the week ahead. Takes today and the zone. */
 export const selectNearOccasions = createSelector(
-	[selectCircleEvents, givenToday, (_state: RootState, _today: string, zone: string) => zone],
+	[selectCircleEvents, givenToday, givenZone],
 	(events, today, zone): OccurrenceView[] =>
 		occasionsBetween(events, { from: today, to: shiftDay(today, WEEK) }, zone),
 );
@@ -73,7 +59,7 @@ export interface LookBack {
 export const selectLookBack = createSelector(
 	[selectShownDays, (_state: RootState, _today: string, _zone: string, dayKey: string) => dayKey],
 	(days, lastDay): LookBack => {
-		const yearBefore = sameDateIn(Number(lastDay.slice(0, 4)) - 1, lastDay);
+		const yearBefore = sameDateIn(yearOf(lastDay) - 1, lastDay);
 		const year = days.filter(({ dayKey }) => dayKey > yearBefore && dayKey <= lastDay);
 		return {
 			photos: year.flatMap((day) =>

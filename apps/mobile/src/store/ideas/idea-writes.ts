@@ -1,15 +1,8 @@
 import { ideaFieldsOf, ideaFieldsSchema, ideaSchema, ROUTES, type IdeaFields } from '@journal/core';
-import { z } from 'zod';
 
-import { takeBack } from '@/store/engine/healing/taken-back';
-import {
-	defineWrite,
-	deletionQuery,
-	isOvertaken,
-	markOf,
-	type AnyWriteKind,
-} from '@/store/engine/outbox/write-kind';
+import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
 import { isCircleGone, wordsOf } from '@/store/events/event-writes';
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 
 export function ideaItem(id: string): string {
 	return `idea:${id}`;
@@ -49,19 +42,6 @@ export const ideaPut = defineWrite({
 	},
 });
 
-export const ideaDelete = defineWrite({
-	name: 'idea.delete',
-	schema: z.object({ id: z.string() }),
-	item: ({ id }) => ideaItem(id),
-	replaces: 'base',
-	send: (params, context) =>
-		takeBack(
-			context.call(ROUTES.deleteIdea, { params, query: deletionQuery(context.stamp) }),
-			context,
-			{ kind: 'idea', id: params.id, isDeleted: true },
-		),
-	unsent: () => ({ title: 'Deleting an idea', text: '' }),
-	apply: { idea: (ideas, { payload }) => ideas.delete(payload.id) },
-});
+export const ideaDelete = defineDeletion('idea', ROUTES.deleteIdea, 'Deleting an idea');
 
 export const ideaWrites: readonly AnyWriteKind[] = [ideaPut, ideaDelete];

@@ -1,16 +1,10 @@
 import { idField, letterSchema, letterTextField, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import {
-	defineWrite,
-	deletionQuery,
-	isOvertaken,
-	markOf,
-	type AnyWriteKind,
-} from '@/store/engine/outbox/write-kind';
+import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
 import { eventItem } from '@/store/events/event-writes';
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 
 /** What its author decides. It accepts unfinished input. */
 export const letterContentSchema = letterSchema.pick({
@@ -68,20 +62,7 @@ export const letterPut = defineWrite<LetterPayload>({
 	}),
 });
 
-export const letterDelete = defineWrite({
-	name: 'letter.delete',
-	schema: oneLetter,
-	item: letterItem,
-	replaces: 'base',
-	send: (params, context) =>
-		takeBack(
-			context.call(ROUTES.deleteLetter, { params, query: deletionQuery(context.stamp) }),
-			context,
-			{ kind: 'letter', id: params.id, isDeleted: true },
-		),
-	apply: { letter: (letters, { payload }) => letters.delete(payload.id) },
-	unsent: () => ({ title: 'Deleting a letter', text: '' }),
-});
+export const letterDelete = defineDeletion('letter', ROUTES.deleteLetter, 'Deleting a letter');
 
 export const letterSeen = defineWrite({
 	name: 'letter.seen',

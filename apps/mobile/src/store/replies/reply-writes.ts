@@ -1,17 +1,11 @@
 import { idField, replySubjectField, replyTextField, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { takeBack } from '@/store/engine/healing/taken-back';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import {
-	defineWrite,
-	deletionQuery,
-	isOvertaken,
-	markOf,
-	type AnyWriteKind,
-} from '@/store/engine/outbox/write-kind';
+import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
 import { entryItem } from '@/store/entries/entry-put';
 import { revealItem } from '@/store/reveals/reveal-start';
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 
 const oneReply = z.object({ id: idField });
 const replyPayloadSchema = oneReply.extend({
@@ -56,20 +50,7 @@ export const replyPut = defineWrite<ReplyPayload>({
 	unsent: ({ payload: { text } }) => ({ title: 'Your reply', text }),
 });
 
-export const replyDelete = defineWrite({
-	name: 'reply.delete',
-	schema: oneReply,
-	item: replyItem,
-	replaces: 'base',
-	send: (params, context) =>
-		takeBack(
-			context.call(ROUTES.deleteReply, { params, query: deletionQuery(context.stamp) }),
-			context,
-			{ kind: 'reply', id: params.id, isDeleted: true },
-		),
-	apply: { reply: (replies, { payload }) => replies.delete(payload.id) },
-	unsent: () => ({ title: 'Deleting a reply', text: '' }),
-});
+export const replyDelete = defineDeletion('reply', ROUTES.deleteReply, 'Deleting a reply');
 
 export const replySeen = defineWrite({
 	name: 'reply.seen',

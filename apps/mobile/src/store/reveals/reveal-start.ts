@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import { defineWrite } from '@/store/engine/outbox/write-kind';
-import { timeOfName } from '@/store/engine/records';
+import { instantOfName } from '@/store/engine/records';
 
 const target = z.object({ id: idField, circleId: idField, writtenAt: z.string().optional() });
 const startSchema = z.discriminatedUnion('kind', [
@@ -54,7 +54,7 @@ export const revealStart = defineWrite<StartPayload>({
 		reveal(reveals, { id, status, payload }, userId) {
 			if (reveals.has(payload.id)) return;
 			const topic = { date: null, promptId: null, ...payload };
-			const now = new Date(timeOfName(id)).toISOString();
+			const now = instantOfName(id);
 			const pair = newPair(payload, topic, { ...payload, userId, partnerId: '', now });
 			reveals.set(payload.id, { ...viewReveal(pair), isPending: status === 'pending' });
 		},

@@ -14,7 +14,7 @@ import { resultOf, type RequestParts, type UncheckedCall } from '@/store/engine/
 const MOST_BYTES = LIMITS.bodyBytes - JSON.stringify({ writes: [] }).length;
 
 /** One write's part in a batch. Its first request goes with those of the others, and any later one alone. */
-export interface Member {
+export interface BatchPart {
 	readonly call: UncheckedCall;
 	/** The write has ended, so the others no longer wait for its request. */
 	leave(): void;
@@ -38,12 +38,12 @@ function takeFitting(waiting: Waiting[]): Waiting[] {
 
 /**
  * Lets `size` writes share their requests, though each is sent by its kind's own code. Returns the
- * function that each of them joins with. Nothing goes out until every member has called or left.
+ * function that each of them joins with. Nothing goes out until each of them has called or left.
  */
 export function createBatch(
 	context: AccountContext,
 	size: number,
-): (isWanted: () => boolean) => Member {
+): (isWanted: () => boolean) => BatchPart {
 	const waiting: Waiting[] = [];
 	let expected = size;
 

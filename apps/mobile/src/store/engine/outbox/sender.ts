@@ -6,7 +6,7 @@ import { isOwnFault, isRefusal, toAppError, type AppError } from '@/store/engine
 import { backoffMs } from '@/store/engine/backoff';
 import type { Copy } from '@/store/engine/copy/copy';
 
-import { createBatch, type Member } from './batch';
+import { createBatch, type BatchPart } from './batch';
 import { nextOf, readyByLane, type Lane, type Ready } from './lanes';
 import { progressed, writesById } from './outbox-slice';
 import type { Queue } from './queue';
@@ -84,7 +84,7 @@ export function createSender(
 		return begun;
 	}
 
-	async function attempt({ write, bound }: Ready, { call }: Member): Promise<void> {
+	async function attempt({ write, bound }: Ready, { call }: BatchPart): Promise<void> {
 		const begun = await begin(write);
 		if (!begun) return;
 		const { base: baseVersion, before } = begun;
@@ -151,14 +151,14 @@ export function createSender(
 		const failed = new Map<string, AppError>();
 		async function sendOne(ready: Ready): Promise<void> {
 			const { id, item } = ready.write;
-			const member = join(() => writesById(getState().outbox.writes).has(id));
+			const part = join(() => writesById(getState().outbox.writes).has(id));
 			try {
-				await attempt(ready, member);
+				await attempt(ready, part);
 				waiting.delete(id);
 			} catch (error) {
 				failed.set(id, toAppError(error));
 			}
-			member.leave();
+			part.leave();
 			if (item in getState().outbox.progress) dispatch(progressed({ item }));
 		}
 
