@@ -5,8 +5,8 @@ import { expect, test, vi } from 'vitest';
 import { startMemory } from '../../../server/src/test/reveal-steps';
 import type { Person } from '../../../server/src/test/test-server';
 import { useServer } from '../../../server/src/test/use-server';
-import { expectHealed, restoring, settle,  } from '../device/restoring';
 import { stateOf } from '../device/paired-devices';
+import { expectHealed, restoring, settle } from '../device/restoring';
 
 const server = await useServer();
 const { backUp, comeBack, pairWithPhones } = restoring(server);

@@ -18,7 +18,7 @@ import {
 	copyJournal,
 	requireJournal,
 	requireStopped,
-	type Journal,
+	type JournalFolder,
 } from '../features/backups/copy-journal';
 import { markRestored } from '../features/restores/restore-service';
 import type { Log } from '../log';
@@ -52,7 +52,12 @@ function mark(db: Db): Promise<void> {
 }
 
 /** The rows go in one transaction, after the photos, so a move that fails can be run again. */
-async function fillPostgres(from: Journal, to: Journal, url: string, log: Log): Promise<void> {
+async function fillPostgres(
+	from: JournalFolder,
+	to: JournalFolder,
+	url: string,
+	log: Log,
+): Promise<void> {
 	requireJournal(from);
 	requireStopped(from);
 	const scratch = await mkdtemp(join(tmpdir(), 'couples-journal-'));

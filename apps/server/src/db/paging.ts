@@ -29,3 +29,18 @@ export function toPage<Row, Item>(
 		nextCursor: last ? writeCursor(keyOf(last)) : null,
 	};
 }
+
+/** Reads a whole list, `limit` rows at a time. `read` gets the key of the last row so far. */
+export async function* everyPage<Row, Key>(
+	limit: number,
+	keyOf: (row: Row) => Key,
+	read: (page: { after: Key | null; limit: number }) => Promise<Row[]>,
+): AsyncIterable<Row[]> {
+	let after: Key | null = null;
+	do {
+		const rows: Row[] = await read({ after, limit });
+		yield rows;
+		const last = rows[limit - 1];
+		after = last ? keyOf(last) : null;
+	} while (after !== null);
+}

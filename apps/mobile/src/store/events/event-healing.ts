@@ -1,16 +1,18 @@
 import { fieldsOf, type CoupleEvent, type SpinRecord } from '@journal/core';
 
 import { isBehind, step, type Healer } from '@/store/engine/healing/healer';
-
-import { eventDelete, eventPut, spinPutBack, spinSeen } from './event-writes';
 import { jointHealer } from '@/store/engine/healing/joint-healer';
 
+import { eventDelete, eventPut, spinPutBack, spinSeen } from './event-writes';
+
 export const eventHealer = jointHealer<CoupleEvent>({
-fieldsOf,
-// A spin can choose the very person who had been chosen by hand, or last year.
-hasLostMore: (held, served) => held.spin !== null && held.spin.spunAt !== served.spin?.spunAt && isBehind(served, held),
-put: (event, how) => step(eventPut, { event, proof: event.proof }, { ...how, label: 'Plans and dates' }),
-deletion: eventDelete,
+	fieldsOf,
+	// A spin can choose the very person who had been chosen by hand, or last year.
+	hasLostMore: (held, served) =>
+		held.spin !== null && held.spin.spunAt !== served.spin?.spunAt && isBehind(served, held),
+	put: (event, how) =>
+		step(eventPut, { event, proof: event.proof }, { ...how, label: 'Plans and dates' }),
+	deletion: eventDelete,
 });
 
 /** A spin is the server's own word, so either partner hands it back, once its plan is there. */

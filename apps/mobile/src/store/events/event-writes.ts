@@ -8,10 +8,15 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
 import type { StoredWrite } from '@/store/engine/outbox/stored-write';
-import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
-import { defineDeletion } from '@/store/engine/outbox/deletion';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type AnyWriteKind,
+} from '@/store/engine/outbox/write-kind';
 
 /** After these refusals the circle is gone, and what was written for it must not move into the next one. */
 export function isCircleGone(refusal: StoredWrite['refusal']): boolean {

@@ -1,7 +1,23 @@
-import { daysBetween, daysShowing, earliestFirst, isOpened, milestonesOf, occasionsBetween, ownDateOf, predatesJournal, sameDateIn, shiftDay, yearOf, ZONE_SPREAD_DAYS, type Memory, type Occurrence } from '@journal/core';
+import {
+	daysBetween,
+	daysShowing,
+	earliestFirst,
+	isOpened,
+	milestonesOf,
+	occasionsBetween,
+	ownDateOf,
+	predatesJournal,
+	sameDateIn,
+	shiftDay,
+	yearOf,
+	ZONE_SPREAD_DAYS,
+	type Memory,
+	type Occurrence,
+} from '@journal/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ShownEntry } from '@/store/entries/entry-selectors';
+import { givenToday, givenZone } from '@/store/given-day';
 import type { ShownLetter } from '@/store/letters/letter-selectors';
 import { selectCircleReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
@@ -17,7 +33,6 @@ import {
 } from '@/store/timeline/timeline-selectors';
 
 import { selectCircleEvents, selectOccurrencesSoFar, type OccurrenceView } from './event-selectors';
-import { givenToday, givenZone } from '@/store/given-day';
 
 const WEEK = 7;
 /** The same days, whatever further arguments a selector is given. */

@@ -1,12 +1,12 @@
 import { ideaFieldsOf, type Idea } from '@journal/core';
 
 import { step } from '@/store/engine/healing/healer';
-
-import { ideaDelete, ideaPut } from './idea-writes';
 import { jointHealer } from '@/store/engine/healing/joint-healer';
 
+import { ideaDelete, ideaPut } from './idea-writes';
+
 export const ideaHealer = jointHealer<Idea>({
-fieldsOf: ideaFieldsOf,
-put: (idea, how) => step(ideaPut, idea, { ...how, label: 'Ideas' }),
-deletion: ideaDelete,
+	fieldsOf: ideaFieldsOf,
+	put: (idea, how) => step(ideaPut, idea, { ...how, label: 'Ideas' }),
+	deletion: ideaDelete,
 });

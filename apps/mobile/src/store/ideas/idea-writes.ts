@@ -1,8 +1,13 @@
 import { ideaFieldsOf, ideaFieldsSchema, ideaSchema, ROUTES, type IdeaFields } from '@journal/core';
 
-import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
-import { isCircleGone, wordsOf } from '@/store/events/event-writes';
 import { defineDeletion } from '@/store/engine/outbox/deletion';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type AnyWriteKind,
+} from '@/store/engine/outbox/write-kind';
+import { isCircleGone, wordsOf } from '@/store/events/event-writes';
 
 export function ideaItem(id: string): string {
 	return `idea:${id}`;

@@ -1,10 +1,15 @@
 import { idField, letterSchema, letterTextField, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
-import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
-import { eventItem } from '@/store/events/event-writes';
 import { defineDeletion } from '@/store/engine/outbox/deletion';
+import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type AnyWriteKind,
+} from '@/store/engine/outbox/write-kind';
+import { eventItem } from '@/store/events/event-writes';
 
 /** What its author decides. It accepts unfinished input. */
 export const letterContentSchema = letterSchema.pick({

@@ -1,11 +1,16 @@
 import { idField, replySubjectField, replyTextField, ROUTES } from '@journal/core';
 import { z } from 'zod';
 
+import { defineDeletion } from '@/store/engine/outbox/deletion';
 import { ignoreMissing } from '@/store/engine/outbox/ignore-missing';
-import { defineWrite, isOvertaken, markOf, type AnyWriteKind } from '@/store/engine/outbox/write-kind';
+import {
+	defineWrite,
+	isOvertaken,
+	markOf,
+	type AnyWriteKind,
+} from '@/store/engine/outbox/write-kind';
 import { entryItem } from '@/store/entries/entry-put';
 import { revealItem } from '@/store/reveals/reveal-start';
-import { defineDeletion } from '@/store/engine/outbox/deletion';
 
 const oneReply = z.object({ id: idField });
 const replyPayloadSchema = oneReply.extend({

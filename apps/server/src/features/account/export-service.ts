@@ -55,7 +55,7 @@ async function* textOf(
 }
 
 /** Changes when the viewer leaves one of the circles, or anyone in them deletes their account. */
-async function standingOf({ db }: Context, { viewer, circleIds }: ExportScope): Promise<string> {
+async function accessMarkOf({ db }: Context, { viewer, circleIds }: ExportScope): Promise<string> {
 	const found = await Promise.all(circleIds.map((id) => findCircle(db, id)));
 	const circles = found.flatMap((circle) => circle ?? []);
 	const members = circles.flatMap(({ creator_id, joiner_id }) => [creator_id, joiner_id ?? '']);
@@ -118,7 +118,7 @@ export async function exportedPhoto(ctx: Context, viewer: Viewer, path: string):
 export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Readable> {
 	const me = await readMe(ctx, viewer);
 	const scope = await scopeOf(ctx, viewer, me);
-	const standing = await standingOf(ctx, scope);
+	const accessMark = await accessMarkOf(ctx, scope);
 	const zip = new ZipFile();
 	const output = new PassThrough();
 	const download = new AbortController();
@@ -133,7 +133,7 @@ export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Reada
 			});
 			await finished(stream, { signal: download.signal });
 		}
-		if ((await standingOf(ctx, scope)) !== standing) {
+		if ((await accessMarkOf(ctx, scope)) !== accessMark) {
 			throw new Error('An account or a circle ended during the export.');
 		}
 		zip.end();

@@ -5,7 +5,7 @@ const MAX_ACCOUNTS = 100_000;
 /** Whether an account may store more. `bytes` is at least what the write can add. */
 export type Quota = (userId: string, bytes: number) => Promise<boolean>;
 
-interface Standing {
+interface Allowance {
 	/** What the account may write before it is measured again. */
 	credit: number;
 	/** When it was found to be full. */
@@ -23,25 +23,25 @@ export function createQuota(
 	clock: Clock,
 ): Quota {
 	const leastCredit = limit / 250;
-	const standings = new Map<string, Standing>();
+	const allowances = new Map<string, Allowance>();
 
-	async function renew(userId: string, standing: Standing): Promise<void> {
-		const used = await measure(userId).finally(() => (standing.measuring = undefined));
-		standing.credit = Math.min(limit - used, Math.max(leastCredit, used / 8));
-		standing.fullAt = used >= limit ? clock().toISOString() : undefined;
+	async function renew(userId: string, allowance: Allowance): Promise<void> {
+		const used = await measure(userId).finally(() => (allowance.measuring = undefined));
+		allowance.credit = Math.min(limit - used, Math.max(leastCredit, used / 8));
+		allowance.fullAt = used >= limit ? clock().toISOString() : undefined;
 	}
 
 	return async (userId, bytes) => {
-		if (standings.size >= MAX_ACCOUNTS) standings.clear();
-		const standing = standings.get(userId) ?? { credit: leastCredit };
-		standings.set(userId, standing);
-		while (standing.credit <= 0) {
-			if (standing.fullAt && isWithin(standing.fullAt, theLast(MINUTE_MS, clock()))) {
+		if (allowances.size >= MAX_ACCOUNTS) allowances.clear();
+		const allowance = allowances.get(userId) ?? { credit: leastCredit };
+		allowances.set(userId, allowance);
+		while (allowance.credit <= 0) {
+			if (allowance.fullAt && isWithin(allowance.fullAt, theLast(MINUTE_MS, clock()))) {
 				return false;
 			}
-			await (standing.measuring ??= renew(userId, standing));
+			await (allowance.measuring ??= renew(userId, allowance));
 		}
-		standing.credit -= bytes;
+		allowance.credit -= bytes;
 		return true;
 	};
 }

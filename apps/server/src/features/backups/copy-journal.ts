@@ -17,30 +17,30 @@ import { thumbnailName } from '../photos/photo-service';
 const MAX_SNAPSHOTS = 5;
 
 /** A data directory, or a backup, which has the same layout. */
-export interface Journal {
+export interface JournalFolder {
 	readonly folder: string;
 	readonly photos: PhotoStore;
 	/** Gets a photo's file by a cheaper way than copying. False if there is none. */
 	linkPhoto?(name: string): Promise<boolean>;
 }
 
-export function backupIn(folder: string): Journal {
+export function backupIn(folder: string): JournalFolder {
 	return { folder: resolve(folder), photos: folderPhotoStore(resolve(folder, PHOTO_FOLDER)) };
 }
 
-export function requireJournal({ folder }: Pick<Journal, 'folder'>): void {
+export function requireJournal({ folder }: Pick<JournalFolder, 'folder'>): void {
 	if (!existsSync(join(folder, SQLITE_FILE)))
 		throw new SettingError(`There is no journal in ${folder}.`);
 }
 
-export function requireStopped({ folder }: Pick<Journal, 'folder'>): void {
+export function requireStopped({ folder }: Pick<JournalFolder, 'folder'>): void {
 	const database = join(folder, SQLITE_FILE);
 	if (existsSync(database) && isInUse(database)) {
 		throw new SettingError(`A server is running on ${folder}. Nothing was changed.`);
 	}
 }
 
-async function requireRoom({ folder }: Journal): Promise<void> {
+async function requireRoom({ folder }: JournalFolder): Promise<void> {
 	requireStopped({ folder });
 	await mkdir(folder, { recursive: true, mode: 0o700 });
 	if ((await readdir(folder)).some((name) => name !== 'lost+found')) {
@@ -51,7 +51,7 @@ async function requireRoom({ folder }: Journal): Promise<void> {
 }
 
 /** False when the source no longer has it. */
-async function copyPhoto(from: Journal, to: Journal, path: string): Promise<boolean> {
+async function copyPhoto(from: JournalFolder, to: JournalFolder, path: string): Promise<boolean> {
 	const small = thumbnailName(path);
 	if ((await to.linkPhoto?.(path)) && (await to.linkPhoto?.(small))) return true;
 	const [full, thumbnail] = await Promise.all([from.photos.get(path), from.photos.get(small)]);
@@ -64,7 +64,12 @@ async function copyPhoto(from: Journal, to: Journal, path: string): Promise<bool
  * Photos never change, so a snapshot and the photos that it names are consistent, unless one is
  * deleted before it is copied. A newer snapshot then no longer names it.
  */
-export async function copyInto(draft: string, from: Journal, to: Journal, log: Log): Promise<void> {
+export async function copyInto(
+	draft: string,
+	from: JournalFolder,
+	to: JournalFolder,
+	log: Log,
+): Promise<void> {
 	const copied = new Set<string>();
 	for (let round = 1; ; round++) {
 		await rm(draft, { force: true });
@@ -88,8 +93,8 @@ export async function copyInto(draft: string, from: Journal, to: Journal, log: L
 
 /** `prepare` may change the copied database before it gets its name. */
 export async function copyJournal(
-	from: Journal,
-	to: Journal,
+	from: JournalFolder,
+	to: JournalFolder,
 	log: Log,
 	prepare?: (file: string) => Promise<void>,
 ): Promise<void> {

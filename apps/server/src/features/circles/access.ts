@@ -24,10 +24,19 @@ export function readersOf(circle: CircleRow): string[] {
 	return ids.filter((id) => id !== null);
 }
 
+/** One of the two who are or were in the circle, whether or not they may still read it. */
+export function isMemberOf(circle: CircleRow, userId: string): boolean {
+	return circle.creator_id === userId || circle.joiner_id === userId;
+}
+
 /** A caller with many rows to check gives `circleIds`, from `readableCircles`. */
+export type CircleReader = Pick<Viewer, 'id' | 'circleId'> & {
+	readonly circleIds?: readonly string[];
+};
+
 export async function mayReadCircle(
 	db: Db,
-	viewer: Pick<Viewer, 'id' | 'circleId'> & { readonly circleIds?: readonly string[] },
+	viewer: CircleReader,
 	circleId: string,
 ): Promise<boolean> {
 	if (viewer.circleIds) return viewer.circleIds.includes(circleId);
@@ -60,6 +69,11 @@ export async function lockWriter(tx: Tx, viewer: Viewer): Promise<CircleRow | nu
 	if (circle && !circle.closed_at) return circle;
 	await lockViewer(tx, viewer);
 	return null;
+}
+
+/** The viewer as they stand under `lockWriter`. They may have left while the lock was waited for. */
+export function writerIn(circle: CircleRow | null, viewer: Viewer): Viewer {
+	return { ...viewer, circleId: circle?.id ?? null };
 }
 
 /** Takes the lock of a write and reads under it, in one round trip. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { compiledOnce, type Arg } from '../../db/compiled';
+import { insertIfNew } from '../../db/insert-if-new';
 import type { CircleRow, Db, PairCodeRow, UserRow } from '../../db/tables';
 import { lockingOn, type Tx } from '../../db/transact';
 
@@ -91,14 +92,8 @@ export async function removePairCode(db: Db, circleId: string): Promise<void> {
 }
 
 /** False when another circle holds the same code. */
-export async function addPairCode(db: Db, code: PairCodeRow): Promise<boolean> {
-	const added = await db
-		.insertInto('pair_codes')
-		.values(code)
-		.onConflict((conflict) => conflict.column('code_hash').doNothing())
-		.returning('code_hash')
-		.executeTakeFirst();
-	return added !== undefined;
+export function addPairCode(db: Db, code: PairCodeRow): Promise<boolean> {
+	return insertIfNew(db, 'pair_codes', ['code_hash'], code);
 }
 
 export async function markPairCodeUsed(db: Db, circleId: string): Promise<void> {

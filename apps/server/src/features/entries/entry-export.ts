@@ -1,15 +1,10 @@
 import { entryItem } from '@journal/core';
 
 import type { Context } from '../../context';
+import { everyPage } from '../../db/paging';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
 
-import {
-	keyOfEntry,
-	readEntryList,
-	type EntryKey,
-	type EntryList,
-	type ShownEntry,
-} from './entry-queries';
+import { keyOfEntry, readEntryList, type EntryList } from './entry-queries';
 import { entryRecord } from './present-entry';
 
 const PAGE = 100;
@@ -17,14 +12,11 @@ const PAGE = 100;
 export function entrySections(ctx: Context, scope: ExportScope): ExportSection[] {
 	async function* itemsIn(lists: readonly EntryList[], authorId?: string): ExportItems {
 		for (const list of lists) {
-			let after: EntryKey | null = null;
-			do {
-				const page = { limit: PAGE, oldestFirst: true, authorId };
-				const rows: ShownEntry[] = await readEntryList(ctx.db, list, { ...page, after });
+			const pages = everyPage(PAGE, keyOfEntry, (page) =>
+				readEntryList(ctx.db, list, { ...page, oldestFirst: true, authorId }),
+			);
+			for await (const rows of pages)
 				yield* rows.map((row) => entryItem(entryRecord(row, scope.userId), scope));
-				const last = rows[PAGE - 1];
-				after = last ? keyOfEntry(last) : null;
-			} while (after);
 		}
 	}
 	const shared = (circleIds: readonly string[]): EntryList[] =>

@@ -1,6 +1,7 @@
 import { daysBetween, shiftDay, type DayRange } from '@journal/core';
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 
+import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, Tables } from '../../db/tables';
 
 import type { EventRow, SpinRow } from './tables';
@@ -139,14 +140,8 @@ export async function* everyEvent(db: Db, circleId: string): AsyncIterable<FullE
 }
 
 /** False when another circle took the id at the same moment. */
-export async function addEvent(db: Db, row: EventRow): Promise<boolean> {
-	const added = await db
-		.insertInto('events')
-		.values(row)
-		.onConflict((conflict) => conflict.column('id').doNothing())
-		.returning('id')
-		.executeTakeFirst();
-	return added !== undefined;
+export function addEvent(db: Db, row: EventRow): Promise<boolean> {
+	return insertIfNew(db, 'events', ['id'], row);
 }
 
 export async function changeEvent(db: Db, id: string, change: Partial<EventRow>): Promise<void> {

@@ -33,7 +33,7 @@ import { presentEvent, presentSpinRecord } from './present-event';
 import { unseenSpins } from './spin-queries';
 
 export const FIRST_DAY = '1899-12-01';
-const LAST_DAY = '2199-12-31';
+export const LAST_DAY = '2199-12-31';
 const OCCURRENCE_BYTES = 600;
 const dayCursor = z.tuple([z.iso.date().refine((day) => day > FIRST_DAY && day <= LAST_DAY)]);
 

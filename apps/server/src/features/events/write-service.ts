@@ -14,6 +14,7 @@ import { notFound, Refusal } from '../../refusal';
 import {
 	circleChanged,
 	isForAnother,
+	isMemberOf,
 	lockWriter,
 	mayReadCircle,
 	requireCouple,
@@ -215,8 +216,7 @@ export async function tombstoneOf(db: Db, row: EventRow): Promise<Partial<EventR
 async function refuseIfLeftBehind({ db }: Tx, viewer: Viewer, id: string): Promise<void> {
 	const event = await findEvent(db, id);
 	const circle = event && !event.is_deleted ? await findCircle(db, event.circle_id) : undefined;
-	if (circle?.closed_at && [circle.creator_id, circle.joiner_id].includes(viewer.id))
-		throw circleChanged();
+	if (circle?.closed_at && isMemberOf(circle, viewer.id)) throw circleChanged();
 }
 
 export function deleteEvent(

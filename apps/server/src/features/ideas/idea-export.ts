@@ -1,10 +1,11 @@
 import { ideaItem } from '@journal/core';
 
 import type { Context } from '../../context';
+import { everyPage } from '../../db/paging';
 import { keptWords } from '../events/event-words';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
 
-import { keyOfIdea, pageOfIdeas, type IdeaKey } from './idea-queries';
+import { keyOfIdea, pageOfIdeas } from './idea-queries';
 import { presentIdea } from './read-service';
 import type { IdeaRow } from './tables';
 
@@ -13,14 +14,10 @@ const PAGE = 200;
 export function ideaSections({ db }: Context, scope: ExportScope): ExportSection[] {
 	async function* everyIdea(circleIds: readonly string[]): AsyncIterable<IdeaRow> {
 		for (const circleId of circleIds) {
-			let after: IdeaKey | null = null;
-			do {
-				const page = { order: 'asc', after, limit: PAGE } as const;
-				const rows: IdeaRow[] = await pageOfIdeas(db, circleId, page);
-				yield* rows;
-				const last = rows[PAGE - 1];
-				after = last ? keyOfIdea(last) : null;
-			} while (after);
+			const pages = everyPage(PAGE, keyOfIdea, (page) =>
+				pageOfIdeas(db, circleId, { ...page, order: 'asc' }),
+			);
+			for await (const rows of pages) yield* rows;
 		}
 	}
 

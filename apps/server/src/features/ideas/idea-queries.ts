@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, Tables } from '../../db/tables';
 
 import type { IdeaRow } from './tables';
@@ -38,10 +39,8 @@ export function findIdeas(db: Db, ids: readonly string[]): Promise<IdeaRow[]> {
 }
 
 /** False when another circle took the id at the same moment. */
-export async function addIdea(db: Db, row: IdeaRow): Promise<boolean> {
-	const insert = db.insertInto('ideas').values(row);
-	const added = insert.onConflict((conflict) => conflict.column('id').doNothing());
-	return (await added.returning('id').execute()).length > 0;
+export function addIdea(db: Db, row: IdeaRow): Promise<boolean> {
+	return insertIfNew(db, 'ideas', ['id'], row);
 }
 
 export async function changeIdea(db: Db, id: string, change: Partial<IdeaRow>): Promise<void> {

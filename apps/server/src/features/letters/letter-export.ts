@@ -1,17 +1,11 @@
 import { letterItem } from '@journal/core';
 
 import type { Context } from '../../context';
+import { everyPage } from '../../db/paging';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
 
-import {
-	keyOfLetter,
-	pageOfLetters,
-	visibleLetters,
-	type LetterKey,
-	type Letters,
-} from './letter-queries';
+import { keyOfLetter, pageOfLetters, visibleLetters, type Letters } from './letter-queries';
 import { presentLetter } from './read-service';
-import type { LetterRow } from './tables';
 
 const PAGE = 100;
 
@@ -23,17 +17,11 @@ export function letterSections({ db }: Context, scope: ExportScope): ExportSecti
 
 	async function* itemsOf(queries: readonly Letters[]): ExportItems {
 		for (const letters of queries) {
-			let after: LetterKey | null = null;
-			do {
-				const rows: LetterRow[] = await pageOfLetters(letters, {
-					after,
-					limit: PAGE,
-					order: 'asc',
-				});
+			const pages = everyPage(PAGE, keyOfLetter, (page) =>
+				pageOfLetters(letters, { ...page, order: 'asc' }),
+			);
+			for await (const rows of pages)
 				yield* rows.map((row) => letterItem(presentLetter(row, userId), scope));
-				const last = rows[PAGE - 1];
-				after = last ? keyOfLetter(last) : null;
-			} while (after);
 		}
 	}
 

@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, Tables } from '../../db/tables';
 
 import type { LetterRow } from './tables';
@@ -55,10 +56,8 @@ export function pageOfLetters(
 }
 
 /** False when the id is taken. */
-export async function addLetter(db: Db, row: LetterRow): Promise<boolean> {
-	const insert = db.insertInto('letters').values(row);
-	const added = insert.onConflict((conflict) => conflict.doNothing()).returning('id');
-	return (await added.execute()).length > 0;
+export function addLetter(db: Db, row: LetterRow): Promise<boolean> {
+	return insertIfNew(db, 'letters', ['id'], row);
 }
 
 export async function changeLetter(db: Db, id: string, change: Partial<LetterRow>): Promise<void> {

@@ -12,12 +12,10 @@ import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
-import { circleToRead, mayReadCircle } from '../circles/access';
+import { circleToRead, mayReadCircle, type CircleReader } from '../circles/access';
 
 import { findLetters, keyOfLetter, pageOfLetters, visibleLetters } from './letter-queries';
 import type { LetterRow, Timing } from './tables';
-
-type Reader = Parameters<typeof mayReadCircle>[1];
 
 export function momentOf({ opens_on, opens_at, is_morning }: Timing): Moment {
 	return { opensOn: opens_on, opensAt: is_morning ? null : opens_at };
@@ -42,7 +40,7 @@ export function presentLetter(row: LetterRow, viewerId: string): Letter {
 }
 
 /** The rule of `visibleLetters`, for one row. */
-export async function maySeeLetter(db: Db, reader: Reader, row: LetterRow): Promise<boolean> {
+export async function maySeeLetter(db: Db, reader: CircleReader, row: LetterRow): Promise<boolean> {
 	const isShown =
 		row.state === 'open' || (row.state === 'waiting' && row.author_id === reader.id);
 	return isShown && mayReadCircle(db, reader, row.circle_id);

@@ -20,6 +20,7 @@ import {
 	lockAndRead,
 	mayReadCircle,
 	requireCouple,
+	writerIn,
 	type Couple,
 } from '../circles/access';
 import { findUsers } from '../circles/circle-queries';
@@ -39,7 +40,7 @@ async function lockLetter(
 	id: string,
 ): Promise<{ circle: CircleRow | null; writer: Viewer; old: LetterRow | undefined }> {
 	const [circle, [old]] = await lockAndRead(tx, viewer, () => findLetters(tx.db, [id]));
-	return { circle, old, writer: { ...viewer, circleId: circle?.id ?? null } };
+	return { circle, old, writer: writerIn(circle, viewer) };
 }
 
 async function requireAuthor({ db }: Tx, writer: Viewer, old: LetterRow): Promise<void> {

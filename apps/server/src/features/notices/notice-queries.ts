@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { compiledOnce, mergeable, type Arg } from '../../db/compiled';
+import { insertIfNew } from '../../db/insert-if-new';
 import { pipelined } from '../../db/pipelined';
 import type { Db, UserRow } from '../../db/tables';
 import type { Tx } from '../../db/transact';
@@ -80,14 +81,12 @@ export async function removeDevice(db: Db, token: string): Promise<void> {
 }
 
 /** False when it was sent before. */
-export async function markReminderSent(tx: Tx, session: string, key: string): Promise<boolean> {
-	const added = await tx.db
-		.insertInto('sent_reminders')
-		.values({ session, key, sent_at: tx.now.toISOString() })
-		.onConflict((conflict) => conflict.doNothing())
-		.returning('key')
-		.executeTakeFirst();
-	return added !== undefined;
+export function markReminderSent(tx: Tx, session: string, key: string): Promise<boolean> {
+	return insertIfNew(tx.db, 'sent_reminders', ['session', 'key'], {
+		session,
+		key,
+		sent_at: tx.now.toISOString(),
+	});
 }
 
 export async function forgetSentReminders(db: Db, session: string, before: string): Promise<void> {

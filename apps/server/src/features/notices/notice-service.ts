@@ -14,7 +14,7 @@ import {
 	setToggle,
 	type StoredDevice,
 } from './notice-queries';
-import { scheduleReminders } from './reminder-service';
+import { scheduleNextReminder } from './reminder-service';
 
 function inSession(ctx: Context, viewer: Viewer, work: (tx: Tx) => Promise<void>): Promise<void> {
 	return transact(ctx, async (tx) => {
@@ -35,7 +35,7 @@ export async function registerDevice(
 	}
 	await inSession(ctx, viewer, async (tx) => {
 		await saveDevice(tx.db, { session: viewer.tokenHash, ...device });
-		if (device.reminders) await scheduleReminders(tx, { viewer, choices: device.reminders });
+		if (device.reminders) await scheduleNextReminder(tx, { viewer, choices: device.reminders });
 	});
 }
 

@@ -21,7 +21,7 @@ import {
 /** Longer than any change of zone can set a clock back. */
 const REMEMBERED_MS = 4 * DAY_MS;
 
-interface Reader {
+interface Browser {
 	readonly device: StoredDevice;
 	readonly viewer: Viewer;
 	readonly choices: ReminderChoices;
@@ -31,7 +31,7 @@ function rulesOf({ features }: Context): ReminderRule[] {
 	return features.flatMap((feature) => feature.reminders ?? []);
 }
 
-async function findReader({ db }: Context, session: string): Promise<Reader | undefined> {
+async function findBrowser({ db }: Context, session: string): Promise<Browser | undefined> {
 	const [device, user] = await Promise.all([
 		findDevice(db, session),
 		findSessionUser(db, session),
@@ -45,7 +45,7 @@ async function findReader({ db }: Context, session: string): Promise<Reader | un
 /** A reminder is due from its time until the reader's day ends, so downtime only makes it late. */
 async function dueFor(
 	ctx: Context,
-	{ viewer, choices }: Reader,
+	{ viewer, choices }: Browser,
 	now: Date,
 ): Promise<DueReminder[]> {
 	const today = dayKeyAt(now, viewer.timeZone);
@@ -58,9 +58,9 @@ async function dueFor(
 }
 
 /** Looks again at the next time after `now` that one of this browser's reminders rings. */
-export async function scheduleReminders(
+export async function scheduleNextReminder(
 	tx: Tx,
-	{ viewer, choices }: Omit<Reader, 'device'>,
+	{ viewer, choices }: Omit<Browser, 'device'>,
 	now = tx.now,
 ): Promise<void> {
 	const { timeZone, tokenHash: session } = viewer;
@@ -87,14 +87,14 @@ export const reminderPushJob = defineJob({
 	maxAttempts: PUSH_ATTEMPTS,
 	async run(ctx, { session, key }) {
 		const now = ctx.clock();
-		const reader = await findReader(ctx, session);
-		const due = reader && (await dueFor(ctx, reader, now)).find((one) => one.key === key);
+		const browser = await findBrowser(ctx, session);
+		const due = browser && (await dueFor(ctx, browser, now)).find((one) => one.key === key);
 		if (!due) return;
 		// A phone that is off until morning must not be told "tomorrow" then.
-		const { timeZone } = reader.viewer;
+		const { timeZone } = browser.viewer;
 		const midnight = instantAt(shiftDay(dayKeyAt(now, timeZone), 1), '00:00', timeZone);
 		const lifeSeconds = Math.ceil((midnight.getTime() - now.getTime()) / 1000);
-		await pushTo(ctx, reader.device, { notice: due.target, text: due.text, lifeSeconds });
+		await pushTo(ctx, browser.device, { notice: due.target, text: due.text, lifeSeconds });
 	},
 });
 
@@ -104,9 +104,9 @@ export const reminderJob: Job<{ session: string }> = defineJob({
 	payload: z.object({ session: z.string() }),
 	async run(ctx, { session }) {
 		const now = ctx.clock();
-		const reader = await findReader(ctx, session);
-		if (!reader) return;
-		const due = await dueFor(ctx, reader, now);
+		const browser = await findBrowser(ctx, session);
+		if (!browser) return;
+		const due = await dueFor(ctx, browser, now);
 		await transact(ctx, async (tx) => {
 			if (!(await lockSession(tx, session))) return;
 			await forgetSentReminders(tx.db, session, isoAfter(now, -REMEMBERED_MS));
@@ -114,7 +114,7 @@ export const reminderJob: Job<{ session: string }> = defineJob({
 				const isNew = await markReminderSent(tx, session, key);
 				if (isNew) await reminderPushJob.enqueue(tx, { session, key });
 			}
-			await scheduleReminders(tx, reader, now);
+			await scheduleNextReminder(tx, browser, now);
 		});
 	},
 });

@@ -8,12 +8,12 @@ import { LIMITS } from '@journal/core';
 import { encodePhoto, type EncodedPhoto } from './encode-photo';
 
 // Each photo in turn is read into this. The system backs only as much of it as has been used.
-const room = Buffer.allocUnsafeSlow(LIMITS.photoBytes);
+const buffer = Buffer.allocUnsafeSlow(LIMITS.photoBytes);
 let encoding: Promise<unknown> = Promise.resolve();
 
 async function readWhole(file: FileHandle): Promise<Buffer> {
-	const { bytesRead } = await file.read({ buffer: room, position: 0 });
-	return room.subarray(0, bytesRead);
+	const { bytesRead } = await file.read({ buffer, position: 0 });
+	return buffer.subarray(0, bytesRead);
 }
 
 /**

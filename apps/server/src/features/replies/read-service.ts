@@ -13,14 +13,12 @@ import type { Context, Viewer } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../refusal';
-import { mayReadCircle } from '../circles/access';
+import { mayReadCircle, type CircleReader } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { findPairs } from '../reveals/reveal-queries';
 
 import { keyOfReply, openReplies, pageOfReplies } from './reply-queries';
 import type { ReplyRow } from './tables';
-
-type Reader = Parameters<typeof mayReadCircle>[1];
 
 export interface Subject {
 	readonly kind: ReplySubject;
@@ -45,7 +43,7 @@ export function presentReply(row: ReplyRow, viewerId: string): Reply {
 	};
 }
 
-export async function maySeeReply(db: Db, reader: Reader, row: ReplyRow): Promise<boolean> {
+export async function maySeeReply(db: Db, reader: CircleReader, row: ReplyRow): Promise<boolean> {
 	return row.state === 'open' && mayReadCircle(db, reader, row.circle_id);
 }
 
@@ -54,7 +52,7 @@ export function subjectGone(): Refusal {
 	return new Refusal('not_found', 'What this replies to isn’t here any more.');
 }
 
-export async function readSubject(db: Db, reader: Reader, id: string): Promise<Subject> {
+export async function readSubject(db: Db, reader: CircleReader, id: string): Promise<Subject> {
 	const circleId = (await findEntry(db, id))?.circle_id;
 	if (circleId && (await mayReadCircle(db, reader, circleId)))
 		return { kind: 'entry', circleId, isSealed: false };

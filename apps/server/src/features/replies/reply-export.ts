@@ -1,6 +1,7 @@
 import { replyItem } from '@journal/core';
 
 import type { Context } from '../../context';
+import { everyPage } from '../../db/paging';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
 
 import { presentReply } from './read-service';
@@ -11,9 +12,7 @@ import {
 	ownReplies,
 	pageOfReplies,
 	type Replies,
-	type ReplyKey,
 } from './reply-queries';
-import type { ReplyRow } from './tables';
 
 const PAGE = 100;
 
@@ -21,18 +20,17 @@ export function replySections({ db }: Context, scope: ExportScope): ExportSectio
 	const { userId, circleIds, leftCircleIds } = scope;
 
 	async function* itemsOf(replies: Replies, hasHeadings: boolean): ExportItems {
-		let after: ReplyKey | null = null;
-		do {
-			const rows: ReplyRow[] = await pageOfReplies(replies, after, PAGE);
+		const pages = everyPage(PAGE, keyOfReply, ({ after, limit }) =>
+			pageOfReplies(replies, after, limit),
+		);
+		for await (const rows of pages) {
 			const headings = await headingsOf(
 				db,
 				hasHeadings ? rows.map((row) => row.subject_id) : [],
 			);
 			for (const row of rows)
 				yield replyItem(presentReply(row, userId), scope, headings.get(row.subject_id));
-			const last = rows[PAGE - 1];
-			after = last ? keyOfReply(last) : null;
-		} while (after);
+		}
 	}
 
 	async function* items(): ExportItems {

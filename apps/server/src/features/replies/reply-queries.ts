@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, Tables } from '../../db/tables';
 
 import type { ReplyRow } from './tables';
@@ -70,14 +71,8 @@ export async function latestReplyTime(db: Db, subjectId: string): Promise<string
 }
 
 /** False when the id is taken. */
-export async function addReply(db: Db, row: ReplyRow): Promise<boolean> {
-	const added = await db
-		.insertInto('replies')
-		.values(row)
-		.onConflict((conflict) => conflict.column('id').doNothing())
-		.returning('id')
-		.executeTakeFirst();
-	return added !== undefined;
+export function addReply(db: Db, row: ReplyRow): Promise<boolean> {
+	return insertIfNew(db, 'replies', ['id'], row);
 }
 
 export async function changeReply(db: Db, id: string, change: Partial<ReplyRow>): Promise<void> {

@@ -13,6 +13,7 @@ import {
 	mayReadCircle,
 	readersOf,
 	requireCouple,
+	writerIn,
 } from '../circles/access';
 import { notify } from '../notices/notify';
 import { recordWrite } from '../writes/write-log-service';
@@ -23,7 +24,7 @@ import type { ReplyRow } from './tables';
 
 interface Locked {
 	readonly tx: Tx;
-	/** The viewer as they stand under the lock, for which they may have waited. */
+
 	readonly writer: Viewer;
 	readonly circle: CircleRow | null;
 	readonly old: ReplyRow | undefined;
@@ -37,7 +38,7 @@ function withReply<Result>(
 ): Promise<Result> {
 	return transact(ctx, async (tx) => {
 		const [circle, [old]] = await lockAndRead(tx, viewer, () => findReplies(tx.db, [id]));
-		return work({ tx, circle, old, writer: { ...viewer, circleId: circle?.id ?? null } });
+		return work({ tx, circle, old, writer: writerIn(circle, viewer) });
 	});
 }
 

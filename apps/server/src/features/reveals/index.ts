@@ -3,13 +3,14 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 import { listPrompts, readTodaysQuestion } from '../prompts/prompt-service';
 
+import { eraseReveals } from './erase-service';
 import { memoryRoutes } from './memory-routes';
 import { sidesHoldingPhotos } from './photo-holder-service';
 import { questionRoutes } from './question-routes';
 import { countWaiting } from './read-service';
 import { revealSections } from './reveal-export';
 import { revealFeed } from './reveal-feed';
-import { eraseReveals, sealedReveals } from './write-service';
+import { sealedReveals } from './write-service';
 
 export const revealsFeature: Feature = {
 	routes(router, ctx) {

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { turnRound, type Pair, type RevealKind } from '@journal/core';
 
+import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, HeldTextRow } from '../../db/tables';
 
 import { toPair, toRevealRow, toSideRow } from './pair-rows';
@@ -29,13 +30,7 @@ export async function findPairs(db: Db, viewerId: string, ids: readonly string[]
 
 /** False when the id is taken. */
 export async function addPair(db: Db, pair: Pair): Promise<boolean> {
-	const added = await db
-		.insertInto('reveals')
-		.values(toRevealRow(pair))
-		.onConflict((conflict) => conflict.column('id').doNothing())
-		.returning('id')
-		.executeTakeFirst();
-	if (!added) return false;
+	if (!(await insertIfNew(db, 'reveals', ['id'], toRevealRow(pair)))) return false;
 	await db
 		.insertInto('reveal_sides')
 		.values([toSideRow(pair), toSideRow(turnRound(pair))])
@@ -50,9 +45,9 @@ export async function changePair(db: Db, before: Pair, after: Pair): Promise<voi
 		const { id, circle_id: _, ...change } = row;
 		await db.updateTable('reveals').set(change).where('id', '=', id).execute();
 	}
-	for (const standing of [(pair: Pair) => pair, turnRound]) {
-		const side = toSideRow(standing(after));
-		if (isDeepStrictEqual(side, toSideRow(standing(before)))) continue;
+	for (const viewpoint of [(pair: Pair) => pair, turnRound]) {
+		const side = toSideRow(viewpoint(after));
+		if (isDeepStrictEqual(side, toSideRow(viewpoint(before)))) continue;
 		const { reveal_id, user_id, ...change } = side;
 		await db
 			.updateTable('reveal_sides')

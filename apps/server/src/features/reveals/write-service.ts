@@ -20,9 +20,14 @@ import { transact, type Tx } from '../../db/transact';
 import { nextVersion, predatesRestore } from '../../db/versions';
 import { notFound, Refusal } from '../../refusal';
 import { claimedTime, EARLIEST_ZONE } from '../../time';
-import { circleChanged, isForAnother, lockWriter, requireCouple } from '../circles/access';
+import {
+	circleChanged,
+	isForAnother,
+	lockWriter,
+	requireCouple,
+	writerIn,
+} from '../circles/access';
 import { findUsers } from '../circles/circle-queries';
-import type { Erasure } from '../feature';
 import { notify } from '../notices/notify';
 import { setLooseSince } from '../photos/photo-queries';
 import { ownPhotos } from '../photos/photo-service';
@@ -31,7 +36,7 @@ import { prove, readProof } from '../restores/proofs';
 import { recordWrite } from '../writes/write-log-service';
 
 import { readablePair, type Address } from './read-service';
-import { addPair, changePair, committedTexts, eraseOwnWords, findPairs } from './reveal-queries';
+import { addPair, changePair, committedTexts, findPairs } from './reveal-queries';
 
 export interface Target extends Address {
 	/** The circle that the client wrote this for, if it says. */
@@ -157,8 +162,7 @@ export function makeMove(
 ): Promise<Pair> {
 	return transact(ctx, async (tx) => {
 		const circle = await lockWriter(tx, viewer);
-		// The lock may have been waited for, and the viewer may have left in the meantime.
-		const writer = { ...viewer, circleId: circle?.id ?? null };
+		const writer = writerIn(circle, viewer);
 		const before = await readablePair(tx.db, writer, target);
 		const now = timeOfMove(tx, target, before);
 		const move = await moveOf(tx, viewer, asked);
@@ -211,11 +215,3 @@ async function revealHeld(tx: Tx, author: Viewer, ids: readonly string[]): Promi
 }
 
 export const sealedReveals = { list: committedTexts, release: revealHeld };
-
-export function eraseReveals({ userId, keeperIds, inBatches }: Erasure): Promise<void> {
-	return inBatches('reveals', async (tx, ids) => {
-		await eraseOwnWords(tx.db, userId, ids);
-		// All of them, so that it does not show which held a draft.
-		tx.changed(keeperIds, 'reveal', ids);
-	});
-}

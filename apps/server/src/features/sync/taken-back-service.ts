@@ -3,7 +3,7 @@ import { isRecordKind, type BodyOf, type ROUTES } from '@journal/core';
 import type { Context, Viewer } from '../../context';
 import { transact } from '../../db/transact';
 import { Refusal } from '../../refusal';
-import { lockWriter, readersOf } from '../circles/access';
+import { isMemberOf, lockWriter, readersOf } from '../circles/access';
 import { findCircle } from '../circles/circle-queries';
 import { tellFeatures } from '../feature';
 
@@ -25,7 +25,7 @@ export function reportTakenBack(
 		// Only a waiting letter can be taken back, and the partner must not learn that there was one.
 		if (kind === 'letter') return;
 		const circle = circleId ? await findCircle(tx.db, circleId) : open;
-		if (!circle || ![circle.creator_id, circle.joiner_id].includes(viewer.id)) return;
+		if (!circle || !isMemberOf(circle, viewer.id)) return;
 		// Naming it twice would show that a private entry has been edited since.
 		for (const userId of readersOf(circle).filter((reader) => reader !== viewer.id))
 			if (!(await isNamedInFeed(tx.db, userId, { kind, id })))

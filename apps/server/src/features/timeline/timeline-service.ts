@@ -19,11 +19,11 @@ import { circleToRead } from '../circles/access';
 import { findCircle } from '../circles/circle-queries';
 import { entryDays } from '../entries/read-service';
 import { eventDays } from '../events/event-days';
+import { LAST_DAY } from '../events/read-service';
 import { letterDays } from '../letters/letter-days';
 import { moodDays } from '../moods/mood-days';
 import { revealDays } from '../reveals/reveal-days';
 
-const LAST_DAY = '2199-12-31';
 const dayCursor = z.tuple([dayKeyField]);
 
 interface TimelineQuery extends PageQuery {
