@@ -8,7 +8,7 @@ import { errorCodeOf } from '../log';
 
 interface NamedPhoto {
 	readonly path: string;
-	/** 1 if an entry holds it. */
+	/** 1 if an entry or a side of a memory holds it. */
 	readonly isAttached: number;
 }
 
@@ -40,8 +40,11 @@ export function takeSnapshot(source: string, target: string): NamedPhoto[] {
 	);
 	requireSound(target, source);
 	return withDatabase(target, { readonly: true }, (sqlite) => {
-		const photos =
-			'select path, path in (select path from entry_photos) isAttached from photos';
+		const photos = `
+			select path, path in (
+				select path from entry_photos
+				union select photo_path from reveal_sides where photo_path is not null
+			) isAttached from photos`;
 		return sqlite.prepare<[], NamedPhoto>(photos).all();
 	});
 }

@@ -7,6 +7,7 @@ import { folderPhotoStore } from '../../adapters/photo-store';
 import type { Context } from '../../context';
 import { copyJournal } from '../../features/backups/copy-journal';
 import { createClient } from '../client';
+import { startMemory } from '../reveal-steps';
 import { uploadSample } from '../sample-photo';
 
 import { runCommand, startProcess } from './command';
@@ -89,11 +90,14 @@ describe.skipIf(ON_POSTGRES)('backup and restore', () => {
 	});
 
 	test('a photo that was already lost is named, and the rest is still backed up', async () => {
-		const { env, entry } = await journalWithPhoto();
+		const { env, a, entry } = await journalWithPhoto();
+		const path = await uploadSample(a);
+		await a.call('putMemoryPhoto', { ...(await startMemory(a)), body: { path } });
 		rmSync(join(env.DATA_DIR, 'photos'), { recursive: true });
 		const backup = scratchFolder();
 		const { output } = await runCommand(['backup', backup], env);
 		expect(output).toContain(`${entry.photoPaths[0]} was already missing`);
+		expect(output).toContain(`${path} was already missing`);
 		expect(existsSync(join(backup, 'journal.sqlite'))).toBe(true);
 	});
 
