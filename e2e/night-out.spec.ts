@@ -2,7 +2,15 @@ import { drawPhoto } from '../scripts/demo/draw-photo';
 
 import { expect, shots, test } from './support';
 import { addEvent, DATES, verdict } from './support/dates';
-import { button, inDialog, pickPhotos, saveEntry, shown, startEntry } from './support/journal';
+import {
+	button,
+	inDialog,
+	openTab,
+	pickPhotos,
+	saveEntry,
+	shown,
+	startEntry,
+} from './support/journal';
 
 const SURPRISE = 'The ferry steps at seven. Bring a warm jumper.';
 const LETTER = 'Five years, and I would miss that train again.';
@@ -101,6 +109,9 @@ test('two people in two zones go from a spin to an idea, a surprise, the day its
 
 		await moveTo('2027-03-20T09:00:00Z');
 		await expect(b.page.getByTestId('occasion-today')).toContainText('Five years today');
+		await openTab(a.page, 'Together');
+		await expect(a.page.getByRole('tab', { name: 'Dates, 1 waiting' })).toBeVisible();
+		await openTab(a.page, 'Timeline');
 		await a.page.getByTestId('occasion-today').click();
 		await expect(a.page.getByTestId('look-back')).toContainText('Your year in 1 photo');
 		await expect(shown(a.page, LETTER)).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { rouletteOdds, type EventFields } from '@journal/core';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DatesShortcuts } from '@/components/events/dates-shortcuts';
@@ -47,7 +47,11 @@ interface Props {
 }
 
 /** The top of Dates, above its lists. */
-export function DatesOverview({ next, onAdd, onCalendar }: Props): ReactNode {
+export const DatesOverview = memo(function DatesOverview({
+	next,
+	onAdd,
+	onCalendar,
+}: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	const start = useAppSelector(selectCircleEvents).find((event) => event.isStart);
 
@@ -70,4 +74,4 @@ export function DatesOverview({ next, onAdd, onCalendar }: Props): ReactNode {
 			)}
 		</View>
 	);
-}
+});

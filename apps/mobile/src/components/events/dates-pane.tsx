@@ -1,5 +1,5 @@
 import type { EventFields } from '@journal/core';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DatesCalendar } from '@/components/events/dates-calendar';
@@ -22,9 +22,10 @@ import { selectCircleEvents, type OccurrenceView } from '@/store/events/event-se
 /** The next one, and four under it. */
 const UPCOMING_AT_FIRST = 5;
 /** Rows are drawn this far beyond the screen, once it has been scrolled. */
-const DRAW_AHEAD = 600;
+const DRAW_AHEAD = 300;
 
-type Row = OccurrenceView | 'Upcoming' | 'show-all' | 'Past';
+/** Under a header the list would draw a whole screen of rows, so the overview is a row too. */
+type Row = OccurrenceView | 'overview' | 'Upcoming' | 'show-all' | 'Past';
 
 export function DatesPane(): ReactNode {
 	const { circleId, isReadOnly } = useCouple();
@@ -39,14 +40,18 @@ export function DatesPane(): ReactNode {
 	// A closed circle counts down to nothing.
 	const next = isReadOnly ? undefined : upcoming[0];
 
+	const openCalendar = useCallback(() => setIsCalendarOpen(true), []);
 	const rows = useMemo(() => {
 		const later: Row[] = upcoming.slice(next ? 1 : 0, showsAll ? undefined : UPCOMING_AT_FIRST);
 		if (later.length > 0) later.unshift('Upcoming');
 		if (!showsAll && upcoming.length > UPCOMING_AT_FIRST) later.push('show-all');
+		later.unshift('overview');
 		return past.length > 0 ? later.concat('Past', past) : later;
 	}, [upcoming, next, past, showsAll]);
 
 	function draw({ item }: { readonly item: Row }): ReactElement {
+		if (item === 'overview')
+			return <DatesOverview next={next} onAdd={setPreset} onCalendar={openCalendar} />;
 		if (item === 'show-all') {
 			return (
 				<Button
@@ -81,13 +86,6 @@ export function DatesPane(): ReactNode {
 					onScroll={() => setHasScrolled(true)}
 					maintainVisibleContentPosition={FOLLOW_NO_ROW}
 					contentContainerStyle={LIST_PADDING}
-					ListHeaderComponent={
-						<DatesOverview
-							next={next}
-							onAdd={setPreset}
-							onCalendar={() => setIsCalendarOpen(true)}
-						/>
-					}
 				/>
 			</ReadFallback>
 			{!isReadOnly && <RoundAction label="New date" onPress={() => setPreset({})} />}

@@ -6,7 +6,7 @@ import { openOccurrence } from '@/components/events/event-links';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
-import { fullDay, shortDay } from '@/utils/day-labels';
+import { shortDay } from '@/utils/day-labels';
 import { counted } from '@/utils/wording';
 
 /** Days together and the way to the next milestone, or a countdown to a start that lies ahead. */
@@ -21,7 +21,9 @@ export function TogetherCard({ start }: { readonly start: CoupleEvent }): ReactN
 					<Text variant="title">{counted(daysBetween(today, start.date), 'day')}</Text> to
 					go
 				</Text>
-				<Text variant="caption">Your days together count from {fullDay(start.date)}</Text>
+				<Text variant="caption">
+					Your days together count from {shortDay(start.date, today)}
+				</Text>
 			</Card>
 		);
 	}

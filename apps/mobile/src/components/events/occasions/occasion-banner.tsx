@@ -1,9 +1,11 @@
 import { milestoneOf, type Occurrence } from '@journal/core';
+import Heart from 'lucide-react-native/icons/heart';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Waves } from '@/components/ui/wave-banner';
 import { SPRING } from '@/constants/layout';
@@ -103,7 +105,11 @@ function Face({ occurrence, height }: FaceProps): ReactNode {
 					))}
 					<Circle r={sun} fill={surface} />
 				</Sky>
-				{years > 0 && <Numeral value={years} size={sun * (years > 99 ? 0.9 : 1.2)} />}
+				{years > 0 ? (
+					<Numeral value={years} size={sun * (years > 99 ? 0.9 : 1.2)} />
+				) : (
+					<Icon icon={Heart} size={sun} />
+				)}
 			</>
 		);
 	}
