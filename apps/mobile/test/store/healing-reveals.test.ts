@@ -115,3 +115,17 @@ test.each(['restore', 'rewind'] as const)(
 		record.mockRestore();
 	},
 );
+
+test('an answer that comes back after two restores is not taken for a withdrawn one', async () => {
+	const { a, b, mine, theirs } = await pairWithPhones();
+	const question = await ask(a);
+	const backup = await backUp(mine, theirs);
+	await answer(a, question, 'Lost twice');
+	await backup.restore();
+	await answer(await comeBack(theirs, b), question, 'Lost once');
+	await backup.restore();
+
+	await comeBack(mine, a);
+	await comeBack(theirs, b);
+	expect(selectRefused(stateOf(theirs))).toMatchObject([{ text: 'Lost once' }]);
+});

@@ -32,11 +32,11 @@ function textsOf(reveal: Reveal): Record<string, string | undefined> {
 	return Object.fromEntries(Object.entries(sides).map(([userId, { text }]) => [userId, text]));
 }
 
-/** The server has a text of the partner's that this device saw withdrawn. */
+/** The backup has a text of the partner's that this device saw withdrawn. */
 function showsWithdrawn(held: Reveal, served: Reveal, { userId, lost }: HealingContext): boolean {
 	return Object.keys(textsOf(served)).some((id) => {
 		const committedAt = id === userId ? null : textBy(served, id)?.committedAt;
-		return committedAt && committedAt <= lost.until && !textBy(held, id);
+		return committedAt && committedAt <= lost.after && !textBy(held, id);
 	});
 }
 

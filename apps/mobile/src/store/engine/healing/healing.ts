@@ -72,6 +72,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	let isReviewed = false;
 
 	const served = (kind: string, id: string): unknown => months.get({ kind, id })?.record;
+	const isPartners = (record: unknown): boolean => (writerOf(record) ?? userId) !== userId;
 	const servedMe = (): Me | undefined => recordOf('me', served('me', userId)) ?? undefined;
 	const heldMe = (): Me | undefined =>
 		recordOf('me', differences.get(keyOf({ kind: 'me', id: userId }))?.held) ?? undefined;
@@ -108,8 +109,7 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 	function isMoot({ kind, id, held, wasSeen }: Difference, healing: HealingContext): boolean {
 		if (kind === LEFT_CIRCLE) return served(kind, id) === null;
 		if (held === null) return !wasSeen && healing.leftIds.has(circleOf(served(kind, id)));
-		const isPartners = (writerOf(held) ?? userId) !== userId;
-		if (isPartners && healing.isErased(circleOf(held))) return true;
+		if (isPartners(held) && healing.isErased(circleOf(held))) return true;
 		return served(LEFT_CIRCLE, circleOf(held)) === null;
 	}
 
@@ -192,7 +192,9 @@ export function createHealing(context: AccountContext, queue: Queue, months: Mon
 					after: [old.lost.after, lost.after].sort()[0] ?? '',
 					until: lost.until,
 				};
-				const held = old.kind === 'me' ? knownMe : old.held;
+				// The partner may have taken it back between two restores, with no review since.
+				const isGone = isPartners(old.held) && served(old.kind, old.id) === null;
+				const held = old.kind === 'me' ? knownMe : isGone ? null : old.held;
 				await save({ ...old, ...fresh, held, lost: span });
 			}
 			for (const { kind, id, record: held, wasSeen, takenFrom } of months.items()) {
