@@ -1,5 +1,3 @@
-import { transcode } from 'node:buffer';
-
 import { ROUTES, type BatchedReply, type BatchedWrite, type Route } from '@journal/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -11,6 +9,7 @@ import { replyOf, type RefusalFor } from './errors';
 import type { Gate } from './gate';
 import { documentRoute } from './openapi';
 import type { Room } from './room';
+import { toJson } from './to-json';
 
 declare module 'fastify' {
 	interface FastifyRequest {
@@ -73,11 +72,6 @@ function parseParts<Params, Query, Body>(
 		query: parse(route.query, query),
 		body: parse(route.body, body),
 	};
-}
-
-/** Node 20 encodes a string that is not plain Latin-1 three times slower than ICU does. */
-function toJson(result: unknown): Buffer {
-	return transcode(Buffer.from(JSON.stringify(result), 'utf16le'), 'utf16le', 'utf8');
 }
 
 export function createRouter(
