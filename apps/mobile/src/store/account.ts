@@ -37,7 +37,6 @@ export interface Account {
 	readonly drafts: Drafts;
 	readonly keys: Keys;
 	readonly photos: KeptPhotos;
-	readonly keepPhoto: KeptPhotos['keep'];
 	readonly enqueue: Queue['add'];
 	/** For an import and its undoing. Other writes overtake these, but wait while they are stored. */
 	readonly enqueueMany: Queue['addMany'];
@@ -189,7 +188,6 @@ export function createAccount(
 		drafts,
 		keys,
 		photos,
-		keepPhoto: photos.keep,
 		sync: copy.sync,
 		markReportSeen: copy.markReportSeen,
 		clearCopy,

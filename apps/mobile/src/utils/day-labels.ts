@@ -1,4 +1,4 @@
-import { daysBetween, twelveHourTime, yearsBetween } from '@journal/core';
+import { daysBetween, twelveHourTime, yearOf, yearsBetween } from '@journal/core';
 import { format } from 'date-fns/format';
 
 import { region } from '@/utils/region';
@@ -32,7 +32,7 @@ export function fullDay(dayKey: string): string {
 
 /** "18 Apr", with the year when it is not this one. */
 export function shortDay(dayKey: string, today: string): string {
-	return formatDay(dayKey, dayKey.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+	return formatDay(dayKey, yearOf(dayKey) === yearOf(today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Always rounded down, so a year is counted only once its date has come round. */

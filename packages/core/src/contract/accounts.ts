@@ -39,7 +39,7 @@ export const signInAttemptSchema = z.object({
 	sentTo: z.enum(['mail', 'terminal', 'nowhere']),
 });
 
-export const signedInDeviceSchema = z.object({
+const signedInDeviceSchema = z.object({
 	id: z.string(),
 	isCurrent: z.boolean(),
 	deviceName: z.string(),
@@ -59,7 +59,7 @@ export const displayNameField = z
 	.trim()
 	.pipe(requiredText('Your name', LIMITS.displayName));
 
-export const userSchema = z.object({
+const userSchema = z.object({
 	id: z.string(),
 	email: z.string(),
 	/** Empty until the new user has given one. */

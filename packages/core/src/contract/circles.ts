@@ -9,7 +9,7 @@ export const PAIR_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const PAIR_CODE_LENGTH = 6;
 export const FORMER_PARTNER = 'Former partner';
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
 	id: z.string(),
 	displayName: z.string(),
 	role: z.enum(['creator', 'joiner']),

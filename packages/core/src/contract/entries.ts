@@ -46,7 +46,7 @@ export const entryBodySchema = circleScope.extend({
 	writeId: writeIdField.optional(),
 });
 
-export const sealedEntryBodySchema = entryBodySchema
+const sealedEntryBodySchema = entryBodySchema
 	.pick({ photoPaths: true, baseVersion: true, writeId: true })
 	.extend({
 		ciphertext: z

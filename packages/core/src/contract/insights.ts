@@ -6,7 +6,7 @@ import { bare, type RouteTable } from './route';
 
 export const periodField = z.enum(['month', 'week']);
 
-export const themeSchema = z.object({
+const themeSchema = z.object({
 	label: z.string(),
 	kind: z.enum(['lifts', 'drains', 'recurring']),
 	evidenceCount: z.int(),

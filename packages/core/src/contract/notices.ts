@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { bare, type RouteTable } from './route';
 import { putBackFields } from './writes';
 
-export const noticeKindField = z.enum([
+const noticeKindField = z.enum([
 	'entry',
 	'your_turn',
 	'revealed',
@@ -15,7 +15,7 @@ export const noticeKindField = z.enum([
 ]);
 
 /** What a tap on a notice or a reminder opens. */
-export const noticeTargetSchema = z.object({
+const noticeTargetSchema = z.object({
 	subject: z.enum(['entry', 'memory', 'question', 'letter', 'event', 'session', 'evening']),
 	subjectId: z.string(),
 });
@@ -59,7 +59,7 @@ export const eveningHourField = z
 	.nullable();
 
 /** The reminders that a browser wants from the server. A phone schedules its own. */
-export const reminderChoicesSchema = z.object({
+const reminderChoicesSchema = z.object({
 	dates: toggleField.default(true),
 	eveningHour: eveningHourField.default(null),
 });
@@ -75,7 +75,7 @@ export const browserSchema = z.object({
 	reminders: reminderChoicesSchema.prefault({}),
 });
 
-export const deviceSchema = z.discriminatedUnion(
+const deviceSchema = z.discriminatedUnion(
 	'service',
 	[phoneSchema, browserSchema],
 	'service is apns, fcm or web.',

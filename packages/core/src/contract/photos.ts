@@ -24,7 +24,7 @@ export const photoSchema = photoFileSchema.extend({
 	thumbnailUrl: z.string(),
 });
 
-export const photoLinksSchema = photoSchema.pick({ path: true, url: true, thumbnailUrl: true });
+const photoLinksSchema = photoSchema.pick({ path: true, url: true, thumbnailUrl: true });
 
 export const PHOTO_LINKS_AT_ONCE = 50;
 

@@ -33,7 +33,7 @@ export const purchaseSchema = z.discriminatedUnion(
 	'store is apple, google or local.',
 );
 
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
 	store: storeField,
 	payerId: z.string(),
 	/** The end of the period that is paid for. */

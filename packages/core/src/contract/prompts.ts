@@ -10,7 +10,7 @@ export const promptCategoryField = z.enum(
 
 export const promptSubjectField = z.enum(['money', 'repair', 'family', 'ageing', 'intimacy']);
 
-export const promptSchema = z.object({
+const promptSchema = z.object({
 	id: z.string(),
 	category: promptCategoryField,
 	/** Set for the harder ones. Those on intimacy are never today's question. */
@@ -22,7 +22,7 @@ export const promptSchema = z.object({
 	askAs: z.string(),
 });
 
-export const todaysQuestionSchema = z.object({
+const todaysQuestionSchema = z.object({
 	prompt: promptSchema,
 	/** Today's question under this id is one question, whether or not it has been asked yet. */
 	askAs: z.string(),

@@ -18,7 +18,7 @@ import { writeIdField } from './writes';
 export const replyTextField = requiredText('A reply', LIMITS.replyText);
 export const replySubjectField = z.enum(['entry', 'memory', 'question']);
 
-export const replyBodySchema = circleScope.extend({
+const replyBodySchema = circleScope.extend({
 	/** The id of a shared entry, or of a revealed memory or question. */
 	to: idField,
 	text: replyTextField,

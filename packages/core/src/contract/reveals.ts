@@ -90,7 +90,7 @@ export const questionTextField = requiredText('A question', LIMITS.questionText)
 export const perspectiveTextField = optionalText('Your side', LIMITS.sealedText);
 export const answerTextField = requiredText('An answer', LIMITS.sealedText);
 
-export const questionBodySchema = circleScope
+const questionBodySchema = circleScope
 	.extend({
 		promptId: z.string('promptId is the id of a prompt.').max(64).nullish(),
 		text: questionTextField.nullish(),
@@ -116,14 +116,13 @@ const committing = versioned.extend({
 	...putBackFields,
 });
 
-export const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
+const waitingCountsSchema = z.object({ memories: z.int(), questions: z.int() });
 
 export type RevealStage = z.infer<typeof stageField>;
 export type Memory = z.infer<typeof memorySchema>;
 export type Question = z.infer<typeof questionSchema>;
 export type Reveal = Memory | Question;
 export type RevealKind = Reveal['kind'];
-export type MemoryBody = z.infer<typeof memoryBodySchema>;
 export type QuestionBody = z.infer<typeof questionBodySchema>;
 export type WaitingCounts = z.infer<typeof waitingCountsSchema>;
 

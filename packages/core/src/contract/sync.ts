@@ -79,7 +79,7 @@ export const lostSpanSchema = z.object({
 	until: z.string(),
 });
 
-export const syncPageSchema = z.object({
+const syncPageSchema = z.object({
 	items: z.array(syncItemSchema),
 	/** Send it with the next request, whether or not there is more now. */
 	nextCursor: z.string(),

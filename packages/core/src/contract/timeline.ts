@@ -8,7 +8,7 @@ import { moodLogSchema } from './moods';
 import { memorySchema, questionSchema } from './reveals';
 import { bare, type RouteTable } from './route';
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
 	id: z.string(),
 	authorId: z.string(),
 	excerpt: z.string(),
@@ -17,7 +17,7 @@ export const timelineEntrySchema = z.object({
 	thumbnailUrl: z.string().nullable(),
 });
 
-export const timelineDaySchema = z.object({
+const timelineDaySchema = z.object({
 	dayKey: z.string(),
 	/** Shared entries by user id. */
 	entryCounts: z.record(z.string(), z.int()),
@@ -33,7 +33,7 @@ export const timelineDaySchema = z.object({
 	letters: z.array(letterSchema.pick({ id: true, authorId: true })),
 });
 
-export const daySchema = z.object({
+const daySchema = z.object({
 	dayKey: z.string(),
 	/** Oldest first. */
 	entries: z.array(entrySchema),

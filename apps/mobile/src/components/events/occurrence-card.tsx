@@ -1,4 +1,4 @@
-import type { Occurrence } from '@journal/core';
+import { yearOf, type Occurrence } from '@journal/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ interface Props {
 export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: Props): ReactNode {
 	const { id, kind, occursOn, localTime } = occurrence;
 	const today = useToday();
-	const isThisYear = occursOn.slice(0, 4) === today.slice(0, 4);
+	const isThisYear = yearOf(occursOn) === yearOf(today);
 	const when = dotted(
 		relativeDay(occursOn, today),
 		formatDay(occursOn, 'EEE'),

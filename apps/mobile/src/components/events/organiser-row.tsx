@@ -1,4 +1,4 @@
-import { ownDateOf, type Occurrence } from '@journal/core';
+import { ownDateOf, yearOf, type Occurrence } from '@journal/core';
 import Dices from 'lucide-react-native/icons/dices';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { organiserLabel, whoLabel } from '@/utils/event-labels';
 export function OrganiserRow({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
 	const { id, organiserId, organiserChangedBy, spin } = occurrence;
 	const member = useMember();
-	const year = spin?.year ?? Number(ownDateOf(occurrence).slice(0, 4));
+	const year = spin?.year ?? yearOf(ownDateOf(occurrence));
 	const record = useAppSelector(selectSpinHistory).find(
 		(one) => one.eventId === id && one.year === year,
 	);

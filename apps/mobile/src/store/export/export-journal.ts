@@ -6,6 +6,7 @@ import { keptFileOf } from '@/store/engine/photo-names';
 import type { Runtime } from '@/store/runtime';
 
 import { sentenceFor, gather, type Gathered } from './gather';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const ITEMS_AT_ONCE = 100;
 const PHOTOS_AT_ONCE = 4;
@@ -52,7 +53,7 @@ function openArchive({ services: { clock } }: Runtime, job: ExportJob): Archive 
 		},
 		async pause(progress) {
 			if (!job.signal.aborted) job.onProgress(progress);
-			await new Promise<void>((resume) => clock.after(0, resume));
+			await letScreenDraw(clock);
 			if (job.signal.aborted) throw new Error('The export was stopped.');
 		},
 		end: () => zip.end(),

@@ -9,7 +9,8 @@ import { subjectOf } from '@/store/sealing/sealed-photos';
 import { openArchive } from './archive';
 import { stemOf } from './import-ids';
 import type { OpenedImport, PhotoDecoder } from './opened-import';
-import { pause, wholeCopy } from './pacing';
+import { wholeCopy } from './pacing';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const HEIC = /\.hei[cf]$/i;
 
@@ -35,7 +36,8 @@ export async function openImport(
 	const partnerIds = circles.flatMap((circle) => circle?.memberIds ?? []);
 	const keys = [...(await account.keys.all()), ...moreKeys];
 	const archive = await openArchive(file).catch(explain);
-	const options = { userId, partnerIds, timeZone, keys, pause: () => pause(runtime) };
+	const pause = (): Promise<void> => letScreenDraw(runtime.services.clock);
+	const options = { userId, partnerIds, timeZone, keys, pause };
 	const { entries, omissions, owner } = await readJournal(archive, options).catch(explain);
 
 	const decode: OpenedImport['decode'] = async ({ file: name, sealedFor }) => {

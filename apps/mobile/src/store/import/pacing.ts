@@ -8,10 +8,7 @@ const NOT_WHOLE = invalid(
 	'This device doesn’t have your whole journal yet, so it can’t tell what is already there. Try again with a connection.',
 );
 
-/** Lets the screen draw, and a save have its turn. */
-export function pause({ services: { clock } }: Runtime): Promise<void> {
-	return new Promise((resume) => clock.after(0, resume));
-}
+
 
 /** Catches up with the server if it can, and rejects if the copy still lacks a part. */
 export async function wholeCopy(runtime: Runtime): Promise<void> {

@@ -12,8 +12,9 @@ import { planImport } from './import-plan';
 import { saveRun, type ImportRun } from './import-runs';
 import { importEnded, importStarted } from './import-slice';
 import type { OpenedImport, Page } from './opened-import';
-import { inGroups, pause } from './pacing';
+import { inGroups } from './pacing';
 import { tallyOf } from './tally';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const CIRCLE_CLOSED = invalid('Your circle has closed, so the rest can’t be shared in it.');
 
@@ -68,7 +69,7 @@ export async function runImport(
 				const name = photo.file.slice(photo.file.lastIndexOf('/') + 1);
 				await update({ failed: tallyOf([{ kind: 'photo', name, dayKey }], run.failed) });
 			} else {
-				kept.push(await account.keepPhoto(decoded).finally(() => opened.drop(decoded.uri)));
+				kept.push(await account.photos.keep(decoded).finally(() => opened.drop(decoded.uri)));
 			}
 		}
 		return kept;
@@ -98,7 +99,7 @@ export async function runImport(
 	try {
 		await update({});
 		for (const group of groupsOf(plan.pages)) {
-			await pause(runtime);
+			await letScreenDraw(services.clock);
 			if (!isSignedIn() || store.getState().importing?.isStopping) return;
 			await queue(group);
 		}

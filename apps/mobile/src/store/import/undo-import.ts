@@ -10,7 +10,8 @@ import type { RootState } from '@/store/store';
 
 import { isAsImported } from './import-ids';
 import { entryIdOf, saveRun, selectRunStates, type ImportRun } from './import-runs';
-import { inGroups, pause } from './pacing';
+import { inGroups } from './pacing';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 export interface UndoPlan {
 	readonly removed: readonly ShownEntry[];
@@ -56,7 +57,7 @@ export async function undoImport(runtime: Runtime, run: ImportRun): Promise<void
 			before: contentOf(entry),
 		}));
 		await account.enqueueMany(entryDelete, deletions);
-		await pause(runtime);
+		await letScreenDraw(runtime.services.clock);
 	}
 	await account.discardMany(refusedIds);
 	if (runtime.account() === account) await saveRun(runtime, { ...run, status: 'undone' });

@@ -16,7 +16,7 @@ import {
 	suffixOf,
 } from '@/store/engine/photo-names';
 import { timedName, timeOfName } from '@/store/engine/records';
-import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
+import { entryHolding, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
 import { createPhotoLoader, type LoadPhoto } from './photo-loader';
 import { createSeenPhotos } from './seen-photos';
@@ -97,7 +97,7 @@ export function createKeptPhotos(context: AccountContext): KeptPhotos {
 				await context.call(ROUTES.exportPhoto, { params: { path } }),
 			);
 			if (!isSealedPhoto(path)) return bytes;
-			const entryId = entryIdOf(context, path) ?? '';
+			const entryId = entryHolding(context, path) ?? '';
 			return (await openSealedPhoto(context, { entryId, size: 'full' }, bytes)) ?? null;
 		},
 		sweep,

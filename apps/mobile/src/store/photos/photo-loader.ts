@@ -10,7 +10,7 @@ import type { Cancel } from '@/services/device-services';
 import type { AccountContext } from '@/store/engine/account-context';
 import { backoffMs } from '@/store/engine/backoff';
 import { keptFileOf, serverFileOf, serverPathOf, suffixOf } from '@/store/engine/photo-names';
-import { entryIdOf, openSealedPhoto } from '@/store/sealing/sealed-photos';
+import { entryHolding, openSealedPhoto } from '@/store/sealing/sealed-photos';
 
 import { selectPhotoPaths } from './sweep-photos';
 
@@ -46,7 +46,7 @@ export function createPhotoLoader(context: AccountContext): LoadPhoto {
 	}
 
 	async function downloadSealed({ path, size }: Want, name: string, url: string): Promise<void> {
-		const entryId = entryIdOf(context, path) ?? '';
+		const entryId = entryHolding(context, path) ?? '';
 		const sealed = await photoFiles.fetchBytes(url);
 		const bytes = sealed && (await openSealedPhoto(context, { entryId, size }, sealed));
 		if (!bytes) throw new Error('The photo does not open.');

@@ -9,7 +9,7 @@ import {
 } from '@/store/engine/app-error';
 import type { SendContext } from '@/store/engine/outbox/write-kind';
 import { keptFileOf, serverFileOf, suffixOf } from '@/store/engine/photo-names';
-import { entryIdOf, openSealedPhoto, uploadSealedPhoto } from '@/store/sealing/sealed-photos';
+import { entryHolding, openSealedPhoto, uploadSealedPhoto } from '@/store/sealing/sealed-photos';
 
 const FILE_GONE = invalid('A photo is no longer on this device. Remove it or add it again.');
 const UNREADABLE = invalid('A photo is lost or damaged on the server. Remove it or add it again.');
@@ -69,7 +69,7 @@ async function findFile(
 		if (await photoFiles.uriOf(file)) return file;
 	const fetched = keptFileOf(current)
 		? undefined
-		: await fetchFile(current, entryIdOf(context.account, current) ?? entryId, context);
+		: await fetchFile(current, entryHolding(context.account, current) ?? entryId, context);
 	if (!fetched && keptFileOf(path)) throw FILE_GONE;
 	return fetched;
 }
@@ -107,7 +107,7 @@ export async function withPhotos<Result>(
 			const isAnothers =
 				isSealedPhoto(path) &&
 				!uploaded[path] &&
-				entryIdOf(context.account, path) !== holder.id;
+				entryHolding(context.account, path) !== holder.id;
 			if (needsUpload(current, holder.isSealed) || isAnothers || lost.includes(current)) {
 				const original = holder.originals?.[index];
 				const file =

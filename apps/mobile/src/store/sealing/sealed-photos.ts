@@ -11,7 +11,7 @@ import { timedName } from '@/store/engine/records';
 export const subjectOf = (size: PhotoSize, entryId: string): string => `${size} ${entryId}`;
 
 /** The entry whose own content names a sealed photo. It opens as a photo of that entry alone. */
-export function entryIdOf({ getState }: AccountContext, path: string): string | undefined {
+export function entryHolding({ getState }: AccountContext, path: string): string | undefined {
 	const entries = [...(getState().copy.tables.entry?.values() ?? [])];
 	return entries.find(({ photoPaths }) => photoPaths.includes(path))?.id;
 }

@@ -64,7 +64,7 @@ export interface OwnList {
 	readonly kind: RevealKind;
 }
 
-export interface Place {
+export interface ListPlace {
 	readonly shelf: number;
 	readonly shelved_at: string;
 	readonly reveal_id: string;
@@ -84,7 +84,7 @@ export function listPlaces(
 	list: OwnList,
 	after: readonly [number, string, string] | null,
 	limit: number,
-): Promise<Place[]> {
+): Promise<ListPlace[]> {
 	const places = fromRank(db, list, 0)
 		.select(['shelf', 'shelved_at', 'reveal_id'])
 		.orderBy('shelf', 'desc')

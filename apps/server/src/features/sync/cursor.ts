@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readCursor, writeCursor } from '../../db/paging';
 
 /** How far a first sync has got. Places are sent from the highest to the lowest. */
-export interface Place {
+export interface SyncPlace {
 	readonly at: string;
 	readonly kind: string;
 	readonly id: string;
@@ -16,7 +16,7 @@ export interface Cursor {
 	/** Of the viewer's single records, as the device has them. */
 	readonly digest: string;
 	/** Null once the first sync is over. */
-	readonly place: Place | null;
+	readonly place: SyncPlace | null;
 }
 
 const word = z.string().regex(/^[\w:.~-]*$/);

@@ -3,7 +3,7 @@ import { compareText, ERASED_PARTNER, LEFT_CIRCLE } from '@journal/core';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 
-import type { Place } from './cursor';
+import type { SyncPlace } from './cursor';
 import type { CollectionKind, Reader } from './feed-kind';
 import { latestListed, unlistedIds } from './sync-queries';
 
@@ -13,7 +13,7 @@ const HIGHEST = '~';
 const GONE = '';
 const URGENT_PER_KIND = 500;
 
-export const START: Place = { at: HIGHEST, kind: '', id: '' };
+export const START: SyncPlace = { at: HIGHEST, kind: '', id: '' };
 
 /** Kinds that have no records: an item of one only says that something has happened to a circle. */
 export const CIRCLE_NEWS = [LEFT_CIRCLE, ERASED_PARTNER];
@@ -22,7 +22,7 @@ export function collectionsOf({ features }: Context): CollectionKind[] {
 	return features.flatMap(({ feed = [] }) => feed.filter((kind) => 'list' in kind));
 }
 
-function highestFirst(left: Place, right: Place): number {
+function highestFirst(left: SyncPlace, right: SyncPlace): number {
 	const part = left.at !== right.at ? 'at' : left.kind !== right.kind ? 'kind' : 'id';
 	return compareText(right[part], left[part]);
 }
@@ -31,15 +31,15 @@ async function listedBelow(
 	db: Db,
 	reader: Reader,
 	{ kind, list }: CollectionKind,
-	{ below, limit }: { below: Place; limit: number },
-): Promise<Place[]> {
+	{ below, limit }: { below: SyncPlace; limit: number },
+): Promise<SyncPlace[]> {
 	const id = kind === below.kind ? below.id : kind < below.kind ? HIGHEST : '';
 	const found = list(db, reader).map((one) => latestListed(db, one, { at: below.at, id }, limit));
 	return (await Promise.all(found)).flat().map((row) => ({ at: row.at, kind, id: row.id }));
 }
 
 /** A device drops a record only when told to, so even a first sync names what is gone. */
-async function gonePlaces(ctx: Context, reader: Reader): Promise<Place[]> {
+async function gonePlaces(ctx: Context, reader: Reader): Promise<SyncPlace[]> {
 	const kinds = [...collectionsOf(ctx), ...CIRCLE_NEWS.map((kind) => ({ kind, list: () => [] }))];
 	const found = kinds.map(async ({ kind, list }) => {
 		const ids = await unlistedIds(ctx.db, { userId: reader.id, kind }, list(ctx.db, reader));
@@ -52,9 +52,9 @@ async function gonePlaces(ctx: Context, reader: Reader): Promise<Place[]> {
 export async function placesBelow(
 	ctx: Context,
 	reader: Reader,
-	below: Place,
+	below: SyncPlace,
 	limit: number,
-): Promise<Place[]> {
+): Promise<SyncPlace[]> {
 	const found = collectionsOf(ctx).map((kind) =>
 		listedBelow(ctx.db, reader, kind, { below, limit }),
 	);

@@ -4,6 +4,7 @@ import { isLocked, keepReadable, keyIdIn, openEntry, type Key } from '@journal/c
 import type { AccountContext } from '@/store/engine/account-context';
 import { UPDATE_NEEDED } from '@/store/engine/app-error';
 import { recordOf } from '@/store/engine/copy/months';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 /** Screens get a turn after this many entries. */
 const AT_ONCE = 100;
@@ -67,7 +68,7 @@ export function createOpener({ keys, services, getState }: AccountContext): Open
 			const record = openEntry(held, { ...sealed, id: item.id });
 			opened.push({ ...item, record });
 			if (!isLocked(record) && ++count % AT_ONCE === 0)
-				await new Promise<void>((go) => services.clock.after(0, go));
+				await letScreenDraw(services.clock);
 		}
 		return opened;
 	}
