@@ -90,7 +90,7 @@ test('offline, one search finds memories, plans and a day, by person and by kind
 
 test('a tap on a tag finds the entries that carry it', async ({ me }) => {
 	const { page, api } = me;
-	await api.call('reportPurchase', { body: { store: 'local', active: true } });
+	await api.setPremium(true);
 	const params = await api.write({
 		text: 'My boss moved the deadline again.',
 		dayKey: utcToday(),

@@ -1,14 +1,14 @@
-import { dayKeyAt, periodOf, shiftDay } from '@journal/core';
+import { periodOf, shiftDay } from '@journal/core';
 
 import { expect, expectAccessible, shots, test } from './support';
+import { utcToday } from './support/journal';
 
-const today = () => dayKeyAt(new Date(), 'UTC');
-const lastMonth = () => shiftDay(periodOf('month', today()).periodStart, -15);
+const lastMonth = () => shiftDay(periodOf('month', utcToday()).periodStart, -15);
 
 test('check 12, insights minimum: fewer than 5 shared entries show the empty state', async ({
 	couple: { a, b },
 }) => {
-	const entry = { text: 'A wonderful swim.', dayKey: today() };
+	const entry = { text: 'A wonderful swim.', dayKey: utcToday() };
 	for (let count = 0; count < 4; count++) await b.api.write(entry);
 	await a.api.write({ ...entry, visibility: 'private' });
 	await a.open('/insights');
@@ -36,7 +36,7 @@ test('a theme opens the entries behind it, and goes when they do', async ({
 	]) {
 		swims.push(await write(b, text, lastMonth()));
 	}
-	const lastWeek = shiftDay(today(), -7);
+	const lastWeek = shiftDay(utcToday(), -7);
 	await write(b, 'An awful day at the office.', lastWeek);
 	await write(b, 'The deadline has me so stressed.', lastWeek);
 	server.advance(60_000);
@@ -47,7 +47,7 @@ test('a theme opens the entries behind it, and goes when they do', async ({
 	await expect(a.page.getByText('Sam’s week')).toHaveCount(0);
 	await shots(a.page, 'insights-free');
 
-	await b.api.call('reportPurchase', { body: { store: 'local', active: true } });
+	await b.api.setPremium(true);
 	await expect(a.page.getByText('Sam’s week')).toBeVisible();
 	await expect(a.page.getByRole('button', { name: /Work.*May be draining Sam/ })).toBeVisible();
 	await expect(a.page.getByText('See Premium')).toHaveCount(0);

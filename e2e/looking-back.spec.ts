@@ -5,7 +5,7 @@ import type { Person } from '@journal/server/test/test-server';
 import { drawPhoto } from '../scripts/demo/draw-photo';
 
 import { expect, review, shots } from './support';
-import { addEvent, inDays } from './support/dates';
+import { addEvent, inDays, yearsAgo } from './support/dates';
 import { button, openTab, saveEntry, shown, startEntry, test, utcToday } from './support/journal';
 
 const SCENES = ['sea', 'hills', 'sunset', 'night', 'sea'] as const;
@@ -20,9 +20,7 @@ async function writeWithPhotos(person: Person, count: number, body: object) {
 	return person.write({ text: LONG, photoPaths, ...body });
 }
 
-function yearsAgo(years: number): string {
-	return `${Number(utcToday().slice(0, 4)) - years}${utcToday().slice(4)}`;
-}
+
 
 test('Today shows what waits, leaves room for the day, and shrinks to nothing', async ({ me }) => {
 	const { page, partner, api, context } = me;
@@ -77,7 +75,7 @@ test('photos gather on cards, in the calendar and in the grid, but never a priva
 }) => {
 	const { page, partner, api } = me;
 	const [today, earlier] = [utcToday(), inDays(-40)];
-	await api.call('reportPurchase', { body: { store: 'local', active: true } });
+	await api.setPremium(true);
 	await writeWithPhotos(partner, 5, { dayKey: today });
 	await writeWithPhotos(api, 2, { dayKey: earlier });
 	await writeWithPhotos(api, 1, { dayKey: today, visibility: 'private' });

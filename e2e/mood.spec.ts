@@ -3,13 +3,13 @@ import type { Person } from '@journal/server/test/test-server';
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, shots, test } from './support';
+import { utcToday } from './support/journal';
 
-const today = () => dayKeyAt(new Date(), 'UTC');
 const slider = (page: Page) => page.getByRole('slider', { name: 'Today’s mood' });
 const chart = (page: Page) => page.getByRole('img', { name: /^Moods over/ });
 
 async function stored(api: Person) {
-	const query = { from: shiftDay(today(), -400), to: shiftDay(today(), 400) };
+	const query = { from: shiftDay(utcToday(), -400), to: shiftDay(utcToday(), 400) };
 	const { items } = await api.call('listMoods', { query });
 	return items.map(({ dayKey, value }) => ({ dayKey, value }));
 }
@@ -33,9 +33,9 @@ test('check 7, daily mood: logging 6 and then 8 leaves one record, and the chart
 	expect(await stored(a.api)).toEqual([]);
 
 	await log(a.page, 6);
-	await expect.poll(() => stored(a.api)).toEqual([{ dayKey: today(), value: 6 }]);
+	await expect.poll(() => stored(a.api)).toEqual([{ dayKey: utcToday(), value: 6 }]);
 	await log(a.page, 8);
-	await expect.poll(() => stored(a.api)).toEqual([{ dayKey: today(), value: 8 }]);
+	await expect.poll(() => stored(a.api)).toEqual([{ dayKey: utcToday(), value: 8 }]);
 	await expect(chart(a.page)).toHaveAccessibleName(/You: 8 today\. Sam: nothing logged/);
 	await expect(chart(a.page).locator('circle')).toHaveCount(1);
 	await expect(chart(b.page)).toHaveAccessibleName(/Alex: 8 today/);
@@ -70,7 +70,7 @@ test('a drag logs once, and offline it waits as pending', async ({ couple: { a }
 test('gaps break the line, and a lone day is a dot in every span', async ({ couple: { a, b } }) => {
 	const moods = { 0: 7, 1: 5, 2: 6, 5: 9, 8: 3, 9: 4, 200: 2 };
 	for (const [back, value] of Object.entries(moods)) {
-		const params = { dayKey: shiftDay(today(), -Number(back)) };
+		const params = { dayKey: shiftDay(utcToday(), -Number(back)) };
 		for (const { api } of [a, b]) await api.call('putMood', { params, body: { value } });
 	}
 	await a.open('/mood');
@@ -97,7 +97,7 @@ test('moods logged in Auckland stay on their days in Los Angeles', async ({
 	onPhone,
 }) => {
 	const { a } = await server.pair(await newAccount('Alex'), await newAccount('Sam'));
-	const instant = new Date(`${shiftDay(today(), -1)}T01:00:00Z`);
+	const instant = new Date(`${shiftDay(utcToday(), -1)}T01:00:00Z`);
 	const dayKey = dayKeyAt(instant, 'Pacific/Auckland');
 	async function moodTabIn(timezoneId: string) {
 		const phone = await onPhone(a, { timezoneId });

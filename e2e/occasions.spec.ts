@@ -1,15 +1,13 @@
-import { sameDateIn } from '@journal/core';
 import { finish, newItem } from '@journal/server/test/reveal-steps';
 
 import { drawPhoto } from '../scripts/demo/draw-photo';
 
 import { expect, review, shots } from './support';
-import { addEvent, DATES, inDays } from './support/dates';
+import { addEvent, DATES, inDays, yearsAgo } from './support/dates';
 import { button, shown, test } from './support/journal';
 
 const START = { kind: 'anniversary', recursYearly: true, isStart: true } as const;
 const SCENES = ['sea', 'hills', 'sunset', 'night', 'mist'] as const;
-const yearsAgo = (years: number) => sameDateIn(Number(inDays(0).slice(0, 4)) - years, inDays(0));
 
 test('an anniversary leads the Timeline, and its page looks back over the year', async ({ me }) => {
 	const { page, api, partner } = me;

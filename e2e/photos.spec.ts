@@ -16,8 +16,7 @@ import {
 } from './support/journal';
 import { fileOf, jpegFile, landscape } from './support/photo-files';
 
-const setPremium = ({ api }: User, active: boolean) =>
-	api.call('reportPurchase', { body: { store: 'local', active } });
+
 
 async function storedPhotos(server: AppServer, user: User, count: number) {
 	await expect.poll(async () => (await sharedEntries(user))[0]?.photos.length).toBe(count);
@@ -156,7 +155,7 @@ test('PNG, WebP, CMYK, progressive and rotated photos arrive upright and bare', 
 	me,
 	server,
 }) => {
-	await setPremium(me, true);
+	await me.api.setPremium(true);
 	await me.open('/write');
 	const small = () => landscape(400, 300);
 	const clear = { width: 400, height: 300, channels: 4, background: '#00000000' } as const;
@@ -188,7 +187,7 @@ test('PNG, WebP, CMYK, progressive and rotated photos arrive upright and bare', 
 
 test('extra photos outlast premium, and the viewer turns and zooms them', async ({ me }) => {
 	const { page } = me;
-	await setPremium(me, true);
+	await me.api.setPremium(true);
 	await me.open('/write');
 	await entryField(page).fill('Three views');
 	const skies = ['#8fc1e8', '#f2b38a', '#3b4270'];
@@ -201,7 +200,7 @@ test('extra photos outlast premium, and the viewer turns and zooms them', async 
 	await expect.poll(() => sharedEntries(me)).toHaveLength(1);
 	const [{ id, photoPaths }] = await sharedEntries(me);
 
-	await setPremium(me, false);
+	await me.api.setPremium(false);
 	await me.open(`/entry/${id}`);
 	await button(page, 'Edit entry').click();
 	await button(page, 'Add photo').click();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { shiftDay, type CoupleEvent, type EventBody } from '@journal/core';
+import { sameDateIn, shiftDay, yearOf, type CoupleEvent, type EventBody } from '@journal/core';
 import type { Person } from '@journal/server/test/test-server';
 import type { Locator, Page } from '@playwright/test';
 
@@ -10,6 +10,10 @@ export const DATES = '/together?tab=dates';
 
 export function inDays(days: number): string {
 	return shiftDay(utcToday(), days);
+}
+
+export function yearsAgo(years: number): string {
+	return sameDateIn(yearOf(utcToday()) - years, utcToday());
 }
 
 export function addEvent(who: Person, body: Partial<EventBody>): Promise<CoupleEvent> {

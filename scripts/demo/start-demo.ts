@@ -60,7 +60,7 @@ export async function startDemo(options: DemoOptions): Promise<TestServer> {
 
 	await travel(PAIRED_DAYS_AGO);
 	const { a, b } = await server.pair(await signIn(PARTNERS.a), await signIn(PARTNERS.b));
-	await a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await a.setPremium(true);
 	await setClock(Infinity);
 	for (const seed of SEEDS) {
 		await seed({

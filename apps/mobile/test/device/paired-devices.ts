@@ -66,6 +66,7 @@ export async function pairWithPhone(server: TestServer) {
 }
 
 export const stateOf = (device: TestDevice): RootState => device.runtime.store.getState();
+export const sessionOf = (device: TestDevice): RootState['session'] => stateOf(device).session;
 export const refusedOf = (device: TestDevice): Refused[] => selectRefused(stateOf(device));
 
 /** Goes online, and gives what the server then refused. */

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, diskText, queueOf, write } from '../device/paired-devices';
+import { deviceOf, diskText, queueOf, sessionOf, write } from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
 
@@ -11,7 +11,6 @@ const LINES = 'One\nTwo\nThree';
 
 const draftsOf = (phone: TestDevice) => phone.runtime.account().drafts;
 const draftOf = (phone: TestDevice) => draftsOf(phone).get('entry', z.string());
-const sessionOf = (phone: TestDevice) => phone.runtime.store.getState().session;
 const newPhone = async () => deviceOf(server, (await server.pair()).a);
 
 test('lost draft: three lines are back after a kill', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { unzipped } from '../../../server/src/test/every-read';
+import { exportedFiles } from '../../../server/src/test/every-read';
 import { furnishCircle } from '../../../server/src/test/furnished-circle';
 import { uploadSample } from '../../../server/src/test/sample-photo';
 import { useServer } from '../../../server/src/test/use-server';
@@ -22,7 +22,7 @@ test.each(['stays', 'has left'])(
 		await a.write({ photoPaths: [path] });
 		if (who === 'has left') await a.call('leaveCircle');
 		const { texts, missing } = await exportOf(await deviceOf(server, a));
-		const served = unzipped((await a.send('exportMe')).rawPayload);
+		const served = await exportedFiles(a);
 		expect(missing).toEqual([]);
 		expect(Object.keys(served)).toContain(`photos/${path}`);
 		for (const [name, text] of Object.entries(served)) {

@@ -10,8 +10,7 @@ const { backUp, comeBack, pairWithPhones } = restoring(server);
 
 const rename = (person: Person, displayName: string) =>
 	person.call('updateMe', { body: { displayName } });
-const switchPremium = (person: Person, active: boolean) =>
-	person.call('reportPurchase', { body: { store: 'local', active } });
+
 
 test.each(['restore', 'rewind'] as const)(
 	'after a %s that lost only settings, they come back',
@@ -21,7 +20,7 @@ test.each(['restore', 'rewind'] as const)(
 		const backup = await backUp(mine);
 		await rename(a, 'Lex');
 		await a.call('updateNoticeToggles', { body: { entries: false } });
-		await switchPremium(a, true);
+		await a.setPremium(true);
 		await backup[how]();
 
 		const author = await comeBack(mine, a);
@@ -42,13 +41,13 @@ test('the latest choice stands, whichever device comes back last', async () => {
 	const tablet = await deviceOf(server, a);
 	const backup = await backUp(mine);
 	await rename(a, 'Earlier');
-	await switchPremium(a, true);
+	await a.setPremium(true);
 	await settle(tablet);
 	tablet.setOnline(false);
 	server.advance(60_000);
 	await rename(a, 'Later');
 	await backup.restore();
-	await switchPremium(await server.signIn(b.email), false);
+	await (await server.signIn(b.email)).setPremium(false);
 
 	await comeBack(mine, a);
 	expect(await (await comeBack(tablet, a)).call('getMe')).toMatchObject({
@@ -62,9 +61,9 @@ test.each([
 	['left', true],
 ])('where the partner’s Premium was %s, it is running afterwards: %s', async (how, isRunning) => {
 	const { a, b, mine } = await pairWithPhones();
-	await switchPremium(b, true);
+	await b.setPremium(true);
 	const backup = await backUp(mine);
-	await (how === 'left' ? a.call('leaveCircle') : switchPremium(a, false));
+	await (how === 'left' ? a.call('leaveCircle') : a.setPremium(false));
 	await backup.restore();
 	await comeBack(mine, a);
 	const { subscription } = await (await server.signIn(b.email)).call('getSubscription');

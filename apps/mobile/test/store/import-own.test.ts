@@ -39,7 +39,7 @@ async function journalOf(device: TestDevice, authorId: string): Promise<unknown[
 
 async function premiumCouple() {
 	const couple = await server.pair();
-	await couple.a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await couple.a.setPremium(true);
 	return { ...couple, phone: await deviceOf(server, couple.a) };
 }
 

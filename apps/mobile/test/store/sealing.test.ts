@@ -378,9 +378,9 @@ test('two devices that each made a key offline lose nothing', async () => {
 
 test('an entry goes private and comes back with all its photos, also after premium', async () => {
 	const { a, b } = await server.pair();
-	await a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await a.setPremium(true);
 	await a.write({ photoPaths: [await uploadSample(a), await uploadSample(a)] });
-	await a.call('reportPurchase', { body: { store: 'local', active: false } });
+	await a.setPremium(false);
 	const phone = await newDevice(a);
 	await edit(phone, shown(phone)[0]!, PRIVATE);
 	await settle(phone);

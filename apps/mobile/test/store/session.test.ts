@@ -5,22 +5,12 @@ import { sessionChanged } from '@/store/engine/session/session-slice';
 
 import { createClient } from '../../../server/src/test/client';
 import { useServer } from '../../../server/src/test/use-server';
-import {
-	deviceOf,
-	diskText,
-	onServer,
-	pickPhoto,
-	queueOf,
-	shown,
-	textsOf,
-	write,
-} from '../device/paired-devices';
+import { deviceOf, diskText, onServer, pickPhoto, queueOf, sessionOf, shown, textsOf, write } from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
 
 const server = await useServer();
 
-const sessionOf = (phone: TestDevice) => phone.runtime.store.getState().session;
 const coupleOf = (phone: TestDevice) => selectCouple(phone.runtime.store.getState());
 const tokenOf = (phone: TestDevice) => phone.runtime.account().credentials.token;
 

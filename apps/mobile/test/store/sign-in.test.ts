@@ -2,13 +2,12 @@ import { expect, test } from 'vitest';
 
 import { createClient } from '../../../server/src/test/client';
 import { useServer } from '../../../server/src/test/use-server';
-import { diskText } from '../device/paired-devices';
+import { diskText, sessionOf } from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
-import { createTestDevice, type TestDevice } from '../device/test-device';
+import { createTestDevice } from '../device/test-device';
 
 const server = await useServer();
 
-const sessionOf = (phone: TestDevice) => phone.runtime.store.getState().session;
 
 async function askedForCode(email: string) {
 	const phone = createTestDevice(backendOf(server));

@@ -13,6 +13,11 @@ export function unzipped(zip: Uint8Array): Record<string, string> {
 	);
 }
 
+/** The texts of the server's export, by file name. */
+export async function exportedFiles(client: Client): Promise<Record<string, string>> {
+	return unzipped((await client.send('exportMe')).rawPayload);
+}
+
 function inputsOf(
 	route: Route,
 	{ ids, paths }: Record<'ids' | 'paths', readonly string[]>,

@@ -75,7 +75,7 @@ async function writeOneSide(me: Person, partner: Person, ids: string[]): Promise
 export async function furnishCircle(server: TestServer): Promise<FurnishedCircle> {
 	server.setTime(new Date(Date.parse(FURNISHED_AT) - 60 * DAY_MS));
 	const couple = await server.pair();
-	await couple.a.call('reportPurchase', { body: { store: 'local', active: true } });
+	await couple.a.setPremium(true);
 	server.setTime(new Date(Date.parse(FURNISHED_AT) - DAY_MS / 24));
 	const ids: string[] = [];
 	const [openMemoryId, openQuestionId] = await writeOneSide(couple.a, couple.b, ids);

@@ -19,6 +19,7 @@ export interface Person extends Client {
 	/** Every live signal that this person has been sent. */
 	readonly signals: (readonly ChangeKind[])[];
 	write(body?: Partial<EntryBody>, id?: string): Promise<Entry>;
+	setPremium(active: boolean): Promise<unknown>;
 }
 
 export interface TestCouple {
@@ -99,7 +100,9 @@ export async function startTestServer(options: Partial<ServerOptions> = {}): Pro
 				params: { id },
 				body: { text: 'Sample entry', visibility: 'shared', dayKey: '2027-03-10', ...body },
 			});
-		return { ...client, id: user.id, email, token, signals, write };
+		const setPremium: Person['setPremium'] = (active) =>
+			client.call('reportPurchase', { body: { store: 'local', active } });
+		return { ...client, id: user.id, email, token, signals, write, setPremium };
 	}
 
 	return {

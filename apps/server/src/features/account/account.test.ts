@@ -7,7 +7,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { BATCH_ROWS } from '../../db/delete-some';
 import { plan } from '../../test/events';
-import { everyRead, unzipped } from '../../test/every-read';
+import { everyRead, exportedFiles } from '../../test/every-read';
 import { followFeed } from '../../test/follow-feed';
 import { furnishCircle, markOf } from '../../test/furnished-circle';
 import { readRecords } from '../../test/read-records';
@@ -16,7 +16,6 @@ import { useServer } from '../../test/use-server';
 import { MINUTE_MS } from '../../time';
 
 const server = await useServer({ inMemory: false });
-const exportOf = async (person) => unzipped((await person.send('exportMe')).rawPayload);
 const photosIn = (files) => Object.keys(files).filter((name) => name.startsWith('photos/'));
 
 test('a name and a time zone that are sent at once are both kept', async () => {
@@ -29,7 +28,7 @@ test('a name and a time zone that are sent at once are both kept', async () => {
 describe('export', () => {
 	test('holds JSON, Markdown and the photos of what the user wrote or may read', async () => {
 		const { a, b } = await furnishCircle(server);
-		const files = await exportOf(b);
+		const files = await exportedFiles(b);
 		const json = Object.fromEntries(
 			Object.entries(files).flatMap(([name, text]) =>
 				name.endsWith('.json') ? [[name, JSON.parse(text)]] : [],
@@ -72,7 +71,7 @@ describe('export', () => {
 			await person.write({ text, visibility: 'private' });
 		}
 		expect(
-			JSON.parse((await exportOf(person))['just-for-me.json']).map((entry) => entry.text),
+			JSON.parse((await exportedFiles(person))['just-for-me.json']).map((entry) => entry.text),
 		).toEqual(texts);
 	});
 
@@ -86,7 +85,7 @@ describe('export', () => {
 			body: { text: 'Sample?' },
 		});
 		await author.call('spinEvent', { params: await plan(author, { date: '2028-02-01' }) });
-		const files = await exportOf(author);
+		const files = await exportedFiles(author);
 		for (const name of ['questions.md', 'roulette.md'])
 			expect(files[name]).toContain('2028-01-05');
 	});
@@ -115,7 +114,7 @@ describe('export', () => {
 		const [lost, kept] = [await uploadSample(a), await uploadSample(a)];
 		for (const path of [lost, kept]) await a.write({ photoPaths: [path] });
 		await server.ctx.photos.remove(lost);
-		const files = await exportOf(a);
+		const files = await exportedFiles(a);
 		expect(photosIn(files)).toEqual([`photos/${kept}`]);
 		expect(files['missing-photos.txt']).toContain(lost);
 	});
@@ -146,7 +145,7 @@ describe('deleting an account', () => {
 		'%s leaves none of their words or photos',
 		async (when) => {
 			const { a, b, ids, circleId } = await furnishCircle(server);
-			const own = await exportOf(a);
+			const own = await exportedFiles(a);
 			const photos = [
 				...JSON.parse(own['entries.json']),
 				...JSON.parse(own['just-for-me.json']),
@@ -174,7 +173,7 @@ describe('deleting an account', () => {
 			const left = Object.values(await everyRead(b, ids, circleId)).join();
 			for (const audience of ['seen', 'sealed', 'private'])
 				expect(left).toContain(markOf(b, audience));
-			expect(JSON.parse((await exportOf(b))['entries.json'])).toHaveLength(6);
+			expect(JSON.parse((await exportedFiles(b))['entries.json'])).toHaveLength(6);
 			expect((await server.signIn(a.email)).id).not.toBe(a.id);
 		},
 	);

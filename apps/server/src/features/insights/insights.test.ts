@@ -1,5 +1,4 @@
 import { DAY_MS, shiftDay } from '@journal/core';
-import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../test/test-server';
@@ -7,6 +6,7 @@ import { MINUTE_MS } from '../../time';
 
 import * as reading from './analysis/reading';
 import { makeDueInsights } from './period-service';
+import { exportedFiles } from '../../test/every-read';
 
 // Each test moves the clock, which starts on Wednesday 10 March 2027.
 let server: TestServer;
@@ -38,8 +38,7 @@ async function writeAll(person, dayKey, texts = WEEK) {
 	return entries;
 }
 
-const setPremium = (person, active) =>
-	person.call('reportPurchase', { body: { store: 'local', active } });
+
 const insights = async (person, query = {}) => (await person.call('listInsights', { query })).items;
 const periods = async (person, query = {}) =>
 	(await insights(person, query)).map((one) => `${one.period} ${one.periodStart}`);
@@ -50,13 +49,13 @@ const edit = (person, { id, text, dayKey, version }, change) =>
 
 async function premiumPair() {
 	const couple = await server.pair();
-	await setPremium(couple.a, true);
+	await couple.a.setPremium(true);
 	await settle();
 	return couple;
 }
 
 async function exported(person, name) {
-	return strFromU8(unzipSync((await person.inject({ url: '/me/export' })).rawPayload)[name]);
+	return (await exportedFiles(person))[name];
 }
 
 describe('when insights are made', () => {
@@ -201,7 +200,7 @@ describe('when insights are made', () => {
 		const { a } = await premiumPair();
 		const entries = await writeAll(a, '2027-03-03');
 		await settle();
-		await setPremium(a, false);
+		await a.setPremium(false);
 		await writeAll(a, '2027-03-10');
 		await a.call('deleteEntry', { params: { id: entries[0].id } });
 		await settle('2027-03-16T00:00:00Z');
@@ -338,7 +337,7 @@ describe('tags', () => {
 			await a.write({ text: WEEK[4], dayKey: shiftDay('2027-03-07', -back) });
 		}
 		await settle();
-		await setPremium(b, true);
+		await b.setPremium(true);
 		await settle();
 		expect((await reread(b, oldest)).tags).toEqual(['work']);
 		expect((await periods(b)).filter((one) => one.startsWith('week'))).toEqual([

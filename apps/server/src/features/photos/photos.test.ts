@@ -119,11 +119,11 @@ describe('uploading', () => {
 		await expect(b.write({ photoPaths: paths.slice(0, 2) })).rejects.toThrow(
 			/403.*premium_required/,
 		);
-		await a.call('reportPurchase', { body: { store: 'local', active: true } });
+		await a.setPremium(true);
 		await expect(b.write({ photoPaths: paths })).rejects.toThrow(/400.*at most 5/);
 		const { id } = await b.write({ photoPaths: paths.slice(0, 5) });
 
-		await a.call('reportPurchase', { body: { store: 'local', active: false } });
+		await a.setPremium(false);
 		const edited = await b.write(
 			{ text: 'Edited', photoPaths: paths.slice(0, 4), baseVersion: 1 },
 			id,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { everyRead, unzipped } from '../../test/every-read';
+import { everyRead, exportedFiles } from '../../test/every-read';
 import { answer, ask, newItem, reply } from '../../test/reveal-steps';
 import { useServer } from '../../test/use-server';
 
@@ -14,7 +14,7 @@ const noticesOf = (person) =>
 	server.ctx.notifier.recorded.filter(({ userId }) => userId === person.id);
 
 async function exported(person) {
-	const files = unzipped((await person.send('exportMe')).rawPayload);
+	const files = await exportedFiles(person);
 	return [...new Set((files['replies.json'] + files['replies.md']).match(/[AB]-[a-z]+/g))].sort();
 }
 

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { unzipped } from '../../test/every-read';
+import { exportedFiles } from '../../test/every-read';
 import { answer, ask, draft, finish, newItem, startMemory } from '../../test/reveal-steps';
 import { useServer } from '../../test/use-server';
 
 const server = await useServer();
 
 async function exported(person) {
-	const files = unzipped((await person.send('exportMe')).rawPayload);
+	const files = await exportedFiles(person);
 	const names = ['memories.json', 'memories.md', 'questions.json', 'questions.md'];
 	const texts = names.map((name) => files[name]);
 	return { files, words: [...new Set(texts.join().match(/[AB]-[a-z]+/g))].sort() };

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@journal/core';
 import { expect, test } from 'vitest';
 
-import { everyRead, unzipped } from '../../test/every-read';
+import { everyRead, exportedFiles } from '../../test/every-read';
 import { finish, startMemory } from '../../test/reveal-steps';
 import { uploadSample } from '../../test/sample-photo';
 import { useServer } from '../../test/use-server';
@@ -11,7 +11,6 @@ const server = await useServer();
 const setPhoto = (by, item, path) => by.outcome('putMemoryPhoto', { ...item, body: { path } });
 const linkTo = async (by, paths) => (await by.call('linkPhotos', { query: { paths } })).items[0];
 const statusOf = async (url) => (await server.anonymous.inject({ url })).statusCode;
-const exportOf = async (by) => unzipped((await by.send('exportMe')).rawPayload);
 
 async function withPhoto() {
 	const { a, b } = await server.pair();
@@ -35,7 +34,7 @@ test('the partner gets no link, path or hint of a photo before the reveal', asyn
 	await finish(b, item, 'Chips');
 	expect((await b.call('getMemory', item)).perspectives[a.id].photo).toMatchObject({ path });
 	expect(await statusOf((await linkTo(b, path)).url)).toBe(200);
-	const files = await exportOf(b);
+	const files = await exportedFiles(b);
 	expect([`photos/${path}` in files, files['memories.md'].includes(path)]).toEqual([true, true]);
 });
 
@@ -68,7 +67,7 @@ test('a leaver exports only their own photo, and it goes with their account', as
 	await finish(a, item, 'Rain');
 	await finish(b, item, 'Chips');
 	await a.call('leaveCircle');
-	const names = Object.keys(await exportOf(a));
+	const names = Object.keys(await exportedFiles(a));
 	expect(names.filter((name) => name.startsWith('photos/'))).toEqual([`photos/${path}`]);
 	expect(await linkTo(a, theirs)).toBeUndefined();
 
