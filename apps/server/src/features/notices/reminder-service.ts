@@ -21,7 +21,7 @@ import {
 /** Longer than any change of zone can set a clock back. */
 const REMEMBERED_MS = 4 * DAY_MS;
 
-interface Browser {
+interface RemindedBrowser {
 	readonly device: StoredDevice;
 	readonly viewer: Viewer;
 	readonly choices: ReminderChoices;
@@ -31,7 +31,7 @@ function rulesOf({ features }: Context): ReminderRule[] {
 	return features.flatMap((feature) => feature.reminders ?? []);
 }
 
-async function findBrowser({ db }: Context, session: string): Promise<Browser | undefined> {
+async function findBrowser({ db }: Context, session: string): Promise<RemindedBrowser | undefined> {
 	const [device, user] = await Promise.all([
 		findDevice(db, session),
 		findSessionUser(db, session),
@@ -45,7 +45,7 @@ async function findBrowser({ db }: Context, session: string): Promise<Browser | 
 /** A reminder is due from its time until the reader's day ends, so downtime only makes it late. */
 async function dueFor(
 	ctx: Context,
-	{ viewer, choices }: Browser,
+	{ viewer, choices }: RemindedBrowser,
 	now: Date,
 ): Promise<DueReminder[]> {
 	const today = dayKeyAt(now, viewer.timeZone);
@@ -60,7 +60,7 @@ async function dueFor(
 /** Looks again at the next time after `now` that one of this browser's reminders rings. */
 export async function scheduleNextReminder(
 	tx: Tx,
-	{ viewer, choices }: Omit<Browser, 'device'>,
+	{ viewer, choices }: Omit<RemindedBrowser, 'device'>,
 	now = tx.now,
 ): Promise<void> {
 	const { timeZone, tokenHash: session } = viewer;
