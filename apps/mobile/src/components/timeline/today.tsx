@@ -23,7 +23,7 @@ import { useLetterOffer } from '@/hooks/events/use-letter-offer';
 import { useMoodInput, type MoodInput } from '@/hooks/moods/use-mood-input';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
-import { selectSpinsToWatch, type OccurrenceView } from '@/store/events/event-selectors';
+import type { OccurrenceView } from '@/store/events/event-selectors';
 import { selectNewLetters } from '@/store/letters/letter-selectors';
 import type { ShownReveal } from '@/store/reveals/reveal-selectors';
 import { revealPath } from '@/store/reveals/reveal-writes';
@@ -35,6 +35,7 @@ import {
 import { countdownTo } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
 import { dotted } from '@/utils/wording';
+import { useIsSpinHidden } from '@/hooks/events/use-event';
 
 const DAYS_AHEAD = 14;
 /** Below this height, today's question gives way to whatever waits. */
@@ -78,7 +79,7 @@ function NewReply({ path }: { readonly path: string }): ReactNode {
 /** It never says who organises, and leads to the wheel while a spin is still to be watched. */
 function NextDate({ occurrence }: { readonly occurrence: OccurrenceView }): ReactNode {
 	const { id, title, occursOn } = occurrence;
-	const hasSpun = useAppSelector(selectSpinsToWatch).some(({ eventId }) => eventId === id);
+	const hasSpun = useIsSpinHidden(id);
 	return (
 		<TodayRow
 			icon={hasSpun ? Dices : CalendarHeart}

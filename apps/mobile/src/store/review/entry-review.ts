@@ -17,14 +17,7 @@ import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { fullDay } from '@/utils/day-labels';
 
-import {
-	changesBetween,
-	crossingOf,
-	DELETE_ANYWAY,
-	SAVE_BOTH,
-	type Crossing,
-	type Outline,
-} from './outline';
+import { crossingOf, deletionCrossingOf, SAVE_BOTH, type Crossing, type Outline } from './outline';
 
 /** A refused entry, made ready to be sent again. */
 export interface UnsentEntry {
@@ -131,9 +124,7 @@ function deletionCrossing(state: RootState, write: Write<{ id: string }>): Cross
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteEntry(runtime, editable(shown), { resolves: write.id });
 	return {
-		changes: changesBetween(before && outlineOf(before), outlineOf(theirs)),
-		result: { ...outlineOf(theirs), details: [] },
-		resend: { ...DELETE_ANYWAY, run },
+		...deletionCrossingOf(before && outlineOf(before), outlineOf(theirs), run),
 		isPrivate: hasPrivate(before, theirs),
 	};
 }

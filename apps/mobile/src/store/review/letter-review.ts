@@ -17,14 +17,7 @@ import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { momentLabel } from '@/utils/letter-labels';
 
-import {
-	changesBetween,
-	crossingOf,
-	DELETE_ANYWAY,
-	SAVE_BOTH,
-	type Crossing,
-	type Outline,
-} from './outline';
+import { crossingOf, deletionCrossingOf, SAVE_BOTH, type Crossing, type Outline } from './outline';
 
 function outliner({ session }: RootState, write: StoredWrite): (content: LetterContent) => Outline {
 	const day = dayKeyAt(new Date(timeOfName(write.id)), session.timeZone);
@@ -67,9 +60,8 @@ function deletionCrossing(state: RootState, write: Write<{ id: string }>): Cross
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteLetter(runtime, current, { resolves: write.id });
 	return {
-		changes: changesBetween(before && outlineOf(before), outlineOf(current)),
+		...deletionCrossingOf(before && outlineOf(before), outlineOf(current), run),
 		result: outlineOf(current),
-		resend: { ...DELETE_ANYWAY, run },
 	};
 }
 

@@ -66,3 +66,16 @@ export function crossingOf(
 		changes: changesBetween(before, theirs),
 	};
 }
+
+/** A deletion that was refused because the item had changed. `run` deletes it as it is now. */
+export function deletionCrossingOf(
+	before: Outline | undefined,
+	theirs: Outline,
+	run: Resend['run'],
+): Crossing {
+	return {
+		changes: changesBetween(before, theirs),
+		result: { ...theirs, details: [] },
+		resend: { ...DELETE_ANYWAY, run },
+	};
+}

@@ -8,14 +8,7 @@ import { addReply, deleteReply, editReply } from '@/store/replies/save-reply';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
-import {
-	changesBetween,
-	crossingOf,
-	DELETE_ANYWAY,
-	SAVE_BOTH,
-	type Crossing,
-	type Outline,
-} from './outline';
+import { crossingOf, deletionCrossingOf, SAVE_BOTH, type Crossing, type Outline } from './outline';
 
 const SEND_ANEW = { label: 'Send as a new reply', doneMessage: 'Reply sent' };
 
@@ -50,11 +43,7 @@ function deletionCrossing(state: RootState, write: Write<{ id: string }>): Cross
 	if (!current || write.refusal?.code !== 'stale') return undefined;
 	const run = (runtime: Runtime): Promise<string> =>
 		deleteReply(runtime, current, { resolves: write.id });
-	return {
-		changes: changesBetween(outlineBefore(write), outlineOf(current.text)),
-		result: outlineOf(current.text),
-		resend: { ...DELETE_ANYWAY, run },
-	};
+	return deletionCrossingOf(outlineBefore(write), outlineOf(current.text), run);
 }
 
 export function replyCrossing(state: RootState, stored: StoredWrite): Crossing | undefined {
