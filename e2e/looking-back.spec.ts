@@ -20,8 +20,6 @@ async function writeWithPhotos(person: Person, count: number, body: object) {
 	return person.write({ text: LONG, photoPaths, ...body });
 }
 
-
-
 test('Today shows what waits, leaves room for the day, and shrinks to nothing', async ({ me }) => {
 	const { page, partner, api, context } = me;
 	const memory = newItem();

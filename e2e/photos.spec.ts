@@ -16,8 +16,6 @@ import {
 } from './support/journal';
 import { fileOf, jpegFile, landscape } from './support/photo-files';
 
-
-
 async function storedPhotos(server: AppServer, user: User, count: number) {
 	await expect.poll(async () => (await sharedEntries(user))[0]?.photos.length).toBe(count);
 	const [{ photos }] = await sharedEntries(user);

@@ -1,13 +1,21 @@
 import { expect, test } from 'vitest';
 
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, diskText, onServer, pickPhoto, sessionOf, shown, textsOf, write } from '../device/paired-devices';
+import {
+	deviceOf,
+	diskText,
+	onServer,
+	pickPhoto,
+	sessionOf,
+	shown,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
 
 const server = await useServer();
 const UNSENT = /(?=.*Queued words)(?=.*Drafted words)/;
-
 
 /** An offline phone with a copy of one entry, a queued one and a draft. */
 async function withUnsentWork() {

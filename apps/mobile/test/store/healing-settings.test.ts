@@ -11,7 +11,6 @@ const { backUp, comeBack, pairWithPhones } = restoring(server);
 const rename = (person: Person, displayName: string) =>
 	person.call('updateMe', { body: { displayName } });
 
-
 test.each(['restore', 'rewind'] as const)(
 	'after a %s that lost only settings, they come back',
 	async (how) => {

@@ -5,7 +5,17 @@ import { sessionChanged } from '@/store/engine/session/session-slice';
 
 import { createClient } from '../../../server/src/test/client';
 import { useServer } from '../../../server/src/test/use-server';
-import { deviceOf, diskText, onServer, pickPhoto, queueOf, sessionOf, shown, textsOf, write } from '../device/paired-devices';
+import {
+	deviceOf,
+	diskText,
+	onServer,
+	pickPhoto,
+	queueOf,
+	sessionOf,
+	shown,
+	textsOf,
+	write,
+} from '../device/paired-devices';
 import { backendOf } from '../device/server-backend';
 import { createTestDevice, type TestDevice } from '../device/test-device';
 

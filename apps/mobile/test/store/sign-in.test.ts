@@ -8,7 +8,6 @@ import { createTestDevice } from '../device/test-device';
 
 const server = await useServer();
 
-
 async function askedForCode(email: string) {
 	const phone = createTestDevice(backendOf(server));
 	await (await phone.launch()).session.requestCode(email);

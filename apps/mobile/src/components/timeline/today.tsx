@@ -18,6 +18,7 @@ import { InlineError } from '@/components/ui/inline-error';
 import { MoodSlider } from '@/components/ui/mood-slider';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
+import { useIsSpinHidden } from '@/hooks/events/use-event';
 import { useOccurrences } from '@/hooks/events/use-events';
 import { useLetterOffer } from '@/hooks/events/use-letter-offer';
 import { useMoodInput, type MoodInput } from '@/hooks/moods/use-mood-input';
@@ -35,7 +36,6 @@ import {
 import { countdownTo } from '@/utils/event-labels';
 import { shortName } from '@/utils/names';
 import { dotted } from '@/utils/wording';
-import { useIsSpinHidden } from '@/hooks/events/use-event';
 
 const DAYS_AHEAD = 14;
 /** Below this height, today's question gives way to whatever waits. */

@@ -2,11 +2,11 @@ import { photoFileName, sectionFiles } from '@journal/core';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import { isRefusal, toAppError } from '@/store/engine/app-error';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import { keptFileOf } from '@/store/engine/photo-names';
 import type { Runtime } from '@/store/runtime';
 
 import { sentenceFor, gather, type Gathered } from './gather';
-import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const ITEMS_AT_ONCE = 100;
 const PHOTOS_AT_ONCE = 4;

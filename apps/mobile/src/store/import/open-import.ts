@@ -3,6 +3,7 @@ import { unseal, type Key } from '@journal/core/sealing';
 
 import type { PickedFile } from '@/services/picked-file';
 import { invalid } from '@/store/engine/app-error';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import type { Runtime } from '@/store/runtime';
 import { subjectOf } from '@/store/sealing/sealed-photos';
 
@@ -10,7 +11,6 @@ import { openArchive } from './archive';
 import { stemOf } from './import-ids';
 import type { OpenedImport, PhotoDecoder } from './opened-import';
 import { wholeCopy } from './pacing';
-import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const HEIC = /\.hei[cf]$/i;
 

@@ -8,8 +8,6 @@ const NOT_WHOLE = invalid(
 	'This device doesn’t have your whole journal yet, so it can’t tell what is already there. Try again with a connection.',
 );
 
-
-
 /** Catches up with the server if it can, and rejects if the copy still lacks a part. */
 export async function wholeCopy(runtime: Runtime): Promise<void> {
 	await runtime.account().sync();

@@ -2,6 +2,7 @@ import type { PhotoFile } from '@journal/core';
 
 import { selectCouple } from '@/store/circles/couple';
 import { invalid, SIGNED_OUT, toAppError } from '@/store/engine/app-error';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import { visibilityOf, type Audience } from '@/store/entries/audience';
 import { entryPut, type EntryPayload } from '@/store/entries/entry-put';
 import type { Runtime } from '@/store/runtime';
@@ -14,7 +15,6 @@ import { importEnded, importStarted } from './import-slice';
 import type { OpenedImport, Page } from './opened-import';
 import { inGroups } from './pacing';
 import { tallyOf } from './tally';
-import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 const CIRCLE_CLOSED = invalid('Your circle has closed, so the rest can’t be shared in it.');
 
@@ -69,7 +69,9 @@ export async function runImport(
 				const name = photo.file.slice(photo.file.lastIndexOf('/') + 1);
 				await update({ failed: tallyOf([{ kind: 'photo', name, dayKey }], run.failed) });
 			} else {
-				kept.push(await account.photos.keep(decoded).finally(() => opened.drop(decoded.uri)));
+				kept.push(
+					await account.photos.keep(decoded).finally(() => opened.drop(decoded.uri)),
+				);
 			}
 		}
 		return kept;

@@ -1,4 +1,5 @@
 import { selectCouple } from '@/store/circles/couple';
+import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import { isBackground } from '@/store/engine/outbox/stored-write';
 import { editable } from '@/store/engine/outbox/write-kind';
 import { contentOf } from '@/store/entries/entry-content';
@@ -11,7 +12,6 @@ import type { RootState } from '@/store/store';
 import { isAsImported } from './import-ids';
 import { entryIdOf, saveRun, selectRunStates, type ImportRun } from './import-runs';
 import { inGroups } from './pacing';
-import { letScreenDraw } from '@/store/engine/let-screen-draw';
 
 export interface UndoPlan {
 	readonly removed: readonly ShownEntry[];

@@ -71,7 +71,9 @@ describe('export', () => {
 			await person.write({ text, visibility: 'private' });
 		}
 		expect(
-			JSON.parse((await exportedFiles(person))['just-for-me.json']).map((entry) => entry.text),
+			JSON.parse((await exportedFiles(person))['just-for-me.json']).map(
+				(entry) => entry.text,
+			),
 		).toEqual(texts);
 	});
 

@@ -1,12 +1,12 @@
 import { DAY_MS, shiftDay } from '@journal/core';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { exportedFiles } from '../../test/every-read';
 import { startTestServer, type TestServer } from '../../test/test-server';
 import { MINUTE_MS } from '../../time';
 
 import * as reading from './analysis/reading';
 import { makeDueInsights } from './period-service';
-import { exportedFiles } from '../../test/every-read';
 
 // Each test moves the clock, which starts on Wednesday 10 March 2027.
 let server: TestServer;
@@ -37,7 +37,6 @@ async function writeAll(person, dayKey, texts = WEEK) {
 	for (const text of texts) entries.push(await person.write({ text, dayKey }));
 	return entries;
 }
-
 
 const insights = async (person, query = {}) => (await person.call('listInsights', { query })).items;
 const periods = async (person, query = {}) =>

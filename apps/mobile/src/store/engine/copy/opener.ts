@@ -67,8 +67,7 @@ export function createOpener({ keys, services, getState }: AccountContext): Open
 			});
 			const record = openEntry(held, { ...sealed, id: item.id });
 			opened.push({ ...item, record });
-			if (!isLocked(record) && ++count % AT_ONCE === 0)
-				await letScreenDraw(services.clock);
+			if (!isLocked(record) && ++count % AT_ONCE === 0) await letScreenDraw(services.clock);
 		}
 		return opened;
 	}
