@@ -1,4 +1,5 @@
-import { PassThrough, Readable } from 'node:stream';
+import { once } from 'node:events';
+import { PassThrough, type Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import {
@@ -126,12 +127,15 @@ export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Reada
 
 	async function fill(): Promise<void> {
 		for await (const [name, content] of files(ctx, scope, me)) {
-			const stream = Readable.from(content, { objectMode: false });
+			// yazl holds every stream to the end, and `Readable.from` would hold the photo with it.
+			const stream = new PassThrough();
 			zip.addReadStream(stream, name, {
 				mtime: ctx.clock(),
 				compress: !name.startsWith(photoFileName('')),
 			});
-			await finished(stream, { signal: download.signal });
+			for await (const chunk of content)
+				if (!stream.write(chunk)) await once(stream, 'drain', { signal: download.signal });
+			await finished(stream.end(), { signal: download.signal });
 		}
 		if ((await accessMarkOf(ctx, scope)) !== accessMark) {
 			throw new Error('An account or a circle ended during the export.');
