@@ -26,6 +26,9 @@ test('an anniversary leads the Timeline, and its page looks back over the year',
 	const card = page.getByTestId('occasion-today');
 	await expect(card).toContainText(/Five years today.*The day we met/);
 	await expect(page.getByTestId('today')).not.toContainText('The day we met');
+	await addEvent(api, { title: 'Picnic', date: inDays(2) });
+	await expect(page.getByTestId('today')).toContainText('Picnic');
+	await expect(page.getByTestId('today').getByRole('button')).toHaveCount(2);
 	await review(page, 'occasion-timeline');
 	await card.click();
 	const year = page.getByTestId('look-back');

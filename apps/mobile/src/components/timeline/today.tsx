@@ -38,8 +38,9 @@ import { shortName } from '@/utils/names';
 import { dotted } from '@/utils/wording';
 
 const DAYS_AHEAD = 14;
-/** Below this height, today's question gives way to whatever waits. */
 const SHORT_SCREEN = 640;
+/** How many rows leave room for the day's entries, and how many an occasion's card stands for. */
+const ROWS = { tall: 4, short: 2, occasion: 2 };
 /** The slider stays this long after a mood is logged, so that a slip can be seen and mended. */
 const MOOD_STAYS_MS = 2500;
 
@@ -119,7 +120,7 @@ interface Props {
 	readonly leadingId: string | undefined;
 }
 
-/** Only what matters now. A row goes when it is done, and the card goes with the last. */
+/** Only what matters now. A row that is done makes room for the next, and the card goes with the last. */
 export function Today({ leadingId }: Props): ReactNode {
 	const [today, zone] = [useToday(), useTimeZone()];
 	const { height, fontScale } = useWindowDimensions();
@@ -135,22 +136,22 @@ export function Today({ leadingId }: Props): ReactNode {
 	);
 
 	const [first] = waiting;
-	const isAnyWaiting = hasNewLetter || Boolean(first ?? replyPath);
 	const isShort = height / fontScale < SHORT_SCREEN;
-	const offersQuestion = !hasAsked && !(isAnyWaiting && isShort);
-	// A turn may wait for weeks, so where only one row fits, a reply comes before it.
-	const showsReply = replyPath !== undefined && !(isShort && first?.stage === 'sealed');
-	if (!isAnyWaiting && !offersQuestion && !next && !offer && !asksForMood) return null;
+	const waitingRow = first && <Waiting key="waiting" reveal={first} more={waiting.length - 1} />;
+	const replyRow = replyPath && <NewReply key="reply" path={replyPath} />;
+	const room = Math.max(1, (isShort ? ROWS.short : ROWS.tall) - (leadingId ? ROWS.occasion : 0));
+	const rows = [
+		hasNewLetter && <NewLetterRow key="letter" />,
+		// A turn may wait for weeks, so a reply comes before it.
+		...(first?.stage === 'sealed' ? [waitingRow, replyRow] : [replyRow, waitingRow]),
+		next && <NextDate key="date" occurrence={next} />,
+		!hasAsked && <TodayQuestion key="question" lines={isShort ? 2 : 3} />,
+		offer && <LetterOffer key="offer" {...offer} />,
+	].filter(Boolean);
+	if (rows.length === 0 && !asksForMood) return null;
 	return (
 		<Card testID="today" className="mb-3 px-0 py-1.5">
-			<NewLetterRow />
-			{first && !(isShort && showsReply) && (
-				<Waiting reveal={first} more={waiting.length - 1} />
-			)}
-			{showsReply && <NewReply path={replyPath} />}
-			{offersQuestion && <TodayQuestion lines={isShort ? 2 : 3} />}
-			{next && <NextDate occurrence={next} />}
-			{offer && <LetterOffer {...offer} />}
+			{rows.slice(0, room)}
 			{asksForMood && <Mood {...mood} />}
 		</Card>
 	);
