@@ -4,6 +4,7 @@ import { useServer } from '../../../server/src/test/use-server';
 import {
 	deviceOf,
 	onServer,
+	pickPhoto,
 	shown,
 	stateOf,
 	textsOf,
@@ -80,5 +81,19 @@ test('a photo that was sealed since the backup survives a device that never fetc
 	await backup.restore();
 	expect(await onServer(await comeBack(tablet, a), 'private')).toMatchObject([
 		{ text: 'Sealed', isSealed: true, photos: [{ width: 48 }] },
+	]);
+});
+
+test('an edit that waited offline keeps a photo that another device has put back', async () => {
+	const { a } = await server.pair();
+	const [phone, tablet] = [await deviceOf(server, a), await deviceOf(server, a)];
+	const backup = await backUp(phone, tablet);
+	const { id } = await write(phone, { photos: [await pickPhoto(phone)] });
+	await backup.restore();
+	const [{ photos, base }] = shown(tablet);
+	await write(tablet, { id, text: 'Edited', photos }, { base });
+	await comeBack(phone, a);
+	expect(await onServer(await comeBack(tablet, a))).toMatchObject([
+		{ text: 'Edited', photos: [{ width: 48 }] },
 	]);
 });

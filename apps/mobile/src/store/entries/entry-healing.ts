@@ -11,6 +11,7 @@ import {
 	type Healer,
 	type HealingContext,
 } from '@/store/engine/healing/healer';
+import type { StoredWrite, Uploads } from '@/store/engine/outbox/stored-write';
 
 import { contentOf, saysTheSame } from './entry-content';
 import { entryDelete } from './entry-delete';
@@ -25,6 +26,16 @@ function areAlike(held: Entry, served: Entry): boolean {
 	const isPutBack = !isBehind(served, held) && served.photos.length >= held.photos.length;
 	const photos = isPutBack ? served.photos : held.photos;
 	return held.circleId === served.circleId && saysTheSame({ ...held, photos }, served);
+}
+
+/** A new path may hide another photo, which an edit must not share unseen. */
+function photoPaths(held: Entry, served: Entry, edit: StoredWrite): Uploads | null {
+	const moved = held.photos.flatMap(({ path }, at) => {
+		const now = served.photos[at]?.path ?? path;
+		return now === path ? [] : [[path, now]];
+	});
+	const shares = !held.circleId && entryPut.read(edit)?.payload.visibility === 'shared';
+	return shares && moved.length > 0 ? null : Object.fromEntries(moved);
 }
 
 function repairDeleted(served: Entry | undefined, healing: HealingContext): Repair<Entry> {
@@ -80,5 +91,10 @@ export const entryHealer: Healer<Entry> = {
 		if (!held) return repairDeleted(served, healing);
 		return isBehind(served, held) && !(served && areAlike(held, served)) ? { keep: held } : {};
 	},
-	versions: { of: ({ version }) => version, areAlike },
+	versions: {
+		of: ({ version }) => version,
+		areAlike: (held, served) =>
+			areAlike(held, served) && held.photos.length === served.photos.length,
+		photoPaths,
+	},
 };

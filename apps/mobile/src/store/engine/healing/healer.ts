@@ -1,7 +1,7 @@
 import type { LostSpan, Me, RecordKind, RecordOf } from '@journal/core';
 
 import type { Tables } from '@/store/engine/copy/copy-slice';
-import type { StoredWrite } from '@/store/engine/outbox/stored-write';
+import type { StoredWrite, Uploads } from '@/store/engine/outbox/stored-write';
 import type { WriteKind } from '@/store/engine/outbox/write-kind';
 
 /** A base that no item has. The server refuses the write as stale, so its author reviews it. */
@@ -61,6 +61,8 @@ export interface Healer<Record> {
 		of(record: Record): number | undefined;
 		/** An edit that was made from one would do no harm to the other. */
 		areAlike(held: Record, served: Record, userId: string): boolean;
+		/** Of two that are alike: the paths that the held one's photos have on the server. Null if the edit has to be reviewed. */
+		photoPaths?(held: Record, served: Record, edit: StoredWrite): Uploads | null;
 	};
 }
 

@@ -48,16 +48,22 @@ export async function putBack<Record>(
 	}
 	if (difference.isRebased || !held || !versions) return;
 
-	for (const { id, base } of own) {
+	for (const edit of own) {
+		const { id, base, notes } = edit;
 		if (base === null || pending.some((write) => write.id === base)) continue;
 		const { version } = await queue.receiptFor(base);
 		const earlier = own.find((write) => write.version === version && write.id !== id);
-		const rebased = earlier?.id ?? (version === versions.of(held) ? next : STALE);
+		// Another device may have put the photos back already, under new paths.
+		const paths = isAlike ? versions.photoPaths?.(held, served, edit) : undefined;
+		const follows = version === versions.of(held) && paths !== null;
+		const rebased = earlier?.id ?? (follows ? next : STALE);
 		// A merge must not take what the server has lost for something that was taken out on purpose.
 		const isUnrelated = rebased === STALE || rebased === null;
 		await queue.amend(
 			id,
-			isUnrelated ? { base: rebased, before: undefined } : { base: rebased },
+			isUnrelated
+				? { base: rebased, before: undefined }
+				: { base: rebased, notes: { ...notes, ...paths } },
 		);
 	}
 }
