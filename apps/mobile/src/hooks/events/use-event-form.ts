@@ -2,17 +2,14 @@ import {
 	eventBodySchema,
 	eventFieldsSchema,
 	fieldsOf,
-	isSame,
 	mergeEvent,
 	organisedIn,
 	yearToSpin,
 	type EventFields,
 } from '@journal/core';
-import { useState } from 'react';
 import { z } from 'zod';
 
-import { useAttempt } from '@/hooks/use-attempt';
-import { useDraft } from '@/hooks/use-draft';
+import { useJointForm, type JointForm } from '@/hooks/use-joint-form';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import type { Write } from '@/store/engine/outbox/write-kind';
@@ -21,15 +18,16 @@ import type { EventEdit } from '@/store/events/event-writes';
 import { saveEvent } from '@/store/events/save-event';
 import { unsentFields } from '@/store/review/event-review';
 
-const formSchema = z.object({
-	fields: eventFieldsSchema,
-	/** The event that these fields are a change of. */
-	before: eventFieldsSchema.nullable(),
-	/** Changes from another device have been merged in. */
-	wasMerged: z.boolean().optional(),
-});
-
-type FormValue = z.infer<typeof formSchema>;
+const BLANK: Omit<EventFields, 'date'> = {
+	kind: 'date_plan',
+	title: '',
+	time: null,
+	timeZone: null,
+	recursYearly: false,
+	organiserId: null,
+	notes: '',
+	isStart: false,
+};
 
 export interface FormSource {
 	readonly draftKey: string;
@@ -41,97 +39,42 @@ export interface FormSource {
 	readonly preset?: Partial<EventFields>;
 }
 
-export interface EventForm extends Pick<FormValue, 'fields' | 'wasMerged'> {
-	/** The event was deleted during this edit, so saving makes a new one. */
-	readonly wasDeleted: boolean;
+export interface EventForm extends JointForm<EventFields> {
 	readonly wasSpun: boolean;
-	readonly errors: Readonly<Partial<Record<keyof EventFields, string>>>;
-	readonly saveError: string | null;
-	readonly isRestored: boolean;
-	readonly isSaving: boolean;
-	change(fields: Partial<EventFields>): void;
-	discard(): void;
-	save(onSaved: (id: string) => void): void;
 }
 
 export function eventDraftKey(name: string): string {
 	return `event:${name}`;
 }
 
-function startingValue({ event, refused, preset }: FormSource, today: string): FormValue {
-	const before = event ? fieldsOf(event) : null;
-	if (refused) return { fields: unsentFields(refused, event), before };
-	const blank: EventFields = {
-		kind: 'date_plan',
-		title: '',
-		date: today,
-		time: null,
-		timeZone: null,
-		recursYearly: false,
-		organiserId: null,
-		notes: '',
-		isStart: false,
-	};
-	return { fields: before ?? { ...blank, ...preset }, before };
+/** The form remembers "This is our start" while it shows a plan, which cannot be one. */
+function toSave(fields: EventFields): EventFields {
+	return { ...fields, isStart: fields.isStart && fields.kind === 'anniversary' };
 }
 
-function errorsOf(fields: EventFields): EventForm['errors'] {
-	const issues = eventBodySchema.safeParse(fields).error?.issues ?? [];
-	return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
-}
+const savedSchema = z.preprocess(toSave, eventBodySchema);
 
-/** The form, with whatever has been saved to the event since it was opened. */
-function followEvent(value: FormValue, event: EventView | undefined): FormValue {
-	const theirs = event && fieldsOf(event);
-	if (!theirs || isSame(theirs, value.before)) return value;
-	const fields = mergeEvent(value.before ?? undefined, value.fields, theirs);
-	return { fields, before: theirs, wasMerged: value.wasMerged || !isSame(fields, value.fields) };
-}
-
-export function useEventForm(source: FormSource): EventForm {
-	const { draftKey, refused, preset } = source;
+export function useEventForm({ draftKey, refused, preset, ...source }: FormSource): EventForm {
 	const [runtime, today, zone] = [useRuntime(), useToday(), useTimeZone()];
 	const event = source.event && organisedIn(source.event, yearToSpin(source.event, today, zone));
-	const draft = useDraft(draftKey, formSchema, startingValue({ ...source, event }, today));
-	// Until the first change, which stores it with the draft.
-	const [askedDay, setAskedDay] = useState(preset?.date ? { date: preset.date } : undefined);
-	const { run, isBusy, error } = useAttempt();
-	const [wasTried, setWasTried] = useState(false);
-	const { before, wasMerged, ...value } = followEvent(draft.value, event);
-	const fields = { ...value.fields, ...askedDay };
-
-	function save(onSaved: (id: string) => void): void {
-		setWasTried(true);
-		const saved = { ...fields, isStart: fields.isStart && fields.kind === 'anniversary' };
-		if (Object.keys(errorsOf(saved)).length > 0) return;
-		void run(async () => {
-			let id = '';
-			await draft.save(async () => {
-				id = await saveEvent(runtime, saved, event, { draftKey, resolves: refused?.id });
-			});
-			onSaved(id);
-		});
-	}
-
-	const errors = wasTried ? errorsOf(fields) : {};
+	const current = event && fieldsOf(event);
+	const form = useJointForm<EventFields>({
+		draftKey,
+		fieldsSchema: eventFieldsSchema,
+		bodySchema: savedSchema,
+		merge: mergeEvent,
+		current,
+		initial: refused
+			? unsentFields(refused, event)
+			: (current ?? { ...BLANK, date: today, ...preset }),
+		asked: preset?.date ? { date: preset.date } : undefined,
+		refused,
+		store: (fields, how) => saveEvent(runtime, toSave(fields), event, how),
+	});
 	return {
-		fields,
-		wasMerged,
-		wasDeleted: !event && (before !== null || refused?.refusal?.code === 'deleted'),
+		...form,
 		wasSpun: Boolean(event?.spin),
-		errors,
 		// The title can be scrolled out of view, where its error would make Save seem dead.
-		saveError: error ?? (errors.title ? 'Check the title above.' : null),
-		isRestored: draft.isRestored,
-		isSaving: isBusy,
-		change(next) {
-			setAskedDay(undefined);
-			draft.setValue((stored) => {
-				const now = followEvent(stored, event);
-				return { ...now, fields: { ...now.fields, ...askedDay, ...next } };
-			});
-		},
-		discard: draft.discard,
-		save,
+		saveError: form.saveError ?? (form.errors.title ? 'Check the title above.' : null),
 	};
 }

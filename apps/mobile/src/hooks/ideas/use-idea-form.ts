@@ -2,18 +2,15 @@ import {
 	ideaBodySchema,
 	ideaFieldsOf,
 	ideaFieldsSchema,
-	isSame,
 	mergeIdea,
 	NO_TAGS,
 	type Idea,
 	type IdeaFields,
 } from '@journal/core';
-import { useState } from 'react';
-import { z } from 'zod';
 
 import { useCouple } from '@/hooks/circles/use-couple';
-import { useAttempt } from '@/hooks/use-attempt';
-import { useDraft, useDraftKeys } from '@/hooks/use-draft';
+import { useDraftKeys } from '@/hooks/use-draft';
+import { useJointForm, type JointForm } from '@/hooks/use-joint-form';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { Write } from '@/store/engine/outbox/write-kind';
 import { selectCircleIdeas, selectIdeas, type IdeaView } from '@/store/ideas/idea-selectors';
@@ -23,28 +20,9 @@ import { unsentIdea } from '@/store/review/idea-review';
 /** Stands for an id in the form of a new idea. */
 export const NEW_IDEA = 'new';
 
-const formSchema = z.object({
-	fields: ideaFieldsSchema,
-	/** The idea that these fields are a change of. */
-	before: ideaFieldsSchema.nullable(),
-	/** Changes from another device have been merged in. */
-	wasMerged: z.boolean().optional(),
-	resolves: z.string().optional(),
-});
-
-type FormValue = z.infer<typeof formSchema>;
-
-export interface IdeaForm extends Pick<FormValue, 'fields' | 'wasMerged'> {
+export interface IdeaForm extends JointForm<IdeaFields> {
 	/** Without one, saving makes a new idea. */
 	readonly idea: IdeaView | undefined;
-	readonly wasDeleted: boolean;
-	readonly errors: Readonly<Partial<Record<keyof IdeaFields, string>>>;
-	readonly saveError: string | null;
-	readonly isRestored: boolean;
-	readonly isSaving: boolean;
-	change(fields: Partial<IdeaFields>): void;
-	discard(): void;
-	save(onSaved: () => void): void;
 	remove(onRemoved: () => void): void;
 }
 
@@ -60,66 +38,31 @@ export function useStrayIdeaDraft(): string | undefined {
 	return ids.find((id) => id !== NEW_IDEA && !ideas.has(id));
 }
 
-/** The form, with whatever has been saved to the idea since it was opened. */
-function followIdea(value: FormValue, idea: IdeaView | undefined): FormValue {
-	const before = idea && ideaFieldsOf(idea);
-	if (!before || isSame(before, value.before)) return value;
-	const fields = mergeIdea(value.before ?? undefined, value.fields, before);
-	return {
-		...value,
-		fields,
-		before,
-		wasMerged: value.wasMerged || !isSame(fields, value.fields),
-	};
-}
-
 /** `refused` is an edit of that idea to take up again. */
 export function useIdeaForm(id: string, refused?: Write<Idea>): IdeaForm {
 	const runtime = useRuntime();
 	const idea = useAppSelector(selectCircleIdeas).find((one) => one.id === id);
 	const prefix = useDraftPrefix();
 	const draftKey = refused ? `idea:unsent:${refused.id}` : prefix + id;
-	const seen = idea ? ideaFieldsOf(idea) : null;
-	const draft = useDraft(draftKey, formSchema, {
-		fields: refused
+	const current = idea && ideaFieldsOf(idea);
+	const form = useJointForm<IdeaFields>({
+		draftKey,
+		fieldsSchema: ideaFieldsSchema,
+		bodySchema: ideaBodySchema,
+		merge: mergeIdea,
+		current,
+		initial: refused
 			? unsentIdea(refused, idea)
-			: (seen ?? { ...NO_TAGS, title: '', notes: '' }),
-		before: seen,
-		resolves: refused?.id,
+			: (current ?? { ...NO_TAGS, title: '', notes: '' }),
+		refused,
+		store: (fields, how) => saveIdea(runtime, fields, idea, how),
 	});
-	const { run, isBusy, error } = useAttempt();
-	const [wasTried, setWasTried] = useState(false);
-	const { fields, before, wasMerged } = followIdea(draft.value, idea);
-	const issues = ideaBodySchema.safeParse(fields).error?.issues ?? [];
-	const how = { draftKey, resolves: refused?.id };
-
-	function finish(task: () => Promise<unknown>, onDone: () => void): void {
-		void run(() => draft.save(task).then(onDone));
-	}
-
 	return {
+		...form,
 		idea,
-		fields,
-		wasMerged,
-		wasDeleted: !idea && (before !== null || refused?.refusal?.code === 'deleted'),
-		errors: wasTried
-			? Object.fromEntries(issues.map(({ path, message }) => [path[0], message]))
-			: {},
-		saveError: error,
-		isRestored: draft.isRestored,
-		isSaving: isBusy,
-		change: (next) =>
-			draft.setValue((stored) => {
-				const now = followIdea(stored, idea);
-				return { ...now, fields: { ...now.fields, ...next } };
-			}),
-		discard: draft.discard,
-		save(onSaved) {
-			setWasTried(true);
-			if (issues.length === 0) finish(() => saveIdea(runtime, fields, idea, how), onSaved);
-		},
 		remove(onRemoved) {
-			if (idea) finish(() => deleteIdea(runtime, idea, how), onRemoved);
+			const how = { draftKey, resolves: refused?.id };
+			if (idea) form.finish(() => deleteIdea(runtime, idea, how), onRemoved);
 		},
 	};
 }

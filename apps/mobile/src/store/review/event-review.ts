@@ -12,22 +12,13 @@ import {
 	type EventEdit,
 } from '@/store/events/event-writes';
 import { deleteEvent, saveEvent } from '@/store/events/save-event';
-import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 import { clockTime, fullDay } from '@/utils/day-labels';
 import { organiserLabel, zoneLabel } from '@/utils/event-labels';
 import { dotted } from '@/utils/wording';
 
-import {
-	changesBetween,
-	crossingOf,
-	DELETE_ANYWAY,
-	SAVE_BOTH,
-	type Crossing,
-	type Outline,
-} from './outline';
-
-const SAVE_ANEW = { label: 'Save as a new date', doneMessage: 'Saved as a new date' };
+import { jointCrossing } from './joint-review';
+import type { Crossing, Outline } from './outline';
 
 /** A refused edit, merged with the event as it is now, if that is still there. */
 export function unsentFields(write: Write<EventEdit>, current?: EventFields): EventFields {
@@ -53,43 +44,24 @@ function outlineOf(state: RootState, id: string, fields: EventFields): Outline {
 	return { text: wordsOf(fields), photos: [], details };
 }
 
-function editCrossing(state: RootState, write: Write<EventEdit>): Crossing | undefined {
-	const { id, circleId } = write.payload.event;
-	if (circleId !== selectCouple(state).openCircleId) return undefined;
+export function eventCrossing(state: RootState, write: StoredWrite): Crossing | undefined {
+	const edit = eventPut.read(write);
+	const id = edit?.payload.event.id ?? eventDelete.read(write)?.payload.id;
+	if (!id) return undefined;
 	const shown = selectEvents(state).get(id);
 	const current = shown && eventView(shown);
-	const fields = unsentFields(write, current);
-	const run = (runtime: Runtime): Promise<string> =>
-		saveEvent(runtime, fields, current, { resolves: write.id });
-	if (!current)
-		return write.refusal?.code === 'deleted' ? { resend: { ...SAVE_ANEW, run } } : undefined;
-
-	const before = beforeOf(write.payload, write);
-	const canResend = write.refusal?.code === 'stale' && eventBodySchema.safeParse(fields).success;
-	return {
-		...crossingOf(
-			before && outlineOf(state, id, before),
-			outlineOf(state, id, current),
-			outlineOf(state, id, fields),
-		),
-		resend: canResend ? { ...SAVE_BOTH, run } : undefined,
-	};
-}
-
-function deletionCrossing(state: RootState, write: Write<{ id: string }>): Crossing | undefined {
-	const shown = selectEvents(state).get(write.payload.id);
-	if (!shown || write.refusal?.code !== 'stale') return undefined;
-	const [before, theirs] = [beforeOf({}, write), outlineOf(state, shown.id, shown)];
-	const run = (runtime: Runtime): Promise<string> =>
-		deleteEvent(runtime, eventView(shown), { resolves: write.id });
-	return {
-		changes: changesBetween(before && outlineOf(state, shown.id, before), theirs),
-		result: { ...theirs, details: [] },
-		resend: { ...DELETE_ANYWAY, run },
-	};
-}
-
-export function eventCrossing(state: RootState, stored: StoredWrite): Crossing | undefined {
-	const [edit, deletion] = [eventPut.read(stored), eventDelete.read(stored)];
-	return (edit && editCrossing(state, edit)) ?? (deletion && deletionCrossing(state, deletion));
+	return jointCrossing(state, {
+		noun: 'date',
+		write,
+		current,
+		before: beforeOf(edit?.payload ?? {}, write),
+		edit: edit && {
+			circleId: edit.payload.event.circleId,
+			fields: unsentFields(edit, current),
+		},
+		bodySchema: eventBodySchema,
+		outlineOf: (fields) => outlineOf(state, id, fields),
+		save: saveEvent,
+		remove: deleteEvent,
+	});
 }
