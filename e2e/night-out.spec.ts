@@ -113,7 +113,7 @@ test('two people in two zones go from a spin to an idea, a surprise, the day its
 		await expect(a.page.getByRole('tab', { name: 'Dates, 1 waiting' })).toBeVisible();
 		await openTab(a.page, 'Timeline');
 		await a.page.getByTestId('occasion-today').click();
-		await expect(a.page.getByTestId('look-back')).toContainText('Your year in 1 photo');
+		await expect(a.page.getByTestId('look-back')).toContainText('Your year in a photo');
 		await expect(shown(a.page, LETTER)).toHaveCount(0);
 		await shots(a.page, 'night-3-anniversary');
 		await button(a.page, /^A letter from Sam.*Still sealed$/).click();

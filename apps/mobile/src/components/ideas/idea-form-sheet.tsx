@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useIdeaForm } from '@/hooks/ideas/use-idea-form';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -78,18 +79,16 @@ export function IdeaFormSheet({ id, refused, onSaved, onClose }: Props): ReactNo
 				onChangeText={(notes) => change({ notes })}
 				className="font-writing"
 			/>
-			<View>
-				{TAG_NAMES.map((name) => (
-					<View
-						key={name}
-						role="group"
-						aria-label={TAG_QUESTIONS[name]}
-						className="flex-row flex-wrap gap-x-2"
-					>
+			{TAG_NAMES.map((name) => (
+				<View key={name} role="group" aria-label={TAG_QUESTIONS[name]} className="-mb-2">
+					<Text variant="label" className="px-1">
+						{TAG_QUESTIONS[name]}
+					</Text>
+					<View className="flex-row flex-wrap gap-x-2">
 						<TagChips name={name} tags={fields} onChange={change} />
 					</View>
-				))}
-			</View>
+				</View>
+			))}
 			{wasDeleted ? (
 				<MergeNotice
 					message="This idea was deleted in the meantime. Your changes are still here."
@@ -99,7 +98,7 @@ export function IdeaFormSheet({ id, refused, onSaved, onClose }: Props): ReactNo
 				form.wasMerged && <MergeNotice />
 			)}
 			<InlineError message={form.saveError} />
-			<View className="gap-1">
+			<View className="gap-1 pt-2">
 				<Button
 					label={wasDeleted ? 'Save as a new idea' : 'Save'}
 					isBusy={form.isSaving}

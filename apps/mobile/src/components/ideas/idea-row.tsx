@@ -46,7 +46,7 @@ export function IdeaFacts({ idea }: Props): ReactNode {
 			{adder && (
 				<NameTag
 					person={adder}
-					label={`${adder.isMe ? 'Your' : `${shortName(adder.name)}’s`} idea`}
+					label={`Added by ${adder.isMe ? 'you' : shortName(adder.name)}`}
 				/>
 			)}
 			<Text variant="caption" className="shrink">

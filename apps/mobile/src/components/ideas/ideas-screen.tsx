@@ -19,6 +19,7 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { PairGate } from '@/components/layout/pair-gate';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { Segmented } from '@/components/ui/segmented';
 import { NothingHere } from '@/components/ui/states';
@@ -119,7 +120,7 @@ export function IdeasScreen({ planId = '', ideaId, unsent }: Props): ReactNode {
 		<InnerPage
 			isScrolling={false}
 			barTitle="Ideas"
-			actions={canWrite && <Button size="sm" variant="secondary" icon={Plus} {...add} />}
+			actions={canWrite && <IconButton icon={Plus} {...add} />}
 			footer={
 				canWrite &&
 				ideas.length > 0 && <Button icon={Shuffle} label="Draw one" onPress={draw} />
@@ -139,21 +140,23 @@ export function IdeasScreen({ planId = '', ideaId, unsent }: Props): ReactNode {
 						/>
 					)}
 				</View>
-				<ScrollView
-					horizontal
-					showsHorizontalScrollIndicator={false}
-					className="shrink-0 grow-0"
-					contentContainerClassName="gap-2 px-4 py-2"
-				>
-					{TAG_NAMES.map((name) => (
-						<TagChips
-							key={name}
-							name={name}
-							tags={filter}
-							onChange={(change) => setFilter({ ...filter, ...change })}
-						/>
-					))}
-				</ScrollView>
+				{all.length > 0 && (
+					<ScrollView
+						horizontal
+						showsHorizontalScrollIndicator={false}
+						className="shrink-0 grow-0"
+						contentContainerClassName="gap-2 px-4 py-2"
+					>
+						{TAG_NAMES.map((name) => (
+							<TagChips
+								key={name}
+								name={name}
+								tags={filter}
+								onChange={(change) => setFilter({ ...filter, ...change })}
+							/>
+						))}
+					</ScrollView>
+				)}
 				<FlashList
 					// Each filter starts at its top.
 					key={[list, ...Object.values(filter)].join()}

@@ -25,7 +25,9 @@ export function YearInPhotos({ photos }: { readonly photos: readonly DayPhoto[] 
 	);
 	const inTop = count > 3 ? Math.floor(count / 2) : count;
 	return (
-		<TitledGroup title={`Your year in ${counted(photos.length, 'photo')}`}>
+		<TitledGroup
+			title={`Your year in ${photos.length === 1 ? 'a photo' : counted(photos.length, 'photo')}`}
+		>
 			<View className="gap-0.5 overflow-hidden rounded-3xl">
 				{[places.slice(0, inTop), places.slice(inTop)]
 					.filter((row) => row.length > 0)

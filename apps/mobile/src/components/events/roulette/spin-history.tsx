@@ -57,20 +57,15 @@ export function SpinHistory({ hiddenAt }: { readonly hiddenAt?: string }): React
 	const [count, setCount] = useState(SHOWN_A_STEP);
 	const spins = useAppSelector(selectSpinHistory).filter(({ spunAt }) => spunAt !== hiddenAt);
 	const shown = spins.slice(0, count);
+	if (shown.length === 0) return null;
 
 	return (
 		<TitledGroup title="Whose turn it has been">
-			{shown.length > 0 ? (
-				<RowGroup>
-					{shown.map((spin) => (
-						<SpinRow key={spin.id} spin={spin} />
-					))}
-				</RowGroup>
-			) : (
-				<Text variant="caption" className="px-1">
-					Every spin is kept here.
-				</Text>
-			)}
+			<RowGroup>
+				{shown.map((spin) => (
+					<SpinRow key={spin.id} spin={spin} />
+				))}
+			</RowGroup>
 			{spins.length > count && (
 				<Button
 					variant="ghost"
