@@ -1,5 +1,5 @@
 import { edit } from '@journal/server/test/events';
-import { lettersOf } from '@journal/server/test/letters';
+import { atStartOf, lettersOf, writeLetter } from '@journal/server/test/letters';
 
 import { expect, review, test } from './support';
 import { addEvent } from './support/dates';
@@ -58,7 +58,7 @@ test('a surprise and a letter wait unseen, and arrive as envelopes on their days
 		await button(page, 'Seal').click();
 	}
 	await chooseDay(10);
-	await expect(shown(page, 'That time has passed.')).toBeVisible();
+	await expect(shown(page, 'That time has passed')).toBeVisible();
 	await expect(field).toHaveValue(LETTER);
 	await chooseDay(20);
 	await expect(shown(page, 'Pending')).toBeVisible();
@@ -105,4 +105,49 @@ test('a surprise and a letter wait unseen, and arrive as envelopes on their days
 	await button(b.page, /^A letter from Alex/).click();
 	await button(b.page, 'Open the envelope').click();
 	await expect(shown(b.page, 'kettle')).toBeVisible();
+});
+
+test('the author is told what a far zone, no connection and a deleted plan do to a letter', async ({
+	server,
+	newAccount,
+	onPhone,
+}) => {
+	test.slow();
+	const now = '2027-03-10T22:00:00Z';
+	server.setTime(now);
+	const pair = await server.pair(await newAccount('Alex'), await newAccount('Sam'));
+	await pair.b.call('updateMe', { body: { timeZone: 'Pacific/Auckland' } });
+	const a = await onPhone(pair.a, { timezoneId: 'Europe/London' });
+	await a.context.clock.setSystemTime(now);
+	const { page } = a;
+
+	// Tomorrow morning in London is two hours ago in Auckland.
+	await a.open('/letters');
+	await button(page, 'Write a letter').click();
+	await page.getByRole('textbox', { name: 'Your letter' }).fill(LETTER);
+	await button(page, 'Seal').click();
+	await expect(shown(page, 'has already come for Sam, so it has opened')).toBeVisible();
+
+	const plan = await addEvent(a.api, { title: 'An evening out', date: '2027-03-13' });
+	await writeLetter(a.api, { ...atStartOf(plan), text: SURPRISE });
+	await button(page, /^Your surprise/).click();
+	await a.context.setOffline(true);
+	await button(page, 'Edit surprise').click();
+	await page.getByRole('textbox', { name: 'Your surprise' }).fill('Make it eight.');
+	await expect(shown(page, 'Unless you reconnect first')).toBeVisible();
+	await review(page, 'letter-9-offline');
+	await button(page, 'Seal').click();
+	await expect(shown(page, 'Saved here, but not sent yet')).toBeVisible();
+
+	await pair.b.call('deleteEvent', { params: plan });
+	await a.context.setOffline(false);
+	await expect(shown(page, 'won’t open unless you say so')).toBeVisible();
+	await review(page, 'letter-10-on-hold');
+	server.setTime('2027-03-14T12:00:00Z');
+	await server.jobs.drain();
+	expect(await lettersOf(pair.b)).toHaveLength(1);
+	await a.context.clock.setSystemTime('2027-03-14T12:00:00Z');
+	await a.open('/letters');
+	await button(page, 'Open it now').click();
+	await expect.poll(async () => (await lettersOf(pair.b))[0].text).toBe('Make it eight.');
 });

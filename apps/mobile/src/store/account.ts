@@ -8,7 +8,7 @@ import type { AccountContext } from './engine/account-context';
 import { recordsOf, type Credentials } from './engine/account-id';
 import { SIGNED_OUT, toAppError, toOnlineOnlyError, type AppError } from './engine/app-error';
 import { createCall, type Call, type RequestParts, type UncheckedCall } from './engine/call';
-import { createCopy } from './engine/copy/copy';
+import { createCopy, type Copy } from './engine/copy/copy';
 import { copyChanged, EMPTY_COPY } from './engine/copy/copy-slice';
 import { AFTER_WRITE_MS, GATHER_MS, selectGatherMs } from './engine/copy/sync-delay';
 import { waitForCopy } from './engine/copy/wait-for-copy';
@@ -48,6 +48,7 @@ export interface Account {
 	readonly retryMany: Queue['retry'];
 	/** Resolves once the copy has caught up with the server, or failed to. */
 	sync(): Promise<void>;
+	readonly hasHeardOf: Copy['hasHeardOf'];
 	/** The person has seen what was put back after a restore. */
 	markReportSeen(): Promise<void>;
 	setPreference(name: string, value: unknown): Promise<void>;
@@ -189,6 +190,7 @@ export function createAccount(
 		keys,
 		photos,
 		sync: copy.sync,
+		hasHeardOf: copy.hasHeardOf,
 		markReportSeen: copy.markReportSeen,
 		clearCopy,
 		wake,

@@ -13,3 +13,9 @@ export function momentLabel({ opensOn, opensAt }: Moment, today: string, zone: s
 	const time = local ? clockTime(local.time) : 'in the morning';
 	return `${formatDay(dayKey, 'EEE')} ${shortDay(dayKey, today)}, ${time}`;
 }
+
+/** `letter` is the server's, which opens on time whatever waits on this device. */
+export function offlineWarning(letter: Letter, today: string, zone: string): string {
+	const when = momentLabel(letter, today, zone);
+	return `You’re offline. Unless you reconnect first, your ${letterNoun(letter)} still opens as it was, on ${when}.`;
+}

@@ -6,13 +6,16 @@ import { selectCircleEvents, selectIsSpinHidden } from '@/store/events/event-sel
 import { spinSeen } from '@/store/events/event-writes';
 import { planAgain } from '@/store/events/plan-again';
 import { saveEvent } from '@/store/events/save-event';
-import { planForSlot } from '@/store/events/spin-first';
+import { planForSlot, planInSlot } from '@/store/events/spin-first';
 import { selectCircleIdeas, selectPlansOfIdea } from '@/store/ideas/idea-selectors';
-import { deleteIdea, saveIdea } from '@/store/ideas/save-idea';
+import { deleteIdea, keepSuggestion, saveIdea } from '@/store/ideas/save-idea';
+import { letterSeen } from '@/store/letters/letter-writes';
 import { selectRefused } from '@/store/review/refused';
 import { search, selectSharedSearchables } from '@/store/search/search';
 
 import { between, edit, plan, spin } from '../../../server/src/test/events';
+import { unzipped } from '../../../server/src/test/every-read';
+import { atStartOf, writeLetter } from '../../../server/src/test/letters';
 import { useServer } from '../../../server/src/test/use-server';
 import { exportOf } from '../device/export-of';
 import { deviceOf, reconnect, stateOf } from '../device/paired-devices';
@@ -104,6 +107,91 @@ test('an idea knows its plans by id or by title, and a plan made again is one of
 	]);
 	await phone.settle();
 	expect(await spin(a, { id })).toMatchObject({ time: '10:00', spin: { spunBy: a.id } });
+});
+
+test('an idea that was a surprise is done once its envelope is open, and no sooner', async () => {
+	const { a, b } = await server.pair();
+	const [past, coming] = [await plan(a, { date: '2027-03-01' }), await plan(a)];
+	const text = 'Fly a kite\n\nOn the hill';
+	const { id } = await writeLetter(a, { ...atStartOf(past), text });
+	await writeLetter(a, { ...atStartOf(coming), text });
+	const [mine, theirs] = [await deviceOf(server, a), await deviceOf(server, b)];
+	const plansOn = (phone: TestDevice) =>
+		selectPlansOfIdea(stateOf(phone))({ ...KITE, id: 'kite' });
+	expect([plansOn(mine), plansOn(theirs)]).toMatchObject([[{ id: past.id }], []]);
+	await theirs.runtime.account().enqueue(letterSeen, { id });
+	expect(plansOn(theirs)).toMatchObject([{ id: past.id }]);
+});
+
+test('two who tap Again or Add to ours while apart add one of each, also after a deletion', async () => {
+	const { a, b } = await server.pair();
+	await plan(a, { date: '2027-03-01' });
+	const [past] = await between(a, '2027-03-01', '2027-03-01');
+	const phones = [await deviceOf(server, a), await deviceOf(server, b)];
+	for (let round = 0; round < 2; round++) {
+		for (const phone of phones) {
+			phone.setOnline(false);
+			await planAgain(phone.runtime, past!, '2027-03-27');
+			await keepSuggestion(phone.runtime, KITE);
+		}
+		for (const phone of phones) await reconnect(phone);
+		const plans = await between(a, '2027-03-27', '2027-03-27');
+		const { items: ideas } = await a.call('listIdeas');
+		const refused = phones.flatMap((phone) => selectRefused(stateOf(phone)));
+		expect([plans.length, ideas.length, refused]).toEqual([1, 1, []]);
+		await a.call('deleteEvent', { params: plans[0]! });
+		await a.call('deleteIdea', { params: ideas[0]! });
+		for (const phone of phones) await phone.settle(5000);
+	}
+});
+
+test('a plan made again and edited offline still holds its first writer’s words as theirs', async () => {
+	const { a, b, circleId } = await server.pair();
+	await plan(a, { date: '2027-03-01', notes: 'Hers' });
+	const [past] = await between(a, '2027-03-01', '2027-03-01');
+	const phone = await deviceOf(server, b);
+	phone.setOnline(false);
+	const id = await planAgain(phone.runtime, past!, '2027-03-27');
+	const seen = selectCircleEvents(stateOf(phone)).find((one) => one.id === id)!;
+	await saveEvent(phone.runtime, { ...seen, notes: 'Hers\nHis' }, seen);
+	await reconnect(phone);
+	await a.call('deleteMe');
+	const query = { circleId, from: '2027-03-01', to: '2027-03-31' };
+	expect((await b.call('listEvents', { query })).items).toMatchObject([
+		{ title: 'A date', notes: 'His' },
+	]);
+});
+
+test('a spin for some days is for the plan that they have, and first for one with no organiser', async () => {
+	const { a } = await server.pair();
+	await plan(a, { date: '2027-03-13', organiserId: a.id });
+	await plan(a, { date: '2027-03-13', kind: 'anniversary' });
+	const waiting = await plan(a, { date: '2027-03-14' });
+	const events = selectCircleEvents(stateOf(await deviceOf(server, a)));
+	expect(planInSlot(events, WEEKEND, '2027-03-10', 'UTC')?.id).toBe(waiting.id);
+	expect(
+		planInSlot(events, { key: '', days: ['2027-03-15'] }, '2027-03-10', 'UTC'),
+	).toBeUndefined();
+});
+
+test('the pages of an export do not name an organiser before the spin is watched', async () => {
+	const { a, b } = await server.pair();
+	const params = await spin(a, await plan(a));
+	const phone = await deviceOf(server, b);
+	async function namesSomeone() {
+		const exports = [
+			(await exportOf(phone)).texts,
+			unzipped((await b.send('exportMe')).rawPayload),
+		];
+		const pages = exports.flatMap((files) => [files['events.md'], files['roulette.md']]);
+		return pages.map(
+			(page) => !page.includes('yet to watch') && /organised by|Dinner · /.test(page),
+		);
+	}
+	expect(await namesSomeone()).toEqual([false, false, false, false]);
+	await b.call('markSpinSeen', { params });
+	await phone.settle(5000);
+	expect(await namesSomeone()).toEqual([true, true, true, true]);
 });
 
 test('two who spin first for one weekend get one plan and one spin', async () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { toAppError } from '@/store/engine/app-error';
 import { selectEvents } from '@/store/events/event-selectors';
+import { deliveryOf, selectLettersChangedOffline } from '@/store/letters/delivery';
 import { saveLetterDraft, startOfEdit, startOfNew } from '@/store/letters/letter-draft';
 import { selectCircleLetters, selectNewLetters } from '@/store/letters/letter-selectors';
 import { letterSeen } from '@/store/letters/letter-writes';
@@ -51,7 +52,7 @@ test('a letter that is empty, too long or set in the past is refused with its re
 	expect(reasons).toEqual([
 		'A letter can’t be empty.',
 		'A letter is too long. Keep it to 10,000 characters.',
-		'That time has passed. Choose a later day.',
+		'That time has passed where you are. Choose a later day.',
 	]);
 	expect(queueOf(mine)).toEqual([]);
 });
@@ -74,6 +75,33 @@ test('written offline and sent too late, it opens on arrival, and search waits f
 	await theirs.runtime.account().enqueue(letterSeen, { id });
 	expect(selectSharedSearchables(stateOf(theirs))).toMatchObject([{ kind: 'letter', id }]);
 	expect((await exportOf(theirs)).texts['letters.md']).toContain('Meet me by the canal');
+});
+
+test('its author is told when tomorrow morning has already come for the partner', async () => {
+	const { b, mine, seal, at } = await setUp();
+	await b.call('updateMe', { body: { timeZone: 'Pacific/Auckland' } });
+	await at('2027-03-19T22:00:00Z');
+	const deliveries = [];
+	for (const day of ['2027-03-20', '2027-03-21']) {
+		const delivery = deliveryOf(mine.runtime, await seal('Sample', day));
+		await mine.settle();
+		deliveries.push(await delivery);
+	}
+	expect(deliveries).toEqual(['opened', 'sealed']);
+});
+
+test('a letter that is deleted offline is known to be still on its way', async () => {
+	const { mine, seal } = await setUp();
+	const id = await seal('Sample');
+	await settle(mine);
+	mine.setOnline(false);
+	await seal('The server never had this one');
+	await deleteLetter(mine.runtime, lettersOn(mine).filter((one) => one.id === id)[0]);
+	await mine.settle();
+	expect(selectLettersChangedOffline(stateOf(mine))).toMatchObject([{ id }]);
+	expect(await deliveryOf(mine.runtime, id)).toBe('unsent');
+	await settle(mine);
+	expect(selectLettersChangedOffline(stateOf(mine))).toEqual([]);
 });
 
 test('two devices of its author change it, and both changes are kept', async () => {

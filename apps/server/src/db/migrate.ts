@@ -27,6 +27,7 @@ import { ideas } from './migrations/0021-ideas';
 import { yearlySpins } from './migrations/0022-yearly-spins';
 import { noticeRuns } from './migrations/0023-notice-runs';
 import { puttingBack } from './migrations/0025-putting-back';
+import { organiserYears } from './migrations/0028-organiser-years';
 import type { Step } from './migrations/step';
 
 /** Released steps never change. Add a new one at the end. */
@@ -55,6 +56,7 @@ const STEPS: Readonly<Record<string, Step>> = {
 	'0022-yearly-spins': yearlySpins,
 	'0023-notice-runs': noticeRuns,
 	'0025-putting-back': puttingBack,
+	'0028-organiser-years': organiserYears,
 };
 
 /** Up to and including `lastStep`, if one is named. */

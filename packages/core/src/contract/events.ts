@@ -47,6 +47,8 @@ export const eventBodySchema = circleScope
 		isStart: z.boolean('isStart is true or false.').optional(),
 		/** The idea that it was made from. Left out, it stays. */
 		ideaId: ideaIdField.optional(),
+		/** The plan that it repeats. Words taken unchanged from that, or from its idea, stay their writer's. */
+		copyOf: idField.optional(),
 		baseVersion: versionField.nullish(),
 		writeId: writeIdField.optional(),
 		/** After a restore: the lost record's, which says who wrote each line and who chose the organiser. */
@@ -99,6 +101,8 @@ export const eventSchema = z.object({
 	organiserId: z.string().nullable(),
 	/** Who last set or cleared the organiser by hand. Null when nobody has since the spin. */
 	organiserChangedBy: z.string().nullable(),
+	/** Of a yearly plan: the one year that its organiser is for. */
+	organiserYear: z.int().optional(),
 	notes: z.string(),
 	isStart: z.boolean(),
 	ideaId: z.string().optional(),

@@ -37,7 +37,7 @@ export const letterBodySchema = circleScope
 		eventId: idField.nullish(),
 		/** The moment is the event's start as the author saw it, so a later start postpones it at once. */
 		isAtStart: z.boolean('isAtStart is true or false.').optional(),
-		/** Left out, it is true for a letter whose event is a plan. */
+		/** It does not open once its event is deleted. Left out, it is true if the event is a plan. */
 		isSurprise: z.boolean('isSurprise is true or false.').optional(),
 		/** When a queued letter was written on the device. It becomes a new letter's createdAt. */
 		writtenAt: instantField.optional(),

@@ -81,7 +81,15 @@ export function letterItem(letter: Letter, reader: ExportReader): ExportItem {
 	]);
 }
 
-export function eventItem(event: CoupleEvent, reader: ExportReader): ExportItem {
+/** The pages to read do not give away a spin that waits to be watched. The JSON is whole. */
+const UNWATCHED = 'a spin that you have yet to watch';
+
+export function eventItem(
+	event: CoupleEvent,
+	reader: ExportReader,
+	isSpinHidden = false,
+): ExportItem {
+	const organised = event.organiserId && `organised by ${reader.nameOf(event.organiserId)}`;
 	return exportItem(event, [
 		`## ${event.date} · ${markdownLine(event.title)}`,
 		detailLine(
@@ -89,14 +97,15 @@ export function eventItem(event: CoupleEvent, reader: ExportReader): ExportItem 
 			event.time && `${event.time} in ${event.timeZone}`,
 			event.recursYearly && 'every year',
 			event.isStart && 'our start',
-			event.organiserId && `organised by ${reader.nameOf(event.organiserId)}`,
+			isSpinHidden ? UNWATCHED : organised,
 		),
 		markdownText(event.notes),
 	]);
 }
 
-export function spinItem(spin: SpinRecord, reader: ExportReader): ExportItem {
-	const line = detailLine(reader.dayOf(spin.spunAt), spin.title, reader.nameOf(spin.organiserId));
+export function spinItem(spin: SpinRecord, reader: ExportReader, isHidden: boolean): ExportItem {
+	const result = isHidden ? UNWATCHED : reader.nameOf(spin.organiserId);
+	const line = detailLine(reader.dayOf(spin.spunAt), spin.title, result);
 	return exportItem(spin, [`- ${line}`]);
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../contract/ideas';
 import { SUGGESTIONS } from '../ideas';
 
-import { dayAgain, nextWeeksFriday, thisWeekend } from './events';
+import { dayAgain, nextWeek, thisWeekend } from './events';
 import { drawIdea, fitsFilter, NO_TAGS } from './ideas';
 
 test('there are 100 different suggestions, each of which could be saved', () => {
@@ -41,7 +41,7 @@ test('a draw gives what was never planned first, and every idea before any comes
 test('this weekend, next week and next month', () => {
 	for (const today of ['2027-01-04', '2027-01-10']) {
 		expect(thisWeekend(today)).toEqual(['2027-01-09', '2027-01-10']);
-		expect(nextWeeksFriday(today)).toBe('2027-01-15');
+		expect(nextWeek(today)[0]).toBe('2027-01-15');
 		expect(dayAgain('2026-10-15', 'week', today)).toBe('2027-01-14');
 	}
 	expect(dayAgain('2026-12-31', 'month', '2027-01-31')).toBe('2027-02-28');

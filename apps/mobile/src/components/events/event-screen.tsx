@@ -33,6 +33,7 @@ import { NothingHere } from '@/components/ui/states';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
+import { useOfflineWarning } from '@/hooks/letters/use-offline-warning';
 import { useRefusedWrite } from '@/hooks/outbox/use-outbox';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -119,6 +120,7 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 	const [isEditing, setIsEditing] = useState(false);
 	const runtime = useRuntime();
 	const deleting = useAttempt();
+	const warning = useOfflineWarning(id);
 	const confirm = useConfirm();
 	const goBack = useGoBack();
 	const canWrite = openCircleId !== null && !isReadOnly;
@@ -127,7 +129,13 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 	async function askToDelete(): Promise<void> {
 		const isSure = await confirm({
 			title: 'Delete this date?',
-			message: `It goes for both of you.${event?.spin ? ' Its spin stays in the history.' : ''}`,
+			message: [
+				'It goes for both of you.',
+				event?.spin && 'Its spin stays in the history.',
+				warning,
+			]
+				.filter(Boolean)
+				.join(' '),
 			confirmLabel: 'Delete',
 			isDestructive: true,
 		});

@@ -1,4 +1,5 @@
-import type { EventKind } from '@journal/core';
+import { isSame, whenOf, type EventKind } from '@journal/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
@@ -13,6 +14,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useIsSpinHidden } from '@/hooks/events/use-event';
 import { useEventForm, type EventForm, type FormSource } from '@/hooks/events/use-event-form';
+import { useOfflineWarning } from '@/hooks/letters/use-offline-warning';
 import { haptics } from '@/services/haptics';
 import { isBlankPlan } from '@/store/events/spin-first';
 
@@ -37,6 +39,8 @@ export function EventSheet({ onSaved, onClose, ...source }: Props): ReactNode {
 	const form = useEventForm(source);
 	const { fields, errors, change } = form;
 	const isSpinHidden = useIsSpinHidden(source.event?.id ?? '');
+	const warning = useOfflineWarning(source.event?.id);
+	const isMoved = source.event && !isSame(whenOf(source.event), whenOf(fields));
 	const isAnniversary = fields.kind === 'anniversary';
 
 	function changeKind(kind: EventKind): void {
@@ -75,6 +79,7 @@ export function EventSheet({ onSaved, onClose, ...source }: Props): ReactNode {
 				className="font-writing"
 			/>
 			<WhenFields fields={fields} onChange={change} />
+			{warning && isMoved && <Banner icon={CloudOff} message={warning} />}
 			<KindFields
 				fields={fields}
 				onChange={change}

@@ -13,7 +13,9 @@ import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent, useIsSpinHidden } from '@/hooks/events/use-event';
 import { eventDraftKey } from '@/hooks/events/use-event-form';
 import { useSurprise } from '@/hooks/letters/use-surprise';
+import { useAppSelector } from '@/hooks/use-runtime';
 import { isBlankPlan } from '@/store/events/spin-first';
+import { selectCircleLetters } from '@/store/letters/letter-selectors';
 
 interface Props {
 	readonly plan: Occurrence;
@@ -73,9 +75,11 @@ export function OrganiserSteps({ plan, onLeave }: Props): ReactNode {
 /** On the page of a plan that is mine to organise, for as long as it says nothing. */
 export function BlankPlanCard({ plan }: Pick<Props, 'plan'>): ReactNode {
 	const { me } = useCouple();
-	const { letter } = useSurprise(plan);
+	const hasSurprise = useAppSelector(selectCircleLetters).some(
+		({ eventId }) => eventId === plan.id,
+	);
 	const isHidden = useIsSpinHidden(plan.id);
-	if (!isBlankPlan(plan) || plan.organiserId !== me.id || isHidden || letter) return null;
+	if (!isBlankPlan(plan) || plan.organiserId !== me.id || isHidden || hasSurprise) return null;
 	return (
 		<Card className="gap-3">
 			<View className="gap-1">

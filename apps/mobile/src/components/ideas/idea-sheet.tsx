@@ -25,7 +25,7 @@ import { wordsOf } from '@/store/events/event-writes';
 import { saveEvent } from '@/store/events/save-event';
 import { selectCircleIdeas } from '@/store/ideas/idea-selectors';
 import { ideaItem } from '@/store/ideas/idea-writes';
-import { saveIdea } from '@/store/ideas/save-idea';
+import { keepSuggestion } from '@/store/ideas/save-idea';
 
 interface Props {
 	readonly idea: AnyIdea;
@@ -79,7 +79,7 @@ function KeepSuggestion({ idea }: Pick<Props, 'idea'>): ReactNode {
 	const [runtime, toast] = [useRuntime(), useToast()];
 	const isKept = useAppSelector(selectCircleIdeas).some(({ title }) => title === idea.title);
 	const keep = (): Promise<void> =>
-		saveIdea(runtime, idea).then(haptics.tap, (error: unknown) =>
+		keepSuggestion(runtime, idea).then(haptics.tap, (error: unknown) =>
 			toast(toAppError(error).message),
 		);
 	return (

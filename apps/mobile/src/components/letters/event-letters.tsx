@@ -1,3 +1,4 @@
+import { startOfEvent } from '@journal/core';
 import Gift from 'lucide-react-native/icons/gift';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { Fragment, type ReactNode } from 'react';
@@ -14,8 +15,8 @@ import type { OccurrenceView } from '@/store/events/event-selectors';
 import { selectCircleLetters } from '@/store/letters/letter-selectors';
 
 const OFFERS = {
-	date_plan: { icon: Gift, title: 'Keep a surprise', detail: 'It opens when the plan starts' },
-	anniversary: { icon: MailPlus, title: 'Write a letter', detail: 'It opens that morning' },
+	date_plan: { icon: Gift, title: 'Keep a surprise' },
+	anniversary: { icon: MailPlus, title: 'Write a letter' },
 } as const;
 
 /** On an event's page: its letters, and the offer to write one. Only a plan's organiser is offered. */
@@ -32,6 +33,8 @@ export function EventLetters({ occurrence }: { readonly occurrence: OccurrenceVi
 	);
 	const isMine = isAnniversary || (!isUnwatched && (organiserId ?? me.id) === me.id);
 	const isOffered = isMine && surprise.canWrite && letters.every(({ openedAt }) => openedAt);
+	const isTimed = startOfEvent(occurrence, occursOn).opensAt !== null;
+	const detail = isTimed ? 'It opens when the plan starts' : 'It opens that morning';
 	if (letters.length === 0 && !isOffered) return null;
 	return (
 		<View className="gap-2">
@@ -43,7 +46,7 @@ export function EventLetters({ occurrence }: { readonly occurrence: OccurrenceVi
 			))}
 			{isOffered && (
 				<RowGroup>
-					<Row {...OFFERS[kind]} onPress={surprise.write} />
+					<Row {...OFFERS[kind]} detail={detail} onPress={surprise.write} />
 				</RowGroup>
 			)}
 		</View>

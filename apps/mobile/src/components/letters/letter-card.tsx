@@ -16,6 +16,7 @@ import { useCouple } from '@/hooks/circles/use-couple';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { selectOpenLetters, type ShownLetter } from '@/store/letters/letter-selectors';
+import { selectPlanChanges } from '@/store/letters/plan-changes';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
 
@@ -31,10 +32,17 @@ export function useLetterTitle(letter: ShownLetter): string {
 	return author?.isMe ? `Your ${noun}` : `A ${noun} from ${shortName(author?.name ?? '')}`;
 }
 
-function Opens({ letter }: Props): ReactNode {
+/** When a letter that waits will open, or why it will not. */
+export function useOpeningLabel(letter: ShownLetter): string {
 	const when = momentLabel(letter, useToday(), useTimeZone());
 	const isClosed = useCouple().openCircleId !== letter.circleId;
-	return <Text variant="caption">{isClosed ? 'It never opened' : `Opens ${when}`}</Text>;
+	const change = useAppSelector(selectPlanChanges).get(letter.id);
+	if (isClosed) return 'The circle closed first, so it never opened';
+	return letter.isSurprise && change?.kind === 'deleted' ? 'On hold' : `Opens ${when}`;
+}
+
+function Opens({ letter }: Props): ReactNode {
+	return <Text variant="caption">{useOpeningLabel(letter)}</Text>;
 }
 
 /** It shows no words of a letter that is still in its envelope, or that waits: the partner may be looking. */

@@ -1,5 +1,6 @@
-import { isBlank, letterTextField, LIMITS } from '@journal/core';
+import { isBlank, isSame, letterTextField, LIMITS } from '@journal/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -19,6 +20,7 @@ import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
 import { useLetterStart } from '@/hooks/letters/use-letter-start';
+import { useOfflineWarning } from '@/hooks/letters/use-offline-warning';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDraft } from '@/hooks/use-draft';
@@ -27,6 +29,7 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
+import { deliveryOf } from '@/store/letters/delivery';
 import {
 	currentContent,
 	letterDraftSchema,
@@ -35,7 +38,7 @@ import {
 	type LetterStart,
 } from '@/store/letters/letter-draft';
 import { selectLetters } from '@/store/letters/letter-selectors';
-import {} from '@/store/review/refused';
+import { contentOf } from '@/store/letters/save-letter';
 import { savePrivately } from '@/store/review/keep-private';
 import { letterNoun, momentLabel } from '@/utils/letter-labels';
 import { shortName } from '@/utils/names';
@@ -53,6 +56,7 @@ function Editor({ start }: { readonly start: LetterStart }): ReactNode {
 	const letter = useAppSelector((state) => selectLetters(state).get(edit?.id ?? ''));
 	const { event } = useEvent(eventId ?? '');
 	const { run, isBusy, error, clearError } = useAttempt();
+	const offlineWarning = useOfflineWarning(edit?.id);
 	const [isChoosingDay, setIsChoosingDay] = useState(false);
 
 	const waiting = letter?.openedAt === null ? letter : undefined;
@@ -64,10 +68,17 @@ function Editor({ start }: { readonly start: LetterStart }): ReactNode {
 
 	async function seal(): Promise<void> {
 		letterTextField.parse(text);
-		if (waiting && !draft.isChanged) return goBack();
-		await draft.save((value, draftKey) => saveLetterDraft(runtime, value, draftKey));
+		if (waiting && !draft.isChanged && isSame(content, contentOf(waiting))) return goBack();
+		const news = {
+			sealed: `Sealed until ${when}`,
+			opened: `That time has already come for ${name}, so it has opened`,
+			unsent: 'Saved here, but not sent yet',
+		};
+		await draft.save(async (value, draftKey) => {
+			const id = await saveLetterDraft(runtime, value, draftKey);
+			void deliveryOf(runtime, id).then((delivery) => toast(news[delivery]));
+		});
 		haptics.success();
-		toast(`Sealed until ${when}`);
 		goBack();
 	}
 
@@ -146,6 +157,7 @@ function Editor({ start }: { readonly start: LetterStart }): ReactNode {
 				</View>
 			)}
 			{warning && <Banner message={warning} />}
+			{offlineWarning && <Banner icon={CloudOff} message={offlineWarning} />}
 			<WritingInput
 				autoFocus
 				label={`Your ${letterNoun(content)}`}

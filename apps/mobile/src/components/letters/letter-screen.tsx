@@ -9,7 +9,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { openOccurrence } from '@/components/events/event-links';
 import { InnerPage } from '@/components/layout/inner-page';
-import { useLetterTitle } from '@/components/letters/letter-card';
+import { useLetterTitle, useOpeningLabel } from '@/components/letters/letter-card';
 import { MissingLetter } from '@/components/letters/missing-letter';
 import { PlanChangeNotice } from '@/components/letters/plan-change-notice';
 import { HeldNotice } from '@/components/outbox/held-notice';
@@ -25,19 +25,20 @@ import { WaveBanner } from '@/components/ui/wave-banner';
 import { useAuthor } from '@/hooks/circles/use-authors';
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useEvent } from '@/hooks/events/use-event';
+import { useOfflineWarning } from '@/hooks/letters/use-offline-warning';
 import { useOutbox } from '@/hooks/outbox/use-outbox';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useItemState } from '@/hooks/use-read-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import { useTimeZone, useToday } from '@/hooks/use-today';
+import { useTimeZone } from '@/hooks/use-today';
 import { LETTER_DRAFTS } from '@/store/letters/letter-draft';
 import { selectLetters, type ShownLetter } from '@/store/letters/letter-selectors';
 import { letterItem, letterSeen } from '@/store/letters/letter-writes';
 import { deleteLetter } from '@/store/letters/save-letter';
 import { formatDay, fullDay } from '@/utils/day-labels';
-import { letterNoun, momentLabel } from '@/utils/letter-labels';
+import { letterNoun } from '@/utils/letter-labels';
 
 interface Props {
 	readonly letter: ShownLetter;
@@ -75,7 +76,7 @@ function Paper({ letter }: Props): ReactNode {
 
 function WaitingPage({ letter }: Props): ReactNode {
 	const [runtime, confirm, goBack] = [useRuntime(), useConfirm(), useGoBack()];
-	const when = momentLabel(letter, useToday(), useTimeZone());
+	const warning = useOfflineWarning(letter.id);
 	const isClosed = useCouple().openCircleId !== letter.circleId;
 	const { run, error } = useAttempt();
 	const { id } = letter;
@@ -84,7 +85,7 @@ function WaitingPage({ letter }: Props): ReactNode {
 	async function remove(): Promise<void> {
 		const isSure = await confirm({
 			title: `Delete this ${noun}?`,
-			message: 'This can’t be undone.',
+			message: warning ?? 'This can’t be undone.',
 			confirmLabel: 'Delete',
 			isDestructive: true,
 		});
@@ -97,7 +98,7 @@ function WaitingPage({ letter }: Props): ReactNode {
 	return (
 		<InnerPage
 			title={useLetterTitle(letter)}
-			subtitle={isClosed ? 'The circle closed first, so it never opens.' : `Opens ${when}`}
+			subtitle={useOpeningLabel(letter)}
 			actions={
 				<>
 					<IconButton

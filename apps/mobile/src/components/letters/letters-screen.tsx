@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mail from 'lucide-react-native/icons/mail';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, type ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { PairGate } from '@/components/layout/pair-gate';
 import { LetterCard } from '@/components/letters/letter-card';
 import { writeLetter } from '@/components/letters/letter-links';
 import { PlanChangeNotice } from '@/components/letters/plan-change-notice';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { Row, RowGroup } from '@/components/ui/rows';
@@ -18,7 +20,9 @@ import { useCouple } from '@/hooks/circles/use-couple';
 import { useDraftKeys } from '@/hooks/use-draft';
 import { useReadState } from '@/hooks/use-read-state';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
+import { selectEvents } from '@/store/events/event-selectors';
+import { selectLettersChangedOffline } from '@/store/letters/delivery';
 import { LETTER_DRAFTS, letterDraftSchema } from '@/store/letters/letter-draft';
 import {
 	selectOpenLetters,
@@ -26,7 +30,8 @@ import {
 	type ShownLetter,
 } from '@/store/letters/letter-selectors';
 import { dayLabel } from '@/utils/day-labels';
-import { letterNoun } from '@/utils/letter-labels';
+import { letterNoun, offlineWarning } from '@/utils/letter-labels';
+import { dotted } from '@/utils/wording';
 
 function Drafts(): ReactNode {
 	const runtime = useRuntime();
@@ -57,13 +62,24 @@ function Drafts(): ReactNode {
 	);
 }
 
+/** A letter that was deleted offline is in no list, so this is the only sign that it may yet open. */
+function OfflineChanges(): ReactNode {
+	const [today, zone] = [useToday(), useTimeZone()];
+	return useAppSelector(selectLettersChangedOffline).map((letter) => (
+		<View key={letter.id} className="pb-3">
+			<Banner icon={CloudOff} message={offlineWarning(letter, today, zone)} />
+		</View>
+	));
+}
+
 function Item({ letter }: { readonly letter: ShownLetter }): ReactNode {
 	const today = useToday();
+	const event = useAppSelector((state) => selectEvents(state).get(letter.eventId ?? ''));
 	return (
 		<View className="gap-2">
 			<LetterCard
 				letter={letter}
-				caption={letter.openedAt ? dayLabel(letter.opensOn, today) : undefined}
+				caption={dotted(letter.openedAt && dayLabel(letter.opensOn, today), event?.title)}
 			/>
 			<PlanChangeNotice letter={letter} />
 		</View>
@@ -90,7 +106,12 @@ function Letters(): ReactNode {
 			items={letters}
 			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => <Item letter={item} />}
-			header={<Drafts />}
+			header={
+				<>
+					<OfflineChanges />
+					<Drafts />
+				</>
+			}
 			empty={
 				<ReadFallback read={read}>
 					<NothingHere

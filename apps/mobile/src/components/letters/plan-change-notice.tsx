@@ -24,28 +24,31 @@ export function PlanChangeNotice({ letter }: { readonly letter: ShownLetter }): 
 	const save = (content: Partial<LetterContent>) => () =>
 		void run(() => editLetter(runtime, letter, content));
 	const start = change.kind === 'earlier' ? change.start : undefined;
-	const hasStarted =
-		start && Date.parse(instantOfMoment(start, zone)) <= runtime.services.clock.now();
+	const isDue =
+		Date.parse(instantOfMoment(start ?? letter, zone)) <= runtime.services.clock.now();
+	const isOnHold = !start && letter.isSurprise;
+	const when = momentLabel(letter, today, zone);
 	const subject = letter.isSurprise ? 'plan' : 'anniversary';
 	const news = start ? `has moved to ${momentLabel(start, today, zone)}` : 'was deleted';
+	const fate = isOnHold ? 'won’t open unless you say so' : `still opens on ${when}`;
+	const keep = isOnHold ? (isDue ? 'Open it now' : 'Open it on its day anyway') : 'Keep its time';
 	return (
 		<View className="gap-3 rounded-3xl bg-default p-4">
 			<Text>
-				The {subject} {news}. Your {letterNoun(letter)} still opens{' '}
-				{momentLabel(letter, today, zone)}.
+				The {subject} {news}. Your {letterNoun(letter)} {fate}.
 			</Text>
 			<InlineError message={error} />
 			{start && (
 				<Button
 					size="sm"
-					label={hasStarted ? 'Open it now' : 'Move it too'}
+					label={isDue ? 'Open it now' : 'Move it too'}
 					onPress={save(start)}
 				/>
 			)}
 			<Button
 				size="sm"
 				variant={start ? 'ghost' : 'primary'}
-				label="Keep its time"
+				label={keep}
 				onPress={save({ eventId: null })}
 			/>
 		</View>

@@ -7,16 +7,22 @@ import {
 	type Spin,
 	type SpinRecord,
 } from '@journal/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useCouple } from '@/hooks/circles/use-couple';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
-import { selectEvents, selectSpins, selectSpinsToWatch } from '@/store/events/event-selectors';
+import {
+	eventView,
+	selectCircleEvents,
+	selectEvents,
+	selectSpins,
+	selectSpinsToWatch,
+} from '@/store/events/event-selectors';
 import { eventItem, spinSeen } from '@/store/events/event-writes';
-import { planForSlot, type Slot } from '@/store/events/spin-first';
+import { planForSlot, planInSlot, type Slot } from '@/store/events/spin-first';
 
 import { useEvent } from './use-event';
 
@@ -74,7 +80,13 @@ export function usePlanSpin({ eventId, spinId, slot }: SpinTarget): PlanSpin {
 	const [runtime, today, zone] = [useRuntime(), useToday(), useTimeZone()];
 	const { openCircleId } = useCouple();
 	const [found, setFound] = useState<{ id: string; isRepeat: boolean }>();
-	const id = eventId ?? found?.id ?? '';
+	const events = useAppSelector(selectCircleEvents);
+	const existing = useMemo(
+		() => slot && planInSlot(events, slot, today, zone),
+		[events, slot, today, zone],
+	);
+	// One that has been spun stays off the wheel until asked for, or choosing its days would play it.
+	const id = eventId ?? found?.id ?? (existing && !existing.spin ? existing.id : '');
 	const { event, error: readError } = useEvent(id);
 	const record = useAppSelector((state) => selectSpins(state).get(spinId ?? id));
 	const toWatch = useAppSelector(selectSpinsToWatch);
@@ -100,9 +112,11 @@ export function usePlanSpin({ eventId, spinId, slot }: SpinTarget): PlanSpin {
 
 	async function planToSpin(): Promise<string> {
 		if (!slot) return id;
-		const planId = await planForSlot(runtime, openCircleId ?? '', slot);
+		const planId =
+			id || (existing?.id ?? (await planForSlot(runtime, openCircleId ?? '', slot)));
 		const made = selectEvents(runtime.store.getState()).get(planId);
-		setFound({ id: planId, isRepeat: Boolean(made?.spin) });
+		const isRepeat = Boolean(made && nextOccurrence(eventView(made), today, zone)?.spin);
+		setFound({ id: planId, isRepeat });
 		return planId;
 	}
 

@@ -7,9 +7,10 @@ import { eventDelete, eventPut, spinPutBack, spinSeen } from './event-writes';
 
 export const eventHealer = jointHealer<CoupleEvent>({
 	fieldsOf,
-	// A spin can choose the very person who had been chosen by hand, or last year.
+	// A spin, or a choice for another year, can name the very person who was the organiser already.
 	hasLostMore: (held, served) =>
-		held.spin !== null && held.spin.spunAt !== served.spin?.spunAt && isBehind(served, held),
+		isBehind(served, held) &&
+		(held.spin?.spunAt !== served.spin?.spunAt || held.organiserYear !== served.organiserYear),
 	put: (event, how) =>
 		step(eventPut, { event, proof: event.proof }, { ...how, label: 'Plans and dates' }),
 	deletion: eventDelete,

@@ -28,6 +28,8 @@ const eventEditSchema = z.object({
 	event: eventSchema,
 	/** Where 0.1.0 kept the write's `before`. */
 	before: eventFieldsSchema.nullish(),
+	/** The plan that it repeats. */
+	copyOf: z.string().optional(),
 	/** Given only when it is put back after a restore. */
 	proof: z.string().optional(),
 });
@@ -58,6 +60,7 @@ function withEdit(event: CoupleEvent, before?: EventFields, shown?: CoupleEvent)
 		...event,
 		organiserId: organised.organiserId,
 		organiserChangedBy: organised.organiserChangedBy,
+		organiserYear: organised.organiserYear,
 		isStart: event.isStart === before?.isStart ? shown.isStart && event.isStart : event.isStart,
 		spin: organised.spin,
 	};
@@ -77,6 +80,7 @@ export const eventPut = defineWrite({
 			organiserId: event.organiserId === before?.organiserId ? undefined : event.organiserId,
 			isStart: event.isStart === before?.isStart ? undefined : event.isStart,
 			circleId: event.circleId,
+			copyOf: payload.copyOf,
 			proof: payload.proof,
 			...stamp,
 		};

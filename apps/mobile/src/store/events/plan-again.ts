@@ -1,5 +1,6 @@
 import { dayAgain, fieldsOf, ownDateOf, type AgainIn, type Occurrence } from '@journal/core';
 
+import { agreedId } from '@/store/circles/agreed-id';
 import type { Runtime } from '@/store/runtime';
 
 import { selectCircleEvents } from './event-selectors';
@@ -16,5 +17,6 @@ export async function planAgain(runtime: Runtime, past: Occurrence, date: string
 		(event) => event.kind === 'date_plan' && event.title === past.title && event.date === date,
 	);
 	const fields = { ...fieldsOf(past), date, recursYearly: false, organiserId: null };
-	return made?.id ?? saveEvent(runtime, fields);
+	const id = agreedId(runtime, 'event', `${date} ${past.title}`);
+	return made?.id ?? saveEvent(runtime, fields, undefined, { id, copyOf: past.id });
 }

@@ -1,9 +1,16 @@
-import { idToAsk, ROUTES, type CoupleEvent } from '@journal/core';
+import {
+	idToAsk,
+	nextOccurrence,
+	occurrencesBetween,
+	ROUTES,
+	type CoupleEvent,
+} from '@journal/core';
 
 import { toAppError } from '@/store/engine/app-error';
 import { whenItemSent } from '@/store/engine/outbox/when-sent';
 import type { Runtime } from '@/store/runtime';
 
+import type { EventView, OccurrenceView } from './event-selectors';
 import { eventItem } from './event-writes';
 
 /** The title of a plan that was spun for before anyone had said what it is. */
@@ -19,6 +26,20 @@ export interface Slot {
 	readonly key: string;
 	/** The days that are left of it. A new plan takes the first. */
 	readonly days: readonly string[];
+}
+
+/** The plan that a spin for these days is for, if they have any: first one that still needs an organiser. */
+export function planInSlot(
+	events: readonly EventView[],
+	{ days }: Slot,
+	today: string,
+	zone: string,
+): OccurrenceView | undefined {
+	const [from = today, ...later] = [...days].sort();
+	const plans = occurrencesBetween(events, { from, to: later.at(-1) ?? from }, zone).filter(
+		(one) => one.kind === 'date_plan' && nextOccurrence(one, today, zone)?.years === one.years,
+	);
+	return plans.find(({ organiserId }) => !organiserId) ?? plans[0];
 }
 
 /**

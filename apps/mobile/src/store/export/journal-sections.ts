@@ -19,6 +19,12 @@ import {
 
 import { tableSelector } from '@/store/engine/copy/table-selector';
 import { selectEntries } from '@/store/entries/entry-selectors';
+import {
+	selectEvents,
+	selectIsSpinHidden,
+	selectSpins,
+	selectSpinsToWatch,
+} from '@/store/events/event-selectors';
 import { selectLetters } from '@/store/letters/letter-selectors';
 import { selectReplies } from '@/store/replies/reply-selectors';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
@@ -84,11 +90,17 @@ export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
 		format: (reply, reader, state) => replyItem(reply, reader, headingOf(state, reply.to)),
 	}),
 	letters: section({ table: selectLetters, when: ({ opensOn }) => opensOn, format: letterItem }),
-	events: section({ table: tableSelector('event'), when: ({ date }) => date, format: eventItem }),
+	events: section({
+		table: selectEvents,
+		when: ({ date }) => date,
+		format: (event, reader, state) =>
+			eventItem(event, reader, selectIsSpinHidden(state, event.id)),
+	}),
 	roulette: section({
-		table: tableSelector('spin'),
+		table: selectSpins,
 		when: ({ spunAt }) => spunAt,
-		format: spinItem,
+		format: (spin, reader, state) =>
+			spinItem(spin, reader, selectSpinsToWatch(state).includes(spin)),
 	}),
 	ideas: section({
 		table: tableSelector('idea'),

@@ -1,5 +1,6 @@
 import { ideaFieldsOf, type IdeaFields } from '@journal/core';
 
+import { agreedId } from '@/store/circles/agreed-id';
 import { selectCouple } from '@/store/circles/couple';
 import type { EnqueueOptions } from '@/store/engine/outbox/queue';
 import type { Runtime } from '@/store/runtime';
@@ -9,17 +10,17 @@ import { ideaDelete, ideaPut } from './idea-writes';
 
 type How = Pick<EnqueueOptions, 'draftKey' | 'resolves'>;
 
-/** Queues `fields` over an idea as it was seen, or as a new one. Resolves to its id. */
+/** Queues `fields` over an idea as it was seen, or as a new one, under `id` if given. Resolves to its id. */
 export async function saveIdea(
 	runtime: Runtime,
 	fields: IdeaFields,
 	over?: IdeaView,
-	how?: How,
+	{ id, ...how }: How & { readonly id?: string } = {},
 ): Promise<string> {
 	const { me, circleId } = selectCouple(runtime.store.getState());
 	const now = new Date(runtime.services.clock.now()).toISOString();
 	const origin = over ?? {
-		id: runtime.services.random.uuid(),
+		id: id ?? runtime.services.random.uuid(),
 		circleId: circleId ?? '',
 		createdBy: me.id,
 		createdAt: now,
@@ -29,6 +30,11 @@ export async function saveIdea(
 	const options = { ...how, base: over?.base, before: over && ideaFieldsOf(over) };
 	await runtime.account().enqueue(ideaPut, idea, options);
 	return idea.id;
+}
+
+export function keepSuggestion(runtime: Runtime, suggestion: IdeaFields): Promise<string> {
+	const id = agreedId(runtime, 'idea', suggestion.title);
+	return saveIdea(runtime, suggestion, undefined, { id });
 }
 
 /** It is held if the idea has changed since it was `seen`. */

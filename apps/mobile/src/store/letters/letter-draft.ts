@@ -63,14 +63,15 @@ function keepsOccasion({ edit, ...draft }: LetterDraft): boolean {
 	return edit?.before.eventId === draft.eventId && isSameMoment(edit.before, draft);
 }
 
-/** What saving the draft would store now. Its plan may have moved, and its letter with it. */
+/** What saving the draft would store now. Its plan may have moved, and its letter with it, or gone. */
 export function currentContent(
 	draft: LetterDraft,
 	letter: ShownLetter | undefined,
 	event: CoupleEvent | undefined,
 ): LetterContent {
 	const { text, opensOn } = draft;
-	if (letter && keepsOccasion(draft)) return { ...contentOf(letter), text };
+	if (letter && keepsOccasion(draft))
+		return { ...contentOf(letter), text, eventId: event?.id ?? null };
 	return event ? { ...occasionOf(opensOn, event), text } : { ...contentOf(draft), eventId: null };
 }
 
@@ -87,8 +88,9 @@ export async function saveLetterDraft(
 	const event = selectEvents(state).get(draft.eventId ?? '');
 	const content = currentContent(draft, letter, event && eventView(event));
 	const opensAt = Date.parse(instantOfMoment(content, state.session.timeZone));
-	if (opensAt <= services.clock.now() && !(letter && keepsOccasion(draft)))
-		throw invalid('That time has passed. Choose a later day.');
+	const isUnmoved = letter?.eventId === content.eventId && keepsOccasion(draft);
+	if (opensAt <= services.clock.now() && !isUnmoved)
+		throw invalid('That time has passed where you are. Choose a later day.');
 
 	const id = letter?.id ?? services.random.uuid();
 	const { base, before } = (letter && draft.edit) ?? {};

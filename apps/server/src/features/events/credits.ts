@@ -10,7 +10,7 @@ import type { EventRow } from './tables';
 type Shown = Pick<EventRow, 'id' | 'title' | 'notes'> & Partial<Pick<EventRow, 'organiser_id'>>;
 type Authors = Pick<EventRow, 'created_by' | 'created_at' | 'title_by' | 'notes_by'>;
 /** Only a plan has these. */
-type Organising = Pick<EventRow, 'organiser_changed_by' | 'spin_id'>;
+type Organising = Pick<EventRow, 'organiser_changed_by' | 'organiser_year' | 'spin_id'>;
 
 function factsOf(
 	{ id, title, notes, organiser_id }: Shown,
@@ -27,7 +27,13 @@ export function proveCredits(
 	const people = [row.created_by, row.title_by, row.organiser_changed_by, ...ownersOf(row)];
 	// Each is one digit: their place in the circle, or 0 for nobody.
 	const digits = people.map((id) => couple.bothIds.indexOf(id ?? '') + 1).join('');
-	const notes = [row.created_at, row.updated_at, row.spin_id ?? '', digits];
+	const notes = [
+		row.created_at,
+		row.updated_at,
+		row.spin_id ?? '',
+		digits,
+		`${row.organiser_year ?? ''}`,
+	];
 	return prove(ctx, 'credits', factsOf(row, couple), notes);
 }
 
@@ -38,7 +44,7 @@ export function provenCredits(
 	old: Pick<EventRow, 'updated_at'> | undefined,
 	couple: Couple,
 ): { authors: Authors; organising: Organising } | undefined {
-	const [created_at, savedAt, spinId, digits] =
+	const [created_at, savedAt, spinId, digits, year] =
 		readProof(ctx, 'credits', factsOf(shown, couple), proof) ?? [];
 	if (!created_at || !savedAt || !digits || savedAt <= (old?.updated_at ?? '')) return undefined;
 	const people = [...digits].map((digit) => couple.bothIds[Number(digit) - 1] ?? null);
@@ -46,6 +52,10 @@ export function provenCredits(
 	if (!created_by) return undefined;
 	return {
 		authors: { created_by, created_at, title_by, notes_by: JSON.stringify(owners) },
-		organising: { organiser_changed_by, spin_id: spinId || null },
+		organising: {
+			organiser_changed_by,
+			organiser_year: year ? Number(year) : null,
+			spin_id: spinId || null,
+		},
 	};
 }

@@ -6,14 +6,17 @@ import type { ExportItems, ExportScope, ExportSection } from '../feature';
 import { everyEvent } from './event-queries';
 import { keptWords } from './event-words';
 import { presentEvent, presentSpinRecord } from './present-event';
-import { latestSpins } from './spin-queries';
+import { latestSpins, unseenSpins } from './spin-queries';
 
 const PAGE = 200;
 
 async function* eventItems(ctx: Context, scope: ExportScope): ExportItems {
+	const open = scope.viewer.circleId;
+	const unseen = open ? await unseenSpins(ctx.db, open, scope.userId) : [];
+	const hidden = new Set(unseen.map((spin) => spin.event_id));
 	for (const circleId of scope.circleIds)
 		for await (const row of everyEvent(ctx.db, circleId))
-			if (!row.is_deleted) yield eventItem(presentEvent(row), scope);
+			if (!row.is_deleted) yield eventItem(presentEvent(row), scope, hidden.has(row.id));
 }
 
 async function* ownWords(ctx: Context, scope: ExportScope): ExportItems {
@@ -31,7 +34,8 @@ async function* spinItems(ctx: Context, scope: ExportScope): ExportItems {
 		let beforeTurn: number | undefined;
 		do {
 			const rows = await latestSpins(ctx.db, circleId, { limit: PAGE, beforeTurn });
-			yield* rows.map((row) => spinItem(presentSpinRecord(row, scope.userId), scope));
+			for (const spin of rows.map((row) => presentSpinRecord(row, scope.userId)))
+				yield spinItem(spin, scope, !spin.isSeen && circleId === scope.viewer.circleId);
 			beforeTurn = rows[PAGE - 1]?.turn;
 		} while (beforeTurn !== undefined);
 	}

@@ -4,6 +4,7 @@ import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 import { insertIfNew } from '../../db/insert-if-new';
 import type { Db, Tables } from '../../db/tables';
 
+import type { Words } from './event-words';
 import type { EventRow, SpinRow } from './tables';
 
 const SPIN_COLUMNS = ['spun_by', 'chosen_id', 'odds', 'draw', 'spun_at', 'year'] as const;
@@ -40,6 +41,20 @@ export function findEvent(db: Db, id: string): Promise<FullEvent | undefined> {
 
 export function findEvents(db: Db, ids: readonly string[]): Promise<FullEvent[]> {
 	return allEvents(db).where('events.id', 'in', ids).execute();
+}
+
+/** The words of one of the circle's plans or ideas. */
+export function findWords(
+	db: Db,
+	table: 'events' | 'ideas',
+	{ id, circleId }: { id: string; circleId: string },
+): Promise<Words | undefined> {
+	return db
+		.selectFrom(table)
+		.select(['title', 'title_by', 'notes', 'notes_by'])
+		.where('id', '=', id)
+		.where('circle_id', '=', circleId)
+		.executeTakeFirst();
 }
 
 /** The start, the yearly events, and then the soonest of the others. */

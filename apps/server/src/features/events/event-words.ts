@@ -17,18 +17,25 @@ export function ownersOf({ notes_by }: Pick<Words, 'notes_by'>): string[] {
 	return ownersSchema.parse(JSON.parse(notes_by));
 }
 
+/** For each line of `notes`, its owner in `source`, if it stands there unchanged. */
+function ownersIn(source: Words, notes: string): (string | undefined)[] {
+	const owners = ownersOf(source);
+	return lineOrigins(source.notes, notes).map((at) => (at === undefined ? at : owners[at]));
+}
+
+/** What is taken unchanged from the `copied` idea or plan stays its writer's. */
 export function editedWords(
 	old: Words,
 	{ title, notes }: Pick<Words, 'title' | 'notes'>,
 	editorId: string,
+	copied = NO_WORDS,
 ): Words {
-	const oldOwners = ownersOf(old);
-	const owners = lineOrigins(old.notes, notes).map((at) =>
-		at === undefined ? editorId : oldOwners[at],
-	);
+	const copiedOwners = ownersIn(copied, notes);
+	const owners = ownersIn(old, notes).map((owner, at) => owner ?? copiedOwners[at] ?? editorId);
+	const titled = [old, copied].find((source) => source.title === title);
 	return {
 		title,
-		title_by: title === old.title ? old.title_by : editorId,
+		title_by: titled ? titled.title_by : editorId,
 		notes,
 		notes_by: JSON.stringify(owners),
 	};

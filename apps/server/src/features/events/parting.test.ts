@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
@@ -77,5 +79,23 @@ test('lines go whole, to whoever last changed them, and a moved line stays its w
 	const query = { circleId, from: '2027-01-01', to: '2027-12-31' };
 	expect((await b.call('listEvents', { query })).items).toMatchObject([
 		{ notes: `${sober}\nTable at 8\nDinner` },
+	]);
+});
+
+test('words that a plan took from an idea or an earlier plan go with whoever first wrote them', async () => {
+	const { a, b, circleId } = await server.pair();
+	const words = { title: 'alder1', notes: 'alder2' };
+	const idea = await a.call('putIdea', { params: { id: randomUUID() }, body: words });
+	const blank = await plan(b, { title: 'birch1', notes: 'birch2' });
+	const taken = { title: 'alder1', notes: 'alder2\nbirch2', ideaId: idea.id };
+	const first = await edit(b, blank, taken);
+	await plan(b, { ...taken, date: '2027-04-01', copyOf: first.id });
+	await plan(b, { ...taken, date: '2027-04-02', title: 'birch3', notes: 'alder2' });
+	await a.call('deleteMe');
+	const query = { circleId, from: '2027-01-01', to: '2027-12-31' };
+	expect((await b.call('listEvents', { query })).items).toMatchObject([
+		{ title: 'A date', notes: 'birch2' },
+		{ title: 'A date', notes: 'birch2' },
+		{ title: 'birch3', notes: '' },
 	]);
 });

@@ -1,7 +1,14 @@
-import { oddsSchema, type CoupleEvent, type Spin, type SpinRecord } from '@journal/core';
+import {
+	oddsSchema,
+	type CoupleEvent,
+	type Schedule,
+	type Spin,
+	type SpinRecord,
+} from '@journal/core';
 
 import type { FullEvent, SpinColumns } from './event-queries';
 import type { TitledSpin } from './spin-queries';
+import type { EventRow } from './tables';
 
 function wasSpun(row: FullEvent): row is FullEvent & SpinColumns {
 	return row.spun_at !== null;
@@ -31,18 +38,23 @@ export function presentSpinRecord(row: TitledSpin, viewerId: string): SpinRecord
 	};
 }
 
+export function scheduleOf(
+	row: Pick<EventRow, 'date' | 'time' | 'time_zone' | 'recurs_yearly'>,
+): Schedule {
+	const { date, time, time_zone: timeZone } = row;
+	return { date, time, timeZone, recursYearly: row.recurs_yearly === 1 };
+}
+
 export function presentEvent(row: FullEvent): CoupleEvent {
 	return {
 		id: row.id,
 		circleId: row.circle_id,
 		kind: row.kind,
 		title: row.title,
-		date: row.date,
-		time: row.time,
-		timeZone: row.time_zone,
-		recursYearly: row.recurs_yearly === 1,
+		...scheduleOf(row),
 		organiserId: row.organiser_id,
 		organiserChangedBy: row.organiser_changed_by,
+		organiserYear: row.organiser_year ?? undefined,
 		notes: row.notes,
 		isStart: row.is_start === 1,
 		ideaId: row.idea_id ?? undefined,

@@ -108,6 +108,7 @@ export function spinEvent(
 			spin_id: spin.id,
 			organiser_id: spin.chosen_id,
 			organiser_changed_by: null,
+			organiser_year: old.recurs_yearly ? year : null,
 			updated_at: tx.now.toISOString(),
 			version: nextVersion(ctx, old.version),
 		};

@@ -13,6 +13,8 @@ export interface EventRow {
 	is_start: number;
 	organiser_id: string | null;
 	organiser_changed_by: string | null;
+	/** Of a yearly plan: the one year that its organiser is for. Null is every year, as in 0.1.0. */
+	organiser_year: number | null;
 	/** The spin that goes with the organiser. */
 	spin_id: string | null;
 	idea_id: string | null;

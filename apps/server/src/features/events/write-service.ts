@@ -32,10 +32,11 @@ import {
 	clearStart,
 	countYearlyEvents,
 	findEvent,
+	findWords,
 	type FullEvent,
 } from './event-queries';
-import { deletedWords, editedWords, NO_WORDS } from './event-words';
-import { presentEvent } from './present-event';
+import { deletedWords, editedWords, NO_WORDS, type Words } from './event-words';
+import { presentEvent, scheduleOf } from './present-event';
 import { readEvent, todayOf } from './read-service';
 import { spinsOfPlan } from './spin-queries';
 import type { EventRow } from './tables';
@@ -82,7 +83,7 @@ export async function openEvent(
 	};
 }
 
-/** The row as it stands for the plan's next date, which is `year`'s. Another year's spin is gone from it. */
+/** The row as it stands for the plan's next date, which is `year`'s. Another year's organiser is gone from it. */
 export function asNextDue(
 	ctx: Context,
 	viewer: Viewer,
@@ -91,7 +92,7 @@ export function asNextDue(
 	const event = presentEvent(row);
 	const year = yearToSpin(event, todayOf(ctx, viewer), viewer.timeZone);
 	const unspun = { ...row, organiser_id: null, organiser_changed_by: null, spin_id: null };
-	return { year, row: organisedIn(event, year).spin === event.spin ? row : unspun };
+	return { year, row: organisedIn(event, year) === event ? row : unspun };
 }
 
 /** True for an edit that is current but for the spin, which its writer cannot have seen. */
@@ -152,6 +153,34 @@ async function requireYearlyRoom(tx: Tx, circleId: string): Promise<void> {
 	throw new Refusal('conflict', `A circle holds at most ${MAX_YEARLY_EVENTS} yearly dates.`);
 }
 
+/** The plan or the idea that this save takes words from. */
+async function copiedWords(
+	{ db }: Tx,
+	circleId: string,
+	{ copyOf, ideaId }: EventBody,
+	old: EventRow | undefined,
+): Promise<Words | undefined> {
+	if (copyOf) return findWords(db, 'events', { id: copyOf, circleId });
+	if (!ideaId || ideaId === old?.idea_id) return undefined;
+	return findWords(db, 'ideas', { id: ideaId, circleId });
+}
+
+/** An organiser is chosen for a plan's next date, and follows that date if it is moved. */
+function organiserYearOf(
+	ctx: Context,
+	viewer: Viewer,
+	content: Content,
+	old: EventRow | undefined,
+): number | null {
+	const nextYearOf = (row: Content): number =>
+		yearToSpin(scheduleOf(row), todayOf(ctx, viewer), viewer.timeZone);
+	if (content.kind !== 'date_plan' || !content.recurs_yearly || !content.organiser_id)
+		return null;
+	if (old?.organiser_id !== content.organiser_id) return nextYearOf(content);
+	if (!old.recurs_yearly) return Number(content.date.slice(0, 4));
+	return old.organiser_year === nextYearOf(old) ? nextYearOf(content) : old.organiser_year;
+}
+
 export function putEvent(
 	ctx: Context,
 	viewer: Viewer,
@@ -180,12 +209,14 @@ export function putEvent(
 		const now = tx.now.toISOString();
 		const version = nextVersion(ctx, old?.version, body.baseVersion);
 		const keepsOrganiser = content.organiser_id === (old?.organiser_id ?? null);
+		const copied = await copiedWords(tx, circle.id, body, old);
 		const saved = {
 			...content,
 			created_by: old?.created_by ?? viewer.id,
 			created_at: old?.created_at ?? now,
-			...editedWords(old ?? NO_WORDS, content, viewer.id),
+			...editedWords(old ?? NO_WORDS, content, viewer.id, copied),
 			organiser_changed_by: keepsOrganiser ? (old?.organiser_changed_by ?? null) : viewer.id,
+			organiser_year: organiserYearOf(ctx, viewer, content, old),
 			spin_id: old?.spin_id ?? null,
 			updated_at: now,
 			version,

@@ -142,14 +142,23 @@ test('a surprise follows its plan to a later time, never to an earlier one, and 
 	expect(await writeLetter(a, offline, letter.id)).toMatchObject(postponed);
 	expect(await writeLetter(a, atStartOf(dinner))).toMatchObject(postponed);
 
-	const back = await edit(b, await edit(b, later, { date: '2027-03-11' }), {
-		date: '2027-03-27',
-	});
-	await b.call('deleteEvent', { params: back });
+	await edit(b, await edit(b, later, { date: '2027-03-11' }), { date: '2027-03-27' });
 	await at('2027-03-27T18:59:59Z');
 	expect(await lettersOf(b)).toEqual([]);
 	await at('2027-03-27T19:00:00Z');
 	expect(await lettersOf(b)).toMatchObject([postponed, postponed]);
+});
+
+test('a surprise whose plan was deleted waits for its author, but an anniversary’s letter opens', async () => {
+	const { a, b } = await couple();
+	const [dinner, wedding] = [await plan(a, EVENING), await plan(a, { kind: 'anniversary' })];
+	const surprise = await writeLetter(a, atStartOf(dinner));
+	const letter = await writeLetter(a, atStartOf(wedding));
+	for (const params of [dinner, wedding]) await b.call('deleteEvent', { params });
+	await at('2027-03-21T12:00:00Z');
+	expect(await lettersOf(b)).toMatchObject([{ id: letter.id }]);
+	await writeLetter(a, { ...atStartOf(dinner), eventId: null }, surprise.id);
+	expect(await lettersOf(b)).toHaveLength(2);
 });
 
 test('its author can bring it back to a plan that was postponed by mistake', async () => {

@@ -14,6 +14,13 @@ import { changeLetter, findLetters, waitingLetters } from './letter-queries';
 import type { LetterRow } from './tables';
 import { postponement } from './timing';
 
+/** A surprise opens when its plan starts, and a deleted plan never does. Its author can untie the two. */
+async function hasLostItsPlan({ db }: Tx, { is_surprise, event_id }: LetterRow): Promise<boolean> {
+	return (
+		is_surprise === 1 && event_id !== null && (await findEvent(db, event_id))?.is_deleted === 1
+	);
+}
+
 /**
  * Opens a waiting letter if its moment has come, and otherwise comes back then. The circle is
  * locked, so it opens once. This is the first that the recipient hears of it.
@@ -31,7 +38,7 @@ export async function openWhenDue(
 		await openLetterJob.enqueue(tx, { circleId: circle.id, id }, { runAt, key: id });
 		return row;
 	}
-	if (await isHeld(tx.db, author_id, id)) return row;
+	if ((await isHeld(tx.db, author_id, id)) || (await hasLostItsPlan(tx, row))) return row;
 
 	const change = { state: 'open', opened_at: tx.now.toISOString() } as const;
 	await changeLetter(tx.db, id, change);

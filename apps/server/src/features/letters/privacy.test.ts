@@ -121,9 +121,11 @@ test('a waiting letter changes nothing that the partner can observe, and nothing
 				const stored = await storedTextBytes(db, b.id);
 				const outcome = await meddle(b, step, id);
 				await server.jobs.drain();
+				// These come together whenever a spin happens to change who organised last.
+				const account = ['me', 'sessions', 'billing', 'notices'];
 				const kinds = (await follower.pull())
 					.map(({ kind }) => kind)
-					.filter((kind) => kind !== 'me');
+					.filter((kind) => !account.includes(kind));
 				const growth = (await storedTextBytes(db, b.id)) - stored;
 				return { outcome, kinds, growth, signals: await socket.heard() };
 			}

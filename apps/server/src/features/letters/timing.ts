@@ -1,14 +1,13 @@
 import { dayKeyAt, instantOfMoment, startOfEvent, type Moment } from '@journal/core';
 
 import type { CircleRow } from '../../db/tables';
+import { scheduleOf } from '../events/present-event';
 import type { EventRow } from '../events/tables';
 
 import type { Timing } from './tables';
 
 export function startNear(event: EventRow, dayKey: string): Moment {
-	const { kind, date, time, time_zone: timeZone } = event;
-	const recursYearly = event.recurs_yearly === 1;
-	return startOfEvent({ kind, date, time, timeZone, recursYearly }, dayKey);
+	return startOfEvent({ ...scheduleOf(event), kind: event.kind }, dayKey);
 }
 
 export function timingAt(

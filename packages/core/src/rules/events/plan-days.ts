@@ -12,8 +12,9 @@ export function thisWeekend(today: string): [string, string] {
 	return [dayOfWeek(today, 0, 5), dayOfWeek(today, 0, 6)];
 }
 
-export function nextWeeksFriday(today: string): string {
-	return dayOfWeek(today, 1, 4);
+/** Its Friday, and then its other days. */
+export function nextWeek(today: string): [string, ...string[]] {
+	return [dayOfWeek(today, 1, 4), ...[0, 1, 2, 3, 5, 6].map((day) => dayOfWeek(today, 1, day))];
 }
 
 /** The same weekday in the week after today's, or the same date in the month after, or its last. */

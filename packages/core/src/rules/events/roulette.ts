@@ -15,11 +15,12 @@ export function rouletteOdds(
 	return [sliceOf(creatorId), sliceOf(joinerId)];
 }
 
-type Spun = Pick<CoupleEvent, 'recursYearly'> & Partial<Pick<CoupleEvent, 'spin'>>;
+type Spun = Pick<CoupleEvent, 'recursYearly'> &
+	Partial<Pick<CoupleEvent, 'spin' | 'organiserYear'>>;
 
-/** A yearly plan's spin, and the organiser who goes with it, hold only in the year of that spin. */
+/** A yearly plan's organiser holds for one year, whether the wheel or a hand chose them. */
 export function organisedIn<Plan extends Spun>(plan: Plan, year: number): Plan {
-	if (!plan.recursYearly || (plan.spin?.year ?? year) === year) return plan;
+	if (!plan.recursYearly || (plan.organiserYear ?? plan.spin?.year ?? year) === year) return plan;
 	return { ...plan, organiserId: null, organiserChangedBy: null, spin: null };
 }
 

@@ -85,7 +85,7 @@ export function mergeEntry<Photo extends HasPath>(
 type When = Pick<EventFields, 'date' | 'time' | 'timeZone'>;
 
 /** One field: my time in their zone would be a moment that neither chose. */
-function whenOf({ date, time, timeZone }: When): When {
+export function whenOf({ date, time, timeZone }: When): When {
 	return { date, time, timeZone };
 }
 

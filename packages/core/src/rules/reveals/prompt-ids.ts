@@ -18,7 +18,11 @@ function stemOf(circleId: string, promptId: string): string {
  * The id under which a circle next asks a prompt. Both partners work out the same one, so asking at
  * once, also offline, makes one question.
  */
-export function idToAsk(circleId: string, promptId: string, taken: ReadonlySet<string>): string {
+export function idToAsk(
+	circleId: string,
+	promptId: string,
+	taken: Pick<ReadonlySet<string>, 'has'>,
+): string {
 	const stem = stemOf(circleId, promptId);
 	for (let round = 0; ; round++) {
 		const id = stem + round.toString(16).padStart(ROUND_DIGITS, '0');

@@ -58,7 +58,7 @@ export function RouletteScreen(asked: Omit<SpinTarget, 'slot'>): ReactNode {
 			)}
 			{!target && isLoading && <LoadingState />}
 			{target ? (
-				<SpinView key={target.eventId ?? target.slot?.key} {...target} />
+				<SpinView key={target.eventId ?? target.slot?.days.join()} {...target} />
 			) : (
 				<SpinHistory />
 			)}

@@ -1,4 +1,4 @@
-import { excerptOf, nextWeeksFriday, thisWeekend, type Occurrence } from '@journal/core';
+import { excerptOf, isSame, nextWeek, thisWeekend, type Occurrence } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -31,11 +31,12 @@ interface Props {
 export function TargetChips({ plans, target: { slot, eventId }, onChange }: Props): ReactNode {
 	const today = useToday();
 	const [isPicking, setIsPicking] = useState(false);
+	const week = nextWeek(today);
 	const slots = [
 		{ label: 'This weekend', slot: weekendSlot(today) },
-		{ label: 'Next week', slot: daySlot(nextWeeksFriday(today)) },
+		{ label: 'Next week', slot: { key: week[0], days: week } },
 	];
-	const chosen = slots.find((one) => one.slot.key === slot?.key);
+	const chosen = slots.find((one) => isSame(one.slot, slot));
 	const picked = chosen ? undefined : slot?.key;
 
 	return (

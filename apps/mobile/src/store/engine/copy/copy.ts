@@ -28,6 +28,8 @@ export interface Copy extends Pick<SyncSchedule, 'sync' | 'syncWithin'> {
 	maySend(): boolean;
 	/** The write is about to be sent for the first time. */
 	expect(write: StoredWrite): void;
+	/** The feed has named this record, if only as deleted. */
+	hasHeardOf(key: Pick<SyncItem, 'kind' | 'id'>): boolean;
 	/** The person has seen what was put back. */
 	markReportSeen(): Promise<void>;
 	/** Resolves once nothing more will be stored. */
@@ -236,6 +238,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		sync,
 		syncWithin,
 		expect: sentWrites.expect,
+		hasHeardOf: (key) => months.get(key) !== undefined,
 		markReportSeen: healing.markSeen,
 		fallBehind: () => void (isBehind = true),
 		maySend() {
