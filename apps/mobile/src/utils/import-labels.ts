@@ -1,11 +1,7 @@
 import { formatDay } from '@/utils/day-labels';
+import { counted } from '@/utils/wording';
 
-/** "1 entry", "5,000 entries" */
-export function amount(count: number, one: string, many: string): string {
-	return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
-}
-
-export const entryCount = (count: number): string => amount(count, 'entry', 'entries');
+export const entryCount = (count: number): string => counted(count, 'entry', 'entries');
 
 /** "2019", "2015 to 2024" */
 export function yearsOf(dayKeys: readonly string[]): string {
@@ -18,5 +14,5 @@ export function namedLine({ name, dayKey }: { name: string; dayKey?: string }): 
 }
 
 export function keptLine(count: number): string {
-	return `${amount(count, 'entry stays', 'entries stay')}. An undo leaves what was edited or replied to, and what can no longer be changed.`;
+	return `${counted(count, 'entry stays', 'entries stay')}. An undo leaves what was edited or replied to, and what can no longer be changed.`;
 }

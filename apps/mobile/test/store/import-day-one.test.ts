@@ -12,17 +12,19 @@ import {
 } from '../../../../scripts/lib/sample-day-one';
 import { useServer } from '../../../server/src/test/use-server';
 import { importOf, opened, previewOf } from '../device/import-of';
-import { deviceOf, onServer, SAMPLE_JPEG, shown, textsOf } from '../device/paired-devices';
+import {
+	deviceOf,
+	onServer,
+	pairWithPhone,
+	SAMPLE_JPEG,
+	shown,
+	textsOf,
+} from '../device/paired-devices';
 
 const server = await useServer();
 
-async function fresh() {
-	const couple = await server.pair();
-	return { ...couple, phone: await deviceOf(server, couple.a) };
-}
-
 // A preview changes nothing, so those tests share a device.
-const { phone: reader } = await fresh();
+const { phone: reader } = await pairWithPhone(server);
 
 const PHOTOS = { 'photos/ab12.jpeg': SAMPLE_JPEG, 'photos/cd34.jpeg': SAMPLE_JPEG };
 
@@ -33,7 +35,7 @@ async function packed(options: object): Promise<Uint8Array> {
 }
 
 test('no text: a photo is kept under a caption, and an empty entry is counted and skipped', async () => {
-	const { a, phone } = await fresh();
+	const { a, phone } = await pairWithPhone(server);
 	const entries = [
 		dayOneEntry(1, { text: undefined, photos: [dayOnePhoto('ab12')] }),
 		dayOneEntry(2, { text: '![](dayone-moment://CD34)', photos: [dayOnePhoto('cd34')] }),
@@ -54,7 +56,7 @@ test('no text: a photo is kept under a caption, and an empty entry is counted an
 });
 
 test('broken photo: the text comes in, and the report names the photo', async () => {
-	const { a, phone } = await fresh();
+	const { a, phone } = await pairWithPhone(server);
 	const photos = [
 		{ identifier: 'NO-MD5', type: 'jpeg' },
 		{ identifier: 'NO-TYPE', md5: 'ab12' },
@@ -74,7 +76,7 @@ test('broken photo: the text comes in, and the report names the photo', async ()
 });
 
 test('one bad entry among 5,000: the other 4,999 come in', async () => {
-	const { phone } = await fresh();
+	const { phone } = await pairWithPhone(server);
 	const entries = dayOneEntries(5000).with(2500, dayOneEntry(2500, { text: { not: 'text' } }));
 	phone.setOnline(false);
 	const { run } = await importOf(phone, dayOneZip(entries));
@@ -99,7 +101,7 @@ test.each([
 });
 
 test('markup: an entry has its plain words, day, time, place, tags and first photo', async () => {
-	const { b, circleId, phone } = await fresh();
+	const { b, circleId, phone } = await pairWithPhone(server);
 	const entry = dayOneEntry(1, {
 		text: 'Home at last\\. ![](dayone-moment://AB12)',
 		photos: [dayOnePhoto('cd34', 1), dayOnePhoto('ab12', 0)],
@@ -150,7 +152,7 @@ test('repacked: by macOS, by Windows, as ZIP64 or as the JSON alone, it has the 
 });
 
 test('twice: nothing is doubled, on another device, for another audience or after an edit', async () => {
-	const { a, circleId, phone } = await fresh();
+	const { a, circleId, phone } = await pairWithPhone(server);
 	const zip = dayOneZip(dayOneEntries(3));
 	await importOf(phone, zip, circleId);
 	const [{ id, version, dayKey }] = await onServer(a);
@@ -164,7 +166,7 @@ test('twice: nothing is doubled, on another device, for another audience or afte
 });
 
 test('a long entry is split at a paragraph, and its parts keep their order', async () => {
-	const { a, circleId, phone } = await fresh();
+	const { a, circleId, phone } = await pairWithPhone(server);
 	const paragraphs = ['a', 'b', 'c', 'd', 'e'].map((letter) => `${letter.repeat(4000)}.`);
 	await importOf(
 		phone,

@@ -19,6 +19,7 @@ import { importOf, lastImport, opened, previewOf, undoLast } from '../device/imp
 import {
 	deviceOf,
 	onServer,
+	pairWithPhone,
 	pickPhoto,
 	queueOf,
 	recordsOnServer,
@@ -37,11 +38,6 @@ const WITH_PHOTOS = dayOneZip(
 	[0, 1, 2, 3].map((number) => dayOneEntry(number, { photos: [dayOnePhoto('ab12')] })),
 	PHOTOS,
 );
-
-async function fresh() {
-	const couple = await server.pair();
-	return { ...couple, phone: await deviceOf(server, couple.a) };
-}
 
 /** Starts importing the file with photos, and calls `act` once two of its entries are queued. */
 async function halfway(phone: TestDevice, audience: string | null, act: () => void): Promise<void> {
@@ -73,7 +69,7 @@ test('Just for me is sealed, offers the code, and shows the partner nothing', as
 });
 
 test('the partner gets one notice', async () => {
-	const { b, circleId, phone } = await fresh();
+	const { b, circleId, phone } = await pairWithPhone(server);
 	await importOf(phone, dayOneZip(dayOneEntries(120)), circleId);
 	await importOf(
 		phone,
@@ -84,7 +80,7 @@ test('the partner gets one notice', async () => {
 });
 
 test('two people who import one file each get their own entries, under unrelated ids', async () => {
-	const { a, b, circleId, phone } = await fresh();
+	const { a, b, circleId, phone } = await pairWithPhone(server);
 	await importOf(phone, THREE, circleId);
 	await importOf(await deviceOf(server, b), THREE, circleId);
 	const entries = await onServer(a);
@@ -93,7 +89,7 @@ test('two people who import one file each get their own entries, under unrelated
 });
 
 test('two devices that import one file, one of them offline, double nothing', async () => {
-	const { a, phone } = await fresh();
+	const { a, phone } = await pairWithPhone(server);
 	const tablet = await deviceOf(server, a);
 	phone.setOnline(false);
 	await importOf(phone, dayOneZip(dayOneEntries(4)));
@@ -105,14 +101,14 @@ test('two devices that import one file, one of them offline, double nothing', as
 });
 
 test('a device that lacks the code still knows what is there', async () => {
-	const { a, phone } = await fresh();
+	const { a, phone } = await pairWithPhone(server);
 	await importOf(phone, THREE);
 	const plan = await previewOf(await deviceOf(server, a, { isNew: true }), THREE);
 	expect(plan).toMatchObject({ pages: [], alreadyCount: 3 });
 });
 
 test.each(['stop', 'kill'])('after a %s it carries on, and is undone as one', async (how) => {
-	const { a, circleId, phone } = await fresh();
+	const { a, circleId, phone } = await pairWithPhone(server);
 	await halfway(phone, circleId, () =>
 		how === 'kill' ? phone.kill() : phone.runtime.store.dispatch(importStopping()),
 	);
@@ -132,7 +128,7 @@ test.each(['stop', 'kill'])('after a %s it carries on, and is undone as one', as
 });
 
 test('what was meant for a circle that closes goes nowhere else, and can be undone', async () => {
-	const { a, b, circleId, phone } = await fresh();
+	const { a, b, circleId, phone } = await pairWithPhone(server);
 	phone.setOnline(false);
 	await importOf(phone, THREE, circleId);
 	await b.call('leaveCircle');
@@ -148,7 +144,7 @@ test('what was meant for a circle that closes goes nowhere else, and can be undo
 test.each(['sent', 'waiting'])(
 	'an import that is %s can be undone, and done again',
 	async (state) => {
-		const { a, phone } = await fresh();
+		const { a, phone } = await pairWithPhone(server);
 		await write(phone, { text: 'Written by hand', visibility: 'private' });
 		phone.setOnline(state === 'sent');
 		await importOf(phone, WITH_PHOTOS);
@@ -163,7 +159,7 @@ test.each(['sent', 'waiting'])(
 );
 
 test('an undo keeps what was edited or replied to, also while it waited', async () => {
-	const { a, b, circleId, phone } = await fresh();
+	const { a, b, circleId, phone } = await pairWithPhone(server);
 	const tablet = await deviceOf(server, a);
 	const withPhoto = dayOneEntry(6, { photos: [dayOnePhoto('ab12')] });
 	await importOf(phone, dayOneZip([...dayOneEntries(6), withPhoto], PHOTOS), circleId);

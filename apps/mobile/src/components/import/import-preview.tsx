@@ -15,7 +15,8 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { narrowestAudience, type Audience } from '@/store/entries/audience';
 import { planImport, type ImportPlan } from '@/store/import/import-plan';
 import type { OpenedImport } from '@/store/import/opened-import';
-import { amount, entryCount, yearsOf } from '@/utils/import-labels';
+import { entryCount, yearsOf } from '@/utils/import-labels';
+import { counted } from '@/utils/wording';
 
 /** What a person would want to know that is not a loss. */
 function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport, email = ''): string[] {
@@ -24,11 +25,11 @@ function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport, email = 
 	return [
 		doneCount > 0 && `This carries on after the ${entryCount(doneCount)} that came in before.`,
 		alreadyCount > 0 &&
-			`${amount(alreadyCount, 'entry is', 'entries are')} in your journal already.`,
+			`${counted(alreadyCount, 'entry is', 'entries are')} in your journal already.`,
 		splitCount > 0 &&
-			`${amount(splitCount, 'long entry comes', 'long entries come')} in parts, with nothing cut.`,
+			`${counted(splitCount, 'long entry comes', 'long entries come')} in parts, with nothing cut.`,
 		zoneless > 0 &&
-			`${amount(zoneless, 'entry has', 'entries have')} no time zone, so this device’s sets the day.`,
+			`${counted(zoneless, 'entry has', 'entries have')} no time zone, so this device’s sets the day.`,
 		owner && !owner.email && 'This is a partner’s export, so only what you wrote comes in.',
 		owner?.email &&
 			owner.email !== email &&
@@ -57,7 +58,7 @@ export function ImportPreview({ opened, start, cancel, addCode }: Props): ReactN
 	const [chosen, setChosen] = useState<Audience>(plan.resumes?.run.audience ?? null);
 	const audience = narrowestAudience(openCircleId, chosen);
 	const count = plan.pages.length;
-	const photos = plan.photoCount > 0 ? ` and ${amount(plan.photoCount, 'photo', 'photos')}` : '';
+	const photos = plan.photoCount > 0 ? ` and ${counted(plan.photoCount, 'photo')}` : '';
 
 	const footer = (
 		<>

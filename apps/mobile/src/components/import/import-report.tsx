@@ -13,20 +13,21 @@ import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { RunState } from '@/store/import/import-runs';
 import { importStopping } from '@/store/import/import-slice';
 import { joinTallies } from '@/store/import/tally';
-import { amount, entryCount, keptLine } from '@/utils/import-labels';
+import { entryCount, keptLine } from '@/utils/import-labels';
+import { counted } from '@/utils/wording';
 
 function titleOf({ run, entries }: RunState, isRunning: boolean): string {
 	if (run.status === 'undone') return 'Import undone';
 	if (run.status === 'finished') return `${entryCount(entries.length)} imported`;
-	const done = amount(entries.length, 'of', 'of');
+	const done = `${entries.length.toLocaleString('en')} of`;
 	return `${isRunning ? 'Importing:' : 'Stopped at'} ${done} ${entryCount(run.total)}`;
 }
 
 function linesOf({ run, entries, pendingCount }: RunState, isRunning: boolean): string[] {
 	const sending =
-		pendingCount > 0 && `${amount(pendingCount, 'is', 'are')} waiting for your server.`;
+		pendingCount > 0 && `${counted(pendingCount, 'is', 'are')} waiting for your server.`;
 	if (run.status === 'undone') {
-		const removing = `${amount(pendingCount, 'removal is', 'removals are')} waiting for your server.`;
+		const removing = `${counted(pendingCount, 'removal is', 'removals are')} waiting for your server.`;
 		return [
 			...(entries.length > 0 ? [keptLine(entries.length)] : []),
 			...(sending ? [removing] : []),
@@ -37,11 +38,11 @@ function linesOf({ run, entries, pendingCount }: RunState, isRunning: boolean): 
 	const privateCount = entries.length - sharedCount;
 	const photoCount = entries.reduce((sum, { photos }) => sum + photos.length, 0);
 	return [
-		sharedCount > 0 && `${amount(sharedCount, 'is', 'are')} on your Timeline.`,
-		privateCount > 0 && `${amount(privateCount, 'is', 'are')} in Just for me.`,
-		photoCount > 0 && `${amount(photoCount, 'photo', 'photos')} came with them.`,
+		sharedCount > 0 && `${counted(sharedCount, 'is', 'are')} on your Timeline.`,
+		privateCount > 0 && `${counted(privateCount, 'is', 'are')} in Just for me.`,
+		photoCount > 0 && `${counted(photoCount, 'photo')} came with them.`,
 		run.alreadyCount > 0 &&
-			`${amount(run.alreadyCount, 'other was', 'others were')} here already.`,
+			`${counted(run.alreadyCount, 'other was', 'others were')} here already.`,
 		sending || (entries.length > 0 && 'Your server has them.'),
 		run.status === 'unfinished' && 'Choose the same file to carry on.',
 	].flatMap((line) => line || []);

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { LeftOutKind, Tally } from '@/store/import/tally';
-import { amount, namedLine } from '@/utils/import-labels';
+import { namedLine } from '@/utils/import-labels';
+import { counted } from '@/utils/wording';
 
 const NAMES_AT_FIRST = 3;
 
@@ -49,10 +50,10 @@ function Line({ wording: [one, many, why], of: { count, named } }: LineProps): R
 	const lines = [why, ...shown.map(namedLine)].filter(Boolean);
 	return (
 		<View className="gap-0.5">
-			<Text variant="label">{amount(count, one, many)}</Text>
+			<Text variant="label">{counted(count, one, many)}</Text>
 			<Text variant="caption">{lines.join('\n')}</Text>
 			{more > 0 && isWhole && (
-				<Text variant="caption">And {amount(more, 'more', 'more')}</Text>
+				<Text variant="caption">And {more.toLocaleString('en')} more</Text>
 			)}
 			{more > 0 && !isWhole && (
 				<Touchable onPress={() => setIsWhole(true)} className="min-h-11 justify-center">
@@ -74,8 +75,8 @@ export function LeftOutList({ tally }: { readonly tally: Tally }): ReactNode {
 	return (
 		<View className="gap-3">
 			{Object.entries(WORDINGS).map(([kind, wording]) => {
-				const counted = tally[kind];
-				return counted && <Line key={kind} wording={wording} of={counted} />;
+				const ofKind = tally[kind];
+				return ofKind && <Line key={kind} wording={wording} of={ofKind} />;
 			})}
 		</View>
 	);

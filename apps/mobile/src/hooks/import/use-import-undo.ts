@@ -6,7 +6,8 @@ import { invalid } from '@/store/engine/app-error';
 import type { ImportRun } from '@/store/import/import-runs';
 import { wholeCopy } from '@/store/import/pacing';
 import { planUndo, undoImport } from '@/store/import/undo-import';
-import { amount, entryCount, keptLine } from '@/utils/import-labels';
+import { entryCount, keptLine } from '@/utils/import-labels';
+import { counted } from '@/utils/wording';
 
 const LOCKED = invalid('Nothing was removed. It includes private entries, so unlock to undo it.');
 
@@ -27,7 +28,7 @@ export function useImportUndo(importRun: ImportRun): ImportUndo {
 		const isSure = await confirm({
 			title: 'Undo this import?',
 			message: [
-				`${amount(count, 'entry leaves', 'entries leave')} your journal. You can import the file again, if you still have it.`,
+				`${counted(count, 'entry leaves', 'entries leave')} your journal. You can import the file again, if you still have it.`,
 				...(keptCount > 0 ? [keptLine(keptCount)] : []),
 			].join('\n\n'),
 			confirmLabel: `Remove ${entryCount(count)}`,
