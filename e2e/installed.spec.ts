@@ -2,6 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { chromium, devices, type Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import { launchOptions, PHONE } from '../scripts/lib/chromium.js';
 import { buildWorker } from '../scripts/lib/worker-build.js';
@@ -66,7 +67,16 @@ test('no signal: the installed app starts, takes an entry with a photo, and send
 		await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 		await page.goto(home.url);
 		await startEntry(page, 'Written with no signal');
-		await pickPhotos(page, await jpegFile());
+		// A profile on disk stores a photo of a real size in another way than a small one.
+		const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+		const grainy = {
+			width: 1200,
+			height: 900,
+			channels: 3,
+			background: '#888',
+			noise,
+		} as const;
+		await pickPhotos(page, await jpegFile(sharp({ create: grainy })));
 		await expect(button(page, /^Remove photo/)).toBeVisible();
 		await saveEntry(page);
 		await expect(shown(page, /^Pending$/)).toBeVisible();

@@ -1,3 +1,5 @@
+import { promisifyRequest } from 'idb-keyval';
+
 import type { PhotoFiles } from './device-services';
 import { bytesOfReply, thumbnailAt } from './photo-bytes';
 
@@ -20,20 +22,19 @@ function openDatabase(): Promise<IDBDatabase> {
 	}));
 }
 
-/** Resolves once the transaction has committed, not when its request succeeds. */
+/** Resolves once the transaction has committed and its request has succeeded. */
 async function transact<Result>(
 	mode: IDBTransactionMode,
 	act: (store: IDBObjectStore) => IDBRequest<Result>,
 ): Promise<Result> {
 	const database = await openDatabase();
-	return new Promise<Result>((resolve, reject) => {
-		const transaction = database.transaction(STORE, mode, { durability: 'strict' });
-		const request = act(transaction.objectStore(STORE));
-		transaction.oncomplete = () => resolve(request.result);
-		transaction.onabort = () => reject(transaction.error);
-		// Otherwise a page that Safari freezes now would block the next one.
-		transaction.commit();
-	});
+	const transaction = database.transaction(STORE, mode, { durability: 'strict' });
+	const request = act(transaction.objectStore(STORE));
+	// Otherwise a page that Safari freezes now would block the next one.
+	transaction.commit();
+	// Chromium reads a large value from a file of its own, and may answer after the commit.
+	const [result] = await Promise.all([promisifyRequest(request), promisifyRequest(transaction)]);
+	return result;
 }
 
 async function blobOf(name: string): Promise<Blob | null> {
