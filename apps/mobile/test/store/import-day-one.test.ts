@@ -95,8 +95,8 @@ test.each([
 	[{ timeZone: null, creationDate: '2021-07-10 01:30:00 +0200' }, '2021-07-10'],
 ])('zone: 23:30 UTC on 9 July with %j is on %s', async (fields, dayKey) => {
 	const entry = dayOneEntry(1, { creationDate: '2021-07-09T23:30:00Z', ...fields });
-	const { pages, leftOut } = await previewOf(reader, dayOneJson([entry]));
-	expect(pages).toMatchObject([{ dayKey, writtenAt: '2021-07-09T23:30:00.000Z' }]);
+	const { candidates, leftOut } = await previewOf(reader, dayOneJson([entry]));
+	expect(candidates).toMatchObject([{ dayKey, writtenAt: '2021-07-09T23:30:00.000Z' }]);
 	expect(leftOut).toEqual({});
 });
 
@@ -109,7 +109,9 @@ test('markup: an entry has its plain words, day, time, place, tags and first pho
 	});
 	const tagged = dayOneEntry(0, { tags: ['sea', 'us'], location: { localityName: 'Porto' } });
 	const zip = dayOneZip([entry, tagged], PHOTOS);
-	expect((await previewOf(phone, zip)).pages[0].photos[0]).toEqual({ file: 'photos/ab12.jpeg' });
+	expect((await previewOf(phone, zip)).candidates[0].photos[0]).toEqual({
+		file: 'photos/ab12.jpeg',
+	});
 	const { run } = await importOf(phone, zip, circleId);
 	expect(await onServer(b)).toMatchObject([
 		{
@@ -143,8 +145,8 @@ test('repacked: by macOS, by Windows, as ZIP64 or as the JSON alone, it has the 
 	];
 	const plans = [];
 	for (const file of files) plans.push(await previewOf(reader, file));
-	for (const { pages, fingerprint } of plans) {
-		expect(textsOf(pages)).toEqual(['Sample entry 1.', 'Sample entry 0.']);
+	for (const { candidates, fingerprint } of plans) {
+		expect(textsOf(candidates)).toEqual(['Sample entry 1.', 'Sample entry 0.']);
 		expect(fingerprint).toBe(plans[0].fingerprint);
 	}
 	expect(plans.map(({ photoCount }) => photoCount)).toEqual([1, 1, 1, 0, 0]);
@@ -196,8 +198,8 @@ test('what is odd in a journal is kept or counted', async () => {
 		'Second.json': dayOneJson([dayOneEntry(9)]),
 		'Cut.json': dayOneJson([dayOneEntry(8)]).subarray(0, 90),
 	};
-	const { pages, leftOut } = await previewOf(reader, dayOneZip(entries, files));
-	expect(textsOf(pages)).toEqual([
+	const { candidates, leftOut } = await previewOf(reader, dayOneZip(entries, files));
+	expect(textsOf(candidates)).toEqual([
 		'Sample entry 9.',
 		'Sample entry 2.',
 		'Other words under the same id',

@@ -83,7 +83,7 @@ test.each(['app', 'server'])(
 		const again = await journalOf(await deviceOf(server, next.a), next.a.id);
 		expect(again).toHaveLength(3);
 		expect(again).toEqual(await journalOf(phone, a.id));
-		expect(await previewOf(phone, zip)).toMatchObject({ pages: [], alreadyCount: 3 });
+		expect(await previewOf(phone, zip)).toMatchObject({ candidates: [], alreadyCount: 3 });
 	},
 );
 
@@ -117,11 +117,11 @@ test('from a partner’s export, nothing of theirs comes in as one’s own', asy
 	const { a, b } = await furnishCircle(server);
 	const zip = await servedExport(b);
 	await a.call('leaveCircle');
-	const { pages } = await previewOf(await deviceOf(server, a), zip);
-	const entries = pages.filter(({ isPrivate }) => !isPrivate);
+	const { candidates } = await previewOf(await deviceOf(server, a), zip);
+	const entries = candidates.filter(({ isPrivate }) => !isPrivate);
 	expect(entries).toHaveLength(6);
 	expect(textsOf(entries).join()).not.toContain(markOf(b, 'seen'));
-	expect(textsOf(pages).join()).not.toMatch(/(sealed|private)[0-9a-f]{32}/);
+	expect(textsOf(candidates).join()).not.toMatch(/(sealed|private)[0-9a-f]{32}/);
 });
 
 test('an export of 0.1.0 is read, and each part of a long reveal names its speaker', async () => {
@@ -153,12 +153,15 @@ test('an export of 0.1.0 is read, and each part of a long reveal names its speak
 		'just-for-me.json': file([]),
 		'questions.json': file([question]),
 	});
-	const { pages, leftOut } = await previewOf(await deviceOf(server, await server.signIn()), zip);
-	expect(pages.map(({ text, dayKey }) => [dayKey, text.split('“')[0]]).reverse()).toEqual([
+	const { candidates, leftOut } = await previewOf(
+		await deviceOf(server, await server.signIn()),
+		zip,
+	);
+	expect(candidates.map(({ text, dayKey }) => [dayKey, text.split('“')[0]]).reverse()).toEqual([
 		['2026-01-05', 'Why?\n\nAlex wrote:\n'],
 		['2026-01-05', 'Why?\n\nFormer partner wrote:\n'],
 		['2026-01-05', 'Why?\n\nFormer partner wrote:\n'],
 	]);
-	expect(textsOf(pages).join().match(/word/g)).toHaveLength(2000);
+	expect(textsOf(candidates).join().match(/word/g)).toHaveLength(2000);
 	expect(leftOut.section.named).toEqual([{ name: 'Replies' }]);
 });

@@ -104,7 +104,7 @@ test('a device that lacks the code still knows what is there', async () => {
 	const { a, phone } = await pairWithPhone(server);
 	await importOf(phone, THREE);
 	const plan = await previewOf(await deviceOf(server, a, { isNew: true }), THREE);
-	expect(plan).toMatchObject({ pages: [], alreadyCount: 3 });
+	expect(plan).toMatchObject({ candidates: [], alreadyCount: 3 });
 });
 
 test.each(['stop', 'kill'])('after a %s it carries on, and is undone as one', async (how) => {
@@ -116,7 +116,7 @@ test.each(['stop', 'kill'])('after a %s it carries on, and is undone as one', as
 	await phone.settle(5000);
 	expect(await onServer(a)).toHaveLength(2);
 	expect(await previewOf(phone, WITH_PHOTOS)).toMatchObject({
-		pages: { length: 2 },
+		candidates: { length: 2 },
 		alreadyCount: 0,
 		resumes: { doneCount: 2, run: { audience: circleId } },
 	});

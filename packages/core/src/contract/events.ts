@@ -29,7 +29,7 @@ export const eventKindField = z.enum(
 );
 
 const TIME_MESSAGE = 'Use a time from 00:00 to 23:59, written as HH:mm.';
-export const timeField = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
+const timeField = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
 
 export const eventBodySchema = circleScope
 	.extend({
@@ -64,7 +64,7 @@ const sliceSchema = z.object({ userId: z.string(), percent: z.int() });
 /** The creator's slice, then the joiner's. */
 export const oddsSchema = z.tuple([sliceSchema, sliceSchema]);
 
-export const spinSchema = z.object({
+const spinSchema = z.object({
 	spunBy: z.string(),
 	/** Whom the wheel chose, whatever was changed by hand later. */
 	organiserId: z.string(),
@@ -142,7 +142,7 @@ const occurrenceTimeSchema = z.object({
 
 export const occurrenceSchema = eventSchema.extend(occurrenceTimeSchema.shape);
 
-export const agendaSchema = z.object({
+const agendaSchema = z.object({
 	/** Every event that can still occur in any zone, and the couple's start. */
 	events: z.array(eventSchema),
 	/** Spins that the caller has yet to watch, newest first. */

@@ -26,7 +26,7 @@ const openingField = instantField.refine(
 	'Use a time in the years 1900 to 2199.',
 );
 
-export const letterBodySchema = circleScope
+const letterBodySchema = circleScope
 	.extend({
 		text: letterTextField,
 		/** When it opens. A moment that has passed opens it at once. */

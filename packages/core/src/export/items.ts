@@ -28,7 +28,7 @@ export function exportItem(json: unknown, blocks: Part[], photoPaths: string[] =
 	return { json, markdown: [...blocks, ...photos].filter(Boolean).join('\n\n'), photoPaths };
 }
 
-export function entryItem(entry: RecordOf<'entry'>, reader: ExportReader): ExportItem {
+export function exportedEntry(entry: RecordOf<'entry'>, reader: ExportReader): ExportItem {
 	if (entry.ciphertext !== undefined && entry.text === '') {
 		const heading = `## Sealed, stored on ${entry.dayKey}`;
 		const markdown = `${heading}\n\nOnly an app that has its recovery code can open this entry.`;
@@ -42,7 +42,7 @@ export function entryItem(entry: RecordOf<'entry'>, reader: ExportReader): Expor
 	return exportItem(entry, blocks, entry.photoPaths);
 }
 
-export function revealItem(reveal: Reveal, reader: ExportReader): ExportItem {
+export function exportedReveal(reveal: Reveal, reader: ExportReader): ExportItem {
 	const sides = reveal.kind === 'memory' ? reveal.perspectives : reveal.answers;
 	const userIds = [...new Set([reader.userId, ...Object.keys(sides)])];
 	const aside = reveal.state === 'revealed' ? '' : ' (not revealed)';
@@ -61,7 +61,7 @@ export function revealItem(reveal: Reveal, reader: ExportReader): ExportItem {
 }
 
 /** `heading` is the opening of its entry or the topic of its reveal, if the reader may still see that. */
-export function replyItem(reply: Reply, reader: ExportReader, heading?: string): ExportItem {
+export function exportedReply(reply: Reply, reader: ExportReader, heading?: string): ExportItem {
 	const subject = reply.subject === 'entry' ? 'an entry' : `a ${reply.subject}`;
 	return exportItem(reply, [
 		`## ${detailLine(reader.dayOf(reply.createdAt), reader.nameOf(reply.authorId))}`,
@@ -70,7 +70,7 @@ export function replyItem(reply: Reply, reader: ExportReader, heading?: string):
 	]);
 }
 
-export function letterItem(letter: Letter, reader: ExportReader): ExportItem {
+export function exportedLetter(letter: Letter, reader: ExportReader): ExportItem {
 	return exportItem(letter, [
 		`## ${detailLine(letter.opensOn, reader.nameOf(letter.authorId))}`,
 		detailLine(
@@ -84,7 +84,7 @@ export function letterItem(letter: Letter, reader: ExportReader): ExportItem {
 /** The pages to read do not give away a spin that waits to be watched. The JSON is whole. */
 const UNWATCHED = 'a spin that you have yet to watch';
 
-export function eventItem(
+export function exportedEvent(
 	event: CoupleEvent,
 	reader: ExportReader,
 	isSpinHidden = false,
@@ -103,13 +103,17 @@ export function eventItem(
 	]);
 }
 
-export function spinItem(spin: SpinRecord, reader: ExportReader, isHidden: boolean): ExportItem {
+export function exportedSpin(
+	spin: SpinRecord,
+	reader: ExportReader,
+	isHidden: boolean,
+): ExportItem {
 	const result = isHidden ? UNWATCHED : reader.nameOf(spin.organiserId);
 	const line = detailLine(reader.dayOf(spin.spunAt), spin.title, result);
 	return exportItem(spin, [`- ${line}`]);
 }
 
-export function ideaItem(idea: Idea): ExportItem {
+export function exportedIdea(idea: Idea): ExportItem {
 	return exportItem(idea, [
 		`## ${markdownLine(idea.title)}`,
 		detailLine(...tagLabelsOf(idea)),
@@ -117,13 +121,13 @@ export function ideaItem(idea: Idea): ExportItem {
 	]);
 }
 
-export function moodItem(mood: MoodLog, reader: ExportReader): ExportItem {
+export function exportedMood(mood: MoodLog, reader: ExportReader): ExportItem {
 	return exportItem(mood, [
 		`- ${detailLine(mood.dayKey, reader.nameOf(mood.userId), mood.value)}`,
 	]);
 }
 
-export function insightItem(insight: Insight, { userId, nameOf }: ExportReader): ExportItem {
+export function exportedInsight(insight: Insight, { userId, nameOf }: ExportReader): ExportItem {
 	const themes = insight.themes.map(
 		(theme) =>
 			`- ${markdownLine(themeVerdict(theme, userId, nameOf))}: ${theme.label} (${theme.evidenceCount} entries)`,

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { PendingBadge } from '@/components/entries/pending-badge';
 import { TitledGroup } from '@/components/layout/titled-group';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { PageWithReplies } from '@/components/replies/page-with-replies';
 import { Badge } from '@/components/ui/badge';
@@ -102,7 +102,7 @@ export function EntryPage({ entry }: Props): ReactNode {
 		>
 			<View className="-mt-2 gap-4">
 				<Byline entry={entry} />
-				<HeldNotice item={entryItem(entry.id)} />
+				<UnsentNotice item={entryItem(entry.id)} />
 				<Text selectable variant="writing" className="px-1 text-[17px] leading-[30px]">
 					<LinkedText text={entry.text} />
 				</Text>

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { InnerPage } from '@/components/layout/inner-page';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { StrayReplyCards } from '@/components/replies/stray-replies';
 import { ReadFallback } from '@/components/ui/read-fallback';
 import { NothingHere } from '@/components/ui/states';
@@ -31,7 +31,7 @@ export function MissingEntry({ read, id = '' }: Props): ReactNode {
 				/>
 			</ReadFallback>
 			{refusedItems.map((item) => (
-				<HeldNotice key={item} item={item} />
+				<UnsentNotice key={item} item={item} />
 			))}
 			<StrayReplyCards to={id} />
 		</InnerPage>

@@ -24,7 +24,7 @@ import { BlankPlanCard } from '@/components/events/organiser-steps';
 import { PlanAgain } from '@/components/events/plan-again';
 import { InnerPage } from '@/components/layout/inner-page';
 import { EventLetters } from '@/components/letters/event-letters';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineError } from '@/components/ui/inline-error';
@@ -161,7 +161,7 @@ export function EventScreen({ id, on, unsent }: Props): ReactNode {
 			actions={canEdit && occurrence && !milestoneOf(occurrence) && actions}
 			footer={canEdit && occurrence && <NextStep occurrence={occurrence} />}
 		>
-			<HeldNotice item={eventItem(id)} />
+			<UnsentNotice item={eventItem(id)} />
 			<InlineError message={deleting.error} />
 			{occurrence && (
 				<EventDetails occurrence={occurrence}>

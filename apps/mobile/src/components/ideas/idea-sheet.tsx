@@ -7,7 +7,7 @@ import Animated, { FlipInEasyY } from 'react-native-reanimated';
 
 import { showPlan } from '@/components/events/event-links';
 import { IdeaFacts, type AnyIdea } from '@/components/ideas/idea-row';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
@@ -98,7 +98,7 @@ export function IdeaSheet(props: Props): ReactNode {
 	const { isReadOnly } = useCouple();
 	return (
 		<Sheet isOpen title={onDraw ? 'How about…' : 'Some day'} onClose={onClose}>
-			<HeldNotice item={ideaItem(idea.id)} />
+			<UnsentNotice item={ideaItem(idea.id)} />
 			<Animated.View key={idea.id} entering={onDraw && FlipInEasyY.duration(400)}>
 				<View className="overflow-hidden rounded-3xl border border-border bg-surface">
 					<WaveBanner seed={idea.id} height={64} />

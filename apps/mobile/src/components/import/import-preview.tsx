@@ -37,9 +37,9 @@ function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport, email = 
 	].flatMap((note) => note || []);
 }
 
-function audienceNote({ pages, privateCount }: ImportPlan, partnerName?: string): string {
+function audienceNote({ candidates, privateCount }: ImportPlan, partnerName?: string): string {
 	if (partnerName === undefined) return 'They go to Just for me, sealed like all that is there.';
-	const shared = `${partnerName} will be able to read ${entryCount(pages.length - privateCount)}.`;
+	const shared = `${partnerName} will be able to read ${entryCount(candidates.length - privateCount)}.`;
 	return privateCount === 0
 		? shared
 		: `${shared} Private entries, memories and questions still go to Just for me: ${entryCount(privateCount)}.`;
@@ -54,10 +54,10 @@ export function ImportPreview({ opened, start, cancel, addCode }: Props): ReactN
 	const { openCircleId, partner } = useCouple();
 	const email = useAppSelector(({ session }) => session.me?.user.email);
 	const plan = useMemo(() => planImport(store.getState(), opened), [store, opened]);
-	const years = useMemo(() => yearsOf(plan.pages.map(({ dayKey }) => dayKey)), [plan]);
+	const years = useMemo(() => yearsOf(plan.candidates.map(({ dayKey }) => dayKey)), [plan]);
 	const [chosen, setChosen] = useState<Audience>(plan.resumes?.run.audience ?? null);
 	const audience = narrowestAudience(openCircleId, chosen);
-	const count = plan.pages.length;
+	const count = plan.candidates.length;
 	const photos = plan.photoCount > 0 ? ` and ${counted(plan.photoCount, 'photo')}` : '';
 
 	const footer = (

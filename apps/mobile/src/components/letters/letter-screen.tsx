@@ -12,7 +12,7 @@ import { InnerPage } from '@/components/layout/inner-page';
 import { useLetterTitle, useOpeningLabel } from '@/components/letters/letter-card';
 import { MissingLetter } from '@/components/letters/missing-letter';
 import { PlanChangeNotice } from '@/components/letters/plan-change-notice';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { EnvelopePage } from '@/components/reveals/envelope-page';
 import { PendingMark } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -119,7 +119,7 @@ function WaitingPage({ letter }: Props): ReactNode {
 			}
 		>
 			<InlineError message={error} />
-			<HeldNotice item={letterItem(letter)} />
+			<UnsentNotice item={letterItem(letter)} />
 			{letter.isPending && <PendingMark />}
 			<PlanChangeNotice letter={letter} />
 			<Paper letter={letter} />
@@ -152,7 +152,7 @@ function OpenPage({ letter }: Props): ReactNode {
 	}
 	return (
 		<InnerPage title={title} subtitle={fullDay(letter.opensOn)}>
-			<HeldNotice item={letterItem(letter)} />
+			<UnsentNotice item={letterItem(letter)} />
 			<Animated.View entering={isJustOpened ? FadeInDown : undefined}>
 				<View className="gap-3">
 					<Paper letter={letter} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { TitledGroup } from '@/components/layout/titled-group';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { EditReplySheet } from '@/components/replies/edit-reply-sheet';
 import { ReplyCard } from '@/components/replies/reply-card';
 import { Button } from '@/components/ui/button';
@@ -58,7 +58,7 @@ export function ReplyList({ to, couple, isInSight }: Props): ReactNode {
 					);
 				})}
 				{refusedItems.map((item) => (
-					<HeldNotice key={item} item={item} />
+					<UnsentNotice key={item} item={item} />
 				))}
 			</View>
 			{edited && <EditReplySheet reply={edited} onClose={() => setEditedId(undefined)} />}

@@ -7,8 +7,8 @@ import { ScrollView, View } from 'react-native';
 import { AttachedPhotos } from '@/components/entries/editor/attached-photos';
 import { WritingInput } from '@/components/layout/writing-input';
 import { WritingPage } from '@/components/layout/writing-page';
-import { HeldNotice } from '@/components/outbox/held-notice';
 import { MergeNotice } from '@/components/outbox/merge-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { OptionsButton } from '@/components/reveals/options-button';
 import { StatusBadges } from '@/components/reveals/status-badges';
 import { TopicHeading } from '@/components/reveals/topic-heading';
@@ -134,7 +134,7 @@ export function SideEditorPage({ view, draft }: Props): ReactNode {
 				<TopicHeading view={view} isCompact />
 				{!isRevising && <StatusBadges view={view} />}
 			</ScrollView>
-			<HeldNotice item={revealItem(view.reveal)} exceptId={draft.inDraft?.id} />
+			<UnsentNotice item={revealItem(view.reveal)} exceptId={draft.inDraft?.id} />
 			{wasMerged && <MergeNotice />}
 			{isReworded && (
 				<MergeNotice

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InnerPage } from '@/components/layout/inner-page';
-import { HeldNotice } from '@/components/outbox/held-notice';
+import { UnsentNotice } from '@/components/outbox/unsent-notice';
 import { Envelope } from '@/components/reveals/envelope';
 import { LeftoverCard } from '@/components/reveals/leftover-card';
 import { OptionsButton } from '@/components/reveals/options-button';
@@ -41,7 +41,7 @@ export function WaitingPage({ view, partner, draft, leftover }: Props): ReactNod
 			<View className="gap-3">
 				<TopicHeading view={view} />
 				<StatusBadges view={view} />
-				<HeldNotice item={revealItem(reveal)} />
+				<UnsentNotice item={revealItem(reveal)} />
 			</View>
 			<View className="items-center gap-3">
 				<Envelope state="waiting" seed={reveal.id} authors={[couple.me, partner]} />

@@ -64,7 +64,7 @@ export function useImport(): Import {
 		if (!source || !opened) return;
 		const keys = [...source.keys, keyOfCode(typed)];
 		const again = await open(source.file, keys);
-		if (again.pages.length === opened.pages.length) throw WRONG_CODE;
+		if (again.candidates.length === opened.candidates.length) throw WRONG_CODE;
 		source.keys = keys;
 		if (held.current === source) setOpened(again);
 	}

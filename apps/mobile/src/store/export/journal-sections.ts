@@ -1,16 +1,16 @@
 import {
 	compareText,
-	entryItem,
-	eventItem,
 	excerptOf,
-	ideaItem,
-	insightItem,
-	letterItem,
+	exportedEntry,
+	exportedEvent,
+	exportedIdea,
+	exportedInsight,
+	exportedLetter,
+	exportedMood,
+	exportedReply,
+	exportedReveal,
+	exportedSpin,
 	LIMITS,
-	moodItem,
-	replyItem,
-	revealItem,
-	spinItem,
 	topicOf,
 	type ExportItem,
 	type ExportReader,
@@ -61,7 +61,7 @@ const entries = (visibility: 'shared' | 'private'): ItemsOf =>
 		table: selectEntries,
 		only: (entry) => entry.visibility === visibility,
 		when: ({ dayKey, createdAt }) => dayKey + createdAt,
-		format: entryItem,
+		format: exportedEntry,
 	});
 
 const reveals = (kind: 'memory' | 'question'): ItemsOf =>
@@ -69,7 +69,7 @@ const reveals = (kind: 'memory' | 'question'): ItemsOf =>
 		table: selectReveals,
 		only: (reveal) => reveal.kind === kind,
 		when: ({ createdAt }) => createdAt,
-		format: revealItem,
+		format: exportedReveal,
 	});
 
 /** What a reply stands under. */
@@ -87,34 +87,38 @@ export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
 	replies: section({
 		table: selectReplies,
 		when: ({ createdAt }) => createdAt,
-		format: (reply, reader, state) => replyItem(reply, reader, headingOf(state, reply.to)),
+		format: (reply, reader, state) => exportedReply(reply, reader, headingOf(state, reply.to)),
 	}),
-	letters: section({ table: selectLetters, when: ({ opensOn }) => opensOn, format: letterItem }),
+	letters: section({
+		table: selectLetters,
+		when: ({ opensOn }) => opensOn,
+		format: exportedLetter,
+	}),
 	events: section({
 		table: selectEvents,
 		when: ({ date }) => date,
 		format: (event, reader, state) =>
-			eventItem(event, reader, selectIsSpinHidden(state, event.id)),
+			exportedEvent(event, reader, selectIsSpinHidden(state, event.id)),
 	}),
 	roulette: section({
 		table: selectSpins,
 		when: ({ spunAt }) => spunAt,
 		format: (spin, reader, state) =>
-			spinItem(spin, reader, selectSpinsToWatch(state).includes(spin)),
+			exportedSpin(spin, reader, selectSpinsToWatch(state).includes(spin)),
 	}),
 	ideas: section({
 		table: tableSelector('idea'),
 		when: ({ createdAt }) => createdAt,
-		format: ideaItem,
+		format: exportedIdea,
 	}),
 	moods: section({
 		table: tableSelector('mood'),
 		when: ({ dayKey }) => dayKey,
-		format: moodItem,
+		format: exportedMood,
 	}),
 	insights: section({
 		table: tableSelector('insight'),
 		when: ({ periodStart }) => periodStart,
-		format: insightItem,
+		format: exportedInsight,
 	}),
 };

@@ -6,13 +6,13 @@ import type { RootState } from '@/store/store';
 
 import { fingerprintOf, stemIn } from './import-ids';
 import { selectEveryEntry, selectRunStates, type ImportRun } from './import-runs';
-import type { OpenedImport, Page } from './opened-import';
+import type { Candidate, OpenedImport } from './opened-import';
 import { tallyOf, type LeftOut, type Tally } from './tally';
 
 /** What importing a file would do to the journal as it is now. */
 export interface ImportPlan {
 	/** Those that are not there yet, newest first. */
-	readonly pages: readonly Page[];
+	readonly candidates: readonly Candidate[];
 	readonly photosEach: number;
 	readonly photoCount: number;
 	/** How many go to Just for me whatever is chosen. */
@@ -26,8 +26,8 @@ export interface ImportPlan {
 
 const sameWords = (instant: string, text: string): string => `${Date.parse(instant)} ${text}`;
 
-/** A page is there if it was imported before, was exported from here, or came by another file. */
-function isThereIn(state: RootState): (page: Page) => boolean {
+/** A candidate is there if it was imported before, was exported from here, or came by another file. */
+function isThereIn(state: RootState): (candidate: Candidate) => boolean {
 	const [entries, reveals] = [selectEveryEntry(state), selectReveals(state)];
 	const own = [...entries.values()].filter(
 		({ authorId }) => authorId === state.session.me?.user.id,
@@ -42,29 +42,33 @@ function isThereIn(state: RootState): (page: Page) => boolean {
 }
 
 export function planImport(state: RootState, opened: OpenedImport): ImportPlan {
-	const fingerprint = fingerprintOf(opened.pages.map(({ stem }) => stem));
+	const fingerprint = fingerprintOf(opened.candidates.map(({ stem }) => stem));
 	const unfinished = selectRunStates(state).find(
 		({ run }) => run.status === 'unfinished' && run.fingerprint === fingerprint,
 	);
 	const done = new Set(unfinished?.entries.map(({ id }) => stemIn(id)));
 	const isThere = isThereIn(state);
-	const pages = opened.pages
-		.filter((page) => !isThere(page))
+	const candidates = opened.candidates
+		.filter((candidate) => !isThere(candidate))
 		.sort((one, other) => Date.parse(other.writtenAt) - Date.parse(one.writtenAt));
 	const photosEach = photoAllowance(selectCouple(state).isPremium);
 	// The report of a resumed import covers all of it.
-	const lostPhotos = [...pages, ...opened.pages.filter(({ stem }) => done.has(stem))].flatMap(
-		({ photos, heicCount }): LeftOut[] => [
-			...photos.slice(photosEach).map(() => ({ kind: 'extra' }) as const),
-			...Array.from({ length: heicCount }, () => ({ kind: 'heic' }) as const),
-		],
-	);
+	const lostPhotos = [
+		...candidates,
+		...opened.candidates.filter(({ stem }) => done.has(stem)),
+	].flatMap(({ photos, heicCount }): LeftOut[] => [
+		...photos.slice(photosEach).map(() => ({ kind: 'extra' }) as const),
+		...Array.from({ length: heicCount }, () => ({ kind: 'heic' }) as const),
+	]);
 	return {
-		pages,
+		candidates,
 		photosEach,
-		photoCount: pages.reduce((sum, { photos }) => sum + Math.min(photos.length, photosEach), 0),
-		privateCount: pages.filter(({ isPrivate }) => isPrivate).length,
-		alreadyCount: opened.pages.length - pages.length - done.size,
+		photoCount: candidates.reduce(
+			(sum, { photos }) => sum + Math.min(photos.length, photosEach),
+			0,
+		),
+		privateCount: candidates.filter(({ isPrivate }) => isPrivate).length,
+		alreadyCount: opened.candidates.length - candidates.length - done.size,
 		leftOut: tallyOf([...opened.omissions, ...lostPhotos]),
 		fingerprint,
 		resumes: unfinished && { run: unfinished.run, doneCount: done.size },

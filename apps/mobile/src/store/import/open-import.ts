@@ -58,7 +58,7 @@ export async function openImport(
 	}
 
 	const isHeicRead = await readsHeic(entries.flatMap(({ photos }) => photos));
-	const pages = entries.flatMap(({ key, parts, photos, writtenAt, ...entry }) =>
+	const candidates = entries.flatMap(({ key, parts, photos, writtenAt, ...entry }) =>
 		parts.map((text, at) => ({
 			...entry,
 			stem: stemOf(userId, `${key} ${at}`),
@@ -73,7 +73,7 @@ export async function openImport(
 	await wholeCopy(runtime);
 	return {
 		file,
-		pages,
+		candidates,
 		omissions,
 		owner,
 		splitCount: entries.filter(({ parts }) => parts.length > 1).length,

@@ -11,7 +11,7 @@ export interface PhotoDecoder {
 }
 
 /** One entry to be: an entry of the file, or a part of a long one. */
-export interface Page extends Omit<FoundEntry, 'key' | 'parts'> {
+export interface Candidate extends Omit<FoundEntry, 'key' | 'parts'> {
 	/** What its id will start with. */
 	readonly stem: string;
 	readonly text: string;
@@ -22,7 +22,7 @@ export interface Page extends Omit<FoundEntry, 'key' | 'parts'> {
 /** A chosen file that has been read, and is still open for its photos. */
 export interface OpenedImport extends Omit<FoundJournal, 'entries'> {
 	readonly file: PickedFile;
-	readonly pages: readonly Page[];
+	readonly candidates: readonly Candidate[];
 	/** How many of the file's entries are in several parts. */
 	readonly splitCount: number;
 	decode(photo: FoundPhoto): Promise<PickedPhoto | PhotoFault>;

@@ -12,17 +12,17 @@ import { importedId } from './import-ids';
 import { planImport } from './import-plan';
 import { saveRun, type ImportRun } from './import-runs';
 import { importEnded, importStarted } from './import-slice';
-import type { OpenedImport, Page } from './opened-import';
+import type { Candidate, OpenedImport } from './opened-import';
 import { inGroups } from './pacing';
 import { tallyOf } from './tally';
 
 const CIRCLE_CLOSED = invalid('Your circle has closed, so the rest can’t be shared in it.');
 
 /** Words go first and many at a time. Each entry with photos follows by itself. */
-function groupsOf(pages: readonly Page[]): Page[][] {
+function groupsOf(candidates: readonly Candidate[]): Candidate[][] {
 	return [
-		...inGroups(pages.filter(({ photos }) => photos.length === 0)),
-		...pages.filter(({ photos }) => photos.length > 0).map((page) => [page]),
+		...inGroups(candidates.filter(({ photos }) => photos.length === 0)),
+		...candidates.filter(({ photos }) => photos.length > 0).map((candidate) => [candidate]),
 	];
 }
 
@@ -47,7 +47,7 @@ export async function runImport(
 		startedAt: services.clock.now(),
 		audience,
 		status: 'unfinished',
-		total: doneCount + plan.pages.length,
+		total: doneCount + plan.candidates.length,
 		alreadyCount: plan.alreadyCount,
 		leftOut: plan.leftOut,
 		failed: earlier?.failed ?? {},
@@ -60,7 +60,7 @@ export async function runImport(
 		if (isSignedIn()) await saveRun(runtime, run);
 	}
 
-	async function keepPhotos({ photos, dayKey }: Page): Promise<PhotoFile[]> {
+	async function keepPhotos({ photos, dayKey }: Candidate): Promise<PhotoFile[]> {
 		const kept: PhotoFile[] = [];
 		for (const photo of photos.slice(0, plan.photosEach)) {
 			const decoded = await opened.decode(photo);
@@ -77,16 +77,23 @@ export async function runImport(
 		return kept;
 	}
 
-	async function payloadOf(page: Page): Promise<EntryPayload> {
-		const { stem, text, dayKey, mood, place, writtenAt } = page;
-		const circleId = page.isPrivate ? null : audience;
+	async function payloadOf(candidate: Candidate): Promise<EntryPayload> {
+		const { stem, text, dayKey, mood, place, writtenAt } = candidate;
+		const circleId = candidate.isPrivate ? null : audience;
 		const visibility = visibilityOf(circleId);
-		const entry = { text, dayKey, mood, place, visibility, photos: await keepPhotos(page) };
+		const entry = {
+			text,
+			dayKey,
+			mood,
+			place,
+			visibility,
+			photos: await keepPhotos(candidate),
+		};
 		const id = importedId(run.secret, stem, entry);
 		return { ...entry, id, writtenAt, circleId: circleId ?? undefined };
 	}
 
-	async function queue(group: readonly Page[]): Promise<void> {
+	async function queue(group: readonly Candidate[]): Promise<void> {
 		const payloads = await Promise.all(group.map(payloadOf));
 		if (!isSignedIn()) throw SIGNED_OUT;
 		if (audience !== null && selectCouple(store.getState()).openCircleId !== audience)
@@ -100,7 +107,7 @@ export async function runImport(
 	store.dispatch(importStarted(run.secret));
 	try {
 		await update({});
-		for (const group of groupsOf(plan.pages)) {
+		for (const group of groupsOf(plan.candidates)) {
 			await letScreenDraw(services.clock);
 			if (!isSignedIn() || store.getState().importing?.isStopping) return;
 			await queue(group);

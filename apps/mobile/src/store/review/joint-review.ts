@@ -6,14 +6,7 @@ import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
-import {
-	changesBetween,
-	crossingOf,
-	DELETE_ANYWAY,
-	SAVE_BOTH,
-	type Crossing,
-	type Outline,
-} from './outline';
+import { crossingOf, deletionCrossingOf, SAVE_BOTH, type Crossing, type Outline } from './outline';
 
 type How = Pick<EnqueueOptions, 'resolves'>;
 
@@ -51,11 +44,9 @@ export function jointCrossing<Fields, Item extends Fields & { readonly circleId:
 	const [code, how] = [write.refusal?.code, { resolves: write.id }];
 	if (!edit) {
 		if (!current || code !== 'stale') return undefined;
-		return {
-			changes: changesBetween(before, outlineOf(current)),
-			result: { ...outlineOf(current), details: [] },
-			resend: { ...DELETE_ANYWAY, run: (runtime) => remove(runtime, current, how) },
-		};
+		return deletionCrossingOf(before, outlineOf(current), (runtime) =>
+			remove(runtime, current, how),
+		);
 	}
 	const run = (runtime: Runtime): Promise<unknown> => save(runtime, edit.fields, current, how);
 	if (!current) {

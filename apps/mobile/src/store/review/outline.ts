@@ -42,7 +42,7 @@ function newDetails(before: Outline | undefined, after: Outline): string[] {
 }
 
 /** Undefined if nothing differs. Without `before`, all of the text counts as new. */
-export function changesBetween(before: Outline | undefined, after: Outline): Changes | undefined {
+function changesBetween(before: Outline | undefined, after: Outline): Changes | undefined {
 	const { added, removed } = lineChanges(before?.text ?? '', after.text);
 	const [text = '', removedText = ''] = [added, removed].map((lines) =>
 		lines.filter((line) => !isBlank(line)).join('\n'),

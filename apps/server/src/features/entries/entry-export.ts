@@ -1,4 +1,4 @@
-import { entryItem } from '@journal/core';
+import { exportedEntry } from '@journal/core';
 
 import type { Context } from '../../context';
 import { everyPage } from '../../db/paging';
@@ -16,7 +16,7 @@ export function entrySections(ctx: Context, scope: ExportScope): ExportSection[]
 				readEntryList(ctx.db, list, { ...page, oldestFirst: true, authorId }),
 			);
 			for await (const rows of pages)
-				yield* rows.map((row) => entryItem(entryRecord(row, scope.userId), scope));
+				yield* rows.map((row) => exportedEntry(entryRecord(row, scope.userId), scope));
 		}
 	}
 	const shared = (circleIds: readonly string[]): EntryList[] =>

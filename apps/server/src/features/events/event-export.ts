@@ -1,4 +1,4 @@
-import { eventItem, spinItem } from '@journal/core';
+import { exportedEvent, exportedSpin } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
@@ -16,7 +16,7 @@ async function* eventItems(ctx: Context, scope: ExportScope): ExportItems {
 	const hidden = new Set(unseen.map((spin) => spin.event_id));
 	for (const circleId of scope.circleIds)
 		for await (const row of everyEvent(ctx.db, circleId))
-			if (!row.is_deleted) yield eventItem(presentEvent(row), scope, hidden.has(row.id));
+			if (!row.is_deleted) yield exportedEvent(presentEvent(row), scope, hidden.has(row.id));
 }
 
 async function* ownWords(ctx: Context, scope: ExportScope): ExportItems {
@@ -24,7 +24,7 @@ async function* ownWords(ctx: Context, scope: ExportScope): ExportItems {
 		for await (const row of everyEvent(ctx.db, circleId)) {
 			const words = keptWords(row, (authorId) => authorId === scope.userId);
 			if (!row.is_deleted && (words.title || words.notes))
-				yield eventItem(presentEvent({ ...row, ...words }), scope);
+				yield exportedEvent(presentEvent({ ...row, ...words }), scope);
 		}
 	}
 }
@@ -35,7 +35,7 @@ async function* spinItems(ctx: Context, scope: ExportScope): ExportItems {
 		do {
 			const rows = await latestSpins(ctx.db, circleId, { limit: PAGE, beforeTurn });
 			for (const spin of rows.map((row) => presentSpinRecord(row, scope.userId)))
-				yield spinItem(spin, scope, !spin.isSeen && circleId === scope.viewer.circleId);
+				yield exportedSpin(spin, scope, !spin.isSeen && circleId === scope.viewer.circleId);
 			beforeTurn = rows[PAGE - 1]?.turn;
 		} while (beforeTurn !== undefined);
 	}

@@ -1,4 +1,4 @@
-import { ideaItem } from '@journal/core';
+import { exportedIdea } from '@journal/core';
 
 import type { Context } from '../../context';
 import { everyPage } from '../../db/paging';
@@ -22,13 +22,13 @@ export function ideaSections({ db }: Context, scope: ExportScope): ExportSection
 	}
 
 	async function* items(): ExportItems {
-		for await (const row of everyIdea(scope.circleIds)) yield ideaItem(presentIdea(row));
+		for await (const row of everyIdea(scope.circleIds)) yield exportedIdea(presentIdea(row));
 	}
 
 	async function* ownWords(): ExportItems {
 		for await (const row of everyIdea(scope.leftCircleIds)) {
 			const words = keptWords(row, (authorId) => authorId === scope.userId);
-			if (words.title || words.notes) yield ideaItem(presentIdea({ ...row, ...words }));
+			if (words.title || words.notes) yield exportedIdea(presentIdea({ ...row, ...words }));
 		}
 	}
 

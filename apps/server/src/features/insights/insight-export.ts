@@ -1,4 +1,4 @@
-import { insightItem, LIMITS } from '@journal/core';
+import { exportedInsight, LIMITS } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
@@ -12,7 +12,7 @@ export function insightSections(ctx: Context, scope: ExportScope): ExportSection
 			do {
 				const query = { circleId, cursor, limit: LIMITS.page };
 				const page = await listInsights(ctx, scope.viewer, query);
-				yield* page.items.map((insight) => insightItem(insight, scope));
+				yield* page.items.map((insight) => exportedInsight(insight, scope));
 				cursor = page.nextCursor ?? undefined;
 			} while (cursor);
 		}

@@ -1,4 +1,4 @@
-import { letterItem } from '@journal/core';
+import { exportedLetter } from '@journal/core';
 
 import type { Context } from '../../context';
 import { everyPage } from '../../db/paging';
@@ -21,7 +21,7 @@ export function letterSections({ db }: Context, scope: ExportScope): ExportSecti
 				pageOfLetters(letters, { ...page, order: 'asc' }),
 			);
 			for await (const rows of pages)
-				yield* rows.map((row) => letterItem(presentLetter(row, userId), scope));
+				yield* rows.map((row) => exportedLetter(presentLetter(row, userId), scope));
 		}
 	}
 

@@ -1,4 +1,4 @@
-import { moodItem } from '@journal/core';
+import { exportedMood } from '@journal/core';
 
 import type { Context } from '../../context';
 import type { ExportItems, ExportScope, ExportSection } from '../feature';
@@ -12,7 +12,7 @@ export function moodSections(ctx: Context, scope: ExportScope): ExportSection[] 
 	async function* itemsIn(circleIds: readonly string[], onlyBy?: string): ExportItems {
 		for (const circleId of circleIds)
 			for (const row of await moodsBetween(ctx.db, circleId, EVERY_DAY))
-				if (!onlyBy || row.user_id === onlyBy) yield moodItem(presentMood(row), scope);
+				if (!onlyBy || row.user_id === onlyBy) yield exportedMood(presentMood(row), scope);
 	}
 	return [
 		{

@@ -1,4 +1,4 @@
-import { replyItem } from '@journal/core';
+import { exportedReply } from '@journal/core';
 
 import type { Context } from '../../context';
 import { everyPage } from '../../db/paging';
@@ -29,7 +29,7 @@ export function replySections({ db }: Context, scope: ExportScope): ExportSectio
 				hasHeadings ? rows.map((row) => row.subject_id) : [],
 			);
 			for (const row of rows)
-				yield replyItem(presentReply(row, userId), scope, headings.get(row.subject_id));
+				yield exportedReply(presentReply(row, userId), scope, headings.get(row.subject_id));
 		}
 	}
 

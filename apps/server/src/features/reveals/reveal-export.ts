@@ -1,7 +1,7 @@
 import {
 	emptySide,
+	exportedReveal,
 	isShown,
-	revealItem,
 	viewReveal,
 	type Pair,
 	type RevealKind,
@@ -40,7 +40,7 @@ export function revealSections(ctx: Context, scope: ExportScope): ExportSection[
 		for (const circleId of circleIds) {
 			for await (const whole of everyPair(ctx, { userId: scope.userId, circleId, kind })) {
 				const pair = scope.circleIds.includes(circleId) ? whole : ownWords(whole);
-				if (pair) yield revealItem(viewReveal(pair), scope);
+				if (pair) yield exportedReveal(viewReveal(pair), scope);
 			}
 		}
 	}

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** On an item's own page: what it shows lacks a change that is under "Couldn't send". */
-export function HeldNotice({ item, exceptId }: Props): ReactNode {
+export function UnsentNotice({ item, exceptId }: Props): ReactNode {
 	const router = useRouter();
 	const isRefused = useAppSelector((state) => selectHasRefusedWrite(state, item, exceptId));
 	if (!isRefused) return null;
