@@ -44,11 +44,11 @@ test('from an empty Dates tab: spin first, and whoever organises draws an idea f
 	await shots(page, 'ideas-suggestions');
 	await button(page, 'Draw one').click();
 	const drawn = page.getByTestId('idea-title');
-	const first = await drawn.innerText();
+	const first = await drawn.textContent();
 	await button(page, 'Draw again').click();
 	await expect(drawn).not.toHaveText(first);
 	await expect(page.getByRole('dialog')).toContainText('At home · Free');
-	const title = await drawn.innerText();
+	const title = await drawn.textContent();
 	await button(page, 'Add to ours').click();
 	await shots(page, 'ideas-drawn');
 	await button(page, 'Make it the plan').click();
@@ -72,7 +72,7 @@ test('an idea that is kept as a surprise leaves the plan as it was', async ({
 	await shots(page, 'blank-plan');
 	await button(page, 'Find an idea').click();
 	await button(page, 'Draw one').click();
-	const title = await page.getByTestId('idea-title').innerText();
+	const title = await page.getByTestId('idea-title').textContent();
 	await button(page, 'Make it a surprise').click();
 	await expect.poll(() => page.getByRole('textbox').inputValue()).toContain(title);
 	expect(await b.api.call('getEvent', { params: plan })).toEqual(plan);

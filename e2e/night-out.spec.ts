@@ -56,7 +56,7 @@ test('two people in two zones go from a spin to an idea, a surprise, the day its
 		const { page } = organiser;
 		await button(page, 'Find an idea').click();
 		await button(page, 'Draw one').click();
-		title = await page.getByTestId('idea-title').innerText();
+		title = await page.getByTestId('idea-title').textContent();
 		await button(page, 'Make it the plan').click();
 		await button(page, /^Keep a surprise/).click();
 		await page.getByRole('textbox', { name: 'Your surprise' }).fill(SURPRISE);
