@@ -20,17 +20,36 @@ function addressAfter(words: string, address: unknown): string {
 		: ` (${text})`;
 }
 
+function titleOf(token: Token): string {
+	const title = token.attrGet('title');
+	return title ? ` “${title}”` : '';
+}
+
+/** A star straight after one of these is part of a word or a sum, as in "d*mn" or "2*3*4". */
+const WORD_END = /[a-z\d]$/i;
+
 function inlineText(tokens: readonly Token[]): string {
 	let text = '';
-	let link = { start: 0, address: '' };
-	for (const token of tokens) {
+	let link = { start: 0, address: '', title: '' };
+	/** The marks that are kept of each emphasis that is open. */
+	const marks: string[] = [];
+	for (const [at, token] of tokens.entries()) {
 		if (token.type === 'link_open') {
-			link = { start: text.length, address: String(token.attrGet('href')) };
+			link = {
+				start: text.length,
+				address: String(token.attrGet('href')),
+				title: titleOf(token),
+			};
 		} else if (token.type === 'link_close') {
-			text += addressAfter(text.slice(link.start), link.address);
+			text += addressAfter(text.slice(link.start), link.address) + link.title;
 		} else if (token.type === 'image') {
 			const words = inlineText(token.children ?? []);
-			text += `${words}${addressAfter(words, token.attrGet('src'))} `;
+			text += `${words}${addressAfter(words, token.attrGet('src'))}${titleOf(token)} `;
+		} else if (token.type === 'em_open') {
+			marks.push(WORD_END.test(tokens[at - 1]?.content.slice(-1) ?? '') ? token.markup : '');
+			text += marks.at(-1);
+		} else if (token.type === 'em_close') {
+			text += marks.pop();
 		} else {
 			text += token.type.endsWith('break') ? '\n' : token.content;
 		}
@@ -47,7 +66,8 @@ function blockText(token: Token): string {
 
 /** Markdown as a person would have typed it without any. Lines and paragraphs stay as they were. */
 export function plainText(markdown: string): string {
-	const tokens = parser.parse(markdown, {});
+	// An Apple keyboard's soft return is a character that a browser does not break the line at.
+	const tokens = parser.parse(markdown.replace(/[\u2028\u2029]/g, '\n'), {});
 	if (tokens.some(({ level }) => level >= NESTING - 1)) return markdown.trim();
 
 	const lines: string[] = [];

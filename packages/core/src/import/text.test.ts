@@ -20,6 +20,13 @@ test.each([
 	['I <3 you <b>so</b>, snake_case_name, 2 * 3', 'I <3 you <b>so</b>, snake_case_name, 2 * 3'],
 	['We ~~loved~~ it\n\n[1]: footnote', 'We ~~loved~~ it\n\n[1]: footnote'],
 	['\tIndented\\. Still words', 'Indented. Still words'],
+	[
+		'[Song](https://example.com "Our first dance")',
+		'Song (https://example.com) “Our first dance”',
+	],
+	['![Beach](dayone-moment://AB12 "At dusk")', 'Beach “At dusk”'],
+	['2*3*4 is d*mn h*rd, *really*', '2*3*4 is d*mn h*rd, really'],
+	['Soft\u2028return', 'Soft\nreturn'],
 	['Windows\r\nlines\r\n\r\ntoo', 'Windows\nlines\n\ntoo'],
 	[`${'>'.repeat(200)} deep`, `${'>'.repeat(200)} deep`],
 ])('Markdown %j reads as %j', (markdown, plain) => {
