@@ -172,7 +172,7 @@ export function createAccount(
 		await Promise.all([months.names().then(months.remove), photos.removeSeen()]);
 	}
 
-	return {
+	const account: Account = {
 		credentials,
 		call,
 		async sendNow(route, request) {
@@ -231,7 +231,7 @@ export function createAccount(
 					(paths) => void photos.sweep(paths).catch(context.reportStorageFailure),
 				),
 				sealPlainEntries(context, store),
-				watchImports(context, store, { drafts, discardMany: queue.remove }),
+				watchImports(context, store, account),
 				drafts.followOtherTabs(),
 				writeFolderOf(records, 'outbox').watch((writeId) => void followOtherTab(writeId)),
 			);
@@ -256,4 +256,5 @@ export function createAccount(
 			await keys.erase();
 		},
 	};
+	return account;
 }

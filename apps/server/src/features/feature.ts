@@ -101,6 +101,7 @@ export interface Feature {
 		viewer: Pick<Viewer, 'id' | 'circleId'>,
 		paths: readonly string[],
 	): Promise<PhotoHolder[]>;
+	hasReplyTo?(db: Db, entryId: string): Promise<boolean>;
 	exportSections?(ctx: Context, scope: ExportScope): ExportSection[];
 	/**
 	 * Removes what a deleted account wrote in one circle. It may run again after a kill. The user's

@@ -106,7 +106,14 @@ export const entryRoutes = {
 		result: entrySchema,
 	},
 	getEntry: { ...oneEntry, method: 'GET', summary: 'One entry', result: entrySchema },
-	deleteEntry: { ...oneEntry, method: 'DELETE', summary: 'Delete an entry', query: versionQuery },
+	deleteEntry: {
+		...oneEntry,
+		method: 'DELETE',
+		summary: 'Delete an entry. With unlessReplied, one that has a reply is stale',
+		query: versionQuery.extend({
+			unlessReplied: z.literal('true', 'unlessReplied is true, or left out.').optional(),
+		}),
+	},
 	makeEntryPrivate: {
 		...oneEntry,
 		method: 'POST',

@@ -167,6 +167,7 @@ export function readDayOneEntry(raw: unknown, context: DayOneContext): Finding[]
 		mood: null,
 		place,
 		photos,
+		isCaption: isBlank(text),
 		isPrivate: false,
 	};
 	if (!isAcceptable(found)) return undefined;

@@ -21,6 +21,8 @@ export interface FoundEntry {
 	readonly mood: number | null;
 	readonly place: Place | null;
 	readonly photos: readonly FoundPhoto[];
+	/** Its text only stands in for the words that it lacks. */
+	readonly isCaption?: boolean;
 	/** It goes to Just for me, whatever is chosen. */
 	readonly isPrivate: boolean;
 }

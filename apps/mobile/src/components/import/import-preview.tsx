@@ -11,6 +11,7 @@ import { OneFieldForm } from '@/components/ui/one-field-form';
 import { Text } from '@/components/ui/text';
 import { useCouple } from '@/hooks/circles/use-couple';
 import type { Import } from '@/hooks/import/use-import';
+import { useConfirm } from '@/hooks/use-confirm';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import { narrowestAudience, type Audience } from '@/store/entries/audience';
 import { planImport, type ImportPlan } from '@/store/import/import-plan';
@@ -19,7 +20,7 @@ import { entryCount, yearsOf } from '@/utils/import-labels';
 import { counted } from '@/utils/wording';
 
 /** What a person would want to know that is not a loss. */
-function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport, email = ''): string[] {
+function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport): string[] {
 	const { alreadyCount, resumes, leftOut } = plan;
 	const [doneCount, zoneless] = [resumes?.doneCount ?? 0, leftOut.zone?.count ?? 0];
 	return [
@@ -31,9 +32,6 @@ function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport, email = 
 		zoneless > 0 &&
 			`${counted(zoneless, 'entry has', 'entries have')} no time zone, so this device’s sets the day.`,
 		owner && !owner.email && 'This is a partner’s export, so only what you wrote comes in.',
-		owner?.email &&
-			owner.email !== email &&
-			`This is the export of ${owner.email}. Its entries come in as yours, so go on only if that is you.`,
 	].flatMap((note) => note || []);
 }
 
@@ -50,7 +48,7 @@ interface Props extends Pick<Import, 'start' | 'cancel' | 'addCode'> {
 }
 
 export function ImportPreview({ opened, start, cancel, addCode }: Props): ReactNode {
-	const { store } = useRuntime();
+	const [{ store }, confirm] = [useRuntime(), useConfirm()];
 	const { openCircleId, partner } = useCouple();
 	const email = useAppSelector(({ session }) => session.me?.user.email);
 	const plan = useMemo(() => planImport(store.getState(), opened), [store, opened]);
@@ -60,10 +58,23 @@ export function ImportPreview({ opened, start, cancel, addCode }: Props): ReactN
 	const count = plan.candidates.length;
 	const photos = plan.photoCount > 0 ? ` and ${counted(plan.photoCount, 'photo')}` : '';
 
+	/** On another server nothing tells a partner's export from one made under an earlier address. */
+	async function startIfOwn(): Promise<void> {
+		const address = opened.owner?.email ?? email;
+		const isOwn =
+			address === email ||
+			(await confirm({
+				title: 'Is this your own export?',
+				message: `It was made by ${address}, whose entries would come in as yours. A partner imports theirs in their own account.`,
+				confirmLabel: 'Yes, that’s me',
+			}));
+		if (isOwn) start(audience);
+	}
+
 	const footer = (
 		<>
 			{count > 0 && (
-				<Button label={`Import ${entryCount(count)}`} onPress={() => start(audience)} />
+				<Button label={`Import ${entryCount(count)}`} onPress={() => void startIfOwn()} />
 			)}
 			<Button
 				variant="ghost"
@@ -82,7 +93,7 @@ export function ImportPreview({ opened, start, cancel, addCode }: Props): ReactN
 					{count > 0 ? entryCount(count) + photos : 'Nothing new to import'}
 				</Text>
 				{count > 0 && <Text tone="muted">From {years}</Text>}
-				{notesOn(plan, opened, email).map((note) => (
+				{notesOn(plan, opened).map((note) => (
 					<Text key={note} variant="caption" tone="foreground" className="pt-1">
 						{note}
 					</Text>

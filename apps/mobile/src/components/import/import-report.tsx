@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { InlineError } from '@/components/ui/inline-error';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useImportUndo } from '@/hooks/import/use-import-undo';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { RunState } from '@/store/import/import-runs';
 import { importStopping } from '@/store/import/import-slice';
@@ -56,17 +56,14 @@ interface Props {
 /** One import: its progress while it runs, and afterwards what it brought and left out. */
 export function ImportReport({ state, onResume }: Props): ReactNode {
 	const { run, entries, refused } = state;
-	const runtime = useRuntime();
+	const [runtime, router] = [useRuntime(), useRouter()];
 	const importing = useAppSelector((root) => root.importing);
 	const undo = useImportUndo(run);
-	const retry = useAttempt();
 	const isRunning = importing?.secret === run.secret;
 	const isSettled = !importing && run.status !== 'undone';
 	const leftOut = joinTallies(run.leftOut, run.failed);
 	const lines = linesOf(state, isRunning);
 	const refusal = refused[0]?.refusal?.message;
-
-	const sendAgain = (): Promise<void> => runtime.account().retryMany(refused.map(({ id }) => id));
 
 	return (
 		<Card className="gap-4">
@@ -92,7 +89,7 @@ export function ImportReport({ state, onResume }: Props): ReactNode {
 					<LeftOutList tally={leftOut} />
 				</View>
 			)}
-			<InlineError message={undo.error ?? retry.error} />
+			<InlineError message={undo.error} />
 			{isRunning && (
 				<Button
 					variant="secondary"
@@ -110,9 +107,8 @@ export function ImportReport({ state, onResume }: Props): ReactNode {
 					{refusal && (
 						<Button
 							size="sm"
-							label="Try again"
-							isBusy={retry.isBusy}
-							onPress={() => void retry.run(sendAgain)}
+							label="Review them"
+							onPress={() => router.push('/unsent')}
 						/>
 					)}
 					{entries.length + refused.length > 0 && (

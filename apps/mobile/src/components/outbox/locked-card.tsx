@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { counted } from '@/utils/wording';
 
 interface Props {
 	readonly count: number;
@@ -14,7 +15,9 @@ export function LockedCard({ count, onUnlock }: Props): ReactNode {
 	return (
 		<Card className="gap-3">
 			<Text variant="heading">
-				{count === 1 ? 'A private entry' : `${count} private entries`}
+				{count === 1
+					? 'A private entry'
+					: counted(count, 'private entry', 'private entries')}
 			</Text>
 			<Button
 				label="Unlock"

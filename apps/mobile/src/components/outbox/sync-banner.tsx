@@ -13,12 +13,13 @@ import { useLasting } from '@/hooks/use-lasting';
 import { useAppSelector } from '@/hooks/use-runtime';
 import { isOwnFault } from '@/store/engine/app-error';
 import type { Report } from '@/store/engine/healing/differences';
+import { counted } from '@/utils/wording';
 
 /** A write that is sent sooner than this gets no banner, so that saving does not shake the page. */
 const SLOW_MS = 3000;
 
 function changes(count: number): string {
-	return count === 1 ? '1 change' : `${count} changes`;
+	return counted(count, 'change');
 }
 
 function connectionNotice(isOffline: boolean, pendingCount: number): string {

@@ -8,9 +8,11 @@ import { NothingHere } from '@/components/ui/states';
 import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppSelector } from '@/hooks/use-runtime';
+import { selectPiles } from '@/store/review/piles';
 import { selectRefused } from '@/store/review/refused';
 
 import { LockedCard } from './locked-card';
+import { PileCard } from './pile-card';
 import { UnsentCard } from './unsent-card';
 
 const TITLE = "Couldn't send";
@@ -18,12 +20,13 @@ const TITLE = "Couldn't send";
 /** The one review of whatever the server refused. With `?item=`, of one item only. */
 export function UnsentScreen(): ReactNode {
 	const { item } = useLocalSearchParams<{ item?: string }>();
-	const refused = useAppSelector(selectRefused).filter(
-		({ write }) => !item || write.item === item,
-	);
+	const refused = useAppSelector((state) => selectRefused(state, item));
+	const piles = useAppSelector(selectPiles).filter(() => !item);
 	const goBack = useGoBack();
 	const { isOpen, unlock } = useDeviceLock();
-	const privateCount = refused.filter(({ isPrivate }) => isPrivate).length;
+	const privateCount =
+		refused.filter(({ isPrivate }) => isPrivate).length +
+		piles.flatMap(({ isPrivate, unlistedIds }) => (isPrivate ? unlistedIds : [])).length;
 	useLockHold(privateCount > 0);
 
 	const isDone = Boolean(item) && refused.length === 0;
@@ -48,6 +51,11 @@ export function UnsentScreen(): ReactNode {
 				{!isOpen && privateCount > 0 && (
 					<LockedCard count={privateCount} onUnlock={() => void unlock()} />
 				)}
+				{piles
+					.filter(({ isPrivate }) => isOpen || !isPrivate)
+					.map((pile) => (
+						<PileCard key={pile.key} pile={pile} />
+					))}
 				{refused
 					.filter(({ isPrivate }) => isOpen || !isPrivate)
 					.map((each) => (

@@ -23,7 +23,11 @@ export function useImportUndo(importRun: ImportRun): ImportUndo {
 
 	async function undo(): Promise<void> {
 		await wholeCopy(runtime);
-		const { removed, keptCount, refusedIds } = planUndo(runtime.store.getState(), importRun);
+		const { removed, keptCount, refusedIds } = planUndo(
+			runtime.store.getState(),
+			runtime.account(),
+			importRun,
+		);
 		const count = removed.length + refusedIds.length;
 		const isSure = await confirm({
 			title: 'Undo this import?',

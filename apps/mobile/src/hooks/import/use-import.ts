@@ -16,6 +16,8 @@ import { keyOfCode } from '@/store/sealing/recovery-code';
 const UNFETCHED = invalid(
 	'That file couldn’t be fetched. Check your connection, and that this device has room for it.',
 );
+/** A browser that keeps no copy of the app fetches the readers now. */
+const UNLOADED = invalid('Import couldn’t be loaded. Reload this page with a connection.');
 const WRONG_CODE = invalid('That code is typed correctly, but it opens nothing in this file.');
 
 export interface Import extends Pick<Attempt, 'isBusy' | 'error'> {
@@ -43,7 +45,7 @@ export function useImport(): Import {
 	useEffect(() => cancel, []);
 
 	async function open(file: PickedFile, keys: readonly Key[]): Promise<OpenedImport> {
-		const { openImport } = await import('@/store/import/open-import');
+		const { openImport } = await import('@/store/import/open-import').catch(failWith(UNLOADED));
 		return openImport(runtime, file, { prepare: preparePhotoBytes, drop: dropPicked }, keys);
 	}
 

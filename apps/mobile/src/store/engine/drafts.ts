@@ -35,6 +35,8 @@ export interface Drafts {
 	discard(key: string): Promise<void>;
 	/** Discards the drafts that were begun from a write under "Couldn't send". Their keys end in its id. */
 	discardEditsOf(writeId: string): Promise<void>;
+	/** Whether a draft was begun from this record, or from this write under "Couldn't send". */
+	hasEditOf(id: string): boolean;
 	/** The name of the record that holds this draft, for a write that is about to save it. */
 	hold(key: string): Promise<string | undefined>;
 	removeStored(name: string): Promise<void>;
@@ -54,6 +56,7 @@ export function createDrafts(context: AccountContext): Drafts {
 	let cancelTimer: Cancel | undefined;
 
 	const find = (key: string): Draft | undefined => drafts.find((draft) => draft.key === key);
+	const editsOf = (id: string): Draft[] => drafts.filter(({ key }) => key.endsWith(`:${id}`));
 
 	function replaceAll(next: Draft[]): void {
 		drafts = next;
@@ -147,9 +150,9 @@ export function createDrafts(context: AccountContext): Drafts {
 		flush,
 		discard,
 		async discardEditsOf(writeId) {
-			const edits = drafts.filter(({ key }) => key.endsWith(`:${writeId}`));
-			await Promise.all(edits.map(({ key }) => discard(key)));
+			await Promise.all(editsOf(writeId).map(({ key }) => discard(key)));
 		},
+		hasEditOf: (id) => editsOf(id).length > 0,
 		followOtherTabs: () =>
 			records.watch((name) => {
 				void inTurn(() => forgetIfRemoved(name)).catch(context.reportStorageFailure);

@@ -10,11 +10,26 @@ import { sealedEntryBehind, wasOnlySealed } from '@/store/sealing/put-sealed';
 import { beforeOf } from './entry-content';
 import { entryItem } from './entry-put';
 
+const deletionSchema = z.object({
+	id: z.string(),
+	/** An entry that has been edited or replied to meanwhile stays, and nobody is asked. */
+	onlyIfUnchanged: z.boolean().optional(),
+});
+
+type Deletion = z.infer<typeof deletionSchema>;
+
 /** Sealing an entry writes nothing in it, so its author need not be asked again. */
-async function deleteOverSealed(id: string, context: SendContext): Promise<void> {
+async function deleteOverSealed(
+	{ id, onlyIfUnchanged }: Deletion,
+	context: SendContext,
+): Promise<void> {
 	const { call, stamp } = context;
+	const unlessReplied = onlyIfUnchanged ? 'true' : undefined;
 	try {
-		await call(ROUTES.deleteEntry, { params: { id }, query: deletionQuery(stamp) });
+		await call(ROUTES.deleteEntry, {
+			params: { id },
+			query: { ...deletionQuery(stamp), unlessReplied },
+		});
 	} catch (error) {
 		const before = beforeOf(context.before, context.uploads);
 		if (before?.visibility !== 'private') throw error;
@@ -26,16 +41,13 @@ async function deleteOverSealed(id: string, context: SendContext): Promise<void>
 
 export const entryDelete = defineWrite({
 	name: 'entry.delete',
-	schema: z.object({
-		id: z.string(),
-		/** An entry that has changed meanwhile stays, and nobody is asked. */
-		onlyIfUnchanged: z.boolean().optional(),
-	}),
+	schema: deletionSchema,
 	item: ({ id }) => entryItem(id),
 	replaces: 'base',
 	batch: ({ before, notes }) => beforeOf(before, notes)?.visibility ?? 'private',
-	send({ id, onlyIfUnchanged }, context) {
-		const request = deleteOverSealed(id, context).catch((error: unknown) => {
+	send(deletion, context) {
+		const { id, onlyIfUnchanged } = deletion;
+		const request = deleteOverSealed(deletion, context).catch((error: unknown) => {
 			if (!onlyIfUnchanged || toAppError(error).code !== 'stale') throw error;
 		});
 		const before = beforeOf(context.before, context.uploads);

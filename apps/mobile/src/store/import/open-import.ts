@@ -2,7 +2,7 @@ import { ImportFault, readJournal, type FoundPhoto } from '@journal/core/import'
 import { unseal, type Key } from '@journal/core/sealing';
 
 import type { PickedFile } from '@/services/picked-file';
-import { invalid } from '@/store/engine/app-error';
+import { DEVICE_STORAGE, failWith, invalid } from '@/store/engine/app-error';
 import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import type { Runtime } from '@/store/runtime';
 import { subjectOf } from '@/store/sealing/sealed-photos';
@@ -46,7 +46,8 @@ export async function openImport(
 		});
 		const bytes =
 			stored && sealedFor ? unseal(keys, subjectOf('full', sealedFor), stored) : stored;
-		return bytes ? decoder.prepare(bytes) : 'damaged';
+		// A phone's decoder reads from a file, which takes room.
+		return bytes ? decoder.prepare(bytes).catch(failWith(DEVICE_STORAGE)) : 'damaged';
 	};
 
 	/** Most browsers cannot, and the preview should say so. */

@@ -64,14 +64,16 @@ export async function runImport(
 		const kept: PhotoFile[] = [];
 		for (const photo of photos.slice(0, plan.photosEach)) {
 			const decoded = await opened.decode(photo);
-			if (!isSignedIn()) break;
 			if (typeof decoded === 'string') {
 				const name = photo.file.slice(photo.file.lastIndexOf('/') + 1);
 				await update({ failed: tallyOf([{ kind: 'photo', name, dayKey }], run.failed) });
-			} else {
-				kept.push(
-					await account.photos.keep(decoded).finally(() => opened.drop(decoded.uri)),
-				);
+				continue;
+			}
+			try {
+				if (!isSignedIn()) throw SIGNED_OUT;
+				kept.push(await account.photos.keep(decoded));
+			} finally {
+				opened.drop(decoded.uri);
 			}
 		}
 		return kept;

@@ -1,3 +1,4 @@
+import type { Account } from '@/store/account';
 import { selectCouple } from '@/store/circles/couple';
 import { letScreenDraw } from '@/store/engine/let-screen-draw';
 import { isBackground } from '@/store/engine/outbox/stored-write';
@@ -21,7 +22,15 @@ export interface UndoPlan {
 	readonly refusedIds: readonly string[];
 }
 
-export function planUndo(state: RootState, { secret }: ImportRun): UndoPlan {
+/** New entries start at version 1, or after a restore all at one higher version. An edit jumps past it. */
+function firstVersionOf(entries: readonly ShownEntry[]): number {
+	const [lowest = 1, next] = entries
+		.flatMap(({ version }) => version ?? [])
+		.sort((a, b) => a - b);
+	return lowest === next ? lowest : 1;
+}
+
+export function planUndo(state: RootState, { drafts }: Account, { secret }: ImportRun): UndoPlan {
 	const { entries = [], refused = [] } =
 		selectRunStates(state).find(({ run }) => run.secret === secret) ?? {};
 	const { openCircleId } = selectCouple(state);
@@ -29,34 +38,40 @@ export function planUndo(state: RootState, { secret }: ImportRun): UndoPlan {
 		...[...selectReplies(state).values()].map(({ to }) => to),
 		...state.outbox.writes.filter(({ id }) => !isBackground(id)).map(entryIdOf),
 	]);
-	const firstVersion = entries.reduce(
-		(min, { version = min }) => Math.min(min, version),
-		Infinity,
-	);
+	const firstVersion = firstVersionOf(entries);
 	const removed = entries.filter(
 		(entry) =>
 			!touched.has(entry.id) &&
+			!drafts.hasEditOf(entry.id) &&
 			// The check in an id does not see one photo put in place of another.
 			(entry.photos.length === 0 || (entry.version ?? 0) <= firstVersion) &&
 			entry.ciphertext === undefined &&
 			(entry.circleId === null || entry.circleId === openCircleId) &&
 			isAsImported(secret, entry),
 	);
-	const refusedIds = refused.map(({ id }) => id);
+	const refusedIds = refused.map(({ id }) => id).filter((id) => !drafts.hasEditOf(id));
 	return { removed, keptCount: entries.length - removed.length, refusedIds };
+}
+
+/** The server keeps an entry that is edited or replied to before its deletion arrives. */
+export async function removeUntouched(
+	account: Account,
+	entries: readonly ShownEntry[],
+): Promise<void> {
+	const deletions = entries.map((entry) => ({
+		payload: { id: entry.id, onlyIfUnchanged: true },
+		base: editable(entry).base,
+		before: contentOf(entry),
+	}));
+	await account.enqueueMany(entryDelete, deletions);
 }
 
 /** Deletes what the import brought and nobody has touched since. It is safe to repeat. */
 export async function undoImport(runtime: Runtime, run: ImportRun): Promise<void> {
 	const account = runtime.account();
-	const { removed, refusedIds } = planUndo(runtime.store.getState(), run);
+	const { removed, refusedIds } = planUndo(runtime.store.getState(), account, run);
 	for (const group of inGroups(removed)) {
-		const deletions = group.map((entry) => ({
-			payload: { id: entry.id },
-			base: editable(entry).base,
-			before: contentOf(entry),
-		}));
-		await account.enqueueMany(entryDelete, deletions);
+		await removeUntouched(account, group);
 		await letScreenDraw(runtime.services.clock);
 	}
 	await account.discardMany(refusedIds);

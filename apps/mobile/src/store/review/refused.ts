@@ -23,6 +23,7 @@ import { eventCrossing } from './event-review';
 import { ideaCrossing } from './idea-review';
 import { letterCrossing } from './letter-review';
 import type { Crossing, Resend } from './outline';
+import { selectPiles } from './piles';
 import { replyCrossing } from './reply-review';
 import { revealCrossing } from './reveal-review';
 
@@ -38,10 +39,12 @@ export interface Refused extends Unsent, Crossing {
 }
 
 /** These refusals are not about the write itself, which may yet go through. */
-const MAY_PASS = ['account_full', 'app_fault', 'update_needed'];
+export function mayPass(refusal: StoredWrite['refusal']): boolean {
+	return ['account_full', 'app_fault', 'update_needed'].includes(refusal?.code ?? '');
+}
 
 function retryOf({ id, refusal }: StoredWrite): Resend | undefined {
-	if (!MAY_PASS.includes(refusal?.code ?? '')) return undefined;
+	if (!mayPass(refusal)) return undefined;
 	const run = (runtime: Runtime): Promise<void> => runtime.account().retry(id);
 	return { label: 'Try again', doneMessage: 'Sending it again', run };
 }
@@ -95,10 +98,13 @@ function reviewOf(state: RootState, write: StoredWrite): Refused | undefined {
 	};
 }
 
-/** Oldest first. */
-export const selectRefused = lruMemoize((state: RootState): Refused[] =>
-	state.outbox.writes.flatMap((write) => reviewOf(state, write) ?? []),
-);
+/** Oldest first: those of one item, or else all but the depths of a pile. */
+export const selectRefused = lruMemoize((state: RootState, item?: string): Refused[] => {
+	const unlisted = new Set(selectPiles(state).flatMap(({ unlistedIds }) => unlistedIds));
+	return state.outbox.writes
+		.filter((write) => (item ? write.item === item : !unlisted.has(write.id)))
+		.flatMap((write) => reviewOf(state, write) ?? []);
+});
 
 /** Whether a write to this item is under "Couldn't send", other than the one named. */
 export function selectHasRefusedWrite(

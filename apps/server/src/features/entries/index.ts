@@ -20,7 +20,7 @@ export const entriesFeature: Feature = {
 			putSealedEntry(ctx, viewer, params.id, body),
 		);
 		signedIn(ROUTES.deleteEntry, ({ viewer, params, query }) =>
-			deleteEntry(ctx, viewer, params.id, query.baseVersion),
+			deleteEntry(ctx, viewer, params.id, query),
 		);
 		signedIn(ROUTES.makeEntryPrivate, ({ viewer, params, body }) =>
 			makeEntryPrivate(ctx, viewer, params.id, body.writeId),

@@ -226,11 +226,17 @@ export async function makeEntryPrivate(
 	return presentEntry(saved, linkReaderOf(ctx, viewer));
 }
 
+async function requireNoReply({ ctx, db }: Tx, id: string): Promise<void> {
+	for (const feature of ctx.features)
+		if (await feature.hasReplyTo?.(db, id))
+			throw new Refusal('stale', 'This entry has a reply.');
+}
+
 export function deleteEntry(
 	ctx: Context,
 	viewer: Viewer,
 	id: string,
-	baseVersion?: number,
+	{ baseVersion, unlessReplied }: { baseVersion?: number; unlessReplied?: 'true' },
 ): Promise<void> {
 	return transact(ctx, async (tx) => {
 		const [circle, authorId] = await lockAndRead(tx, viewer, () => authorOfId(tx.db, id));
@@ -240,6 +246,7 @@ export function deleteEntry(
 		if (!old) throw notFound('entry');
 		requireOpen(old, circle);
 		if (baseVersion !== undefined && baseVersion !== old.version) throw stale();
+		if (unlessReplied && old.circle_id) await requireNoReply(tx, id);
 		await attachPhotos(tx, id, { before: pathsOf(old), after: [] });
 		await removeEntry(tx.db, old);
 		await announce(tx, circle, old, { before: old.circle_id !== null, after: false });

@@ -3,7 +3,7 @@ import { ROUTES } from '@journal/core';
 import type { Feature } from '../feature';
 
 import { eraseReplies, replyListeners } from './close-service';
-import { listReplies } from './read-service';
+import { hasReplyTo, listReplies } from './read-service';
 import { replySections } from './reply-export';
 import { replyFeed } from './reply-feed';
 import { deleteReply, markReplySeen, putReply } from './write-service';
@@ -22,6 +22,7 @@ export const repliesFeature: Feature = {
 		signedIn(ROUTES.listReplies, ({ viewer, query }) => listReplies(ctx, viewer, query));
 	},
 	on: replyListeners,
+	hasReplyTo,
 	feed: [replyFeed],
 	exportSections: replySections,
 	erase: eraseReplies,

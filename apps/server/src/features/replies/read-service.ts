@@ -17,7 +17,7 @@ import { mayReadCircle, type CircleReader } from '../circles/access';
 import { findEntry } from '../entries/entry-queries';
 import { findPairs } from '../reveals/reveal-queries';
 
-import { keyOfReply, openReplies, pageOfReplies } from './reply-queries';
+import { keyOfReply, latestReplyTime, openReplies, pageOfReplies } from './reply-queries';
 import type { ReplyRow } from './tables';
 
 export interface Subject {
@@ -25,6 +25,10 @@ export interface Subject {
 	readonly circleId: string;
 	/** A memory or question that has not been revealed. */
 	readonly isSealed: boolean;
+}
+
+export async function hasReplyTo(db: Db, subjectId: string): Promise<boolean> {
+	return (await latestReplyTime(db, subjectId)) !== undefined;
 }
 
 export function presentReply(row: ReplyRow, viewerId: string): Reply {
