@@ -31,6 +31,7 @@ function notesOn(plan: ImportPlan, { splitCount, owner }: OpenedImport): string[
 			`${counted(splitCount, 'long entry comes', 'long entries come')} in parts, with nothing cut.`,
 		zoneless > 0 &&
 			`${counted(zoneless, 'entry has', 'entries have')} no time zone, so this device’s sets the day.`,
+		!owner && plan.candidates.length > 0 && 'Weather, stars and formatting stay behind.',
 		owner && !owner.email && 'This is a partner’s export, so only what you wrote comes in.',
 	].flatMap((note) => note || []);
 }

@@ -9,10 +9,11 @@ import { InlineError } from '@/components/ui/inline-error';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useImportUndo } from '@/hooks/import/use-import-undo';
+import { useDeviceLock, useLockHold } from '@/hooks/lock/use-device-lock';
 import { useAppSelector, useRuntime } from '@/hooks/use-runtime';
 import type { RunState } from '@/store/import/import-runs';
 import { importStopping } from '@/store/import/import-slice';
-import { joinTallies } from '@/store/import/tally';
+import { joinTallies, withoutDays } from '@/store/import/tally';
 import { entryCount, keptLine } from '@/utils/import-labels';
 import { counted } from '@/utils/wording';
 
@@ -58,10 +59,16 @@ export function ImportReport({ state, onResume }: Props): ReactNode {
 	const { run, entries, refused } = state;
 	const [runtime, router] = [useRuntime(), useRouter()];
 	const importing = useAppSelector((root) => root.importing);
+	const { isOpen, unlock } = useDeviceLock();
 	const undo = useImportUndo(run);
 	const isRunning = importing?.secret === run.secret;
 	const isSettled = !importing && run.status !== 'undone';
 	const leftOut = joinTallies(run.leftOut, run.failed);
+	const hasPrivateDays =
+		Boolean(leftOut.photo) &&
+		(run.audience === null || entries.some(({ circleId }) => !circleId));
+	const isHidden = hasPrivateDays && !isOpen;
+	useLockHold(hasPrivateDays);
 	const lines = linesOf(state, isRunning);
 	const refusal = refused[0]?.refusal?.message;
 
@@ -86,7 +93,15 @@ export function ImportReport({ state, onResume }: Props): ReactNode {
 					<Text role="heading" aria-level={2} variant="overline">
 						Left out
 					</Text>
-					<LeftOutList tally={leftOut} />
+					<LeftOutList tally={isHidden ? withoutDays(leftOut) : leftOut} />
+					{isHidden && (
+						<Button
+							variant="secondary"
+							size="sm"
+							label="Unlock to see the days"
+							onPress={() => void unlock()}
+						/>
+					)}
 				</View>
 			)}
 			<InlineError message={undo.error} />

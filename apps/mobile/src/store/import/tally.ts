@@ -30,6 +30,16 @@ export function tallyOf(leftOut: readonly LeftOut[], before: Tally = {}): Tally 
 	return tally;
 }
 
+/** The days say when its author wrote, which of private entries is behind the lock. */
+export function withoutDays(tally: Tally): Tally {
+	return Object.fromEntries(
+		Object.entries(tally).map(([kind, { count, named }]) => [
+			kind,
+			{ count, named: named.map(({ name }) => ({ name })) },
+		]),
+	);
+}
+
 export function joinTallies(one: Tally, other: Tally): Tally {
 	const joined = { ...one };
 	for (const [kind, { count, named }] of Object.entries(other)) {
