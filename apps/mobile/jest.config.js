@@ -2,14 +2,19 @@
 function project(platform) {
 	// The preset lists watch plugins, which jest accepts only at the top level.
 	const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-	const babel = preset.transform['\\.[jt]sx?$'];
+	const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+	// Metro puts a lazy module in a phone's one bundle, but jest would need Node's own import().
+	const babel = [
+		transformer,
+		{ ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
+	];
 	return {
 		...preset,
 		displayName: platform,
 		testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-		transform: { ...preset.transform, '\\.mjs$': babel },
+		transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
 		transformIgnorePatterns: [
-			'/node_modules/(?!(@?react-native|@?expo|standard-navigation|@noble|@scure|@gorhom|@shopify|@formatjs|@reduxjs|react-redux|immer|node-diff3|heroui-native|lucide-react-native))',
+			'/node_modules/(?!(@?react-native|@?expo|standard-navigation|@noble|@scure|@gorhom|@shopify|@formatjs|@reduxjs|react-redux|immer|@zip\\.js|markdown-it|entities|linkify-it|mdurl|uc\\.micro|node-diff3|heroui-native|lucide-react-native))',
 			'/node_modules/react-native-reanimated/plugin/',
 		],
 		moduleNameMapper: {
