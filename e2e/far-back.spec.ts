@@ -9,6 +9,20 @@ const DAYS = 130;
 const isDayInView = () =>
 	[400, 414].some((y) => document.elementFromPoint(120, y)?.closest('[data-testid^="day-"]'));
 
+const isTextInView = (text: string) =>
+	[...document.querySelectorAll('[data-testid^="day-"]')].some((card) => {
+		const { top } = card.getBoundingClientRect();
+		return card.textContent.includes(text) && top > 90 && top < 650;
+	});
+
+function scrollBy(step: number) {
+	const list = document.querySelector('[data-testid="long-list"]')!;
+	[list, ...list.querySelectorAll('div')]
+		.find((element) => getComputedStyle(element).overflowY === 'auto')!
+		.scrollBy(0, step);
+	return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 test('far back in the Timeline, changes show in place, and the reader stays where they are', async ({
 	me,
 }) => {
@@ -19,16 +33,15 @@ test('far back in the Timeline, changes show in place, and the reader stays wher
 		entries.push(await partner.write({ text: `Sample day ${back}.`, dayKey }));
 	}
 	const day = (back: number) => shown(page, `Sample day ${back}.`);
+	// Rows beyond the screen come and go, so only one in view counts as reached.
 	async function scrollTo(back: number, step: number) {
-		await page.mouse.move(120, 400);
-		while (!(await day(back).isVisible())) {
-			await page.mouse.wheel(0, step);
+		while (!(await page.evaluate(isTextInView, `Sample day ${back}.`))) {
+			await page.evaluate(scrollBy, step);
 			await expect.poll(() => page.evaluate(isDayInView)).toBe(true);
 		}
-		await day(back).scrollIntoViewIfNeeded();
 	}
 	await me.open('/');
-	await scrollTo(120, 1000);
+	await scrollTo(120, 400);
 
 	await partner.call('deleteEntry', { params: entries[60] });
 	await partner.call('deleteEntry', { params: entries[121] });
@@ -38,9 +51,9 @@ test('far back in the Timeline, changes show in place, and the reader stays wher
 	await partner.write({ text: 'A late thought', dayKey: entries[120].dayKey });
 	await expect(shown(page, 'A late thought')).toBeVisible();
 
-	await scrollTo(61, -1000);
+	await scrollTo(61, -400);
 	await scrollTo(59, -200);
 	await expect(day(61)).toBeVisible();
 	await expect(day(60)).toBeHidden();
-	await scrollTo(0, -1000);
+	await scrollTo(0, -400);
 });

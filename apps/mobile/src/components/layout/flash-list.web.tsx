@@ -4,7 +4,7 @@ import {
 	type FlashListRef,
 } from '@shopify/flash-list';
 import { type ReactNode, type Ref, type RefObject, useLayoutEffect } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 /** Rows are put in order once none has been reused for this long, so never during a scroll. */
 const REST_MS = 200;
@@ -58,14 +58,21 @@ interface RowProps extends ViewProps {
 	readonly index: number;
 }
 
-function Row({ ref, index, ...rest }: RowProps): ReactNode {
+function Row({ ref, index, onLayout, ...rest }: RowProps): ReactNode {
 	useLayoutEffect(() => {
 		const row = ref.current;
 		if (!(row instanceof Element) || !row.parentElement) return;
 		indexes.set(row, index);
 		sortSoon(row.parentElement);
 	}, [ref, index]);
-	return <View ref={ref} {...rest} />;
+
+	// A browser reports a size late. FlashList throws if the list no longer has that index by then.
+	function reportSize(event: LayoutChangeEvent): void {
+		const row = ref.current;
+		if (row instanceof Element && indexes.get(row) === index) onLayout?.(event);
+	}
+
+	return <View ref={ref} onLayout={reportSize} {...rest} />;
 }
 
 /**
