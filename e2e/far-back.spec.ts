@@ -41,6 +41,7 @@ test('far back in the Timeline, changes show in place, and the reader stays wher
 		}
 	}
 	await me.open('/');
+	await expect(day(0)).toBeVisible();
 	await scrollTo(120, 400);
 
 	await partner.call('deleteEntry', { params: entries[60] });
