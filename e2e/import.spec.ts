@@ -16,10 +16,11 @@ import { fileOf, landscape } from './support/photo-files';
 const WITH_PHOTOS = 12;
 
 async function sampleExport(): Promise<TestFile> {
-	const photo = await landscape(3000, 2250).jpeg().toBuffer();
+	const large = await landscape(3000, 2250).jpeg().toBuffer();
+	const small = await landscape(320, 240).jpeg().toBuffer();
 	const entries = [
 		...Array.from({ length: WITH_PHOTOS }, (_, number) =>
-			dayOneEntry(number * 90, { photos: [dayOnePhoto('ab12')] }),
+			dayOneEntry(number * 90, { photos: [dayOnePhoto('cd34')] }),
 		),
 		dayOneEntry(2000, {
 			text: '# Home at last\\.\n\n- Tea\n- **Toast**\n\n![](dayone-moment://AB12)',
@@ -30,7 +31,7 @@ async function sampleExport(): Promise<TestFile> {
 		dayOneEntry(1, { photos: [dayOnePhoto('0f3a77c2d9b14e6c8a5d21b7e94c60fd')] }),
 		dayOneEntry(2, { text: '' }),
 	];
-	const zip = dayOneZip(entries, { 'photos/ab12.jpeg': photo, 'photos/cd34.jpeg': photo });
+	const zip = dayOneZip(entries, { 'photos/ab12.jpeg': large, 'photos/cd34.jpeg': small });
 	return fileOf('Sample Day One export.zip', 'application/zip', Buffer.from(zip));
 }
 
