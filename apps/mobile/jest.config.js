@@ -22,6 +22,8 @@ function project(platform) {
 			'^@/(.*)$': '<rootDir>/src/$1',
 			// Under jest a phone has no XMLHttpRequest, so requests leave through Node.
 			'^axios$': require.resolve('axios'),
+			// It is published only for `import`, which jest does not resolve.
+			'^@zip\\.js/zip\\.js/lib/.*$': '<rootDir>/../../node_modules/$0',
 			...preset.moduleNameMapper,
 		},
 		setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
