@@ -15,6 +15,9 @@ import * as z from 'zod';
 
 import { FONTS } from '@/constants/fonts';
 
+// The journal's files come through its service worker, so these do too.
+void navigator.serviceWorker.register('/app/service-worker.js', { scope: '/' });
+
 const store = configureStore({ reducer: () => null });
 
 export default function RootLayout(): ReactNode {

@@ -36,6 +36,11 @@ export interface Copy extends Pick<SyncSchedule, 'sync' | 'syncWithin'> {
 	stop(): Promise<void>;
 }
 
+interface Ahead {
+	readonly cursor: string;
+	readonly page: Promise<SyncPage>;
+}
+
 /** An unknown kind is no sign of trouble, but a record of a known kind should have been shown. */
 function isUnreadable({ kind, record }: SyncItem): boolean {
 	return record !== null && isRecordKind(kind);
@@ -76,7 +81,7 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		if (me) profile.show(me);
 	}
 
-	/** The next page is asked for while this one is stored, and taken in only after that. */
+	/** A page is taken in only once the one before it is stored. */
 	async function takeIn(page: SyncPage): Promise<void> {
 		await saving;
 		if (!context.isOpen()) return;
@@ -126,15 +131,27 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		}
 	}
 
+	/** Lets the server make the next page while this device takes in the last. */
+	function askAhead({ hasMore, nextCursor: cursor }: SyncPage): Ahead | undefined {
+		if (!hasMore || mayHoldTexts) return undefined;
+		const page = call(ROUTES.sync, { query: { cursor } });
+		// It fails where it is awaited, if it is still wanted then.
+		page.catch(() => undefined);
+		return { cursor, page };
+	}
+
 	async function followFeed(): Promise<void> {
+		let ahead: Ahead | undefined;
 		for (let hasMore = true; hasMore && context.isOpen();) {
 			await askAboutSpareCursor();
 			position = { ...position, spareCursor: undefined };
 			const keepSealed = mayHoldTexts && hasWork() ? 'true' : undefined;
-			const page = await call(ROUTES.sync, {
-				query: { cursor: position.cursor, keepSealed },
-			});
+			const { cursor } = position;
+			const page = await (ahead && ahead.cursor === cursor
+				? ahead.page
+				: call(ROUTES.sync, { query: { cursor, keepSealed } }));
 			mayHoldTexts &&= keepSealed !== undefined;
+			ahead = askAhead(page);
 			const items = await opener.open(page.items);
 			const isOvertaken = await takeOverFromOtherTab(page.nextCursor);
 			if (!isOvertaken) await takeIn({ ...page, items });
