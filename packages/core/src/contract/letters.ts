@@ -37,7 +37,7 @@ const letterBodySchema = circleScope
 		eventId: idField.nullish(),
 		/** The moment is the event's start as the author saw it, so a later start postpones it at once. */
 		isAtStart: z.boolean('isAtStart is true or false.').optional(),
-		/** It does not open once its event is deleted. Left out, it is true if the event is a plan. */
+		/** It does not open once its event is deleted. Left out, it is true at the start of a plan. */
 		isSurprise: z.boolean('isSurprise is true or false.').optional(),
 		/** When a queued letter was written on the device. It becomes a new letter's createdAt. */
 		writtenAt: instantField.optional(),

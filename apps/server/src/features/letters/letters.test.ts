@@ -161,6 +161,15 @@ test('a surprise whose plan was deleted waits for its author, but an anniversary
 	expect(await lettersOf(b)).toHaveLength(2);
 });
 
+test('a letter with a moment of its own opens then, though its plan was deleted', async () => {
+	const { a, b } = await couple();
+	const dinner = await plan(a, EVENING);
+	const { id } = await writeLetter(a, { eventId: dinner.id, opensAt: '2027-03-20T19:00:00Z' });
+	await b.call('deleteEvent', { params: dinner });
+	await at('2027-03-20T19:00:00Z');
+	expect(await lettersOf(b)).toMatchObject([{ id }]);
+});
+
 test('its author can bring it back to a plan that was postponed by mistake', async () => {
 	const { a, b } = await couple();
 	const dinner = await plan(a, EVENING);

@@ -94,7 +94,7 @@ async function newTiming(
 		...timingAt(moment, zone),
 		event_id: eventId ?? null,
 		event_starts_at: eventId ? instantOfMoment(seenStart, zone) : null,
-		is_surprise: Number(isSurprise ?? event?.kind === 'date_plan'),
+		is_surprise: Number(isSurprise ?? (isAtStart === true && event?.kind === 'date_plan')),
 	};
 	return { ...timing, ...(event && postponement(timing, event, circle)) };
 }
