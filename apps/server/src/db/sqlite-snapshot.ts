@@ -40,11 +40,13 @@ export function takeSnapshot(source: string, target: string): NamedPhoto[] {
 	);
 	requireSound(target, source);
 	return withDatabase(target, { readonly: true }, (sqlite) => {
-		const photos = `
-			select path, path in (
-				select path from entry_photos
-				union select photo_path from reveal_sides where photo_path is not null
-			) isAttached from photos`;
+		// A backup is copied before it is migrated, and one of 0.1.0 has no photos on its reveals.
+		const column = `select 1 from pragma_table_info('reveal_sides') where name = 'photo_path'`;
+		const onSides = sqlite.prepare(column).get()
+			? 'union select photo_path from reveal_sides where photo_path is not null'
+			: '';
+		const photos = `select path, path in (select path from entry_photos ${onSides}) isAttached
+			from photos`;
 		return sqlite.prepare<[], NamedPhoto>(photos).all();
 	});
 }

@@ -61,6 +61,13 @@ test.skipIf(ON_POSTGRES)('the server does not start empty beside a journal’s p
 	});
 });
 
+test.skipIf(ON_POSTGRES)('a backup of 0.1.0 is restored', async () => {
+	const env = { DATA_DIR: scratchFolder() };
+	expect(await runCommand(['restore', releasedJournal()], env)).toMatchObject({ code: 0 });
+	const restored = await scratchServer({ env, inMemory: false });
+	expect((await readByEveryone(restored)).length).toBeGreaterThan(20);
+});
+
 test('after-restore ends every session, and says what it cannot undo', async () => {
 	const env = await scratchStorage();
 	expect(await runCommand(['after-restore'], env)).toMatchObject({ code: 1 });
