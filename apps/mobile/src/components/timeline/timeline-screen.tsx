@@ -20,7 +20,11 @@ function CalendarButton(choice: Omit<ComponentProps<typeof CalendarSheet>, 'onCl
 	const [isOpen, setIsOpen] = useState(false);
 	return (
 		<>
-			<IconButton icon={CalendarDays} label="Jump to a date" onPress={() => setIsOpen(true)} />
+			<IconButton
+				icon={CalendarDays}
+				label="Jump to a date"
+				onPress={() => setIsOpen(true)}
+			/>
 			{isOpen && <CalendarSheet {...choice} onClose={() => setIsOpen(false)} />}
 		</>
 	);

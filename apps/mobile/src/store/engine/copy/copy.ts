@@ -9,6 +9,7 @@ import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import { createProfile } from '@/store/engine/session/profile';
 
 import { copyChanged } from './copy-slice';
+import { askAhead, cursorToFollow, type Ahead } from './feed-requests';
 import { fileItem } from './file-item';
 import { createMonths, keyOf, UNSHOWN } from './months';
 import { createSentWrites } from './sent-writes';
@@ -34,11 +35,6 @@ export interface Copy extends Pick<SyncSchedule, 'sync' | 'syncWithin'> {
 	markReportSeen(): Promise<void>;
 	/** Resolves once nothing more will be stored. */
 	stop(): Promise<void>;
-}
-
-interface Ahead {
-	readonly cursor: string;
-	readonly page: Promise<SyncPage>;
 }
 
 /** An unknown kind is no sign of trouble, but a record of a known kind should have been shown. */
@@ -118,40 +114,17 @@ export function createCopy(context: AccountContext, queue: Queue, onMaySend: () 
 		return true;
 	}
 
-	/** The months of a damaged copy can be newer than its cursor, and the server may lack just those. */
-	async function askAboutSpareCursor(): Promise<void> {
-		const { spareCursor: cursor } = position;
-		if (cursor === undefined || cursor === position.cursor) return;
-		try {
-			await call(ROUTES.sync, { query: { cursor, keepSealed: 'true' } });
-		} catch (error) {
-			const { code } = toAppError(error);
-			if (code === 'rewound') position = { ...position, cursor };
-			else if (code !== 'invalid') throw error;
-		}
-	}
-
-	/** Lets the server make the next page while this device takes in the last. */
-	function askAhead({ hasMore, nextCursor: cursor }: SyncPage): Ahead | undefined {
-		if (!hasMore || mayHoldTexts) return undefined;
-		const page = call(ROUTES.sync, { query: { cursor } });
-		// It fails where it is awaited, if it is still wanted then.
-		page.catch(() => undefined);
-		return { cursor, page };
-	}
-
 	async function followFeed(): Promise<void> {
 		let ahead: Ahead | undefined;
 		for (let hasMore = true; hasMore && context.isOpen();) {
-			await askAboutSpareCursor();
-			position = { ...position, spareCursor: undefined };
+			const cursor = await cursorToFollow(call, position);
+			position = { ...position, cursor, spareCursor: undefined };
 			const keepSealed = mayHoldTexts && hasWork() ? 'true' : undefined;
-			const { cursor } = position;
 			const page = await (ahead && ahead.cursor === cursor
 				? ahead.page
 				: call(ROUTES.sync, { query: { cursor, keepSealed } }));
 			mayHoldTexts &&= keepSealed !== undefined;
-			ahead = askAhead(page);
+			ahead = mayHoldTexts ? undefined : askAhead(call, page);
 			const items = await opener.open(page.items);
 			const isOvertaken = await takeOverFromOtherTab(page.nextCursor);
 			if (!isOvertaken) await takeIn({ ...page, items });

@@ -33,6 +33,12 @@ export const reportSchema = z.object({
 /** What this device has put back, by label. */
 export type Report = z.infer<typeof reportSchema>;
 
+export function countedIn(counts: Report['missed'], labels: Iterable<string>): Report['counts'] {
+	const next = { ...counts };
+	for (const label of labels) next[label] = (next[label] ?? 0) + 1;
+	return next;
+}
+
 /** They can be as many as the journal's records, but are never dropped to make room. */
 export function differencesOf(account: Records): Records {
 	return account.folder('differences').copyFolder();

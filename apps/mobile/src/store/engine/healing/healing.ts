@@ -19,6 +19,7 @@ import type { StoredWrite } from '@/store/engine/outbox/stored-write';
 import type { Marks, ShownTable } from '@/store/engine/outbox/write-kind';
 
 import {
+	countedIn,
 	differenceSchema,
 	differencesOf,
 	reportSchema,
@@ -35,12 +36,6 @@ const REPORT = 'put-back';
 const NO_MARKS: Marks = {};
 /** Premium goes first, since photos may need it. A circle can be left only once nothing more is to be sent to it. */
 const REVIEW_ORDER: Readonly<Record<string, number>> = { billing: -1, me: 1 };
-
-function countedIn(counts: Report['missed'], labels: Iterable<string>): Report['counts'] {
-	const next = { ...counts };
-	for (const label of labels) next[label] = (next[label] ?? 0) + 1;
-	return next;
-}
 
 /** What this device knows beyond a server that has gone back in time, and the putting back of it. */
 export interface Healing {
