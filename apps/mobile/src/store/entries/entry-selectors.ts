@@ -20,12 +20,13 @@ function groupOf(entry: ShownEntry): string {
 	return isLocked(entry) && entry.text === '' ? 'unread' : 'private';
 }
 
-const selectEntryTable = tableSelector('entry');
-export const selectEntryGroups = groupSelector(selectEntryTable, (entry) => [groupOf(entry)]);
+/** With those that are locked on this device. */
+export const selectEveryEntry = tableSelector('entry');
+export const selectEntryGroups = groupSelector(selectEveryEntry, (entry) => [groupOf(entry)]);
 
 /** Sealed entries are opened, and unread ones left out. */
 export const selectEntries = createSelector(
-	[selectEntryTable, (state: RootState) => selectEntryGroups(state).get('unread')],
+	[selectEveryEntry, (state: RootState) => selectEntryGroups(state).get('unread')],
 	(entries, unread): ReadonlyMap<string, ShownEntry> => {
 		if (!unread) return entries;
 		const readable = new Map(entries);

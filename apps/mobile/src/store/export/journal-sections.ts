@@ -25,6 +25,7 @@ import {
 	selectSpins,
 	selectSpinsToWatch,
 } from '@/store/events/event-selectors';
+import { selectIdeas } from '@/store/ideas/idea-selectors';
 import { selectLetters } from '@/store/letters/letter-selectors';
 import { selectReplies } from '@/store/replies/reply-selectors';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
@@ -107,7 +108,7 @@ export const JOURNAL_SECTIONS: Record<ExportSectionName, ItemsOf> = {
 			exportedSpin(spin, reader, selectSpinsToWatch(state).includes(spin)),
 	}),
 	ideas: section({
-		table: tableSelector('idea'),
+		table: selectIdeas,
 		when: ({ createdAt }) => createdAt,
 		format: exportedIdea,
 	}),

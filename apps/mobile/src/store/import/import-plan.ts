@@ -1,11 +1,12 @@
 import { photoAllowance } from '@journal/core';
 
 import { selectCouple } from '@/store/circles/couple';
+import { selectEveryEntry } from '@/store/entries/entry-selectors';
 import { selectReveals } from '@/store/reveals/reveal-selectors';
 import type { RootState } from '@/store/store';
 
 import { fingerprintOf, stemIn } from './import-ids';
-import { selectEveryEntry, selectRunStates, type ImportRun } from './import-runs';
+import { selectRunStates, type ImportRun } from './import-runs';
 import type { OpenedImport, Candidate } from './opened-import';
 import { tallyOf, type LeftOut, type Tally } from './tally';
 

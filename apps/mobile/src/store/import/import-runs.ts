@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { tableSelector } from '@/store/engine/copy/table-selector';
 import { isBackground, type StoredWrite } from '@/store/engine/outbox/stored-write';
 import { entryDelete } from '@/store/entries/entry-delete';
 import { entryItem } from '@/store/entries/entry-put';
-import type { ShownEntry } from '@/store/entries/entry-selectors';
+import { selectEveryEntry, type ShownEntry } from '@/store/entries/entry-selectors';
 import type { Runtime } from '@/store/runtime';
 import type { RootState } from '@/store/store';
 
@@ -49,9 +48,6 @@ export const selectRuns = createSelector(
 			.flatMap(([, value]) => importRunSchema.safeParse(value).data ?? [])
 			.sort((one, other) => other.startedAt - one.startedAt),
 );
-
-/** With those that are locked on this device, which count as there. */
-export const selectEveryEntry = tableSelector('entry');
 
 export const entryIdOf = ({ item }: StoredWrite): string => item.slice(entryItem('').length);
 
