@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 
 import { KindFields } from '@/components/events/kind-fields';
 import { WhenFields } from '@/components/events/when-fields';
-import { MergeNotice } from '@/components/outbox/merge-notice';
+import { JointFormNotices } from '@/components/outbox/joint-form-notices';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { InlineError } from '@/components/ui/inline-error';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -95,15 +94,7 @@ export function EventSheet({ onSaved, onClose, ...source }: Props): ReactNode {
 				onChangeText={(notes) => change({ notes })}
 				className="font-writing"
 			/>
-			{form.wasDeleted ? (
-				<MergeNotice
-					message="This date was deleted in the meantime. Your changes are still here."
-					action={{ label: 'Discard', onPress: discardAndClose }}
-				/>
-			) : (
-				form.wasMerged && <MergeNotice />
-			)}
-			<InlineError message={form.saveError} />
+			<JointFormNotices form={form} noun="date" onDiscard={discardAndClose} />
 			<Button
 				label={form.wasDeleted ? 'Save as a new date' : 'Save'}
 				isBusy={form.isSaving}

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TagChips } from '@/components/ideas/tag-chips';
-import { MergeNotice } from '@/components/outbox/merge-notice';
+import { JointFormNotices } from '@/components/outbox/joint-form-notices';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -89,15 +88,7 @@ export function IdeaFormSheet({ id, refused, onSaved, onClose }: Props): ReactNo
 					</View>
 				</View>
 			))}
-			{wasDeleted ? (
-				<MergeNotice
-					message="This idea was deleted in the meantime. Your changes are still here."
-					action={{ label: 'Discard', onPress: discard }}
-				/>
-			) : (
-				form.wasMerged && <MergeNotice />
-			)}
-			<InlineError message={form.saveError} />
+			<JointFormNotices form={form} noun="idea" onDiscard={discard} />
 			<View className="gap-1 pt-2">
 				<Button
 					label={wasDeleted ? 'Save as a new idea' : 'Save'}
